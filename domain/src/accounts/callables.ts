@@ -1,0 +1,3 @@
+export const ACCOUNT_CALLABLE_SCHEMAS = {};
+
+export type AccountCallableResults = object;

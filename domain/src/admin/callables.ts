@@ -1,0 +1,3 @@
+export const ADMIN_CALLABLE_SCHEMAS = {};
+
+export type AdminCallableResults = object;

@@ -1,0 +1,4 @@
+export * from './categories';
+export * from './cities';
+export * from './models';
+export * from './serviceAreas';

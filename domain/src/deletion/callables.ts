@@ -1,0 +1,3 @@
+export const DELETION_CALLABLE_SCHEMAS = {};
+
+export type DeletionCallableResults = object;

@@ -1,0 +1,3 @@
+export const FOLLOW_UP_CALLABLE_SCHEMAS = {};
+
+export type FollowUpCallableResults = object;

@@ -1,0 +1,42 @@
+import type {EpochMs} from '../time/durations';
+
+export const FOLLOW_UP_TITLE_LENGTH = {min: 3, max: 80};
+export const FOLLOW_UP_NOTE_LENGTH = {min: 0, max: 500};
+export const MAX_SCHEDULE_AHEAD_DAY_COUNT = 90;
+export const LEAD_MINUTES_OPTIONS = [60, 180, 1440] as const;
+export const FOLLOW_UP_STATES = [
+  'Pending',
+  'Confirmed',
+  'Declined',
+  'Cancelled',
+  'Done',
+  'Missed',
+] as const;
+
+export type LeadMinutes = (typeof LEAD_MINUTES_OPTIONS)[number];
+export type FollowUpState = (typeof FOLLOW_UP_STATES)[number];
+export type FollowUpRole = 'customer' | 'provider';
+
+/** Holds a copy of each party's contact details, because neither can read the other's user document. */
+export interface FollowUp {
+  id: string;
+  customerId: string;
+  customerName: string;
+  customerPhone: string;
+  providerId: string;
+  providerUserId: string;
+  providerName: string;
+  providerPhone: string;
+  providerPhotoKey: string;
+  title: string;
+  note: string;
+  scheduledAt: EpochMs;
+  leadMinutes: LeadMinutes;
+  state: FollowUpState;
+  /** Starts at 1 and increases with each edit by the customer. */
+  revision: number;
+  /** True from the rescheduling of a Confirmed item until the provider acknowledges it. */
+  isTimeChanged: boolean;
+  createdAt: EpochMs;
+  updatedAt: EpochMs;
+}

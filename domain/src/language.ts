@@ -1,0 +1,5 @@
+export const LANGUAGES = ['fa', 'en'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+export type LocalizedText = Record<Language, string>;

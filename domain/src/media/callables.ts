@@ -1,0 +1,3 @@
+export const MEDIA_CALLABLE_SCHEMAS = {};
+
+export type MediaCallableResults = object;

@@ -1,0 +1,22 @@
+import {z} from 'zod';
+
+export const MEDIA_KINDS = ['profile', 'portfolio', 'identity', 'license'] as const;
+export type MediaKind = (typeof MEDIA_KINDS)[number];
+
+/** Every other kind is readable only through a signed URL. */
+export const PUBLIC_MEDIA_KINDS: readonly MediaKind[] = ['profile', 'portfolio'];
+
+export const MAX_IMAGE_EDGE_PX = 1600;
+export const IMAGE_JPEG_QUALITY = 0.8;
+export const IMAGE_CONTENT_TYPE = 'image/jpeg';
+export const MAX_IMAGE_BYTE_COUNT = 5 * 1024 * 1024;
+export const MAX_UPLOAD_RETRY_COUNT = 3;
+
+/** A file key is `<kind>/<random id>`. */
+export const fileKeySchema = z.string().regex(/^[a-z]{1,16}\/[\w-]{1,64}$/);
+
+/** A presigned POST: the client sends `fields`, then the file, as multipart form data to `url`. */
+export interface UploadForm {
+  url: string;
+  fields: Record<string, string>;
+}

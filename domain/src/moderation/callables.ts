@@ -1,0 +1,3 @@
+export const MODERATION_CALLABLE_SCHEMAS = {};
+
+export type ModerationCallableResults = object;

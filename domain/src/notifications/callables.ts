@@ -1,0 +1,3 @@
+export const NOTIFICATION_CALLABLE_SCHEMAS = {};
+
+export type NotificationCallableResults = object;

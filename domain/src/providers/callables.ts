@@ -1,0 +1,3 @@
+export const PROVIDER_CALLABLE_SCHEMAS = {};
+
+export type ProviderCallableResults = object;

@@ -1,0 +1,94 @@
+import type {EpochMs} from '../time/durations';
+
+export const PROVIDER_SKILL_COUNT = {min: 1, max: 5};
+export const SERVICE_AREA_COUNT = {min: 1, max: 40};
+export const PROVIDER_DESCRIPTION_LENGTH = {min: 30, max: 2000};
+export const PORTFOLIO_CAPTION_LENGTH = {min: 0, max: 200};
+export const LICENSE_TITLE_LENGTH = {min: 3, max: 80};
+export const MAX_PORTFOLIO_ITEM_COUNT = 30;
+export const MAX_LICENSE_COUNT = 10;
+
+export type ProviderStatus = 'PendingVerification' | 'Verified' | 'Rejected' | 'Suspended';
+export type ApprovalStatus = 'Pending' | 'Approved' | 'Rejected';
+
+/** Minutes since midnight in Tehran. A `closesAt` below `opensAt` falls on the next day. */
+export interface DailyHours {
+  opensAt: number;
+  closesAt: number;
+}
+
+/** Seven entries, from Saturday to Friday; null is a closed day. */
+export type WorkingHours = (DailyHours | null)[];
+
+/** Counts of non-hidden reviews; index 0 is one star. */
+export type RatingCounts = [number, number, number, number, number];
+
+/** The public part of a license that is not Rejected. */
+export interface LicenseSummary {
+  id: string;
+  title: string;
+  status: Exclude<ApprovalStatus, 'Rejected'>;
+}
+
+/** Public while `status` is Verified; otherwise only its owner can read it. */
+export interface ProviderProfile {
+  id: string;
+  userId: string;
+  cityId: string;
+  /** Skill ids; the first is the primary skill. */
+  categoryIds: string[];
+  /** The distinct `parentId` values of `categoryIds`. */
+  groupIds: string[];
+  baseDistrictId: string;
+  /** Service area ids: districts, zones or the whole city. */
+  districts: string[];
+  displayName: string;
+  description: string;
+  photoKey: string;
+  contactPhone: string;
+  lat: number | null;
+  lng: number | null;
+  status: ProviderStatus;
+  /** The admin's reason while Rejected or Suspended. */
+  statusReason: string | null;
+  licenses: LicenseSummary[];
+  workingHours: WorkingHours | null;
+  isAway: boolean;
+  ratingAvg: number;
+  reviewCount: number;
+  ratingCounts: RatingCounts;
+  doneJobCount: number;
+  createdAt: EpochMs;
+}
+
+export interface IdentityDocument {
+  id: string;
+  providerId: string;
+  userId: string;
+  fileKey: string;
+  status: ApprovalStatus;
+  rejectReason: string | null;
+  createdAt: EpochMs;
+}
+
+export interface License extends IdentityDocument {
+  title: string;
+}
+
+export interface PortfolioItem {
+  id: string;
+  providerId: string;
+  imageKey: string;
+  caption: string;
+  order: number;
+}
+
+/** A Verified provider's edit that awaits approval. The document id is the provider's id. */
+export interface ProfileChange {
+  providerId: string;
+  userId: string;
+  fields: Partial<Pick<ProviderProfile, 'displayName' | 'photoKey' | 'contactPhone'>>;
+  status: Exclude<ApprovalStatus, 'Approved'>;
+  rejectReason: string | null;
+  createdAt: EpochMs;
+}

@@ -1,0 +1,3 @@
+export const REVIEW_CALLABLE_SCHEMAS = {};
+
+export type ReviewCallableResults = object;

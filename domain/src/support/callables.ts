@@ -1,0 +1,3 @@
+export const SUPPORT_CALLABLE_SCHEMAS = {};
+
+export type SupportCallableResults = object;

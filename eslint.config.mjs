@@ -1,0 +1,118 @@
+import eslint from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import {defineConfig, globalIgnores} from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+
+const DEV_IMPORTS = {
+  regex: '^(\\.\\.?/)+(dev|test)/',
+  message: 'Shipped code receives stand-ins from an entry point.',
+};
+const NATIVE_IMPORTS = {regex: '^(\\.\\.?/)+native/', message: 'Use useServices().'};
+const FIREBASE_IMPORTS = {regex: '^@?firebase', message: 'Use a module in src/services/api.'};
+const DEVICE_IMPORTS = {
+  group: [
+    '@bugsnag/*',
+    '@notifee/*',
+    '@react-native-clipboard/*',
+    '@react-native-community/*',
+    'expo-crypto',
+    'expo-image-manipulator',
+    'react-native-calendar-events',
+    'react-native-image-picker',
+  ],
+  message: 'Wrap a device library in an adapter in src/native.',
+};
+const SCREEN_IMPORTS = {
+  regex: '^(\\.\\.?/)+screens/',
+  message: 'Move the shared code to src/components or src/hooks.',
+};
+const COMPONENT_IMPORTS = {
+  regex: '^(\\.\\.?/)+components/',
+  message: 'This layer renders nothing.',
+};
+const STATE_IMPORTS = {
+  regex: '^(\\.\\.?/)+(hooks|store)/',
+  message: 'Pass the value as a parameter.',
+};
+const REACT_IMPORTS = {
+  regex: '^(react|expo|node:)',
+  message: 'The domain runs on phone and server.',
+};
+const PRIMITIVE_IMPORTS = {
+  regex: '^react-native$',
+  importNames: ['Text', 'Alert'],
+  message: 'Use Text and ConfirmDialog from src/components.',
+};
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: {'no-restricted-imports': ['error', {patterns: [DEV_IMPORTS, ...patterns]}]},
+  };
+}
+
+const APP_IMPORTS = [NATIVE_IMPORTS, FIREBASE_IMPORTS, DEVICE_IMPORTS];
+
+export default defineConfig(
+  globalIgnores(['**/build/', 'functions/lib/', 'android/', 'ios/', 'vendor/', 'test-results/']),
+  eslint.configs.recommended,
+  typescriptEslint.configs.recommended,
+  {
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {ignoreRestSiblings: true, argsIgnorePattern: '^_'},
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: {globals: {__dirname: false, module: false, process: false, require: false}},
+    rules: {'@typescript-eslint/no-require-imports': 'off'},
+  },
+  {
+    files: ['src/**', 'dev/preview/**/*.{ts,tsx}'],
+    plugins: {'react-hooks': reactHooks},
+    rules: {'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error'},
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/theme/**', ...TEST_FILES],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Use a colour from src/theme.',
+        },
+        {selector: 'Property[key.name="fontSize"] > Literal', message: 'Use a Text variant.'},
+      ],
+    },
+  },
+  restrictImports(['index.js', 'functions/src/**/*.ts', 'admin/**/*.ts'], []),
+  restrictImports(['domain/**/*.ts'], [FIREBASE_IMPORTS, REACT_IMPORTS]),
+  restrictImports(['src/**/*.{ts,tsx}'], [...APP_IMPORTS, PRIMITIVE_IMPORTS]),
+  restrictImports(['src/components/**'], [...APP_IMPORTS, SCREEN_IMPORTS]),
+  restrictImports(['src/{hooks,store}/**'], [...APP_IMPORTS, SCREEN_IMPORTS, COMPONENT_IMPORTS]),
+  restrictImports(
+    ['src/services/**'],
+    [NATIVE_IMPORTS, DEVICE_IMPORTS, SCREEN_IMPORTS, COMPONENT_IMPORTS, STATE_IMPORTS],
+  ),
+  restrictImports(['src/native/**'], [FIREBASE_IMPORTS, SCREEN_IMPORTS]),
+);
