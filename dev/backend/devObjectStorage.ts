@@ -1,0 +1,3 @@
+import {FakeObjectStorage} from '../fakes/FakeObjectStorage';
+
+export const devObjectStorage = new FakeObjectStorage();

@@ -1,0 +1,3 @@
+import {FakeSmsSender} from '../fakes/FakeSmsSender';
+
+export const devSmsSender = new FakeSmsSender();

@@ -1,0 +1,3 @@
+import type {Context} from '../../functions/src/core/context';
+
+export async function seedDatabase(_context: Context): Promise<void> {}

@@ -1,0 +1,106 @@
+rules_version = '2';
+
+// Everything not allowed here is denied. Clients write only their own user document; every other
+// write goes through a callable function.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // An ID token outlives its deleted account by up to an hour, so the user document must exist.
+    function isOwner(userId) {
+      return request.auth != null
+        && request.auth.uid == userId
+        && exists(/databases/$(database)/documents/users/$(request.auth.uid));
+    }
+
+    function getProvider(providerId) {
+      return get(/databases/$(database)/documents/providers/$(providerId)).data;
+    }
+
+    function canReadProvider(provider) {
+      return provider.status == 'Verified' || isOwner(provider.userId);
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isValidUserUpdate(user, changedKeys) {
+      return changedKeys.hasOnly([
+          'displayName', 'cityId', 'language', 'isProviderMode', 'areNotificationsEnabled',
+          'pushToken', 'savedProviderIds', 'unreadSupportCount'
+        ])
+        && (!('displayName' in changedKeys) || isText(user.displayName, 2, 50))
+        && (!('unreadSupportCount' in changedKeys) || user.unreadSupportCount == 0)
+        && (user.cityId == null || isText(user.cityId, 1, 64))
+        && (user.pushToken == null || isText(user.pushToken, 1, 256))
+        && user.language in ['fa', 'en']
+        && user.isProviderMode is bool
+        && user.areNotificationsEnabled is bool
+        && user.savedProviderIds is list
+        && user.savedProviderIds.size() <= 100
+        && user.savedProviderIds.join(',').matches('([A-Za-z0-9-]{1,64}(,|$))*');
+    }
+
+    match /users/{userId} {
+      allow get: if request.auth != null && request.auth.uid == userId;
+      allow update: if request.auth != null && request.auth.uid == userId
+        && isValidUserUpdate(request.resource.data, request.resource.data.diff(resource.data).affectedKeys());
+    }
+
+    match /cities/{cityId} {
+      allow read: if true;
+    }
+
+    match /categories/{categoryId} {
+      allow read: if true;
+    }
+
+    match /listingShards/{shardId} {
+      allow read: if true;
+    }
+
+    match /providers/{providerId} {
+      allow read: if canReadProvider(resource.data);
+    }
+
+    match /portfolio/{itemId} {
+      allow read: if canReadProvider(getProvider(resource.data.providerId));
+    }
+
+    match /reviews/{reviewId} {
+      allow read: if (resource.data.hidden == false && canReadProvider(getProvider(resource.data.providerId)))
+        || isOwner(resource.data.authorId);
+    }
+
+    match /profileChanges/{providerId} {
+      allow get: if isOwner(getProvider(providerId).userId);
+    }
+
+    match /callStatistics/{providerId} {
+      allow get: if isOwner(getProvider(providerId).userId);
+    }
+
+    match /identityDocuments/{documentId} {
+      allow read: if isOwner(resource.data.userId);
+    }
+
+    match /licenses/{licenseId} {
+      allow read: if isOwner(resource.data.userId);
+    }
+
+    match /supportMessages/{messageId} {
+      allow read: if isOwner(resource.data.userId);
+    }
+
+    match /followUps/{followUpId} {
+      allow read: if isOwner(resource.data.customerId) || isOwner(resource.data.providerUserId);
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isOwner(resource.data.recipientId);
+    }
+
+    match /blocks/{blockId} {
+      allow read: if isOwner(resource.data.providerUserId);
+    }
+  }
+}

@@ -1,0 +1,3 @@
+import {logContactEvent} from './logContactEvent';
+
+export const CONTACT_CALLABLES = {logContactEvent};

@@ -1,0 +1,46 @@
+import type {EpochMs, NotificationContent, UploadForm} from '@havali/domain';
+import type {Auth} from 'firebase-admin/auth';
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
+
+export interface SmsMessage {
+  phone: string;
+  text: string;
+  /** The gateway delivers at most one message per key. */
+  idempotencyKey: string;
+}
+
+export interface SmsSender {
+  send(message: SmsMessage): Promise<void>;
+}
+
+/** The server half of the app's `PushService`. */
+export interface PushSender {
+  /** Only writes, so that the notification commits together with the change that it reports. */
+  send(transaction: Transaction, recipientId: string, content: NotificationContent): void;
+}
+
+export interface ObjectStorage {
+  /** Presigns a POST that accepts only a JPEG of at most MAX_IMAGE_BYTE_COUNT at `fileKey`. */
+  createUploadForm(fileKey: string): Promise<UploadForm>;
+  /** Returns a short-lived download URL. */
+  createSignedUrl(fileKey: string): Promise<string>;
+  hasObject(fileKey: string): Promise<boolean>;
+  /** Succeeds when the object does not exist. */
+  deleteObject(fileKey: string): Promise<void>;
+}
+
+export interface Clock {
+  now(): EpochMs;
+}
+
+/** What an entry point hands to `createFunctions`. */
+export interface Dependencies {
+  firestore: Firestore;
+  auth: Auth;
+  smsSender: SmsSender;
+  pushSender: PushSender;
+  objectStorage: ObjectStorage;
+  clock: Clock;
+  /** A function, because Cloud Functions resolves secrets at run time only. */
+  getHashSecret(): string;
+}

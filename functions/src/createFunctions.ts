@@ -1,0 +1,61 @@
+import {AppError, FUNCTIONS_REGION, type CallableName} from '@havali/domain';
+import {onCall, type CallableFunction, type CallableRequest} from 'firebase-functions/https';
+import {onSchedule, type ScheduleFunction} from 'firebase-functions/scheduler';
+import type {Callable} from './core/callable';
+import type {Caller} from './core/caller';
+import {createContext, type Context} from './core/context';
+import type {Dependencies} from './core/dependencies';
+import {convertToHttpsError} from './core/httpsError';
+import type {ScheduledJob} from './core/scheduledJob';
+import {CALLABLES, SCHEDULED_JOBS} from './registry';
+
+type CloudFunction = CallableFunction<unknown, unknown> | ScheduleFunction;
+
+const SCHEDULED_JOB_TIMEOUT_SECONDS = 540;
+
+function getCaller({auth, rawRequest}: CallableRequest): Caller {
+  // Google's front end appends the connecting address; earlier entries are client-controlled.
+  const forwardedAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
+  return {
+    userId: auth?.uid ?? null,
+    isAdmin: auth?.token.admin === true,
+    ipAddress: forwardedAddress ?? rawRequest.ip ?? 'unknown',
+  };
+}
+
+function createCallableFunction(
+  context: Context,
+  runCallable: Callable<CallableName>,
+): CloudFunction {
+  return onCall({region: FUNCTIONS_REGION}, async request => {
+    try {
+      return await runCallable(context, getCaller(request), request.data);
+    } catch (error) {
+      throw error instanceof AppError ? convertToHttpsError(error) : error;
+    }
+  });
+}
+
+function createScheduledFunction(context: Context, job: ScheduledJob): CloudFunction {
+  return onSchedule(
+    {
+      region: FUNCTIONS_REGION,
+      schedule: job.schedule,
+      timeoutSeconds: SCHEDULED_JOB_TIMEOUT_SECONDS,
+    },
+    () => job.run(context),
+  );
+}
+
+/** Returns every Cloud Function by its deployed name. */
+export function createFunctions(dependencies: Dependencies): Record<string, CloudFunction> {
+  const context = createContext(dependencies);
+  const functions: Record<string, CloudFunction> = {};
+  for (const [name, callable] of Object.entries(CALLABLES)) {
+    functions[name] = createCallableFunction(context, callable);
+  }
+  for (const [name, job] of Object.entries(SCHEDULED_JOBS)) {
+    functions[name] = createScheduledFunction(context, job);
+  }
+  return functions;
+}

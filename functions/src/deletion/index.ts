@@ -1,0 +1,3 @@
+export const DELETION_CALLABLES = {};
+
+export const DELETION_JOBS = {};

@@ -1,0 +1,3 @@
+export const FOLLOW_UP_CALLABLES = {};
+
+export const FOLLOW_UP_JOBS = {};

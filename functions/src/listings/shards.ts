@@ -1,0 +1,78 @@
+import {
+  createListingEntry,
+  createNameEntry,
+  encodeListingEntry,
+  encodeNameEntry,
+  getGroupIndexKey,
+  getNameIndexKey,
+  type IndexRow,
+  type ProviderProfile,
+} from '@havali/domain';
+import {
+  FieldValue,
+  type CollectionReference,
+  type Timestamp,
+  type WithFieldValue,
+} from 'firebase-admin/firestore';
+import {getCollection} from '../core/collections';
+import type {Context} from '../core/context';
+
+/**
+ * A shard takes no new row once `rowsJson` has this size, and an edited row moves out of a shard
+ * that it would grow past twice this size. A document thus stays far below Firestore's 1 MiB limit.
+ */
+export const SHARD_FILL_BYTE_COUNT = 160_000;
+export const MAX_SHARD_BYTE_COUNT = 2 * SHARD_FILL_BYTE_COUNT;
+
+/** Shards are emptied but never deleted, because the app downloads only those that changed. */
+export interface Shard {
+  indexKey: string;
+  rowsJson: string;
+  byteCount: number;
+  /** The commit time, which orders changes without depending on any instance's clock. */
+  updatedAt: Timestamp;
+}
+
+/** The shard that holds a provider's row, by index key. The document id is the provider's id. */
+export interface ShardAssignment {
+  shardIds: Record<string, string>;
+}
+
+export function getShards(context: Context): CollectionReference<Shard> {
+  return getCollection(context.firestore, 'listingShards');
+}
+
+export function getShardAssignments(context: Context): CollectionReference<ShardAssignment> {
+  return getCollection(context.firestore, 'shardAssignments');
+}
+
+export function createShardId(indexKey: string, shardNumber: number): string {
+  return `${indexKey}_${shardNumber}`;
+}
+
+export function createShard(indexKey: string, rows: IndexRow[]): WithFieldValue<Shard> {
+  const rowsJson = JSON.stringify(rows);
+  return {
+    indexKey,
+    rowsJson,
+    byteCount: Buffer.byteLength(rowsJson),
+    updatedAt: FieldValue.serverTimestamp(),
+  };
+}
+
+export function measureRowByteCount(row: IndexRow): number {
+  return Buffer.byteLength(JSON.stringify(row));
+}
+
+/** Returns the provider's row for each index that must list it, by index key. */
+export function createIndexRows(provider: ProviderProfile): Map<string, IndexRow> {
+  const rows = new Map<string, IndexRow>();
+  if (provider.status === 'Verified') {
+    rows.set(getNameIndexKey(provider.cityId), encodeNameEntry(createNameEntry(provider)));
+    const listingRow = encodeListingEntry(createListingEntry(provider));
+    for (const groupId of provider.groupIds) {
+      rows.set(getGroupIndexKey(provider.cityId, groupId), listingRow);
+    }
+  }
+  return rows;
+}

@@ -1,0 +1,3 @@
+export const MEDIA_CALLABLES = {};
+
+export const MEDIA_JOBS = {};

@@ -1,0 +1,3 @@
+export const NOTIFICATION_CALLABLES = {};
+
+export const NOTIFICATION_JOBS = {};

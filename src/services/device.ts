@@ -1,0 +1,92 @@
+import type {Coordinates, EpochMs} from '@havali/domain';
+import type {ComponentType} from 'react';
+import type {Notifier} from './notifier';
+
+export type Unsubscribe = () => void;
+
+/** `denied` can be requested again; `blocked` can be changed only in the system settings. */
+export type PermissionStatus = 'granted' | 'denied' | 'blocked';
+
+export interface Dialer {
+  /** `phone` has ASCII digits only. `cancelled` means that the user dismissed the system prompt. */
+  dialNumber(phone: string): Promise<'opened' | 'cancelled' | 'unavailable'>;
+}
+
+export interface LocationService {
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Rejects when the phone has no position within the adapter's timeout. */
+  getPosition(): Promise<Coordinates>;
+}
+
+export interface NetworkMonitor {
+  /** Calls `onChange` with the current state, then on every change. */
+  subscribe(onChange: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface CalendarEvent {
+  title: string;
+  notes: string;
+  startsAt: EpochMs;
+  endsAt: EpochMs;
+}
+
+export interface CalendarService {
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Updates `eventId` if that event still exists, otherwise creates one. Returns the event's id. */
+  saveEvent(event: CalendarEvent, eventId?: string): Promise<string>;
+  removeEvent(eventId: string): Promise<void>;
+}
+
+export interface TimePickerProps {
+  /** Minutes since midnight. */
+  minuteOfDay: number;
+  onConfirm: (minuteOfDay: number) => void;
+  onDismiss: () => void;
+}
+
+/** The system time picker, which is open while the component is mounted. */
+export type TimePicker = ComponentType<TimePickerProps>;
+
+export type ImageSource = 'camera' | 'gallery';
+
+export interface LocalImage {
+  uri: string;
+}
+
+export type ImagePickResult =
+  {status: 'picked'; images: LocalImage[]} | {status: 'cancelled' | 'blocked' | 'unavailable'};
+
+export interface ImagePicker {
+  /** Returns upright JPEGs of at most MAX_IMAGE_EDGE_PX, never enlarged and without metadata. */
+  pickImages(source: ImageSource, maxCount: number): Promise<ImagePickResult>;
+}
+
+export interface SystemService {
+  /** Returns a cryptographically random UUID. */
+  createId(): string;
+  copyText(text: string): void;
+  /** Opens the system share sheet. */
+  shareText(text: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+}
+
+export interface CrashReporter {
+  reportError(error: unknown): void;
+}
+
+/** The phone's capabilities. src/native implements them; dev/ has stand-ins. */
+export interface DeviceServices {
+  calendar: CalendarService;
+  crashReporter: CrashReporter;
+  dialer: Dialer;
+  imagePicker: ImagePicker;
+  location: LocationService;
+  network: NetworkMonitor;
+  notifier: Notifier;
+  system: SystemService;
+  TimePicker: TimePicker;
+}
