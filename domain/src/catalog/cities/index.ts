@@ -1,31 +1,30 @@
-import type {City} from '../models';
+import type {City, District} from '../models';
+import karajDistricts from './karajDistricts.json';
+import tehranDistricts from './tehranDistricts.json';
 
+type DistrictRow = [id: string, fa: string, en: string];
+type ZonedDistrictRow = [...DistrictRow, zoneNumber: number, lat: number, lng: number];
+
+function parseDistrict([id, fa, en]: DistrictRow): District {
+  return {id, name: {fa, en}, zoneNumber: null, center: null};
+}
+
+function parseZonedDistrict([id, fa, en, zoneNumber, lat, lng]: ZonedDistrictRow): District {
+  return {id, name: {fa, en}, zoneNumber, center: {lat, lng}};
+}
+
+/** A district id is unique within its city only. */
 export const CITIES: City[] = [
   {
     id: 'tehran',
     name: {fa: 'تهران', en: 'Tehran'},
     active: true,
-    districts: [
-      {
-        id: 'vanak',
-        name: {fa: 'ونک', en: 'Vanak'},
-        zoneNumber: 3,
-        center: {lat: 35.767, lng: 51.398},
-      },
-      {
-        id: 'tajrish',
-        name: {fa: 'تجریش', en: 'Tajrish'},
-        zoneNumber: 1,
-        center: {lat: 35.792, lng: 51.43},
-      },
-    ],
+    districts: (tehranDistricts as ZonedDistrictRow[]).map(parseZonedDistrict),
   },
   {
     id: 'karaj',
     name: {fa: 'کرج', en: 'Karaj'},
     active: true,
-    districts: [
-      {id: 'azimiyeh', name: {fa: 'عظیمیه', en: 'Azimiyeh'}, zoneNumber: null, center: null},
-    ],
+    districts: (karajDistricts as DistrictRow[]).map(parseDistrict),
   },
 ];
