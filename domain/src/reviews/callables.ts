@@ -1,3 +1,28 @@
-export const REVIEW_CALLABLE_SCHEMAS = {};
+import {z} from 'zod';
+import {createTextSchema, idSchema} from '../schemas';
+import {
+  RATING_RANGE,
+  REVIEW_REPLY_LENGTH,
+  REVIEW_TEXT_LENGTH,
+  type Review,
+  type ReviewEligibility,
+} from './models';
 
-export type ReviewCallableResults = object;
+export const reviewFormSchema = z.object({
+  rating: z.int().min(RATING_RANGE.min).max(RATING_RANGE.max),
+  text: createTextSchema(REVIEW_TEXT_LENGTH),
+});
+
+export const replyFormSchema = z.object({reply: createTextSchema(REVIEW_REPLY_LENGTH)});
+
+export const REVIEW_CALLABLE_SCHEMAS = {
+  getReviewEligibility: z.object({providerId: idSchema}),
+  submitReview: reviewFormSchema.extend({providerId: idSchema}),
+  replyToReview: replyFormSchema.extend({reviewId: idSchema}),
+};
+
+export interface ReviewCallableResults {
+  getReviewEligibility: ReviewEligibility;
+  submitReview: Review;
+  replyToReview: void;
+}

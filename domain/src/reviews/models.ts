@@ -1,5 +1,7 @@
+import type {ErrorCode} from '../errors';
 import type {EpochMs} from '../time/durations';
 
+export const RATING_RANGE = {min: 1, max: 5};
 export const REVIEW_TEXT_LENGTH = {min: 10, max: 1000};
 export const REVIEW_REPLY_LENGTH = {min: 1, max: 1000};
 
@@ -16,4 +18,17 @@ export interface Review {
   isEdited: boolean;
   hasDoneFollowUp: boolean;
   createdAt: EpochMs;
+}
+
+/** The error code with which `submitReview` refuses the caller. */
+export type ReviewRefusalReason = Extract<
+  ErrorCode,
+  'ownProfile' | 'providerUnavailable' | 'contactRequired'
+>;
+
+export interface ReviewEligibility {
+  /** Null when the caller may submit a review. */
+  refusalReason: ReviewRefusalReason | null;
+  /** The caller's review of this provider, which a submission would edit. */
+  existingReview: Review | null;
 }

@@ -1,0 +1,70 @@
+import {randomUUID} from 'node:crypto';
+import {AppError, DAY_MS, type Review} from '@havali/domain';
+import {defineUserCallable} from '../core/callable';
+import {requireDisplayName, requireUser} from '../core/caller';
+import {requireData} from '../core/collections';
+import type {Context} from '../core/context';
+import {consumeRateLimit, type RateLimit} from '../core/rateLimit';
+import {findReviewByPhone, getAuthorshipReference} from './authorships';
+import {getRefusalReason, readContactHistory} from './eligibility';
+import {saveReview} from './saveReview';
+
+const REVIEW_RATE_LIMIT: RateLimit = {name: 'reviewsPerUser', maxCount: 20, windowMs: DAY_MS};
+
+type Submission = Pick<
+  Review,
+  'providerId' | 'authorId' | 'authorName' | 'rating' | 'text' | 'hasDoneFollowUp'
+>;
+
+function createReview(context: Context, submission: Submission): Review {
+  return {
+    ...submission,
+    id: randomUUID(),
+    reply: null,
+    hidden: false,
+    isEdited: false,
+    createdAt: context.clock.now(),
+  };
+}
+
+/** A retried submission has the same rating and text, and does not count as an edit. */
+function editReview(review: Review, submission: Submission): Review {
+  const isChanged = review.rating !== submission.rating || review.text !== submission.text;
+  return {...review, ...submission, isEdited: review.isEdited || isChanged};
+}
+
+export const submitReview = defineUserCallable('submitReview', async (context, user, input) => {
+  const {providerId} = input;
+  const authorName = requireDisplayName(user);
+  await consumeRateLimit(context, REVIEW_RATE_LIMIT, user.phone);
+  const history = await readContactHistory(context, providerId, user.id);
+  const submission: Submission = {
+    ...input,
+    authorId: user.id,
+    authorName,
+    hasDoneFollowUp: history.hasDoneFollowUp,
+  };
+
+  return context.firestore.runTransaction(async transaction => {
+    await requireUser(context, user.id, transaction);
+    const previous = await findReviewByPhone(context, transaction, providerId, user);
+    const provider = requireData(
+      await transaction.get(context.collections.providers.doc(providerId)),
+    );
+    const refusalReason = getRefusalReason(provider, user.id, history);
+    if (refusalReason) {
+      throw new AppError(refusalReason, `The caller cannot review provider ${providerId}`);
+    }
+
+    const review = previous ? editReview(previous, submission) : createReview(context, submission);
+    await saveReview(context, transaction, provider, previous, review);
+    if (!previous) {
+      transaction.create(getAuthorshipReference(context, providerId, user), {
+        providerId,
+        reviewId: review.id,
+      });
+      context.pushSender.send(transaction, provider.userId, {kind: 'reviewReceived'});
+    }
+    return review;
+  });
+});
