@@ -1,3 +1,34 @@
-export const MODERATION_CALLABLE_SCHEMAS = {};
+import {z} from 'zod';
+import {createTextSchema, emptyInputSchema, idSchema} from '../schemas';
+import {
+  REPORT_REASONS,
+  REPORT_TARGET_KINDS,
+  REPORT_TEXT_LENGTH,
+  type ReportDetails,
+} from './models';
 
-export type ModerationCallableResults = object;
+export const reportFormSchema = z.object({
+  reason: z.enum(REPORT_REASONS),
+  text: createTextSchema(REPORT_TEXT_LENGTH).default(''),
+});
+
+export const MODERATION_CALLABLE_SCHEMAS = {
+  blockCustomer: z.object({followUpId: idSchema}),
+  unblockCustomer: z.object({blockId: idSchema}),
+  submitReport: reportFormSchema.extend({
+    targetKind: z.enum(REPORT_TARGET_KINDS),
+    targetId: idSchema,
+  }),
+  listReports: emptyInputSchema,
+  closeReport: z.object({reportId: idSchema}),
+  setReviewHidden: z.object({reviewId: idSchema, hidden: z.boolean()}),
+};
+
+export interface ModerationCallableResults {
+  blockCustomer: void;
+  unblockCustomer: void;
+  submitReport: void;
+  listReports: ReportDetails[];
+  closeReport: void;
+  setReviewHidden: void;
+}

@@ -1,1 +1,12 @@
-export const MODERATION_CALLABLES = {};
+import {blockCustomer, unblockCustomer} from './blocks';
+import {closeReport, listReports, submitReport} from './reports';
+import {setReviewHidden} from './setReviewHidden';
+
+export const MODERATION_CALLABLES = {
+  blockCustomer,
+  unblockCustomer,
+  submitReport,
+  listReports,
+  closeReport,
+  setReviewHidden,
+};

@@ -1,0 +1,25 @@
+import {writeAuditEntry} from '../core/auditLog';
+import {defineAdminCallable} from '../core/callable';
+import {requireData} from '../core/collections';
+import {saveReview} from '../reviews/saveReview';
+
+export const setReviewHidden = defineAdminCallable(
+  'setReviewHidden',
+  (context, admin, {reviewId, hidden}) =>
+    context.firestore.runTransaction(async transaction => {
+      const {providers, reviews} = context.collections;
+      const review = requireData(await transaction.get(reviews.doc(reviewId)));
+      const provider = requireData(await transaction.get(providers.doc(review.providerId)));
+      await saveReview(context, transaction, provider, review, {...review, hidden});
+      await writeAuditEntry(
+        context,
+        {
+          adminId: admin.id,
+          action: 'setReviewHidden',
+          subjectUserId: review.authorId,
+          details: {reviewId, hidden},
+        },
+        transaction,
+      );
+    }),
+);
