@@ -1,2 +1,6 @@
 export * from './callables';
+export * from './derivedFields';
 export * from './models';
+export * from './parties';
+export * from './schedule';
+export * from './stateTable';

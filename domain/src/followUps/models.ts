@@ -17,6 +17,9 @@ export type LeadMinutes = (typeof LEAD_MINUTES_OPTIONS)[number];
 export type FollowUpState = (typeof FOLLOW_UP_STATES)[number];
 export type FollowUpRole = 'customer' | 'provider';
 
+export const FOLLOW_UP_ROLES: readonly FollowUpRole[] = ['customer', 'provider'];
+export const OPEN_FOLLOW_UP_STATES: readonly FollowUpState[] = ['Pending', 'Confirmed'];
+
 /** Holds a copy of each party's contact details, because neither can read the other's user document. */
 export interface FollowUp {
   id: string;
@@ -37,6 +40,10 @@ export interface FollowUp {
   revision: number;
   /** True from the rescheduling of a Confirmed item until the provider acknowledges it. */
   isTimeChanged: boolean;
+  /** Derived. Selects the Upcoming or Past tab, so that neither query depends on a phone's clock. */
+  isUpcoming: boolean;
+  /** Derived. The time of the reminder or nudge that the server has yet to send, if there is one. */
+  reminderDueAt: EpochMs | null;
   createdAt: EpochMs;
   updatedAt: EpochMs;
 }

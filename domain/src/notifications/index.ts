@@ -1,2 +1,4 @@
+export * from './alarms';
 export * from './callables';
+export * from './content';
 export * from './models';
