@@ -2,75 +2,8 @@ import {isDeepStrictEqual} from 'node:util';
 import type {IndexRow, ProviderProfile} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
-import {
-  MAX_SHARD_BYTE_COUNT,
-  SHARD_FILL_BYTE_COUNT,
-  createIndexRows,
-  createShard,
-  createShardId,
-  getShardAssignments,
-  getShards,
-} from './shards';
-
-interface ShardWrite {
-  shardId: string;
-  indexKey: string;
-  rows: IndexRow[];
-}
-
-interface RowChange {
-  providerId: string;
-  indexKey: string;
-  /** Undefined when the provider is not yet in this index. */
-  shardId: string | undefined;
-  /** Undefined when the provider leaves this index. */
-  row: IndexRow | undefined;
-}
-
-async function readOtherRows(
-  context: Context,
-  transaction: Transaction,
-  shardId: string,
-  providerId: string,
-): Promise<IndexRow[]> {
-  const shard = (await transaction.get(getShards(context).doc(shardId))).data();
-  const rows = shard ? (JSON.parse(shard.rowsJson) as IndexRow[]) : [];
-  return rows.filter(([id]) => id !== providerId);
-}
-
-async function findOpenShardId(
-  context: Context,
-  transaction: Transaction,
-  indexKey: string,
-): Promise<string> {
-  const shards = await transaction.get(
-    getShards(context).where('indexKey', '==', indexKey).select('byteCount'),
-  );
-  const openShard = shards.docs.find(shard => shard.get('byteCount') < SHARD_FILL_BYTE_COUNT);
-  return openShard?.id ?? createShardId(indexKey, shards.size);
-}
-
-/** When the change has a row, the last write is to the shard that holds it. */
-async function planShardWrites(
-  context: Context,
-  transaction: Transaction,
-  {providerId, indexKey, shardId, row}: RowChange,
-): Promise<ShardWrite[]> {
-  const writes: ShardWrite[] = [];
-  if (shardId) {
-    const otherRows = await readOtherRows(context, transaction, shardId, providerId);
-    if (row && Buffer.byteLength(JSON.stringify([...otherRows, row])) <= MAX_SHARD_BYTE_COUNT) {
-      return [{shardId, indexKey, rows: [...otherRows, row]}];
-    }
-    writes.push({shardId, indexKey, rows: otherRows});
-  }
-  if (row) {
-    const openShardId = await findOpenShardId(context, transaction, indexKey);
-    const otherRows = await readOtherRows(context, transaction, openShardId, providerId);
-    writes.push({shardId: openShardId, indexKey, rows: [...otherRows, row]});
-  }
-  return writes;
-}
+import {ShardEditor} from './ShardEditor';
+import {createIndexRows, getShardAssignments, writeShardAssignment} from './shards';
 
 async function updateIndexRows(
   context: Context,
@@ -87,34 +20,22 @@ async function updateIndexRows(
     return;
   }
 
-  const assignment = getShardAssignments(context).doc(providerId);
-  const shardIds = new Map(
-    Object.entries((await transaction.get(assignment)).data()?.shardIds ?? {}),
-  );
-  const writes: ShardWrite[] = [];
+  const assignment = await transaction.get(getShardAssignments(context).doc(providerId));
+  const shardIds = {...assignment.data()?.shardIds};
+  const editor = new ShardEditor(context, transaction);
   for (const indexKey of changedKeys) {
-    const change = {
-      providerId,
-      indexKey,
-      shardId: shardIds.get(indexKey),
-      row: nextRows.get(indexKey),
-    };
-    writes.push(...(await planShardWrites(context, transaction, change)));
-    if (change.row) {
-      shardIds.set(indexKey, writes[writes.length - 1].shardId);
-    } else {
-      shardIds.delete(indexKey);
+    const previousShardId: string | undefined = shardIds[indexKey];
+    if (previousShardId) {
+      await editor.removeRow(previousShardId, providerId);
+      delete shardIds[indexKey];
+    }
+    const row = nextRows.get(indexKey);
+    if (row) {
+      shardIds[indexKey] = await editor.addRow(indexKey, row, previousShardId);
     }
   }
-
-  for (const {shardId, indexKey, rows} of writes) {
-    transaction.set(getShards(context).doc(shardId), createShard(indexKey, rows));
-  }
-  if (shardIds.size > 0) {
-    transaction.set(assignment, {shardIds: Object.fromEntries(shardIds)});
-  } else {
-    transaction.delete(assignment);
-  }
+  editor.writeShards();
+  writeShardAssignment(context, transaction, providerId, shardIds);
 }
 
 /**
@@ -128,7 +49,7 @@ export async function saveProvider(
   previous: ProviderProfile | null,
   next: ProviderProfile,
 ): Promise<void> {
-  const previousRows = previous ? createIndexRows(previous) : new Map<string, IndexRow>();
+  const previousRows = createIndexRows(previous);
   await updateIndexRows(context, transaction, next.id, previousRows, createIndexRows(next));
   transaction.set(context.collections.providers.doc(next.id), next);
 }

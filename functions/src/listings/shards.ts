@@ -12,6 +12,7 @@ import {
   FieldValue,
   type CollectionReference,
   type Timestamp,
+  type Transaction,
   type WithFieldValue,
 } from 'firebase-admin/firestore';
 import {getCollection} from '../core/collections';
@@ -46,6 +47,20 @@ export function getShardAssignments(context: Context): CollectionReference<Shard
   return getCollection(context.firestore, 'shardAssignments');
 }
 
+export function writeShardAssignment(
+  context: Context,
+  transaction: Transaction,
+  providerId: string,
+  shardIds: ShardAssignment['shardIds'],
+): void {
+  const reference = getShardAssignments(context).doc(providerId);
+  if (Object.keys(shardIds).length > 0) {
+    transaction.set(reference, {shardIds});
+  } else {
+    transaction.delete(reference);
+  }
+}
+
 export function createShardId(indexKey: string, shardNumber: number): string {
   return `${indexKey}_${shardNumber}`;
 }
@@ -60,14 +75,19 @@ export function createShard(indexKey: string, rows: IndexRow[]): WithFieldValue<
   };
 }
 
+export function parseRows({rowsJson}: Shard): IndexRow[] {
+  return JSON.parse(rowsJson) as IndexRow[];
+}
+
+/** Includes the comma that separates the row from the next one. */
 export function measureRowByteCount(row: IndexRow): number {
-  return Buffer.byteLength(JSON.stringify(row));
+  return Buffer.byteLength(`${JSON.stringify(row)},`);
 }
 
 /** Returns the provider's row for each index that must list it, by index key. */
-export function createIndexRows(provider: ProviderProfile): Map<string, IndexRow> {
+export function createIndexRows(provider: ProviderProfile | null): Map<string, IndexRow> {
   const rows = new Map<string, IndexRow>();
-  if (provider.status === 'Verified') {
+  if (provider?.status === 'Verified') {
     rows.set(getNameIndexKey(provider.cityId), encodeNameEntry(createNameEntry(provider)));
     const listingRow = encodeListingEntry(createListingEntry(provider));
     for (const groupId of provider.groupIds) {
