@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MINUTE_MS} from '../time/durations';
 
 export const MEDIA_KINDS = ['profile', 'portfolio', 'identity', 'license'] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
@@ -11,6 +12,8 @@ export const IMAGE_JPEG_QUALITY = 0.8;
 export const IMAGE_CONTENT_TYPE = 'image/jpeg';
 export const MAX_IMAGE_BYTE_COUNT = 5 * 1024 * 1024;
 export const MAX_UPLOAD_RETRY_COUNT = 3;
+export const UPLOAD_FORM_TTL_MS = 5 * MINUTE_MS;
+export const SIGNED_URL_TTL_MS = 5 * MINUTE_MS;
 
 /** A file key is `<kind>/<random id>`. */
 export const fileKeySchema = z.string().regex(/^[a-z]{1,16}\/[\w-]{1,64}$/);
@@ -19,4 +22,8 @@ export const fileKeySchema = z.string().regex(/^[a-z]{1,16}\/[\w-]{1,64}$/);
 export interface UploadForm {
   url: string;
   fields: Record<string, string>;
+}
+
+export function isFileKeyOfKind(fileKey: string, kind: MediaKind): boolean {
+  return fileKey.startsWith(`${kind}/`);
 }

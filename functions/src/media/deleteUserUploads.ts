@@ -1,0 +1,24 @@
+import pMap from 'p-map';
+import type {Context} from '../core/context';
+import {getUploads} from './uploads';
+
+const CONCURRENCY = 10;
+
+/** Deletes every object that `userId` uploaded. A record outlives its object, so a retry is safe. */
+export async function deleteUserUploads(context: Context, userId: string): Promise<void> {
+  const uploads = await getUploads(context).where('userId', '==', userId).get();
+  await pMap(
+    uploads.docs,
+    async snapshot => {
+      const {fileKey, state} = snapshot.data();
+      if (state === 'Pending' && !(await context.objectStorage.hasObject(fileKey))) {
+        // The transfer may be in progress. An ownerless record lets the scheduled job delete it.
+        await snapshot.ref.update({userId: null});
+        return;
+      }
+      await context.objectStorage.deleteObject(fileKey);
+      await snapshot.ref.delete();
+    },
+    {concurrency: CONCURRENCY},
+  );
+}
