@@ -1,53 +1,54 @@
 import type {Category} from '../models';
+import {APPLIANCES} from './appliances';
+import {BEAUTY} from './beauty';
+import {BUILDING_SERVICES} from './buildingServices';
+import {CARE} from './care';
+import {CARPENTRY} from './carpentry';
+import {CLEANING} from './cleaning';
+import {COMPUTERS} from './computers';
+import {CONSTRUCTION} from './construction';
+import {COOLING} from './cooling';
+import {DECORATION} from './decoration';
+import {flattenGroup} from './definition';
+import {DOORS_WINDOWS} from './doorsWindows';
+import {ELECTRICAL} from './electrical';
+import {EVENTS} from './events';
+import {GARDENING} from './gardening';
+import {HEATING} from './heating';
+import {MOVING} from './moving';
+import {MUSIC} from './music';
+import {PEST_CONTROL} from './pestControl';
+import {PETS} from './pets';
+import {PLUMBING} from './plumbing';
+import {SECURITY} from './security';
+import {SEWING} from './sewing';
+import {TUTORING} from './tutoring';
+import {VEHICLES} from './vehicles';
 
+/** The shipped catalogue in display order: each group, followed by its skills. */
 export const CATEGORIES: Category[] = [
-  {
-    id: 'plumbing',
-    name: {fa: 'لوله‌کشی', en: 'Plumbing'},
-    synonyms: [],
-    parentId: null,
-    iconKey: 'pipe-wrench',
-  },
-  {
-    id: 'faucet-installation',
-    name: {fa: 'نصب شیرآلات', en: 'Faucet installation'},
-    synonyms: [],
-    parentId: 'plumbing',
-    iconKey: 'faucet',
-  },
-  {
-    id: 'drain-unblocking',
-    name: {fa: 'لوله‌بازکنی', en: 'Drain unblocking'},
-    synonyms: [],
-    parentId: 'plumbing',
-    iconKey: 'pipe',
-  },
-  {
-    id: 'electrical',
-    name: {fa: 'برق‌کاری', en: 'Electrical'},
-    synonyms: [],
-    parentId: null,
-    iconKey: 'lightbulb-on',
-  },
-  {
-    id: 'light-installation',
-    name: {fa: 'نصب لوستر و چراغ', en: 'Light installation'},
-    synonyms: [],
-    parentId: 'electrical',
-    iconKey: 'ceiling-light',
-  },
-  {
-    id: 'heating',
-    name: {fa: 'گرمایش', en: 'Heating'},
-    synonyms: [],
-    parentId: null,
-    iconKey: 'water-boiler',
-  },
-  {
-    id: 'wall-water-heater-repair',
-    name: {fa: 'تعمیر آبگرمکن دیواری', en: 'Wall water heater repair'},
-    synonyms: [],
-    parentId: 'heating',
-    iconKey: 'water-boiler',
-  },
-];
+  CLEANING,
+  PLUMBING,
+  ELECTRICAL,
+  COOLING,
+  HEATING,
+  APPLIANCES,
+  CARPENTRY,
+  GARDENING,
+  CONSTRUCTION,
+  DECORATION,
+  DOORS_WINDOWS,
+  MOVING,
+  COMPUTERS,
+  VEHICLES,
+  TUTORING,
+  MUSIC,
+  PEST_CONTROL,
+  SECURITY,
+  BUILDING_SERVICES,
+  CARE,
+  BEAUTY,
+  EVENTS,
+  SEWING,
+  PETS,
+].flatMap(flattenGroup);
