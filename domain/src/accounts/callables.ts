@@ -1,3 +1,28 @@
-export const ACCOUNT_CALLABLE_SCHEMAS = {};
+import {z} from 'zod';
+import {LANGUAGES} from '../language';
+import {createTextSchema, mobileNumberSchema} from '../schemas';
+import {DISPLAY_NAME_LENGTH} from './models';
+import {signInCodeSchema} from './signInCode';
 
-export type AccountCallableResults = object;
+export const displayNameSchema = createTextSchema(DISPLAY_NAME_LENGTH);
+
+export const ACCOUNT_CALLABLE_SCHEMAS = {
+  requestCode: z.object({
+    phone: mobileNumberSchema,
+    /** The language of the SMS and of a new account; Persian by default. */
+    language: z.enum(LANGUAGES).nullish(),
+  }),
+  verifyCode: z.object({
+    phone: mobileNumberSchema,
+    code: signInCodeSchema,
+    /** Ignored when the account already has a name. */
+    displayName: displayNameSchema.nullish(),
+  }),
+};
+
+export interface AccountCallableResults {
+  /** Durations instead of times, because the phone's clock may be wrong. */
+  requestCode: {resendAfterMs: number; expiresAfterMs: number};
+  /** A null `displayName` means that the name step comes next. */
+  verifyCode: {token: string; userId: string; displayName: string | null};
+}

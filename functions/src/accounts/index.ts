@@ -1,1 +1,4 @@
-export const ACCOUNT_CALLABLES = {};
+import {requestCode} from './requestCode';
+import {verifyCode} from './verifyCode';
+
+export const ACCOUNT_CALLABLES = {requestCode, verifyCode};

@@ -1,0 +1,55 @@
+import {randomUUID} from 'node:crypto';
+import type {User} from '@havali/domain';
+import type {DocumentReference} from 'firebase-admin/firestore';
+import {getCollection} from '../core/collections';
+import {computeKeyedHash, type Context} from '../core/context';
+
+/** Enforces one account per phone number, since Firestore has no unique constraint. */
+export interface PhoneAccount {
+  userId: string;
+}
+
+type Registration = Pick<User, 'phone' | 'displayName' | 'language'>;
+
+export function getPhoneAccountReference(
+  context: Context,
+  phone: string,
+): DocumentReference<PhoneAccount> {
+  return getCollection<PhoneAccount>(context.firestore, 'phoneAccounts').doc(
+    computeKeyedHash(context, 'phoneAccount', phone),
+  );
+}
+
+function buildUser(context: Context, registration: Registration): User {
+  return {
+    ...registration,
+    id: randomUUID(),
+    cityId: null,
+    isProviderMode: false,
+    areNotificationsEnabled: true,
+    pushToken: null,
+    savedProviderIds: [],
+    unreadSupportCount: 0,
+    providerId: null,
+    createdAt: context.clock.now(),
+  };
+}
+
+/** An existing account takes `registration.displayName` only if it has no name yet. */
+export function findOrCreateUser(context: Context, registration: Registration): Promise<User> {
+  const {users} = context.collections;
+  const accountReference = getPhoneAccountReference(context, registration.phone);
+  return context.firestore.runTransaction(async transaction => {
+    const account = (await transaction.get(accountReference)).data();
+    const existingUser = account && (await transaction.get(users.doc(account.userId))).data();
+    if (existingUser) {
+      const displayName = existingUser.displayName ?? registration.displayName;
+      transaction.update(users.doc(existingUser.id), {displayName});
+      return {...existingUser, displayName};
+    }
+    const user = buildUser(context, registration);
+    transaction.create(users.doc(user.id), user);
+    transaction.set(accountReference, {userId: user.id});
+    return user;
+  });
+}
