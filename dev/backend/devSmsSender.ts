@@ -1,3 +1,8 @@
-import {FakeSmsSender} from '../fakes/FakeSmsSender';
+import {createHttpSmsSender} from '../../functions/src/sms/httpSmsSender';
+import {DEV_SERVER_URL} from '../ports';
 
-export const devSmsSender = new FakeSmsSender();
+/** The production adapter, pointed at the dev server's SMS inbox. */
+export const devSmsSender = createHttpSmsSender(() => ({
+  url: `${DEV_SERVER_URL}/sms`,
+  apiKey: 'development-key',
+}));
