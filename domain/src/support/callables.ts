@@ -1,3 +1,26 @@
-export const SUPPORT_CALLABLE_SCHEMAS = {};
+import {z} from 'zod';
+import type {User} from '../accounts/models';
+import {createTextSchema, emptyInputSchema, epochMsSchema, idSchema} from '../schemas';
+import {SUPPORT_MESSAGE_LENGTH, type SupportMessage, type SupportThread} from './models';
 
-export type SupportCallableResults = object;
+export const supportTextSchema = createTextSchema(SUPPORT_MESSAGE_LENGTH);
+
+export const SUPPORT_CALLABLE_SCHEMAS = {
+  sendSupportMessage: z.object({id: idSchema, text: supportTextSchema}),
+  listSupportThreads: emptyInputSchema,
+  listSupportMessages: z.object({
+    userId: idSchema,
+    /** The first `sentAt` of a page selects the page before it. */
+    sentBefore: epochMsSchema.nullish(),
+  }),
+  replyToSupportThread: z.object({id: idSchema, userId: idSchema, text: supportTextSchema}),
+};
+
+export interface SupportCallableResults {
+  sendSupportMessage: SupportMessage;
+  /** Threads that await a reply first, then newest first. */
+  listSupportThreads: (SupportThread & Pick<User, 'displayName'>)[];
+  /** The latest page, oldest first. */
+  listSupportMessages: SupportMessage[];
+  replyToSupportThread: SupportMessage;
+}

@@ -9,3 +9,12 @@ export interface SupportMessage {
   text: string;
   sentAt: EpochMs;
 }
+
+/** The server-only summary of one user's messages. The document id is the user's id. */
+export interface SupportThread {
+  userId: string;
+  lastText: string;
+  lastSentAt: EpochMs;
+  /** True while the last message is the user's. */
+  isAwaitingReply: boolean;
+}

@@ -1,1 +1,11 @@
-export const SUPPORT_CALLABLES = {};
+import {listSupportMessages} from './listSupportMessages';
+import {listSupportThreads} from './listSupportThreads';
+import {replyToSupportThread} from './replyToSupportThread';
+import {sendSupportMessage} from './sendSupportMessage';
+
+export const SUPPORT_CALLABLES = {
+  listSupportMessages,
+  listSupportThreads,
+  replyToSupportThread,
+  sendSupportMessage,
+};
