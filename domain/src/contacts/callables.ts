@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import {epochMsSchema, idSchema} from '../schemas';
+import {createIdListSchema, epochMsSchema, idSchema} from '../schemas';
+import {CLAIMED_CONTACT_EVENT_COUNT} from './models';
 
 export const CONTACT_CALLABLE_SCHEMAS = {
   logContactEvent: z.object({
@@ -9,8 +10,10 @@ export const CONTACT_CALLABLE_SCHEMAS = {
     installationId: idSchema,
     at: epochMsSchema,
   }),
+  claimContactEvents: z.object({ids: createIdListSchema(CLAIMED_CONTACT_EVENT_COUNT)}),
 };
 
 export interface ContactCallableResults {
   logContactEvent: void;
+  claimContactEvents: void;
 }

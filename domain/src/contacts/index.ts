@@ -1,2 +1,3 @@
 export * from './callables';
+export * from './callStatistics';
 export * from './models';

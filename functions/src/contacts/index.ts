@@ -1,3 +1,4 @@
+import {claimContactEvents} from './claimContactEvents';
 import {logContactEvent} from './logContactEvent';
 
-export const CONTACT_CALLABLES = {logContactEvent};
+export const CONTACT_CALLABLES = {claimContactEvents, logContactEvent};

@@ -13,7 +13,7 @@ describe('logContactEvent', () => {
     await logContactEvent(context, GUEST_CALLER, INPUT);
 
     expect(await readDocuments(context.collections.contactEvents)).toEqual([
-      {id: 'call-1', customerId: null, providerId: 'provider-1', at: 1000},
+      {id: 'call-1', customerId: null, providerId: 'provider-1', at: 1000, isClaimable: true},
     ]);
   });
 });
