@@ -1,15 +1,17 @@
 import {writeAuditEntry} from '../core/auditLog';
 import {defineAdminCallable} from '../core/callable';
 import {requireData} from '../core/collections';
+import {runRatingTransaction} from '../reviews/ratingTransaction';
 import {saveReview} from '../reviews/saveReview';
 
 export const setReviewHidden = defineAdminCallable(
   'setReviewHidden',
-  (context, admin, {reviewId, hidden}) =>
-    context.firestore.runTransaction(async transaction => {
-      const {providers, reviews} = context.collections;
+  async (context, admin, {reviewId, hidden}) => {
+    const {providers, reviews} = context.collections;
+    const {providerId} = requireData(await reviews.doc(reviewId).get());
+    await runRatingTransaction(context, providerId, async transaction => {
       const review = requireData(await transaction.get(reviews.doc(reviewId)));
-      const provider = requireData(await transaction.get(providers.doc(review.providerId)));
+      const provider = requireData(await transaction.get(providers.doc(providerId)));
       await saveReview(context, transaction, provider, review, {...review, hidden});
       await writeAuditEntry(
         context,
@@ -21,5 +23,6 @@ export const setReviewHidden = defineAdminCallable(
         },
         transaction,
       );
-    }),
+    });
+  },
 );

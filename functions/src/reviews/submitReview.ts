@@ -7,6 +7,7 @@ import type {Context} from '../core/context';
 import {consumeRateLimit, type RateLimit} from '../core/rateLimit';
 import {findReviewByPhone, getAuthorshipReference} from './authorships';
 import {getRefusalReason, readContactHistory} from './eligibility';
+import {runRatingTransaction} from './ratingTransaction';
 import {saveReview} from './saveReview';
 
 const REVIEW_RATE_LIMIT: RateLimit = {name: 'reviewsPerUser', maxCount: 20, windowMs: DAY_MS};
@@ -45,7 +46,7 @@ export const submitReview = defineUserCallable('submitReview', async (context, u
     hasDoneFollowUp: history.hasDoneFollowUp,
   };
 
-  return context.firestore.runTransaction(async transaction => {
+  return runRatingTransaction(context, providerId, async transaction => {
     await requireUser(context, user.id, transaction);
     const previous = await findReviewByPhone(context, transaction, providerId, user);
     const provider = requireData(
