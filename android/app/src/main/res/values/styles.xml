@@ -1,0 +1,13 @@
+<resources xmlns:tools="http://schemas.android.com/tools">
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <!-- Tints the time picker, the text cursor and the selection handles. -->
+        <item name="colorAccent">@color/primary</item>
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- The app has its own dark theme, which automatic inversion would corrupt. -->
+        <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
+        <!-- Visible until the first React frame covers it. -->
+        <item name="android:windowBackground">@drawable/splash_screen</item>
+        <item name="android:windowSplashScreenAnimatedIcon" tools:targetApi="31">@drawable/splash_logo</item>
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/splash_background</item>
+    </style>
+</resources>
