@@ -4,27 +4,20 @@ import {
   listAllowedActions,
   type FollowUp,
 } from '@havali/domain';
-import type {DocumentReference} from 'firebase-admin/firestore';
+import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
-import {sweepDocuments} from '../core/scheduledJob';
 import {notifyParty} from './notifyParty';
 import {saveFollowUp} from './saveFollowUp';
+import {sweepFollowUps} from './sweepFollowUps';
 
-async function cancelWithNotice(
-  context: Context,
-  reference: DocumentReference<FollowUp>,
-): Promise<void> {
-  await context.firestore.runTransaction(async transaction => {
-    const followUp = (await transaction.get(reference)).data();
-    const now = context.clock.now();
-    if (!followUp || !listAllowedActions(followUp, 'customer', now).includes('cancel')) {
-      return;
-    }
-    saveFollowUp(context, transaction, {...followUp, state: 'Cancelled'});
-    for (const role of FOLLOW_UP_ROLES) {
-      notifyParty(context, transaction, followUp, role, 'followUpCancelled');
-    }
-  });
+function cancelWithNotice(context: Context, transaction: Transaction, followUp: FollowUp): void {
+  if (!listAllowedActions(followUp, 'customer', context.clock.now()).includes('cancel')) {
+    return;
+  }
+  saveFollowUp(context, transaction, {...followUp, state: 'Cancelled'});
+  for (const role of FOLLOW_UP_ROLES) {
+    notifyParty(context, transaction, followUp, role, 'followUpCancelled');
+  }
 }
 
 /**
@@ -40,12 +33,8 @@ export async function cancelOpenFollowUps(
     'providerId' in party
       ? openFollowUps.where('providerId', '==', party.providerId)
       : openFollowUps.where('customerId', '==', party.customerId);
-
-  const errors: unknown[] = [];
-  await sweepDocuments(query, ({ref}) =>
-    cancelWithNotice(context, ref).catch(error => errors.push(error)),
-  );
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `Failed to cancel ${errors.length} open follow-ups`);
+  const failureCount = await sweepFollowUps(context, query, cancelWithNotice);
+  if (failureCount > 0) {
+    throw new Error(`Failed to cancel ${failureCount} open follow-ups`);
   }
 }

@@ -1,3 +1,26 @@
-export const FOLLOW_UP_CALLABLES = {};
+import {createFollowUp} from './createFollowUp';
+import {dispatchReminders} from './dispatchReminders';
+import {editFollowUp} from './editFollowUp';
+import {expireFollowUps} from './expireFollowUps';
+import {
+  acknowledgeTimeChange,
+  cancelFollowUp,
+  confirmFollowUp,
+  declineFollowUp,
+  markFollowUpDone,
+} from './transitions';
 
-export const FOLLOW_UP_JOBS = {};
+export const FOLLOW_UP_CALLABLES = {
+  createFollowUp,
+  editFollowUp,
+  confirmFollowUp,
+  declineFollowUp,
+  cancelFollowUp,
+  markFollowUpDone,
+  acknowledgeTimeChange,
+};
+
+export const FOLLOW_UP_JOBS = {
+  dispatchReminders: {schedule: 'every 1 minutes', run: dispatchReminders},
+  expireFollowUps: {schedule: 'every 1 minutes', run: expireFollowUps},
+};

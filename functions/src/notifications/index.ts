@@ -1,3 +1,9 @@
-export const NOTIFICATION_CALLABLES = {};
+import {acknowledgeNotifications} from './acknowledgeNotifications';
+import {reportAlarms} from './alarmReports';
+import {sendFallbackSms} from './sendFallbackSms';
 
-export const NOTIFICATION_JOBS = {};
+export const NOTIFICATION_CALLABLES = {acknowledgeNotifications, reportAlarms};
+
+export const NOTIFICATION_JOBS = {
+  sendFallbackSms: {schedule: 'every 1 minutes', run: sendFallbackSms},
+};

@@ -1,0 +1,54 @@
+import {defineUserCallable} from '../core/callable';
+import {requireDisplayName, requireUser} from '../core/caller';
+import {consumeRateLimit} from '../core/rateLimit';
+import {FOLLOW_UP_CHANGE_LIMIT} from './changeRateLimit';
+import {applyFollowUpEdit} from './editFollowUp';
+import {assertValidSchedule, requireAvailableProvider} from './guards';
+import {notifyParty} from './notifyParty';
+import {saveFollowUp} from './saveFollowUp';
+
+const FIRST_REVISION = 1;
+
+/**
+ * A repeated `id` is an edit of the first revision. A retry thus changes nothing, and a form that
+ * was corrected after a lost response keeps its corrections.
+ */
+export const createFollowUp = defineUserCallable(
+  'createFollowUp',
+  async (context, user, {id, providerId, ...values}) => {
+    await consumeRateLimit(context, FOLLOW_UP_CHANGE_LIMIT, user.phone);
+    await context.firestore.runTransaction(async transaction => {
+      const customer = await requireUser(context, user.id, transaction);
+      const existingFollowUp = (
+        await transaction.get(context.collections.followUps.doc(id))
+      ).data();
+      if (existingFollowUp) {
+        const edit = {customer, revision: FIRST_REVISION, values};
+        await applyFollowUpEdit(context, transaction, existingFollowUp, edit);
+        return;
+      }
+
+      const now = context.clock.now();
+      assertValidSchedule(values.scheduledAt, now);
+      const provider = await requireAvailableProvider(context, transaction, providerId, customer);
+      const followUp = saveFollowUp(context, transaction, {
+        ...values,
+        id,
+        customerId: customer.id,
+        customerName: requireDisplayName(customer),
+        customerPhone: customer.phone,
+        providerId,
+        providerUserId: provider.userId,
+        providerName: provider.displayName,
+        providerPhone: provider.contactPhone,
+        providerPhotoKey: provider.photoKey,
+        state: 'Pending',
+        revision: FIRST_REVISION,
+        isTimeChanged: false,
+        createdAt: now,
+        updatedAt: now,
+      });
+      notifyParty(context, transaction, followUp, 'provider', 'followUpRequested');
+    });
+  },
+);
