@@ -1,3 +1,13 @@
-export const MEDIA_CALLABLE_SCHEMAS = {};
+import {z} from 'zod';
+import {MEDIA_KINDS, fileKeySchema, type UploadForm} from './models';
 
-export type MediaCallableResults = object;
+export const MEDIA_CALLABLE_SCHEMAS = {
+  createUpload: z.object({kind: z.enum(MEDIA_KINDS)}),
+  createOwnImageUrl: z.object({fileKey: fileKeySchema}),
+};
+
+export interface MediaCallableResults {
+  createUpload: {fileKey: string; form: UploadForm};
+  /** Valid for SIGNED_URL_TTL_MS. */
+  createOwnImageUrl: {url: string};
+}

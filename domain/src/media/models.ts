@@ -27,3 +27,7 @@ export interface UploadForm {
 export function isFileKeyOfKind(fileKey: string, kind: MediaKind): boolean {
   return fileKey.startsWith(`${kind}/`);
 }
+
+export function isPublicFileKey(fileKey: string): boolean {
+  return PUBLIC_MEDIA_KINDS.some(kind => isFileKeyOfKind(fileKey, kind));
+}

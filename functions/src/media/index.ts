@@ -1,3 +1,7 @@
-export const MEDIA_CALLABLES = {};
+import {createOwnImageUrl} from './createOwnImageUrl';
+import {createUpload} from './createUpload';
+import {deleteUnusedUploads} from './deleteUnusedUploads';
 
-export const MEDIA_JOBS = {};
+export const MEDIA_CALLABLES = {createOwnImageUrl, createUpload};
+
+export const MEDIA_JOBS = {deleteUnusedUploads};
