@@ -1,3 +1,41 @@
-export const PROVIDER_CALLABLE_SCHEMAS = {};
+import {z} from 'zod';
+import {fileKeySchema} from '../media/models';
+import {createIdListSchema, idSchema} from '../schemas';
+import {MAX_PORTFOLIO_ITEM_COUNT} from './models';
+import {
+  availabilitySchema,
+  licenseFormSchema,
+  portfolioCaptionSchema,
+  providerProfileSchema,
+  providerRegistrationSchema,
+} from './schemas';
 
-export type ProviderCallableResults = object;
+export const PROVIDER_CALLABLE_SCHEMAS = {
+  registerProvider: providerRegistrationSchema.extend({id: idSchema}),
+  updateProviderProfile: providerProfileSchema,
+  submitIdentityDocument: z.object({id: idSchema, fileKey: fileKeySchema}),
+  updateAvailability: availabilitySchema,
+  addPortfolioItem: z.object({
+    id: idSchema,
+    imageKey: fileKeySchema,
+    caption: portfolioCaptionSchema,
+  }),
+  updatePortfolioCaption: z.object({id: idSchema, caption: portfolioCaptionSchema}),
+  reorderPortfolio: z.object({ids: createIdListSchema({min: 1, max: MAX_PORTFOLIO_ITEM_COUNT})}),
+  deletePortfolioItem: z.object({id: idSchema}),
+  addLicense: licenseFormSchema.extend({id: idSchema}),
+  deleteLicense: z.object({id: idSchema}),
+};
+
+export interface ProviderCallableResults {
+  registerProvider: void;
+  updateProviderProfile: {hasPendingChange: boolean};
+  submitIdentityDocument: void;
+  updateAvailability: void;
+  addPortfolioItem: void;
+  updatePortfolioCaption: void;
+  reorderPortfolio: void;
+  deletePortfolioItem: void;
+  addLicense: void;
+  deleteLicense: void;
+}

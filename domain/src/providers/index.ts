@@ -1,3 +1,4 @@
 export * from './availability';
 export * from './callables';
 export * from './models';
+export * from './schemas';

@@ -83,12 +83,30 @@ export interface PortfolioItem {
   order: number;
 }
 
-/** A Verified provider's edit that awaits approval. The document id is the provider's id. */
+/** The fields that an admin compares with the identity document. */
+export const REVIEWED_FIELD_NAMES = ['displayName', 'photoKey', 'contactPhone'] as const;
+
+export type ReviewedFields = Pick<ProviderProfile, (typeof REVIEWED_FIELD_NAMES)[number]>;
+
+/** An edit of reviewed fields that awaits approval. The document id is the provider's id. */
 export interface ProfileChange {
   providerId: string;
   userId: string;
-  fields: Partial<Pick<ProviderProfile, 'displayName' | 'photoKey' | 'contactPhone'>>;
+  fields: Partial<ReviewedFields>;
   status: Exclude<ApprovalStatus, 'Approved'>;
   rejectReason: string | null;
   createdAt: EpochMs;
+}
+
+/** Suspended counts, because reinstatement restores the badge without a new identity check. */
+export function requiresChangeApproval(status: ProviderStatus): boolean {
+  return status === 'Verified' || status === 'Suspended';
+}
+
+export function pickReviewedFields({
+  displayName,
+  photoKey,
+  contactPhone,
+}: ReviewedFields): ReviewedFields {
+  return {displayName, photoKey, contactPhone};
 }

@@ -1,1 +1,24 @@
-export const PROVIDER_CALLABLES = {};
+import {addLicense, deleteLicense} from './licenses';
+import {
+  addPortfolioItem,
+  deletePortfolioItem,
+  reorderPortfolio,
+  updatePortfolioCaption,
+} from './portfolio';
+import {registerProvider} from './registerProvider';
+import {submitIdentityDocument} from './submitIdentityDocument';
+import {updateAvailability} from './updateAvailability';
+import {updateProviderProfile} from './updateProviderProfile';
+
+export const PROVIDER_CALLABLES = {
+  addLicense,
+  addPortfolioItem,
+  deleteLicense,
+  deletePortfolioItem,
+  registerProvider,
+  reorderPortfolio,
+  submitIdentityDocument,
+  updateAvailability,
+  updatePortfolioCaption,
+  updateProviderProfile,
+};

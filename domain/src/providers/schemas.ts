@@ -1,0 +1,61 @@
+import {z} from 'zod';
+import {displayNameSchema} from '../accounts/callables';
+import {fileKeySchema} from '../media/models';
+import {
+  contactNumberSchema,
+  coordinatesSchema,
+  createIdListSchema,
+  createRuleOptions,
+  createTextSchema,
+  idSchema,
+} from '../schemas';
+import {WORKING_HOURS_DAY_COUNT} from './availability';
+import {
+  LICENSE_TITLE_LENGTH,
+  PORTFOLIO_CAPTION_LENGTH,
+  PROVIDER_DESCRIPTION_LENGTH,
+  PROVIDER_SKILL_COUNT,
+  SERVICE_AREA_COUNT,
+} from './models';
+
+/** The `closesAt` of a day that ends at midnight. */
+export const END_OF_DAY_MINUTE = 1440;
+
+/** The fields of the wizard and of Edit profile. A step validates a `pick` of them. */
+export const providerProfileSchema = z.object({
+  categoryIds: createIdListSchema(PROVIDER_SKILL_COUNT),
+  cityId: idSchema,
+  baseDistrictId: idSchema,
+  districts: createIdListSchema(SERVICE_AREA_COUNT),
+  /** The phone's position; null selects the base district's centre, if it has one. */
+  position: coordinatesSchema.nullable(),
+  displayName: displayNameSchema,
+  description: createTextSchema(PROVIDER_DESCRIPTION_LENGTH),
+  photoKey: fileKeySchema,
+  contactPhone: contactNumberSchema,
+});
+
+export type ProviderProfileFields = z.output<typeof providerProfileSchema>;
+
+export const providerRegistrationSchema = providerProfileSchema.extend({
+  identityFileKey: fileKeySchema,
+});
+
+export const dailyHoursSchema = z
+  .object({
+    opensAt: z.int().min(0).lt(END_OF_DAY_MINUTE),
+    closesAt: z.int().min(0).max(END_OF_DAY_MINUTE),
+  })
+  .refine(({opensAt, closesAt}) => opensAt !== closesAt, createRuleOptions('distinctTimes'));
+
+export const availabilitySchema = z.object({
+  workingHours: z.array(dailyHoursSchema.nullable()).length(WORKING_HOURS_DAY_COUNT).nullable(),
+  isAway: z.boolean(),
+});
+
+export const portfolioCaptionSchema = createTextSchema(PORTFOLIO_CAPTION_LENGTH);
+
+export const licenseFormSchema = z.object({
+  title: createTextSchema(LICENSE_TITLE_LENGTH),
+  fileKey: fileKeySchema,
+});

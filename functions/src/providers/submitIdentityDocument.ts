@@ -1,0 +1,47 @@
+import {AppError} from '@havali/domain';
+import {defineUserCallable} from '../core/callable';
+import {saveProvider} from '../listings/saveProvider';
+import {attachUpload, releaseUpload, requirePendingUpload} from '../media/uploads';
+import {readOwnDocument, runProviderTransaction} from './ownership';
+import {createPendingDocument} from './pendingDocument';
+
+/** Replaces a Rejected provider's document, so a provider always has one. Idempotent on `id`. */
+export const submitIdentityDocument = defineUserCallable(
+  'submitIdentityDocument',
+  (context, user, {id, fileKey}) =>
+    runProviderTransaction(context, user, async (transaction, provider) => {
+      const {identityDocuments} = context.collections;
+      if (await readOwnDocument(transaction, provider, identityDocuments.doc(id))) {
+        return;
+      }
+      if (provider.status !== 'Rejected') {
+        throw new AppError(
+          'invalidState',
+          `Provider status must be Rejected; it is ${provider.status}`,
+        );
+      }
+      await requirePendingUpload(context, transaction, {
+        userId: user.id,
+        kind: 'identity',
+        fileKey,
+      });
+      const previousDocuments = await transaction.get(
+        identityDocuments.where('providerId', '==', provider.id),
+      );
+
+      await saveProvider(context, transaction, provider, {
+        ...provider,
+        status: 'PendingVerification',
+        statusReason: null,
+      });
+      for (const document of previousDocuments.docs) {
+        transaction.delete(document.ref);
+        releaseUpload(context, transaction, user.id, document.data().fileKey);
+      }
+      transaction.create(
+        identityDocuments.doc(id),
+        createPendingDocument(context, provider, {id, fileKey}),
+      );
+      attachUpload(context, transaction, fileKey);
+    }),
+);
