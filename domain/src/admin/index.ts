@@ -1,1 +1,2 @@
 export * from './callables';
+export * from './models';

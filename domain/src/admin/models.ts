@@ -1,0 +1,33 @@
+import type {ReviewedFields} from '../providers/models';
+import type {EpochMs} from '../time/durations';
+
+export const DECISION_REASON_LENGTH = {min: 3, max: 300};
+export const CATALOG_NAME_LENGTH = {min: 1, max: 60};
+export const CITY_DISTRICT_COUNT = {min: 1, max: 1000};
+
+export const DOCUMENT_KINDS = ['identity', 'license'] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+/**
+ * A `fingerprint` identifies the reviewed fields as listed. A decision must repeat it, and is
+ * refused with `staleRevision` if the provider has edited them since.
+ */
+export type ApprovalDetails =
+  | {kind: 'identity'; fingerprint: string}
+  | {kind: 'license'; title: string}
+  | {
+      kind: 'profileChange';
+      fingerprint: string;
+      fields: Partial<ReviewedFields>;
+      /** The approved document, against which the admin checks the new values. */
+      identityDocumentId: string | null;
+    };
+
+export type PendingApproval = ApprovalDetails & {
+  /** The `id` parameter of the matching decision. */
+  id: string;
+  providerId: string;
+  /** The provider's live values. */
+  provider: ReviewedFields;
+  createdAt: EpochMs;
+};

@@ -1,0 +1,118 @@
+import {
+  AppError,
+  type ApprovalDecision,
+  type ApprovalStatus,
+  type IdentityDocument,
+} from '@havali/domain';
+import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
+import {defineAdminCallable} from '../core/callable';
+import {requireData} from '../core/collections';
+import {saveProvider} from '../listings/saveProvider';
+import {releaseUpload} from '../media/uploads';
+import {requireFingerprint} from './fingerprint';
+import {recordProviderAction} from './recordProviderAction';
+import {requireProvider} from './requireProvider';
+
+async function requirePendingSubmission<Data extends {status: ApprovalStatus}>(
+  transaction: Transaction,
+  reference: DocumentReference<Data>,
+): Promise<Data> {
+  const submission = requireData(await transaction.get(reference));
+  if (submission.status !== 'Pending') {
+    throw new AppError(
+      'invalidState',
+      `Document ${reference.path} is already ${submission.status}`,
+    );
+  }
+  return submission;
+}
+
+function getDecisionFields(
+  decision: ApprovalDecision,
+): Pick<IdentityDocument, 'status' | 'rejectReason'> {
+  return {
+    status: decision.status,
+    rejectReason: decision.status === 'Rejected' ? decision.reason : null,
+  };
+}
+
+export const decideIdentityDocument = defineAdminCallable(
+  'decideIdentityDocument',
+  (context, admin, {id, fingerprint, decision}) =>
+    context.firestore.runTransaction(async transaction => {
+      const reference = context.collections.identityDocuments.doc(id);
+      const {providerId} = await requirePendingSubmission(transaction, reference);
+      const provider = await requireProvider(context, transaction, providerId);
+      requireFingerprint(provider, fingerprint);
+
+      const isApproved = decision.status === 'Approved';
+      const decisionFields = getDecisionFields(decision);
+      await saveProvider(context, transaction, provider, {
+        ...provider,
+        status: isApproved ? 'Verified' : 'Rejected',
+        statusReason: decisionFields.rejectReason,
+      });
+      transaction.update(reference, decisionFields);
+      await recordProviderAction(context, transaction, {
+        admin,
+        provider,
+        action: 'decideIdentityDocument',
+        details: {documentId: id, status: decision.status},
+        notificationKind: isApproved ? 'identityApproved' : 'identityRejected',
+      });
+    }),
+);
+
+export const decideLicense = defineAdminCallable(
+  'decideLicense',
+  (context, admin, {id, decision}) =>
+    context.firestore.runTransaction(async transaction => {
+      const reference = context.collections.licenses.doc(id);
+      const {providerId} = await requirePendingSubmission(transaction, reference);
+      const provider = await requireProvider(context, transaction, providerId);
+
+      const {status} = decision;
+      const licenses =
+        status === 'Approved'
+          ? provider.licenses.map(summary => (summary.id === id ? {...summary, status} : summary))
+          : provider.licenses.filter(summary => summary.id !== id);
+      await saveProvider(context, transaction, provider, {...provider, licenses});
+      transaction.update(reference, getDecisionFields(decision));
+      await recordProviderAction(context, transaction, {
+        admin,
+        provider,
+        action: 'decideLicense',
+        details: {licenseId: id, status},
+        notificationKind: status === 'Approved' ? 'licenseApproved' : 'licenseRejected',
+      });
+    }),
+);
+
+export const decideProfileChange = defineAdminCallable(
+  'decideProfileChange',
+  (context, admin, {id, fingerprint, decision}) =>
+    context.firestore.runTransaction(async transaction => {
+      const reference = context.collections.profileChanges.doc(id);
+      const {providerId, fields} = await requirePendingSubmission(transaction, reference);
+      const provider = await requireProvider(context, transaction, providerId);
+      requireFingerprint(fields, fingerprint);
+
+      const isApproved = decision.status === 'Approved';
+      if (isApproved) {
+        await saveProvider(context, transaction, provider, {...provider, ...fields});
+        transaction.delete(reference);
+        if (fields.photoKey) {
+          releaseUpload(context, transaction, provider.userId, provider.photoKey);
+        }
+      } else {
+        transaction.update(reference, getDecisionFields(decision));
+      }
+      await recordProviderAction(context, transaction, {
+        admin,
+        provider,
+        action: 'decideProfileChange',
+        details: {status: decision.status},
+        notificationKind: isApproved ? 'profileChangeApproved' : 'profileChangeRejected',
+      });
+    }),
+);

@@ -1,0 +1,31 @@
+import type {AccountNotificationKind, ProviderProfile, User} from '@havali/domain';
+import type {Transaction} from 'firebase-admin/firestore';
+import {writeAuditEntry, type AuditEntry} from '../core/auditLog';
+import type {Context} from '../core/context';
+
+interface ProviderAction {
+  admin: User;
+  provider: ProviderProfile;
+  action: AuditEntry['action'];
+  details?: AuditEntry['details'];
+  notificationKind: AccountNotificationKind;
+}
+
+/** Audits an admin's action and notifies the provider, in the commit that applies the action. */
+export async function recordProviderAction(
+  context: Context,
+  transaction: Transaction,
+  {admin, provider, action, details, notificationKind}: ProviderAction,
+): Promise<void> {
+  context.pushSender.send(transaction, provider.userId, {kind: notificationKind});
+  await writeAuditEntry(
+    context,
+    {
+      adminId: admin.id,
+      action,
+      subjectUserId: provider.userId,
+      details: {providerId: provider.id, ...details},
+    },
+    transaction,
+  );
+}
