@@ -1,0 +1,67 @@
+import {defineSecret, defineString} from 'firebase-functions/params';
+import type {S3Config} from './media/s3ObjectStorage';
+import type {SmsGatewayConfig} from './sms/httpSmsSender';
+
+interface Parameter {
+  name: string;
+  value(): string;
+}
+
+const SMS_GATEWAY_URL = defineString('SMS_GATEWAY_URL', {
+  description: 'The URL that receives one POST per SMS',
+});
+const S3_ENDPOINT = defineString('S3_ENDPOINT', {
+  description: "The S3 server's origin, such as https://s3.example.com",
+});
+const S3_REGION = defineString('S3_REGION', {
+  description: "The bucket's region; us-east-1 for a server without regions",
+});
+const S3_BUCKET = defineString('S3_BUCKET', {description: 'The bucket that stores every image'});
+
+const HASH_SECRET = defineSecret('HASH_SECRET');
+const SMS_GATEWAY_API_KEY = defineSecret('SMS_GATEWAY_API_KEY');
+const S3_ACCESS_KEY = defineSecret('S3_ACCESS_KEY');
+const S3_SECRET_KEY = defineSecret('S3_SECRET_KEY');
+
+export const SECRETS = [HASH_SECRET, SMS_GATEWAY_API_KEY, S3_ACCESS_KEY, S3_SECRET_KEY];
+
+/** firebase-functions returns an empty string for a missing parameter. */
+function requireValue(parameter: Parameter): string {
+  const value = parameter.value().trim();
+  if (value === '') {
+    throw new Error(`Configuration parameter ${parameter.name} is not set`);
+  }
+  return value;
+}
+
+function requireUrl(parameter: Parameter): string {
+  const value = requireValue(parameter);
+  if (!/^https?:\/\//.test(value) || !URL.canParse(value)) {
+    throw new Error(`Configuration parameter ${parameter.name} must be an HTTP or HTTPS URL`);
+  }
+  return value;
+}
+
+export function getHashSecret(): string {
+  return requireValue(HASH_SECRET);
+}
+
+export function getSmsGatewayConfig(): SmsGatewayConfig {
+  return {url: requireUrl(SMS_GATEWAY_URL), apiKey: requireValue(SMS_GATEWAY_API_KEY)};
+}
+
+export function getS3Config(): S3Config {
+  return {
+    endpoint: requireUrl(S3_ENDPOINT),
+    region: requireValue(S3_REGION),
+    bucket: requireValue(S3_BUCKET),
+    accessKey: requireValue(S3_ACCESS_KEY),
+    secretKey: requireValue(S3_SECRET_KEY),
+  };
+}
+
+export function validateConfig(): void {
+  getHashSecret();
+  getSmsGatewayConfig();
+  getS3Config();
+}
