@@ -1,3 +1,13 @@
+import {writeCatalog} from '../../functions/src/admin/writeCatalog';
 import type {Context} from '../../functions/src/core/context';
+import {generateProviders} from './generateProviders';
+import {seedProviders} from './seedProviders';
 
-export async function seedDatabase(_context: Context): Promise<void> {}
+export const DIRECTORY_OPTIONS = {seed: 1, count: 2000};
+
+/** Fills an empty emulator project. Times are relative to `context.clock`. */
+export async function seedDatabase(context: Context): Promise<void> {
+  const now = context.clock.now();
+  await writeCatalog(context);
+  await seedProviders(context, generateProviders({...DIRECTORY_OPTIONS, now}));
+}

@@ -1,0 +1,32 @@
+import {SimpleFaker} from '@faker-js/faker';
+import type {ProviderProfile} from '@havali/domain';
+import type {Context} from '../../functions/src/core/context';
+import {rebuildShards} from '../../functions/src/listings/rebuildShards';
+import {generatePortfolio} from './generatePortfolio';
+import {generateReviews} from './generateReviews';
+import {createIdentityDocument, createLicenses} from './providerDocuments';
+import {createOwner} from './users';
+import {writeDocuments} from './writeDocuments';
+
+const DETAIL_SEED = 2;
+
+/** Writes `providers` with their owners, documents, portfolios, reviews and listing index rows. */
+export async function seedProviders(context: Context, providers: ProviderProfile[]): Promise<void> {
+  const {collections} = context;
+  const now = context.clock.now();
+  const random = new SimpleFaker({seed: DETAIL_SEED});
+  const identityDocuments = providers.map(provider =>
+    createIdentityDocument(random.string.uuid(), provider),
+  );
+  const portfolioItems = providers.flatMap(provider => generatePortfolio(random, provider));
+  const reviews = providers.flatMap(provider => generateReviews(random, provider, now));
+  await Promise.all([
+    writeDocuments(collections.providers, providers),
+    writeDocuments(collections.users, providers.map(createOwner)),
+    writeDocuments(collections.identityDocuments, identityDocuments),
+    writeDocuments(collections.licenses, providers.flatMap(createLicenses)),
+    writeDocuments(collections.portfolio, portfolioItems),
+    writeDocuments(collections.reviews, reviews),
+  ]);
+  await rebuildShards(context);
+}
