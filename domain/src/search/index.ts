@@ -1,1 +1,5 @@
-export const SEARCH_QUERY_LENGTH = {min: 2, max: 60};
+export {type CategoryIndex, createCategoryIndex} from './categoryIndex';
+export {searchCategories} from './categorySearch';
+export {createNameIndex, type NameIndex, searchNames} from './nameSearch';
+export {normalizeSearchText} from './normalization';
+export {SEARCH_QUERY_LENGTH} from './queryParser';

@@ -15,7 +15,7 @@ export const APPLIANCES: GroupDefinition = {
       iconKey: 'fridge',
       synonyms: {
         fa: 'یخچال‌ساز، یخچال سرد و خنک نمی‌کند، برفک، صدای یخچال، شارژ گاز یخچال، موتور یخچال، لاستیک در یخچال، نشتی یخچال، امرسان، هیمالیا',
-        en: 'fridge, fridge not cooling, fridge not cold, fridge leak, noisy fridge, compressor',
+        en: 'fridge, fridge not cooling, fridge not cold, fridge leak, noisy fridge, compressor, yakhchal',
       },
     },
     {
@@ -51,7 +51,7 @@ export const APPLIANCES: GroupDefinition = {
       iconKey: 'washing-machine',
       synonyms: {
         fa: 'لباسشویی، لباسشویی آب تخلیه نمی‌کند، لباسشویی نمی‌چرخد، لرزش و صدای لباسشویی، نشتی لباسشویی، اسنوا، پاکشوما، ال‌جی، سامسونگ، بوش، دوو',
-        en: 'washer, washer not spinning, washing machine leak, washer not draining, LG, Samsung, Bosch',
+        en: 'washer, washer not spinning, washing machine leak, washer not draining, LG, Samsung, Bosch, lebasshui',
       },
     },
     {

@@ -14,7 +14,7 @@ export const CARE: GroupDefinition = {
       name: {fa: 'مراقبت از سالمند', en: 'Elderly care'},
       iconKey: 'human-cane',
       synonyms: {
-        fa: 'پرستار سالمند، نگهداری از پدر و مادر پیر، مادربزرگ، پدربزرگ، آلزایمر، همدم، مسن',
+        fa: 'پرستار سالمند، نگهداری از پدر و مادر پیر، مادربزرگ، پدربزرگ، آلزایمر، همدم، مسن، پرستار مادر یا پدر',
         en: 'senior care, old mother or father, grandmother, grandfather, dementia',
       },
     },

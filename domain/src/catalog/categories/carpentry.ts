@@ -6,7 +6,7 @@ export const CARPENTRY: GroupDefinition = {
   iconKey: 'hand-saw',
   synonyms: {
     fa: 'نجار، کار چوب، درودگری، ام‌دی‌اف‌کار',
-    en: 'carpenter, woodwork, joiner',
+    en: 'carpenter, woodwork, joiner, najari',
   },
   skills: [
     {
@@ -51,7 +51,7 @@ export const CARPENTRY: GroupDefinition = {
       iconKey: 'screwdriver',
       synonyms: {
         fa: 'باز و بسته کردن تخت، سرهم کردن میز، نصب سرویس خواب، ایکیا',
-        en: 'assemble bed, flat pack, IKEA, assemble wardrobe',
+        en: 'assemble bed, flat pack, IKEA, assemble wardrobe, put together furniture',
       },
     },
     {

@@ -6,7 +6,7 @@ export const CLEANING: GroupDefinition = {
   iconKey: 'broom',
   synonyms: {
     fa: 'نظافتچی، تمیزکاری، خدمات نظافتی، شرکت نظافتی، شستشو',
-    en: 'cleaner, cleaning company',
+    en: 'cleaner, cleaning company, nezafat',
   },
   skills: [
     {
@@ -78,7 +78,7 @@ export const CLEANING: GroupDefinition = {
       iconKey: 'rug',
       synonyms: {
         fa: 'شستشوی فرش، فرش‌شویی، لکه فرش، فرش کثیف، قالیچه، گلیم',
-        en: 'rug washing, carpet stain, Persian rug cleaning',
+        en: 'rug washing, carpet stain, Persian rug cleaning, ghalishui',
       },
     },
     {
@@ -176,7 +176,7 @@ export const CLEANING: GroupDefinition = {
       name: {fa: 'خشکشویی و اتوکشی', en: 'Laundry and ironing'},
       iconKey: 'iron',
       synonyms: {
-        fa: 'شستشوی لباس، اتوشویی، پتوشویی، شستشوی پتو، شستشوی کت و شلوار',
+        fa: 'شستشوی لباس، اتوشویی، پتوشویی، شستشوی پتو، شستشوی کت و شلوار، اتو زدن لباس',
         en: 'dry cleaning, wash clothes, blanket washing, iron shirts',
       },
     },

@@ -6,7 +6,7 @@ export const COOLING: GroupDefinition = {
   iconKey: 'air-conditioner',
   synonyms: {
     fa: 'کولرساز، سرمایش، تهویه مطبوع، سرویس‌کار کولر',
-    en: 'cooling, HVAC',
+    en: 'cooling, HVAC, kooler',
   },
   skills: [
     {

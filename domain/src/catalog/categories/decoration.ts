@@ -15,7 +15,7 @@ export const DECORATION: GroupDefinition = {
       iconKey: 'format-paint',
       synonyms: {
         fa: 'نقاش، رنگ دیوار، رنگ زدن خانه، رنگ‌آمیزی اتاق، رنگ سقف، رنگ روغنی و پلاستیک، رنگ‌کار',
-        en: 'painter, paint walls, repaint room, paint ceiling, paint apartment, paint bedroom',
+        en: 'painter, paint walls, repaint room, paint ceiling, paint apartment, paint bedroom, naghashi',
       },
     },
     {

@@ -6,7 +6,7 @@ export const ELECTRICAL: GroupDefinition = {
   iconKey: 'lightbulb-on',
   synonyms: {
     fa: 'برق‌کار، برق ساختمان، الکتریکی، برقی',
-    en: 'electrician, electrics, electricity',
+    en: 'electrician, electrics, electricity, bargh, barghkar',
   },
   skills: [
     {
@@ -14,8 +14,8 @@ export const ELECTRICAL: GroupDefinition = {
       name: {fa: 'رفع اتصالی و خرابی برق', en: 'Electrical fault repair'},
       iconKey: 'flash-alert',
       synonyms: {
-        fa: 'قطعی برق، برق رفته، پریدن فیوز، عیب‌یابی برق، بوی سوختگی سیم، جرقه، برق اتاق',
-        en: 'short circuit, power outage, no power, tripping breaker, electrical fixes, sparks',
+        fa: 'قطعی برق، برق رفته، پریدن فیوز، عیب‌یابی برق، بوی سوختگی سیم، جرقه، برق اتاق، چشمک زدن لامپ',
+        en: 'short circuit, power outage, no power, tripping breaker, electrical fixes, sparks, flickering lights',
       },
     },
     {

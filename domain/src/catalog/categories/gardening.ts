@@ -6,7 +6,7 @@ export const GARDENING: GroupDefinition = {
   iconKey: 'sprout',
   synonyms: {
     fa: 'باغبان، فضای سبز، گل و گیاه',
-    en: 'gardener, garden',
+    en: 'gardener, garden, baghbani',
   },
   skills: [
     {

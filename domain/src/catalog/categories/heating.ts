@@ -15,7 +15,7 @@ export const HEATING: GroupDefinition = {
       iconKey: 'water-boiler',
       synonyms: {
         fa: 'آبگرمکن، سرویس آبگرمکن بوتان، چکه آبگرمکن، آبگرمکن روشن نمی‌شود، شمعک آبگرمکن، آب گرم نمی‌شود، آب حمام سرد',
-        en: 'water heater, tankless, no hot water, water heater leak, geyser',
+        en: 'water heater, tankless, no hot water, water heater leak, geyser, cold shower, abgarmkon',
       },
     },
     {
@@ -51,7 +51,7 @@ export const HEATING: GroupDefinition = {
       iconKey: 'water-boiler-auto',
       synonyms: {
         fa: 'پکیج، ارور پکیج، افت فشار پکیج، چکه پکیج، پکیج روشن نمی‌شود، آب گرم پکیج، برد پکیج، ایران رادیاتور، بوتان',
-        en: 'boiler, package boiler, boiler error, boiler pressure, boiler leak',
+        en: 'boiler, package boiler, boiler error, boiler pressure, boiler leak, pakij',
       },
     },
     {

@@ -15,7 +15,7 @@ export const MOVING: GroupDefinition = {
       iconKey: 'truck',
       synonyms: {
         fa: 'اثاث‌کشی، حمل اثاثیه، جابه‌جایی خانه، خاور، کامیون باربری',
-        en: 'movers, removals, moving truck, move apartment, relocation',
+        en: 'movers, removals, moving truck, move apartment, relocation, asbabkeshi',
       },
     },
     {

@@ -32,7 +32,7 @@ export const PEST_CONTROL: GroupDefinition = {
       name: {fa: 'سم‌پاشی ساس', en: 'Bedbug control'},
       iconKey: 'bed-empty',
       synonyms: {
-        fa: 'ساس تخت و تشک، کک، کنه، گزیدگی',
+        fa: 'ساس تخت و تشک، کک، گزیدگی',
         en: 'bed bugs, fleas, ticks, bites',
       },
     },

@@ -6,7 +6,7 @@ export const PLUMBING: GroupDefinition = {
   iconKey: 'pipe-wrench',
   synonyms: {
     fa: 'لوله‌کش، تأسیسات، تأسیساتی',
-    en: 'plumber, pipes, pipework',
+    en: 'plumber, pipes, pipework, lule keshi, loole keshi',
   },
   skills: [
     {

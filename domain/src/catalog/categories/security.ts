@@ -14,8 +14,8 @@ export const SECURITY: GroupDefinition = {
       name: {fa: 'نصب دوربین مداربسته', en: 'CCTV installation'},
       iconKey: 'cctv',
       synonyms: {
-        fa: 'دوربین امنیتی، انتقال تصویر، داهوا، هایک‌ویژن',
-        en: 'security camera, surveillance',
+        fa: 'دوربین امنیتی، انتقال تصویر، داهوا، هایک‌ویژن، دوربین مداربسته',
+        en: 'security camera, surveillance, CCTV',
       },
     },
     {

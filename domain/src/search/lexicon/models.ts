@@ -1,0 +1,14 @@
+/** The language-specific data of category search. Each word list is separated by whitespace. */
+export interface Lexicon {
+  /** Words that say nothing about the job. */
+  stopWords: string;
+  /** Words that fit many jobs, and so weigh less than the object of the job. */
+  genericWords: string;
+  /** Generic words that describe a fault, and so also match `repairWord`. */
+  symptomWords: string;
+  repairWord: string;
+  /** Lists of interchangeable words. The first word of a list is the term for all of them. */
+  equivalentWords: string[];
+  /** Inflectional endings. */
+  suffixes: string;
+}

@@ -1,0 +1,67 @@
+import type {CategoryIndex} from './categoryIndex';
+import {isStopWord} from './lexicon';
+import {splitWords} from './normalization';
+import {findCorrections} from './spelling';
+import {findBaseWord, findCompletions, findInflections, type Vocabulary} from './vocabulary';
+
+export const SEARCH_QUERY_LENGTH = {min: 2, max: 60};
+
+const MAX_COMPOUND_PART_COUNT = 4;
+const MIN_PART_LENGTH = 2;
+
+/** Returns the words of `query` that describe the job, spaced as the catalogue spaces them. */
+export function parseQuery(index: CategoryIndex, query: string): string[] {
+  const {vocabulary, locationNames} = index;
+  const words = joinCompounds(index, splitWords(query.slice(0, SEARCH_QUERY_LENGTH.max)))
+    .filter(word => vocabulary.words.has(word) || !locationNames.has(word))
+    .flatMap(word => splitUnknownWord(vocabulary, word));
+  // A single stop word may be the start of another word: "to", "toilet".
+  return words.length === 1 ? words : words.filter(word => !isStopWord(word));
+}
+
+function joinCompounds(index: CategoryIndex, words: string[]): string[] {
+  if (words.length === 0) {
+    return [];
+  }
+  const partCount = countCompoundParts(index, words);
+  return [words.slice(0, partCount).join(''), ...joinCompounds(index, words.slice(partCount))];
+}
+
+/** Returns the number of leading `words` that form the longest known compound, or 1. */
+function countCompoundParts({vocabulary, locationNames}: CategoryIndex, words: string[]): number {
+  for (let count = Math.min(words.length, MAX_COMPOUND_PART_COUNT); count > 1; count--) {
+    const compound = words.slice(0, count).join('');
+    const isKnown =
+      findInflections(vocabulary, compound).length > 0 ||
+      locationNames.has(compound) ||
+      isStopWord(compound);
+    const isUnfinished = count === words.length && !vocabulary.words.has(words[count - 1]);
+    if (isKnown || (isUnfinished && findCompletions(vocabulary, compound).length > 0)) {
+      return count;
+    }
+  }
+  return 1;
+}
+
+/** Restores a missing space between two known words, if `word` has no other reading. */
+function splitUnknownWord(vocabulary: Vocabulary, word: string): string[] {
+  if (isKnownWord(vocabulary, word) || findCompletions(vocabulary, word).length > 0) {
+    return [word];
+  }
+  for (let length = word.length - MIN_PART_LENGTH; length >= MIN_PART_LENGTH; length--) {
+    const head = word.slice(0, length);
+    const tail = word.slice(length);
+    if (vocabulary.words.has(head) && isKnownWord(vocabulary, tail)) {
+      return findCorrections(vocabulary, word).length > 0 ? [word] : [head, tail];
+    }
+  }
+  return [word];
+}
+
+function isKnownWord(vocabulary: Vocabulary, word: string): boolean {
+  return (
+    findBaseWord(vocabulary, word) !== undefined ||
+    findInflections(vocabulary, word).length > 0 ||
+    isStopWord(word)
+  );
+}

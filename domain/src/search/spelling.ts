@@ -1,0 +1,42 @@
+import Fuse from 'fuse.js';
+import type {Vocabulary} from './vocabulary';
+
+// One edit turns a shorter word into too many other words.
+const MIN_CORRECTABLE_LENGTH = 4;
+// The threshold is edits per letter: one edit from 4 letters, and two from 8.
+const FUSE_OPTIONS = {threshold: 0.25, ignoreLocation: true, isCaseSensitive: true};
+
+/** Returns the known words of which `word` is a probable misspelling. */
+export function findCorrections(vocabulary: Vocabulary, word: string): string[] {
+  if (word.length < MIN_CORRECTABLE_LENGTH) {
+    return [];
+  }
+  const fuse = new Fuse(selectCandidates(vocabulary, word), FUSE_OPTIONS);
+  return [
+    ...fuse.search(word).map(result => result.item),
+    // Fuse counts a transposition as two edits.
+    ...listTranspositions(word).filter(variant => vocabulary.words.has(variant)),
+  ];
+}
+
+/**
+ * Narrows the vocabulary to words of similar length whose ends agree with those of `word`. Fuse
+ * takes linear time, and it matches substrings, so it would not count a different ending as edits.
+ */
+function selectCandidates({wordsByFirstLetter, wordsByTail}: Vocabulary, word: string): string[] {
+  const allButLastLetter = word.slice(0, -1);
+  const lastLetter = word.slice(-1);
+  const sameInitialWords = (wordsByFirstLetter.get(word[0]) ?? []).filter(
+    candidate =>
+      Math.abs(candidate.length - word.length) <= 1 &&
+      (candidate.endsWith(lastLetter) || candidate.startsWith(allButLastLetter)),
+  );
+  return [...sameInitialWords, ...(wordsByTail.get(word.slice(1)) ?? [])];
+}
+
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    {length: word.length - 1},
+    (_value, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
+  );
+}
