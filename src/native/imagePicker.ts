@@ -1,0 +1,44 @@
+import {Platform} from 'react-native';
+import {type Asset, launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {PERMISSIONS, request} from 'react-native-permissions';
+import type {ImagePicker, LocalImage} from '../services/device';
+import {encodeImage} from './imageEncoder';
+
+/**
+ * The picker does not check camera access on iOS and would show a black viewfinder.
+ * Android delegates to the camera app, which needs no permission.
+ */
+async function isCameraBlocked(): Promise<boolean> {
+  return Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== 'granted';
+}
+
+/** Encodes in sequence, because one decoded 12-megapixel photo occupies 48 MB. */
+async function encodeAssets(assets: Asset[]): Promise<LocalImage[]> {
+  const images: LocalImage[] = [];
+  for (const {uri} of assets) {
+    if (uri) {
+      images.push(await encodeImage(uri));
+    }
+  }
+  return images;
+}
+
+export const imagePicker: ImagePicker = {
+  async pickImages(source, maxCount) {
+    if (source === 'camera' && (await isCameraBlocked())) {
+      return {status: 'blocked'};
+    }
+    const response =
+      source === 'camera'
+        ? await launchCamera({mediaType: 'photo'})
+        : await launchImageLibrary({mediaType: 'photo', selectionLimit: maxCount});
+    if (response.errorCode) {
+      return {status: response.errorCode === 'permission' ? 'blocked' : 'unavailable'};
+    }
+    if (!response.assets?.length) {
+      return {status: 'cancelled'};
+    }
+    // Android's document picker, the fallback for the photo picker, ignores selectionLimit.
+    return {status: 'picked', images: await encodeAssets(response.assets.slice(0, maxCount))};
+  },
+};

@@ -1,0 +1,46 @@
+import {type Coordinates, MINUTE_MS, SECOND_MS} from '@havali/domain';
+import Geolocation from '@react-native-community/geolocation';
+import {Platform} from 'react-native';
+import {check, PERMISSIONS, requestMultiple} from 'react-native-permissions';
+import type {LocationService, PermissionStatus} from '../services/device';
+import {convertPermissionStatus} from './permissions';
+
+const {ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION} = PERMISSIONS.ANDROID;
+const {LOCATION_WHEN_IN_USE} = PERMISSIONS.IOS;
+
+// Android lets the user grant approximate access only, which is enough to sort by distance.
+const REQUIRED_PERMISSION = Platform.OS === 'ios' ? LOCATION_WHEN_IN_USE : ACCESS_COARSE_LOCATION;
+const OPTIONAL_PERMISSIONS = Platform.OS === 'ios' ? [] : [ACCESS_FINE_LOCATION];
+
+const POSITION_OPTIONS = {
+  // High accuracy selects GPS, which fails under approximate access and is slow indoors.
+  enableHighAccuracy: false,
+  timeout: 15 * SECOND_MS,
+  maximumAge: 5 * MINUTE_MS,
+};
+
+async function hasPermission(): Promise<boolean> {
+  return convertPermissionStatus(await check(REQUIRED_PERMISSION)) === 'granted';
+}
+
+async function requestPermission(): Promise<PermissionStatus> {
+  const statuses = await requestMultiple([REQUIRED_PERMISSION, ...OPTIONAL_PERMISSIONS]);
+  return convertPermissionStatus(statuses[REQUIRED_PERMISSION]);
+}
+
+function getPosition(): Promise<Coordinates> {
+  return new Promise((resolve, reject) => {
+    Geolocation.getCurrentPosition(
+      ({coords}) => resolve({lat: coords.latitude, lng: coords.longitude}),
+      ({code, message}) =>
+        reject(new Error(`getCurrentPosition failed with code ${code}: ${message}`)),
+      POSITION_OPTIONS,
+    );
+  });
+}
+
+export function createLocationService(): LocationService {
+  // The library would otherwise ask for precise access again on every call.
+  Geolocation.setRNConfiguration({skipPermissionRequests: true});
+  return {hasPermission, requestPermission, getPosition};
+}

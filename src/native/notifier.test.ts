@@ -1,0 +1,167 @@
+import notifee, {AlarmType, AndroidNotificationSetting, EventType} from '@notifee/react-native';
+import {checkNotifications, requestNotifications} from 'react-native-permissions';
+import {createNotifier} from './notifier';
+
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+
+const {DISABLED, ENABLED} = AndroidNotificationSetting;
+const NOTIFICATION = {id: 'reminder-1', title: 'یادآوری', body: 'A & B <1>', url: 'havali://jobs'};
+const ALARM = {...NOTIFICATION, at: 1_900_000_000_000};
+
+async function displayNotification(notifier) {
+  await notifier.showNotification(NOTIFICATION);
+  return notifee.displayNotification.mock.lastCall[0];
+}
+
+async function scheduleNotification(notifier, alarm = ALARM) {
+  await notifier.scheduleAlarm(alarm);
+  return notifee.createTriggerNotification.mock.lastCall[0];
+}
+
+function emitEvent(registerHandler, type, notification) {
+  return registerHandler.mock.lastCall[0]({type, detail: {notification}});
+}
+
+function collectPressedUrls(notifier) {
+  const urls = [];
+  notifier.onPress(url => urls.push(url));
+  return urls;
+}
+
+beforeEach(() => {
+  notifee.getNotificationSettings.mockResolvedValue({android: {alarm: ENABLED}});
+  notifee.getDisplayedNotifications.mockResolvedValue([]);
+  notifee.getInitialNotification.mockResolvedValue(null);
+  notifee.isChannelBlocked.mockResolvedValue(false);
+});
+
+describe('notification permission', () => {
+  it.each(['granted', 'denied', 'blocked'])('reports the answer %s', async status => {
+    requestNotifications.mockResolvedValue({status});
+
+    expect(await createNotifier().requestPermission()).toBe(status);
+  });
+
+  it('is blocked when the user has turned the channel off', async () => {
+    checkNotifications.mockResolvedValue({status: 'granted'});
+    notifee.isChannelBlocked.mockResolvedValue(true);
+
+    expect(await createNotifier().getPermissionStatus()).toBe('blocked');
+  });
+});
+
+describe('showNotification', () => {
+  it('plays a sound for a new id', async () => {
+    const notification = await displayNotification(createNotifier());
+
+    expect(notification.ios.sound).toBe('default');
+  });
+
+  it('replaces a displayed notification without a second alert', async () => {
+    notifee.getDisplayedNotifications.mockResolvedValue([{id: 'reminder-1'}]);
+
+    const notification = await displayNotification(createNotifier());
+
+    expect(notification.android.onlyAlertOnce).toBe(true);
+    expect(notification.ios).not.toHaveProperty('sound');
+  });
+
+  it('cancels a pending alarm with the same id', async () => {
+    await createNotifier().showNotification({...NOTIFICATION, id: 'reminder-2'});
+
+    expect(notifee.cancelTriggerNotification).toHaveBeenLastCalledWith('reminder-2');
+  });
+});
+
+describe('alarms', () => {
+  it.each([
+    ['an exact alarm when permitted', ENABLED, AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE],
+    ['an inexact alarm otherwise', DISABLED, AlarmType.SET_AND_ALLOW_WHILE_IDLE],
+  ])('schedules %s', async (_label, alarmSetting, expectedType) => {
+    notifee.getNotificationSettings.mockResolvedValue({android: {alarm: alarmSetting}});
+
+    await createNotifier().scheduleAlarm(ALARM);
+
+    expect(notifee.createTriggerNotification.mock.lastCall[1]).toMatchObject({
+      timestamp: 1_900_000_000_000,
+      alarmManager: {type: expectedType},
+    });
+  });
+
+  it('lists an alarm as it was scheduled', async () => {
+    const notifier = createNotifier();
+    const notification = await scheduleNotification(notifier);
+    notifee.getTriggerNotifications.mockResolvedValue([{notification}]);
+
+    expect(await notifier.listAlarms()).toEqual([ALARM]);
+  });
+
+  it.each([
+    [[], ENABLED, false],
+    [['exactAlarms'], DISABLED, false],
+    [['exactAlarms', 'batteryOptimization'], DISABLED, true],
+  ])('lists the restrictions %j', async (expected, alarmSetting, isBatteryOptimized) => {
+    notifee.getNotificationSettings.mockResolvedValue({android: {alarm: alarmSetting}});
+    notifee.isBatteryOptimizationEnabled.mockResolvedValue(isBatteryOptimized);
+
+    expect(await createNotifier().listAlarmRestrictions()).toEqual(expected);
+  });
+});
+
+describe('onPress', () => {
+  it.each([
+    ['reports a press in the foreground', 'onForegroundEvent', EventType.PRESS, ['havali://jobs']],
+    ['reports a press in the background', 'onBackgroundEvent', EventType.PRESS, ['havali://jobs']],
+    ['ignores a dismissal', 'onForegroundEvent', EventType.DISMISSED, []],
+  ])('%s', async (_title, methodName, eventType, expectedUrls) => {
+    const notifier = createNotifier();
+    const urls = collectPressedUrls(notifier);
+
+    await emitEvent(notifee[methodName], eventType, await displayNotification(notifier));
+
+    expect(urls).toEqual(expectedUrls);
+  });
+
+  it('reports a press that arrived before the listener was added', async () => {
+    const notifier = createNotifier();
+    await emitEvent(
+      notifee.onForegroundEvent,
+      EventType.PRESS,
+      await displayNotification(notifier),
+    );
+
+    expect(collectPressedUrls(notifier)).toEqual(['havali://jobs']);
+  });
+
+  it('reports the notification that launched the app', async () => {
+    const notifier = createNotifier();
+    const notification = await scheduleNotification(notifier);
+    notifee.getInitialNotification.mockResolvedValue({notification});
+
+    expect(await new Promise(resolve => notifier.onPress(resolve))).toBe('havali://jobs');
+  });
+
+  it('reports the launching press once when it also arrives as an event', async () => {
+    const notifier = createNotifier();
+    const notification = await displayNotification(notifier);
+    notifee.getInitialNotification.mockResolvedValue({notification});
+    const urls = collectPressedUrls(notifier);
+
+    await emitEvent(notifee.onBackgroundEvent, EventType.PRESS, notification);
+
+    expect(urls).toEqual(['havali://jobs']);
+  });
+
+  it('reports a press on a later notification with the same id', async () => {
+    const notifier = createNotifier();
+    const urls = collectPressedUrls(notifier);
+    const first = await scheduleNotification(notifier);
+    const second = await scheduleNotification(notifier, {...ALARM, at: 1_900_000_060_000});
+    await emitEvent(notifee.onForegroundEvent, EventType.PRESS, first);
+
+    await emitEvent(notifee.onForegroundEvent, EventType.PRESS, second);
+
+    expect(urls).toEqual(['havali://jobs', 'havali://jobs']);
+  });
+});

@@ -1,0 +1,34 @@
+import {parseReleaseConfig} from './releaseConfig';
+
+const CONFIG = {
+  firebase: {apiKey: 'api-key', appId: 'app-id', projectId: 'project-id'},
+  mediaBaseUrl: 'https://media.example.test/havali',
+  reachabilityUrl: 'https://example.test/ping',
+  bugsnagApiKey: '',
+};
+
+describe('parseReleaseConfig', () => {
+  it('accepts a configuration without a Bugsnag key', () => {
+    expect(parseReleaseConfig(CONFIG)).toEqual(CONFIG);
+  });
+
+  it('removes a trailing slash from mediaBaseUrl', () => {
+    const config = parseReleaseConfig({...CONFIG, mediaBaseUrl: 'https://media.example.test/'});
+
+    expect(config.mediaBaseUrl).toBe('https://media.example.test');
+  });
+
+  it.each([
+    [{mediaBaseUrl: ''}, 'mediaBaseUrl must be an https:// URL'],
+    [{reachabilityUrl: 'http://example.test'}, 'reachabilityUrl must be an https:// URL'],
+    [{bugsnagApiKey: 'abc'}, 'bugsnagApiKey must be empty or 32 hexadecimal digits'],
+    [
+      {firebase: {apiKey: ' ', appId: 'app-id'}},
+      'firebase.apiKey must be set; firebase.projectId must be set',
+    ],
+  ])('rejects %j with "%s"', (overrides, expectedMessage) => {
+    expect(() => parseReleaseConfig({...CONFIG, ...overrides})).toThrow(
+      `Invalid release.config.json: ${expectedMessage}`,
+    );
+  });
+});
