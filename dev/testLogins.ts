@@ -7,3 +7,10 @@ export const TEST_LOGINS = {
   suspendedProvider: {userId: 'seed-suspended', phone: '09120000005', label: 'Suspended provider'},
   admin: {userId: 'seed-admin', phone: '09120000009', label: 'Admin'},
 };
+
+export type TestLogin = (typeof TEST_LOGINS)[keyof typeof TEST_LOGINS];
+
+/** Returns the id of the provider profile that one of the provider logins owns. */
+export function getTestProviderId({userId}: Pick<TestLogin, 'userId'>): string {
+  return `${userId}-profile`;
+}

@@ -19,7 +19,7 @@ import {
   generateServiceAreas,
   pickWorkingHours,
 } from './profileFields';
-import {SKILLS, WEIGHTED_SKILLS, pickGender, pickSkills, type Skill} from './skills';
+import {SKILLS, WEIGHTED_SKILLS, listGroupIds, pickGender, pickSkills, type Skill} from './skills';
 
 export interface GeneratorOptions {
   seed: number;
@@ -84,7 +84,7 @@ function generateProvider(random: SimpleFaker, index: number, now: EpochMs): Pro
     userId: random.string.uuid(),
     cityId: city.id,
     categoryIds: skills.map(({id}) => id),
-    groupIds: [...new Set(skills.map(({parentId}) => parentId))],
+    groupIds: listGroupIds(skills),
     baseDistrictId: baseDistrict.id,
     districts: generateServiceAreas(random, city, baseDistrict),
     displayName: generateDisplayName(random, primarySkill, gender),

@@ -1,6 +1,8 @@
 import {writeCatalog} from '../../functions/src/admin/writeCatalog';
 import type {Context} from '../../functions/src/core/context';
 import {generateProviders} from './generateProviders';
+import {createScenarioProviders} from './scenario/providers';
+import {seedScenario} from './scenario/seedScenario';
 import {seedProviders} from './seedProviders';
 
 export const DIRECTORY_OPTIONS = {seed: 1, count: 2000};
@@ -8,6 +10,11 @@ export const DIRECTORY_OPTIONS = {seed: 1, count: 2000};
 /** Fills an empty emulator project. Times are relative to `context.clock`. */
 export async function seedDatabase(context: Context): Promise<void> {
   const now = context.clock.now();
+  const scenarioProviders = createScenarioProviders(now);
   await writeCatalog(context);
-  await seedProviders(context, generateProviders({...DIRECTORY_OPTIONS, now}));
+  await seedProviders(context, [
+    ...Object.values(scenarioProviders),
+    ...generateProviders({...DIRECTORY_OPTIONS, now}),
+  ]);
+  await seedScenario(context, scenarioProviders);
 }

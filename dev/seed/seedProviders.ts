@@ -5,7 +5,7 @@ import {rebuildShards} from '../../functions/src/listings/rebuildShards';
 import {generatePortfolio} from './generatePortfolio';
 import {generateReviews} from './generateReviews';
 import {createIdentityDocument, createLicenses} from './providerDocuments';
-import {createOwner} from './users';
+import {createOwner, writeUsers} from './users';
 import {writeDocuments} from './writeDocuments';
 
 const DETAIL_SEED = 2;
@@ -21,12 +21,11 @@ export async function seedProviders(context: Context, providers: ProviderProfile
   const portfolioItems = providers.flatMap(provider => generatePortfolio(random, provider));
   const reviews = providers.flatMap(provider => generateReviews(random, provider, now));
   await Promise.all([
-    writeDocuments(collections.providers, providers),
-    writeDocuments(collections.users, providers.map(createOwner)),
+    writeDocuments(collections.providers, providers).then(() => rebuildShards(context)),
+    writeUsers(context, providers.map(createOwner)),
     writeDocuments(collections.identityDocuments, identityDocuments),
     writeDocuments(collections.licenses, providers.flatMap(createLicenses)),
     writeDocuments(collections.portfolio, portfolioItems),
     writeDocuments(collections.reviews, reviews),
   ]);
-  await rebuildShards(context);
 }

@@ -49,6 +49,10 @@ export function getTrade({parentId}: Skill): Trade {
   return trade;
 }
 
+export function listGroupIds(skills: Skill[]): string[] {
+  return [...new Set(skills.map(({parentId}) => parentId))];
+}
+
 function listGroupSkills(groupId: string): Skill[] {
   return SKILLS.filter(({parentId}) => parentId === groupId);
 }

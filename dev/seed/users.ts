@@ -1,4 +1,7 @@
 import type {ProviderProfile, User} from '@havali/domain';
+import {getPhoneAccountReference} from '../../functions/src/accounts/phoneAccounts';
+import type {Context} from '../../functions/src/core/context';
+import {writeInBatches} from './writeDocuments';
 
 type UserFields = Pick<User, 'id' | 'phone' | 'displayName' | 'createdAt'> & Partial<User>;
 
@@ -26,5 +29,13 @@ export function createOwner(provider: ProviderProfile): User {
     createdAt,
     providerId: id,
     isProviderMode: true,
+  });
+}
+
+/** Also maps each phone number to its account, so that every seeded user can sign in. */
+export function writeUsers(context: Context, users: User[]): Promise<void> {
+  return writeInBatches(context.firestore, users, (batch, user) => {
+    batch.set(context.collections.users.doc(user.id), user);
+    batch.set(getPhoneAccountReference(context, user.phone), {userId: user.id});
   });
 }

@@ -1,0 +1,87 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  getTehranDayKey,
+  getTehranDayStart,
+  type EpochMs,
+} from '@havali/domain';
+import type {Context} from '../../../functions/src/core/context';
+import {submitReview} from '../../../functions/src/reviews/submitReview';
+import {appendMessage} from '../../../functions/src/support/supportThreads';
+import {FakeClock} from '../../fakes/FakeClock';
+import {DEV_HOST} from '../../ports';
+import {TEST_LOGINS} from '../../testLogins';
+import {createUser, writeUsers} from '../users';
+import {writeDocuments} from '../writeDocuments';
+import {createScenarioCustomers} from './customers';
+import {createScenarioFollowUps} from './followUps';
+import type {ScenarioProviders} from './providers';
+
+/** Index 0 is today, and each following entry is one day earlier. */
+const DAILY_CALLER_COUNTS = [
+  4, 1, 2, 3, 1, 2, 1, 2, 0, 1, 3, 1, 0, 2, 1, 1, 2, 0, 3, 1, 1, 2, 0, 1, 2, 1, 0, 2, 1, 1,
+];
+
+const SUPPORT_MESSAGES = [
+  {fromSupport: false, text: 'سلام، برای تعمیر چرخ خیاطی هم متخصص دارید؟'},
+  {fromSupport: true, text: 'سلام، بله. در دستهٔ «لوازم خانگی» پیدایش می‌کنید.'},
+  {fromSupport: false, text: 'پیدا کردم، ممنون!'},
+];
+
+function createContextAt(context: Context, time: EpochMs): Context {
+  return {...context, clock: new FakeClock(time)};
+}
+
+async function createAuthUsers({auth}: Context): Promise<void> {
+  for (const {userId} of Object.values(TEST_LOGINS)) {
+    await auth.createUser({uid: userId});
+  }
+  await auth.setCustomUserClaims(TEST_LOGINS.admin.userId, {admin: true});
+}
+
+async function writeCallStatistics(context: Context, providerId: string): Promise<void> {
+  const callerCountsByDay = Object.fromEntries(
+    DAILY_CALLER_COUNTS.map((count, index) => [
+      getTehranDayKey(getTehranDayStart(context.clock.now(), -index)),
+      count,
+    ]),
+  );
+  await context.collections.callStatistics.doc(providerId).set({callerCountsByDay});
+}
+
+async function writeSupportThread(context: Context, userId: string): Promise<void> {
+  const startTime = getTehranDayStart(context.clock.now(), -1) + 9 * HOUR_MS;
+  for (const [index, message] of SUPPORT_MESSAGES.entries()) {
+    const messageContext = createContextAt(context, startTime + (index + 1) * 8 * MINUTE_MS);
+    const draft = {...message, id: `seed-support-message-${index}`, userId};
+    await context.firestore.runTransaction(transaction =>
+      appendMessage(messageContext, draft, transaction),
+    );
+  }
+}
+
+async function writeReview(context: Context, userId: string, providerId: string): Promise<void> {
+  await submitReview(
+    createContextAt(context, context.clock.now() - 5 * DAY_MS),
+    {userId, isAdmin: false, ipAddress: DEV_HOST},
+    {providerId, rating: 5, text: 'سر ساعت آمدند و آشپزخانه را مثل روز اولش تحویل دادند.'},
+  );
+}
+
+/** Writes the test logins and their history. `providers` must already be in Firestore. */
+export async function seedScenario(context: Context, providers: ScenarioProviders): Promise<void> {
+  const now = context.clock.now();
+  const customers = createScenarioCustomers(providers, now);
+  const {userId, phone} = TEST_LOGINS.admin;
+  const admin = createUser({id: userId, phone, displayName: 'پشتیبانی حوالی', createdAt: now});
+  await createAuthUsers(context);
+  await writeUsers(context, [...Object.values(customers), admin]);
+  await writeDocuments(
+    context.collections.followUps,
+    createScenarioFollowUps(customers, providers, now),
+  );
+  await writeCallStatistics(context, providers.verified.id);
+  await writeSupportThread(context, customers.maryam.id);
+  await writeReview(context, customers.maryam.id, providers.cleaner.id);
+}
