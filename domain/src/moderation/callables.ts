@@ -9,7 +9,7 @@ import {
 
 export const reportFormSchema = z.object({
   reason: z.enum(REPORT_REASONS),
-  text: createTextSchema(REPORT_TEXT_LENGTH).default(''),
+  text: createTextSchema(REPORT_TEXT_LENGTH),
 });
 
 export const MODERATION_CALLABLE_SCHEMAS = {
@@ -18,6 +18,7 @@ export const MODERATION_CALLABLE_SCHEMAS = {
   submitReport: reportFormSchema.extend({
     targetKind: z.enum(REPORT_TARGET_KINDS),
     targetId: idSchema,
+    text: reportFormSchema.shape.text.nullish(),
   }),
   listReports: emptyInputSchema,
   closeReport: z.object({reportId: idSchema}),

@@ -32,7 +32,7 @@ export const submitReport = defineUserCallable(
         reviewId: review?.id ?? null,
         reporterId: user.id,
         reason,
-        text,
+        text: text ?? '',
         status: 'Open',
         createdAt: context.clock.now(),
       });
