@@ -1,3 +1,9 @@
-export const DELETION_CALLABLE_SCHEMAS = {};
+import {emptyInputSchema} from '../schemas';
 
-export type DeletionCallableResults = object;
+export const DELETION_CALLABLE_SCHEMAS = {
+  deleteAccount: emptyInputSchema,
+};
+
+export interface DeletionCallableResults {
+  deleteAccount: void;
+}
