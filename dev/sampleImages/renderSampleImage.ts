@@ -9,7 +9,7 @@ const PIXELS_PER_UNIT = 2.5;
 
 const PORTRAIT_KEY_PATTERN = /^(profile|identity)\/sample-([fm])(\d{1,5})$/;
 const PORTFOLIO_KEY_PATTERN = /^portfolio\/sample-(\d{1,3})-(\d{1,5})$/;
-const LICENSE_KEY_PATTERN = /^license\/sample-(\d{1,5})$/;
+const LICENSE_KEY_PATTERN = /^license\/sample-[fm]\d{1,5}-(\d)$/;
 const FIXTURE_PHOTO_KEY = 'profile/fixture';
 
 const pngsByFileKey = new Map<string, Promise<Buffer>>();

@@ -19,6 +19,7 @@ export function createIdentityKey(portraitKey: string): string {
   return portraitKey.replace('profile/', 'identity/');
 }
 
-export function createLicenseKey(variantNumber: number): string {
-  return `license/sample-${variantNumber}`;
+/** `portraitKey` makes the key unique to its owner. */
+export function createLicenseKey(portraitKey: string, licenseIndex: number): string {
+  return `${portraitKey.replace('profile/', 'license/')}-${licenseIndex}`;
 }

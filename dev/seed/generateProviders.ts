@@ -89,7 +89,8 @@ function generateProvider(random: SimpleFaker, index: number, now: EpochMs): Pro
     districts: generateServiceAreas(random, city, baseDistrict),
     displayName: generateDisplayName(random, primarySkill, gender),
     description: generateDescription(random, primarySkill, baseDistrict),
-    photoKey: createPortraitKey(gender, index % MAX_VARIANT_NUMBER),
+    // Counts down, because the test logins use low variant numbers.
+    photoKey: createPortraitKey(gender, MAX_VARIANT_NUMBER - (index % MAX_VARIANT_NUMBER)),
     contactPhone: generatePhone(random, index),
     lat: coordinates?.lat ?? null,
     lng: coordinates?.lng ?? null,

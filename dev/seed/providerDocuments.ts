@@ -15,9 +15,9 @@ const IDENTITY_STATUSES: Record<ProviderStatus, ApprovalStatus> = {
   Suspended: 'Approved',
 };
 
-export function createIdentityDocument(id: string, provider: ProviderProfile): IdentityDocument {
+export function createIdentityDocument(provider: ProviderProfile): IdentityDocument {
   return {
-    id,
+    id: `${provider.id}-identity`,
     providerId: provider.id,
     userId: provider.userId,
     fileKey: createIdentityKey(provider.photoKey),
@@ -32,7 +32,7 @@ export function createLicenses(provider: ProviderProfile): License[] {
     ...summary,
     providerId: provider.id,
     userId: provider.userId,
-    fileKey: createLicenseKey(index),
+    fileKey: createLicenseKey(provider.photoKey, index),
     rejectReason: null,
     createdAt: provider.createdAt + index,
   }));

@@ -15,15 +15,12 @@ export async function seedProviders(context: Context, providers: ProviderProfile
   const {collections} = context;
   const now = context.clock.now();
   const random = new SimpleFaker({seed: DETAIL_SEED});
-  const identityDocuments = providers.map(provider =>
-    createIdentityDocument(random.string.uuid(), provider),
-  );
   const portfolioItems = providers.flatMap(provider => generatePortfolio(random, provider));
   const reviews = providers.flatMap(provider => generateReviews(random, provider, now));
   await Promise.all([
     writeDocuments(collections.providers, providers).then(() => rebuildShards(context)),
     writeUsers(context, providers.map(createOwner)),
-    writeDocuments(collections.identityDocuments, identityDocuments),
+    writeDocuments(collections.identityDocuments, providers.map(createIdentityDocument)),
     writeDocuments(collections.licenses, providers.flatMap(createLicenses)),
     writeDocuments(collections.portfolio, portfolioItems),
     writeDocuments(collections.reviews, reviews),

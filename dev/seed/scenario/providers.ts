@@ -80,6 +80,7 @@ export function createScenarioProviders(now: EpochMs): ScenarioProviders {
       doneJobCount: 94,
     }),
     pending: createProvider(TEST_LOGINS.pendingProvider, now - DAY_MS, {
+      status: 'PendingVerification',
       displayName: 'نگار توکلی',
       description: 'ده سال است سه‌تار درس می‌دهم؛ از اولین مضراب تا ردیف، برای کودک و بزرگسال.',
       photoKey: createPortraitKey('female', 22),
@@ -87,6 +88,7 @@ export function createScenarioProviders(now: EpochMs): ScenarioProviders {
       baseDistrictId: 'gisha',
     }),
     rejected: createProvider(TEST_LOGINS.rejectedProvider, now - 3 * DAY_MS, {
+      status: 'Rejected',
       displayName: 'بهروز فلاح',
       description: 'نقاش ساختمان هستم. پیش از شروع کار روی همهٔ وسایل را می‌پوشانم.',
       photoKey: createPortraitKey('male', 17),
@@ -94,6 +96,7 @@ export function createScenarioProviders(now: EpochMs): ScenarioProviders {
       baseDistrictId: 'abbasabad',
     }),
     suspended: createProvider(TEST_LOGINS.suspendedProvider, twoYearsAgo, {
+      status: 'Suspended',
       displayName: 'کامران بیات',
       description: 'لوله‌بازکنی با فنر برقی و تعمیر شیرآلات، در مرکز تهران.',
       photoKey: createPortraitKey('male', 6),

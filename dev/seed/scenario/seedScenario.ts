@@ -5,15 +5,18 @@ import {
   getTehranDayKey,
   getTehranDayStart,
   type EpochMs,
+  type ProviderProfile,
 } from '@havali/domain';
 import type {Context} from '../../../functions/src/core/context';
+import {getUploadReference} from '../../../functions/src/media/uploads';
 import {submitReview} from '../../../functions/src/reviews/submitReview';
 import {appendMessage} from '../../../functions/src/support/supportThreads';
 import {FakeClock} from '../../fakes/FakeClock';
 import {DEV_HOST} from '../../ports';
 import {TEST_LOGINS} from '../../testLogins';
+import {createIdentityDocument, createLicenses} from '../providerDocuments';
 import {createUser, writeUsers} from '../users';
-import {writeDocuments} from '../writeDocuments';
+import {writeDocuments, writeInBatches} from '../writeDocuments';
 import {createScenarioCustomers} from './customers';
 import {createScenarioFollowUps} from './followUps';
 import type {ScenarioProviders} from './providers';
@@ -38,6 +41,22 @@ async function createAuthUsers({auth}: Context): Promise<void> {
     await auth.createUser({uid: userId});
   }
   await auth.setCustomUserClaims(TEST_LOGINS.admin.userId, {admin: true});
+}
+
+/** Records the ownership that lets a provider view its identity and license images. */
+function writeUploads(context: Context, providers: ProviderProfile[]): Promise<void> {
+  const documents = providers.flatMap(provider => [
+    createIdentityDocument(provider),
+    ...createLicenses(provider),
+  ]);
+  return writeInBatches(context.firestore, documents, (batch, {fileKey, userId}) =>
+    batch.set(getUploadReference(context, fileKey), {
+      fileKey,
+      userId,
+      state: 'Attached',
+      deleteAt: null,
+    }),
+  );
 }
 
 async function writeCallStatistics(context: Context, providerId: string): Promise<void> {
@@ -81,6 +100,7 @@ export async function seedScenario(context: Context, providers: ScenarioProvider
     context.collections.followUps,
     createScenarioFollowUps(customers, providers, now),
   );
+  await writeUploads(context, Object.values(providers));
   await writeCallStatistics(context, providers.verified.id);
   await writeSupportThread(context, customers.maryam.id);
   await writeReview(context, customers.maryam.id, providers.cleaner.id);
