@@ -75,5 +75,16 @@ export async function sendFallbackSms(context: Context): Promise<void> {
   const dueNotifications = getNotifications(context.firestore)
     .where('smsDueAt', '<=', context.clock.now())
     .orderBy('smsDueAt');
-  await sweepDocuments(dueNotifications, ({ref}) => attemptSms(context, ref));
+
+  // One recipient's attempts run in sequence: consumeRateLimit can refuse a whole concurrent burst.
+  const lastAttemptByRecipient = new Map<string, Promise<void>>();
+  await sweepDocuments(dueNotifications, snapshot => {
+    const {recipientId} = snapshot.data();
+    const previousAttempt = lastAttemptByRecipient.get(recipientId);
+    const attempt = Promise.allSettled([previousAttempt]).then(() =>
+      attemptSms(context, snapshot.ref),
+    );
+    lastAttemptByRecipient.set(recipientId, attempt);
+    return attempt;
+  });
 }
