@@ -1,12 +1,12 @@
 import type {Category} from '../catalog/models';
 import type {CategoryIndex, Phrase} from './categoryIndex';
-import {getTermWeight} from './lexicon';
+import {GENERIC_TERM_WEIGHT, getTermWeight} from './lexicon';
 import {createMultimap} from './multimap';
 import {parseQuery} from './queryParser';
 import {matchTerms, type TermMatches} from './termMatching';
 
 const MAX_RESULT_COUNT = 8;
-const MIN_SHARE_OF_BEST_SCORE = 0.5;
+const MIN_SHARE_OF_BEST_SCORE = 0.4;
 const NAME_BOOST = 1.3;
 const REPETITION_BOOST = 0.2;
 
@@ -22,6 +22,9 @@ export function searchCategories(index: CategoryIndex, query: string): Category[
   const hitsPerWord = [...new Set(words)].map(word =>
     findHits(index, matchTerms(index.vocabulary, word, word === words[words.length - 1])),
   );
+  if (isSubjectUnknown(hitsPerWord)) {
+    return [];
+  }
   const scores = scoreCategories(hitsPerWord, index.categories.length);
   const minScore = Math.max(...scores.values()) * MIN_SHARE_OF_BEST_SCORE;
   return Array.from(scores, ([position, score]) => ({position, score}))
@@ -45,6 +48,14 @@ function findHits({phrasesByTerm}: CategoryIndex, matches: TermMatches): Hit[] {
   return [...hits.values()];
 }
 
+/** Detects a query such as "submarine repair", of which only the generic words match. */
+function isSubjectUnknown(hitsPerWord: Hit[][]): boolean {
+  return (
+    hitsPerWord.some(hits => hits.length === 0) &&
+    hitsPerWord.flat().every(hit => hit.weight <= GENERIC_TERM_WEIGHT)
+  );
+}
+
 /** Returns the share (0–1) of each phrase that the whole query matches. */
 function calculateCoverage(hits: Hit[]): Map<Phrase, number> {
   const coverage = new Map<Phrase, number>();
@@ -63,6 +74,7 @@ function scoreCategories(hitsPerWord: Hit[][], categoryCount: number): Map<numbe
   const scores = new Map<number, number>();
   for (const wordHits of hitsPerWord) {
     const hitsByCategory = createMultimap(wordHits, hit => [hit.phrase.categoryPosition]);
+    // The square root keeps an incidental rare word from outweighing a common subject.
     const inverseFrequency = Math.log(1 + categoryCount / Math.sqrt(hitsByCategory.size));
     for (const [position, hits] of hitsByCategory) {
       scores.set(

@@ -2,17 +2,27 @@ import type {CategoryIndex} from './categoryIndex';
 import {isStopWord} from './lexicon';
 import {splitWords} from './normalization';
 import {findCorrections} from './spelling';
-import {findBaseWord, findCompletions, findInflections, type Vocabulary} from './vocabulary';
+import {
+  findBaseWord,
+  findCompletions,
+  findInflections,
+  MIN_WORD_LENGTH,
+  type Vocabulary,
+} from './vocabulary';
 
 export const SEARCH_QUERY_LENGTH = {min: 2, max: 60};
 
+const ELONGATED_LETTERS = /(.)\1{2,}/g;
 const MAX_COMPOUND_PART_COUNT = 4;
-const MIN_PART_LENGTH = 2;
+const MIN_PART_LENGTH = 3;
+const MIN_MISSPELLED_COMPOUND_LENGTH = 6;
 
 /** Returns the words of `query` that describe the job, spaced as the catalogue spaces them. */
 export function parseQuery(index: CategoryIndex, query: string): string[] {
   const {vocabulary, locationNames} = index;
-  const words = joinCompounds(index, splitWords(query.slice(0, SEARCH_QUERY_LENGTH.max)))
+  const text = query.slice(0, SEARCH_QUERY_LENGTH.max).replace(ELONGATED_LETTERS, '$1');
+  const words = joinCompounds(index, splitWords(text))
+    .filter(word => word.length >= MIN_WORD_LENGTH)
     .filter(word => vocabulary.words.has(word) || !locationNames.has(word))
     .flatMap(word => splitUnknownWord(vocabulary, word));
   // A single stop word may be the start of another word: "to", "toilet".
@@ -40,7 +50,18 @@ function countCompoundParts({vocabulary, locationNames}: CategoryIndex, words: s
       return count;
     }
   }
-  return 1;
+  return isMisspelledCompound(vocabulary, words.slice(0, 2)) ? 2 : 1;
+}
+
+function isMisspelledCompound(vocabulary: Vocabulary, parts: string[]): boolean {
+  const compound = parts.join('');
+  return (
+    parts.length > 1 &&
+    compound.length >= MIN_MISSPELLED_COMPOUND_LENGTH &&
+    !parts.some(isStopWord) &&
+    !parts.every(part => isKnownWord(vocabulary, part)) &&
+    findCorrections(vocabulary, compound).length > 0
+  );
 }
 
 /** Restores a missing space between two known words, if `word` has no other reading. */

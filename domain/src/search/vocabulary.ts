@@ -1,7 +1,7 @@
-import {getStems} from './lexicon';
+import {getStems, listSpellings} from './lexicon';
 import {createMultimap} from './multimap';
 
-const MIN_WORD_LENGTH = 2;
+export const MIN_WORD_LENGTH = 2;
 // Two-letter stems relate words that have nothing in common.
 const MIN_SHARED_STEM_LENGTH = 3;
 
@@ -28,9 +28,11 @@ function getSharedStems(word: string): string[] {
   return [word, ...getStems(word, MIN_SHARED_STEM_LENGTH)];
 }
 
-/** Returns `word` if it is known, otherwise its longest known stem. */
+/** Returns `word` if it is known, otherwise its longest known stem or its formal spelling. */
 export function findBaseWord({words}: Vocabulary, word: string): string | undefined {
-  return words.has(word) ? word : getStems(word, MIN_WORD_LENGTH).find(stem => words.has(stem));
+  return listSpellings(word)
+    .flatMap(spelling => [spelling, ...getStems(spelling, MIN_WORD_LENGTH)])
+    .find(candidate => words.has(candidate));
 }
 
 /** Returns the known words that share a stem with `word`: "cleaner" finds "cleaning". */
@@ -39,8 +41,5 @@ export function findInflections({wordsByStem}: Vocabulary, word: string): string
 }
 
 export function findCompletions({wordsByFirstLetter}: Vocabulary, prefix: string): string[] {
-  if (prefix.length < MIN_WORD_LENGTH) {
-    return [];
-  }
   return (wordsByFirstLetter.get(prefix[0]) ?? []).filter(word => word.startsWith(prefix));
 }

@@ -4,271 +4,226 @@ export const APPLIANCES: GroupDefinition = {
   id: 'appliances',
   name: {fa: 'لوازم خانگی', en: 'Appliances'},
   iconKey: 'washing-machine',
-  synonyms: {
-    fa: 'تعمیر لوازم خانگی، وسایل برقی آشپزخانه',
-    en: 'home appliance repair, white goods',
-  },
-  skills: [
-    {
-      id: 'refrigerator-repair',
+  synonyms: `
+    تعمیر لوازم خانگی، وسایل برقی آشپزخانه
+    home appliance repair, white goods`,
+  skills: {
+    'refrigerator-repair': {
       name: {fa: 'تعمیر یخچال', en: 'Refrigerator repair'},
       iconKey: 'fridge',
-      synonyms: {
-        fa: 'یخچال‌ساز، یخچال سرد و خنک نمی‌کند، برفک، صدای یخچال، شارژ گاز یخچال، موتور یخچال، لاستیک در یخچال، نشتی یخچال، امرسان، هیمالیا',
-        en: 'fridge, fridge not cooling, fridge not cold, fridge leak, noisy fridge, compressor, yakhchal',
-      },
+      synonyms: `
+        یخچال‌ساز، یخچال سرد و خنک نمی‌کند، برفک، صدای یخچال، شارژ گاز یخچال، موتور یخچال
+        لاستیک در یخچال، نشتی یخچال، امرسان، هیمالیا، یخچال فریزر، جمع شدن آب زیر یخچال، بوق یخچال
+        یخ زدن یخچال، ترموستات و برد یخچال، یخچال گرم، اتومات نکردن یخچال، الکترواستیل
+        یخچال اسنوا و دوو
+        fridge, fridge not cooling, fridge not cold, fridge leak, noisy fridge, compressor
+        yakhchal, warm fridge, fridge door seal, food spoiling`,
     },
-    {
-      id: 'side-by-side-repair',
+    'side-by-side-repair': {
       name: {fa: 'نصب و تعمیر ساید‌بای‌ساید', en: 'Side-by-side fridge service'},
       iconKey: 'fridge-variant',
-      synonyms: {
-        fa: 'یخچال ساید، یخ‌ساز، فیلتر یخچال، آبریز، یخچال دوقلو، یخچال سامسونگ، یخچال ال‌جی',
-        en: 'ice maker, fridge filter, Samsung refrigerator, LG refrigerator',
-      },
+      synonyms: `
+        یخچال ساید، یخ‌ساز، فیلتر یخچال، آبریز، یخچال دوقلو، یخچال سامسونگ، یخچال ال‌جی
+        ice maker, fridge filter, Samsung refrigerator, LG refrigerator`,
     },
-    {
-      id: 'freezer-repair',
+    'freezer-repair': {
       name: {fa: 'تعمیر فریزر', en: 'Freezer repair'},
       iconKey: 'fridge-bottom',
-      synonyms: {
-        fa: 'فریزر صندوقی، فریزر یخ نمی‌زند، برفک فریزر',
-        en: 'chest freezer, not freezing, frost',
-      },
+      synonyms: `
+        فریزر صندوقی، فریزر یخ نمی‌زند، برفک فریزر، آب شدن مواد فریزر
+        chest freezer, not freezing, frost, defrosting`,
     },
-    {
-      id: 'commercial-fridge-repair',
+    'commercial-fridge-repair': {
       name: {fa: 'تعمیر یخچال صنعتی', en: 'Commercial fridge repair'},
       iconKey: 'fridge-industrial',
-      synonyms: {
-        fa: 'یخچال ویترینی مغازه، سردخانه',
-        en: 'display fridge, cold room',
-      },
+      synonyms: `
+        یخچال ویترینی مغازه، سردخانه
+        display fridge, cold room`,
     },
-    {
-      id: 'washing-machine-repair',
+    'washing-machine-repair': {
       name: {fa: 'تعمیر ماشین لباسشویی', en: 'Washing machine repair'},
       iconKey: 'washing-machine',
-      synonyms: {
-        fa: 'لباسشویی، لباسشویی آب تخلیه نمی‌کند، لباسشویی نمی‌چرخد، لرزش و صدای لباسشویی، نشتی لباسشویی، اسنوا، پاکشوما، ال‌جی، سامسونگ، بوش، دوو',
-        en: 'washer, washer not spinning, washing machine leak, washer not draining, LG, Samsung, Bosch, lebasshui',
-      },
+      synonyms: `
+        لباسشویی، لباسشویی آب تخلیه نمی‌کند، لباسشویی نمی‌چرخد، لرزش و صدای لباسشویی
+        نشتی لباسشویی، اسنوا، پاکشوما، ال‌جی، سامسونگ، بوش، دوو، رختشویی، لباسشویی خشک نمی‌کند
+        قفل در لباسشویی، بلبرینگ، دیگ و تسمه لباسشویی، آبگیری، جاپودری، ارور لباسشویی
+        لباس خیس می‌ماند
+        washer, washer not spinning, washing machine leak, washer not draining, LG, Samsung, Bosch
+        lebasshui, laundry machine, washer drum, washer door, shaking, spin cycle
+        clothes stay wet`,
     },
-    {
-      id: 'washing-machine-installation',
+    'washing-machine-installation': {
       name: {fa: 'نصب لباسشویی و ظرفشویی', en: 'Washer and dishwasher installation'},
       iconKey: 'wrench',
-      synonyms: {
-        fa: 'نصب ماشین لباسشویی، نصب ماشین ظرفشویی، تراز کردن لباسشویی',
-        en: 'washing machine installation, connect dishwasher',
-      },
+      synonyms: `
+        نصب ماشین لباسشویی، نصب ماشین ظرفشویی، تراز کردن لباسشویی
+        washing machine installation, connect dishwasher`,
     },
-    {
-      id: 'dishwasher-repair',
+    'dishwasher-repair': {
       name: {fa: 'تعمیر ماشین ظرفشویی', en: 'Dishwasher repair'},
       iconKey: 'dishwasher',
-      synonyms: {
-        fa: 'ظرفشویی، ارور ظرفشویی، ظرف‌ها تمیز نمی‌شود، ظرفشویی بوش، مجیک',
-        en: 'dishwasher error, dishwasher not draining, dirty dishes, Bosch dishwasher',
-      },
+      synonyms: `
+        ظرفشویی، ارور ظرفشویی، ظرف‌ها تمیز نمی‌شود، ظرفشویی بوش، مجیک، لکه ظرف
+        نشتی و تخلیه ماشین ظرفشویی
+        dishwasher error, dishwasher not draining, dirty dishes, Bosch dishwasher`,
     },
-    {
-      id: 'dryer-repair',
+    'dryer-repair': {
       name: {fa: 'تعمیر خشک‌کن و مینی‌واش', en: 'Dryer and mini washer repair'},
       iconKey: 'tumble-dryer',
-      synonyms: {
-        fa: 'کهنه‌شور، خشک‌کن لباس',
-        en: 'tumble dryer, clothes dryer',
-      },
+      synonyms: `
+        کهنه‌شور، خشک‌کن لباس
+        tumble dryer, clothes dryer`,
     },
-    {
-      id: 'stove-repair',
+    'stove-repair': {
       name: {fa: 'تعمیر اجاق گاز', en: 'Gas stove repair'},
       iconKey: 'stove',
-      synonyms: {
-        fa: 'فندک گاز، شعله اجاق، گاز رومیزی، گاز صفحه‌ای، ترموکوپل اجاق، گاز آشپزخانه، اخوان',
-        en: 'cooker, hob, cooktop, stove burner, igniter',
-      },
+      synonyms: `
+        فندک گاز، شعله اجاق، گاز رومیزی، گاز صفحه‌ای، ترموکوپل اجاق، گاز آشپزخانه، اخوان
+        شیشه اجاق، گاز روشن نمی‌ماند، شعله گاز، ولوم گاز، سرشعله، جرقه‌زن، اسنوا
+        cooker, hob, cooktop, stove burner, igniter, gas range, stove flame, stove knob`,
     },
-    {
-      id: 'stove-installation',
+    'stove-installation': {
       name: {fa: 'نصب اجاق گاز و فر', en: 'Stove and oven installation'},
       iconKey: 'gas-burner',
-      synonyms: {
-        fa: 'نصب گاز رومیزی، نصب فر توکار، شلنگ گاز',
-        en: 'hob installation, connect cooker',
-      },
+      synonyms: `
+        نصب گاز رومیزی، نصب فر توکار، شلنگ گاز
+        hob installation, connect cooker`,
     },
-    {
-      id: 'oven-repair',
+    'oven-repair': {
       name: {fa: 'تعمیر فر و توستر', en: 'Oven and toaster repair'},
       iconKey: 'toaster-oven',
-      synonyms: {
-        fa: 'فر برقی، فر توکار، آون توستر، المنت فر',
-        en: 'built-in oven, oven not heating',
-      },
+      synonyms: `
+        فر برقی، فر توکار، آون توستر، المنت فر، فر گرم نمی‌شود، در فر، جوجه‌گردان
+        built-in oven, oven not heating, grill, oven door`,
     },
-    {
-      id: 'microwave-repair',
+    'microwave-repair': {
       name: {fa: 'تعمیر مایکروویو', en: 'Microwave repair'},
       iconKey: 'microwave',
-      synonyms: {
-        fa: 'مایکروفر، ماکروفر، ماکروویو گرم نمی‌کند، سولاردام',
-        en: 'microwave not heating, magnetron, SolarDOM',
-      },
+      synonyms: `
+        مایکروفر، ماکروفر، ماکروویو گرم نمی‌کند، سولاردام، سینی و دکمه مایکروفر، جرقه مایکروویو
+        microwave not heating, magnetron, SolarDOM, turntable`,
     },
-    {
-      id: 'range-hood-service',
+    'range-hood-service': {
       name: {fa: 'نصب و تعمیر هود', en: 'Range hood service'},
       iconKey: 'air-filter',
-      synonyms: {
-        fa: 'هود آشپزخانه، مکش هود، موتور هود',
-        en: 'cooker hood, kitchen extractor',
-      },
+      synonyms: `
+        هود آشپزخانه، مکش هود، موتور هود
+        cooker hood, kitchen extractor`,
     },
-    {
-      id: 'vacuum-repair',
+    'vacuum-repair': {
       name: {fa: 'تعمیر جاروبرقی', en: 'Vacuum cleaner repair'},
       iconKey: 'vacuum',
-      synonyms: {
-        fa: 'مکش جاروبرقی، موتور جارو، جارو شارژی، جارو رباتیک، پارس‌خزر',
-        en: 'hoover, no suction, robot vacuum',
-      },
+      synonyms: `
+        مکش جاروبرقی، موتور جارو، جارو شارژی، جارو رباتیک، پارس‌خزر، جارو نمی‌کشد، خرطومی جارو
+        سیم‌جمع‌کن، جاروبرقی بوش و فیلیپس
+        hoover, no suction, robot vacuum, vacuum hose, Dyson`,
     },
-    {
-      id: 'small-appliance-repair',
+    'small-appliance-repair': {
       name: {fa: 'تعمیر لوازم برقی کوچک', en: 'Small appliance repair'},
       iconKey: 'toaster',
-      synonyms: {
-        fa: 'لوازم خرد آشپزخانه، ساندویچ‌ساز، ترازو، وافل‌ساز',
-        en: 'sandwich maker, kitchen gadget, scale',
-      },
+      synonyms: `
+        لوازم خرد آشپزخانه، ساندویچ‌ساز، ترازو، وافل‌ساز
+        sandwich maker, kitchen gadget, scale`,
     },
-    {
-      id: 'blender-repair',
+    'blender-repair': {
       name: {fa: 'تعمیر مخلوط‌کن و آبمیوه‌گیری', en: 'Blender and juicer repair'},
       iconKey: 'blender',
-      synonyms: {
-        fa: 'غذاساز، همزن، خردکن، آسیاب، گوشت‌کوب برقی، مولینکس',
-        en: 'food processor, stand mixer, chopper',
-      },
+      synonyms: `
+        غذاساز، همزن، خردکن، آسیاب، گوشت‌کوب برقی، مولینکس
+        food processor, stand mixer, chopper`,
     },
-    {
-      id: 'meat-grinder-repair',
+    'meat-grinder-repair': {
       name: {fa: 'تعمیر چرخ گوشت', en: 'Meat grinder repair'},
       iconKey: 'food-steak',
-      synonyms: {
-        fa: 'تیز کردن تیغ چرخ گوشت',
-        en: 'mincer',
-      },
+      synonyms: `
+        تیز کردن تیغ چرخ گوشت
+        mincer`,
     },
-    {
-      id: 'coffee-maker-repair',
+    'coffee-maker-repair': {
       name: {fa: 'تعمیر قهوه‌ساز', en: 'Coffee maker repair'},
       iconKey: 'coffee-maker',
-      synonyms: {
-        fa: 'اسپرسوساز، دستگاه قهوه، دلونگی، نسپرسو',
-        en: 'espresso machine, coffee machine, DeLonghi',
-      },
+      synonyms: `
+        اسپرسوساز، دستگاه قهوه، دلونگی، نسپرسو
+        espresso machine, coffee machine, DeLonghi`,
     },
-    {
-      id: 'kettle-repair',
+    'kettle-repair': {
       name: {fa: 'تعمیر چای‌ساز و سماور', en: 'Kettle and samovar repair'},
       iconKey: 'kettle',
-      synonyms: {
-        fa: 'کتری برقی، سماور گازی، سماورسازی، چایی‌ساز',
-        en: 'tea maker, electric kettle',
-      },
+      synonyms: `
+        کتری برقی، سماور گازی، سماورسازی، چایی‌ساز
+        tea maker, electric kettle`,
     },
-    {
-      id: 'rice-cooker-repair',
+    'rice-cooker-repair': {
       name: {fa: 'تعمیر پلوپز و سرخ‌کن', en: 'Rice cooker and fryer repair'},
       iconKey: 'pot-steam',
-      synonyms: {
-        fa: 'زودپز، هواپز، آرام‌پز، ایرفرایر',
-        en: 'air fryer, pressure cooker, slow cooker',
-      },
+      synonyms: `
+        زودپز، هواپز، آرام‌پز، ایرفرایر
+        air fryer, pressure cooker, slow cooker`,
     },
-    {
-      id: 'iron-repair',
+    'iron-repair': {
       name: {fa: 'تعمیر اتو و بخارشوی', en: 'Iron and steamer repair'},
       iconKey: 'iron-outline',
-      synonyms: {
-        fa: 'اتو بخار، اتو پرس، بخارشو، اتو داغ نمی‌شود، تفال، فیلیپس',
-        en: 'steam iron, garment steamer, Philips',
-      },
+      synonyms: `
+        اتو بخار، اتو پرس، بخارشو، اتو داغ نمی‌شود، تفال، فیلیپس
+        steam iron, garment steamer, Philips`,
     },
-    {
-      id: 'hair-dryer-repair',
+    'hair-dryer-repair': {
       name: {fa: 'تعمیر سشوار و ریش‌تراش', en: 'Hair dryer and shaver repair'},
       iconKey: 'hair-dryer',
-      synonyms: {
-        fa: 'اتو مو، ماشین اصلاح، اپیلاتور',
-        en: 'straightener, trimmer, clipper',
-      },
+      synonyms: `
+        اتو مو، ماشین اصلاح، اپیلاتور
+        straightener, trimmer, clipper`,
     },
-    {
-      id: 'fan-repair',
+    'fan-repair': {
       name: {fa: 'نصب و تعمیر پنکه', en: 'Fan repair'},
       iconKey: 'ceiling-fan',
-      synonyms: {
-        fa: 'پنکه سقفی، پنکه ایستاده، دستگاه تصفیه هوا',
-        en: 'ceiling fan, pedestal fan, air purifier',
-      },
+      synonyms: `
+        پنکه سقفی، پنکه ایستاده، دستگاه تصفیه هوا
+        ceiling fan, pedestal fan, air purifier`,
     },
-    {
-      id: 'water-dispenser-repair',
+    'water-dispenser-repair': {
       name: {fa: 'تعمیر آبسردکن', en: 'Water dispenser repair'},
       iconKey: 'water-thermometer',
-      synonyms: {
-        fa: 'آب‌سردکن اداری، شیر آبسردکن',
-        en: 'drinking fountain',
-      },
+      synonyms: `
+        آب‌سردکن اداری، شیر آبسردکن
+        drinking fountain`,
     },
-    {
-      id: 'tv-repair',
+    'tv-repair': {
       name: {fa: 'تعمیر تلویزیون', en: 'TV repair'},
       iconKey: 'television',
-      synonyms: {
-        fa: 'تلویزیون تصویر ندارد، بک‌لایت، صفحه تلویزیون، ال‌سی‌دی، تی‌وی، سونی، تلویزیون سامسونگ، تلویزیون ال‌جی',
-        en: 'television, no picture, TV screen, backlight, Sony',
-      },
+      synonyms: `
+        تلویزیون تصویر ندارد، بک‌لایت، صفحه تلویزیون، ال‌سی‌دی، تی‌وی، سونی، تلویزیون سامسونگ
+        تلویزیون ال‌جی، تلویزیون، خط روی صفحه تلویزیون، صدای تلویزیون، ال‌ای‌دی
+        پنل و برد تلویزیون، صفحه سیاه
+        television, no picture, TV screen, backlight, Sony, TV, TV sound, black screen, LED TV`,
     },
-    {
-      id: 'tv-mounting',
+    'tv-mounting': {
       name: {fa: 'نصب تلویزیون', en: 'TV mounting'},
       iconKey: 'television-classic',
-      synonyms: {
-        fa: 'نصب تلویزیون روی دیوار، براکت، پایه دیواری',
-        en: 'TV wall mount, hang television, TV bracket, TV installation',
-      },
+      synonyms: `
+        نصب تلویزیون روی دیوار، براکت، پایه دیواری
+        TV wall mount, hang television, TV bracket, TV installation`,
     },
-    {
-      id: 'audio-repair',
+    'audio-repair': {
       name: {fa: 'نصب و تعمیر سیستم صوتی', en: 'Audio system repair'},
       iconKey: 'speaker',
-      synonyms: {
-        fa: 'سینمای خانگی، اسپیکر، آمپلی‌فایر، ساندبار، بلندگو، رادیو',
-        en: 'speaker, amplifier, home theatre, soundbar',
-      },
+      synonyms: `
+        سینمای خانگی، اسپیکر، آمپلی‌فایر، ساندبار، بلندگو، رادیو
+        speaker, amplifier, home theatre, soundbar`,
     },
-    {
-      id: 'sewing-machine-repair',
+    'sewing-machine-repair': {
       name: {fa: 'تعمیر چرخ خیاطی', en: 'Sewing machine repair'},
       iconKey: 'needle',
-      synonyms: {
-        fa: 'ژانومه، کاچیران، سردوز',
-        en: 'overlocker, Janome',
-      },
+      synonyms: `
+        ژانومه، کاچیران، سردوز
+        overlocker, Janome`,
     },
-    {
-      id: 'treadmill-repair',
+    'treadmill-repair': {
       name: {fa: 'تعمیر تردمیل و لوازم ورزشی', en: 'Treadmill and gym equipment repair'},
       iconKey: 'run',
-      synonyms: {
-        fa: 'دوچرخه ثابت، الپتیکال، صندلی ماساژ',
-        en: 'exercise bike, elliptical, massage chair',
-      },
+      synonyms: `
+        دوچرخه ثابت، الپتیکال، صندلی ماساژ
+        exercise bike, elliptical, massage chair`,
     },
-  ],
+  },
 };

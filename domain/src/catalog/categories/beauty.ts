@@ -4,127 +4,100 @@ export const BEAUTY: GroupDefinition = {
   id: 'beauty',
   name: {fa: 'زیبایی و تندرستی', en: 'Beauty and fitness'},
   iconKey: 'face-woman-shimmer',
-  synonyms: {
-    fa: 'آرایشگر در منزل، آرایشگاه، سالن زیبایی',
-    en: 'beautician, salon, wellness',
-  },
-  skills: [
-    {
-      id: 'womens-haircut',
+  synonyms: `
+    آرایشگر در منزل، آرایشگاه، سالن زیبایی
+    beautician, salon, wellness`,
+  skills: {
+    'womens-haircut': {
       name: {fa: 'کوتاهی و براشینگ مو', en: "Women's haircut"},
       iconKey: 'content-cut',
-      synonyms: {
-        fa: 'آرایشگر زنانه، کوتاه کردن مو، کوپ',
-        en: 'hairdresser, blow dry, hair stylist',
-      },
+      synonyms: `
+        آرایشگر زنانه، کوتاه کردن مو، کوپ، کوتاهی موی خانم، سشوار کشیدن
+        hairdresser, blow dry, hair stylist, ladies haircut`,
     },
-    {
-      id: 'barber',
+    barber: {
       name: {fa: 'آرایشگر مردانه', en: 'Barber'},
       iconKey: 'mustache',
-      synonyms: {
-        fa: 'سلمانی، اصلاح مو و ریش، پیرایش، گریم داماد',
-        en: "men's haircut, beard trim, shave",
-      },
+      synonyms: `
+        سلمانی، اصلاح مو و ریش، پیرایش، گریم داماد
+        men's haircut, beard trim, shave`,
     },
-    {
-      id: 'hair-coloring',
+    'hair-coloring': {
       name: {fa: 'رنگ مو و مش', en: 'Hair colouring'},
       iconKey: 'palette-swatch',
-      synonyms: {
-        fa: 'هایلایت، دکلره، آمبره، بالیاژ، رنگ ریشه',
-        en: 'hair dye, highlights, hair color',
-      },
+      synonyms: `
+        هایلایت، دکلره، آمبره، بالیاژ، رنگ ریشه
+        hair dye, highlights, hair color`,
     },
-    {
-      id: 'hair-treatment',
+    'hair-treatment': {
       name: {fa: 'کراتین و احیای مو', en: 'Hair treatment'},
       iconKey: 'hair-dryer-outline',
-      synonyms: {
-        fa: 'کراتینه، صافی مو، پروتئین‌تراپی، اکستنشن مو',
-        en: 'keratin, hair straightening, hair extensions',
-      },
+      synonyms: `
+        کراتینه، صافی مو، پروتئین‌تراپی، اکستنشن مو
+        keratin, hair straightening, hair extensions`,
     },
-    {
-      id: 'makeup',
+    makeup: {
       name: {fa: 'میکاپ و شینیون', en: 'Makeup and hairstyling'},
       iconKey: 'lipstick',
-      synonyms: {
-        fa: 'آرایش عروس، آرایش صورت، گریم، بافت مو',
-        en: 'bridal makeup, updo, braids, makeup artist',
-      },
+      synonyms: `
+        آرایش عروس، آرایش صورت، گریم، بافت مو
+        bridal makeup, updo, braids, makeup artist`,
     },
-    {
-      id: 'nail-care',
+    'nail-care': {
       name: {fa: 'خدمات ناخن', en: 'Nail care'},
       iconKey: 'hand-back-right',
-      synonyms: {
-        fa: 'کاشت ناخن، مانیکور، پدیکور، ژلیش، ترمیم ناخن، ناخن‌کار، لاک ژل',
-        en: 'manicure, pedicure, gel nails',
-      },
+      synonyms: `
+        کاشت ناخن، مانیکور، پدیکور، ژلیش، ترمیم ناخن، ناخن‌کار، لاک ژل
+        manicure, pedicure, gel nails`,
     },
-    {
-      id: 'brow-lash-care',
+    'brow-lash-care': {
       name: {fa: 'ابرو و مژه', en: 'Brows and lashes'},
       iconKey: 'eye',
-      synonyms: {
-        fa: 'اصلاح صورت و ابرو، بند انداختن، اکستنشن مژه، لیفت، میکروبلیدینگ',
-        en: 'eyebrow threading, eyelash extensions',
-      },
+      synonyms: `
+        اصلاح صورت و ابرو، بند انداختن، اکستنشن مژه، لیفت، میکروبلیدینگ
+        eyebrow threading, eyelash extensions`,
     },
-    {
-      id: 'facial',
+    facial: {
       name: {fa: 'پاک‌سازی پوست', en: 'Facials'},
       iconKey: 'face-woman',
-      synonyms: {
-        fa: 'فیشیال، مراقبت پوست صورت، آبرسانی',
-        en: 'skin care',
-      },
+      synonyms: `
+        فیشیال، مراقبت پوست صورت، آبرسانی
+        skin care`,
     },
-    {
-      id: 'waxing',
+    waxing: {
       name: {fa: 'اپیلاسیون', en: 'Waxing'},
       iconKey: 'flower-poppy',
-      synonyms: {
-        fa: 'وکس، موم، رفع موی زائد',
-        en: 'hair removal',
-      },
+      synonyms: `
+        وکس، موم، رفع موی زائد
+        hair removal`,
     },
-    {
-      id: 'massage',
+    massage: {
       name: {fa: 'ماساژ', en: 'Massage'},
       iconKey: 'spa',
-      synonyms: {
-        fa: 'ماساژور، ماساژ درمانی، ماساژ ورزشی',
-        en: 'masseur, sports massage',
-      },
+      synonyms: `
+        ماساژور، ماساژ درمانی، ماساژ ورزشی
+        masseur, sports massage`,
     },
-    {
-      id: 'personal-training',
+    'personal-training': {
       name: {fa: 'مربی خصوصی ورزش', en: 'Personal training'},
       iconKey: 'dumbbell',
-      synonyms: {
-        fa: 'بدنسازی، فیتنس، تناسب اندام، لاغری',
-        en: 'personal trainer, fitness coach, workout',
-      },
+      synonyms: `
+        بدنسازی، فیتنس، تناسب اندام، لاغری، کاهش وزن، ورزش در منزل
+        personal trainer, fitness coach, workout, lose weight, gym`,
     },
-    {
-      id: 'yoga',
+    yoga: {
       name: {fa: 'مربی یوگا و پیلاتس', en: 'Yoga and Pilates'},
       iconKey: 'yoga',
-      synonyms: {
-        fa: 'مدیتیشن، حرکات اصلاحی',
-        en: 'yoga instructor, meditation',
-      },
+      synonyms: `
+        مدیتیشن، حرکات اصلاحی
+        yoga instructor, meditation`,
     },
-    {
-      id: 'swimming-lessons',
+    'swimming-lessons': {
       name: {fa: 'آموزش شنا', en: 'Swimming lessons'},
       iconKey: 'swim',
-      synonyms: {
-        fa: 'مربی شنا',
-        en: 'swim coach',
-      },
+      synonyms: `
+        مربی شنا
+        swim coach`,
     },
-  ],
+  },
 };

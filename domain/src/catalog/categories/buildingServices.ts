@@ -4,64 +4,52 @@ export const BUILDING_SERVICES: GroupDefinition = {
   id: 'building-services',
   name: {fa: 'آسانسور و امور ساختمان', en: 'Lifts and building care'},
   iconKey: 'elevator-passenger',
-  synonyms: {
-    fa: 'خدمات مجتمع، نگهداری ساختمان',
-    en: 'facilities, building services',
-  },
-  skills: [
-    {
-      id: 'elevator-repair',
+  synonyms: `
+    خدمات مجتمع، نگهداری ساختمان
+    facilities, building services`,
+  skills: {
+    'elevator-repair': {
       name: {fa: 'تعمیر آسانسور', en: 'Lift repair'},
       iconKey: 'elevator',
-      synonyms: {
-        fa: 'آسانسور گیر کرده، در آسانسور، سیم‌بکسل، موتور آسانسور',
-        en: 'elevator repair, stuck elevator',
-      },
+      synonyms: `
+        آسانسور گیر کرده، در آسانسور، سیم‌بکسل، موتور آسانسور، آسانسور، توقف آسانسور بین طبقات
+        صدای آسانسور
+        elevator repair, stuck elevator, lift, lift out of order`,
     },
-    {
-      id: 'elevator-maintenance',
+    'elevator-maintenance': {
       name: {fa: 'سرویس و نگهداری آسانسور', en: 'Lift maintenance'},
       iconKey: 'elevator-passenger',
-      synonyms: {
-        fa: 'سرویس ماهانه آسانسور، استاندارد آسانسور',
-        en: 'elevator service, elevator inspection',
-      },
+      synonyms: `
+        سرویس ماهانه آسانسور، استاندارد آسانسور
+        elevator service, elevator inspection`,
     },
-    {
-      id: 'elevator-installation',
+    'elevator-installation': {
       name: {fa: 'نصب آسانسور و بالابر', en: 'Lift installation'},
       iconKey: 'elevator-up',
-      synonyms: {
-        fa: 'بالابر هیدرولیک، بازسازی کابین آسانسور، پله‌پیما',
-        en: 'elevator installation, stairlift',
-      },
+      synonyms: `
+        بالابر هیدرولیک، بازسازی کابین آسانسور، پله‌پیما
+        elevator installation, stairlift`,
     },
-    {
-      id: 'building-management',
+    'building-management': {
       name: {fa: 'مدیریت ساختمان', en: 'Building management'},
       iconKey: 'clipboard-list',
-      synonyms: {
-        fa: 'مدیر ساختمان، حساب شارژ مجتمع',
-        en: 'property manager, service charge',
-      },
+      synonyms: `
+        مدیر ساختمان، حساب شارژ مجتمع
+        property manager, service charge`,
     },
-    {
-      id: 'caretaker',
+    caretaker: {
       name: {fa: 'سرایداری و نگهبانی', en: 'Caretaker and guard'},
       iconKey: 'account-key',
-      synonyms: {
-        fa: 'سرایدار، نگهبان، لابی‌من',
-        en: 'doorman, concierge, security guard',
-      },
+      synonyms: `
+        سرایدار، نگهبان، لابی‌من
+        doorman, concierge, security guard`,
     },
-    {
-      id: 'snow-removal',
+    'snow-removal': {
       name: {fa: 'برف‌روبی', en: 'Snow removal'},
       iconKey: 'snowflake-melt',
-      synonyms: {
-        fa: 'پارو کردن برف پشت‌بام، یخ‌زدایی',
-        en: 'shovel snow, de-icing',
-      },
+      synonyms: `
+        پارو کردن برف پشت‌بام، یخ‌زدایی
+        shovel snow, de-icing`,
     },
-  ],
+  },
 };

@@ -4,109 +4,88 @@ export const CARE: GroupDefinition = {
   id: 'care',
   name: {fa: 'پرستاری و مراقبت', en: 'Care and nursing'},
   iconKey: 'hand-heart',
-  synonyms: {
-    fa: 'پرستار، مراقب، خدمات درمانی در منزل',
-    en: 'nurse, carer, caregiver',
-  },
-  skills: [
-    {
-      id: 'elderly-care',
+  synonyms: `
+    پرستار، مراقب، خدمات درمانی در منزل
+    nurse, carer, caregiver`,
+  skills: {
+    'elderly-care': {
       name: {fa: 'مراقبت از سالمند', en: 'Elderly care'},
       iconKey: 'human-cane',
-      synonyms: {
-        fa: 'پرستار سالمند، نگهداری از پدر و مادر پیر، مادربزرگ، پدربزرگ، آلزایمر، همدم، مسن، پرستار مادر یا پدر',
-        en: 'senior care, old mother or father, grandmother, grandfather, dementia',
-      },
+      synonyms: `
+        پرستار سالمند، نگهداری از پدر و مادر پیر، مادربزرگ، پدربزرگ، آلزایمر، همدم، مسن
+        پرستار مادر یا پدر، پیرمرد، پیرزن، پارکینسون، سالخورده
+        senior care, old mother or father, grandmother, grandfather, dementia, grandma, grandpa
+        aged parents, mom or dad, Alzheimer`,
     },
-    {
-      id: 'child-care',
+    'child-care': {
       name: {fa: 'پرستار کودک', en: 'Child care'},
       iconKey: 'baby-carriage',
-      synonyms: {
-        fa: 'نگهداری از بچه، مادریار، دایه',
-        en: 'babysitter, nanny, look after kids',
-      },
+      synonyms: `
+        نگهداری از بچه، مادریار، دایه، بی‌بی‌سیتر
+        babysitter, nanny, look after kids, childminder`,
     },
-    {
-      id: 'newborn-care',
+    'newborn-care': {
       name: {fa: 'مراقبت از مادر و نوزاد', en: 'Newborn care'},
       iconKey: 'baby-bottle',
-      synonyms: {
-        fa: 'پرستار نوزاد، بعد از زایمان، ماما، شیردهی',
-        en: 'baby nurse, postpartum, midwife',
-      },
+      synonyms: `
+        پرستار نوزاد، بعد از زایمان، ماما، شیردهی
+        baby nurse, postpartum, midwife`,
     },
-    {
-      id: 'patient-care',
+    'patient-care': {
       name: {fa: 'مراقبت از بیمار', en: 'Patient care'},
       iconKey: 'bed-outline',
-      synonyms: {
-        fa: 'پرستار بیمار، همراه بیمار در بیمارستان، بعد از عمل جراحی، مریض، بهیار، معلول',
-        en: 'home nurse, after surgery, hospital companion, disability',
-      },
+      synonyms: `
+        پرستار بیمار، همراه بیمار در بیمارستان، بعد از عمل جراحی، مریض، بهیار، معلول
+        home nurse, after surgery, hospital companion, disability`,
     },
-    {
-      id: 'home-injection',
+    'home-injection': {
       name: {fa: 'تزریقات و سرم در منزل', en: 'Injections at home'},
       iconKey: 'needle',
-      synonyms: {
-        fa: 'آمپول، وصل کردن سرم، تزریق، سرم‌تراپی',
-        en: 'IV drip, shot, infusion',
-      },
+      synonyms: `
+        آمپول، وصل کردن سرم، تزریق، سرم‌تراپی
+        IV drip, shot, infusion`,
     },
-    {
-      id: 'wound-care',
+    'wound-care': {
       name: {fa: 'پانسمان و مراقبت از زخم', en: 'Wound care'},
       iconKey: 'bandage',
-      synonyms: {
-        fa: 'کشیدن بخیه، زخم بستر، تعویض سوند',
-        en: 'dressing, stitches, bedsore, catheter',
-      },
+      synonyms: `
+        کشیدن بخیه، زخم بستر، تعویض سوند
+        dressing, stitches, bedsore, catheter`,
     },
-    {
-      id: 'home-doctor',
+    'home-doctor': {
       name: {fa: 'ویزیت پزشک در منزل', en: 'Doctor home visit'},
       iconKey: 'doctor',
-      synonyms: {
-        fa: 'دکتر در خانه، پزشک عمومی، نوار قلب',
-        en: 'GP, physician, house call',
-      },
+      synonyms: `
+        دکتر در خانه، پزشک عمومی، نوار قلب، دکتر، تب و سرماخوردگی، معاینه، فشار خون
+        GP, physician, house call, fever, flu`,
     },
-    {
-      id: 'home-lab-test',
+    'home-lab-test': {
       name: {fa: 'آزمایش در منزل', en: 'Lab tests at home'},
       iconKey: 'test-tube',
-      synonyms: {
-        fa: 'نمونه‌گیری، آزمایش خون، خون‌گیری، چکاپ',
-        en: 'blood test, sample collection',
-      },
+      synonyms: `
+        نمونه‌گیری، آزمایش خون، خون‌گیری، چکاپ
+        blood test, sample collection`,
     },
-    {
-      id: 'physiotherapy',
+    physiotherapy: {
       name: {fa: 'فیزیوتراپی در منزل', en: 'Physiotherapy'},
       iconKey: 'human-handsup',
-      synonyms: {
-        fa: 'فیزیوتراپ، توان‌بخشی، کمردرد، زانودرد، سکته',
-        en: 'physio, physical therapy, rehabilitation, back pain',
-      },
+      synonyms: `
+        فیزیوتراپ، توان‌بخشی، کمردرد، زانودرد، سکته، درد کمر و گردن، درد زانو، دیسک کمر
+        physio, physical therapy, rehabilitation, back pain, knee pain, neck pain, stroke`,
     },
-    {
-      id: 'speech-therapy',
+    'speech-therapy': {
       name: {fa: 'گفتاردرمانی و کاردرمانی', en: 'Speech and occupational therapy'},
       iconKey: 'account-voice',
-      synonyms: {
-        fa: 'لکنت، تأخیر گفتار، اوتیسم',
-        en: 'stutter, autism, speech therapist',
-      },
+      synonyms: `
+        لکنت، تأخیر گفتار، اوتیسم
+        stutter, autism, speech therapist`,
     },
-    {
-      id: 'housekeeper',
+    housekeeper: {
       name: {fa: 'خدمتکار و کمک‌کار خانه', en: 'Housekeeper'},
       iconKey: 'home-account',
-      synonyms: {
-        fa: 'مستخدم، امور منزل، خانه‌دار',
-        en: 'domestic help, live-in maid',
-      },
+      synonyms: `
+        مستخدم، امور منزل، خانه‌دار
+        domestic help, live-in maid`,
     },
-  ],
+  },
 };

@@ -4,145 +4,120 @@ export const CARPENTRY: GroupDefinition = {
   id: 'carpentry',
   name: {fa: 'نجاری', en: 'Carpentry'},
   iconKey: 'hand-saw',
-  synonyms: {
-    fa: 'نجار، کار چوب، درودگری، ام‌دی‌اف‌کار',
-    en: 'carpenter, woodwork, joiner, najari',
-  },
-  skills: [
-    {
-      id: 'cabinet-repair',
+  synonyms: `
+    نجار، کار چوب، درودگری، ام‌دی‌اف‌کار
+    carpenter, woodwork, joiner, najari`,
+  skills: {
+    'cabinet-repair': {
       name: {fa: 'تعمیر کابینت', en: 'Cabinet repair'},
       iconKey: 'cupboard',
-      synonyms: {
-        fa: 'لولای کابینت، در کابینت افتاده، رگلاژ کابینت، ریل کشو، جک کابینت، بادکردگی کابینت',
-        en: 'cabinet hinge, cupboard door, drawer runner, kitchen cabinet door',
-      },
+      synonyms: `
+        لولای کابینت، در کابینت افتاده، رگلاژ کابینت، ریل کشو، جک کابینت، بادکردگی کابینت
+        در کابینت کنده شده، کشو، دستگیره کابینت، آب‌خوردگی کابینت، جابه‌جایی کابینت
+        cabinet hinge, cupboard door, drawer runner, kitchen cabinet door, jammed drawer
+        cabinet handle`,
     },
-    {
-      id: 'cabinet-making',
+    'cabinet-making': {
       name: {fa: 'ساخت و نصب کابینت', en: 'Cabinet making'},
       iconKey: 'cupboard-outline',
-      synonyms: {
-        fa: 'کابینت‌ساز، کابینت آشپزخانه، کابینت‌کار، ام‌دی‌اف، هایگلاس، ممبران، طراحی کابینت',
-        en: 'new kitchen cabinets, MDF, cabinet installation, fitted kitchen',
-      },
+      synonyms: `
+        کابینت‌ساز، کابینت آشپزخانه، کابینت‌کار، ام‌دی‌اف، هایگلاس، ممبران، طراحی کابینت
+        کابینت جدید، کابینت ام‌دی‌اف، کابینت نئوکلاسیک
+        new kitchen cabinets, MDF, cabinet installation, fitted kitchen`,
     },
-    {
-      id: 'countertop-installation',
+    'countertop-installation': {
       name: {fa: 'نصب صفحه کابینت', en: 'Countertop installation'},
       iconKey: 'countertop',
-      synonyms: {
-        fa: 'تعویض صفحه کابینت، کورین، کوارتز، سنگ اپن، جزیره',
-        en: 'worktop, Corian, quartz, kitchen counter',
-      },
+      synonyms: `
+        تعویض صفحه کابینت، کورین، کوارتز، سنگ اپن، جزیره
+        worktop, Corian, quartz, kitchen counter`,
     },
-    {
-      id: 'wardrobe-making',
+    'wardrobe-making': {
       name: {fa: 'ساخت کمد دیواری', en: 'Built-in wardrobes'},
       iconKey: 'wardrobe',
-      synonyms: {
-        fa: 'کمد ریلی، کمد لباس، کلوزت، جاکفشی، تعمیر کمد',
-        en: 'closet, sliding wardrobe, shoe cabinet',
-      },
+      synonyms: `
+        کمد ریلی، کمد لباس، کلوزت، جاکفشی، تعمیر کمد، در و ریل کمد، طبقه‌بندی کمد، دراور
+        closet, sliding wardrobe, shoe cabinet, wardrobe door, dresser`,
     },
-    {
-      id: 'furniture-assembly',
+    'furniture-assembly': {
       name: {fa: 'مونتاژ تخت و کمد', en: 'Furniture assembly'},
       iconKey: 'screwdriver',
-      synonyms: {
-        fa: 'باز و بسته کردن تخت، سرهم کردن میز، نصب سرویس خواب، ایکیا',
-        en: 'assemble bed, flat pack, IKEA, assemble wardrobe, put together furniture',
-      },
+      synonyms: `
+        باز و بسته کردن تخت، سرهم کردن میز، نصب سرویس خواب، ایکیا
+        assemble bed, flat pack, IKEA, assemble wardrobe, put together furniture`,
     },
-    {
-      id: 'furniture-repair',
+    'furniture-repair': {
       name: {fa: 'تعمیر میز و صندلی چوبی', en: 'Wooden furniture repair'},
       iconKey: 'table-chair',
-      synonyms: {
-        fa: 'صندلی لق، پایه میز شکسته، میز ناهارخوری',
-        en: 'wobbly chair, table leg, dining table',
-      },
+      synonyms: `
+        صندلی لق، پایه میز شکسته، میز ناهارخوری
+        wobbly chair, table leg, dining table`,
     },
-    {
-      id: 'sofa-repair',
+    'sofa-repair': {
       name: {fa: 'تعمیر مبل', en: 'Sofa repair'},
       iconKey: 'sofa-single',
-      synonyms: {
-        fa: 'کلاف مبل، فنر مبل، پایه مبل شکسته، مبل‌ساز، نشست کاناپه، تعمیر مبلمان',
-        en: 'sagging couch, sofa frame, recliner',
-      },
+      synonyms: `
+        کلاف مبل، فنر مبل، پایه مبل شکسته، مبل‌ساز، نشست کاناپه، تعمیر مبلمان، گود شدن مبل راحتی
+        دسته مبل، صدای مبل، مبل تخت‌شو
+        sagging couch, sofa frame, recliner, sofa leg, sofa springs, armchair`,
     },
-    {
-      id: 'upholstery',
+    upholstery: {
       name: {fa: 'رویه‌کوبی مبل', en: 'Upholstery'},
       iconKey: 'sofa-outline',
-      synonyms: {
-        fa: 'تعویض پارچه مبل، تعویض رویه مبل، اسفنج و فوم مبل، لمسه‌کوبی',
-        en: 'reupholster sofa, sofa fabric, couch foam',
-      },
+      synonyms: `
+        تعویض پارچه مبل، تعویض رویه مبل، اسفنج و فوم مبل، لمسه‌کوبی، پارگی روکش مبل، چرم مبل
+        رویه صندلی، تشک مبل
+        reupholster sofa, sofa fabric, couch foam, recover armchair, torn leather sofa`,
     },
-    {
-      id: 'wood-refinishing',
+    'wood-refinishing': {
       name: {fa: 'رنگ‌کاری چوب', en: 'Wood refinishing'},
       iconKey: 'brush-variant',
-      synonyms: {
-        fa: 'رنگ مبل، رنگ کابینت، رنگ در چوبی، پلی‌استر، لاک الکل',
-        en: 'varnish, furniture painting, wood stain, cabinet painting',
-      },
+      synonyms: `
+        رنگ مبل، رنگ کابینت، رنگ در چوبی، پلی‌استر، لاک الکل، رنگ میز و صندلی
+        varnish, furniture painting, wood stain, cabinet painting`,
     },
-    {
-      id: 'wooden-door-service',
+    'wooden-door-service': {
       name: {fa: 'ساخت و تعمیر در چوبی', en: 'Wooden door fitting and repair'},
       iconKey: 'door',
-      synonyms: {
-        fa: 'در اتاق بسته نمی‌شود، رگلاژ درب، لولای در، چهارچوب، گیر کردن در، جیرجیر در',
-        en: 'interior door, sticking door, squeaky hinge, door frame, bedroom door',
-      },
+      synonyms: `
+        در اتاق بسته نمی‌شود، رگلاژ درب، لولای در، چهارچوب، گیر کردن در، جیرجیر در
+        در حمام و دستشویی، پوسیدگی و باد کردن در
+        interior door, sticking door, squeaky hinge, door frame, bedroom door`,
     },
-    {
-      id: 'bed-making',
+    'bed-making': {
       name: {fa: 'ساخت و تعمیر تخت', en: 'Bed building and repair'},
       iconKey: 'bed-king',
-      synonyms: {
-        fa: 'تخت‌خواب، تخت تاشو، تخت کم‌جا، سرویس خواب',
-        en: 'bed frame, Murphy bed, bunk bed',
-      },
+      synonyms: `
+        تخت‌خواب، تخت تاشو، تخت کم‌جا، سرویس خواب، صدای تخت، کفی تخت
+        bed frame, Murphy bed, bunk bed, creaking bed, slats`,
     },
-    {
-      id: 'shelf-making',
+    'shelf-making': {
       name: {fa: 'ساخت قفسه و کتابخانه', en: 'Shelves and bookcases'},
       iconKey: 'bookshelf',
-      synonyms: {
-        fa: 'شلف، طبقه چوبی، باکس دیواری',
-        en: 'bookshelf, shelving',
-      },
+      synonyms: `
+        شلف، طبقه چوبی، باکس دیواری
+        bookshelf, shelving, bookshelves`,
     },
-    {
-      id: 'custom-furniture',
+    'custom-furniture': {
       name: {fa: 'ساخت میز و دکور سفارشی', en: 'Custom furniture'},
       iconKey: 'desk',
-      synonyms: {
-        fa: 'میز تلویزیون، میز تحریر، دکور مغازه، ویترین، تی‌وی وال',
-        en: 'TV unit, desk, bespoke table, shop fittings',
-      },
+      synonyms: `
+        میز تلویزیون، میز تحریر، دکور مغازه، ویترین، تی‌وی وال
+        TV unit, desk, bespoke table, shop fittings`,
     },
-    {
-      id: 'office-chair-repair',
+    'office-chair-repair': {
       name: {fa: 'تعمیر صندلی اداری', en: 'Office chair repair'},
       iconKey: 'chair-rolling',
-      synonyms: {
-        fa: 'جک صندلی گردان، چرخ صندلی، صندلی گیمینگ',
-        en: 'swivel chair, gaming chair',
-      },
+      synonyms: `
+        جک صندلی گردان، چرخ صندلی، صندلی گیمینگ
+        swivel chair, gaming chair`,
     },
-    {
-      id: 'wooden-stairs',
+    'wooden-stairs': {
       name: {fa: 'پله و نرده چوبی', en: 'Wooden stairs and handrails'},
       iconKey: 'stairs-up',
-      synonyms: {
-        fa: 'کف‌پله چوبی، دست‌انداز چوبی',
-        en: 'banister, timber staircase',
-      },
+      synonyms: `
+        کف‌پله چوبی، دست‌انداز چوبی
+        banister, timber staircase`,
     },
-  ],
+  },
 };

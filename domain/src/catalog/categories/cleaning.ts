@@ -4,190 +4,160 @@ export const CLEANING: GroupDefinition = {
   id: 'cleaning',
   name: {fa: 'نظافت', en: 'Cleaning'},
   iconKey: 'broom',
-  synonyms: {
-    fa: 'نظافتچی، تمیزکاری، خدمات نظافتی، شرکت نظافتی، شستشو',
-    en: 'cleaner, cleaning company, nezafat',
-  },
-  skills: [
-    {
-      id: 'home-cleaning',
+  synonyms: `
+    نظافتچی، تمیزکاری، خدمات نظافتی، شرکت نظافتی، شستشو
+    cleaner, cleaning company, nezafat`,
+  skills: {
+    'home-cleaning': {
       name: {fa: 'نظافت منزل', en: 'Home cleaning'},
       iconKey: 'home-heart',
-      synonyms: {
-        fa: 'نظافت خانه، نظافتچی خانم، نظافتچی آقا، کارگر منزل، تمیز کردن خانه، گردگیری، جارو و تی، خانه کثیف',
-        en: 'house cleaning, maid, cleaning lady, dusting, mopping, tidy up',
-      },
+      synonyms: `
+        نظافت خانه، نظافتچی خانم، نظافتچی آقا، کارگر منزل، تمیز کردن خانه، گردگیری، جارو و تی
+        خانه کثیف، کارگر ساعتی، نظافت هفتگی، مرتب کردن خانه، نظافت بعد از مهمانی، نظافت ویلا
+        گرد و خاک
+        house cleaning, maid, cleaning lady, dusting, mopping, tidy up, weekly cleaner
+        hourly cleaner, messy house, after party cleanup`,
     },
-    {
-      id: 'apartment-cleaning',
+    'apartment-cleaning': {
       name: {fa: 'نظافت آپارتمان', en: 'Apartment cleaning'},
       iconKey: 'home-city',
-      synonyms: {
-        fa: 'نظافت واحد خالی، نظافت قبل از اسباب‌کشی، نظافت بعد از تخلیه، نظافت سوئیت',
-        en: 'flat cleaning, move-in cleaning, move-out cleaning, end of tenancy',
-      },
+      synonyms: `
+        نظافت واحد خالی، نظافت قبل از اسباب‌کشی، نظافت بعد از تخلیه، نظافت سوئیت
+        نظافت بعد از رفتن مستأجر
+        flat cleaning, move-in cleaning, move-out cleaning, end of tenancy, empty unit cleaning`,
     },
-    {
-      id: 'complex-cleaning',
+    'complex-cleaning': {
       name: {fa: 'نظافت مجتمع و مشاعات', en: 'Complex and common area cleaning'},
       iconKey: 'stairs',
-      synonyms: {
-        fa: 'نظافت راه‌پله، نظافت ساختمان، شستشوی پارکینگ، نظافت لابی، شستشوی حیاط، پله‌شویی، راهرو',
-        en: 'stairwell cleaning, staircase, stairs, building cleaning, lobby, car park cleaning',
-      },
+      synonyms: `
+        نظافت راه‌پله، نظافت ساختمان، شستشوی پارکینگ، نظافت لابی، شستشوی حیاط، پله‌شویی، راهرو
+        نظافت پله، نظافت پشت‌بام و انباری، پاگرد، راه‌پله کثیف
+        stairwell cleaning, staircase, stairs, building cleaning, lobby, car park cleaning
+        communal hallway cleaning, yard washing`,
     },
-    {
-      id: 'deep-cleaning',
+    'deep-cleaning': {
       name: {fa: 'خانه‌تکانی', en: 'Deep cleaning'},
       iconKey: 'spray-bottle',
-      synonyms: {
-        fa: 'نظافت عید، نظافت کلی، نظافت نوروز، نظافت اساسی',
-        en: 'spring cleaning, Nowruz cleaning, thorough cleaning',
-      },
+      synonyms: `
+        نظافت عید، نظافت کلی، نظافت نوروز، نظافت اساسی
+        spring cleaning, Nowruz cleaning, thorough cleaning`,
     },
-    {
-      id: 'office-cleaning',
+    'office-cleaning': {
       name: {fa: 'نظافت شرکت و مغازه', en: 'Office and shop cleaning'},
       iconKey: 'office-building',
-      synonyms: {
-        fa: 'نظافت دفتر، نظافت اداری، نظافت مطب، نظافت محل کار، آبدارچی',
-        en: 'commercial cleaning, janitor, store cleaning',
-      },
+      synonyms: `
+        نظافت دفتر، نظافت اداری، نظافت مطب، نظافت محل کار، آبدارچی
+        commercial cleaning, janitor, store cleaning`,
     },
-    {
-      id: 'post-construction-cleaning',
+    'post-construction-cleaning': {
       name: {fa: 'نظافت بعد از بنایی', en: 'Post-construction cleaning'},
       iconKey: 'bucket',
-      synonyms: {
-        fa: 'نظافت نوساز، نظافت بعد از بازسازی، پاک کردن لکه رنگ و گچ',
-        en: 'after renovation cleaning, builders clean',
-      },
+      synonyms: `
+        نظافت نوساز، نظافت بعد از بازسازی، پاک کردن لکه رنگ و گچ
+        after renovation cleaning, builders clean`,
     },
-    {
-      id: 'sofa-cleaning',
+    'sofa-cleaning': {
       name: {fa: 'مبل‌شویی', en: 'Sofa cleaning'},
       iconKey: 'sofa',
-      synonyms: {
-        fa: 'شستشوی مبل، شستشوی مبلمان در محل، لکه مبل، مبل کثیف، خشکشویی مبل، شستشوی کاناپه و صندلی',
-        en: 'couch cleaning, upholstery cleaning, sofa stain, sofa washing',
-      },
+      synonyms: `
+        شستشوی مبل، شستشوی مبلمان در محل، لکه مبل، مبل کثیف، خشکشویی مبل، شستشوی کاناپه و صندلی
+        مبل‌شور، بوی مبل، ریختن چای و قهوه روی مبل، شامپو مبل
+        couch cleaning, upholstery cleaning, sofa stain, sofa washing, spill on sofa, dirty sofa
+        smelly sofa`,
     },
-    {
-      id: 'carpet-cleaning',
+    'carpet-cleaning': {
       name: {fa: 'قالی‌شویی', en: 'Carpet cleaning'},
       iconKey: 'rug',
-      synonyms: {
-        fa: 'شستشوی فرش، فرش‌شویی، لکه فرش، فرش کثیف، قالیچه، گلیم',
-        en: 'rug washing, carpet stain, Persian rug cleaning, ghalishui',
-      },
+      synonyms: `
+        شستشوی فرش، فرش‌شویی، لکه فرش، فرش کثیف، قالیچه، گلیم، قالی‌شور، بوی فرش
+        ریختن چای روی فرش، شستشوی فرش دستباف و ماشینی
+        rug washing, carpet stain, Persian rug cleaning, ghalishui, spill on carpet, dirty carpet`,
     },
-    {
-      id: 'fitted-carpet-cleaning',
+    'fitted-carpet-cleaning': {
       name: {fa: 'موکت‌شویی', en: 'Fitted carpet cleaning'},
       iconKey: 'vacuum',
-      synonyms: {
-        fa: 'شستشوی موکت در محل، لکه موکت',
-        en: 'moquette washing, carpet shampoo',
-      },
+      synonyms: `
+        شستشوی موکت در محل، لکه موکت
+        moquette washing, carpet shampoo`,
     },
-    {
-      id: 'mattress-cleaning',
+    'mattress-cleaning': {
       name: {fa: 'شستشوی تشک', en: 'Mattress cleaning'},
       iconKey: 'bed',
-      synonyms: {
-        fa: 'تشک‌شویی، خوشخواب، لکه تشک',
-        en: 'mattress stain, bed washing',
-      },
+      synonyms: `
+        تشک‌شویی، خوشخواب، لکه تشک، ادرار و بوی تشک
+        mattress stain, bed washing, urine smell`,
     },
-    {
-      id: 'curtain-cleaning',
+    'curtain-cleaning': {
       name: {fa: 'پرده‌شویی', en: 'Curtain cleaning'},
       iconKey: 'curtains',
-      synonyms: {
-        fa: 'شستشوی پرده، بخارشویی پرده، شستشوی زبرا',
-        en: 'curtain washing, blind cleaning, drapes',
-      },
+      synonyms: `
+        شستشوی پرده، بخارشویی پرده، شستشوی زبرا، پرده کثیف و دود گرفته
+        curtain washing, blind cleaning, drapes, dirty curtains`,
     },
-    {
-      id: 'window-cleaning',
+    'window-cleaning': {
       name: {fa: 'شیشه‌شویی', en: 'Window cleaning'},
       iconKey: 'window-closed-variant',
-      synonyms: {
-        fa: 'پاک کردن شیشه، نظافت پنجره، شیشه کثیف',
-        en: 'window washing, glass cleaning',
-      },
+      synonyms: `
+        پاک کردن شیشه، نظافت پنجره، شیشه کثیف، شستشوی پنجره، لکه شیشه
+        window washing, glass cleaning, dirty windows`,
     },
-    {
-      id: 'facade-cleaning',
+    'facade-cleaning': {
       name: {fa: 'نماشویی', en: 'Facade cleaning'},
       iconKey: 'domain',
-      synonyms: {
-        fa: 'شستشوی نمای ساختمان، سندبلاست، واترجت نما',
-        en: 'pressure washing, sandblasting, exterior cleaning',
-      },
+      synonyms: `
+        شستشوی نمای ساختمان، سندبلاست، واترجت نما، نمای کثیف و سیاه، شستشوی سنگ نما
+        pressure washing, sandblasting, exterior cleaning, graffiti`,
     },
-    {
-      id: 'wall-washing',
+    'wall-washing': {
       name: {fa: 'دیوارشویی', en: 'Wall washing'},
       iconKey: 'wall',
-      synonyms: {
-        fa: 'شستشوی دیوار و سقف، دوده دیوار',
-        en: 'wall cleaning, soot removal',
-      },
+      synonyms: `
+        شستشوی دیوار و سقف، دوده دیوار، دیوار کثیف، لکه دیوار
+        wall cleaning, soot removal, dirty walls`,
     },
-    {
-      id: 'kitchen-cleaning',
+    'kitchen-cleaning': {
       name: {fa: 'نظافت آشپزخانه', en: 'Kitchen cleaning'},
       iconKey: 'countertop',
-      synonyms: {
-        fa: 'چربی‌زدایی، تمیز کردن کابینت، تمیز کردن اجاق و هود',
-        en: 'degreasing, oven cleaning',
-      },
+      synonyms: `
+        چربی‌زدایی، تمیز کردن کابینت، تمیز کردن اجاق و هود، کابینت و گاز چرب، تمیز کردن یخچال
+        شستن ظرف
+        degreasing, oven cleaning, greasy kitchen, wash dishes`,
     },
-    {
-      id: 'bathroom-cleaning',
+    'bathroom-cleaning': {
       name: {fa: 'نظافت سرویس بهداشتی', en: 'Bathroom cleaning'},
       iconKey: 'shower',
-      synonyms: {
-        fa: 'شستشوی حمام و دستشویی، جرم‌گیری کاشی، نظافت توالت، کپک',
-        en: 'toilet cleaning, mould removal, mold',
-      },
+      synonyms: `
+        شستشوی حمام و دستشویی، جرم‌گیری کاشی، نظافت توالت، کپک، زردی و جرم توالت، حمام کثیف
+        toilet cleaning, mould removal, mold, scrub bathroom`,
     },
-    {
-      id: 'floor-polishing',
+    'floor-polishing': {
       name: {fa: 'کف‌سابی', en: 'Floor polishing'},
       iconKey: 'shimmer',
-      synonyms: {
-        fa: 'سنگ‌سابی، ساب سنگ، براق کردن سنگ کف، سنگ کدر',
-        en: 'marble polishing, stone grinding',
-      },
+      synonyms: `
+        سنگ‌سابی، ساب سنگ، براق کردن سنگ کف، سنگ کدر، سرامیک مات، پولیش کف
+        marble polishing, stone grinding, dull floor`,
     },
-    {
-      id: 'water-tank-cleaning',
+    'water-tank-cleaning': {
       name: {fa: 'شستشوی منبع آب', en: 'Water tank cleaning'},
       iconKey: 'storage-tank',
-      synonyms: {
-        fa: 'نظافت مخزن آب، لایروبی تانکر',
-        en: 'cistern cleaning, reservoir washing',
-      },
+      synonyms: `
+        نظافت مخزن آب، لایروبی تانکر
+        cistern cleaning, reservoir washing`,
     },
-    {
-      id: 'laundry',
+    laundry: {
       name: {fa: 'خشکشویی و اتوکشی', en: 'Laundry and ironing'},
       iconKey: 'iron',
-      synonyms: {
-        fa: 'شستشوی لباس، اتوشویی، پتوشویی، شستشوی پتو، شستشوی کت و شلوار، اتو زدن لباس',
-        en: 'dry cleaning, wash clothes, blanket washing, iron shirts',
-      },
+      synonyms: `
+        شستشوی لباس، اتوشویی، پتوشویی، شستشوی پتو، شستشوی کت و شلوار، اتو زدن لباس، لکه لباس
+        شستشوی لحاف و پالتو
+        dry cleaning, wash clothes, blanket washing, iron shirts, launderette, press suit`,
     },
-    {
-      id: 'disinfection',
+    disinfection: {
       name: {fa: 'ضدعفونی محیط', en: 'Disinfection'},
       iconKey: 'spray',
-      synonyms: {
-        fa: 'گندزدایی، ضدعفونی منزل، میکروب‌زدایی',
-        en: 'sanitizing, sterilizing, disinfect',
-      },
+      synonyms: `
+        گندزدایی، ضدعفونی منزل، میکروب‌زدایی
+        sanitizing, sterilizing, disinfect`,
     },
-  ],
+  },
 };

@@ -4,127 +4,109 @@ export const COMPUTERS: GroupDefinition = {
   id: 'computers',
   name: {fa: 'کامپیوتر و موبایل', en: 'Computers and phones'},
   iconKey: 'laptop',
-  synonyms: {
-    fa: 'خدمات کامپیوتری، رایانه، دیجیتال',
-    en: 'tech support, electronics',
-  },
-  skills: [
-    {
-      id: 'laptop-repair',
+  synonyms: `
+    خدمات کامپیوتری، رایانه، دیجیتال
+    tech support, electronics`,
+  skills: {
+    'laptop-repair': {
       name: {fa: 'تعمیر لپ‌تاپ', en: 'Laptop repair'},
       iconKey: 'laptop',
-      synonyms: {
-        fa: 'لب‌تاب، نوت‌بوک، باتری لپ‌تاپ، صفحه و کیبورد لپ‌تاپ، داغ شدن لپ‌تاپ، مک‌بوک، ایسوس، لنوو',
-        en: 'notebook, MacBook, laptop screen, laptop battery, laptop keyboard, Asus, Lenovo',
-      },
+      synonyms: `
+        لب‌تاب، نوت‌بوک، باتری لپ‌تاپ، صفحه و کیبورد لپ‌تاپ، داغ شدن لپ‌تاپ، مک‌بوک، ایسوس، لنوو
+        لولای لپ‌تاپ، ریختن آب روی لپ‌تاپ، شارژ و فن لپ‌تاپ، اچ‌پی، ایسر
+        notebook, MacBook, laptop screen, laptop battery, laptop keyboard, Asus, Lenovo
+        laptop overheating, laptop charging, Dell, HP`,
     },
-    {
-      id: 'desktop-repair',
+    'desktop-repair': {
       name: {fa: 'تعمیر و ارتقای کامپیوتر', en: 'Desktop computer repair'},
       iconKey: 'desktop-tower-monitor',
-      synonyms: {
-        fa: 'اسمبل کیس، کامپیوتر روشن نمی‌شود، مادربرد، کارت گرافیک، کندی سیستم، مانیتور',
-        en: 'PC, slow computer, upgrade, motherboard, monitor',
-      },
+      synonyms: `
+        اسمبل کیس، کامپیوتر روشن نمی‌شود، مادربرد، کارت گرافیک، کندی سیستم، مانیتور
+        هنگ کردن سیستم، ریست شدن کامپیوتر، پاور، رم، اس‌اس‌دی، پی‌سی
+        PC, slow computer, upgrade, motherboard, monitor, computer freezing, computer crash
+        blue screen, boot, RAM, SSD`,
     },
-    {
-      id: 'software-installation',
+    'software-installation': {
       name: {fa: 'نصب ویندوز و نرم‌افزار', en: 'Windows and software installation'},
       iconKey: 'microsoft-windows',
-      synonyms: {
-        fa: 'تعویض ویندوز، نصب برنامه، درایور، آفیس، لینوکس',
-        en: 'reinstall Windows, operating system, drivers, Linux',
-      },
+      synonyms: `
+        تعویض ویندوز، نصب برنامه، درایور، آفیس، لینوکس
+        reinstall Windows, operating system, drivers, Linux`,
     },
-    {
-      id: 'virus-removal',
+    'virus-removal': {
       name: {fa: 'ویروس‌کشی', en: 'Virus removal'},
       iconKey: 'shield-bug',
-      synonyms: {
-        fa: 'آنتی‌ویروس، کامپیوتر ویروسی، باج‌افزار',
-        en: 'malware, antivirus, ransomware',
-      },
+      synonyms: `
+        آنتی‌ویروس، کامپیوتر ویروسی، باج‌افزار
+        malware, antivirus, ransomware`,
     },
-    {
-      id: 'data-recovery',
+    'data-recovery': {
       name: {fa: 'بازیابی اطلاعات', en: 'Data recovery'},
       iconKey: 'harddisk',
-      synonyms: {
-        fa: 'ریکاوری هارد، عکس و فایل پاک شده، فلش و مموری، بکاپ',
-        en: 'hard drive, recover deleted files, lost photos, backup',
-      },
+      synonyms: `
+        ریکاوری هارد، عکس و فایل پاک شده، فلش و مموری، بکاپ، هارد شناسایی نمی‌شود، برگرداندن فایل
+        فرمت، حذف
+        hard drive, recover deleted files, lost photos, backup, USB stick, memory card
+        formatted disk`,
     },
-    {
-      id: 'modem-setup',
+    'modem-setup': {
       name: {fa: 'راه‌اندازی مودم و اینترنت', en: 'Modem and Wi-Fi setup'},
       iconKey: 'router-wireless',
-      synonyms: {
-        fa: 'تنظیم مودم، وای‌فای ضعیف، قطعی اینترنت، کندی اینترنت، فیبر نوری',
-        en: 'router, slow internet, wifi signal, ADSL',
-      },
+      synonyms: `
+        تنظیم مودم، وای‌فای ضعیف، قطعی اینترنت، کندی اینترنت، فیبر نوری، رمز وای‌فای، سرعت نت
+        آنتن‌دهی مودم، روتر
+        router, slow internet, wifi signal, ADSL, wifi password, internet connection`,
     },
-    {
-      id: 'network-installation',
+    'network-installation': {
       name: {fa: 'نصب و پشتیبانی شبکه', en: 'Network installation'},
       iconKey: 'lan',
-      synonyms: {
-        fa: 'کابل‌کشی شبکه، سرور، میکروتیک',
-        en: 'LAN, ethernet cabling, server',
-      },
+      synonyms: `
+        کابل‌کشی شبکه، سرور، میکروتیک
+        LAN, ethernet cabling, server`,
     },
-    {
-      id: 'phone-repair',
+    'phone-repair': {
       name: {fa: 'تعمیر موبایل', en: 'Mobile phone repair'},
       iconKey: 'cellphone-cog',
-      synonyms: {
-        fa: 'تعمیر گوشی، باتری گوشی، گوشی شارژ نمی‌شود، آب‌خوردگی گوشی، گوشی آیفون، گوشی سامسونگ، شیائومی',
-        en: 'smartphone, iPhone, phone battery, phone not charging, cellphone, Xiaomi',
-      },
+      synonyms: `
+        تعمیر گوشی، باتری گوشی، گوشی شارژ نمی‌شود، آب‌خوردگی گوشی، گوشی آیفون، گوشی سامسونگ
+        شیائومی، سوکت شارژ، افتادن گوشی در آب، دوربین و اسپیکر گوشی، میکروفون، هنگ گوشی، هواوی
+        smartphone, iPhone, phone battery, phone not charging, cellphone, Xiaomi
+        phone water damage, charging port, Samsung Galaxy`,
     },
-    {
-      id: 'phone-screen-replacement',
+    'phone-screen-replacement': {
       name: {fa: 'تعویض صفحه گوشی', en: 'Phone screen replacement'},
       iconKey: 'cellphone-screenshot',
-      synonyms: {
-        fa: 'تاچ و ال‌سی‌دی موبایل، گلس، صفحه گوشی شکسته',
-        en: 'cracked screen, iPhone screen, display',
-      },
+      synonyms: `
+        تاچ و ال‌سی‌دی موبایل، گلس، صفحه گوشی شکسته، ترک صفحه موبایل، ال‌سی‌دی آیفون
+        cracked screen, iPhone screen, display, shattered screen, touchscreen`,
     },
-    {
-      id: 'phone-setup',
+    'phone-setup': {
       name: {fa: 'خدمات نرم‌افزاری گوشی', en: 'Phone software setup'},
       iconKey: 'cellphone-arrow-down',
-      synonyms: {
-        fa: 'اپل آیدی، فلش گوشی، انتقال اطلاعات گوشی، اندروید',
-        en: 'Apple ID, Android update, transfer contacts',
-      },
+      synonyms: `
+        اپل آیدی، فلش گوشی، انتقال اطلاعات گوشی، اندروید
+        Apple ID, Android update, transfer contacts`,
     },
-    {
-      id: 'tablet-repair',
+    'tablet-repair': {
       name: {fa: 'تعمیر تبلت', en: 'Tablet repair'},
       iconKey: 'tablet',
-      synonyms: {
-        fa: 'آیپد، صفحه تبلت، کتاب‌خوان',
-        en: 'iPad, e-reader',
-      },
+      synonyms: `
+        آیپد، صفحه تبلت، کتاب‌خوان
+        iPad, e-reader`,
     },
-    {
-      id: 'printer-repair',
+    'printer-repair': {
       name: {fa: 'تعمیر پرینتر و شارژ کارتریج', en: 'Printer repair'},
       iconKey: 'printer',
-      synonyms: {
-        fa: 'چاپگر، دستگاه کپی، اسکنر، تونر، گیر کردن کاغذ',
-        en: 'toner refill, copier, scanner, paper jam',
-      },
+      synonyms: `
+        چاپگر، دستگاه کپی، اسکنر، تونر، گیر کردن کاغذ
+        toner refill, copier, scanner, paper jam`,
     },
-    {
-      id: 'console-repair',
+    'console-repair': {
       name: {fa: 'تعمیر کنسول بازی', en: 'Game console repair'},
       iconKey: 'gamepad-variant',
-      synonyms: {
-        fa: 'پلی‌استیشن، ایکس‌باکس، دسته بازی',
-        en: 'PlayStation, PS4, PS5, Xbox, controller',
-      },
+      synonyms: `
+        پلی‌استیشن، ایکس‌باکس، دسته بازی
+        PlayStation, PS4, PS5, Xbox, controller`,
     },
-  ],
+  },
 };

@@ -4,199 +4,162 @@ export const CONSTRUCTION: GroupDefinition = {
   id: 'construction',
   name: {fa: 'بنایی و بازسازی', en: 'Construction'},
   iconKey: 'wall',
-  synonyms: {
-    fa: 'ساختمانی، ساخت و ساز، تعمیرات ساختمان',
-    en: 'builder, building work',
-  },
-  skills: [
-    {
-      id: 'home-renovation',
+  synonyms: `
+    ساختمانی، ساخت و ساز، تعمیرات ساختمان
+    builder, building work`,
+  skills: {
+    'home-renovation': {
       name: {fa: 'بازسازی خانه', en: 'Home renovation'},
       iconKey: 'home-edit',
-      synonyms: {
-        fa: 'نوسازی آپارتمان، پیمانکار بازسازی، بازسازی کامل خانه قدیمی',
-        en: 'remodel apartment, contractor, refurbishment, renovate',
-      },
+      synonyms: `
+        نوسازی آپارتمان، پیمانکار بازسازی، بازسازی کامل خانه قدیمی
+        remodel apartment, contractor, refurbishment, renovate`,
     },
-    {
-      id: 'bathroom-renovation',
+    'bathroom-renovation': {
       name: {fa: 'بازسازی حمام و آشپزخانه', en: 'Bathroom and kitchen renovation'},
       iconKey: 'bathtub-outline',
-      synonyms: {
-        fa: 'بازسازی سرویس بهداشتی، بازسازی دستشویی',
-        en: 'bathroom remodel, kitchen remodel',
-      },
+      synonyms: `
+        بازسازی سرویس بهداشتی، بازسازی دستشویی
+        bathroom remodel, kitchen remodel`,
     },
-    {
-      id: 'masonry',
+    masonry: {
       name: {fa: 'بنایی و دیوارچینی', en: 'Masonry'},
       iconKey: 'wall',
-      synonyms: {
-        fa: 'بنا، آجرچینی، تیغه‌کشی، دیوارکشی، هبلکس، خرده‌کاری بنایی',
-        en: 'bricklayer, mason, build a wall, brickwork',
-      },
+      synonyms: `
+        بنا، آجرچینی، تیغه‌کشی، دیوارکشی، هبلکس، خرده‌کاری بنایی، اوستا بنا، استادکار، بلوک‌چینی
+        دیوار حیاط
+        bricklayer, mason, build a wall, brickwork`,
     },
-    {
-      id: 'tiling',
+    tiling: {
       name: {fa: 'کاشی‌کاری و سرامیک', en: 'Tiling'},
       iconKey: 'view-grid',
-      synonyms: {
-        fa: 'کاشی‌کار، نصب سرامیک کف، سرامیک‌کار، کاشی لق و شکسته، کاشی حمام، موزاییک، بین‌کابینتی',
-        en: 'tiler, ceramic floor tiles, bathroom tiles, backsplash',
-      },
+      synonyms: `
+        کاشی‌کار، نصب سرامیک کف، سرامیک‌کار، کاشی لق و شکسته، کاشی حمام، موزاییک، بین‌کابینتی
+        بلند شدن سرامیک، افتادن کاشی، تعویض کاشی، پرسلان
+        tiler, ceramic floor tiles, bathroom tiles, backsplash, loose tiles, cracked tile
+        porcelain`,
     },
-    {
-      id: 'grouting',
+    grouting: {
       name: {fa: 'بندکشی', en: 'Grouting'},
       iconKey: 'grid',
-      synonyms: {
-        fa: 'بندکشی کاشی و سرامیک، درز کاشی، دوغاب',
-        en: 'regrout, tile grout, caulking',
-      },
+      synonyms: `
+        بندکشی کاشی و سرامیک، درز کاشی، دوغاب، سیاهی لای کاشی، بند سرامیک
+        regrout, tile grout, caulking`,
     },
-    {
-      id: 'plastering',
+    plastering: {
       name: {fa: 'گچ‌کاری', en: 'Plastering'},
       iconKey: 'format-paint',
-      synonyms: {
-        fa: 'گچ‌کار، سفیدکاری، ترک دیوار، لکه‌گیری گچ، ریختن گچ سقف، طبله',
-        en: 'plasterer, wall crack, plaster patch, hole in wall',
-      },
+      synonyms: `
+        گچ‌کار، سفیدکاری، ترک دیوار، لکه‌گیری گچ، ریختن گچ سقف، طبله، باد کردن گچ، سوراخ دیوار
+        ترک سقف، بتونه‌کاری
+        plasterer, wall crack, plaster patch, hole in wall, ceiling crack, crumbling plaster`,
     },
-    {
-      id: 'decorative-plaster',
+    'decorative-plaster': {
       name: {fa: 'گچ‌بری و ابزار سقف', en: 'Decorative plasterwork'},
       iconKey: 'pillar',
-      synonyms: {
-        fa: 'ابزارزنی، گلویی، قاب‌بندی دیوار',
-        en: 'cornice, moulding, coving',
-      },
+      synonyms: `
+        ابزارزنی، گلویی، قاب‌بندی دیوار
+        cornice, moulding, coving`,
     },
-    {
-      id: 'cement-work',
+    'cement-work': {
       name: {fa: 'سیمان‌کاری و بتن‌ریزی', en: 'Cement and concrete work'},
       iconKey: 'bucket-outline',
-      synonyms: {
-        fa: 'سیمان‌کار، کف‌سازی، شیب‌بندی، آرماتوربندی',
-        en: 'screed, rendering, pour concrete',
-      },
+      synonyms: `
+        سیمان‌کار، کف‌سازی، شیب‌بندی، آرماتوربندی
+        screed, rendering, pour concrete`,
     },
-    {
-      id: 'stonework',
+    stonework: {
       name: {fa: 'سنگ‌کاری', en: 'Stonework'},
       iconKey: 'cube-outline',
-      synonyms: {
-        fa: 'سنگ‌کار، نصب سنگ پله، سنگ‌فرش، سنگ اسلب، سنگ آنتیک',
-        en: 'stone laying, paving, marble, granite',
-      },
+      synonyms: `
+        سنگ‌کار، نصب سنگ پله، سنگ‌فرش، سنگ اسلب، سنگ آنتیک
+        stone laying, paving, marble, granite`,
     },
-    {
-      id: 'isogam-roofing',
+    'isogam-roofing': {
       name: {fa: 'ایزوگام و قیرگونی', en: 'Isogam roofing'},
       iconKey: 'home-roof',
-      synonyms: {
-        fa: 'عایق پشت‌بام، چکه سقف در باران، نشتی پشت‌بام، نم بام، قیر',
-        en: 'roof leak, roofer, bitumen, roof waterproofing, rain leak',
-      },
+      synonyms: `
+        عایق پشت‌بام، چکه سقف در باران، نشتی پشت‌بام، نم بام، قیر، عایق‌کاری بام، پارگی ایزوگام
+        نم سقف طبقه آخر
+        roof leak, roofer, bitumen, roof waterproofing, rain leak`,
     },
-    {
-      id: 'waterproofing',
+    waterproofing: {
       name: {fa: 'آب‌بندی و عایق رطوبتی', en: 'Waterproofing'},
       iconKey: 'water-off',
-      synonyms: {
-        fa: 'عایق نانو، آب‌بندی کف حمام، آب‌بندی استخر، رفع نم بدون تخریب',
-        en: 'damp proofing, seal bathroom floor, nano coating',
-      },
+      synonyms: `
+        عایق نانو، آب‌بندی کف حمام، آب‌بندی استخر، رفع نم بدون تخریب
+        damp proofing, seal bathroom floor, nano coating`,
     },
-    {
-      id: 'insulation',
+    insulation: {
       name: {fa: 'عایق صوتی و حرارتی', en: 'Sound and heat insulation'},
       iconKey: 'home-thermometer',
-      synonyms: {
-        fa: 'عایق صدا، صداگیری دیوار، آکوستیک، پشم سنگ، صدای همسایه',
-        en: 'soundproofing, thermal insulation, acoustic',
-      },
+      synonyms: `
+        عایق صدا، صداگیری دیوار، آکوستیک، پشم سنگ، صدای همسایه
+        soundproofing, thermal insulation, acoustic`,
     },
-    {
-      id: 'asphalt-paving',
+    'asphalt-paving': {
       name: {fa: 'آسفالت‌کاری', en: 'Asphalt paving'},
       iconKey: 'road-variant',
-      synonyms: {
-        fa: 'آسفالت حیاط و بام، لکه‌گیری آسفالت',
-        en: 'tarmac, driveway',
-      },
+      synonyms: `
+        آسفالت حیاط و بام، لکه‌گیری آسفالت
+        tarmac, driveway`,
     },
-    {
-      id: 'demolition',
+    demolition: {
       name: {fa: 'تخریب و کنده‌کاری', en: 'Demolition'},
       iconKey: 'hammer',
-      synonyms: {
-        fa: 'برداشتن دیوار، پیکور، کرگیری، برش بتن',
-        en: 'knock down wall, remove wall, core drilling',
-      },
+      synonyms: `
+        برداشتن دیوار، پیکور، کرگیری، برش بتن، خراب کردن دیوار، اپن کردن آشپزخانه، کندن کاشی
+        knock down wall, remove wall, core drilling, tear down`,
     },
-    {
-      id: 'facade-work',
+    'facade-work': {
       name: {fa: 'اجرا و ترمیم نما', en: 'Facade work'},
       iconKey: 'office-building-outline',
-      synonyms: {
-        fa: 'نماکاری، نمای کامپوزیت، نمای رومی، آجر نما',
-        en: 'cladding, facade repair',
-      },
+      synonyms: `
+        نماکاری، نمای کامپوزیت، نمای رومی، آجر نما
+        cladding, facade repair`,
     },
-    {
-      id: 'rope-access',
+    'rope-access': {
       name: {fa: 'کار در ارتفاع و پیچ سنگ نما', en: 'Rope access'},
       iconKey: 'carabiner',
-      synonyms: {
-        fa: 'راپل، پیچ و رولپلاک نما، افتادن سنگ نما، طناب',
-        en: 'abseiling, facade stone anchoring',
-      },
+      synonyms: `
+        راپل، پیچ و رولپلاک نما، افتادن سنگ نما، طناب
+        abseiling, facade stone anchoring`,
     },
-    {
-      id: 'scaffolding',
+    scaffolding: {
       name: {fa: 'نصب داربست', en: 'Scaffolding'},
       iconKey: 'ladder',
-      synonyms: {
-        fa: 'اجاره داربست فلزی، زیرپایی',
-        en: 'scaffold hire',
-      },
+      synonyms: `
+        اجاره داربست فلزی، زیرپایی
+        scaffold hire`,
     },
-    {
-      id: 'welding',
+    welding: {
       name: {fa: 'جوشکاری و آهنگری', en: 'Welding and ironwork'},
       iconKey: 'soldering-iron',
-      synonyms: {
-        fa: 'جوشکار سیار، آهنگر، جوش در آهنی، اسکلت فلزی',
-        en: 'welder, metalwork, blacksmith, weld gate',
-      },
+      synonyms: `
+        جوشکار سیار، آهنگر، جوش در آهنی، اسکلت فلزی، جوش نرده و لولا، در فلزی حیاط، آهن‌کشی
+        welder, metalwork, blacksmith, weld gate, iron gate, steel frame`,
     },
-    {
-      id: 'pitched-roofing',
+    'pitched-roofing': {
       name: {fa: 'سقف شیروانی و پوشش حیاط‌خلوت', en: 'Pitched and patio roofing'},
       iconKey: 'home-variant',
-      synonyms: {
-        fa: 'سقف پاسیو، پلی‌کربنات، ایرانیت، آردواز، ناودان، نورگیر',
-        en: 'gutter, polycarbonate roof, skylight',
-      },
+      synonyms: `
+        سقف پاسیو، پلی‌کربنات، ایرانیت، آردواز، ناودان، نورگیر، سایبان حیاط و پارکینگ، سقف تراس
+        ساندویچ‌پنل
+        gutter, polycarbonate roof, skylight, awning, canopy, carport`,
     },
-    {
-      id: 'general-labor',
+    'general-labor': {
       name: {fa: 'کارگر ساختمانی', en: 'Construction labourer'},
       iconKey: 'account-hard-hat',
-      synonyms: {
-        fa: 'کارگر ساده، کارگر روزمزد، حمل مصالح',
-        en: 'day laborer, manual worker',
-      },
+      synonyms: `
+        کارگر ساده، کارگر روزمزد، حمل مصالح
+        day laborer, manual worker`,
     },
-    {
-      id: 'building-design',
+    'building-design': {
       name: {fa: 'نقشه‌کشی و کارشناسی ساختمان', en: 'Building plans and surveys'},
       iconKey: 'ruler-square-compass',
-      synonyms: {
-        fa: 'معمار، مهندس ناظر، نقشه‌برداری، نشست ساختمان، مقاوم‌سازی',
-        en: 'architect, structural engineer, surveyor, floor plan',
-      },
+      synonyms: `
+        معمار، مهندس ناظر، نقشه‌برداری، نشست ساختمان، مقاوم‌سازی
+        architect, structural engineer, surveyor, floor plan`,
     },
-  ],
+  },
 };

@@ -1,30 +1,30 @@
-import type {LocalizedText} from '../../language';
 import type {Category} from '../models';
 
-interface CategoryDefinition extends Pick<Category, 'id' | 'name' | 'iconKey'> {
-  /** A comma-separated list per language, so that no source line mixes text directions. */
-  synonyms: LocalizedText;
+const SYNONYM_SEPARATOR = /[,،\n]\s*/;
+
+interface CategoryDefinition extends Pick<Category, 'name' | 'iconKey'> {
+  /** Separated by commas or line breaks. Keep each line to one language, and so one direction. */
+  synonyms: string;
 }
 
 export interface GroupDefinition extends CategoryDefinition {
-  /** Most requested first: the order breaks ties in search. */
-  skills: CategoryDefinition[];
+  id: string;
+  /** Keyed by id, the most common skill first: the order breaks ties in search. */
+  skills: Record<string, CategoryDefinition>;
 }
 
-function createCategory(definition: CategoryDefinition, parentId: string | null): Category {
-  const {id, name, iconKey, synonyms} = definition;
-  return {
-    id,
-    name,
-    synonyms: [...synonyms.fa.split('، '), ...synonyms.en.split(', ')],
-    parentId,
-    iconKey,
-  };
+function createCategory(
+  id: string,
+  parentId: string | null,
+  definition: CategoryDefinition,
+): Category {
+  const {name, iconKey, synonyms} = definition;
+  return {id, name, synonyms: synonyms.trim().split(SYNONYM_SEPARATOR), parentId, iconKey};
 }
 
 export function flattenGroup(group: GroupDefinition): Category[] {
   return [
-    createCategory(group, null),
-    ...group.skills.map(skill => createCategory(skill, group.id)),
+    createCategory(group.id, null, group),
+    ...Object.entries(group.skills).map(([id, skill]) => createCategory(id, group.id, skill)),
   ];
 }

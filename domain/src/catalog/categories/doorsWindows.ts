@@ -4,163 +4,131 @@ export const DOORS_WINDOWS: GroupDefinition = {
   id: 'doors-windows',
   name: {fa: 'در و پنجره', en: 'Doors and windows'},
   iconKey: 'door',
-  synonyms: {
-    fa: 'درب و پنجره‌سازی',
-    en: 'door, window',
-  },
-  skills: [
-    {
-      id: 'locksmith',
+  synonyms: `
+    درب و پنجره‌سازی
+    door, window`,
+  skills: {
+    locksmith: {
       name: {fa: 'کلیدسازی و باز کردن قفل', en: 'Locksmith'},
       iconKey: 'key',
-      synonyms: {
-        fa: 'کلیدساز سیار، قفل‌ساز، کلید جا مانده، کلید گم شده، پشت در ماندن، کلید در قفل شکسته، در قفل شده',
-        en: 'locked out, lost keys, key stuck, key copy, unlock door',
-      },
+      synonyms: `
+        کلیدساز سیار، قفل‌ساز، کلید جا مانده، کلید گم شده، پشت در ماندن، کلید در قفل شکسته
+        در قفل شده، در باز نمی‌شود، گیر کردن کلید، کلید نمی‌چرخد، کلید یدک، ساخت کلید
+        locked out, lost keys, key stuck, key copy, unlock door, snapped key, spare key
+        jammed lock, keys inside`,
     },
-    {
-      id: 'lock-installation',
+    'lock-installation': {
       name: {fa: 'نصب و تعویض قفل', en: 'Lock installation'},
       iconKey: 'lock',
-      synonyms: {
-        fa: 'مغزی قفل، توپی در، سیلندر، دستگیره در، شب‌بند',
-        en: 'change locks, door handle, cylinder, deadbolt',
-      },
+      synonyms: `
+        مغزی قفل، توپی در، سیلندر، دستگیره در، شب‌بند
+        change locks, door handle, cylinder, deadbolt`,
     },
-    {
-      id: 'smart-lock-installation',
+    'smart-lock-installation': {
       name: {fa: 'نصب قفل دیجیتال', en: 'Smart lock installation'},
       iconKey: 'lock-smart',
-      synonyms: {
-        fa: 'قفل هوشمند، قفل اثر انگشتی، قفل برقی، قفل رمزی و کارتی',
-        en: 'digital lock, fingerprint lock, keypad',
-      },
+      synonyms: `
+        قفل هوشمند، قفل اثر انگشتی، قفل برقی، قفل رمزی و کارتی
+        digital lock, fingerprint lock, keypad`,
     },
-    {
-      id: 'security-door',
+    'security-door': {
       name: {fa: 'نصب و تعمیر در ضدسرقت', en: 'Security door service'},
       iconKey: 'door-closed-lock',
-      synonyms: {
-        fa: 'درب ضد سرقت، رگلاژ در ورودی',
-        en: 'anti-theft door, front door',
-      },
+      synonyms: `
+        درب ضد سرقت، رگلاژ در ورودی
+        anti-theft door, front door`,
     },
-    {
-      id: 'double-glazing',
+    'double-glazing': {
       name: {fa: 'نصب پنجره دوجداره', en: 'Double glazing'},
       iconKey: 'window-closed',
-      synonyms: {
-        fa: 'یو‌پی‌وی‌سی، تعویض پنجره قدیمی، وین‌تک',
-        en: 'UPVC windows, double glazed, replace windows',
-      },
+      synonyms: `
+        یو‌پی‌وی‌سی، تعویض پنجره قدیمی، وین‌تک
+        UPVC windows, double glazed, replace windows`,
     },
-    {
-      id: 'window-repair',
+    'window-repair': {
       name: {fa: 'تعمیر و رگلاژ پنجره', en: 'Window repair'},
       iconKey: 'window-open',
-      synonyms: {
-        fa: 'پنجره بسته نمی‌شود، دستگیره پنجره، یراق پنجره دوجداره',
-        en: 'window handle, window not closing, stuck window',
-      },
+      synonyms: `
+        پنجره بسته نمی‌شود، دستگیره پنجره، یراق پنجره دوجداره، چفت و لولای پنجره، گیر کردن پنجره
+        window handle, window not closing, stuck window, window latch, window hinge`,
     },
-    {
-      id: 'glazing',
+    glazing: {
       name: {fa: 'شیشه‌بری', en: 'Glass cutting and fitting'},
       iconKey: 'window-closed-variant',
-      synonyms: {
-        fa: 'شیشه‌بر، شیشه شکسته، تعویض شیشه پنجره، شیشه میز',
-        en: 'glazier, broken window glass, cracked pane',
-      },
+      synonyms: `
+        شیشه‌بر، شیشه شکسته، تعویض شیشه پنجره، شیشه میز
+        glazier, broken window glass, cracked pane`,
     },
-    {
-      id: 'glass-door-service',
+    'glass-door-service': {
       name: {fa: 'شیشه سکوریت و در شیشه‌ای', en: 'Tempered glass doors'},
       iconKey: 'door-sliding',
-      synonyms: {
-        fa: 'میرال، استوپ در، در اتوماتیک مغازه',
-        en: 'shopfront, automatic sliding door',
-      },
+      synonyms: `
+        میرال، استوپ در، در اتوماتیک مغازه
+        shopfront, automatic sliding door`,
     },
-    {
-      id: 'insect-screen',
+    'insect-screen': {
       name: {fa: 'نصب توری', en: 'Insect screens'},
       iconKey: 'grid-large',
-      synonyms: {
-        fa: 'توری پنجره، توری پلیسه، توری مگنتی، پشه‌بند',
-        en: 'window screen, mosquito net, fly screen',
-      },
+      synonyms: `
+        توری پنجره، توری پلیسه، توری مگنتی، پشه‌بند
+        window screen, mosquito net, fly screen`,
     },
-    {
-      id: 'automatic-gate',
+    'automatic-gate': {
       name: {fa: 'نصب و تعمیر جک پارکینگ', en: 'Automatic gate service'},
       iconKey: 'gate',
-      synonyms: {
-        fa: 'در پارکینگ باز نمی‌شود، ریموت پارکینگ، درب برقی، راهبند',
-        en: 'gate opener, parking door, garage door remote, barrier',
-      },
+      synonyms: `
+        در پارکینگ باز نمی‌شود، ریموت پارکینگ، درب برقی، راهبند، جک در حیاط، در ریموتی
+        gate opener, parking door, garage door remote, barrier, electric gate`,
     },
-    {
-      id: 'roller-shutter',
+    'roller-shutter': {
       name: {fa: 'نصب و تعمیر کرکره برقی', en: 'Roller shutter service'},
       iconKey: 'window-shutter',
-      synonyms: {
-        fa: 'کرکره مغازه، موتور کرکره، کرکره پارکینگ',
-        en: 'electric shutter, rolling door',
-      },
+      synonyms: `
+        کرکره مغازه، موتور کرکره، کرکره پارکینگ
+        electric shutter, rolling door`,
     },
-    {
-      id: 'window-guards',
+    'window-guards': {
       name: {fa: 'حفاظ و نرده', en: 'Window guards and railings'},
       iconKey: 'fence',
-      synonyms: {
-        fa: 'حفاظ پنجره، حفاظ شاخ‌گوزنی، در آکاردئونی، نرده استیل، نرده راه‌پله',
-        en: 'security bars, fence, metal railing',
-      },
+      synonyms: `
+        حفاظ پنجره، حفاظ شاخ‌گوزنی، در آکاردئونی، نرده استیل، نرده راه‌پله، محافظ پنجره
+        حفاظ بالکن، حفاظ دیوار ضد دزد
+        security bars, fence, metal railing, window grille, balcony railing`,
     },
-    {
-      id: 'aluminum-work',
+    'aluminum-work': {
       name: {fa: 'در و پنجره آلومینیومی', en: 'Aluminium doors and windows'},
       iconKey: 'window-open-variant',
-      synonyms: {
-        fa: 'آلومینیوم‌کار، ترمال‌بریک',
-        en: 'aluminum frame, thermal break',
-      },
+      synonyms: `
+        آلومینیوم‌کار، ترمال‌بریک
+        aluminum frame, thermal break`,
     },
-    {
-      id: 'balcony-glazing',
+    'balcony-glazing': {
       name: {fa: 'شیشه بالکن', en: 'Balcony glazing'},
       iconKey: 'balcony',
-      synonyms: {
-        fa: 'شیشه تاشو، بستن تراس، جام‌بالکن',
-        en: 'balcony enclosure, folding glass',
-      },
+      synonyms: `
+        شیشه تاشو، بستن تراس، جام‌بالکن
+        balcony enclosure, folding glass`,
     },
-    {
-      id: 'draft-sealing',
+    'draft-sealing': {
       name: {fa: 'درزگیری در و پنجره', en: 'Draught sealing'},
       iconKey: 'weather-windy',
-      synonyms: {
-        fa: 'نوار درزگیر، سوز و باد از پنجره',
-        en: 'weatherstripping, drafty window',
-      },
+      synonyms: `
+        نوار درزگیر، سوز و باد از پنجره، سرما از لای پنجره، باد زیر در، درز پنجره
+        weatherstripping, drafty window, cold air through window, gap under door`,
     },
-    {
-      id: 'window-film',
+    'window-film': {
       name: {fa: 'نصب برچسب شیشه', en: 'Window film'},
       iconKey: 'blur',
-      synonyms: {
-        fa: 'شیشه‌مات‌کن، برچسب رفلکس',
-        en: 'frosted film, privacy film',
-      },
+      synonyms: `
+        شیشه‌مات‌کن، برچسب رفلکس
+        frosted film, privacy film`,
     },
-    {
-      id: 'door-closer',
+    'door-closer': {
       name: {fa: 'نصب آرام‌بند', en: 'Door closer installation'},
       iconKey: 'door-open',
-      synonyms: {
-        fa: 'جک آرام‌بند در، کوبیده شدن در',
-        en: 'slamming door',
-      },
+      synonyms: `
+        جک آرام‌بند در، کوبیده شدن در
+        slamming door`,
     },
-  ],
+  },
 };

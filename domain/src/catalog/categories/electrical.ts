@@ -4,190 +4,158 @@ export const ELECTRICAL: GroupDefinition = {
   id: 'electrical',
   name: {fa: 'برق‌کاری', en: 'Electrical'},
   iconKey: 'lightbulb-on',
-  synonyms: {
-    fa: 'برق‌کار، برق ساختمان، الکتریکی، برقی',
-    en: 'electrician, electrics, electricity, bargh, barghkar',
-  },
-  skills: [
-    {
-      id: 'electrical-fault-repair',
+  synonyms: `
+    برق‌کار، برق ساختمان، الکتریکی، برقی
+    electrician, electrics, electricity, bargh, barghkar`,
+  skills: {
+    'electrical-fault-repair': {
       name: {fa: 'رفع اتصالی و خرابی برق', en: 'Electrical fault repair'},
       iconKey: 'flash-alert',
-      synonyms: {
-        fa: 'قطعی برق، برق رفته، پریدن فیوز، عیب‌یابی برق، بوی سوختگی سیم، جرقه، برق اتاق، چشمک زدن لامپ',
-        en: 'short circuit, power outage, no power, tripping breaker, electrical fixes, sparks, flickering lights',
-      },
+      synonyms: `
+        قطعی برق، برق رفته، پریدن فیوز، عیب‌یابی برق، بوی سوختگی سیم، جرقه، برق اتاق
+        چشمک زدن لامپ، برق ندارد، کم و زیاد شدن برق، پریدن کنتور، چراغ روشن نمی‌شود، اتصال سیم
+        فاز و نول
+        short circuit, power outage, no power, tripping breaker, electrical fixes, sparks
+        flickering lights, breaker trips, power cut, lights went out, burning smell
+        electric shock, blackout, no electricity`,
     },
-    {
-      id: 'light-installation',
+    'light-installation': {
       name: {fa: 'نصب لوستر و چراغ', en: 'Light installation'},
       iconKey: 'ceiling-light',
-      synonyms: {
-        fa: 'تعویض لامپ، لامپ سوخته، هالوژن، مهتابی، چراغ سقفی، روشنایی، پنل ال‌ای‌دی',
-        en: 'hang chandelier, lamp, ceiling light, light bulb, light fixture, spotlight',
-      },
+      synonyms: `
+        تعویض لامپ، لامپ سوخته، هالوژن، مهتابی، چراغ سقفی، روشنایی، پنل ال‌ای‌دی، چراغ آویز
+        چراغ دیواری، چراغ حیاط، پروژکتور، سرپیچ، چراغ ریلی
+        hang chandelier, lamp, ceiling light, light bulb, light fixture, spotlight, pendant lamp
+        downlight, wall light, outdoor lighting`,
     },
-    {
-      id: 'wiring',
+    wiring: {
       name: {fa: 'سیم‌کشی ساختمان', en: 'Building wiring'},
       iconKey: 'cable-data',
-      synonyms: {
-        fa: 'سیم‌کش، برق‌کشی، کابل‌کشی، تعویض سیم فرسوده، داکت‌کشی',
-        en: 'rewiring, house wiring, electric cabling',
-      },
+      synonyms: `
+        سیم‌کش، برق‌کشی، کابل‌کشی، تعویض سیم فرسوده، داکت‌کشی
+        rewiring, house wiring, electric cabling`,
     },
-    {
-      id: 'socket-installation',
+    'socket-installation': {
       name: {fa: 'نصب کلید و پریز', en: 'Switch and socket installation'},
       iconKey: 'power-socket-eu',
-      synonyms: {
-        fa: 'تعویض پریز برق، پریز سوخته، کلید برق، دیمر',
-        en: 'power outlet, light switch, plug, dimmer',
-      },
+      synonyms: `
+        تعویض پریز برق، پریز سوخته، کلید برق، دیمر، اضافه کردن پریز، جابه‌جایی پریز، جرقه پریز
+        کلید چراغ، دوشاخه
+        power outlet, light switch, plug, dimmer, extra socket`,
     },
-    {
-      id: 'fuse-box-service',
+    'fuse-box-service': {
       name: {fa: 'جعبه فیوز و تابلو برق', en: 'Fuse box and panel service'},
       iconKey: 'fuse',
-      synonyms: {
-        fa: 'تعویض فیوز مینیاتوری، کنتور برق، محافظ جان',
-        en: 'circuit breaker, electrical panel, blown fuse, electricity meter',
-      },
+      synonyms: `
+        تعویض فیوز مینیاتوری، کنتور برق، محافظ جان
+        circuit breaker, electrical panel, blown fuse, electricity meter`,
     },
-    {
-      id: 'concealed-lighting',
+    'concealed-lighting': {
       name: {fa: 'نورپردازی و نور مخفی', en: 'Concealed and decorative lighting'},
       iconKey: 'led-strip-variant',
-      synonyms: {
-        fa: 'لاین نوری، ریسه، نورپردازی نما، نور زیر کابینت',
-        en: 'LED strip, cove lighting, facade lighting',
-      },
+      synonyms: `
+        لاین نوری، ریسه، نورپردازی نما، نور زیر کابینت
+        LED strip, cove lighting, facade lighting`,
     },
-    {
-      id: 'chandelier-repair',
+    'chandelier-repair': {
       name: {fa: 'تعمیر و آبکاری لوستر', en: 'Chandelier restoration'},
       iconKey: 'chandelier',
-      synonyms: {
-        fa: 'لوسترشویی، شستشوی لوستر، آباژور',
-        en: 'chandelier repair, chandelier cleaning, replating',
-      },
+      synonyms: `
+        لوسترشویی، شستشوی لوستر، آباژور
+        chandelier repair, chandelier cleaning, replating`,
     },
-    {
-      id: 'intercom-repair',
+    'intercom-repair': {
       name: {fa: 'تعمیر آیفون تصویری و صوتی', en: 'Intercom repair'},
       iconKey: 'doorbell-video',
-      synonyms: {
-        fa: 'اف‌اف، دربازکن، زنگ در، آیفون تصویر ندارد، آیفون در را باز نمی‌کند، تابا، کوماکس',
-        en: 'doorbell, door phone, buzzer',
-      },
+      synonyms: `
+        اف‌اف، دربازکن، زنگ در، آیفون تصویر ندارد، آیفون در را باز نمی‌کند، تابا، کوماکس، آیفون
+        گوشی آیفون خانه، صدای آیفون، زنگ آیفون، سیماران، الکتروپیک
+        doorbell, door phone, buzzer, intercom, intercom sound`,
     },
-    {
-      id: 'intercom-installation',
+    'intercom-installation': {
       name: {fa: 'نصب آیفون تصویری', en: 'Video intercom installation'},
       iconKey: 'doorbell',
-      synonyms: {
-        fa: 'تعویض آیفون، نصب اف‌اف، پنل آیفون',
-        en: 'video doorbell installation, entry phone',
-      },
+      synonyms: `
+        تعویض آیفون، نصب اف‌اف، پنل آیفون
+        video doorbell installation, entry phone`,
     },
-    {
-      id: 'antenna-installation',
+    'antenna-installation': {
       name: {fa: 'نصب و تنظیم آنتن', en: 'TV antenna installation'},
       iconKey: 'antenna',
-      synonyms: {
-        fa: 'آنتن مرکزی، آنتن دیجیتال، سیگنال تلویزیون، کانال‌یابی، گیرنده دیجیتال',
-        en: 'aerial, TV signal, TV reception',
-      },
+      synonyms: `
+        آنتن مرکزی، آنتن دیجیتال، سیگنال تلویزیون، کانال‌یابی، گیرنده دیجیتال، آنتن تلویزیون
+        شبکه‌های تلویزیون، کانال تلویزیون، تصویر شطرنجی و برفکی
+        aerial, TV signal, TV reception, TV channels`,
     },
-    {
-      id: 'phone-wiring',
+    'phone-wiring': {
       name: {fa: 'سیم‌کشی تلفن و سانترال', en: 'Telephone wiring and PBX'},
       iconKey: 'phone-classic',
-      synonyms: {
-        fa: 'خط تلفن ثابت، تلفن بوق ندارد، نویز خط، قطعی تلفن',
-        en: 'landline, phone line, dial tone, VoIP',
-      },
+      synonyms: `
+        خط تلفن ثابت، تلفن بوق ندارد، نویز خط، قطعی تلفن
+        landline, phone line, dial tone, VoIP`,
     },
-    {
-      id: 'exhaust-fan-installation',
+    'exhaust-fan-installation': {
       name: {fa: 'نصب و تعمیر هواکش', en: 'Exhaust fan service'},
       iconKey: 'fan',
-      synonyms: {
-        fa: 'فن دستشویی، هواکش حمام، تهویه',
-        en: 'extractor fan, bathroom fan, ventilation',
-      },
+      synonyms: `
+        فن دستشویی، هواکش حمام، تهویه
+        extractor fan, bathroom fan, ventilation`,
     },
-    {
-      id: 'motion-light-installation',
+    'motion-light-installation': {
       name: {fa: 'نصب چراغ سنسوردار و تایمر', en: 'Sensor light installation'},
       iconKey: 'motion-sensor',
-      synonyms: {
-        fa: 'چشمی راه‌پله، تایمر راه‌پله، سنسور روشنایی، فتوسل',
-        en: 'motion sensor, stair light timer',
-      },
+      synonyms: `
+        چشمی راه‌پله، تایمر راه‌پله، سنسور روشنایی، فتوسل
+        motion sensor, stair light timer`,
     },
-    {
-      id: 'earthing',
+    earthing: {
       name: {fa: 'اجرای ارت و صاعقه‌گیر', en: 'Earthing'},
       iconKey: 'flash-triangle',
-      synonyms: {
-        fa: 'چاه ارت، سیم ارت، برق‌دار بودن بدنه',
-        en: 'grounding, lightning rod',
-      },
+      synonyms: `
+        چاه ارت، سیم ارت، برق‌دار بودن بدنه
+        grounding, lightning rod`,
     },
-    {
-      id: 'backup-power',
+    'backup-power': {
       name: {fa: 'برق اضطراری و ژنراتور', en: 'Backup power and generators'},
       iconKey: 'generator-portable',
-      synonyms: {
-        fa: 'موتور برق، یو‌پی‌اس، اینورتر، دیزل',
-        en: 'UPS battery, inverter, emergency power',
-      },
+      synonyms: `
+        موتور برق، یو‌پی‌اس، اینورتر، دیزل
+        UPS battery, inverter, emergency power`,
     },
-    {
-      id: 'voltage-protection',
+    'voltage-protection': {
       name: {fa: 'نصب محافظ و استابلایزر', en: 'Surge protector installation'},
       iconKey: 'sine-wave',
-      synonyms: {
-        fa: 'نوسان برق، افت ولتاژ، ترانس',
-        en: 'voltage stabilizer, power surge',
-      },
+      synonyms: `
+        نوسان برق، افت ولتاژ، ترانس
+        voltage stabilizer, power surge`,
     },
-    {
-      id: 'solar-installation',
+    'solar-installation': {
       name: {fa: 'نصب پنل خورشیدی', en: 'Solar panel installation'},
       iconKey: 'solar-panel',
-      synonyms: {
-        fa: 'برق خورشیدی، سولار',
-        en: 'photovoltaic, solar power',
-      },
+      synonyms: `
+        برق خورشیدی، سولار
+        photovoltaic, solar power`,
     },
-    {
-      id: 'three-phase-wiring',
+    'three-phase-wiring': {
       name: {fa: 'برق صنعتی و سه‌فاز', en: 'Three-phase wiring'},
       iconKey: 'transmission-tower',
-      synonyms: {
-        fa: 'برق کارگاه، کنتاکتور، تابلو فرمان',
-        en: 'industrial electrician, contactor',
-      },
+      synonyms: `
+        برق کارگاه، کنتاکتور، تابلو فرمان
+        industrial electrician, contactor`,
     },
-    {
-      id: 'motor-rewinding',
+    'motor-rewinding': {
       name: {fa: 'سیم‌پیچی موتور', en: 'Motor rewinding'},
       iconKey: 'engine',
-      synonyms: {
-        fa: 'الکتروموتور، آرمیچر، سیم‌پیچ',
-        en: 'electric motor, armature',
-      },
+      synonyms: `
+        الکتروموتور، آرمیچر، سیم‌پیچ
+        electric motor, armature`,
     },
-    {
-      id: 'smart-home',
+    'smart-home': {
       name: {fa: 'هوشمندسازی خانه', en: 'Smart home setup'},
       iconKey: 'home-automation',
-      synonyms: {
-        fa: 'خانه هوشمند، کلید لمسی هوشمند',
-        en: 'home automation, smart switch, BMS',
-      },
+      synonyms: `
+        خانه هوشمند، کلید لمسی هوشمند
+        home automation, smart switch, BMS`,
     },
-  ],
+  },
 };

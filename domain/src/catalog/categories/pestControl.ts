@@ -4,91 +4,72 @@ export const PEST_CONTROL: GroupDefinition = {
   id: 'pest-control',
   name: {fa: 'سم‌پاشی', en: 'Pest control'},
   iconKey: 'bug',
-  synonyms: {
-    fa: 'سم‌پاش، دفع آفات، جانور موذی',
-    en: 'exterminator, pests',
-  },
-  skills: [
-    {
-      id: 'home-fumigation',
+  synonyms: `
+    سم‌پاش، دفع آفات، جانور موذی
+    exterminator, pests`,
+  skills: {
+    'home-fumigation': {
       name: {fa: 'سم‌پاشی منزل و ساختمان', en: 'Home fumigation'},
       iconKey: 'spray',
-      synonyms: {
-        fa: 'سم‌پاشی حشرات، حشره، سم‌پاشی پارکینگ و انباری',
-        en: 'insect spraying, bugs, fumigate',
-      },
+      synonyms: `
+        سم‌پاشی حشرات، حشره، سم‌پاشی پارکینگ و انباری
+        insect spraying, bugs, fumigate`,
     },
-    {
-      id: 'cockroach-control',
+    'cockroach-control': {
       name: {fa: 'سم‌پاشی سوسک', en: 'Cockroach control'},
       iconKey: 'bug',
-      synonyms: {
-        fa: 'سوسک ریز کابینت، سوسک آشپزخانه، سوسک فاضلاب',
-        en: 'roaches, cockroaches in kitchen',
-      },
+      synonyms: `
+        سوسک ریز کابینت، سوسک آشپزخانه، سوسک فاضلاب، سوسک حمام، سوسک آلمانی
+        roaches, cockroaches in kitchen`,
     },
-    {
-      id: 'bedbug-control',
+    'bedbug-control': {
       name: {fa: 'سم‌پاشی ساس', en: 'Bedbug control'},
       iconKey: 'bed-empty',
-      synonyms: {
-        fa: 'ساس تخت و تشک، کک، گزیدگی',
-        en: 'bed bugs, fleas, ticks, bites',
-      },
+      synonyms: `
+        ساس تخت و تشک، کک، گزیدگی، نیش حشره، خارش و جای نیش
+        bed bugs, fleas, ticks, bites, itchy bites`,
     },
-    {
-      id: 'rodent-control',
+    'rodent-control': {
       name: {fa: 'دفع موش', en: 'Rodent control'},
       iconKey: 'rodent',
-      synonyms: {
-        fa: 'طعمه‌گذاری، تله موش، موش‌کشی',
-        en: 'mice, mouse, rats',
-      },
+      synonyms: `
+        طعمه‌گذاری، تله موش، موش‌کشی
+        mice, mouse, rats`,
     },
-    {
-      id: 'termite-control',
+    'termite-control': {
       name: {fa: 'دفع موریانه و بید', en: 'Termite and moth control'},
       iconKey: 'bug-outline',
-      synonyms: {
-        fa: 'چوب‌خوار، بیدزدگی',
-        en: 'woodworm',
-      },
+      synonyms: `
+        چوب‌خوار، بیدزدگی، بید لباس و فرش
+        woodworm`,
     },
-    {
-      id: 'ant-control',
+    'ant-control': {
       name: {fa: 'دفع مورچه', en: 'Ant control'},
       iconKey: 'bug-stop',
-      synonyms: {
-        fa: 'لانه مورچه، سم مورچه',
-        en: 'ants nest',
-      },
+      synonyms: `
+        لانه مورچه، سم مورچه
+        ants nest`,
     },
-    {
-      id: 'flying-insect-control',
+    'flying-insect-control': {
       name: {fa: 'دفع پشه، مگس و زنبور', en: 'Mosquito, fly and wasp control'},
       iconKey: 'bee',
-      synonyms: {
-        fa: 'لانه زنبور، کندو',
-        en: 'flies, bees, hornet nest',
-      },
+      synonyms: `
+        لانه زنبور، کندو
+        flies, bees, hornet nest`,
     },
-    {
-      id: 'reptile-control',
+    'reptile-control': {
       name: {fa: 'دفع مار، عقرب و مارمولک', en: 'Snake, scorpion and lizard control'},
       iconKey: 'snake',
-      synonyms: {
-        fa: 'مارگیر، رتیل، عنکبوت',
-        en: 'spiders, gecko',
-      },
+      synonyms: `
+        مارگیر، رتیل، عنکبوت
+        spiders, gecko`,
     },
-    {
-      id: 'bird-proofing',
+    'bird-proofing': {
       name: {fa: 'دفع کبوتر و پرندگان', en: 'Bird proofing'},
       iconKey: 'bird',
-      synonyms: {
-        fa: 'کفتر، خار ضد پرنده، فضله کبوتر بالکن',
-        en: 'pigeons, bird spikes',
-      },
+      synonyms: `
+        کفتر، خار ضد پرنده، فضله کبوتر بالکن
+        pigeons, bird spikes`,
     },
-  ],
+  },
 };

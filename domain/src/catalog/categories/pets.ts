@@ -4,55 +4,45 @@ export const PETS: GroupDefinition = {
   id: 'pets',
   name: {fa: 'حیوانات خانگی', en: 'Pets'},
   iconKey: 'paw',
-  synonyms: {
-    fa: 'حیوان خانگی، پت',
-    en: 'animals',
-  },
-  skills: [
-    {
-      id: 'home-vet',
+  synonyms: `
+    حیوان خانگی، پت
+    animals`,
+  skills: {
+    'home-vet': {
       name: {fa: 'دامپزشک در منزل', en: 'Home vet'},
       iconKey: 'medical-bag',
-      synonyms: {
-        fa: 'واکسن سگ و گربه، دامپزشکی، گربه یا سگ مریض، دکتر حیوانات',
-        en: 'veterinarian, pet vaccination, sick cat or dog',
-      },
+      synonyms: `
+        واکسن سگ و گربه، دامپزشکی، گربه یا سگ مریض، دکتر حیوانات، واکسن هاری، عقیم‌سازی
+        طوطی و پرنده مریض، خرگوش
+        veterinarian, pet vaccination, sick cat or dog, rabies, neutering, parrot`,
     },
-    {
-      id: 'pet-grooming',
+    'pet-grooming': {
       name: {fa: 'آرایش و شستشوی حیوانات', en: 'Pet grooming'},
       iconKey: 'dog',
-      synonyms: {
-        fa: 'اصلاح موی سگ و گربه، گرومینگ',
-        en: 'dog grooming, cat haircut, dog wash',
-      },
+      synonyms: `
+        اصلاح موی سگ و گربه، گرومینگ
+        dog grooming, cat haircut, dog wash`,
     },
-    {
-      id: 'pet-sitting',
+    'pet-sitting': {
       name: {fa: 'نگهداری از حیوانات', en: 'Pet sitting'},
       iconKey: 'cat',
-      synonyms: {
-        fa: 'پانسیون سگ و گربه، گرداندن سگ',
-        en: 'dog walker, cat sitter, boarding',
-      },
+      synonyms: `
+        پانسیون سگ و گربه، گرداندن سگ
+        dog walker, cat sitter, boarding`,
     },
-    {
-      id: 'dog-training',
+    'dog-training': {
       name: {fa: 'تربیت سگ', en: 'Dog training'},
       iconKey: 'dog-service',
-      synonyms: {
-        fa: 'مربی سگ، آموزش توله',
-        en: 'puppy trainer, obedience',
-      },
+      synonyms: `
+        مربی سگ، آموزش توله
+        puppy trainer, obedience`,
     },
-    {
-      id: 'aquarium-service',
+    'aquarium-service': {
       name: {fa: 'ساخت و سرویس آکواریوم', en: 'Aquarium service'},
       iconKey: 'fishbowl',
-      synonyms: {
-        fa: 'نظافت آکواریوم، ماهی زینتی',
-        en: 'fish tank cleaning',
-      },
+      synonyms: `
+        نظافت آکواریوم، ماهی زینتی
+        fish tank cleaning`,
     },
-  ],
+  },
 };

@@ -4,208 +4,178 @@ export const PLUMBING: GroupDefinition = {
   id: 'plumbing',
   name: {fa: 'لوله‌کشی', en: 'Plumbing'},
   iconKey: 'pipe-wrench',
-  synonyms: {
-    fa: 'لوله‌کش، تأسیسات، تأسیساتی',
-    en: 'plumber, pipes, pipework, lule keshi, loole keshi',
-  },
-  skills: [
-    {
-      id: 'faucet-installation',
+  synonyms: `
+    لوله‌کش، تأسیسات، تأسیساتی
+    plumber, pipes, pipework, lule keshi, loole keshi`,
+  skills: {
+    'faucet-installation': {
       name: {fa: 'نصب شیرآلات', en: 'Faucet installation'},
       iconKey: 'faucet',
-      synonyms: {
-        fa: 'تعویض شیر آب، نصب شیر ظرفشویی، نصب شیر توکار، شیر اهرمی، قهرمان، شودر',
-        en: 'tap installation, replace tap, new mixer tap',
-      },
+      synonyms: `
+        تعویض شیر آب، نصب شیر ظرفشویی، نصب شیر توکار، شیر اهرمی، قهرمان، شودر
+        tap installation, replace tap, new mixer tap`,
     },
-    {
-      id: 'faucet-repair',
+    'faucet-repair': {
       name: {fa: 'تعمیر شیرآلات', en: 'Faucet repair'},
       iconKey: 'water-pump',
-      synonyms: {
-        fa: 'چکه شیر آب، شیر حمام، شیر آشپزخانه، شیر دستشویی، مغزی و واشر شیر، شیر فلکه، شیر مخلوط',
-        en: 'dripping tap, leaking faucet, kitchen tap, tap cartridge, stop valve',
-      },
+      synonyms: `
+        چکه شیر آب، شیر حمام، شیر آشپزخانه، شیر دستشویی، مغزی و واشر شیر، شیر فلکه، شیر مخلوط
+        شیر هرز و شل، شیر سفت، شیر بسته نمی‌شود، شیر دوش، شیر روشویی، علمک، اهرم، کارتریج شیر
+        شلنگ توالت، پیسوار
+        dripping tap, leaking faucet, kitchen tap, tap cartridge, stop valve, loose tap handle
+        tap will not shut off, mixer repair`,
     },
-    {
-      id: 'drain-unblocking',
+    'drain-unblocking': {
       name: {fa: 'لوله‌بازکنی', en: 'Drain unblocking'},
       iconKey: 'pipe',
-      synonyms: {
-        fa: 'گرفتگی لوله، گرفتگی چاه توالت، گرفتگی سینک، گرفتگی دستشویی، چاه‌بازکن، فنر زدن، بالا زدن فاضلاب، راه‌آب حمام، کف‌شور، آب پایین نمی‌رود',
-        en: 'clogged drain, blocked toilet, blocked sink, unclog, sewer backup, shower not draining',
-      },
+      synonyms: `
+        گرفتگی لوله، گرفتگی چاه توالت، گرفتگی سینک، گرفتگی دستشویی، چاه‌بازکن، فنر زدن
+        بالا زدن فاضلاب، راه‌آب حمام، کف‌شور، آب پایین نمی‌رود، فنرزن، جمع شدن آب در حمام
+        افتادن وسیله در چاه، تراکم هوا، گرفتگی فاضلاب آشپزخانه، گرفتگی ناودان، برگشت آب
+        گرفتگی توالت فرنگی
+        clogged drain, blocked toilet, blocked sink, unclog, sewer backup, shower not draining
+        slow drain, toilet overflowing, drain snake, blocked pipe, standing water`,
     },
-    {
-      id: 'pipe-descaling',
+    'pipe-descaling': {
       name: {fa: 'رسوب‌زدایی لوله', en: 'Pipe descaling'},
       iconKey: 'water-opacity',
-      synonyms: {
-        fa: 'جرم‌گیری لوله، اسیدشویی لوله آب، رسوب لوله، آب زرد',
-        en: 'limescale, pipe flushing, rusty water',
-      },
+      synonyms: `
+        جرم‌گیری لوله، اسیدشویی لوله آب، رسوب لوله، آب زرد
+        limescale, pipe flushing, rusty water`,
     },
-    {
-      id: 'leak-detection',
+    'leak-detection': {
       name: {fa: 'نشت‌یابی', en: 'Leak detection'},
       iconKey: 'water-alert',
-      synonyms: {
-        fa: 'تشخیص ترکیدگی لوله با دستگاه، نم دیوار، نم سقف، نشتی آب، رطوبت، چکه سقف همسایه طبقه پایین',
-        en: 'damp wall, water leak, wet ceiling, hidden leak, moisture',
-      },
+      synonyms: `
+        تشخیص ترکیدگی لوله با دستگاه، نم دیوار، نم سقف، نشتی آب، رطوبت، چکه سقف همسایه طبقه پایین
+        سقف خیس، دیوار خیس، قبض آب زیاد، لکه زرد سقف، شوره دیوار، نم‌یابی، چرخیدن کنتور آب
+        نم حمام
+        damp wall, water leak, wet ceiling, hidden leak, moisture, ceiling water stain
+        high water bill, leak to downstairs neighbour, ceiling leak`,
     },
-    {
-      id: 'burst-pipe-repair',
+    'burst-pipe-repair': {
       name: {fa: 'رفع ترکیدگی لوله', en: 'Burst pipe repair'},
       iconKey: 'pipe-leak',
-      synonyms: {
-        fa: 'لوله ترکیده، سوراخ لوله، نشتی لوله، یخ‌زدگی لوله، پوسیدگی لوله',
-        en: 'leaking pipe, broken pipe, frozen pipe',
-      },
+      synonyms: `
+        لوله ترکیده، سوراخ لوله، نشتی لوله، یخ‌زدگی لوله، پوسیدگی لوله، لوله شکسته، آب‌گرفتگی خانه
+        leaking pipe, broken pipe, frozen pipe, flooding, drilled into pipe`,
     },
-    {
-      id: 'water-piping',
+    'water-piping': {
       name: {fa: 'لوله‌کشی آب', en: 'Water piping'},
       iconKey: 'pipe-valve',
-      synonyms: {
-        fa: 'لوله سبز، لوله پنج‌لایه، نیوپایپ، لوله‌کشی روکار، تعویض لوله',
-        en: 'repiping, water pipe installation, supply line',
-      },
+      synonyms: `
+        لوله سبز، لوله پنج‌لایه، نیوپایپ، لوله‌کشی روکار، تعویض لوله، لوله آب گرم و سرد، انشعاب آب
+        لوله گالوانیزه، لوله سفید
+        repiping, water pipe installation, supply line, new pipes`,
     },
-    {
-      id: 'sewer-piping',
+    'sewer-piping': {
       name: {fa: 'لوله‌کشی فاضلاب', en: 'Sewer piping'},
       iconKey: 'pipe-disconnected',
-      synonyms: {
-        fa: 'پلیکا، پوش‌فیت، اتصال به اگو، فاضلاب شهری',
-        en: 'waste pipe, sewage connection, drainage',
-      },
+      synonyms: `
+        پلیکا، پوش‌فیت، اتصال به اگو، فاضلاب شهری
+        waste pipe, sewage connection, drainage`,
     },
-    {
-      id: 'gas-piping',
+    'gas-piping': {
       name: {fa: 'لوله‌کشی گاز', en: 'Gas piping'},
       iconKey: 'meter-gas',
-      synonyms: {
-        fa: 'گازکشی، نشتی گاز، بوی گاز، جابه‌جایی شیر گاز، تأییدیه گاز، کنتور گاز',
-        en: 'gas leak, gas smell, gas line, gas fitter',
-      },
+      synonyms: `
+        گازکشی، نشتی گاز، بوی گاز، جابه‌جایی شیر گاز، تأییدیه گاز، کنتور گاز، انشعاب گاز، لوله گاز
+        رگلاتور
+        gas leak, gas smell, gas line, gas fitter, gas pipe, gas meter`,
     },
-    {
-      id: 'toilet-installation',
+    'toilet-installation': {
       name: {fa: 'نصب توالت فرنگی و ایرانی', en: 'Toilet installation'},
       iconKey: 'toilet',
-      synonyms: {
-        fa: 'تبدیل توالت ایرانی به فرنگی، تعویض کاسه توالت، سنگ توالت، وال‌هنگ، بیده',
-        en: 'squat toilet, wall-hung toilet, bidet, replace toilet',
-      },
+      synonyms: `
+        تبدیل توالت ایرانی به فرنگی، تعویض کاسه توالت، سنگ توالت، وال‌هنگ، بیده
+        squat toilet, wall-hung toilet, bidet, replace toilet`,
     },
-    {
-      id: 'toilet-repair',
+    'toilet-repair': {
       name: {fa: 'تعمیر توالت فرنگی', en: 'Toilet repair'},
       iconKey: 'toilet',
-      synonyms: {
-        fa: 'نشتی توالت فرنگی، دستشویی فرنگی، لقی و درب توالت',
-        en: 'leaking toilet, toilet seat, WC',
-      },
+      synonyms: `
+        نشتی توالت فرنگی، دستشویی فرنگی، لقی و درب توالت
+        leaking toilet, toilet seat, WC`,
     },
-    {
-      id: 'flush-tank-repair',
+    'flush-tank-repair': {
       name: {fa: 'نصب و تعمیر فلاش‌تانک', en: 'Flush tank repair'},
       iconKey: 'water-sync',
-      synonyms: {
-        fa: 'سیفون توالت، سیفون دستشویی، فلوتر، فلاش‌تانک توکار',
-        en: 'toilet cistern, running toilet, toilet flush',
-      },
+      synonyms: `
+        سیفون توالت، سیفون دستشویی، فلوتر، فلاش‌تانک توکار، سیفون، دکمه سیفون، سیفون پر نمی‌شود
+        طناب سیفون
+        toilet cistern, running toilet, toilet flush, flush button, tank not filling`,
     },
-    {
-      id: 'sink-installation',
+    'sink-installation': {
       name: {fa: 'نصب سینک و روشویی', en: 'Sink and basin installation'},
       iconKey: 'countertop-outline',
-      synonyms: {
-        fa: 'سیفون سینک ظرفشویی، نشتی زیر سینک، روشویی کابینتی',
-        en: 'washbasin, vanity unit, sink trap, leak under sink',
-      },
+      synonyms: `
+        سیفون سینک ظرفشویی، نشتی زیر سینک، روشویی کابینتی، کاسه روشویی، چسب دور سینک، زیرآب
+        خرطومی سینک
+        washbasin, vanity unit, sink trap, leak under sink, kitchen sink, cracked basin`,
     },
-    {
-      id: 'shower-installation',
+    'shower-installation': {
       name: {fa: 'نصب دوش و کابین دوش', en: 'Shower installation'},
       iconKey: 'shower-head',
-      synonyms: {
-        fa: 'علم دوش، دوش حمام، سردوش، زیردوشی، دور دوشی',
-        en: 'shower head, shower cabin, shower enclosure',
-      },
+      synonyms: `
+        علم دوش، دوش حمام، سردوش، زیردوشی، دور دوشی
+        shower head, shower cabin, shower enclosure`,
     },
-    {
-      id: 'bathtub-service',
+    'bathtub-service': {
       name: {fa: 'نصب و تعمیر وان و جکوزی', en: 'Bathtub and jacuzzi service'},
       iconKey: 'bathtub',
-      synonyms: {
-        fa: 'وان حمام، موتور جکوزی، سونا',
-        en: 'hot tub, bath, sauna, whirlpool',
-      },
+      synonyms: `
+        وان حمام، موتور جکوزی، سونا
+        hot tub, bath, sauna, whirlpool`,
     },
-    {
-      id: 'water-pump-service',
+    'water-pump-service': {
       name: {fa: 'نصب و تعمیر پمپ آب', en: 'Water pump service'},
       iconKey: 'pump',
-      synonyms: {
-        fa: 'فشار کم آب، افت فشار آب، پمپ ساختمان، ست کنترل، صدای پمپ، پنتاکس',
-        en: 'low water pressure, booster pump',
-      },
+      synonyms: `
+        فشار کم آب، افت فشار آب، پمپ ساختمان، ست کنترل، صدای پمپ، پنتاکس، آب به طبقات بالا نمی‌رسد
+        آب ضعیف، پمپ یکسره، کلید اتوماتیک پمپ، منبع تحت فشار، کف‌کش
+        low water pressure, booster pump, weak water flow upstairs, top floor water, sump pump`,
     },
-    {
-      id: 'water-tank-installation',
+    'water-tank-installation': {
       name: {fa: 'نصب منبع آب', en: 'Water tank installation'},
       iconKey: 'storage-tank-outline',
-      synonyms: {
-        fa: 'مخزن ذخیره آب، تانکر آب، شناور مخزن، قطعی آب',
-        en: 'water storage tank, reservoir',
-      },
+      synonyms: `
+        مخزن ذخیره آب، تانکر آب، شناور مخزن، قطعی آب
+        water storage tank, reservoir`,
     },
-    {
-      id: 'water-purifier-service',
+    'water-purifier-service': {
       name: {fa: 'نصب و سرویس تصفیه آب', en: 'Water purifier service'},
       iconKey: 'cup-water',
-      synonyms: {
-        fa: 'تعویض فیلتر دستگاه تصفیه آب، آب‌شیرین‌کن، سختی‌گیر',
-        en: 'water filter, reverse osmosis, water softener',
-      },
+      synonyms: `
+        تعویض فیلتر دستگاه تصفیه آب، آب‌شیرین‌کن، سختی‌گیر، مزه بد آب، آب آشامیدنی، ممبران تصفیه
+        water filter, reverse osmosis, water softener, drinking water taste`,
     },
-    {
-      id: 'septic-emptying',
+    'septic-emptying': {
       name: {fa: 'تخلیه چاه', en: 'Septic tank emptying'},
       iconKey: 'tanker-truck',
-      synonyms: {
-        fa: 'چاه پر شده، لجن‌کشی، لایروبی چاه فاضلاب، سپتیک',
-        en: 'cesspit, cesspool full, sewage pumping',
-      },
+      synonyms: `
+        چاه پر شده، لجن‌کشی، لایروبی چاه فاضلاب، سپتیک، تانکر فاضلاب، چاه فاضلاب پر
+        cesspit, cesspool full, sewage pumping`,
     },
-    {
-      id: 'well-digging',
+    'well-digging': {
       name: {fa: 'حفر و ترمیم چاه', en: 'Well digging'},
       iconKey: 'shovel',
-      synonyms: {
-        fa: 'مقنی، چاه‌کن، ریزش چاه، طوقه‌چینی، کندن چاه',
-        en: 'dig a well, soakaway, well collapse',
-      },
+      synonyms: `
+        مقنی، چاه‌کن، ریزش چاه، طوقه‌چینی، کندن چاه
+        dig a well, soakaway, well collapse`,
     },
-    {
-      id: 'sewer-odor-removal',
+    'sewer-odor-removal': {
       name: {fa: 'رفع بوی فاضلاب', en: 'Sewer odour removal'},
       iconKey: 'scent-off',
-      synonyms: {
-        fa: 'بوی بد چاه، بوی دستشویی و حمام، بوی توالت، چاه‌بست',
-        en: 'drain smell, bathroom odor, sewage stink',
-      },
+      synonyms: `
+        بوی بد چاه، بوی دستشویی و حمام، بوی توالت، چاه‌بست
+        drain smell, bathroom odor, sewage stink`,
     },
-    {
-      id: 'water-meter-installation',
+    'water-meter-installation': {
       name: {fa: 'نصب کنتور فرعی آب', en: 'Water submeter installation'},
       iconKey: 'counter',
-      synonyms: {
-        fa: 'تفکیک کنتور آب، جابه‌جایی کنتور آب',
-        en: 'separate water meter',
-      },
+      synonyms: `
+        تفکیک کنتور آب، جابه‌جایی کنتور آب
+        separate water meter`,
     },
-  ],
+  },
 };

@@ -4,73 +4,58 @@ export const SECURITY: GroupDefinition = {
   id: 'security',
   name: {fa: 'ایمنی و حفاظت', en: 'Security'},
   iconKey: 'cctv',
-  synonyms: {
-    fa: 'سیستم امنیتی، حفاظتی',
-    en: 'safety',
-  },
-  skills: [
-    {
-      id: 'cctv-installation',
+  synonyms: `
+    سیستم امنیتی، حفاظتی
+    safety`,
+  skills: {
+    'cctv-installation': {
       name: {fa: 'نصب دوربین مداربسته', en: 'CCTV installation'},
       iconKey: 'cctv',
-      synonyms: {
-        fa: 'دوربین امنیتی، انتقال تصویر، داهوا، هایک‌ویژن، دوربین مداربسته',
-        en: 'security camera, surveillance, CCTV',
-      },
+      synonyms: `
+        دوربین امنیتی، انتقال تصویر، داهوا، هایک‌ویژن، دوربین مداربسته
+        security camera, surveillance, CCTV`,
     },
-    {
-      id: 'cctv-repair',
+    'cctv-repair': {
       name: {fa: 'تعمیر دوربین مداربسته', en: 'CCTV repair'},
       iconKey: 'cctv-off',
-      synonyms: {
-        fa: 'قطعی تصویر دوربین، دی‌وی‌آر، دوربین ضبط نمی‌کند',
-        en: 'DVR, camera not recording',
-      },
+      synonyms: `
+        قطعی تصویر دوربین، دی‌وی‌آر، دوربین ضبط نمی‌کند
+        DVR, camera not recording`,
     },
-    {
-      id: 'burglar-alarm',
+    'burglar-alarm': {
       name: {fa: 'نصب و تعمیر دزدگیر اماکن', en: 'Burglar alarm service'},
       iconKey: 'alarm-light',
-      synonyms: {
-        fa: 'دزدگیر منزل، دزدگیر مغازه، آژیر',
-        en: 'home alarm, intruder alarm',
-      },
+      synonyms: `
+        دزدگیر منزل، دزدگیر مغازه، آژیر
+        home alarm, intruder alarm`,
     },
-    {
-      id: 'fire-alarm',
+    'fire-alarm': {
       name: {fa: 'سیستم اعلام حریق', en: 'Fire alarm systems'},
       iconKey: 'smoke-detector',
-      synonyms: {
-        fa: 'دتکتور دود، حسگر گاز، هشدار آتش‌سوزی',
-        en: 'smoke detector, gas detector',
-      },
+      synonyms: `
+        دتکتور دود، حسگر گاز، هشدار آتش‌سوزی
+        smoke detector, gas detector`,
     },
-    {
-      id: 'fire-extinguisher-service',
+    'fire-extinguisher-service': {
       name: {fa: 'شارژ کپسول آتش‌نشانی', en: 'Fire extinguisher service'},
       iconKey: 'fire-extinguisher',
-      synonyms: {
-        fa: 'اطفای حریق، جعبه آتش‌نشانی',
-        en: 'extinguisher refill',
-      },
+      synonyms: `
+        اطفای حریق، جعبه آتش‌نشانی
+        extinguisher refill`,
     },
-    {
-      id: 'access-control',
+    'access-control': {
       name: {fa: 'کنترل تردد و حضور و غیاب', en: 'Access control'},
       iconKey: 'fingerprint',
-      synonyms: {
-        fa: 'اکسس کنترل، تگ ورود، دستگاه ساعت‌زنی',
-        en: 'card reader, attendance system',
-      },
+      synonyms: `
+        اکسس کنترل، تگ ورود، دستگاه ساعت‌زنی
+        card reader, attendance system`,
     },
-    {
-      id: 'safe-service',
+    'safe-service': {
       name: {fa: 'تعمیر و باز کردن گاوصندوق', en: 'Safe opening and repair'},
       iconKey: 'safe',
-      synonyms: {
-        fa: 'رمز گاوصندوق، قفل گاوصندوق',
-        en: 'safe combination, vault',
-      },
+      synonyms: `
+        رمز گاوصندوق، قفل گاوصندوق
+        safe combination, vault`,
     },
-  ],
+  },
 };

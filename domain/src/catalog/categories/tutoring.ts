@@ -4,226 +4,178 @@ export const TUTORING: GroupDefinition = {
   id: 'tutoring',
   name: {fa: 'تدریس خصوصی', en: 'Tutoring'},
   iconKey: 'school',
-  synonyms: {
-    fa: 'معلم خصوصی، معلم سرخانه، آموزش، کلاس تقویتی، درس',
-    en: 'academic tutor, private teacher, lessons',
-  },
-  skills: [
-    {
-      id: 'primary-tutoring',
+  synonyms: `
+    معلم خصوصی، معلم سرخانه، آموزش، کلاس تقویتی، درس، امتحان، مدرسه، متوسطه
+    academic tutor, private teacher, lessons, school exam`,
+  skills: {
+    'primary-tutoring': {
       name: {fa: 'تدریس دروس ابتدایی', en: 'Primary school tutoring'},
       iconKey: 'human-male-board',
-      synonyms: {
-        fa: 'معلم دبستان، کلاس اول تا ششم، تکالیف و مشق، دیکته، خواندن و نوشتن',
-        en: 'elementary, homework help, first grade',
-      },
+      synonyms: `
+        معلم دبستان، کلاس اول تا ششم، تکالیف و مشق، دیکته، خواندن و نوشتن، پایه دوم و سوم
+        پایه چهارم و پنجم، پیش‌دبستانی
+        elementary, homework help, first grade, reading and writing`,
     },
-    {
-      id: 'math-tutoring',
+    'math-tutoring': {
       name: {fa: 'تدریس ریاضی', en: 'Maths tutoring'},
       iconKey: 'calculator-variant',
-      synonyms: {
-        fa: 'ریاضیات، حسابان، هندسه، جبر، ریاضی دبیرستان',
-        en: 'math, mathematics, algebra, calculus, geometry',
-      },
+      synonyms: `
+        ریاضیات، حسابان، هندسه، جبر، ریاضی دبیرستان
+        math, mathematics, algebra, calculus, geometry`,
     },
-    {
-      id: 'physics-tutoring',
+    'physics-tutoring': {
       name: {fa: 'تدریس فیزیک', en: 'Physics tutoring'},
       iconKey: 'atom',
-      synonyms: {
-        fa: 'فیزیک دبیرستان، فیزیک کنکور',
-        en: 'high school physics',
-      },
+      synonyms: `
+        فیزیک دبیرستان، فیزیک کنکور
+        high school physics`,
     },
-    {
-      id: 'chemistry-tutoring',
+    'chemistry-tutoring': {
       name: {fa: 'تدریس شیمی', en: 'Chemistry tutoring'},
       iconKey: 'flask',
-      synonyms: {
-        fa: 'شیمی کنکور، شیمی آلی',
-        en: 'organic chemistry',
-      },
+      synonyms: `
+        شیمی کنکور، شیمی آلی
+        organic chemistry`,
     },
-    {
-      id: 'biology-tutoring',
+    'biology-tutoring': {
       name: {fa: 'تدریس زیست و علوم', en: 'Biology and science tutoring'},
       iconKey: 'dna',
-      synonyms: {
-        fa: 'زیست‌شناسی، علوم تجربی',
-        en: 'life science',
-      },
+      synonyms: `
+        زیست‌شناسی، علوم تجربی
+        life science`,
     },
-    {
-      id: 'persian-tutoring',
+    'persian-tutoring': {
       name: {fa: 'تدریس ادبیات فارسی', en: 'Persian language and literature'},
       iconKey: 'book-open-page-variant',
-      synonyms: {
-        fa: 'زبان فارسی، انشا و نگارش، عروض',
-        en: 'Farsi lessons, Persian tutor',
-      },
+      synonyms: `
+        زبان فارسی، انشا و نگارش، عروض
+        Farsi lessons, Persian tutor`,
     },
-    {
-      id: 'arabic-tutoring',
+    'arabic-tutoring': {
       name: {fa: 'تدریس عربی', en: 'Arabic tutoring'},
       iconKey: 'abjad-arabic',
-      synonyms: {
-        fa: 'مکالمه عربی، قواعد زبان عربی',
-        en: 'Arabic grammar',
-      },
+      synonyms: `
+        مکالمه عربی، قواعد زبان عربی
+        Arabic grammar`,
     },
-    {
-      id: 'humanities-tutoring',
+    'humanities-tutoring': {
       name: {fa: 'تدریس علوم انسانی', en: 'Humanities tutoring'},
       iconKey: 'earth',
-      synonyms: {
-        fa: 'تاریخ، جغرافیا، فلسفه و منطق، اقتصاد',
-        en: 'history, geography, philosophy, economics',
-      },
+      synonyms: `
+        تاریخ، جغرافیا، فلسفه و منطق، اقتصاد
+        history, geography, philosophy, economics`,
     },
-    {
-      id: 'english-tutoring',
+    'english-tutoring': {
       name: {fa: 'آموزش زبان انگلیسی', en: 'English lessons'},
       iconKey: 'alphabetical-variant',
-      synonyms: {
-        fa: 'معلم زبان، مکالمه انگلیسی، زبان کودکان، گرامر',
-        en: 'English conversation, English speaking',
-      },
+      synonyms: `
+        معلم زبان، مکالمه انگلیسی، زبان کودکان، گرامر
+        English conversation, English speaking`,
     },
-    {
-      id: 'ielts-preparation',
+    'ielts-preparation': {
       name: {fa: 'آمادگی آیلتس و تافل', en: 'IELTS and TOEFL preparation'},
       iconKey: 'certificate',
-      synonyms: {
-        fa: 'کلاس آیلتس، آزمون زبان، دولینگو',
-        en: 'IELTS tutor, PTE, GRE',
-      },
+      synonyms: `
+        کلاس آیلتس، آزمون زبان، دولینگو
+        IELTS tutor, PTE, GRE`,
     },
-    {
-      id: 'german-tutoring',
+    'german-tutoring': {
       name: {fa: 'آموزش زبان آلمانی', en: 'German lessons'},
       iconKey: 'translate',
-      synonyms: {
-        fa: 'مکالمه آلمانی، آزمون گوته',
-        en: 'Deutsch, Goethe',
-      },
+      synonyms: `
+        مکالمه آلمانی، آزمون گوته
+        Deutsch, Goethe`,
     },
-    {
-      id: 'french-tutoring',
+    'french-tutoring': {
       name: {fa: 'آموزش زبان فرانسه', en: 'French lessons'},
       iconKey: 'eiffel-tower',
-      synonyms: {
-        fa: 'مکالمه فرانسوی',
-        en: 'TCF, DELF',
-      },
+      synonyms: `
+        مکالمه فرانسوی
+        TCF, DELF`,
     },
-    {
-      id: 'turkish-tutoring',
+    'turkish-tutoring': {
       name: {fa: 'آموزش ترکی استانبولی', en: 'Turkish lessons'},
       iconKey: 'translate-variant',
-      synonyms: {
-        fa: 'زبان ترکی',
-        en: 'TOMER',
-      },
+      synonyms: `
+        زبان ترکی
+        TOMER`,
     },
-    {
-      id: 'spanish-italian-tutoring',
+    'spanish-italian-tutoring': {
       name: {fa: 'آموزش اسپانیایی و ایتالیایی', en: 'Spanish and Italian lessons'},
       iconKey: 'forum',
-      synonyms: {
-        fa: 'زبان اسپانیایی، زبان ایتالیایی',
-        en: 'DELE, CILS',
-      },
+      synonyms: `
+        زبان اسپانیایی، زبان ایتالیایی
+        DELE, CILS`,
     },
-    {
-      id: 'konkur-counseling',
+    'konkur-counseling': {
       name: {fa: 'مشاوره تحصیلی و کنکور', en: 'Konkur and study counselling'},
       iconKey: 'school-outline',
-      synonyms: {
-        fa: 'مشاور کنکور، انتخاب رشته، برنامه‌ریزی درسی',
-        en: 'university entrance exam, study plan, academic advisor',
-      },
+      synonyms: `
+        مشاور کنکور، انتخاب رشته، برنامه‌ریزی درسی، کنکور
+        university entrance exam, study plan, academic advisor`,
     },
-    {
-      id: 'gifted-exam-preparation',
+    'gifted-exam-preparation': {
       name: {fa: 'آمادگی تیزهوشان و المپیاد', en: 'Gifted school exam preparation'},
       iconKey: 'trophy',
-      synonyms: {
-        fa: 'کلاس تیزهوشان، نمونه دولتی، هوش و استعداد',
-        en: 'olympiad',
-      },
+      synonyms: `
+        کلاس تیزهوشان، نمونه دولتی، هوش و استعداد
+        olympiad`,
     },
-    {
-      id: 'university-tutoring',
+    'university-tutoring': {
       name: {fa: 'تدریس دروس دانشگاهی', en: 'University course tutoring'},
       iconKey: 'sigma',
-      synonyms: {
-        fa: 'آمار، معادلات دیفرانسیل، استاتیک، دروس مهندسی',
-        en: 'statistics, engineering, college',
-      },
+      synonyms: `
+        آمار، معادلات دیفرانسیل، استاتیک، دروس مهندسی
+        statistics, engineering, college`,
     },
-    {
-      id: 'accounting-tutoring',
+    'accounting-tutoring': {
       name: {fa: 'آموزش حسابداری', en: 'Accounting lessons'},
       iconKey: 'finance',
-      synonyms: {
-        fa: 'نرم‌افزار هلو، سپیدار',
-        en: 'bookkeeping',
-      },
+      synonyms: `
+        نرم‌افزار هلو، سپیدار
+        bookkeeping`,
     },
-    {
-      id: 'programming-tutoring',
+    'programming-tutoring': {
       name: {fa: 'آموزش برنامه‌نویسی', en: 'Programming lessons'},
       iconKey: 'code-braces',
-      synonyms: {
-        fa: 'پایتون، کدنویسی، طراحی سایت، اسکرچ، رباتیک',
-        en: 'coding, Python, JavaScript',
-      },
+      synonyms: `
+        پایتون، کدنویسی، طراحی سایت، اسکرچ، رباتیک
+        coding, Python, JavaScript`,
     },
-    {
-      id: 'computer-tutoring',
+    'computer-tutoring': {
       name: {fa: 'آموزش کامپیوتر', en: 'Computer lessons'},
       iconKey: 'monitor-account',
-      synonyms: {
-        fa: 'اکسل، ورد، فتوشاپ، آموزش کار با گوشی',
-        en: 'ICDL, Excel, Photoshop',
-      },
+      synonyms: `
+        اکسل، ورد، فتوشاپ، آموزش کار با گوشی
+        ICDL, Excel, Photoshop`,
     },
-    {
-      id: 'quran-tutoring',
+    'quran-tutoring': {
       name: {fa: 'آموزش قرآن', en: 'Quran lessons'},
       iconKey: 'book-open-variant',
-      synonyms: {
-        fa: 'تجوید، روخوانی، حفظ قرآن',
-        en: 'Koran, tajweed',
-      },
+      synonyms: `
+        تجوید، روخوانی، حفظ قرآن
+        Koran, tajweed`,
     },
-    {
-      id: 'drawing-lessons',
+    'drawing-lessons': {
       name: {fa: 'آموزش نقاشی و طراحی', en: 'Drawing and painting lessons'},
       iconKey: 'draw',
-      synonyms: {
-        fa: 'نقاشی کودک، سیاه‌قلم، آبرنگ',
-        en: 'art teacher, sketching, watercolour',
-      },
+      synonyms: `
+        نقاشی کودک، سیاه‌قلم، آبرنگ
+        art teacher, sketching, watercolour`,
     },
-    {
-      id: 'calligraphy-lessons',
+    'calligraphy-lessons': {
       name: {fa: 'آموزش خوشنویسی', en: 'Calligraphy lessons'},
       iconKey: 'fountain-pen-tip',
-      synonyms: {
-        fa: 'خطاطی، نستعلیق، خط تحریری',
-        en: 'handwriting',
-      },
+      synonyms: `
+        خطاطی، نستعلیق، خط تحریری
+        handwriting`,
     },
-    {
-      id: 'chess-lessons',
+    'chess-lessons': {
       name: {fa: 'آموزش شطرنج', en: 'Chess lessons'},
       iconKey: 'chess-knight',
-      synonyms: {
-        fa: 'مربی شطرنج',
-        en: 'chess coach',
-      },
+      synonyms: `
+        مربی شطرنج
+        chess coach`,
     },
-  ],
+  },
 };

@@ -4,163 +4,132 @@ export const VEHICLES: GroupDefinition = {
   id: 'vehicles',
   name: {fa: 'خودرو', en: 'Vehicles'},
   iconKey: 'car-wrench',
-  synonyms: {
-    fa: 'ماشین، اتومبیل، خدمات خودرو در محل',
-    en: 'car, auto',
-  },
-  skills: [
-    {
-      id: 'mobile-mechanic',
+  synonyms: `
+    ماشین، اتومبیل، خدمات خودرو در محل
+    car, auto`,
+  skills: {
+    'mobile-mechanic': {
       name: {fa: 'مکانیک سیار', en: 'Mobile mechanic'},
       iconKey: 'car-wrench',
-      synonyms: {
-        fa: 'تعمیر ماشین، مکانیکی خودرو، ماشین روشن نمی‌شود، جوش آوردن ماشین، تسمه تایم، کلاچ، گیربکس، پراید، پژو، سمند',
-        en: 'car repair, engine, car will not start, overheating, clutch',
-      },
+      synonyms: `
+        تعمیر ماشین، مکانیکی خودرو، ماشین روشن نمی‌شود، جوش آوردن ماشین، تسمه تایم، کلاچ، گیربکس
+        پراید، پژو، سمند، ریپ زدن، صدای موتور ماشین، دود اگزوز، روغن‌ریزی، تنظیم موتور
+        شمع و انژکتور، واشر سرسیلندر، ۲۰۶، ۴۰۵، تیبا، دنا، کوییک، ساینا، ال‌نود
+        car repair, engine, car will not start, overheating, clutch, car noise, stalling, gearbox
+        exhaust, Peugeot, Pride`,
     },
-    {
-      id: 'roadside-assistance',
+    'roadside-assistance': {
       name: {fa: 'امداد خودرو و یدک‌کش', en: 'Towing and roadside assistance'},
       iconKey: 'tow-truck',
-      synonyms: {
-        fa: 'خودروبر، بکسل، حمل ماشین، ماشین در راه مانده',
-        en: 'tow truck, car breakdown, car broke down',
-      },
+      synonyms: `
+        خودروبر، بکسل، حمل ماشین، ماشین در راه مانده، خاموش شدن ماشین در اتوبان و جاده
+        جرثقیل خودرو
+        tow truck, car breakdown, car broke down, stranded on highway`,
     },
-    {
-      id: 'car-battery',
+    'car-battery': {
       name: {fa: 'تعویض باتری خودرو', en: 'Car battery replacement'},
       iconKey: 'car-battery',
-      synonyms: {
-        fa: 'باتری به باتری، باطری ماشین خالی، باتری خوابیده',
-        en: 'jump start, dead battery',
-      },
+      synonyms: `
+        باتری به باتری، باطری ماشین خالی، باتری خوابیده، ماشین استارت نمی‌خورد
+        jump start, dead battery`,
     },
-    {
-      id: 'auto-electrician',
+    'auto-electrician': {
       name: {fa: 'برق خودرو و دیاگ', en: 'Auto electrics and diagnostics'},
       iconKey: 'car-cog',
-      synonyms: {
-        fa: 'باتری‌ساز، برق ماشین، دینام و استارت، چراغ چک، ایسیو',
-        en: 'car electrician, check engine light, alternator, ECU',
-      },
+      synonyms: `
+        باتری‌ساز، برق ماشین، دینام و استارت، چراغ چک، ایسیو، چراغ ماشین، بوق ماشین، شیشه‌بالابر
+        car electrician, check engine light, alternator, ECU, headlight, starter`,
     },
-    {
-      id: 'tire-service',
+    'tire-service': {
       name: {fa: 'پنچرگیری و تعویض لاستیک', en: 'Tyre service'},
       iconKey: 'tire',
-      synonyms: {
-        fa: 'آپاراتی سیار، لاستیک ماشین پنچر، تایر، زاپاس',
-        en: 'flat tire, puncture, wheel',
-      },
+      synonyms: `
+        آپاراتی سیار، لاستیک ماشین پنچر، تایر، زاپاس
+        flat tire, puncture, wheel`,
     },
-    {
-      id: 'oil-change',
+    'oil-change': {
       name: {fa: 'تعویض روغن در محل', en: 'Oil change'},
       iconKey: 'oil',
-      synonyms: {
-        fa: 'روغن موتور ماشین، فیلتر روغن، سرویس دوره‌ای خودرو، ضدیخ',
-        en: 'engine oil, car service',
-      },
+      synonyms: `
+        روغن موتور ماشین، فیلتر روغن، سرویس دوره‌ای خودرو، ضدیخ
+        engine oil, car service`,
     },
-    {
-      id: 'brake-service',
+    'brake-service': {
       name: {fa: 'تعمیر ترمز و جلوبندی', en: 'Brake and suspension repair'},
       iconKey: 'car-brake-alert',
-      synonyms: {
-        fa: 'تعویض لنت، کمک‌فنر، دیسک ترمز',
-        en: 'brake pads, shock absorber',
-      },
+      synonyms: `
+        تعویض لنت، کمک‌فنر، دیسک ترمز
+        brake pads, shock absorber`,
     },
-    {
-      id: 'car-wash',
+    'car-wash': {
       name: {fa: 'کارواش در محل', en: 'Mobile car wash'},
       iconKey: 'car-wash',
-      synonyms: {
-        fa: 'شستشوی ماشین، کارواش سیار، روشویی خودرو',
-        en: 'car cleaning',
-      },
+      synonyms: `
+        شستشوی ماشین، کارواش سیار، روشویی خودرو
+        car cleaning`,
     },
-    {
-      id: 'car-detailing',
+    'car-detailing': {
       name: {fa: 'صفرشویی و پولیش خودرو', en: 'Car detailing'},
       iconKey: 'car-seat',
-      synonyms: {
-        fa: 'توشویی، سرامیک خودرو، واکس بدنه، شستشوی صندلی ماشین',
-        en: 'car polish, ceramic coating, valeting',
-      },
+      synonyms: `
+        توشویی، سرامیک خودرو، واکس بدنه، شستشوی صندلی ماشین
+        car polish, ceramic coating, valeting`,
     },
-    {
-      id: 'dent-repair',
+    'dent-repair': {
       name: {fa: 'صافکاری و نقاشی خودرو', en: 'Dent and paint repair'},
       iconKey: 'car-door',
-      synonyms: {
-        fa: 'صافکار، قری و فرورفتگی بدنه، خط و خش ماشین، رنگ ماشین، سپر، تصادف',
-        en: 'car scratch, bodywork, bumper, PDR',
-      },
+      synonyms: `
+        صافکار، قری و فرورفتگی بدنه، خط و خش ماشین، رنگ ماشین، سپر، تصادف، گلگیر، کاپوت، در ماشین
+        car scratch, bodywork, bumper, PDR, fender, accident`,
     },
-    {
-      id: 'car-glass',
+    'car-glass': {
       name: {fa: 'شیشه خودرو', en: 'Car glass service'},
       iconKey: 'car-windshield',
-      synonyms: {
-        fa: 'ترمیم ترک شیشه ماشین، شیشه دودی، شیشه جلو',
-        en: 'windscreen, windshield, car window tint',
-      },
+      synonyms: `
+        ترمیم ترک شیشه ماشین، شیشه دودی، شیشه جلو
+        windscreen, windshield, car window tint`,
     },
-    {
-      id: 'car-locksmith',
+    'car-locksmith': {
       name: {fa: 'کلید و ریموت خودرو', en: 'Car locksmith'},
       iconKey: 'car-key',
-      synonyms: {
-        fa: 'سوئیچ جا مانده، باز کردن در ماشین، ساخت سوییچ، کلید ماشین',
-        en: 'car keys, locked out of car, key fob',
-      },
+      synonyms: `
+        سوئیچ جا مانده، باز کردن در ماشین، ساخت سوییچ، کلید ماشین
+        car keys, locked out of car, key fob`,
     },
-    {
-      id: 'car-accessories',
+    'car-accessories': {
       name: {fa: 'نصب دزدگیر و ضبط خودرو', en: 'Car alarm and stereo installation'},
       iconKey: 'car-connected',
-      synonyms: {
-        fa: 'دزدگیر ماشین، ردیاب، ضبط و باند ماشین، دوربین دنده عقب',
-        en: 'car audio, GPS tracker, dashcam',
-      },
+      synonyms: `
+        دزدگیر ماشین، ردیاب، ضبط و باند ماشین، دوربین دنده عقب
+        car audio, GPS tracker, dashcam`,
     },
-    {
-      id: 'car-ac-service',
+    'car-ac-service': {
       name: {fa: 'تعمیر کولر و بخاری خودرو', en: 'Car AC service'},
       iconKey: 'car-defrost-front',
-      synonyms: {
-        fa: 'کولر ماشین، بخاری ماشین',
-        en: 'car air conditioning, car heater',
-      },
+      synonyms: `
+        کولر ماشین، بخاری ماشین
+        car air conditioning, car heater`,
     },
-    {
-      id: 'car-inspection',
+    'car-inspection': {
       name: {fa: 'کارشناسی خودرو', en: 'Used car inspection'},
       iconKey: 'car-search',
-      synonyms: {
-        fa: 'تشخیص رنگ، کارشناس ماشین قبل از خرید',
-        en: 'pre-purchase inspection',
-      },
+      synonyms: `
+        تشخیص رنگ، کارشناس ماشین قبل از خرید
+        pre-purchase inspection`,
     },
-    {
-      id: 'motorcycle-repair',
+    'motorcycle-repair': {
       name: {fa: 'تعمیر موتورسیکلت', en: 'Motorcycle repair'},
       iconKey: 'motorbike',
-      synonyms: {
-        fa: 'موتورساز، تعمیر موتور، هوندا',
-        en: 'motorbike, scooter',
-      },
+      synonyms: `
+        موتورساز، تعمیر موتور، هوندا
+        motorbike, scooter`,
     },
-    {
-      id: 'bicycle-repair',
+    'bicycle-repair': {
       name: {fa: 'تعمیر دوچرخه', en: 'Bicycle repair'},
       iconKey: 'bike',
-      synonyms: {
-        fa: 'دوچرخه‌ساز، پنچری دوچرخه، اسکوتر برقی',
-        en: 'bike, e-scooter',
-      },
+      synonyms: `
+        دوچرخه‌ساز، پنچری دوچرخه، اسکوتر برقی
+        bike, e-scooter`,
     },
-  ],
+  },
 };

@@ -7,7 +7,7 @@ export const ENGLISH: Lexicon = {
     could would should not no isnt arent wont dont doesnt cant cannot need needs needed want looking
     find get gets getting got keeps please someone somebody anyone some any all very too who what how
     when where near nearby nearest around best good cheap urgent urgently asap now today tomorrow
-    price cost professional specialist expert come coming goes makes anymore son daughter`,
+    price cost professional specialist expert come coming goes makes anymore son daughter comes use just only still really again every lot like something put`,
   genericWords: `
     repair installation replacement service making work home system machine private new old up down
     out off under low bad small big open close closing room kitchen removal control help hire
@@ -36,7 +36,9 @@ export const ENGLISH: Lexicon = {
     'child children kid kids toddler',
     'leak leaking leaky dripping',
     'blocked clogged clog blockage',
-    'noisy noise loud',
+    'noisy noise loud rattling',
+    'smell smelly stink odour odor',
+    'hot warm',
   ],
   suffixes: 's es e ed er ers ing y ies',
 };

@@ -1,9 +1,9 @@
 import {normalizeCompound} from '../normalization';
 import {ENGLISH} from './english';
-import {PERSIAN, PERSIAN_LIGHT_VERB} from './persian';
+import {PERSIAN, PERSIAN_COLLOQUIAL_RULES, PERSIAN_LIGHT_VERB} from './persian';
 
 const LEXICONS = [PERSIAN, ENGLISH];
-const GENERIC_TERM_WEIGHT = 0.4;
+export const GENERIC_TERM_WEIGHT = 0.4;
 
 function parseWordList(wordList: string): string[] {
   return wordList.trim().split(/\s+/).map(normalizeCompound);
@@ -47,6 +47,11 @@ export function getStems(word: string, minLength: number): string[] {
     }
   }
   return stems;
+}
+
+/** Returns `word`, followed by each formal spelling that it may be a colloquial form of. */
+export function listSpellings(word: string): string[] {
+  return [word, ...PERSIAN_COLLOQUIAL_RULES.map(([pattern, text]) => word.replace(pattern, text))];
 }
 
 /** The words that the lexicons define, whether or not a category uses them. */

@@ -9,6 +9,6 @@ export interface Lexicon {
   repairWord: string;
   /** Lists of interchangeable words. The first word of a list is the term for all of them. */
   equivalentWords: string[];
-  /** Inflectional endings. */
+  /** Inflectional endings, and those that name the person who does a job. */
   suffixes: string;
 }
