@@ -1,0 +1,34 @@
+import {validateConfig} from './config';
+
+const ENVIRONMENT = {
+  HASH_SECRET: 'hash-secret',
+  SMS_GATEWAY_URL: 'https://sms.example.com/send',
+  SMS_GATEWAY_API_KEY: 'api-key',
+  S3_ENDPOINT: 'https://s3.example.com',
+  S3_REGION: 'us-east-1',
+  S3_BUCKET: 'images',
+  S3_ACCESS_KEY: 'access-key',
+  S3_SECRET_KEY: 'secret-key',
+};
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('validateConfig', () => {
+  it('accepts a complete configuration', () => {
+    jest.replaceProperty(process, 'env', ENVIRONMENT);
+
+    expect(validateConfig).not.toThrow();
+  });
+
+  it.each(Object.keys(ENVIRONMENT))('names %s when it is empty', name => {
+    jest.replaceProperty(process, 'env', {...ENVIRONMENT, [name]: ''});
+
+    expect(validateConfig).toThrow(`Configuration parameter ${name} is not set`);
+  });
+
+  it('rejects an S3_ENDPOINT without a scheme', () => {
+    jest.replaceProperty(process, 'env', {...ENVIRONMENT, S3_ENDPOINT: 's3.example.com:9000'});
+
+    expect(validateConfig).toThrow('S3_ENDPOINT must be an HTTP or HTTPS URL');
+  });
+});

@@ -1,0 +1,143 @@
+import {insertProvider} from '../../../test/support/insertFixtures';
+import {readIndexRows} from '../../../test/support/listingIndex';
+import {
+  createCatalogContext,
+  prepareRegistration,
+  readProvider,
+  setUpPendingProvider,
+} from '../../../test/support/providerFixtures';
+import {readDocuments} from '../../../test/support/testContext';
+import {registerProvider} from './registerProvider';
+
+async function setUpRegistration() {
+  const context = await createCatalogContext();
+  const {caller, input} = await prepareRegistration(context);
+  const submitRegistration = (overrides = {}) =>
+    registerProvider(context, caller, {...input, ...overrides});
+  return {context, input, submitRegistration};
+}
+
+describe('registerProvider', () => {
+  it('creates a PendingVerification profile that no index lists', async () => {
+    const {context, submitRegistration} = await setUpRegistration();
+
+    await submitRegistration();
+
+    expect(await readProvider(context)).toMatchObject({
+      displayName: 'Reza Ahmadi',
+      status: 'PendingVerification',
+    });
+    expect(await readIndexRows(context)).toEqual([]);
+  });
+
+  it('links the profile to the account', async () => {
+    const {context, submitRegistration} = await setUpRegistration();
+
+    await submitRegistration();
+
+    expect(await readDocuments(context.collections.users)).toMatchObject([{providerId: 'p1'}]);
+  });
+
+  it('ignores server-only fields in the input', async () => {
+    const {context, submitRegistration} = await setUpRegistration();
+
+    await submitRegistration({status: 'Verified', ratingAvg: 5, groupIds: ['music']});
+
+    expect(await readProvider(context)).toMatchObject({
+      status: 'PendingVerification',
+      ratingAvg: 0,
+      groupIds: ['plumbing'],
+    });
+  });
+
+  it.each([
+    ['the district centre without a position', {}, {lat: 35.767, lng: 51.398}],
+    ['a rounded position', {position: {lat: 35.70123, lng: 51.40399}}, {lat: 35.7, lng: 51.405}],
+    [
+      'no coordinates for a district without a centre',
+      {cityId: 'karaj', baseDistrictId: 'azimiyeh'},
+      {lat: null, lng: null},
+    ],
+    ['a landline in ASCII digits', {contactPhone: '۰۲۱ ۸۸۷۷ ۶۶۵۵'}, {contactPhone: '02188776655'}],
+    [
+      'a zone and a district as areas',
+      {districts: ['zone-3', 'vanak']},
+      {districts: ['zone-3', 'vanak']},
+    ],
+    [
+      'each group once',
+      {categoryIds: ['faucet-installation', 'light-installation', 'drain-unblocking']},
+      {groupIds: ['plumbing', 'electrical']},
+    ],
+  ])('stores %s', async (_description, overrides, expected) => {
+    const {context, submitRegistration} = await setUpRegistration();
+
+    await submitRegistration(overrides);
+
+    expect(await readProvider(context)).toMatchObject(expected);
+  });
+
+  it.each([
+    [{categoryIds: ['unknown']}, 'categoryIds: unknown is not a published skill'],
+    [{categoryIds: ['plumbing']}, 'categoryIds: plumbing is not a published skill'],
+    [{cityId: 'unknown'}, 'cityId: unknown is not an active city'],
+    [{cityId: 'qom', baseDistrictId: 'salariyeh'}, 'cityId: qom is not an active city'],
+    [{districts: ['zone-4']}, 'districts: zone-4 is not an area of tehran'],
+    [{baseDistrictId: 'azimiyeh'}, 'baseDistrictId: azimiyeh is not a district of tehran'],
+  ])('rejects %j', async (overrides, message) => {
+    const {submitRegistration} = await setUpRegistration();
+
+    await expect(submitRegistration(overrides)).rejects.toMatchObject({
+      code: 'invalidInput',
+      message,
+    });
+  });
+
+  it("rejects another user's file key", async () => {
+    const {context, submitRegistration} = await setUpRegistration();
+    const {identityFileKey} = (await prepareRegistration(context)).input;
+
+    await expect(submitRegistration({identityFileKey})).rejects.toMatchObject({
+      code: 'invalidFileKey',
+    });
+  });
+
+  it('rejects a file key of another kind', async () => {
+    const {input, submitRegistration} = await setUpRegistration();
+
+    await expect(submitRegistration({identityFileKey: input.photoKey})).rejects.toMatchObject({
+      code: 'invalidFileKey',
+    });
+  });
+
+  it('rejects a file key that has no object', async () => {
+    const {context, input, submitRegistration} = await setUpRegistration();
+    context.objectStorage.fileKeys.delete(input.photoKey);
+
+    await expect(submitRegistration()).rejects.toMatchObject({code: 'invalidFileKey'});
+  });
+
+  it('stores one identity document when the same id is sent twice', async () => {
+    const {context, caller, input} = await setUpPendingProvider();
+
+    await registerProvider(context, caller, input);
+
+    expect(await readDocuments(context.collections.identityDocuments)).toMatchObject([
+      {providerId: 'p1', fileKey: input.identityFileKey, status: 'Pending'},
+    ]);
+  });
+
+  it('rejects a second profile for the account', async () => {
+    const {submitRegistration} = await setUpRegistration();
+    await submitRegistration();
+
+    await expect(submitRegistration({id: 'p2'})).rejects.toMatchObject({code: 'providerExists'});
+  });
+
+  it("rejects the id of another account's provider", async () => {
+    const {context, submitRegistration} = await setUpRegistration();
+    await insertProvider(context, {id: 'p1'});
+
+    await expect(submitRegistration()).rejects.toMatchObject({code: 'forbidden'});
+  });
+});

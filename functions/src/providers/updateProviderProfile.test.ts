@@ -1,0 +1,130 @@
+import {insertUser} from '../../../test/support/insertFixtures';
+import {
+  createProfileFields,
+  listRetainedFileKeys,
+  readProvider,
+  setUpProvider,
+  uploadImage,
+} from '../../../test/support/providerFixtures';
+import {TEST_START_TIME, createCaller, readDocuments} from '../../../test/support/testContext';
+import {updateProviderProfile} from './updateProviderProfile';
+
+async function setUpEditor(status = 'Verified') {
+  const {context, caller} = await setUpProvider({status});
+  const editProfile = fields => updateProviderProfile(context, caller, createProfileFields(fields));
+  return {context, caller, editProfile};
+}
+
+describe('updateProviderProfile', () => {
+  it('publishes an unreviewed field at once', async () => {
+    const {context, editProfile} = await setUpEditor();
+
+    const result = await editProfile({categoryIds: ['light-installation']});
+
+    expect(result).toEqual({hasPendingChange: false});
+    expect(await readProvider(context)).toMatchObject({
+      categoryIds: ['light-installation'],
+      groupIds: ['electrical'],
+    });
+  });
+
+  it.each(['Verified', 'Suspended'])(
+    'holds the new name, photo and number of a %s provider for approval',
+    async status => {
+      const {context, caller, editProfile} = await setUpEditor(status);
+      const photoKey = await uploadImage(context, caller, 'profile');
+      const fields = {displayName: 'Ali Karimi', photoKey, contactPhone: '09350001122'};
+
+      await editProfile(fields);
+
+      expect(await readProvider(context)).toMatchObject({
+        displayName: 'Reza Ahmadi',
+        photoKey: 'profile/fixture',
+        contactPhone: '09123456789',
+      });
+      expect(await readDocuments(context.collections.profileChanges)).toMatchObject([
+        {fields, status: 'Pending'},
+      ]);
+    },
+  );
+
+  it.each(['PendingVerification', 'Rejected'])(
+    'applies the new name of a %s provider at once',
+    async status => {
+      const {context, editProfile} = await setUpEditor(status);
+
+      await editProfile({displayName: 'Ali Karimi'});
+
+      expect(await readProvider(context)).toMatchObject({displayName: 'Ali Karimi'});
+    },
+  );
+
+  it.each(['PendingVerification', 'Rejected', 'Suspended'])(
+    'keeps status %s when the input says Verified',
+    async status => {
+      const {context, editProfile} = await setUpEditor(status);
+
+      await editProfile({status: 'Verified'});
+
+      expect(await readProvider(context)).toMatchObject({status});
+    },
+  );
+
+  it('withdraws the pending change when the live values are sent', async () => {
+    const {context, editProfile} = await setUpEditor();
+    await editProfile({displayName: 'Ali Karimi'});
+
+    await editProfile({displayName: 'Reza Ahmadi'});
+
+    expect(await readDocuments(context.collections.profileChanges)).toEqual([]);
+  });
+
+  it('keeps the createdAt of a pending change that is sent again', async () => {
+    const {context, caller, editProfile} = await setUpEditor();
+    const photoKey = await uploadImage(context, caller, 'profile');
+    await editProfile({photoKey});
+    context.clock.advanceBy(1000);
+
+    await editProfile({photoKey});
+
+    expect(await readDocuments(context.collections.profileChanges)).toMatchObject([
+      {createdAt: TEST_START_TIME},
+    ]);
+  });
+
+  it('releases a replaced live photo', async () => {
+    const {context, caller, editProfile} = await setUpEditor('PendingVerification');
+    const photoKey = await uploadImage(context, caller, 'profile');
+
+    await editProfile({photoKey});
+
+    expect(await listRetainedFileKeys(context)).toEqual([photoKey]);
+  });
+
+  it('releases a replaced pending photo', async () => {
+    const {context, caller, editProfile} = await setUpEditor();
+    await editProfile({photoKey: await uploadImage(context, caller, 'profile')});
+    const photoKey = await uploadImage(context, caller, 'profile');
+
+    await editProfile({photoKey});
+
+    expect(await listRetainedFileKeys(context)).toEqual(['profile/fixture', photoKey]);
+  });
+
+  it('rejects a photoKey that the caller did not upload', async () => {
+    const {editProfile} = await setUpEditor();
+
+    await expect(editProfile({photoKey: 'profile/other'})).rejects.toMatchObject({
+      code: 'invalidFileKey',
+    });
+  });
+
+  it('rejects a caller without a provider profile', async () => {
+    const {context} = await setUpEditor();
+    const caller = createCaller((await insertUser(context)).id);
+
+    await expect(
+      updateProviderProfile(context, caller, createProfileFields()),
+    ).rejects.toMatchObject({code: 'forbidden'});
+  });
+});
