@@ -1,0 +1,31 @@
+import {normalizePhoneNumber} from '@havali/domain';
+import type {UserRecord} from 'firebase-admin/auth';
+import type {Caller} from '../functions/src/core/caller';
+import type {Context} from '../functions/src/core/context';
+
+async function requireAuthUser(context: Context, phoneInput: string): Promise<UserRecord> {
+  const phone = normalizePhoneNumber(phoneInput);
+  if (phone === null) {
+    throw new Error(`phone must have the form 09XXXXXXXXX; received ${phoneInput}`);
+  }
+  const users = await context.collections.users.where('phone', '==', phone).get();
+  if (users.empty) {
+    throw new Error(`No account has phone ${phone}; sign in to the app with it first`);
+  }
+  return context.auth.getUser(users.docs[0].id);
+}
+
+export async function setAdminClaim(
+  context: Context,
+  phone: string,
+  isAdmin: boolean,
+): Promise<void> {
+  const {uid, customClaims} = await requireAuthUser(context, phone);
+  await context.auth.setCustomUserClaims(uid, {...customClaims, admin: isAdmin});
+}
+
+/** Returns the caller that an ID token of the account with `phone` would produce. */
+export async function resolveCaller(context: Context, phone: string): Promise<Caller> {
+  const {uid, customClaims} = await requireAuthUser(context, phone);
+  return {userId: uid, isAdmin: customClaims?.admin === true, ipAddress: 'unknown'};
+}

@@ -1,0 +1,33 @@
+import type {Command} from 'commander';
+import {getS3Config} from '../../functions/src/config';
+import {setAdminClaim} from '../adminAccounts';
+import type {CommandContext} from '../commandContext';
+import {prepareBucket} from '../prepareBucket';
+
+/** These commands need credentials but no admin account, so that they work on a new project. */
+export function addSetupCommands(program: Command, {context, printLine}: CommandContext): void {
+  program
+    .command('grant-admin <phone>')
+    .description('give an account the admin claim')
+    .action(async (phone: string) => {
+      await setAdminClaim(context, phone, true);
+      printLine(`${phone} is an admin.`);
+    });
+
+  program
+    .command('revoke-admin <phone>')
+    .description("remove an account's admin claim")
+    .action(async (phone: string) => {
+      await setAdminClaim(context, phone, false);
+      printLine(`${phone} is not an admin.`);
+    });
+
+  program
+    .command('prepare-bucket')
+    .description('create the image bucket and set its policy')
+    .action(async () => {
+      const config = getS3Config();
+      await prepareBucket(config);
+      printLine(`Bucket ${config.bucket} is ready.`);
+    });
+}

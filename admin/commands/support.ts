@@ -1,0 +1,50 @@
+import {randomUUID} from 'node:crypto';
+import type {SupportMessage} from '@havali/domain';
+import type {Command} from 'commander';
+import type {CommandContext} from '../commandContext';
+import {formatTable, formatTimestamp} from '../format';
+
+export function addSupportCommands(
+  program: Command,
+  {runCallable, printLine}: CommandContext,
+): void {
+  async function readThread(userId: string, sentBefore?: number): Promise<SupportMessage[]> {
+    const page = await runCallable('listSupportMessages', {userId, sentBefore});
+    return page.length === 0 ? [] : [...(await readThread(userId, page[0].sentAt)), ...page];
+  }
+
+  program
+    .command('list-threads')
+    .description('list support threads, unanswered ones first')
+    .action(async () => {
+      const threads = await runCallable('listSupportThreads', {});
+      const rows = threads.map(thread => ({
+        'USER ID': thread.userId,
+        STATE: thread.isAwaitingReply ? 'unanswered' : 'answered',
+        UPDATED: formatTimestamp(thread.lastSentAt),
+        NAME: thread.displayName,
+        'LAST MESSAGE': thread.lastText,
+      }));
+      printLine(formatTable(rows));
+    });
+
+  program
+    .command('list-messages <userId>')
+    .description("print a user's support thread")
+    .action(async (userId: string) => {
+      const rows = (await readThread(userId)).map(message => ({
+        SENT: formatTimestamp(message.sentAt),
+        FROM: message.fromSupport ? 'support' : 'user',
+        TEXT: message.text,
+      }));
+      printLine(formatTable(rows));
+    });
+
+  program
+    .command('reply <userId> <text>')
+    .description("answer a user's support thread")
+    .action(async (userId: string, text: string) => {
+      await runCallable('replyToSupportThread', {id: randomUUID(), userId, text});
+      printLine(`Replied to user ${userId}.`);
+    });
+}
