@@ -13,17 +13,15 @@ let customer;
 beforeEach(async () => {
   context = await createReviewContext();
   customer = await insertUser(context, {id: 'customer-1'});
-  await context.collections.followUps
-    .doc(INPUT.followUpId)
-    .set(
-      createFollowUpFixture({
-        id: INPUT.followUpId,
-        customerId: customer.id,
-        customerName: 'Sara Moradi',
-        providerId: PROVIDER_ID,
-        providerUserId: OWNER_CALLER.userId,
-      }),
-    );
+  await context.collections.followUps.doc(INPUT.followUpId).set(
+    createFollowUpFixture({
+      id: INPUT.followUpId,
+      customerId: customer.id,
+      customerName: 'Sara Moradi',
+      providerId: PROVIDER_ID,
+      providerUserId: OWNER_CALLER.userId,
+    }),
+  );
 });
 
 function isBlocked(providerId, user) {
