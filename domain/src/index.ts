@@ -15,6 +15,7 @@ export * from './moderation';
 export * from './notifications';
 export * from './providers';
 export * from './reviews';
+export * from './savedList';
 export * from './schemas';
 export * from './search';
 export * from './support';

@@ -1,4 +1,4 @@
-import type {District} from './models';
+import type {City, District} from './models';
 
 // A service area is a district id, a zone id or WHOLE_CITY_AREA_ID.
 export const WHOLE_CITY_AREA_ID = 'all';
@@ -17,4 +17,9 @@ export function parseZoneNumber(areaId: string): number | null {
 export function getContainingAreaIds({id, zoneNumber}: District): string[] {
   const zoneIds = zoneNumber === null ? [] : [getZoneAreaId(zoneNumber)];
   return [id, ...zoneIds, WHOLE_CITY_AREA_ID];
+}
+
+export function listZoneNumbers(city: City): number[] {
+  const zoneNumbers = city.districts.flatMap(district => district.zoneNumber ?? []);
+  return [...new Set(zoneNumbers)].sort((first, second) => first - second);
 }

@@ -58,9 +58,10 @@ export function encodeListingEntry(entry: ListingEntry): ListingRow {
   ];
 }
 
-export function decodeListingShard(rowsJson: string): ListingEntry[] {
+export function decodeListingShard(rowsJson: string, cityId: string): ListingEntry[] {
   return (JSON.parse(rowsJson) as ListingRow[]).map(row => ({
     id: row[0],
+    cityId,
     displayName: row[1],
     photoKey: row[2],
     contactPhone: row[3],

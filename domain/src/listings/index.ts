@@ -1,2 +1,4 @@
 export * from './codec';
+export * from './filtering';
 export * from './models';
+export * from './sorting';

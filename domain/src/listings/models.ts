@@ -4,6 +4,7 @@ import type {ProviderProfile} from '../providers/models';
 export interface ListingEntry extends Pick<
   ProviderProfile,
   | 'id'
+  | 'cityId'
   | 'displayName'
   | 'photoKey'
   | 'contactPhone'
@@ -31,6 +32,7 @@ export interface NameEntry extends Pick<
 export function createListingEntry(provider: ProviderProfile): ListingEntry {
   return {
     id: provider.id,
+    cityId: provider.cityId,
     displayName: provider.displayName,
     photoKey: provider.photoKey,
     contactPhone: provider.contactPhone,

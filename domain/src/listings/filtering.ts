@@ -1,0 +1,50 @@
+import type {City} from '../catalog/models';
+import {WHOLE_CITY_AREA_ID, getContainingAreaIds} from '../catalog/serviceAreas';
+import {getAvailability} from '../providers/availability';
+import type {TehranTime} from '../time/tehranTime';
+import type {ListingEntry} from './models';
+
+export interface ListingFilters {
+  /** Null selects the whole group. */
+  skillId: string | null;
+  areaId: string;
+  isOpenNow: boolean;
+  isLicensed: boolean;
+}
+
+export const NO_LISTING_FILTERS: ListingFilters = {
+  skillId: null,
+  areaId: WHOLE_CITY_AREA_ID,
+  isOpenNow: false,
+  isLicensed: false,
+};
+
+/** Returns the ids of the service areas that share a district with `areaId`. */
+function getOverlappingAreaIds(city: City, areaId: string): Set<string> {
+  return new Set(
+    city.districts
+      .map(getContainingAreaIds)
+      .filter(areaIds => areaIds.includes(areaId))
+      .flat(),
+  );
+}
+
+function servesAnyArea(entry: ListingEntry, areaIds: Set<string>): boolean {
+  return areaIds.has(entry.baseDistrictId) || entry.districts.some(areaId => areaIds.has(areaId));
+}
+
+export function filterListings(
+  entries: ListingEntry[],
+  {skillId, areaId, isOpenNow, isLicensed}: ListingFilters,
+  city: City,
+  tehranTime: TehranTime,
+): ListingEntry[] {
+  const areaIds = areaId === WHOLE_CITY_AREA_ID ? null : getOverlappingAreaIds(city, areaId);
+  return entries.filter(
+    entry =>
+      (skillId === null || entry.categoryIds.includes(skillId)) &&
+      (areaIds === null || servesAnyArea(entry, areaIds)) &&
+      (!isLicensed || entry.isLicensed) &&
+      (!isOpenNow || getAvailability(entry, tehranTime).kind === 'open'),
+  );
+}
