@@ -74,6 +74,11 @@ export interface SystemService {
   openAppSettings(): Promise<void>;
 }
 
+export interface LinkService {
+  /** Reports each havali:// link once, including the link that launched the app. */
+  onOpen(listener: (url: string) => void): Unsubscribe;
+}
+
 export interface CrashReporter {
   reportError(error: unknown): void;
 }
@@ -84,6 +89,7 @@ export interface DeviceServices {
   crashReporter: CrashReporter;
   dialer: Dialer;
   imagePicker: ImagePicker;
+  links: LinkService;
   location: LocationService;
   network: NetworkMonitor;
   notifier: Notifier;

@@ -1,0 +1,40 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {signOutUser, watchUser, watchUserId} from '../../services/api/sessionApi';
+import {subscribeWithRetry} from '../../services/api/subscriptions';
+import {clearQueryCache} from '../../services/queryCache';
+import {resetUserStores} from '../../store/persistedStores';
+import {updateSession, useSessionStore, useUserId} from '../../store/sessionStore';
+import {useServices} from '../useServices';
+
+/** Mirrors the Firebase session into the session store, and erases a user's data when it ends. */
+export function useSessionSync(): void {
+  const {firebase, notifier, crashReporter} = useServices();
+  const queryClient = useQueryClient();
+  const userId = useUserId();
+
+  useEffect(
+    () =>
+      watchUserId(firebase, nextUserId => {
+        const previousUserId = useSessionStore.getState().userId;
+        if (previousUserId !== null && previousUserId !== nextUserId) {
+          resetUserStores();
+          Promise.all([clearQueryCache(queryClient), notifier.clearAll()]).catch(error =>
+            crashReporter.reportError(error),
+          );
+        }
+        updateSession({userId: nextUserId});
+      }),
+    [firebase, notifier, crashReporter, queryClient],
+  );
+
+  useEffect(() => {
+    if (userId === null) {
+      return undefined;
+    }
+    // A missing user document means that the account was deleted, possibly on another phone.
+    return subscribeWithRetry(watchUser(firebase, userId), user =>
+      user ? updateSession({user}) : signOutUser(firebase),
+    );
+  }, [firebase, userId]);
+}

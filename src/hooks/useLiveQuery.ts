@@ -1,0 +1,60 @@
+import {AppError} from '@havali/domain';
+import {
+  hashKey,
+  onlineManager,
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {useEffect, useEffectEvent} from 'react';
+import type {Subscribe} from '../services/api/firestoreReads';
+import {readFirstSnapshot, subscribeWithRetry} from '../services/api/subscriptions';
+import {queryPersister} from '../services/queryCache';
+
+async function readWhenOnline<Data>(subscribe: Subscribe<Data>): Promise<Data> {
+  if (!onlineManager.isOnline()) {
+    throw new AppError('unreachable', 'The device is offline');
+  }
+  return readFirstSnapshot(subscribe);
+}
+
+/**
+ * A cached query that a Firestore listener keeps current. `queryKey` must include every value that
+ * `subscribe` depends on. A null `subscribe` disables the query.
+ */
+export function useLiveQuery<Data>(
+  queryKey: QueryKey,
+  subscribe: Subscribe<Data> | null,
+  options?: Pick<UseQueryOptions<Data>, 'placeholderData'>,
+): UseQueryResult<Data> {
+  const queryClient = useQueryClient();
+  const subscriptionKey = subscribe && hashKey(queryKey);
+
+  const startListener = useEffectEvent(() => {
+    if (!subscribe) {
+      return undefined;
+    }
+    return subscribeWithRetry(
+      subscribe,
+      async data => {
+        // A slower read from the phone's cache must not replace this snapshot.
+        await queryClient.cancelQueries({queryKey, exact: true});
+        queryClient.setQueryData(queryKey, data);
+        await queryPersister.persistQueryByKey(queryKey, queryClient);
+      },
+      // Refetching reports the listener's error through the query result.
+      () => queryClient.refetchQueries({queryKey, exact: true}),
+    );
+  });
+  useEffect(() => startListener(), [subscriptionKey]);
+
+  // Firestore shares one server target between identical listeners, so this costs no extra reads.
+  return useQuery({
+    ...options,
+    queryKey,
+    queryFn: subscribe ? () => readWhenOnline(subscribe) : skipToken,
+  });
+}

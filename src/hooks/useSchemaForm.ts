@@ -1,0 +1,17 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm, type DefaultValues, type FieldValues, type UseFormReturn} from 'react-hook-form';
+import type {z} from 'zod';
+import {describeIssue} from '../i18n/describeIssue';
+import {useLocale} from './useLocale';
+
+/** Creates a form that validates with a domain schema and reports translated field errors. */
+export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<NoInfer<Input>>,
+): UseFormReturn<Input, unknown, Output> {
+  const {t} = useLocale();
+  return useForm<Input, unknown, Output>({
+    defaultValues,
+    resolver: zodResolver(schema, {error: issue => describeIssue(t, issue)}),
+  });
+}

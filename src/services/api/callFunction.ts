@@ -1,0 +1,40 @@
+import {
+  AppError,
+  ERROR_CODES,
+  SECOND_MS,
+  type CallableInput,
+  type CallableName,
+  type CallableResult,
+  type ErrorCode,
+  type ErrorDetails,
+} from '@havali/domain';
+import {httpsCallable, type FunctionsError} from 'firebase/functions';
+import pTimeout from 'p-timeout';
+import type {FirebaseClients} from '../firebaseClients';
+
+const CALL_TIMEOUT_MS = 20 * SECOND_MS;
+
+function convertToAppError(error: FunctionsError): AppError {
+  // The status alone is not reliable: a dropped connection is reported as "internal", and a
+  // filtering proxy's HTTP 403 as "permission-denied". Only our functions send details.
+  if (!error.details) {
+    return new AppError('unreachable', error.message);
+  }
+  const {code, ...details} = error.details as ErrorDetails & {code: ErrorCode};
+  return new AppError(ERROR_CODES.includes(code) ? code : 'unknown', error.message, details);
+}
+
+/** Calls a Cloud Function. It rejects only with an `AppError`, within CALL_TIMEOUT_MS. */
+export async function callFunction<Name extends CallableName>(
+  {functions}: FirebaseClients,
+  name: Name,
+  input: CallableInput<Name>,
+): Promise<CallableResult<Name>> {
+  const request = httpsCallable<CallableInput<Name>, CallableResult<Name>>(functions, name)(input);
+  try {
+    // The SDK's own timeout starts only after it has obtained an ID token.
+    return (await pTimeout(request, {milliseconds: CALL_TIMEOUT_MS})).data;
+  } catch (error) {
+    throw convertToAppError(error as FunctionsError);
+  }
+}

@@ -1,0 +1,13 @@
+import type {Category, City, Published} from '@havali/domain';
+import {createPersistedStore} from './createPersistedStore';
+
+/** Items published after the catalogue that the app ships with. */
+export interface CatalogUpdates {
+  categories: Published<Category>[];
+  cities: Published<City>[];
+}
+
+export const useCatalogStore = createPersistedStore<CatalogUpdates>('catalog', {
+  categories: [],
+  cities: [],
+});

@@ -1,0 +1,3 @@
+import {createPersistedStore} from './createPersistedStore';
+
+export const useFollowUpStore = createPersistedStore('followUps', {});

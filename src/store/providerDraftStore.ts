@@ -1,0 +1,3 @@
+import {createPersistedStore} from './createPersistedStore';
+
+export const useProviderDraftStore = createPersistedStore('providerDraft', {});
