@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+import {useLocale} from '../hooks/useLocale';
+import {describeError} from '../i18n/describeError';
+import {Banner} from './Banner';
+
+interface ErrorBannerProps {
+  /** Nothing is rendered while this is null. */
+  error: Error | null;
+  onRetry?: () => void;
+}
+
+export function ErrorBanner({error, onRetry}: ErrorBannerProps): ReactElement | null {
+  const {t} = useLocale();
+  return (
+    error && (
+      <Banner
+        tone="danger"
+        icon="alert-circle-outline"
+        message={describeError(t, error)}
+        action={onRetry && {label: t('common.retry'), onPress: onRetry}}
+      />
+    )
+  );
+}

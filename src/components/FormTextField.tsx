@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
+import {TextField, type TextFieldProps} from './TextField';
+
+interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Input, unknown, Output>;
+  name: FieldPath<Input>;
+}
+
+/** A `TextField` bound to a form from `useSchemaForm`. Typing re-renders only this field. */
+export function FormTextField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Input, Output>): ReactElement {
+  const {field, fieldState} = useController({control, name});
+  return (
+    <TextField
+      {...props}
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      errorMessage={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SPACE, type ColorName} from '../theme';
+import {Icon} from './Icon';
+import {Column} from './Layout';
+import {Text} from './Text';
+import {Touchable, type TouchableProps} from './Touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** The current value of a setting. */
+  value?: string;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  leading,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" color="textSecondary" />,
+  ...props
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <Column fill>
+        <Text weight={leading ? 'bold' : 'medium'} color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {value ? (
+        <Text variant="label" color="textSecondary" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      {...props}
+      onPress={onPress}
+      style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: 52,
+    paddingVertical: SPACE.sm + 2,
+  },
+  value: {maxWidth: '40%'},
+});

@@ -1,0 +1,31 @@
+import {useId, type ReactElement} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+
+interface GradientFillProps {
+  /** Evenly spaced, from top to bottom. */
+  colors: string[];
+  isDiagonal?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Fills its parent with a linear gradient. */
+export function GradientFill({colors, isDiagonal, style}: GradientFillProps): ReactElement {
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.container, style]}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={isDiagonal ? 1 : 0} y2={1}>
+            {colors.map((color, index) => (
+              <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
+            ))}
+          </LinearGradient>
+        </Defs>
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({container: {overflow: 'hidden', pointerEvents: 'none'}});

@@ -1,0 +1,106 @@
+import {
+  WHOLE_CITY_AREA_ID,
+  createNameIndex,
+  getContainingAreaIds,
+  getZoneAreaId,
+  listZoneNumbers,
+  searchNames,
+  type City,
+  type District,
+} from '@havali/domain';
+import {useMemo, useState, type ReactElement} from 'react';
+import {useLocale} from '../../hooks/useLocale';
+import {ListCard} from '../Card';
+import {ChoiceRow} from '../ChoiceRow';
+import {ExpandableRow} from '../ExpandableRow';
+import {Column} from '../Layout';
+import {SearchField} from '../SearchField';
+import {Text} from '../Text';
+
+interface AreaPickerProps {
+  city: City;
+  /** With `checkbox`, a selected zone or city shows its districts as selected too. */
+  role: 'checkbox' | 'radio';
+  /** Omits the whole-city and whole-zone choices. */
+  isDistrictOnly?: boolean;
+  selectedIds: string[];
+  onPressArea: (areaId: string) => void;
+}
+
+const MAX_RESULT_COUNT = 20;
+
+/** A searchable list of a city's districts, grouped by zone. It scrolls with its parent. */
+export function AreaPicker({
+  city,
+  role,
+  isDistrictOnly,
+  selectedIds,
+  onPressArea,
+}: AreaPickerProps): ReactElement {
+  const {t, language} = useLocale();
+  const [query, setQuery] = useState('');
+  const index = useMemo(
+    () => createNameIndex(city.districts, ({name}) => `${name.fa} ${name.en}`),
+    [city],
+  );
+  const matches = query.trim() === '' ? null : searchNames(index, query, MAX_RESULT_COUNT);
+
+  /** `areaIds` is the row's own area, followed by the areas that contain it. */
+  function renderArea(areaIds: string[], title: string, value?: string): ReactElement {
+    const [areaId] = areaIds;
+    const isSelected = (role === 'checkbox' ? areaIds : [areaId]).some(id =>
+      selectedIds.includes(id),
+    );
+    return (
+      <ChoiceRow
+        key={areaId}
+        role={role}
+        title={title}
+        value={value}
+        isSelected={isSelected}
+        onPress={() => onPressArea(areaId)}
+      />
+    );
+  }
+
+  function renderDistrict(district: District): ReactElement {
+    const {name, zoneNumber} = district;
+    const zoneName = matches && zoneNumber !== null ? t('areas.zone', {zoneNumber}) : undefined;
+    return renderArea(getContainingAreaIds(district), name[language], zoneName);
+  }
+
+  function renderDistrictsOfZone(zoneNumber: number | null): ReactElement[] {
+    return city.districts
+      .filter(district => district.zoneNumber === zoneNumber)
+      .map(renderDistrict);
+  }
+
+  return (
+    <Column gap="md">
+      <SearchField label={t('areas.search')} value={query} onChangeText={setQuery} />
+      {matches?.length === 0 && (
+        <Text color="textSecondary" align="center">
+          {t('areas.noMatch')}
+        </Text>
+      )}
+      {matches && matches.length > 0 && <ListCard>{matches.map(renderDistrict)}</ListCard>}
+      {!matches && (
+        <ListCard>
+          {!isDistrictOnly &&
+            renderArea([WHOLE_CITY_AREA_ID], t('areas.wholeCity', {city: city.name[language]}))}
+          {listZoneNumbers(city).map(zoneNumber => (
+            <ExpandableRow key={zoneNumber} title={t('areas.zone', {zoneNumber})}>
+              {!isDistrictOnly &&
+                renderArea(
+                  [getZoneAreaId(zoneNumber), WHOLE_CITY_AREA_ID],
+                  t('areas.wholeZone', {zoneNumber}),
+                )}
+              {renderDistrictsOfZone(zoneNumber)}
+            </ExpandableRow>
+          ))}
+          {renderDistrictsOfZone(null)}
+        </ListCard>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,3 @@
+export function NextFollowUpCard(): null {
+  return null;
+}

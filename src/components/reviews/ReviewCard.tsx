@@ -1,0 +1,65 @@
+import type {Review} from '@havali/domain';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {useLocale} from '../../hooks/useLocale';
+import {describeDay} from '../../i18n/describeTime';
+import {useNow} from '../../store/clockStore';
+import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {Avatar} from '../Avatar';
+import {Badge} from '../Badge';
+import {Card} from '../Card';
+import {Stars} from '../directory/Stars';
+import {Column, Row} from '../Layout';
+import {Text} from '../Text';
+import {UserText} from '../UserText';
+
+interface ReviewCardProps {
+  review: Review;
+  /** A control beside the author's name. */
+  trailing?: ReactNode;
+  /** Actions below the reply. */
+  children?: ReactNode;
+}
+
+export function ReviewCard({review, trailing, children}: ReviewCardProps): ReactElement {
+  const {t, language} = useLocale();
+  const styles = useStyles();
+  const authorName = review.authorName ?? t('providerPage.formerUser');
+  const day = describeDay(t, language, review.createdAt, useNow());
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={authorName} size={40} />
+        <Column fill>
+          <Text weight="bold">{authorName}</Text>
+          <Row wrap gap="sm">
+            <Stars rating={review.rating} />
+            <Text variant="caption" color="textSecondary">
+              {review.isEdited ? t('providerPage.editedOn', {day}) : day}
+            </Text>
+          </Row>
+        </Column>
+        {trailing}
+      </Row>
+      <UserText>{review.text}</UserText>
+      {review.hasDoneFollowUp && (
+        <Row>
+          <Badge tone="primary" icon="check" label={t('providerPage.jobDone')} />
+        </Row>
+      )}
+      {review.reply !== null && (
+        <View style={styles.reply}>
+          <Text variant="label" weight="bold" color="textSecondary">
+            {t('providerPage.providerReply')}
+          </Text>
+          <UserText>{review.reply}</UserText>
+        </View>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  reply: {padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.surfaceMuted},
+}));
