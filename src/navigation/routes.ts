@@ -1,0 +1,74 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type StoredListName = 'saved' | 'recent';
+
+export type HomeStackParams = {
+  Home: undefined;
+  AllCategories: undefined;
+  Search: undefined;
+  ProviderList: {categoryId: string};
+  MyProviders: {listName: StoredListName};
+};
+
+export type TabParams = {
+  HomeTab: NavigatorScreenParams<HomeStackParams> | undefined;
+  FollowUpsTab: undefined;
+  DashboardTab: undefined;
+  JobsTab: undefined;
+  SupportTab: undefined;
+  ProfileTab: undefined;
+};
+
+/** Screens that need an account. Open them with `useSignedInNavigation`. */
+export type SignedInParams = {
+  EditName: undefined;
+  DeleteAccount: undefined;
+  FollowUpForm: {providerId: string; followUpId?: string};
+  WriteReview: {providerId: string};
+  Report: {providerId: string; reviewId?: string};
+  ProviderWizard: undefined;
+  EditProvider: undefined;
+  PortfolioManager: undefined;
+  Licenses: undefined;
+  WorkingHours: undefined;
+  ProviderReviews: undefined;
+  BlockedCustomers: undefined;
+};
+
+export type SignedInRoute = {
+  [Name in keyof SignedInParams]: SignedInParams[Name] extends undefined
+    ? {name: Name; params?: undefined}
+    : {name: Name; params: SignedInParams[Name]};
+}[keyof SignedInParams];
+
+export type RootStackParams = SignedInParams & {
+  Main: NavigatorScreenParams<TabParams> | undefined;
+  CityPicker: undefined;
+  ProviderPage: {providerId: string};
+  Gallery: {providerId: string; initialIndex: number};
+  /** Without `nextRoute`, Sign-in returns to the previous screen. */
+  SignIn: {nextRoute?: SignedInRoute} | undefined;
+  Legal: undefined;
+  SupportChat: {draftText?: string} | undefined;
+  FollowUpDetail: {followUpId: string};
+  DashboardLink: undefined;
+  InvalidLink: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+export type HomeScreenProps<Name extends keyof HomeStackParams> = NativeStackScreenProps<
+  HomeStackParams & RootStackParams,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's documented augmentation.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParams {}
+  }
+}

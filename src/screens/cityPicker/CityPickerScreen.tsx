@@ -1,0 +1,133 @@
+import {listZoneNumbers, type City} from '@havali/domain';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
+import {Logo} from '../../components/art/Logo';
+import {Skyline} from '../../components/art/Skyline';
+import {ListCard} from '../../components/Card';
+import {BackButton, SkyHeader} from '../../components/Header';
+import {Icon} from '../../components/Icon';
+import {IconTile} from '../../components/IconTile';
+import {LanguageButton} from '../../components/LanguageButton';
+import {Row} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {TextLink} from '../../components/TextLink';
+import {useCatalog, useCatalogSync} from '../../hooks/directory/useCatalog';
+import {useBottomInset} from '../../hooks/useBottomInset';
+import {useLocale} from '../../hooks/useLocale';
+import {updateSettings, useSettingsStore} from '../../store/settingsStore';
+import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+
+const BENEFITS = [
+  {name: 'verified', icon: 'check-decagram'},
+  {name: 'freeCalls', icon: 'phone'},
+  {name: 'noMiddleman', icon: 'handshake'},
+] as const;
+
+function CityCard({city, onPress}: {city: City; onPress: () => void}): ReactElement {
+  const {t, language} = useLocale();
+  const isSelected = useSettingsStore(settings => settings.cityId === city.id);
+  const zoneCount = listZoneNumbers(city).length;
+  return (
+    <ListCard style={useStyles().cityCard}>
+      <ListRow
+        leading={
+          zoneCount > 0 ? (
+            <IconTile icon="city-variant" hue="blue" size={52} />
+          ) : (
+            <IconTile icon="image-filter-hdr" hue="teal" size={52} />
+          )
+        }
+        title={city.name[language]}
+        subtitle={
+          zoneCount > 0 ? t('cityPicker.allZones', {zoneCount}) : t('cityPicker.allDistricts')
+        }
+        trailing={isSelected ? <Icon name="check-circle" color="primary" /> : undefined}
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}
+
+/** Fills the Main route on first launch, and is pushed as CityPicker to change the city. */
+export function CityPickerScreen(): ReactElement {
+  const {t} = useLocale();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isFirstLaunch = useRoute().name === 'Main';
+  const {activeCities} = useCatalog();
+  const paddingBottom = useBottomInset() + SPACE.xl;
+  useCatalogSync(0);
+
+  function selectCity(cityId: string): void {
+    updateSettings({cityId});
+    if (!isFirstLaunch) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen
+      hasSky
+      header={
+        <SkyHeader trailing={<LanguageButton />}>
+          {!isFirstLaunch && <BackButton kind="close" variant="surface" />}
+        </SkyHeader>
+      }>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <View style={styles.brand}>
+          <Logo size={76} />
+          <Text role="heading" variant="display">
+            {t('common.appName')}
+          </Text>
+          <Text align="center">{t('common.tagline')}</Text>
+        </View>
+        <Skyline />
+        <View style={[styles.panel, {paddingBottom}]}>
+          <Text role="heading" variant="title">
+            {t('cityPicker.title')}
+          </Text>
+          {activeCities.map(city => (
+            <CityCard key={city.id} city={city} onPress={() => selectCity(city.id)} />
+          ))}
+          <TextLink
+            variant="body"
+            label={t('cityPicker.requestCity')}
+            onPress={() =>
+              navigation.navigate('SupportChat', {draftText: t('cityPicker.requestCityDraft')})
+            }
+          />
+          <Row wrap gap="md" style={styles.benefits}>
+            {BENEFITS.map(({name, icon}) => (
+              <Row key={name} gap="xs">
+                <Icon name={icon} size={16} color="primary" />
+                <Text variant="caption" color="textSecondary">
+                  {t(`cityPicker.${name}`)}
+                </Text>
+              </Row>
+            ))}
+          </Row>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  content: {flexGrow: 1},
+  brand: {alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.lg},
+  panel: {
+    flexGrow: 1,
+    gap: SPACE.md,
+    marginTop: -SPACE.sm,
+    paddingHorizontal: SPACE.lg + SPACE.xs,
+    paddingTop: SPACE.xl,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  cityCard: {paddingVertical: 6},
+  benefits: {justifyContent: 'space-around', marginTop: 'auto', paddingTop: SPACE.md},
+}));

@@ -1,0 +1,3 @@
+export function DashboardScreen(): null {
+  return null;
+}

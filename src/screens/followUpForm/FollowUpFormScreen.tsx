@@ -1,0 +1,3 @@
+export function FollowUpFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FollowUpDetailScreen(): null {
+  return null;
+}

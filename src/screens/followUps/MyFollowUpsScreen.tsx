@@ -1,0 +1,3 @@
+export function MyFollowUpsScreen(): null {
+  return null;
+}

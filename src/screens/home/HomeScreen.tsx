@@ -1,0 +1,108 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Skyline} from '../../components/art/Skyline';
+import {Chip} from '../../components/Chip';
+import {NextFollowUpCard} from '../../components/followUps/NextFollowUpCard';
+import {SkyHeader} from '../../components/Header';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {ScrollScreen} from '../../components/Screen';
+import {SectionHeader} from '../../components/SectionHeader';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useCatalog, useCity} from '../../hooks/directory/useCatalog';
+import {useLocale} from '../../hooks/useLocale';
+import type {HomeScreenProps, StoredListName} from '../../navigation/routes';
+import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {CategoryGrid} from './CategoryGrid';
+import {StoredProvidersSection} from './StoredProvidersSection';
+
+const GRID_ITEM_COUNT = 8;
+
+export function HomeScreen({navigation}: HomeScreenProps<'Home'>): ReactElement {
+  const {t, language} = useLocale();
+  const styles = useStyles();
+  const {groups} = useCatalog();
+  const cityName = useCity().name[language];
+
+  function openCategory(categoryId: string): void {
+    navigation.navigate('ProviderList', {categoryId});
+  }
+
+  function openStoredList(listName: StoredListName): void {
+    navigation.navigate('MyProviders', {listName});
+  }
+
+  return (
+    <ScrollScreen
+      hasSky
+      header={
+        <SkyHeader
+          trailing={
+            <IconButton
+              icon="heart-outline"
+              variant="surface"
+              label={t('myProviders.title')}
+              onPress={() => openStoredList('saved')}
+            />
+          }>
+          <Chip
+            icon="map-marker"
+            trailingIcon="chevron-down"
+            label={cityName}
+            aria-label={t('home.changeCity', {city: cityName})}
+            onPress={() => navigation.navigate('CityPicker')}
+          />
+        </SkyHeader>
+      }>
+      <View>
+        <Skyline style={styles.skyline} />
+        <Text role="heading" variant="display" style={styles.headline}>
+          {t('home.headline')}
+        </Text>
+        <Touchable
+          aria-label={t('search.title')}
+          onPress={() => navigation.navigate('Search')}
+          style={styles.searchButton}>
+          <Icon name="magnify" size={26} color="primary" />
+          <Text color="textSecondary" numberOfLines={1}>
+            {t('search.placeholder')}
+          </Text>
+        </Touchable>
+      </View>
+      <NextFollowUpCard />
+      <SectionHeader
+        title={t('home.popularServices')}
+        action={{
+          label: t('home.allCategories'),
+          onPress: () => navigation.navigate('AllCategories'),
+        }}
+      />
+      <CategoryGrid categories={groups.slice(0, GRID_ITEM_COUNT)} onSelect={openCategory} />
+      <StoredProvidersSection listName="recent" onShowAll={openStoredList} />
+      <StoredProvidersSection listName="saved" onShowAll={openStoredList} />
+      <SectionHeader title={t('home.moreServices')} />
+      <CategoryGrid
+        categories={groups.slice(GRID_ITEM_COUNT, 2 * GRID_ITEM_COUNT)}
+        onSelect={openCategory}
+      />
+    </ScrollScreen>
+  );
+}
+
+const useStyles = createThemedStyles(({colors, cardShadow}) => ({
+  skyline: {position: 'absolute', bottom: 40, start: -SPACE.lg, end: -SPACE.lg, opacity: 0.6},
+  headline: {marginBottom: 76},
+  searchButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: 56,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.compactCard,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.surface,
+    boxShadow: cardShadow,
+  },
+}));

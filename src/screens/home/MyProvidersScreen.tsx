@@ -1,0 +1,64 @@
+import {useQueryClient} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {CardList} from '../../components/CardList';
+import {EmptyState} from '../../components/EmptyState';
+import {Header} from '../../components/Header';
+import {Screen} from '../../components/Screen';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {invalidateProviderPage} from '../../hooks/directory/useProviderPage';
+import {useStoredProviders} from '../../hooks/saved/useStoredProviders';
+import {useLocale} from '../../hooks/useLocale';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import type {HomeScreenProps, StoredListName} from '../../navigation/routes';
+import {StoredProviderCard} from './StoredProviderCard';
+
+const LIST_NAMES: StoredListName[] = ['saved', 'recent'];
+const EMPTY_STATE_ART = {
+  saved: {icon: 'heart', hue: 'red'},
+  recent: {icon: 'phone-log', hue: 'green'},
+} as const;
+
+export function MyProvidersScreen({
+  navigation,
+  route,
+}: HomeScreenProps<'MyProviders'>): ReactElement {
+  const {t} = useLocale();
+  const {listName} = route.params;
+  const providers = useStoredProviders(listName);
+  const queryClient = useQueryClient();
+  const pullToRefresh = usePullToRefresh(() =>
+    Promise.all(providers.map(({providerId}) => invalidateProviderPage(queryClient, providerId))),
+  );
+  return (
+    <Screen
+      header={
+        <Header title={t('myProviders.title')}>
+          <SegmentedControl
+            options={LIST_NAMES.map(value => ({value, label: t(`myProviders.${value}.title`)}))}
+            selectedValue={listName}
+            onSelect={value => navigation.setParams({listName: value})}
+          />
+        </Header>
+      }>
+      <CardList
+        key={listName}
+        {...pullToRefresh}
+        data={providers}
+        keyExtractor={provider => provider.providerId}
+        renderItem={({item}) => <StoredProviderCard {...item} />}
+        ListEmptyComponent={
+          <EmptyState
+            {...EMPTY_STATE_ART[listName]}
+            title={t(`myProviders.${listName}.emptyTitle`)}
+            message={t(`myProviders.${listName}.emptyMessage`)}
+            action={{
+              label: t('directory.findSpecialist'),
+              icon: 'magnify',
+              onPress: () => navigation.navigate('Search'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

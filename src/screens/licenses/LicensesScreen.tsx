@@ -1,0 +1,3 @@
+export function LicensesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BlockedCustomersScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PortfolioManagerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditNameScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditProviderScreen(): null {
+  return null;
+}

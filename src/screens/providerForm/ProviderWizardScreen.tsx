@@ -1,0 +1,3 @@
+export function ProviderWizardScreen(): null {
+  return null;
+}

@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {Banner} from '../../components/Banner';
+import type {DevicePosition} from '../../hooks/directory/useDevicePosition';
+import {useLocale} from '../../hooks/useLocale';
+import {useServices} from '../../hooks/useServices';
+
+export function LocationBanner({
+  devicePosition,
+}: {
+  devicePosition: DevicePosition;
+}): ReactElement | null {
+  const {t} = useLocale();
+  const {system} = useServices();
+  const {status, requestPosition} = devicePosition;
+  if (status === 'pending' || status === 'located') {
+    return null;
+  }
+  return (
+    <Banner
+      tone="info"
+      icon="crosshairs-gps"
+      message={t(`location.${status}.message`)}
+      action={{
+        label: t(`location.${status}.action`),
+        onPress: status === 'blocked' ? () => system.openAppSettings() : requestPosition,
+      }}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import {
+  NO_LISTING_FILTERS,
+  filterListings,
+  sortListings,
+  type ListingFilters,
+  type SortOrder,
+} from '@havali/domain';
+import {useMemo, useState, type ReactElement} from 'react';
+import {CardList} from '../../components/CardList';
+import {ProviderCard} from '../../components/directory/ProviderCard';
+import {Header} from '../../components/Header';
+import {IconButton} from '../../components/IconButton';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {Screen} from '../../components/Screen';
+import {CardListSkeleton} from '../../components/Skeleton';
+import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {useCategory, useCity} from '../../hooks/directory/useCatalog';
+import {useDevicePosition} from '../../hooks/directory/useDevicePosition';
+import {useListingEntries} from '../../hooks/directory/useListingIndex';
+import {useLocale} from '../../hooks/useLocale';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import type {HomeScreenProps} from '../../navigation/routes';
+import {useTehranTime} from '../../store/clockStore';
+import {EmptyProviderList} from './EmptyProviderList';
+import {FilterBar} from './FilterBar';
+import {LocationBanner} from './LocationBanner';
+
+export function ProviderListScreen({
+  navigation,
+  route,
+}: HomeScreenProps<'ProviderList'>): ReactElement {
+  const {t, language} = useLocale();
+  const city = useCity();
+  const openedCategory = useCategory(route.params.categoryId);
+  const groupId = openedCategory.parentId ?? openedCategory.id;
+  const [filters, setFilters] = useState<ListingFilters>({
+    ...NO_LISTING_FILTERS,
+    skillId: openedCategory.parentId === null ? null : openedCategory.id,
+  });
+  const category = useCategory(filters.skillId ?? groupId);
+
+  const devicePosition = useDevicePosition();
+  const {position} = devicePosition;
+  const [selectedSortOrder, setSelectedSortOrder] = useState<SortOrder>('nearest');
+  const sortOrder =
+    selectedSortOrder === 'nearest' && !position ? 'highestRated' : selectedSortOrder;
+
+  const query = useListingEntries(city.id, groupId);
+  const tehranTime = useTehranTime();
+  const listings = useMemo(
+    () =>
+      sortListings(
+        filterListings(query.data ?? [], filters, city, tehranTime),
+        sortOrder,
+        position,
+      ),
+    [query.data, filters, city, tehranTime, sortOrder, position],
+  );
+  const pullToRefresh = usePullToRefresh(query.refetch);
+
+  function selectSortOrder(nextSortOrder: SortOrder): void {
+    setSelectedSortOrder(nextSortOrder);
+    if (nextSortOrder === 'nearest' && !position) {
+      devicePosition.requestPosition();
+    }
+  }
+
+  const cityName = city.name[language];
+  return (
+    <Screen
+      header={
+        <Header
+          title={category.name[language]}
+          subtitle={
+            listings.length > 0
+              ? t('providerList.countInCity', {count: listings.length, city: cityName})
+              : cityName
+          }
+          trailing={
+            <IconButton
+              icon="magnify"
+              label={t('search.title')}
+              onPress={() => navigation.navigate('Search')}
+            />
+          }>
+          {query.data?.length !== 0 && (
+            <FilterBar
+              groupId={groupId}
+              entries={query.data}
+              filters={filters}
+              onChangeFilters={setFilters}
+              sortOrder={sortOrder}
+              onSelectSortOrder={selectSortOrder}
+            />
+          )}
+        </Header>
+      }>
+      <CardList
+        // A new order or filter starts from the top.
+        key={JSON.stringify([selectedSortOrder, filters])}
+        {...pullToRefresh}
+        data={listings}
+        keyExtractor={({entry}) => entry.id}
+        renderItem={({item}) => <ProviderCard {...item} showsSkills={filters.skillId === null} />}
+        header={
+          <>
+            <StaleDataBanner query={query} />
+            <LocationBanner devicePosition={devicePosition} />
+          </>
+        }
+        ListEmptyComponent={
+          <QueryBoundary query={query} skeleton={<CardListSkeleton />}>
+            {() => (
+              <EmptyProviderList
+                category={category}
+                filters={filters}
+                onChangeFilters={setFilters}
+              />
+            )}
+          </QueryBoundary>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type {ProviderStatus} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {Banner} from '../../components/Banner';
+import {useLocale} from '../../hooks/useLocale';
+
+/** Tells the owner of an unlisted page that customers cannot see it. */
+export function StatusBanner({status}: {status: ProviderStatus}): ReactElement | null {
+  const {t} = useLocale();
+  if (status === 'Verified') {
+    return null;
+  }
+  return (
+    <Banner
+      tone={status === 'PendingVerification' ? 'warning' : 'danger'}
+      icon="eye-off-outline"
+      message={t(`providerPage.statusBanner.${status}`)}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function ProviderReviewsScreen(): null {
+  return null;
+}

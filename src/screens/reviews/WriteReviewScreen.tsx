@@ -1,0 +1,3 @@
+export function WriteReviewScreen(): null {
+  return null;
+}

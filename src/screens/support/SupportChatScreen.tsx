@@ -1,0 +1,3 @@
+export function SupportChatScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SupportTabScreen(): null {
+  return null;
+}

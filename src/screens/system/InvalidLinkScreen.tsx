@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {EmptyState} from '../../components/EmptyState';
+import {BackButton, SkyHeader} from '../../components/Header';
+import {ScrollScreen} from '../../components/Screen';
+import {useLocale} from '../../hooks/useLocale';
+import type {RootScreenProps} from '../../navigation/routes';
+
+export function InvalidLinkScreen({navigation}: RootScreenProps<'InvalidLink'>): ReactElement {
+  const {t} = useLocale();
+  return (
+    <ScrollScreen
+      header={
+        <SkyHeader>
+          <BackButton variant="surface" />
+        </SkyHeader>
+      }>
+      <EmptyState
+        icon="link-variant-off"
+        hue="amber"
+        title={t('system.invalidLinkTitle')}
+        message={t('system.invalidLinkMessage')}
+        action={{label: t('system.goHome'), onPress: () => navigation.popToTop()}}
+      />
+    </ScrollScreen>
+  );
+}

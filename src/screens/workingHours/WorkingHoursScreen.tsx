@@ -1,0 +1,3 @@
+export function WorkingHoursScreen(): null {
+  return null;
+}
