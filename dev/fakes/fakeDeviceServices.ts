@@ -1,0 +1,115 @@
+import type {
+  CalendarService,
+  DeviceServices,
+  Dialer,
+  ImagePicker,
+  LocationService,
+  NetworkMonitor,
+} from '../../src/services/device';
+import {DEV_SERVER_URL} from '../ports';
+import {requestFakePermission, watchPendingUrl, type FakeDevice} from './fakeDeviceState';
+import {createFakeNotifier} from './fakeNotifier';
+import {FakeTimePicker} from './FakeTimePicker';
+
+function createFakeCalendar(device: FakeDevice): CalendarService {
+  return {
+    hasPermission: async () => device.getState().calendarPermission === 'granted',
+    requestPermission: () => requestFakePermission(device, 'calendarPermission'),
+    async saveEvent(event, eventId = crypto.randomUUID()) {
+      device.setState(({calendarEvents}) => ({
+        calendarEvents: {...calendarEvents, [eventId]: event},
+      }));
+      return eventId;
+    },
+    async removeEvent(eventId) {
+      const {[eventId]: removedEvent, ...calendarEvents} = device.getState().calendarEvents;
+      device.setState({calendarEvents});
+    },
+  };
+}
+
+function createFakeDialer(device: FakeDevice): Dialer {
+  return {
+    async dialNumber(phone) {
+      if (!device.getState().hasDialer) {
+        return 'unavailable';
+      }
+      device.setState(({dialedNumbers}) => ({dialedNumbers: [...dialedNumbers, phone]}));
+      return 'opened';
+    },
+  };
+}
+
+function createFakeImagePicker(device: FakeDevice): ImagePicker {
+  let imageNumber = 0;
+  return {
+    async pickImages(source, maxCount) {
+      const {imagePickStatus: status, pickedImageCount} = device.getState();
+      if (status !== 'picked') {
+        return {status};
+      }
+      const length = source === 'camera' ? 1 : Math.min(maxCount, pickedImageCount);
+      return {
+        status,
+        images: Array.from({length}, () => ({
+          uri: `${DEV_SERVER_URL}/storage/samples/${imageNumber++}.png`,
+        })),
+      };
+    },
+  };
+}
+
+function createFakeLocation(device: FakeDevice): LocationService {
+  return {
+    hasPermission: async () => device.getState().locationPermission === 'granted',
+    requestPermission: () => requestFakePermission(device, 'locationPermission'),
+    async getPosition() {
+      const {position} = device.getState();
+      if (!position) {
+        throw new Error('The fake device has position null');
+      }
+      return position;
+    },
+  };
+}
+
+function createFakeNetwork(device: FakeDevice): NetworkMonitor {
+  return {
+    subscribe(onChange) {
+      onChange(device.getState().isOnline);
+      return device.subscribe(({isOnline}, previousState) => {
+        if (isOnline !== previousState.isOnline) {
+          onChange(isOnline);
+        }
+      });
+    },
+  };
+}
+
+/** Stand-ins for the phone, which the browser preview and the screen tests drive through `device`. */
+export function createFakeDeviceServices(device: FakeDevice): DeviceServices {
+  return {
+    calendar: createFakeCalendar(device),
+    crashReporter: {
+      reportError: error =>
+        device.setState(({reportedErrors}) => ({
+          reportedErrors: [...reportedErrors, String(error)],
+        })),
+    },
+    dialer: createFakeDialer(device),
+    imagePicker: createFakeImagePicker(device),
+    links: {onOpen: listener => watchPendingUrl(device, 'pendingLinkUrl', listener)},
+    location: createFakeLocation(device),
+    network: createFakeNetwork(device),
+    notifier: createFakeNotifier(device),
+    system: {
+      createId: () => crypto.randomUUID(),
+      copyText: clipboardText => device.setState({clipboardText}),
+      shareText: async text =>
+        device.setState(({sharedTexts}) => ({sharedTexts: [...sharedTexts, text]})),
+      openAppSettings: async () =>
+        device.setState(({settingsOpenCount}) => ({settingsOpenCount: settingsOpenCount + 1})),
+    },
+    TimePicker: FakeTimePicker,
+  };
+}

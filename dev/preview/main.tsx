@@ -1,0 +1,30 @@
+// The browser preview's entry point: the emulators, and stand-ins for the phone.
+import {browserLocalPersistence} from 'firebase/auth';
+import {createRoot} from 'react-dom/client';
+import {createServices} from '../../src/services/createServices';
+import {createFirebaseClients} from '../../src/services/firebaseClients';
+import {DEV_FIREBASE_OPTIONS, DEV_MEDIA_BASE_URL, connectEmulators} from '../connectEmulators';
+import {createFakeDeviceServices} from '../fakes/fakeDeviceServices';
+import {DevPanel} from './panel/DevPanel';
+import {PhoneFrame} from './PhoneFrame';
+import {createPreviewDevice} from './previewDevice';
+
+const firebase = createFirebaseClients({
+  firebaseOptions: DEV_FIREBASE_OPTIONS,
+  persistence: browserLocalPersistence,
+});
+connectEmulators(firebase);
+
+const device = createPreviewDevice();
+const services = createServices({
+  firebase,
+  device: createFakeDeviceServices(device),
+  mediaBaseUrl: DEV_MEDIA_BASE_URL,
+});
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <>
+    <PhoneFrame services={services} />
+    <DevPanel device={device} firebase={firebase} />
+  </>,
+);

@@ -1,0 +1,23 @@
+import {SECOND_MS} from '@havali/domain';
+import {createFakeDevice, type FakeDevice} from '../fakes/fakeDeviceState';
+import {fireDueAlarms} from '../fakes/fakeNotifier';
+
+export const DEVICE_STORAGE_KEY = 'fakeDevice';
+
+declare global {
+  interface Window {
+    /** Lets browser tests control and inspect the stand-in phone. */
+    fakeDevice: FakeDevice;
+  }
+}
+
+/** A stand-in phone that keeps its state across reloads and follows the browser's connectivity. */
+export function createPreviewDevice(): FakeDevice {
+  const device = createFakeDevice(JSON.parse(localStorage.getItem(DEVICE_STORAGE_KEY) ?? '{}'));
+  device.subscribe(state => localStorage.setItem(DEVICE_STORAGE_KEY, JSON.stringify(state)));
+  window.addEventListener('online', () => device.setState({isOnline: true}));
+  window.addEventListener('offline', () => device.setState({isOnline: false}));
+  setInterval(() => fireDueAlarms(device, Date.now()), SECOND_MS);
+  window.fakeDevice = device;
+  return device;
+}
