@@ -4,6 +4,7 @@ import type {Query} from 'firebase-admin/firestore';
 import {CALLABLES} from '../../functions/src/registry';
 import {logCall} from './contactEvents';
 import {insertAdminCaller, insertUser} from './insertFixtures';
+import {uploadImage} from './providerFixtures';
 import {OWNER_CALLER, PROVIDER_ID, callSubmitReview} from './reviews';
 import {signInWithCode} from './signInCodes';
 import {createCaller, type TestContext} from './testContext';
@@ -17,12 +18,6 @@ export const PERSONAL_DATA = {
 
 const OWN_PROVIDER_ID = 'own-provider';
 const PERSONAL_TEXT = `I am ${PERSONAL_DATA.displayName}. Call me on ${PERSONAL_DATA.phone}.`;
-
-async function uploadImage(context: TestContext, caller, kind: string) {
-  const {fileKey} = await CALLABLES.createUpload(context, caller, {kind});
-  context.objectStorage.fileKeys.add(fileKey);
-  return fileKey;
-}
 
 async function createVerifiedProfile(context: TestContext, caller, admin) {
   await CALLABLES.publishCatalog(context, admin, {});
