@@ -23,6 +23,20 @@ service cloud.firestore {
       return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
     }
 
+    // Rules cannot iterate, so the ids are matched as one string. Splitting it again rejects an
+    // element that is not a string or that contains the separator.
+    function areValidIds(ids) {
+      let joinedIds = ids.join(',');
+      return joinedIds.split(',') == ids && (joinedIds + ',').matches('([A-Za-z0-9-]{1,64},)+');
+    }
+
+    function isIdList(value, maxCount) {
+      return value is list
+        && value.size() <= maxCount
+        && value.toSet().size() == value.size()
+        && (value.size() == 0 || areValidIds(value));
+    }
+
     function isValidUserUpdate(user, changedKeys) {
       return changedKeys.hasOnly([
           'displayName', 'cityId', 'language', 'isProviderMode', 'areNotificationsEnabled',
@@ -35,11 +49,10 @@ service cloud.firestore {
         && user.language in ['fa', 'en']
         && user.isProviderMode is bool
         && user.areNotificationsEnabled is bool
-        && user.savedProviderIds is list
-        && user.savedProviderIds.size() <= 100
-        && user.savedProviderIds.join(',').matches('([A-Za-z0-9-]{1,64}(,|$))*');
+        && isIdList(user.savedProviderIds, 100);
     }
 
+    // Not isOwner: a deleted account may observe that its document is missing, and so sign out.
     match /users/{userId} {
       allow get: if request.auth != null && request.auth.uid == userId;
       allow update: if request.auth != null && request.auth.uid == userId
