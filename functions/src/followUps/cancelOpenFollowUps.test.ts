@@ -2,16 +2,19 @@ import {
   CUSTOMER,
   PROVIDER,
   PROVIDER_ID,
+  createContextWithFollowUp,
   injectPushFailure,
   insertFollowUp,
 } from '../../../test/support/followUpContext';
 import {FOLLOW_UP_FIELDS_BY_DISPLAY_STATE} from '../../../test/support/followUpFixtures';
+import {insertAdminCaller} from '../../../test/support/insertFixtures';
 import {
   createTestContext,
   readDocuments,
   readNotificationKinds,
   type TestContext,
 } from '../../../test/support/testContext';
+import {suspendProvider} from '../admin/suspension';
 import {cancelOpenFollowUps} from './cancelOpenFollowUps';
 
 jest.mock('firebase-functions/logger');
@@ -37,6 +40,15 @@ describe('cancelOpenFollowUps', () => {
       expect(await readCancelledIds(context)).toEqual(['confirmed', 'pending']);
     },
   );
+
+  it('runs when an admin suspends the provider', async () => {
+    const context = await createContextWithFollowUp({id: 'confirmed', state: 'Confirmed'});
+    const admin = await insertAdminCaller(context);
+
+    await suspendProvider(context, admin, {providerId: PROVIDER_ID, reason: 'Repeated complaints'});
+
+    expect(await readCancelledIds(context)).toEqual(['confirmed']);
+  });
 
   it('notifies each party once when repeated', async () => {
     const context = createTestContext();

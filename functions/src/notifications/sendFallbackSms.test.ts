@@ -10,8 +10,8 @@ import {
   createContextWithFollowUp,
   createContextWithParties,
 } from '../../../test/support/followUpContext';
+import {exhaustRateLimit} from '../../../test/support/rateLimits';
 import type {TestContext} from '../../../test/support/testContext';
-import {consumeRateLimit} from '../core/rateLimit';
 import {cancelOpenFollowUps} from '../followUps/cancelOpenFollowUps';
 import {createFollowUp} from '../followUps/createFollowUp';
 import {editFollowUp} from '../followUps/editFollowUp';
@@ -145,9 +145,7 @@ describe('SMS caps', () => {
 
   it('stop every notice when the daily budget is exhausted', async () => {
     const context = await createContextWithParties();
-    await consumeRateLimit(context, DAILY_NOTICE_BUDGET, 'all');
-    const [budgetCounter] = await context.firestore.collection('rateLimits').listDocuments();
-    await budgetCounter.update({count: 20_000});
+    await exhaustRateLimit(context, DAILY_NOTICE_BUDGET, 'all');
     await createFollowUp(context, CUSTOMER, INPUT);
 
     await runSweeps(context, 1);
