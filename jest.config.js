@@ -8,6 +8,7 @@ const APP_PACKAGES = [
   '@gorhom',
   '@shopify',
   'react-error-boundary',
+  'react-freeze',
 ];
 
 function ignoreAllExcept(packagePrefixes) {

@@ -3,7 +3,6 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type ReactElement} from 'react';
 import {CopyNumberSheet} from '../components/directory/CopyNumberSheet';
 import {useIsRtl} from '../hooks/useLocale';
-import {useServices} from '../hooks/useServices';
 import {useTheme} from '../theme';
 import {RootNavigator} from './RootNavigator';
 
