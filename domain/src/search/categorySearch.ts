@@ -74,8 +74,7 @@ function scoreCategories(hitsPerWord: Hit[][], categoryCount: number): Map<numbe
   const scores = new Map<number, number>();
   for (const wordHits of hitsPerWord) {
     const hitsByCategory = createMultimap(wordHits, hit => [hit.phrase.categoryPosition]);
-    // The square root keeps an incidental rare word from outweighing a common subject.
-    const inverseFrequency = Math.log(1 + categoryCount / Math.sqrt(hitsByCategory.size));
+    const inverseFrequency = Math.log(1 + categoryCount / hitsByCategory.size);
     for (const [position, hits] of hitsByCategory) {
       scores.set(
         position,

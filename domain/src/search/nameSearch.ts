@@ -40,7 +40,8 @@ export function searchNames<Item>(index: NameIndex<Item>, query: string, maxCoun
     if (prefixMatches.length >= maxCount) {
       break;
     }
-    if (includesAll(searchKey, words)) {
+    // Most names fail the first check, which is several times cheaper than the second.
+    if (searchKey.includes(words[0]) && includesAll(searchKey, words)) {
       const isPrefixMatch = includesAll(searchKey, prefixes) || searchKey.includes(compoundPrefix);
       (isPrefixMatch ? prefixMatches : substringMatches).push(item);
     }

@@ -1,5 +1,6 @@
 import type {CategoryIndex} from './categoryIndex';
 import {isStopWord} from './lexicon';
+import {PERSIAN_OBJECT_MARKER} from './lexicon/persian';
 import {splitWords} from './normalization';
 import {findCorrections} from './spelling';
 import {
@@ -39,6 +40,10 @@ function joinCompounds(index: CategoryIndex, words: string[]): string[] {
 
 /** Returns the number of leading `words` that form the longest known compound, or 1. */
 function countCompoundParts({vocabulary, locationNames}: CategoryIndex, words: string[]): number {
+  // Joining the object marker can spell another word: "ab ro" (the water), "abru" (eyebrow).
+  if (words[1] === PERSIAN_OBJECT_MARKER && vocabulary.words.has(words[0])) {
+    return 1;
+  }
   for (let count = Math.min(words.length, MAX_COMPOUND_PART_COUNT); count > 1; count--) {
     const compound = words.slice(0, count).join('');
     const isKnown =

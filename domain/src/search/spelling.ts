@@ -23,7 +23,8 @@ export function findCorrections(vocabulary: Vocabulary, word: string): string[] 
  * Narrows the vocabulary to words of similar length whose ends agree with those of `word`. Fuse
  * takes linear time, and it matches substrings, so it would not count a different ending as edits.
  */
-function selectCandidates({wordsByFirstLetter, wordsByTail}: Vocabulary, word: string): string[] {
+function selectCandidates(vocabulary: Vocabulary, word: string): string[] {
+  const {words, wordsByFirstLetter, wordsByTail} = vocabulary;
   const allButLastLetter = word.slice(0, -1);
   const lastLetter = word.slice(-1);
   const sameInitialWords = (wordsByFirstLetter.get(word[0]) ?? []).filter(
@@ -31,7 +32,14 @@ function selectCandidates({wordsByFirstLetter, wordsByTail}: Vocabulary, word: s
       Math.abs(candidate.length - word.length) <= 1 &&
       (candidate.endsWith(lastLetter) || candidate.startsWith(allButLastLetter)),
   );
-  return [...sameInitialWords, ...(wordsByTail.get(word.slice(1)) ?? [])];
+  // The first letter may be wrong, missing or extra.
+  const tail = word.slice(1);
+  const otherInitialWords = [
+    ...(wordsByTail.get(tail) ?? []),
+    ...(wordsByTail.get(word) ?? []),
+    ...(words.has(tail) ? [tail] : []),
+  ];
+  return [...sameInitialWords, ...otherInitialWords];
 }
 
 function listTranspositions(word: string): string[] {

@@ -1,4 +1,4 @@
-import {getTerm, REPAIR_TERM_BY_SYMPTOM} from './lexicon';
+import {getImpliedTerm, getTerm} from './lexicon';
 import {findCorrections} from './spelling';
 import {findBaseWord, findCompletions, findInflections, type Vocabulary} from './vocabulary';
 
@@ -7,7 +7,7 @@ const SIMILARITY = {
   completion: 0.8,
   inflection: 0.7,
   correction: 0.7,
-  impliedRepair: 0.7,
+  implication: 0.7,
   knownWordCompletion: 0.4,
 };
 
@@ -37,9 +37,10 @@ export function matchTerms(vocabulary: Vocabulary, word: string, isLastWord: boo
     baseWord === word ? SIMILARITY.knownWordCompletion : SIMILARITY.completion,
   );
   if (baseWord) {
-    const repairTerm = REPAIR_TERM_BY_SYMPTOM.get(getTerm(baseWord));
+    const impliedTerm = getImpliedTerm(getTerm(baseWord));
     addMatches([baseWord], SIMILARITY.exact);
-    addMatches(repairTerm ? [repairTerm] : [], SIMILARITY.impliedRepair);
+    addMatches(findInflections(vocabulary, baseWord), SIMILARITY.inflection);
+    addMatches(impliedTerm ? [impliedTerm] : [], SIMILARITY.implication);
   }
   if (matches.size === 0) {
     addMatches(findCorrections(vocabulary, word), SIMILARITY.correction);

@@ -24,7 +24,8 @@ export const APPLIANCES: GroupDefinition = {
       iconKey: 'fridge-variant',
       synonyms: `
         یخچال ساید، یخ‌ساز، فیلتر یخچال، آبریز، یخچال دوقلو، یخچال سامسونگ، یخچال ال‌جی
-        ice maker, fridge filter, Samsung refrigerator, LG refrigerator`,
+        آبسردکن یخچال، ارور ساید
+        ice maker, fridge filter, Samsung refrigerator, LG refrigerator, American fridge`,
     },
     'freezer-repair': {
       name: {fa: 'تعمیر فریزر', en: 'Freezer repair'},
@@ -86,7 +87,7 @@ export const APPLIANCES: GroupDefinition = {
       name: {fa: 'نصب اجاق گاز و فر', en: 'Stove and oven installation'},
       iconKey: 'gas-burner',
       synonyms: `
-        نصب گاز رومیزی، نصب فر توکار، شلنگ گاز
+        نصب گاز رومیزی، نصب فر توکار، شلنگ گاز، نصب گاز صفحه‌ای
         hob installation, connect cooker`,
     },
     'oven-repair': {
@@ -143,14 +144,14 @@ export const APPLIANCES: GroupDefinition = {
       name: {fa: 'تعمیر قهوه‌ساز', en: 'Coffee maker repair'},
       iconKey: 'coffee-maker',
       synonyms: `
-        اسپرسوساز، دستگاه قهوه، دلونگی، نسپرسو
-        espresso machine, coffee machine, DeLonghi`,
+        اسپرسوساز، دستگاه قهوه، دلونگی، نسپرسو، فشار و پمپ اسپرسوساز، آسیاب قهوه
+        espresso machine, coffee machine, DeLonghi, coffee grinder, Nespresso`,
     },
     'kettle-repair': {
       name: {fa: 'تعمیر چای‌ساز و سماور', en: 'Kettle and samovar repair'},
       iconKey: 'kettle',
       synonyms: `
-        کتری برقی، سماور گازی، سماورسازی، چایی‌ساز
+        کتری برقی، سماور گازی، سماورسازی، چایی‌ساز، جوش نیاوردن کتری، المنت چای‌ساز
         tea maker, electric kettle`,
     },
     'rice-cooker-repair': {
@@ -208,22 +209,23 @@ export const APPLIANCES: GroupDefinition = {
       name: {fa: 'نصب و تعمیر سیستم صوتی', en: 'Audio system repair'},
       iconKey: 'speaker',
       synonyms: `
-        سینمای خانگی، اسپیکر، آمپلی‌فایر، ساندبار، بلندگو، رادیو
-        speaker, amplifier, home theatre, soundbar`,
+        سینمای خانگی، اسپیکر، آمپلی‌فایر، ساندبار، بلندگو، رادیو، باند خانگی، ضبط صوت، خش‌خش صدا
+        گرامافون، هدفون
+        speaker, amplifier, home theatre, soundbar, stereo, hi-fi, headphones, record player`,
     },
     'sewing-machine-repair': {
       name: {fa: 'تعمیر چرخ خیاطی', en: 'Sewing machine repair'},
       iconKey: 'needle',
       synonyms: `
-        ژانومه، کاچیران، سردوز
-        overlocker, Janome`,
+        ژانومه، کاچیران، سردوز، ماسوره، سوزن و نخ چرخ
+        overlocker, Janome, bobbin`,
     },
     'treadmill-repair': {
       name: {fa: 'تعمیر تردمیل و لوازم ورزشی', en: 'Treadmill and gym equipment repair'},
       iconKey: 'run',
       synonyms: `
-        دوچرخه ثابت، الپتیکال، صندلی ماساژ
-        exercise bike, elliptical, massage chair`,
+        دوچرخه ثابت، الپتیکال، صندلی ماساژ، تسمه و موتور تردمیل
+        exercise bike, elliptical, massage chair, running machine`,
     },
   },
 };

@@ -26,21 +26,21 @@ export const BEAUTY: GroupDefinition = {
       name: {fa: 'رنگ مو و مش', en: 'Hair colouring'},
       iconKey: 'palette-swatch',
       synonyms: `
-        هایلایت، دکلره، آمبره، بالیاژ، رنگ ریشه
-        hair dye, highlights, hair color`,
+        هایلایت، دکلره، آمبره، بالیاژ، رنگ ریشه، لایت، سامبره، بلوند
+        hair dye, highlights, hair color, balayage, bleach, blonde`,
     },
     'hair-treatment': {
       name: {fa: 'کراتین و احیای مو', en: 'Hair treatment'},
       iconKey: 'hair-dryer-outline',
       synonyms: `
-        کراتینه، صافی مو، پروتئین‌تراپی، اکستنشن مو
-        keratin, hair straightening, hair extensions`,
+        کراتینه، صافی مو، پروتئین‌تراپی، اکستنشن مو، بوتاکس مو، موی وز و آسیب‌دیده
+        keratin, hair straightening, hair extensions, frizzy hair, perm`,
     },
     makeup: {
       name: {fa: 'میکاپ و شینیون', en: 'Makeup and hairstyling'},
       iconKey: 'lipstick',
       synonyms: `
-        آرایش عروس، آرایش صورت، گریم، بافت مو
+        آرایش عروس، آرایش صورت، گریم، بافت مو، آرایشگر عروسی
         bridal makeup, updo, braids, makeup artist`,
     },
     'nail-care': {
@@ -61,8 +61,8 @@ export const BEAUTY: GroupDefinition = {
       name: {fa: 'پاک‌سازی پوست', en: 'Facials'},
       iconKey: 'face-woman',
       synonyms: `
-        فیشیال، مراقبت پوست صورت، آبرسانی
-        skin care`,
+        فیشیال، مراقبت پوست صورت، آبرسانی، جوش و لک صورت، ماسک صورت
+        skin care, acne`,
     },
     waxing: {
       name: {fa: 'اپیلاسیون', en: 'Waxing'},
@@ -75,8 +75,8 @@ export const BEAUTY: GroupDefinition = {
       name: {fa: 'ماساژ', en: 'Massage'},
       iconKey: 'spa',
       synonyms: `
-        ماساژور، ماساژ درمانی، ماساژ ورزشی
-        masseur, sports massage`,
+        ماساژور، ماساژ درمانی، ماساژ ورزشی، گرفتگی عضله، ریلکسی، مشت و مال
+        masseur, sports massage, sore muscles`,
     },
     'personal-training': {
       name: {fa: 'مربی خصوصی ورزش', en: 'Personal training'},

@@ -28,8 +28,8 @@ export const CARE: GroupDefinition = {
       name: {fa: 'مراقبت از مادر و نوزاد', en: 'Newborn care'},
       iconKey: 'baby-bottle',
       synonyms: `
-        پرستار نوزاد، بعد از زایمان، ماما، شیردهی
-        baby nurse, postpartum, midwife`,
+        پرستار نوزاد، بعد از زایمان، ماما، شیردهی، زائو، زردی نوزاد
+        baby nurse, postpartum, midwife, infant, breastfeeding`,
     },
     'patient-care': {
       name: {fa: 'مراقبت از بیمار', en: 'Patient care'},
@@ -42,15 +42,15 @@ export const CARE: GroupDefinition = {
       name: {fa: 'تزریقات و سرم در منزل', en: 'Injections at home'},
       iconKey: 'needle',
       synonyms: `
-        آمپول، وصل کردن سرم، تزریق، سرم‌تراپی
-        IV drip, shot, infusion`,
+        آمپول، وصل کردن سرم، تزریق، سرم‌تراپی، تزریقاتی، انسولین، پنی‌سیلین
+        IV drip, shot, infusion, insulin`,
     },
     'wound-care': {
       name: {fa: 'پانسمان و مراقبت از زخم', en: 'Wound care'},
       iconKey: 'bandage',
       synonyms: `
-        کشیدن بخیه، زخم بستر، تعویض سوند
-        dressing, stitches, bedsore, catheter`,
+        کشیدن بخیه، زخم بستر، تعویض سوند، زخم دیابتی، پانسمان سوختگی
+        dressing, stitches, bedsore, catheter, bandage`,
     },
     'home-doctor': {
       name: {fa: 'ویزیت پزشک در منزل', en: 'Doctor home visit'},
@@ -63,22 +63,24 @@ export const CARE: GroupDefinition = {
       name: {fa: 'آزمایش در منزل', en: 'Lab tests at home'},
       iconKey: 'test-tube',
       synonyms: `
-        نمونه‌گیری، آزمایش خون، خون‌گیری، چکاپ
-        blood test, sample collection`,
+        نمونه‌گیری، آزمایش خون، خون‌گیری، چکاپ، آزمایش قند و تیروئید، آزمایشگاه، تست
+        blood test, sample collection, urine test, checkup`,
     },
     physiotherapy: {
       name: {fa: 'فیزیوتراپی در منزل', en: 'Physiotherapy'},
       iconKey: 'human-handsup',
       synonyms: `
         فیزیوتراپ، توان‌بخشی، کمردرد، زانودرد، سکته، درد کمر و گردن، درد زانو، دیسک کمر
-        physio, physical therapy, rehabilitation, back pain, knee pain, neck pain, stroke`,
+        ورزش‌درمانی، آرتروز، سیاتیک، درد شانه
+        physio, physical therapy, rehabilitation, back pain, knee pain, neck pain, stroke
+        sciatica, shoulder pain, injury`,
     },
     'speech-therapy': {
       name: {fa: 'گفتاردرمانی و کاردرمانی', en: 'Speech and occupational therapy'},
       iconKey: 'account-voice',
       synonyms: `
-        لکنت، تأخیر گفتار، اوتیسم
-        stutter, autism, speech therapist`,
+        لکنت، تأخیر گفتار، اوتیسم، دیر حرف زدن کودک، تلفظ، صحبت کردن
+        stutter, autism, speech therapist, late talker, lisp`,
     },
     housekeeper: {
       name: {fa: 'خدمتکار و کمک‌کار خانه', en: 'Housekeeper'},

@@ -50,8 +50,8 @@ export const CARPENTRY: GroupDefinition = {
       name: {fa: 'تعمیر میز و صندلی چوبی', en: 'Wooden furniture repair'},
       iconKey: 'table-chair',
       synonyms: `
-        صندلی لق، پایه میز شکسته، میز ناهارخوری
-        wobbly chair, table leg, dining table`,
+        صندلی لق، پایه میز شکسته، میز ناهارخوری، بوفه، کنسول، جلومبلی، عسلی، مرمت چوب
+        wobbly chair, table leg, dining table, coffee table, antique restoration, sideboard`,
     },
     'sofa-repair': {
       name: {fa: 'تعمیر مبل', en: 'Sofa repair'},
@@ -73,16 +73,19 @@ export const CARPENTRY: GroupDefinition = {
       name: {fa: 'رنگ‌کاری چوب', en: 'Wood refinishing'},
       iconKey: 'brush-variant',
       synonyms: `
-        رنگ مبل، رنگ کابینت، رنگ در چوبی، پلی‌استر، لاک الکل، رنگ میز و صندلی
-        varnish, furniture painting, wood stain, cabinet painting`,
+        رنگ مبل، رنگ کابینت، رنگ در چوبی، پلی‌استر، لاک الکل، رنگ میز و صندلی، جلا و روغن چوب
+        خش چوب، رنگ سرویس خواب
+        varnish, furniture painting, wood stain, cabinet painting, polish table, sand and refinish
+        scratched wood`,
     },
     'wooden-door-service': {
       name: {fa: 'ساخت و تعمیر در چوبی', en: 'Wooden door fitting and repair'},
       iconKey: 'door',
       synonyms: `
         در اتاق بسته نمی‌شود، رگلاژ درب، لولای در، چهارچوب، گیر کردن در، جیرجیر در
-        در حمام و دستشویی، پوسیدگی و باد کردن در
-        interior door, sticking door, squeaky hinge, door frame, bedroom door`,
+        در حمام و دستشویی، پوسیدگی و باد کردن در، در اتاق‌خواب، در چفت نمی‌شود، کوتاه کردن در
+        رنده، روکش در
+        interior door, sticking door, squeaky hinge, door frame, bedroom door, plane a door`,
     },
     'bed-making': {
       name: {fa: 'ساخت و تعمیر تخت', en: 'Bed building and repair'},
@@ -95,15 +98,15 @@ export const CARPENTRY: GroupDefinition = {
       name: {fa: 'ساخت قفسه و کتابخانه', en: 'Shelves and bookcases'},
       iconKey: 'bookshelf',
       synonyms: `
-        شلف، طبقه چوبی، باکس دیواری
+        شلف، طبقه چوبی، باکس دیواری، قفسه‌بندی انباری
         bookshelf, shelving, bookshelves`,
     },
     'custom-furniture': {
       name: {fa: 'ساخت میز و دکور سفارشی', en: 'Custom furniture'},
       iconKey: 'desk',
       synonyms: `
-        میز تلویزیون، میز تحریر، دکور مغازه، ویترین، تی‌وی وال
-        TV unit, desk, bespoke table, shop fittings`,
+        میز تلویزیون، میز تحریر، دکور مغازه، ویترین، تی‌وی وال، ساخت میز کار چوبی
+        TV unit, desk, bespoke table, shop fittings, TV stand`,
     },
     'office-chair-repair': {
       name: {fa: 'تعمیر صندلی اداری', en: 'Office chair repair'},

@@ -46,15 +46,16 @@ export const CLEANING: GroupDefinition = {
       name: {fa: 'نظافت شرکت و مغازه', en: 'Office and shop cleaning'},
       iconKey: 'office-building',
       synonyms: `
-        نظافت دفتر، نظافت اداری، نظافت مطب، نظافت محل کار، آبدارچی
-        commercial cleaning, janitor, store cleaning`,
+        نظافت دفتر، نظافت اداری، نظافت مطب، نظافت محل کار، آبدارچی، نظافت فروشگاه و رستوران
+        نظافت کلینیک و سالن
+        commercial cleaning, janitor, store cleaning, restaurant cleaning, clinic cleaning`,
     },
     'post-construction-cleaning': {
       name: {fa: 'نظافت بعد از بنایی', en: 'Post-construction cleaning'},
       iconKey: 'bucket',
       synonyms: `
-        نظافت نوساز، نظافت بعد از بازسازی، پاک کردن لکه رنگ و گچ
-        after renovation cleaning, builders clean`,
+        نظافت نوساز، نظافت بعد از بازسازی، پاک کردن لکه رنگ و گچ، خاک بنایی
+        after renovation cleaning, builders clean, building dust, paint splashes`,
     },
     'sofa-cleaning': {
       name: {fa: 'مبل‌شویی', en: 'Sofa cleaning'},
@@ -141,7 +142,7 @@ export const CLEANING: GroupDefinition = {
       name: {fa: 'شستشوی منبع آب', en: 'Water tank cleaning'},
       iconKey: 'storage-tank',
       synonyms: `
-        نظافت مخزن آب، لایروبی تانکر
+        نظافت مخزن آب، لایروبی تانکر، لجن و رسوب منبع
         cistern cleaning, reservoir washing`,
     },
     laundry: {

@@ -30,15 +30,16 @@ export const COMPUTERS: GroupDefinition = {
       name: {fa: 'نصب ویندوز و نرم‌افزار', en: 'Windows and software installation'},
       iconKey: 'microsoft-windows',
       synonyms: `
-        تعویض ویندوز، نصب برنامه، درایور، آفیس، لینوکس
-        reinstall Windows, operating system, drivers, Linux`,
+        تعویض ویندوز، نصب برنامه، درایور، آفیس، لینوکس، اتوکد، نصب فتوشاپ و بازی، آپدیت، مک
+        reinstall Windows, operating system, drivers, Linux, AutoCAD, Microsoft Office, macOS
+        install apps, format PC`,
     },
     'virus-removal': {
       name: {fa: 'ویروس‌کشی', en: 'Virus removal'},
       iconKey: 'shield-bug',
       synonyms: `
-        آنتی‌ویروس، کامپیوتر ویروسی، باج‌افزار
-        malware, antivirus, ransomware`,
+        آنتی‌ویروس، کامپیوتر ویروسی، باج‌افزار، هک شدن، تبلیغات مزاحم
+        malware, antivirus, ransomware, hacked, pop-ups`,
     },
     'data-recovery': {
       name: {fa: 'بازیابی اطلاعات', en: 'Data recovery'},
@@ -61,8 +62,8 @@ export const COMPUTERS: GroupDefinition = {
       name: {fa: 'نصب و پشتیبانی شبکه', en: 'Network installation'},
       iconKey: 'lan',
       synonyms: `
-        کابل‌کشی شبکه، سرور، میکروتیک
-        LAN, ethernet cabling, server`,
+        کابل‌کشی شبکه، سرور، میکروتیک، سوکت شبکه، رک، اکسس‌پوینت
+        LAN, ethernet cabling, server, access point`,
     },
     'phone-repair': {
       name: {fa: 'تعمیر موبایل', en: 'Mobile phone repair'},
@@ -84,8 +85,9 @@ export const COMPUTERS: GroupDefinition = {
       name: {fa: 'خدمات نرم‌افزاری گوشی', en: 'Phone software setup'},
       iconKey: 'cellphone-arrow-down',
       synonyms: `
-        اپل آیدی، فلش گوشی، انتقال اطلاعات گوشی، اندروید
-        Apple ID, Android update, transfer contacts`,
+        اپل آیدی، فلش گوشی، انتقال اطلاعات گوشی، اندروید، رمز گوشی، نصب برنامه گوشی
+        واتساپ و تلگرام، جیمیل
+        Apple ID, Android update, transfer contacts, WhatsApp, Gmail, phone password`,
     },
     'tablet-repair': {
       name: {fa: 'تعمیر تبلت', en: 'Tablet repair'},
@@ -98,8 +100,8 @@ export const COMPUTERS: GroupDefinition = {
       name: {fa: 'تعمیر پرینتر و شارژ کارتریج', en: 'Printer repair'},
       iconKey: 'printer',
       synonyms: `
-        چاپگر، دستگاه کپی، اسکنر، تونر، گیر کردن کاغذ
-        toner refill, copier, scanner, paper jam`,
+        چاپگر، دستگاه کپی، اسکنر، تونر، گیر کردن کاغذ، جوهر، اچ‌پی و کانن، اپسون، پرینت
+        toner refill, copier, scanner, paper jam, ink cartridge, Canon, Epson`,
     },
     'console-repair': {
       name: {fa: 'تعمیر کنسول بازی', en: 'Game console repair'},

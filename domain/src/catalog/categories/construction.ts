@@ -19,7 +19,7 @@ export const CONSTRUCTION: GroupDefinition = {
       name: {fa: 'بازسازی حمام و آشپزخانه', en: 'Bathroom and kitchen renovation'},
       iconKey: 'bathtub-outline',
       synonyms: `
-        بازسازی سرویس بهداشتی، بازسازی دستشویی
+        بازسازی سرویس بهداشتی، بازسازی دستشویی، بازسازی حمام و دستشویی
         bathroom remodel, kitchen remodel`,
     },
     masonry: {
@@ -65,15 +65,15 @@ export const CONSTRUCTION: GroupDefinition = {
       name: {fa: 'سیمان‌کاری و بتن‌ریزی', en: 'Cement and concrete work'},
       iconKey: 'bucket-outline',
       synonyms: `
-        سیمان‌کار، کف‌سازی، شیب‌بندی، آرماتوربندی
-        screed, rendering, pour concrete`,
+        سیمان‌کار، کف‌سازی، شیب‌بندی، آرماتوربندی، سیمان سفید، سیمان دیوار و کف، پلاستر، ملات
+        screed, rendering, pour concrete, mortar, concrete slab`,
     },
     stonework: {
       name: {fa: 'سنگ‌کاری', en: 'Stonework'},
       iconKey: 'cube-outline',
       synonyms: `
-        سنگ‌کار، نصب سنگ پله، سنگ‌فرش، سنگ اسلب، سنگ آنتیک
-        stone laying, paving, marble, granite`,
+        سنگ‌کار، نصب سنگ پله، سنگ‌فرش، سنگ اسلب، سنگ آنتیک، سنگ کف و دیوار، گرانیت، مرمر، تراورتن
+        stone laying, paving, marble, granite, travertine, stone steps`,
     },
     'isogam-roofing': {
       name: {fa: 'ایزوگام و قیرگونی', en: 'Isogam roofing'},
@@ -87,7 +87,8 @@ export const CONSTRUCTION: GroupDefinition = {
       name: {fa: 'آب‌بندی و عایق رطوبتی', en: 'Waterproofing'},
       iconKey: 'water-off',
       synonyms: `
-        عایق نانو، آب‌بندی کف حمام، آب‌بندی استخر، رفع نم بدون تخریب
+        عایق نانو، آب‌بندی کف حمام، آب‌بندی استخر، رفع نم بدون تخریب، آب‌بندی سرویس و بالکن
+        عایق کف دستشویی
         damp proofing, seal bathroom floor, nano coating`,
     },
     insulation: {
@@ -151,8 +152,8 @@ export const CONSTRUCTION: GroupDefinition = {
       name: {fa: 'کارگر ساختمانی', en: 'Construction labourer'},
       iconKey: 'account-hard-hat',
       synonyms: `
-        کارگر ساده، کارگر روزمزد، حمل مصالح
-        day laborer, manual worker`,
+        کارگر ساده، کارگر روزمزد، حمل مصالح، بیل و کلنگ، کیسه گچ و سیمان
+        day laborer, manual worker, digging`,
     },
     'building-design': {
       name: {fa: 'نقشه‌کشی و کارشناسی ساختمان', en: 'Building plans and surveys'},

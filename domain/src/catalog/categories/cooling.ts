@@ -13,8 +13,8 @@ export const COOLING: GroupDefinition = {
       iconKey: 'fan',
       synonyms: `
         راه‌اندازی کولر برای تابستان، شستشوی کولر آبی، بوی کولر، روغن‌کاری کولر، کولر آبی
-        راه انداختن کولر، آماده کردن کولر
-        swamp cooler, water cooler maintenance, summer start-up, desert cooler`,
+        راه انداختن کولر، آماده کردن کولر، سرویس کولر، سرویس فصلی و بهاره، شروع فصل گرما
+        swamp cooler, water cooler maintenance, summer start-up, desert cooler, cooler service`,
     },
     'evaporative-cooler-repair': {
       name: {fa: 'تعمیر کولر آبی', en: 'Evaporative cooler repair'},
@@ -30,7 +30,7 @@ export const COOLING: GroupDefinition = {
       name: {fa: 'نصب کولر آبی', en: 'Evaporative cooler installation'},
       iconKey: 'fan-plus',
       synonyms: `
-        جابه‌جایی کولر آبی، پایه کولر
+        جابه‌جایی کولر آبی، پایه کولر، کولر جدید، بردن کولر به پشت‌بام
         swamp cooler installation, cooler stand`,
     },
     'cooler-pad-replacement': {
@@ -58,7 +58,7 @@ export const COOLING: GroupDefinition = {
       name: {fa: 'کانال‌سازی کولر', en: 'Air duct installation'},
       iconKey: 'air-purifier',
       synonyms: `
-        کانال‌کشی، دریچه کولر، برزنت کولر، کانال‌ساز
+        کانال‌کشی، دریچه کولر، برزنت کولر، کانال‌ساز، کانال کولر
         ductwork, air vent, grille`,
     },
     'duct-cleaning': {
@@ -90,14 +90,14 @@ export const COOLING: GroupDefinition = {
       name: {fa: 'نصب کولر گازی', en: 'Split cooler installation'},
       iconKey: 'air-conditioner',
       synonyms: `
-        نصب اسپلیت، جابه‌جایی اسپیلت، لوله‌کشی مسی
-        AC installation, air conditioner installation, copper piping`,
+        نصب اسپلیت، جابه‌جایی اسپیلت، لوله‌کشی مسی، باز کردن و جمع کردن اسپلیت
+        AC installation, air conditioner installation, copper piping, move split unit, relocate AC`,
     },
     'ac-gas-refill': {
       name: {fa: 'شارژ گاز کولر', en: 'AC gas refill'},
       iconKey: 'gas-cylinder',
       synonyms: `
-        شارژ گاز اسپلیت، نشتی گاز کولر گازی، مبرد
+        شارژ گاز اسپلیت، نشتی گاز کولر گازی، مبرد، گاز اسپلیت خالی، تزریق گاز
         refrigerant recharge, air conditioner regas, freon`,
     },
     'ducted-split-service': {

@@ -21,8 +21,8 @@ export const DECORATION: GroupDefinition = {
       name: {fa: 'پتینه و میکروسمنت', en: 'Decorative wall finishes'},
       iconKey: 'palette',
       synonyms: `
-        بلکا، کنیتکس، ورق طلا، نقاشی دیواری، مولتی‌کالر
-        patina, microcement, mural, textured paint`,
+        بلکا، کنیتکس، ورق طلا، نقاشی دیواری، مولتی‌کالر، رنگ دکوراتیو، تکسچر، استاکو
+        patina, microcement, mural, textured paint, feature wall, stucco`,
     },
     'metal-painting': {
       name: {fa: 'رنگ در و نرده فلزی', en: 'Metal painting'},
@@ -70,7 +70,7 @@ export const DECORATION: GroupDefinition = {
       name: {fa: 'کناف و سقف کاذب', en: 'Drywall and false ceilings'},
       iconKey: 'view-dashboard',
       synonyms: `
-        کناف‌کار، سقف کشسان، تایل سقف، آسمان مجازی
+        کناف‌کار، سقف کشسان، تایل سقف، آسمان مجازی، باکس نور، رابیتس، سقف پی‌وی‌سی حمام
         Knauf, plasterboard, suspended ceiling, gypsum board`,
     },
     'wall-panels': {
@@ -98,7 +98,7 @@ export const DECORATION: GroupDefinition = {
       name: {fa: 'نصب و تعمیر پرده زبرا و کرکره‌ای', en: 'Window blind service'},
       iconKey: 'blinds',
       synonyms: `
-        پرده شید، پرده برقی، لوردراپه، زنجیر پرده
+        پرده شید، پرده برقی، لوردراپه، زنجیر پرده، نخ پرده، پرده کرکره
         zebra blinds, roller shade, venetian`,
     },
     'wall-mounting': {

@@ -21,8 +21,8 @@ export const DOORS_WINDOWS: GroupDefinition = {
       name: {fa: 'نصب و تعویض قفل', en: 'Lock installation'},
       iconKey: 'lock',
       synonyms: `
-        مغزی قفل، توپی در، سیلندر، دستگیره در، شب‌بند
-        change locks, door handle, cylinder, deadbolt`,
+        مغزی قفل، توپی در، سیلندر، دستگیره در، شب‌بند، قفل در خراب، زبانه، قفل کتابی و آویز
+        change locks, door handle, cylinder, deadbolt, padlock, door latch, door knob`,
     },
     'smart-lock-installation': {
       name: {fa: 'نصب قفل دیجیتال', en: 'Smart lock installation'},
@@ -35,8 +35,8 @@ export const DOORS_WINDOWS: GroupDefinition = {
       name: {fa: 'نصب و تعمیر در ضدسرقت', en: 'Security door service'},
       iconKey: 'door-closed-lock',
       synonyms: `
-        درب ضد سرقت، رگلاژ در ورودی
-        anti-theft door, front door`,
+        درب ضد سرقت، رگلاژ در ورودی، قفل و روکوب ضدسرقت، در ورودی آپارتمان
+        anti-theft door, front door, steel door`,
     },
     'double-glazing': {
       name: {fa: 'نصب پنجره دوجداره', en: 'Double glazing'},
@@ -120,8 +120,8 @@ export const DOORS_WINDOWS: GroupDefinition = {
       name: {fa: 'نصب برچسب شیشه', en: 'Window film'},
       iconKey: 'blur',
       synonyms: `
-        شیشه‌مات‌کن، برچسب رفلکس
-        frosted film, privacy film`,
+        شیشه‌مات‌کن، برچسب رفلکس، مات کردن شیشه، دودی کردن پنجره، سندبلاست شیشه
+        frosted film, privacy film, tinting`,
     },
     'door-closer': {
       name: {fa: 'نصب آرام‌بند', en: 'Door closer installation'},

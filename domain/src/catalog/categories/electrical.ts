@@ -32,8 +32,8 @@ export const ELECTRICAL: GroupDefinition = {
       name: {fa: 'سیم‌کشی ساختمان', en: 'Building wiring'},
       iconKey: 'cable-data',
       synonyms: `
-        سیم‌کش، برق‌کشی، کابل‌کشی، تعویض سیم فرسوده، داکت‌کشی
-        rewiring, house wiring, electric cabling`,
+        سیم‌کش، برق‌کشی، کابل‌کشی، تعویض سیم فرسوده، داکت‌کشی، سیم‌کشی روکار و توکار، سیم برق
+        rewiring, house wiring, electric cabling, rewire, old wires`,
     },
     'socket-installation': {
       name: {fa: 'نصب کلید و پریز', en: 'Switch and socket installation'},
@@ -47,15 +47,15 @@ export const ELECTRICAL: GroupDefinition = {
       name: {fa: 'جعبه فیوز و تابلو برق', en: 'Fuse box and panel service'},
       iconKey: 'fuse',
       synonyms: `
-        تعویض فیوز مینیاتوری، کنتور برق، محافظ جان
-        circuit breaker, electrical panel, blown fuse, electricity meter`,
+        تعویض فیوز مینیاتوری، کنتور برق، محافظ جان، جعبه مینیاتوری، سوختن فیوز
+        circuit breaker, electrical panel, blown fuse, electricity meter, consumer unit, RCD`,
     },
     'concealed-lighting': {
       name: {fa: 'نورپردازی و نور مخفی', en: 'Concealed and decorative lighting'},
       iconKey: 'led-strip-variant',
       synonyms: `
-        لاین نوری، ریسه، نورپردازی نما، نور زیر کابینت
-        LED strip, cove lighting, facade lighting`,
+        لاین نوری، ریسه، نورپردازی نما، نور زیر کابینت، نوار ال‌ای‌دی، نئون
+        LED strip, cove lighting, facade lighting, mood lighting`,
     },
     'chandelier-repair': {
       name: {fa: 'تعمیر و آبکاری لوستر', en: 'Chandelier restoration'},
@@ -119,7 +119,7 @@ export const ELECTRICAL: GroupDefinition = {
       name: {fa: 'برق اضطراری و ژنراتور', en: 'Backup power and generators'},
       iconKey: 'generator-portable',
       synonyms: `
-        موتور برق، یو‌پی‌اس، اینورتر، دیزل
+        موتور برق، یو‌پی‌اس، اینورتر، دیزل، باتری پشتیبان، برق هنگام خاموشی
         UPS battery, inverter, emergency power`,
     },
     'voltage-protection': {
@@ -154,8 +154,8 @@ export const ELECTRICAL: GroupDefinition = {
       name: {fa: 'هوشمندسازی خانه', en: 'Smart home setup'},
       iconKey: 'home-automation',
       synonyms: `
-        خانه هوشمند، کلید لمسی هوشمند
-        home automation, smart switch, BMS`,
+        خانه هوشمند، کلید لمسی هوشمند، کنترل چراغ با موبایل، دستیار صوتی
+        home automation, smart switch, BMS, control lights by app, Alexa, smart thermostat`,
     },
   },
 };

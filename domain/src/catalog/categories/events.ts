@@ -33,15 +33,15 @@ export const EVENTS: GroupDefinition = {
       name: {fa: 'کیک و شیرینی خانگی', en: 'Cakes and pastries'},
       iconKey: 'cake-variant',
       synonyms: `
-        سفارش کیک تولد، قناد
-        birthday cake, baker`,
+        سفارش کیک تولد، قناد، کاپ‌کیک، کوکی
+        birthday cake, baker, cupcakes, cookies`,
     },
     'party-decoration': {
       name: {fa: 'بادکنک‌آرایی و تزئین جشن', en: 'Party decoration'},
       iconKey: 'balloon',
       synonyms: `
-        تم تولد، دیزاین تولد، تزیین تولد
-        balloons, birthday decoration`,
+        تم تولد، دیزاین تولد، تزیین تولد، میز یلدا، جشن تعیین جنسیت، سیسمونی
+        balloons, birthday decoration, baby shower`,
     },
     floristry: {
       name: {fa: 'گل‌آرایی', en: 'Floristry'},

@@ -27,20 +27,21 @@ export const GARDENING: GroupDefinition = {
       iconKey: 'axe',
       synonyms: `
         بریدن درخت خشک، درآوردن ریشه، اره کردن درخت، درخت افتاده، کنده درخت، کاج و چنار
+        انداختن درخت، ریشه‌کنی
         cut down tree, felling, stump, dead tree, fallen tree`,
     },
     planting: {
       name: {fa: 'گل‌کاری و کاشت نهال', en: 'Flower and tree planting'},
       iconKey: 'flower',
       synonyms: `
-        کاشتن گل، کاشت درخت، بنفشه، سبزی‌کاری
-        plant flowers, sapling, flower bed`,
+        کاشتن گل، کاشت درخت، بنفشه، سبزی‌کاری، بوته و پیچک، گل فصلی، رز و یاس، بذر
+        plant flowers, sapling, flower bed, shrubs, roses, seeds, vegetables`,
     },
     'lawn-care': {
       name: {fa: 'کاشت و نگهداری چمن', en: 'Lawn care'},
       iconKey: 'grass',
       synonyms: `
-        چمن‌زنی، چمن‌کاری، کوتاه کردن چمن
+        چمن‌زنی، چمن‌کاری، کوتاه کردن چمن، زردی چمن، چمن رول
         mow lawn, grass cutting, sod`,
     },
     'artificial-grass': {
@@ -48,14 +49,14 @@ export const GARDENING: GroupDefinition = {
       iconKey: 'texture-box',
       synonyms: `
         فنس چمنی، چمن تراس
-        fake grass, synthetic turf`,
+        fake grass, synthetic turf, astroturf`,
     },
     landscaping: {
       name: {fa: 'طراحی فضای سبز و محوطه‌سازی', en: 'Landscaping'},
       iconKey: 'pine-tree',
       synonyms: `
-        طراحی حیاط، طراحی باغ ویلا، آبنما
-        garden design, fountain, landscape`,
+        طراحی حیاط، طراحی باغ ویلا، آبنما، باغچه‌سازی، برکه
+        garden design, fountain, landscape, patio, pond`,
     },
     irrigation: {
       name: {fa: 'آبیاری قطره‌ای و خودکار', en: 'Irrigation systems'},

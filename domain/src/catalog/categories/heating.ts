@@ -52,7 +52,7 @@ export const HEATING: GroupDefinition = {
       name: {fa: 'سرویس و رسوب‌زدایی پکیج', en: 'Combi boiler service and descaling'},
       iconKey: 'wrench-clock',
       synonyms: `
-        سرویس سالانه پکیج، اسیدشویی پکیج، جرم‌گیری مبدل پکیج
+        سرویس سالانه پکیج، اسیدشویی پکیج، جرم‌گیری مبدل پکیج، سرویس پکیج، رسوب پکیج
         annual boiler maintenance, heat exchanger`,
     },
     'combi-boiler-installation': {
@@ -66,7 +66,7 @@ export const HEATING: GroupDefinition = {
       name: {fa: 'نصب رادیاتور و شوفاژ', en: 'Radiator installation'},
       iconKey: 'radiator',
       synonyms: `
-        لوله‌کشی شوفاژ، اضافه کردن پره، حوله‌خشک‌کن
+        لوله‌کشی شوفاژ، اضافه کردن پره، حوله‌خشک‌کن، رادیاتور پنلی، جابه‌جایی شوفاژ
         towel rail, add radiator`,
     },
     'radiator-repair': {
@@ -81,7 +81,7 @@ export const HEATING: GroupDefinition = {
       name: {fa: 'سرویس موتورخانه', en: 'Boiler room service'},
       iconKey: 'gauge',
       synonyms: `
-        دیگ، مشعل، پمپ سیرکوله، منبع انبساط، شوفاژ مرکزی
+        دیگ، مشعل، پمپ سیرکوله، منبع انبساط، شوفاژ مرکزی، منبع دوجداره و کویلی، آب گرم ساختمان
         plant room, burner, circulation pump, furnace`,
     },
     'gas-heater-repair': {
@@ -96,7 +96,7 @@ export const HEATING: GroupDefinition = {
       name: {fa: 'نصب بخاری', en: 'Gas heater installation'},
       iconKey: 'gas-burner',
       synonyms: `
-        شلنگ بخاری، وصل کردن بخاری گازی
+        شلنگ بخاری، وصل کردن بخاری گازی، جمع کردن بخاری
         connect heater`,
     },
     'electric-heater-repair': {
@@ -117,8 +117,8 @@ export const HEATING: GroupDefinition = {
       name: {fa: 'نصب و بازدید دودکش', en: 'Chimney and flue service'},
       iconKey: 'smoke',
       synonyms: `
-        گرفتگی دودکش، کلاهک، لوله بخاری، مونوکسید کربن
-        chimney sweep, blocked flue, carbon monoxide`,
+        گرفتگی دودکش، کلاهک، لوله بخاری، مونوکسید کربن، مکش دودکش، پس زدن دود
+        chimney sweep, blocked flue, carbon monoxide, flue pipe`,
     },
     'underfloor-heating': {
       name: {fa: 'گرمایش از کف', en: 'Underfloor heating'},

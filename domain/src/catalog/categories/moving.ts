@@ -27,7 +27,7 @@ export const MOVING: GroupDefinition = {
       name: {fa: 'وانت‌بار', en: 'Pickup truck hire'},
       iconKey: 'car-pickup',
       synonyms: `
-        وانت تلفنی، نیسان بار، حمل بار سبک
+        وانت تلفنی، نیسان بار، حمل بار سبک، وانت، حمل مبل با وانت
         man with a van, small load`,
     },
     'moving-labor': {
@@ -35,28 +35,28 @@ export const MOVING: GroupDefinition = {
       iconKey: 'human-dolly',
       synonyms: `
         کارگر اسباب‌کشی، باربر، تخلیه و بارگیری، جابه‌جایی وسایل، بالا بردن بار
-        porter, loading, unloading, carry furniture`,
+        porter, loading, unloading, carry furniture, load a truck`,
     },
     packing: {
       name: {fa: 'بسته‌بندی اثاثیه', en: 'Packing'},
       iconKey: 'package-variant-closed',
       synonyms: `
-        بسته‌بندی وسایل، کارتن اسباب‌کشی، چیدن وسایل
-        boxes, unpacking, packers`,
+        بسته‌بندی وسایل، کارتن اسباب‌کشی، چیدن وسایل، سلفون و ضربه‌گیر، جمع کردن ظروف
+        boxes, unpacking, packers, bubble wrap, wrap and box belongings`,
     },
     'heavy-item-moving': {
       name: {fa: 'حمل وسایل سنگین', en: 'Heavy item moving'},
       iconKey: 'dolly',
       synonyms: `
         حمل یخچال ساید، حمل پیانو، حمل گاوصندوق، جابه‌جایی تردمیل، جابه‌جایی یخچال و لباسشویی
-        piano moving, move a safe, move a fridge`,
+        piano moving, move a safe, move a fridge, carry a piano`,
     },
     'intercity-moving': {
       name: {fa: 'باربری بین‌شهری', en: 'Intercity moving'},
       iconKey: 'truck-fast',
       synonyms: `
         حمل بار به شهرستان، اسباب‌کشی به شهر دیگر، بار به اصفهان، مشهد، شیراز، تبریز، رشت، اهواز
-        قم
+        قم، اثاثیه به شهرستان و استان دیگر
         long distance moving, freight, another city, Isfahan, Mashhad, Shiraz, Tabriz`,
     },
     'debris-removal': {
@@ -77,7 +77,7 @@ export const MOVING: GroupDefinition = {
       name: {fa: 'جرثقیل و بالابر اثاثیه', en: 'Crane and hoist hire'},
       iconKey: 'crane',
       synonyms: `
-        اجاره جرثقیل، بالا کشیدن بار از پنجره
+        اجاره جرثقیل، بالا کشیدن بار از پنجره، بالابر برای حمل مبل
         furniture hoist`,
     },
     courier: {

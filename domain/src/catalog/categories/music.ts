@@ -117,8 +117,8 @@ export const MUSIC: GroupDefinition = {
       name: {fa: 'آموزش آواز', en: 'Singing lessons'},
       iconKey: 'microphone-variant',
       synonyms: `
-        خوانندگی، صداسازی، آواز سنتی و پاپ
-        vocal coach, voice lessons`,
+        خوانندگی، صداسازی، آواز سنتی و پاپ، آواز خواندن، تحریر
+        vocal coach, voice lessons, sing`,
     },
     'music-theory-lessons': {
       name: {fa: 'سلفژ و تئوری موسیقی', en: 'Music theory and solfège'},
@@ -138,8 +138,9 @@ export const MUSIC: GroupDefinition = {
       name: {fa: 'کوک و تعمیر ساز', en: 'Instrument tuning and repair'},
       iconKey: 'tune-vertical',
       synonyms: `
-        کوک پیانو، کوک سنتور، تعمیر گیتار، تعویض سیم ساز
-        piano tuner, guitar repair, restring`,
+        کوک پیانو، کوک سنتور، تعمیر گیتار، تعویض سیم ساز، پارگی سیم تار و سه‌تار، تعمیر ویولن
+        پوست دف و تنبک
+        piano tuner, guitar repair, restring, violin repair`,
     },
   },
 };

@@ -33,7 +33,7 @@ export const PEST_CONTROL: GroupDefinition = {
       name: {fa: 'دفع موش', en: 'Rodent control'},
       iconKey: 'rodent',
       synonyms: `
-        طعمه‌گذاری، تله موش، موش‌کشی
+        طعمه‌گذاری، تله موش، موش‌کشی، فضله موش
         mice, mouse, rats`,
     },
     'termite-control': {

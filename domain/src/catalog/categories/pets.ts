@@ -13,14 +13,15 @@ export const PETS: GroupDefinition = {
       iconKey: 'medical-bag',
       synonyms: `
         واکسن سگ و گربه، دامپزشکی، گربه یا سگ مریض، دکتر حیوانات، واکسن هاری، عقیم‌سازی
-        طوطی و پرنده مریض، خرگوش
-        veterinarian, pet vaccination, sick cat or dog, rabies, neutering, parrot`,
+        طوطی و پرنده مریض، خرگوش، سگ یا گربه غذا نمی‌خورد، استفراغ و اسهال حیوان
+        veterinarian, pet vaccination, sick cat or dog, rabies, neutering, parrot, dog not eating
+        cat vomiting`,
     },
     'pet-grooming': {
       name: {fa: 'آرایش و شستشوی حیوانات', en: 'Pet grooming'},
       iconKey: 'dog',
       synonyms: `
-        اصلاح موی سگ و گربه، گرومینگ
+        اصلاح موی سگ و گربه، گرومینگ، ناخن گربه و سگ
         dog grooming, cat haircut, dog wash`,
     },
     'pet-sitting': {
@@ -34,8 +35,8 @@ export const PETS: GroupDefinition = {
       name: {fa: 'تربیت سگ', en: 'Dog training'},
       iconKey: 'dog-service',
       synonyms: `
-        مربی سگ، آموزش توله
-        puppy trainer, obedience`,
+        مربی سگ، آموزش توله، پارس کردن، گاز گرفتن سگ
+        puppy trainer, obedience, barking`,
     },
     'aquarium-service': {
       name: {fa: 'ساخت و سرویس آکواریوم', en: 'Aquarium service'},

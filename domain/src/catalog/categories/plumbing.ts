@@ -13,6 +13,7 @@ export const PLUMBING: GroupDefinition = {
       iconKey: 'faucet',
       synonyms: `
         تعویض شیر آب، نصب شیر ظرفشویی، نصب شیر توکار، شیر اهرمی، قهرمان، شودر
+        تعویض شیر حمام و دستشویی، شیر جدید، شیر چشمی
         tap installation, replace tap, new mixer tap`,
     },
     'faucet-repair': {
@@ -72,8 +73,8 @@ export const PLUMBING: GroupDefinition = {
       name: {fa: 'لوله‌کشی فاضلاب', en: 'Sewer piping'},
       iconKey: 'pipe-disconnected',
       synonyms: `
-        پلیکا، پوش‌فیت، اتصال به اگو، فاضلاب شهری
-        waste pipe, sewage connection, drainage`,
+        پلیکا، پوش‌فیت، اتصال به اگو، فاضلاب شهری، لوله فاضلاب، تعویض لوله چدنی
+        waste pipe, sewage connection, drainage, sewer line`,
     },
     'gas-piping': {
       name: {fa: 'لوله‌کشی گاز', en: 'Gas piping'},
@@ -87,8 +88,9 @@ export const PLUMBING: GroupDefinition = {
       name: {fa: 'نصب توالت فرنگی و ایرانی', en: 'Toilet installation'},
       iconKey: 'toilet',
       synonyms: `
-        تبدیل توالت ایرانی به فرنگی، تعویض کاسه توالت، سنگ توالت، وال‌هنگ، بیده
-        squat toilet, wall-hung toilet, bidet, replace toilet`,
+        تبدیل توالت ایرانی به فرنگی، تعویض کاسه توالت، سنگ توالت، وال‌هنگ، بیده، توالت فرنگی جدید
+        کاسه توالت شکسته
+        squat toilet, wall-hung toilet, bidet, replace toilet, western toilet`,
     },
     'toilet-repair': {
       name: {fa: 'تعمیر توالت فرنگی', en: 'Toilet repair'},
@@ -117,8 +119,8 @@ export const PLUMBING: GroupDefinition = {
       name: {fa: 'نصب دوش و کابین دوش', en: 'Shower installation'},
       iconKey: 'shower-head',
       synonyms: `
-        علم دوش، دوش حمام، سردوش، زیردوشی، دور دوشی
-        shower head, shower cabin, shower enclosure`,
+        علم دوش، دوش حمام، سردوش، زیردوشی، دور دوشی، دوش یونیورست، شلنگ دوش، پارتیشن حمام
+        shower head, shower cabin, shower enclosure, shower screen, shower hose, shower tray`,
     },
     'bathtub-service': {
       name: {fa: 'نصب و تعمیر وان و جکوزی', en: 'Bathtub and jacuzzi service'},
@@ -160,8 +162,8 @@ export const PLUMBING: GroupDefinition = {
       name: {fa: 'حفر و ترمیم چاه', en: 'Well digging'},
       iconKey: 'shovel',
       synonyms: `
-        مقنی، چاه‌کن، ریزش چاه، طوقه‌چینی، کندن چاه
-        dig a well, soakaway, well collapse`,
+        مقنی، چاه‌کن، ریزش چاه، طوقه‌چینی، کندن چاه، نشست چاه، چاه جذبی، کول‌گذاری، پیدا کردن چاه
+        dig a well, soakaway, well collapse, sinkhole`,
     },
     'sewer-odor-removal': {
       name: {fa: 'رفع بوی فاضلاب', en: 'Sewer odour removal'},

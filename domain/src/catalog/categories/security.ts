@@ -19,8 +19,8 @@ export const SECURITY: GroupDefinition = {
       name: {fa: 'تعمیر دوربین مداربسته', en: 'CCTV repair'},
       iconKey: 'cctv-off',
       synonyms: `
-        قطعی تصویر دوربین، دی‌وی‌آر، دوربین ضبط نمی‌کند
-        DVR, camera not recording`,
+        قطعی تصویر دوربین، دی‌وی‌آر، دوربین ضبط نمی‌کند، دید در شب، هارد دوربین، تصویر تار دوربین
+        DVR, camera not recording, night vision`,
     },
     'burglar-alarm': {
       name: {fa: 'نصب و تعمیر دزدگیر اماکن', en: 'Burglar alarm service'},
@@ -33,8 +33,8 @@ export const SECURITY: GroupDefinition = {
       name: {fa: 'سیستم اعلام حریق', en: 'Fire alarm systems'},
       iconKey: 'smoke-detector',
       synonyms: `
-        دتکتور دود، حسگر گاز، هشدار آتش‌سوزی
-        smoke detector, gas detector`,
+        دتکتور دود، حسگر گاز، هشدار آتش‌سوزی، سنسور دود، آژیر حریق
+        smoke detector, gas detector, smoke alarm`,
     },
     'fire-extinguisher-service': {
       name: {fa: 'شارژ کپسول آتش‌نشانی', en: 'Fire extinguisher service'},

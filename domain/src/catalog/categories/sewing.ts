@@ -21,8 +21,8 @@ export const SEWING: GroupDefinition = {
       name: {fa: 'خیاطی زنانه', en: 'Dressmaking'},
       iconKey: 'hanger',
       synonyms: `
-        دوخت مانتو، لباس مجلسی، مزون، لباس عروس، چادر
-        dressmaker, evening dress, manteau`,
+        دوخت مانتو، لباس مجلسی، مزون، لباس عروس، چادر، دوخت شومیز و دامن، دوخت لباس
+        dressmaker, evening dress, manteau, blouse, skirt, gown`,
     },
     'mens-tailoring': {
       name: {fa: 'خیاطی مردانه', en: "Men's tailoring"},
@@ -63,8 +63,8 @@ export const SEWING: GroupDefinition = {
       name: {fa: 'تعمیر کیف و کفش', en: 'Shoe and bag repair'},
       iconKey: 'shoe-formal',
       synonyms: `
-        کفاش، کفاشی، تعمیر چمدان، پاشنه
-        cobbler, suitcase, heel`,
+        کفاش، کفاشی، تعمیر چمدان، پاشنه، کتانی، زیره کفش، واکس کفش، چکمه
+        cobbler, suitcase, heel, sneakers, boots, sole`,
     },
   },
 };

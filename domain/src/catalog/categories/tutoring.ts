@@ -20,15 +20,15 @@ export const TUTORING: GroupDefinition = {
       name: {fa: 'تدریس ریاضی', en: 'Maths tutoring'},
       iconKey: 'calculator-variant',
       synonyms: `
-        ریاضیات، حسابان، هندسه، جبر، ریاضی دبیرستان
-        math, mathematics, algebra, calculus, geometry`,
+        ریاضیات، حسابان، هندسه، جبر، ریاضی دبیرستان، مثلثات، انتگرال و مشتق، احتمال، گسسته
+        math, mathematics, algebra, calculus, geometry, trigonometry, fractions, probability`,
     },
     'physics-tutoring': {
       name: {fa: 'تدریس فیزیک', en: 'Physics tutoring'},
       iconKey: 'atom',
       synonyms: `
-        فیزیک دبیرستان، فیزیک کنکور
-        high school physics`,
+        فیزیک دبیرستان، فیزیک کنکور، الکتریسیته، حرکت‌شناسی
+        high school physics, kinematics`,
     },
     'chemistry-tutoring': {
       name: {fa: 'تدریس شیمی', en: 'Chemistry tutoring'},
@@ -41,15 +41,15 @@ export const TUTORING: GroupDefinition = {
       name: {fa: 'تدریس زیست و علوم', en: 'Biology and science tutoring'},
       iconKey: 'dna',
       synonyms: `
-        زیست‌شناسی، علوم تجربی
-        life science`,
+        زیست‌شناسی، علوم تجربی، ژنتیک، زمین‌شناسی
+        life science, genetics, anatomy`,
     },
     'persian-tutoring': {
       name: {fa: 'تدریس ادبیات فارسی', en: 'Persian language and literature'},
       iconKey: 'book-open-page-variant',
       synonyms: `
-        زبان فارسی، انشا و نگارش، عروض
-        Farsi lessons, Persian tutor`,
+        زبان فارسی، انشا و نگارش، عروض، شعر، آرایه ادبی، دستور زبان
+        Farsi lessons, Persian tutor, poetry`,
     },
     'arabic-tutoring': {
       name: {fa: 'تدریس عربی', en: 'Arabic tutoring'},
@@ -62,8 +62,8 @@ export const TUTORING: GroupDefinition = {
       name: {fa: 'تدریس علوم انسانی', en: 'Humanities tutoring'},
       iconKey: 'earth',
       synonyms: `
-        تاریخ، جغرافیا، فلسفه و منطق، اقتصاد
-        history, geography, philosophy, economics`,
+        تاریخ، جغرافیا، فلسفه و منطق، اقتصاد، جامعه‌شناسی، روان‌شناسی، مطالعات اجتماعی، دینی، حقوق
+        history, geography, philosophy, economics, sociology, psychology, social studies, law`,
     },
     'english-tutoring': {
       name: {fa: 'آموزش زبان انگلیسی', en: 'English lessons'},
@@ -125,29 +125,30 @@ export const TUTORING: GroupDefinition = {
       name: {fa: 'تدریس دروس دانشگاهی', en: 'University course tutoring'},
       iconKey: 'sigma',
       synonyms: `
-        آمار، معادلات دیفرانسیل، استاتیک، دروس مهندسی
-        statistics, engineering, college`,
+        آمار، معادلات دیفرانسیل، استاتیک، دروس مهندسی، ترمودینامیک، مقاومت مصالح، ریاضی عمومی
+        متلب، کنکور ارشد
+        statistics, engineering, college, thermodynamics, MATLAB`,
     },
     'accounting-tutoring': {
       name: {fa: 'آموزش حسابداری', en: 'Accounting lessons'},
       iconKey: 'finance',
       synonyms: `
-        نرم‌افزار هلو، سپیدار
-        bookkeeping`,
+        نرم‌افزار هلو، سپیدار، مالیات، دفترداری
+        bookkeeping, tax`,
     },
     'programming-tutoring': {
       name: {fa: 'آموزش برنامه‌نویسی', en: 'Programming lessons'},
       iconKey: 'code-braces',
       synonyms: `
-        پایتون، کدنویسی، طراحی سایت، اسکرچ، رباتیک
-        coding, Python, JavaScript`,
+        پایتون، کدنویسی، طراحی سایت، اسکرچ، رباتیک، جاوا، جاوااسکریپت، هوش مصنوعی، وردپرس
+        coding, Python, JavaScript, Java, web development, SQL`,
     },
     'computer-tutoring': {
       name: {fa: 'آموزش کامپیوتر', en: 'Computer lessons'},
       iconKey: 'monitor-account',
       synonyms: `
-        اکسل، ورد، فتوشاپ، آموزش کار با گوشی
-        ICDL, Excel, Photoshop`,
+        اکسل، ورد، فتوشاپ، آموزش کار با گوشی، پاورپوینت، تایپ، آموزش اتوکد
+        ICDL, Excel, Photoshop, PowerPoint, typing`,
     },
     'quran-tutoring': {
       name: {fa: 'آموزش قرآن', en: 'Quran lessons'},
@@ -160,8 +161,8 @@ export const TUTORING: GroupDefinition = {
       name: {fa: 'آموزش نقاشی و طراحی', en: 'Drawing and painting lessons'},
       iconKey: 'draw',
       synonyms: `
-        نقاشی کودک، سیاه‌قلم، آبرنگ
-        art teacher, sketching, watercolour`,
+        نقاشی کودک، سیاه‌قلم، آبرنگ، رنگ روغن روی بوم، طراحی چهره، مدادرنگی
+        art teacher, sketching, watercolour, oil painting class`,
     },
     'calligraphy-lessons': {
       name: {fa: 'آموزش خوشنویسی', en: 'Calligraphy lessons'},

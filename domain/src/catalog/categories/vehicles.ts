@@ -44,8 +44,8 @@ export const VEHICLES: GroupDefinition = {
       name: {fa: 'پنچرگیری و تعویض لاستیک', en: 'Tyre service'},
       iconKey: 'tire',
       synonyms: `
-        آپاراتی سیار، لاستیک ماشین پنچر، تایر، زاپاس
-        flat tire, puncture, wheel`,
+        آپاراتی سیار، لاستیک ماشین پنچر، تایر، زاپاس، بالانس چرخ، باد لاستیک، رینگ
+        flat tire, puncture, wheel, spare wheel`,
     },
     'oil-change': {
       name: {fa: 'تعویض روغن در محل', en: 'Oil change'},
@@ -58,22 +58,22 @@ export const VEHICLES: GroupDefinition = {
       name: {fa: 'تعمیر ترمز و جلوبندی', en: 'Brake and suspension repair'},
       iconKey: 'car-brake-alert',
       synonyms: `
-        تعویض لنت، کمک‌فنر، دیسک ترمز
-        brake pads, shock absorber`,
+        تعویض لنت، کمک‌فنر، دیسک ترمز، فرمان، سیبک، طبق
+        brake pads, shock absorber, steering`,
     },
     'car-wash': {
       name: {fa: 'کارواش در محل', en: 'Mobile car wash'},
       iconKey: 'car-wash',
       synonyms: `
-        شستشوی ماشین، کارواش سیار، روشویی خودرو
+        شستشوی ماشین، کارواش سیار، روشویی خودرو، ماشین کثیف
         car cleaning`,
     },
     'car-detailing': {
       name: {fa: 'صفرشویی و پولیش خودرو', en: 'Car detailing'},
       iconKey: 'car-seat',
       synonyms: `
-        توشویی، سرامیک خودرو، واکس بدنه، شستشوی صندلی ماشین
-        car polish, ceramic coating, valeting`,
+        توشویی، سرامیک خودرو، واکس بدنه، شستشوی صندلی ماشین، تودوزی، موتورشویی، لکه صندلی ماشین
+        car polish, ceramic coating, valeting, car interior, car seats`,
     },
     'dent-repair': {
       name: {fa: 'صافکاری و نقاشی خودرو', en: 'Dent and paint repair'},
@@ -100,8 +100,8 @@ export const VEHICLES: GroupDefinition = {
       name: {fa: 'نصب دزدگیر و ضبط خودرو', en: 'Car alarm and stereo installation'},
       iconKey: 'car-connected',
       synonyms: `
-        دزدگیر ماشین، ردیاب، ضبط و باند ماشین، دوربین دنده عقب
-        car audio, GPS tracker, dashcam`,
+        دزدگیر ماشین، ردیاب، ضبط و باند ماشین، دوربین دنده عقب، مانیتور ماشین، سنسور پارک
+        car audio, GPS tracker, dashcam, parking sensor`,
     },
     'car-ac-service': {
       name: {fa: 'تعمیر کولر و بخاری خودرو', en: 'Car AC service'},
@@ -121,15 +121,15 @@ export const VEHICLES: GroupDefinition = {
       name: {fa: 'تعمیر موتورسیکلت', en: 'Motorcycle repair'},
       iconKey: 'motorbike',
       synonyms: `
-        موتورساز، تعمیر موتور، هوندا
-        motorbike, scooter`,
+        موتورساز، تعمیر موتور، هوندا، هندل، کاربراتور، زنجیر موتور، وسپا
+        motorbike, scooter, Vespa, Honda`,
     },
     'bicycle-repair': {
       name: {fa: 'تعمیر دوچرخه', en: 'Bicycle repair'},
       iconKey: 'bike',
       synonyms: `
-        دوچرخه‌ساز، پنچری دوچرخه، اسکوتر برقی
-        bike, e-scooter`,
+        دوچرخه‌ساز، پنچری دوچرخه، اسکوتر برقی، زنجیر و دنده دوچرخه
+        bike, e-scooter, bike chain, gears`,
     },
   },
 };

@@ -10,16 +10,22 @@ function parseWordList(wordList: string): string[] {
 }
 
 const STOP_WORDS = new Set(LEXICONS.flatMap(lexicon => parseWordList(lexicon.stopWords)));
-const GENERIC_TERMS = new Set(LEXICONS.flatMap(lexicon => parseWordList(lexicon.genericWords)));
 const SUFFIXES = new Set(LEXICONS.flatMap(lexicon => parseWordList(lexicon.suffixes)));
 
-export const REPAIR_TERM_BY_SYMPTOM = new Map(
-  LEXICONS.flatMap(({symptomWords, repairWord}) =>
-    parseWordList(symptomWords).map(symptom => [symptom, repairWord]),
-  ),
+const GENERIC_TERMS = new Set(
+  LEXICONS.flatMap(lexicon => [
+    lexicon.genericWords,
+    ...Object.values(lexicon.symptomsByAction),
+  ]).flatMap(parseWordList),
 );
 
-export const TERM_BY_EQUIVALENT_WORD = new Map(
+const IMPLIED_TERMS = new Map(
+  LEXICONS.flatMap(lexicon =>
+    Object.entries({...lexicon.symptomsByAction, ...lexicon.detailsBySubject}),
+  ).flatMap(([impliedTerm, wordList]) => parseWordList(wordList).map(term => [term, impliedTerm])),
+);
+
+const TERM_BY_EQUIVALENT_WORD = new Map(
   LEXICONS.flatMap(lexicon => lexicon.equivalentWords.map(parseWordList)).flatMap(words =>
     words.map(word => [word, words[0]]),
   ),
@@ -30,8 +36,13 @@ export function getTerm(word: string): string {
   return TERM_BY_EQUIVALENT_WORD.get(word) ?? word;
 }
 
+/** Returns the action or subject that `term` implies: "repair" for "broken". */
+export function getImpliedTerm(term: string): string | undefined {
+  return IMPLIED_TERMS.get(term);
+}
+
 export function getTermWeight(term: string): number {
-  return GENERIC_TERMS.has(term) || REPAIR_TERM_BY_SYMPTOM.has(term) ? GENERIC_TERM_WEIGHT : 1;
+  return GENERIC_TERMS.has(term) ? GENERIC_TERM_WEIGHT : 1;
 }
 
 export function isStopWord(word: string): boolean {
@@ -56,5 +67,5 @@ export function listSpellings(word: string): string[] {
 
 /** The words that the lexicons define, whether or not a category uses them. */
 export function listLexiconWords(): string[] {
-  return [...GENERIC_TERMS, ...REPAIR_TERM_BY_SYMPTOM.keys(), ...TERM_BY_EQUIVALENT_WORD.keys()];
+  return [...GENERIC_TERMS, ...IMPLIED_TERMS.keys(), ...TERM_BY_EQUIVALENT_WORD.keys()];
 }

@@ -4,9 +4,10 @@ export interface Lexicon {
   stopWords: string;
   /** Words that fit many jobs, and so weigh less than the object of the job. */
   genericWords: string;
-  /** Generic words that describe a fault, and so also match `repairWord`. */
-  symptomWords: string;
-  repairWord: string;
+  /** Generic words that describe a state, keyed by the action that the state calls for. */
+  symptomsByAction: Record<string, string>;
+  /** Brands, models and parts, keyed by the subject that they imply. */
+  detailsBySubject: Record<string, string>;
   /** Lists of interchangeable words. The first word of a list is the term for all of them. */
   equivalentWords: string[];
   /** Inflectional endings, and those that name the person who does a job. */
