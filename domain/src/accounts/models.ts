@@ -19,6 +19,17 @@ export interface UserPreferences {
   unreadSupportCount: number;
 }
 
+export const DEFAULT_USER_PREFERENCES: UserPreferences = {
+  displayName: null,
+  cityId: null,
+  language: 'fa',
+  isProviderMode: false,
+  areNotificationsEnabled: true,
+  pushToken: null,
+  savedProviderIds: [],
+  unreadSupportCount: 0,
+};
+
 export interface User extends UserPreferences {
   id: string;
   phone: string;

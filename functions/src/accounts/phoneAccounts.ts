@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {User} from '@havali/domain';
+import {DEFAULT_USER_PREFERENCES, type User} from '@havali/domain';
 import type {DocumentReference} from 'firebase-admin/firestore';
 import {getCollection} from '../core/collections';
 import {computeKeyedHash, type Context} from '../core/context';
@@ -22,14 +22,9 @@ export function getPhoneAccountReference(
 
 function buildUser(context: Context, registration: Registration): User {
   return {
+    ...DEFAULT_USER_PREFERENCES,
     ...registration,
     id: randomUUID(),
-    cityId: null,
-    isProviderMode: false,
-    areNotificationsEnabled: true,
-    pushToken: null,
-    savedProviderIds: [],
-    unreadSupportCount: 0,
     providerId: null,
     createdAt: context.clock.now(),
   };

@@ -1,6 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {
   DAY_MS,
+  DEFAULT_USER_PREFERENCES,
   HOUR_MS,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_TTL_MS,
@@ -88,7 +89,7 @@ export const requestCode = definePublicCallable(
     let issuedCode = findRecentCode(state, context.clock.now());
     if (!issuedCode) {
       await consumeCodeLimits(context, phone, ipAddress);
-      issuedCode = await issueCode(context, phone, language ?? 'fa');
+      issuedCode = await issueCode(context, phone, language ?? DEFAULT_USER_PREFERENCES.language);
     }
     const elapsedMs = context.clock.now() - issuedCode.issuedAt;
     return {
