@@ -7,6 +7,7 @@ import {DEV_FIREBASE_OPTIONS, DEV_MEDIA_BASE_URL, connectEmulators} from '../con
 import {createFakeDeviceServices} from '../fakes/fakeDeviceServices';
 import {DevPanel} from './panel/DevPanel';
 import {PhoneFrame} from './PhoneFrame';
+import {exposePreviewControls} from './previewControls';
 import {createPreviewDevice} from './previewDevice';
 
 const firebase = createFirebaseClients({
@@ -21,6 +22,7 @@ const services = createServices({
   device: createFakeDeviceServices(device),
   mediaBaseUrl: DEV_MEDIA_BASE_URL,
 });
+exposePreviewControls(device, firebase);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <>

@@ -2,14 +2,7 @@ import {SECOND_MS} from '@havali/domain';
 import {createFakeDevice, type FakeDevice} from '../fakes/fakeDeviceState';
 import {fireDueAlarms} from '../fakes/fakeNotifier';
 
-export const DEVICE_STORAGE_KEY = 'fakeDevice';
-
-declare global {
-  interface Window {
-    /** Lets browser tests control and inspect the stand-in phone. */
-    fakeDevice: FakeDevice;
-  }
-}
+const DEVICE_STORAGE_KEY = 'fakeDevice';
 
 /** A stand-in phone that keeps its state across reloads and follows the browser's connectivity. */
 export function createPreviewDevice(): FakeDevice {
@@ -18,6 +11,5 @@ export function createPreviewDevice(): FakeDevice {
   window.addEventListener('online', () => device.setState({isOnline: true}));
   window.addEventListener('offline', () => device.setState({isOnline: false}));
   setInterval(() => fireDueAlarms(device, Date.now()), SECOND_MS);
-  window.fakeDevice = device;
   return device;
 }

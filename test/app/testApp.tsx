@@ -24,6 +24,8 @@ async function resetStoreMemory() {
 }
 
 beforeEach(async () => {
+  // Real listeners update the app at any time, so React must not expect act() around every update.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await createAsyncStorage('state').clear();
   await createAsyncStorage('cache').clear();
   await resetStoreMemory();
@@ -53,16 +55,22 @@ export function createTestApp(
     await screen.findAllByRole('button');
   }
 
+  async function signInUser(userId: string) {
+    const token = await backend.createCustomToken(userId);
+    await act(() => signInWithCustomToken(firebase.auth, token));
+    await waitFor(() => expect(useSessionStore.getState().user?.id).toBe(userId));
+  }
+
   return {
     backend,
     device,
     services,
     launchApp,
+    signInUser,
 
     async launchSignedIn(userId: string) {
-      await signInWithCustomToken(firebase.auth, await backend.createCustomToken(userId));
       await launchApp();
-      await waitFor(() => expect(useSessionStore.getState().user).not.toBeNull());
+      await signInUser(userId);
     },
 
     /** Kills the app and launches it again with what it had stored. */

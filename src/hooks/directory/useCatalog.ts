@@ -3,8 +3,10 @@ import {
   CATEGORIES,
   CITIES,
   HOUR_MS,
+  createCategoryIndex,
   mergeCatalogItems,
   type Category,
+  type CategoryIndex,
   type City,
   type Published,
 } from '@havali/domain';
@@ -23,17 +25,21 @@ export interface Catalog {
   groups: Category[];
   citiesById: Map<string, City>;
   activeCities: City[];
+  /** Builds the index on first use, which keeps that cost out of the launch. */
+  getSearchIndex: () => CategoryIndex;
 }
 
 function createCatalog(updates: CatalogUpdates): Catalog {
   const categories = mergeCatalogItems(CATEGORIES, updates.categories);
   const cities = mergeCatalogItems(CITIES, updates.cities);
+  let searchIndex: CategoryIndex | undefined;
   return {
     categories,
     categoriesById: new Map(categories.map(category => [category.id, category])),
     groups: categories.filter(category => category.parentId === null),
     citiesById: new Map(cities.map(city => [city.id, city])),
     activeCities: cities.filter(city => city.active),
+    getSearchIndex: () => (searchIndex ??= createCategoryIndex(categories)),
   };
 }
 

@@ -1,20 +1,25 @@
 import {
-  createCategoryIndex,
   createNameIndex,
   searchCategories,
   searchNames,
   type Category,
   type NameEntry,
 } from '@havali/domain';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useCatalog} from './useCatalog';
 
 const MAX_PROVIDER_RESULT_COUNT = 20;
 
 export function useCategorySearch(query: string): Category[] {
-  const {categories} = useCatalog();
-  const index = useMemo(() => createCategoryIndex(categories), [categories]);
-  return useMemo(() => searchCategories(index, query), [index, query]);
+  const {getSearchIndex} = useCatalog();
+  // Builds the index after the screen's first frame and before the first keystroke.
+  useEffect(() => {
+    getSearchIndex();
+  }, [getSearchIndex]);
+  return useMemo(
+    () => (query === '' ? [] : searchCategories(getSearchIndex(), query)),
+    [getSearchIndex, query],
+  );
 }
 
 /** Among equal matches, the higher rating comes first. */

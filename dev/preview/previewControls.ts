@@ -1,0 +1,30 @@
+import {signInWithCustomToken} from 'firebase/auth';
+import type {FirebaseClients} from '../../src/services/firebaseClients';
+import {useSessionStore} from '../../src/store/sessionStore';
+import {updateSettings} from '../../src/store/settingsStore';
+import type {FakeDevice} from '../fakes/fakeDeviceState';
+
+interface PreviewControls {
+  device: FakeDevice;
+  sessionStore: typeof useSessionStore;
+  updateSettings: typeof updateSettings;
+  signInWithToken(token: string): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    previewControls: PreviewControls;
+  }
+}
+
+/** Lets browser tests arrange a starting state and inspect the stand-in phone. */
+export function exposePreviewControls(device: FakeDevice, firebase: FirebaseClients): void {
+  window.previewControls = {
+    device,
+    sessionStore: useSessionStore,
+    updateSettings,
+    async signInWithToken(token) {
+      await signInWithCustomToken(firebase.auth, token);
+    },
+  };
+}

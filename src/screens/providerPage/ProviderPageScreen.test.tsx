@@ -1,0 +1,179 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {PROVIDER_ID, createAppWithProvider, openProviderPage} from '../../../test/app/directory';
+import {pressControl} from '../../../test/app/testApp';
+import {createReviewFixture} from '../../../test/support/fixtures';
+import {useContactStore} from '../../store/contactStore';
+
+async function launchOnPage({provider = {}, device = {}, reviews = [], captions = []} = {}) {
+  const app = await createAppWithProvider(provider, device);
+  await app.backend.insertDocuments(
+    'reviews',
+    reviews.map(review => createReviewFixture({providerId: PROVIDER_ID, ...review})),
+  );
+  await app.backend.insertDocuments(
+    'portfolio',
+    captions.map((caption, order) => ({
+      id: `item-${order}`,
+      providerId: PROVIDER_ID,
+      imageKey: 'portfolio/key',
+      caption,
+      order,
+    })),
+  );
+  await app.launchApp();
+  await openProviderPage(app);
+  return app;
+}
+
+describe('calling', () => {
+  it('dials the number of the provider', async () => {
+    const app = await launchOnPage();
+
+    await pressControl('Call');
+
+    expect(app.device.getState().dialedNumbers).toEqual(['09123456789']);
+  });
+
+  it('copies the number without direction marks on a device with no dialer', async () => {
+    const app = await launchOnPage({device: {hasDialer: false}});
+
+    await pressControl('Call');
+    await pressControl('Copy number');
+
+    expect(app.device.getState().clipboardText).toBe('09123456789');
+  });
+
+  it('offers Call from the tapped card when the page cannot load', async () => {
+    const app = await createAppWithProvider();
+    await app.launchApp();
+    await pressControl('Plumbing');
+    await screen.findByText('Reza Ahmadi');
+    await app.updateDevice({isOnline: false});
+
+    await pressControl('Reza Ahmadi');
+
+    expect(await screen.findByRole('button', {name: 'Call'})).toBeOnTheScreen();
+  });
+
+  it('assigns a call made as a guest to the account after sign-in', async () => {
+    const app = await launchOnPage();
+    await app.backend.insertUser({id: 'customer-1'});
+    await pressControl('Call');
+    await waitFor(() => expect(useContactStore.getState().unclaimedEventIds).toHaveLength(1));
+
+    await app.signInUser('customer-1');
+
+    await waitFor(async () =>
+      expect(await app.backend.readCollection('contactEvents')).toMatchObject([
+        {customerId: 'customer-1'},
+      ]),
+    );
+  });
+});
+
+describe('content', () => {
+  it.each([
+    ['Approved', 'Confirmed'],
+    ['Pending', 'Not checked yet'],
+  ])('labels a license with status %s as "%s"', async (status, expectedLabel) => {
+    await launchOnPage({provider: {licenses: [{id: 'license-1', title: 'Trade license', status}]}});
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('shows "New" instead of a rating when there are no reviews', async () => {
+    await launchOnPage();
+
+    expect(screen.getByText('New')).toBeOnTheScreen();
+  });
+
+  it('shows that a provider is away', async () => {
+    await launchOnPage({provider: {isAway: true}});
+
+    expect(screen.getByText('Away for now')).toBeOnTheScreen();
+  });
+
+  it('pages through the gallery with captions', async () => {
+    await launchOnPage({captions: ['Kitchen faucet', 'Bathroom pipes']});
+
+    await pressControl('Kitchen faucet');
+    await pressControl('Next photo');
+
+    expect(screen.getByText('Bathroom pipes')).toBeOnTheScreen();
+  });
+
+  it('explains the verified badge', async () => {
+    await launchOnPage();
+
+    await pressControl('Identity verified');
+
+    expect(await screen.findByText('Pay no deposit to a stranger')).toBeOnTheScreen();
+  });
+
+  it('shares the name, skill, number and link', async () => {
+    const app = await launchOnPage();
+
+    await pressControl('Share');
+
+    expect(app.device.getState().sharedTexts).toEqual([
+      'Reza Ahmadi\nFaucet installation\n09123456789\nSee their reviews on Havali:\nhavali://provider/provider-1',
+    ]);
+  });
+
+  it('opens a visited page offline after a restart', async () => {
+    const app = await launchOnPage();
+    await app.restartApp({isOnline: false});
+
+    await openProviderPage(app);
+
+    expect(screen.getByText(/^I have installed faucets/)).toBeOnTheScreen();
+  });
+});
+
+describe('reviews', () => {
+  it.each([
+    [{authorId: null, authorName: null}, 'Former user'],
+    [{hasDoneFollowUp: true}, 'Job done through Havali'],
+    [{isEdited: true}, /\(edited\)$/],
+    [{reply: 'Thank you'}, 'Thank you'],
+  ])('marks a review with %j', async (review, expectedText) => {
+    await launchOnPage({reviews: [review]});
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    await launchOnPage({
+      reviews: Array.from({length: 11}, (_, index) => ({
+        text: `Review ${index + 1}`,
+        createdAt: 1000 - index,
+      })),
+    });
+
+    fireEvent(await screen.findByText('Review 1'), 'endReached');
+
+    expect(await screen.findByText('Review 11')).toBeOnTheScreen();
+  });
+});
+
+describe('a provider that is not Verified', () => {
+  it('is reported as unlisted to a guest who launches the app by a link', async () => {
+    const app = await createAppWithProvider(
+      {status: 'Suspended'},
+      {pendingLinkUrl: 'havali://provider/provider-1'},
+    );
+
+    await app.launchApp();
+
+    expect(await screen.findByText('No longer listed')).toBeOnTheScreen();
+  });
+
+  it('sees "Under review" on their own page', async () => {
+    const app = await createAppWithProvider({status: 'PendingVerification'});
+    await app.launchSignedIn(app.provider.userId);
+
+    await openProviderPage(app);
+
+    expect(screen.getByText(/^Under review/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,45 @@
+import {screen} from '@testing-library/react-native';
+import {createAppWithProvider} from '../../../test/app/directory';
+import {createTestApp, pressControl} from '../../../test/app/testApp';
+
+async function launchAndCrash() {
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const app = await createAppWithProvider();
+  app.services.mediaStore.urlFor = () => {
+    throw new Error('Render failure');
+  };
+  await app.launchApp();
+  await pressControl('Plumbing');
+  await screen.findByText('Something went wrong');
+  return app;
+}
+
+it('explains a malformed link', async () => {
+  await createTestApp({pendingLinkUrl: 'havali://provider/'}).launchApp();
+
+  expect(await screen.findByText('This link does not work')).toBeOnTheScreen();
+});
+
+it('opens the dashboard from a link in customer mode', async () => {
+  const app = await createAppWithProvider();
+  await app.launchSignedIn(app.provider.userId);
+
+  await app.updateDevice({pendingLinkUrl: 'havali://dashboard'});
+
+  expect(await screen.findByRole('tab', {name: 'Dashboard', selected: true})).toBeOnTheScreen();
+});
+
+it('reports a render error', async () => {
+  const app = await launchAndCrash();
+
+  expect(app.device.getState().reportedErrors).toEqual(['Error: Render failure']);
+});
+
+it('restarts at Home after a render error', async () => {
+  await launchAndCrash();
+
+  await pressControl('Restart');
+
+  expect(await screen.findByText('What needs doing?')).toBeOnTheScreen();
+});

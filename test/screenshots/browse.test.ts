@@ -1,0 +1,88 @@
+import {createProviderLink} from '@havali/domain';
+import {expect, test} from '@playwright/test';
+import {TEST_LOGINS, getTestProviderId} from '../../dev/testLogins';
+import {getVisibleText, launchApp, openLink, pressControl, updateDevice} from '../browser/app';
+import {captureScreen} from './captureScreen';
+
+test('city picker', async ({page}) => {
+  await launchApp(page, {settings: {cityId: null}});
+  await captureScreen(page, 'city-picker');
+});
+
+test('home', async ({page}) => {
+  await launchApp(page);
+  await captureScreen(page, 'home');
+  await pressControl(page, 'All categories');
+  await pressControl(page, /^Plumbing/);
+  await captureScreen(page, 'all-categories');
+});
+
+test('saved and recently called', async ({page}) => {
+  await launchApp(page);
+  await pressControl(page, 'My specialists');
+  await captureScreen(page, 'saved-empty');
+  await openLink(page, createProviderLink(getTestProviderId(TEST_LOGINS.provider)));
+  await pressControl(page, 'Save specialist');
+  await pressControl(page, 'Call');
+  await pressControl(page, 'Back');
+  await captureScreen(page, 'saved');
+  await pressControl(page, 'Back');
+  await getVisibleText(page, 'Saved').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-with-providers');
+});
+
+test('search', async ({page}) => {
+  await launchApp(page);
+  await pressControl(page, 'Search');
+  await captureScreen(page, 'search-suggestions');
+  await page.getByRole('textbox').fill('اب گرمکن');
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await captureScreen(page, 'search-categories');
+  await page.getByRole('textbox').fill('احمدی');
+  await captureScreen(page, 'search-providers');
+  await page.getByRole('textbox').fill('zzzz');
+  await captureScreen(page, 'search-no-match');
+});
+
+test('provider list', async ({page}) => {
+  await launchApp(page);
+  await pressControl(page, 'Heating');
+  await expect(page.getByTestId('provider-name').first()).toBeVisible();
+  await captureScreen(page, 'list');
+  await updateDevice(page, {isOnline: false});
+  await captureScreen(page, 'list-offline');
+});
+
+for (const [name, control] of [
+  ['sort', /^Sort by/],
+  ['service', 'Service'],
+  ['district', 'District'],
+] as const) {
+  test(`${name} sheet`, async ({page}) => {
+    await launchApp(page);
+    await pressControl(page, 'Heating');
+    await pressControl(page, control);
+    await captureScreen(page, `list-${name}-sheet`);
+  });
+}
+
+test('empty list', async ({page}) => {
+  await launchApp(page, {settings: {cityId: 'karaj'}, device: {locationPermission: 'denied'}});
+  await pressControl(page, 'Electrical');
+  await expect(getVisibleText(page, 'No specialists here yet')).toBeVisible();
+  await captureScreen(page, 'list-empty');
+});
+
+test('loading and failed list', async ({page}) => {
+  await launchApp(page);
+  await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
+  await pressControl(page, 'Heating');
+  await captureScreen(page, 'list-loading');
+  await expect(getVisibleText(page, 'This did not load')).toBeVisible();
+  await captureScreen(page, 'list-error');
+});
+
+test('invalid link', async ({page}) => {
+  await launchApp(page, {device: {pendingLinkUrl: 'havali://provider/'}});
+  await captureScreen(page, 'invalid-link');
+});
