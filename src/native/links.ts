@@ -1,17 +1,10 @@
 import {Linking} from 'react-native';
 import type {LinkService} from '../services/device';
+import {createLinkDispatcher} from './linkDispatcher';
 
 export function createLinkService(): LinkService {
-  // getInitialURL returns the same link for the life of the process.
-  let hasReadInitialUrl = false;
-  return {
-    onOpen(listener) {
-      if (!hasReadInitialUrl) {
-        hasReadInitialUrl = true;
-        Linking.getInitialURL().then(url => url && listener(url));
-      }
-      const subscription = Linking.addEventListener('url', ({url}) => listener(url));
-      return () => subscription.remove();
-    },
-  };
+  const {dispatchLink, addListener} = createLinkDispatcher();
+  Linking.addEventListener('url', ({url}) => dispatchLink(url));
+  Linking.getInitialURL().then(url => url && dispatchLink(url));
+  return {onOpen: addListener};
 }

@@ -2,7 +2,7 @@ import notifee from '@notifee/react-native';
 import {createNotifier} from './notifier';
 
 jest.mock('react-native-permissions', () => ({}));
-jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => jest.requireActual('../../test/native/notifeeMock'));
 
 it('escapes HTML in the title and body of a notification', async () => {
   const text = {title: '<b>Tap</b>', body: 'A & B\n10:00'};

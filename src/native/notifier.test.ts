@@ -3,7 +3,7 @@ import {checkNotifications, requestNotifications} from 'react-native-permissions
 import {createNotifier} from './notifier';
 
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
-jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => jest.requireActual('../../test/native/notifeeMock'));
 
 const {DISABLED, ENABLED} = AndroidNotificationSetting;
 const NOTIFICATION = {id: 'reminder-1', title: 'یادآوری', body: 'A & B <1>', url: 'havali://jobs'};

@@ -17,8 +17,8 @@ import {
 } from 'react-native-permissions';
 import type {PermissionStatus} from '../services/device';
 import type {Alarm, AlarmRestriction, LocalNotification, Notifier} from '../services/notifier';
+import {createLinkDispatcher} from './linkDispatcher';
 import {convertPermissionStatus} from './permissions';
-import {createPressDispatcher} from './pressDispatcher';
 
 const CHANNEL_ID = 'updates';
 
@@ -130,12 +130,19 @@ function openRestrictionSettings(restriction: AlarmRestriction): Promise<void> {
 
 /** Call once while the entry point loads: a background event runs without rendering the app. */
 export function createNotifier(): Notifier {
-  const pressDispatcher = createPressDispatcher();
+  const {dispatchLink, addListener} = createLinkDispatcher();
+  // The press that launches the app arrives both as an event and as the initial notification.
+  const handledPressIds = new Set<string>();
 
   function handlePress(notification: Notification | undefined): void {
-    if (notification) {
-      const {id, at, url} = readAlarm(notification);
-      pressDispatcher.dispatchPress(`${id}@${at}`, url);
+    if (!notification) {
+      return;
+    }
+    const {id, at, url} = readAlarm(notification);
+    const pressId = `${id}@${at}`;
+    if (!handledPressIds.has(pressId)) {
+      handledPressIds.add(pressId);
+      dispatchLink(url);
     }
   }
 
@@ -158,7 +165,7 @@ export function createNotifier(): Notifier {
     clearAll: () => notifee.cancelAllNotifications(),
     onPress(listener) {
       notifee.getInitialNotification().then(initial => handlePress(initial?.notification));
-      return pressDispatcher.addListener(listener);
+      return addListener(listener);
     },
     listAlarmRestrictions,
     openRestrictionSettings,

@@ -6,7 +6,7 @@ import {DAY_MS, MINUTE_MS} from '@havali/domain';
  */
 export const PICKER_OPTIONS = {mode: 'time', timeZoneName: 'UTC'} as const;
 
-// Any day serves except 1970-01-01, whose midnight is the timestamp 0 that native code reads as unset.
+// Any day serves except 1970-01-01, whose midnight is the timestamp 0 that iOS reads as unset.
 const REFERENCE_DAY_START = Date.UTC(2000, 0, 1);
 
 export function convertToPickerDate(minuteOfDay: number): Date {

@@ -1,0 +1,21 @@
+// The entry point of debug builds: the phone's own services, and the backend of `npm run dev`.
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {getReactNativePersistence} from 'firebase/auth';
+import {AppRegistry} from 'react-native';
+import {name as appName} from '../app.json';
+import {App} from '../src/App';
+import {createDeviceServices} from '../src/native/createDeviceServices';
+import {createServices} from '../src/services/createServices';
+import {createFirebaseClients} from '../src/services/firebaseClients';
+import {connectEmulators, DEV_FIREBASE_OPTIONS, DEV_MEDIA_BASE_URL} from './connectEmulators';
+import {DEV_SERVER_URL} from './ports';
+
+const device = createDeviceServices({bugsnagApiKey: '', reachabilityUrl: DEV_SERVER_URL});
+const firebase = createFirebaseClients({
+  firebaseOptions: DEV_FIREBASE_OPTIONS,
+  persistence: getReactNativePersistence(createAsyncStorage('auth')),
+});
+connectEmulators(firebase);
+const services = createServices({device, firebase, mediaBaseUrl: DEV_MEDIA_BASE_URL});
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -1,0 +1,20 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {getReactNativePersistence} from 'firebase/auth';
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import releaseConfigJson from './release.config.json';
+import {App} from './src/App';
+import {createDeviceServices} from './src/native/createDeviceServices';
+import {parseReleaseConfig} from './src/native/releaseConfig';
+import {createServices} from './src/services/createServices';
+import {createFirebaseClients} from './src/services/firebaseClients';
+
+const config = parseReleaseConfig(releaseConfigJson);
+const device = createDeviceServices(config);
+const firebase = createFirebaseClients({
+  firebaseOptions: config.firebase,
+  persistence: getReactNativePersistence(createAsyncStorage('auth')),
+});
+const services = createServices({device, firebase, mediaBaseUrl: config.mediaBaseUrl});
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -1,0 +1,31 @@
+import {Platform} from 'react-native';
+import type {DeviceServices} from '../services/device';
+import {AndroidTimePicker} from './AndroidTimePicker';
+import {calendar} from './calendar';
+import {createCrashReporter} from './crashReporter';
+import {dialer} from './dialer';
+import {imagePicker} from './imagePicker';
+import {IosTimePicker} from './IosTimePicker';
+import {createLinkService} from './links';
+import {createLocationService} from './location';
+import {createNetworkMonitor} from './network';
+import {createNotifier} from './notifier';
+import type {ReleaseConfig} from './releaseConfig';
+import {system} from './system';
+
+export function createDeviceServices(
+  config: Pick<ReleaseConfig, 'bugsnagApiKey' | 'reachabilityUrl'>,
+): DeviceServices {
+  return {
+    calendar,
+    crashReporter: createCrashReporter(config.bugsnagApiKey),
+    dialer,
+    imagePicker,
+    links: createLinkService(),
+    location: createLocationService(),
+    network: createNetworkMonitor(config.reachabilityUrl),
+    notifier: createNotifier(),
+    system,
+    TimePicker: Platform.OS === 'ios' ? IosTimePicker : AndroidTimePicker,
+  };
+}
