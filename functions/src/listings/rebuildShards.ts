@@ -11,7 +11,7 @@ import {
 
 const MAX_BATCH_PROVIDER_COUNT = 500;
 // Keeps a commit of full shards below Firestore's 10 MiB request limit.
-const MAX_BATCH_SHARD_COUNT = 20;
+const MAX_BATCH_SHARD_COUNT = 30;
 
 /** Names each shard that the repair writes: by id, or by index key while it is still unknown. */
 function getAffectedShardKeys({indexKeys, shardIds}: StaleProvider): string[] {
@@ -24,20 +24,20 @@ function createBatches(staleProviders: StaleProvider[]): StaleProvider[][] {
     getAffectedShardKeys(first).join().localeCompare(getAffectedShardKeys(second).join()),
   );
   const batches: StaleProvider[][] = [];
-  const shardKeys = new Set<string>();
+  let shardKeys = new Set<string>();
   for (const provider of sortedProviders) {
     const batch = batches.at(-1);
+    getAffectedShardKeys(provider).forEach(key => shardKeys.add(key));
     if (
       batch &&
       batch.length < MAX_BATCH_PROVIDER_COUNT &&
-      shardKeys.size < MAX_BATCH_SHARD_COUNT
+      shardKeys.size <= MAX_BATCH_SHARD_COUNT
     ) {
       batch.push(provider);
     } else {
       batches.push([provider]);
-      shardKeys.clear();
+      shardKeys = new Set(getAffectedShardKeys(provider));
     }
-    getAffectedShardKeys(provider).forEach(key => shardKeys.add(key));
   }
   return batches;
 }
