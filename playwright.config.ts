@@ -19,7 +19,10 @@ export default defineConfig({
     // Times must be Tehran's whatever the phone's zone.
     timezoneId: 'America/Los_Angeles',
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium')},
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: ['--disable-gpu'],
+    },
   },
   webServer: process.env.PREVIEW_URL
     ? undefined

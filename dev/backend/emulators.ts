@@ -8,8 +8,9 @@ import {createFunctionsBuildOptions} from '../../scripts/functionsBundle';
 import {DEV_PROJECT_ID, PORTS} from '../ports';
 import {registerChildProcess} from './shutdown';
 
+// Inside functions/, so that the bundle resolves that workspace's dependencies.
 const FUNCTIONS_DIRECTORY = firebaseConfig.functions.source;
-const LOG_PATH = 'dev/build/emulators.log';
+const LOG_PATH = 'emulators.log';
 
 /** Bundles the dev entry point now and after every source change; the emulator reloads it. */
 export async function watchDevFunctions(): Promise<void> {
@@ -50,7 +51,9 @@ export function startEmulators(): Promise<void> {
   return new Promise((resolve, reject) => {
     emulators.once('exit', () => reject(new Error(`The emulators stopped; see ${LOG_PATH}.`)));
     createInterface(emulators.stdout).on('line', line => {
-      if (line.includes('All emulators ready')) {
+      if (line.includes('Failed to load function definition')) {
+        reject(new Error(`The functions did not load; see ${LOG_PATH}.`));
+      } else if (line.includes('All emulators ready')) {
         resolve();
       }
     });

@@ -42,6 +42,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADIUS.full,
   },
   surface: {backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.cardBorder},
-  tinted: {width: SIZE.control, height: SIZE.control, backgroundColor: colors.primaryTint},
+  tinted: {backgroundColor: colors.primaryTint},
   filled: {width: SIZE.control, height: SIZE.control, backgroundColor: colors.primary},
 }));

@@ -19,5 +19,5 @@ export function Row({wrap, style, ...props}: LayoutProps & {wrap?: boolean}): Re
 const styles = StyleSheet.create({
   fill: {flex: 1},
   row: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
-  wrap: {flexWrap: 'wrap'},
+  wrap: {flexWrap: 'wrap', alignContent: 'center'},
 });

@@ -71,6 +71,8 @@ function PresentedSheet({title, isFullHeight, onClose, children}: SheetProps): R
       // After an unmount this fires late, and must not close a sheet that was opened again.
       onDismiss={() => modalRef.current && onClose()}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       animationConfigs={ANIMATION_CONFIG}
       topInset={top + SPACE.xl}
       enableDynamicSizing={!isFullHeight}

@@ -37,7 +37,7 @@ export const ProviderCard = memo(function ProviderCard({
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => openProviderPage(entry)} style={styles.summary}>
-        <Avatar name={entry.displayName} photoKey={entry.photoKey} size={64} />
+        <Avatar name={entry.displayName} photoKey={entry.photoKey} size={60} />
         <Column fill style={styles.details}>
           <VerifiedName name={entry.displayName} variant="heading" />
           {showsSkills && (
