@@ -52,6 +52,11 @@ body {
   text-align: left !important;
 }
 
+/* A phone takes an empty field's direction from its placeholder. */
+.phone [style*='text-align: right']:placeholder-shown {
+  direction: rtl;
+}
+
 .phone * {
   scrollbar-width: none;
 }

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: {minHeight: SIZE.touchTarget},
-  fill: {flex: 1},
+  fill: {flex: 1, alignSelf: 'stretch'},
 });

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import {
   FONTS,
+  MAX_FONT_SCALES,
   TYPOGRAPHY,
   useTheme,
   type ColorName,
@@ -19,8 +20,6 @@ export interface TextProps extends NativeTextProps {
 // Under an RTL layout, React Native swaps "left" and "right" for Text (but not for TextInput).
 const TEXT_ALIGNMENTS = {start: 'left', center: 'center', end: 'right'} as const;
 
-export const MAX_FONT_SCALE = 2;
-
 export function Text({
   variant = 'body',
   weight,
@@ -32,7 +31,7 @@ export function Text({
   const {colors} = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         TYPOGRAPHY[variant],

@@ -1,10 +1,19 @@
 import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {TextInput, type StyleProp, type TextInputProps, type ViewStyle} from 'react-native';
 import {useIsRtl, useLocale} from '../hooks/useLocale';
-import {FONTS, RADIUS, SIZE, SPACE, TYPOGRAPHY, createThemedStyles, useTheme} from '../theme';
+import {
+  FONTS,
+  MAX_FONT_SCALES,
+  RADIUS,
+  SIZE,
+  SPACE,
+  TYPOGRAPHY,
+  createThemedStyles,
+  useTheme,
+} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Column, Row} from './Layout';
-import {MAX_FONT_SCALE, Text} from './Text';
+import {Text} from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -77,7 +86,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
           {...props}
           onFocus={event => {
             setIsFocused(true);

@@ -19,6 +19,9 @@ const LAYOUT_DELAY_MS = 250;
 /** Approximates a phone's 200% font scale. Icons, avatars and the tab bar do not scale there either. */
 const LARGE_FONT_STYLE = `
   .phone [style*='Vazirmatn']:not([aria-hidden] *, [style*='Vazirmatn'] *), .phone :is(input, textarea) { zoom: 2; }
+  .phone [style*='Vazirmatn'][style*='font-size: 26px'] { zoom: 1.3 !important; }
+  .phone [style*='Vazirmatn'][style*='font-size: 20px'] { zoom: 1.5 !important; }
+  .phone [style*='Vazirmatn'][style*='font-size: 17px'] { zoom: 1.75 !important; }
   .phone [role='tab'] [style*='font-size: 12px'] { zoom: 1 !important; }`;
 
 async function saveScreenshot(page: Page, path: string) {

@@ -37,7 +37,7 @@ export const directoryMessages = {
     placeholder: 'مثلاً «شیر آب چکه می‌کند»',
     categories: 'دسته‌ها',
     providers: 'متخصص‌ها',
-    noMatch: 'چیزی پیدا نشد؛ کلمهٔ دیگری را امتحان کنید',
+    noMatch: 'پیدا نشد؛ جور دیگری بنویسید',
     browseCategories: 'دیدن همهٔ دسته‌ها',
     namesUnavailable: 'نام متخصص‌ها دریافت نشد؛ فعلاً فقط در دسته‌ها می‌گردیم.',
     recentQueries: 'جست‌وجوهای اخیر',
