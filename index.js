@@ -1,3 +1,5 @@
+// Installs Expo's URL and TextDecoder globals at launch instead of on first use of an Expo module.
+import 'expo';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {getReactNativePersistence} from 'firebase/auth';
 import {AppRegistry} from 'react-native';

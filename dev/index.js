@@ -1,5 +1,6 @@
 // The entry point of debug builds: the phone's own services, and the backend of `npm run dev`.
 import './keepReactNativeFetch';
+import 'expo';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {getReactNativePersistence} from 'firebase/auth';
 import {AppRegistry} from 'react-native';
