@@ -1,3 +1,61 @@
+import type {ReportedAlarm} from '@havali/domain';
 import {createPersistedStore} from './createPersistedStore';
 
-export const useFollowUpStore = createPersistedStore('followUps', {});
+const MAX_RECORDED_ID_COUNT = 300;
+
+export interface CalendarLink {
+  eventId: string;
+  /** The follow-up revision that the event shows. */
+  revision: number;
+}
+
+interface FollowUpStoreState {
+  /** By follow-up id. An event id is valid on one phone only, so the server does not store it. */
+  calendarLinks: Partial<Record<string, CalendarLink>>;
+  /** Alarms that were set and not cancelled. One that the system no longer lists has fired. */
+  scheduledAlarmIds: string[];
+  shownNotificationIds: string[];
+  /** The last report that the server accepted; null before the first. */
+  reportedAlarms: ReportedAlarm[] | null;
+}
+
+type IdListName = 'scheduledAlarmIds' | 'shownNotificationIds';
+
+export const useFollowUpStore = createPersistedStore<FollowUpStoreState>('followUps', {
+  calendarLinks: {},
+  scheduledAlarmIds: [],
+  shownNotificationIds: [],
+  reportedAlarms: null,
+});
+
+export function getCalendarLink(followUpId: string): CalendarLink | undefined {
+  return useFollowUpStore.getState().calendarLinks[followUpId];
+}
+
+export function setCalendarLink(followUpId: string, link: CalendarLink): void {
+  useFollowUpStore.setState(({calendarLinks}) => ({
+    calendarLinks: {...calendarLinks, [followUpId]: link},
+  }));
+}
+
+export function removeCalendarLink(followUpId: string): void {
+  const {[followUpId]: removedLink, ...calendarLinks} = useFollowUpStore.getState().calendarLinks;
+  useFollowUpStore.setState({calendarLinks});
+}
+
+export function recordId(listName: IdListName, id: string): void {
+  const ids = useFollowUpStore.getState()[listName];
+  if (!ids.includes(id)) {
+    useFollowUpStore.setState({[listName]: [...ids, id].slice(-MAX_RECORDED_ID_COUNT)});
+  }
+}
+
+export function removeScheduledAlarmId(alarmId: string): void {
+  useFollowUpStore.setState(({scheduledAlarmIds}) => ({
+    scheduledAlarmIds: scheduledAlarmIds.filter(id => id !== alarmId),
+  }));
+}
+
+export function setReportedAlarms(reportedAlarms: ReportedAlarm[]): void {
+  useFollowUpStore.setState({reportedAlarms});
+}

@@ -15,3 +15,20 @@ export function findFollowUpRole(followUp: FollowUp, userId: string): FollowUpRo
 export function getOtherRole(role: FollowUpRole): FollowUpRole {
   return role === 'customer' ? 'provider' : 'customer';
 }
+
+export interface PartyContact {
+  name: string;
+  phone: string;
+  photoKey?: string;
+}
+
+/** Returns the contact details that the party with `role` sees. */
+export function getOtherParty(followUp: FollowUp, role: FollowUpRole): PartyContact {
+  return role === 'customer'
+    ? {
+        name: followUp.providerName,
+        phone: followUp.providerPhone,
+        photoKey: followUp.providerPhotoKey,
+      }
+    : {name: followUp.customerName, phone: followUp.customerPhone};
+}

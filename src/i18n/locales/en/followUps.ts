@@ -1,1 +1,183 @@
-export const followUpsMessages = {};
+export const followUpsMessages = {
+  followUps: {
+    titles: {customer: 'My follow-ups', provider: 'My jobs'},
+    tabs: {upcoming: 'Upcoming', past: 'Past'},
+    tabWithCount: '{{label}} ({{itemCount, number}})',
+    dayAndTime: '{{day}} at {{time}}',
+    tehranTime: 'Tehran time',
+    leadTimes: {60: '1 hour before', 180: '3 hours before', 1440: '1 day before'},
+    newRequest: 'New request',
+    moreRequests_one: '{{count, number}} more request',
+    moreRequests_other: '{{count, number}} more requests',
+    moreActions: 'More actions for {{title}}',
+    wasItDone: 'Was the job done?',
+    findSpecialist: 'Find a specialist',
+    guestTitle: 'Never miss an agreed time',
+    guestMessage: 'Sign in to see your follow-ups. We remind both you and the specialist.',
+    empty: {
+      customer: {
+        upcoming: {
+          title: 'Nothing coming up',
+          message:
+            'Agreed a time with a specialist? Register a follow-up on their page, and we will remind you both.',
+        },
+        past: {title: 'No past follow-ups', message: 'Finished and cancelled jobs are kept here.'},
+      },
+      provider: {
+        upcoming: {
+          title: 'No upcoming jobs',
+          message: 'When a customer registers the time you agreed on, it appears here to confirm.',
+        },
+        past: {title: 'No past jobs', message: 'Finished and cancelled jobs are kept here.'},
+      },
+    },
+    states: {
+      Pending: 'Pending',
+      Confirmed: 'Confirmed',
+      TimeChanged: 'Time changed',
+      AwaitingDone: 'Confirmed',
+      Done: 'Done',
+      Missed: 'Missed',
+      NotAnswered: 'Not answered',
+      Declined: 'Declined',
+      Cancelled: 'Cancelled',
+    },
+    commands: {
+      confirm: 'Confirm request',
+      acknowledgeTimeChange: 'Confirm the new time',
+      decline: 'Decline request',
+      markDone: 'Mark done',
+      edit: 'Edit',
+      cancel: 'Cancel job',
+      addToCalendar: 'Add to calendar',
+      inCalendar: 'In your calendar',
+      review: 'Write review',
+      viewProvider: 'View specialist’s page',
+      block: 'Block customer',
+    },
+    responses: {
+      confirm: 'Confirm',
+      acknowledgeTimeChange: 'Confirm',
+      decline: 'Decline',
+      cancel: 'Cancel job',
+      markDone: 'Yes, done',
+      edit: 'Reschedule',
+    },
+    results: {
+      confirm: 'Job confirmed',
+      acknowledgeTimeChange: 'New time confirmed',
+      decline: 'Request declined',
+      cancel: 'Job cancelled',
+      block: 'Customer blocked',
+      addToCalendar: 'Added to your calendar',
+    },
+    dialogs: {
+      decline: {
+        title: 'Decline this request?',
+        message: 'We will tell {{name}} that you cannot come. This cannot be undone.',
+        confirm: 'Yes, decline',
+        dismiss: 'Keep it',
+      },
+      cancel: {
+        title: 'Cancel this job?',
+        message: 'We will tell {{name}} and remove the reminders. This cannot be undone.',
+        confirm: 'Yes, cancel it',
+        dismiss: 'Keep it',
+      },
+      block: {
+        title: 'Block this customer?',
+        message:
+          'You will get no more follow-ups from {{name}}. Existing jobs stay as they are. You can undo this from your dashboard.',
+        confirm: 'Yes, block',
+        dismiss: 'Not now',
+      },
+      markDone: {
+        title: 'Already done?',
+        message:
+          'The agreed time is still ahead. Marking the job done closes it and removes the reminders.',
+        confirm: 'Yes, it is done',
+        dismiss: 'Not yet',
+      },
+      reviewOffer: {
+        title: 'Job done. How did it go?',
+        message: 'Your review of {{name}} helps your neighbours choose.',
+        confirm: 'Write a review',
+        dismiss: 'Not now',
+      },
+      calendarDenied: {
+        title: 'Calendar access is off',
+        message:
+          'The follow-up stays in Havali. To see it in your calendar too, allow calendar access in your phone’s settings.',
+        confirm: 'Open settings',
+        dismiss: 'Not now',
+      },
+    },
+  },
+  followUpDetail: {
+    title: 'Job details',
+    reminder: 'Reminder',
+    note: 'Note',
+    offline: 'Offline. These details may have changed.',
+    missingTitle: 'This follow-up is not available',
+    missingMessage: 'It was deleted, or it belongs to another account.',
+    explanations: {
+      Pending: {
+        customer: 'Waiting for the specialist to confirm. We will let you know.',
+        provider: 'Confirm this time, and we will remind you both.',
+      },
+      Confirmed: {
+        customer: 'The specialist has confirmed this time.',
+        provider: 'The customer is expecting you at this time.',
+      },
+      TimeChanged: {
+        customer: 'The specialist has not confirmed the new time yet.',
+        provider: 'The customer moved this job. Check the new time.',
+      },
+      AwaitingDone: {
+        customer: 'Mark it done within 24 hours of the agreed time, or it counts as missed.',
+        provider: 'The customer can mark it done within 24 hours of the agreed time.',
+      },
+      Done: {customer: 'You marked this job done.', provider: 'The customer marked this job done.'},
+      Missed: {
+        customer: 'You did not mark it done within 24 hours of the agreed time.',
+        provider: 'The customer did not mark it done within 24 hours of the agreed time.',
+      },
+      NotAnswered: {
+        customer: 'The specialist did not answer in time. Call them, or choose a new time.',
+        provider: 'The time passed before you answered.',
+      },
+      Declined: {
+        customer: 'The specialist cannot take this job.',
+        provider: 'You declined this request.',
+      },
+      Cancelled: {
+        customer: 'This job was cancelled. The specialist will not come.',
+        provider: 'This job was cancelled. The customer is not expecting you.',
+      },
+    },
+  },
+  followUpForm: {
+    create: {title: 'New follow-up', submit: 'Save follow-up', success: 'Sent to the specialist'},
+    edit: {title: 'Edit follow-up', submit: 'Save changes', success: 'Changes saved'},
+    withProvider: 'with {{name}}',
+    jobTitle: 'Job title',
+    day: 'Day',
+    chooseDay: 'Choose a day',
+    openMonth: '{{month}}, choose a day',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    weekdayInitials: ['Sa', 'Su', 'Mo', 'Tu', 'We', 'Th', 'Fr'],
+    dayLimit: 'You can choose up to {{dayCount, number}} days ahead.',
+    time: 'Time',
+    changeTime: 'Time, {{time}}',
+    reminder: 'Reminder',
+    note: 'Note (optional)',
+    notePlaceholder: 'Address, doorbell, or what to bring',
+    reminderAfterConfirmation: 'Once the specialist confirms, we will remind you both on {{time}}.',
+    reminderScheduled: 'We will remind you both on {{time}}.',
+    reminderPassed:
+      'The reminder time has already passed, so there will be no reminder. We will still tell the specialist now.',
+    privacyNote: 'The specialist will see your name and mobile number.',
+    offline: 'Offline. Connect to the internet to save this follow-up.',
+  },
+};

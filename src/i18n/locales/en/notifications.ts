@@ -1,1 +1,62 @@
-export const notificationsMessages = {};
+export const notificationsMessages = {
+  notifications: {
+    issues: {
+      denied: {message: 'Allow notifications to get job reminders and updates.', action: 'Allow'},
+      blocked: {
+        message:
+          'Your phone blocks Havali’s notifications, so reminders come only by text message.',
+        action: 'Open settings',
+      },
+      exactAlarms: {
+        message: 'Reminders may be late until you allow “Alarms & reminders” for Havali.',
+        action: 'Open settings',
+      },
+      batteryOptimization: {
+        message: 'Battery saving can hold back reminders. Turn it off for Havali.',
+        action: 'Open settings',
+      },
+    },
+    followUpTitles: {
+      followUpRequested: 'New job request',
+      followUpConfirmed: 'The specialist confirmed your job',
+      followUpDeclined: 'The specialist declined your request',
+      followUpEdited: 'The customer changed a job',
+      followUpCancelled: 'A job was cancelled',
+      followUpReminder: 'Job reminder',
+      followUpNudge: 'A request is waiting for your answer',
+    },
+    account: {
+      supportReplied: {title: 'Support replied', text: 'Tap to read the message.'},
+      reviewReceived: {
+        title: 'You have a new review',
+        text: 'Read it and reply from your dashboard.',
+      },
+      identityApproved: {
+        title: 'Your identity is verified',
+        text: 'Customers can now find and call you.',
+      },
+      identityRejected: {
+        title: 'Your identity document was not accepted',
+        text: 'See why, and send a new one.',
+      },
+      licenseApproved: {
+        title: 'Your license is confirmed',
+        text: 'Your page now shows it as confirmed.',
+      },
+      licenseRejected: {title: 'Your license was not accepted', text: 'See why on your dashboard.'},
+      profileChangeApproved: {
+        title: 'Your profile change is approved',
+        text: 'Customers now see your new details.',
+      },
+      profileChangeRejected: {
+        title: 'Your profile change was not accepted',
+        text: 'Your page keeps its previous details.',
+      },
+      providerSuspended: {title: 'Your page is suspended', text: 'See why on your dashboard.'},
+      providerReinstated: {
+        title: 'Your page is live again',
+        text: 'Customers can find and call you.',
+      },
+    },
+  },
+};

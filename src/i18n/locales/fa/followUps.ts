@@ -1,1 +1,186 @@
-export const followUpsMessages = {};
+export const followUpsMessages = {
+  followUps: {
+    titles: {customer: 'پیگیری‌های من', provider: 'کارهای من'},
+    tabs: {upcoming: 'پیش رو', past: 'گذشته'},
+    tabWithCount: '{{label}} ({{itemCount, number}})',
+    dayAndTime: '{{day}}، ساعت {{time}}',
+    tehranTime: 'به وقت تهران',
+    leadTimes: {60: '۱ ساعت قبل', 180: '۳ ساعت قبل', 1440: '۱ روز قبل'},
+    newRequest: 'درخواست تازه',
+    moreRequests_one: '{{count, number}} درخواست دیگر',
+    moreRequests_other: '{{count, number}} درخواست دیگر',
+    moreActions: 'گزینه‌های بیشتر برای {{title}}',
+    wasItDone: 'کار انجام شد؟',
+    findSpecialist: 'پیدا کردن متخصص',
+    guestTitle: 'هیچ قراری یادتان نمی‌رود',
+    guestMessage:
+      'برای دیدن پیگیری‌هایتان وارد شوید. وقتِ کار را هم به شما یادآوری می‌کنیم، هم به متخصص.',
+    empty: {
+      customer: {
+        upcoming: {
+          title: 'فعلاً قراری ندارید',
+          message:
+            'با متخصصی قرار گذاشته‌اید؟ در صفحه‌اش پیگیری ثبت کنید تا به هر دوی شما یادآوری کنیم.',
+        },
+        past: {title: 'هنوز سابقه‌ای ندارید', message: 'کارهای تمام‌شده و لغوشده اینجا می‌مانند.'},
+      },
+      provider: {
+        upcoming: {
+          title: 'فعلاً کاری پیش رو ندارید',
+          message: 'وقتی مشتری قرارتان را ثبت کند، همین‌جا می‌بینید و تأییدش می‌کنید.',
+        },
+        past: {title: 'هنوز سابقه‌ای ندارید', message: 'کارهای تمام‌شده و لغوشده اینجا می‌مانند.'},
+      },
+    },
+    states: {
+      Pending: 'در انتظار',
+      Confirmed: 'تأیید شده',
+      TimeChanged: 'تغییر زمان',
+      AwaitingDone: 'تأیید شده',
+      Done: 'انجام شده',
+      Missed: 'از دست رفته',
+      NotAnswered: 'بی‌پاسخ',
+      Declined: 'رد شده',
+      Cancelled: 'لغو شده',
+    },
+    commands: {
+      confirm: 'تأیید درخواست',
+      acknowledgeTimeChange: 'تأیید زمان تازه',
+      decline: 'رد درخواست',
+      markDone: 'کار انجام شد',
+      edit: 'ویرایش',
+      cancel: 'لغو قرار',
+      addToCalendar: 'افزودن به تقویم',
+      inCalendar: 'در تقویم شما ثبت شده',
+      review: 'نوشتن نظر',
+      viewProvider: 'دیدن صفحهٔ متخصص',
+      block: 'مسدود کردن مشتری',
+    },
+    responses: {
+      confirm: 'تأیید',
+      acknowledgeTimeChange: 'تأیید',
+      decline: 'رد کردن',
+      cancel: 'لغو قرار',
+      markDone: 'بله، انجام شد',
+      edit: 'تغییر زمان',
+    },
+    results: {
+      confirm: 'قرار تأیید شد',
+      acknowledgeTimeChange: 'زمان تازه تأیید شد',
+      decline: 'درخواست رد شد',
+      cancel: 'قرار لغو شد',
+      block: 'مشتری مسدود شد',
+      addToCalendar: 'به تقویمتان اضافه شد',
+    },
+    dialogs: {
+      decline: {
+        title: 'این درخواست را رد می‌کنید؟',
+        message: 'به {{name}} خبر می‌دهیم که نمی‌توانید بروید. این کار برگشت ندارد.',
+        confirm: 'بله، رد شود',
+        dismiss: 'نه، بماند',
+      },
+      cancel: {
+        title: 'این قرار را لغو می‌کنید؟',
+        message: 'به {{name}} خبر می‌دهیم و یادآوری‌ها حذف می‌شوند. این کار برگشت ندارد.',
+        confirm: 'بله، لغو شود',
+        dismiss: 'نه، بماند',
+      },
+      block: {
+        title: 'این مشتری مسدود شود؟',
+        message:
+          'دیگر از {{name}} درخواستی نمی‌گیرید. قرارهای فعلی سر جایشان می‌مانند. هر وقت خواستید، از پیشخوان مسدودی را بردارید.',
+        confirm: 'بله، مسدود شود',
+        dismiss: 'فعلاً نه',
+      },
+      markDone: {
+        title: 'کار زودتر انجام شد؟',
+        message: 'هنوز وقتِ قرار نرسیده. با تأیید شما، پیگیری بسته و یادآوری‌ها حذف می‌شوند.',
+        confirm: 'بله، انجام شده',
+        dismiss: 'هنوز نه',
+      },
+      reviewOffer: {
+        title: 'کار تمام شد. راضی بودید؟',
+        message: 'نظر شما دربارهٔ {{name}} به انتخاب همسایه‌ها کمک می‌کند.',
+        confirm: 'نوشتن نظر',
+        dismiss: 'فعلاً نه',
+      },
+      calendarDenied: {
+        title: 'دسترسی به تقویم خاموش است',
+        message:
+          'پیگیری در حوالی می‌ماند. برای اینکه در تقویم هم باشد، از تنظیمات گوشی اجازهٔ دسترسی بدهید.',
+        confirm: 'باز کردن تنظیمات',
+        dismiss: 'فعلاً نه',
+      },
+    },
+  },
+  followUpDetail: {
+    title: 'جزئیات کار',
+    reminder: 'یادآوری',
+    note: 'یادداشت',
+    offline: 'آفلاین هستید. شاید این اطلاعات تغییر کرده باشد.',
+    missingTitle: 'این پیگیری در دسترس نیست',
+    missingMessage: 'یا حذف شده، یا مال حساب دیگری است.',
+    explanations: {
+      Pending: {
+        customer: 'منتظر تأیید متخصص هستیم. خبرتان می‌کنیم.',
+        provider: 'این زمان را تأیید کنید تا به هر دوی شما یادآوری کنیم.',
+      },
+      Confirmed: {
+        customer: 'متخصص این زمان را تأیید کرده است.',
+        provider: 'مشتری در این زمان منتظر شماست.',
+      },
+      TimeChanged: {
+        customer: 'متخصص هنوز زمان تازه را تأیید نکرده است.',
+        provider: 'مشتری قرار را جابه‌جا کرده. زمان تازه را ببینید.',
+      },
+      AwaitingDone: {
+        customer: 'تا ۲۴ ساعت بعد از قرار، انجام کار را ثبت کنید؛ وگرنه «از دست رفته» حساب می‌شود.',
+        provider: 'مشتری تا ۲۴ ساعت بعد از قرار می‌تواند انجام کار را ثبت کند.',
+      },
+      Done: {
+        customer: 'انجام این کار را ثبت کرده‌اید.',
+        provider: 'مشتری انجام این کار را ثبت کرده است.',
+      },
+      Missed: {
+        customer: 'تا ۲۴ ساعت بعد از قرار، انجام کار را ثبت نکردید.',
+        provider: 'مشتری تا ۲۴ ساعت بعد از قرار، انجام کار را ثبت نکرد.',
+      },
+      NotAnswered: {
+        customer: 'متخصص به‌موقع جواب نداد. تماس بگیرید یا زمان تازه‌ای انتخاب کنید.',
+        provider: 'پیش از اینکه جواب بدهید، وقتِ قرار گذشت.',
+      },
+      Declined: {
+        customer: 'متخصص نمی‌تواند این کار را قبول کند.',
+        provider: 'این درخواست را رد کرده‌اید.',
+      },
+      Cancelled: {
+        customer: 'این قرار لغو شده و متخصص نمی‌آید.',
+        provider: 'این قرار لغو شده و مشتری منتظر شما نیست.',
+      },
+    },
+  },
+  followUpForm: {
+    create: {title: 'ثبت پیگیری', submit: 'ثبت پیگیری', success: 'برای متخصص فرستاده شد'},
+    edit: {title: 'ویرایش پیگیری', submit: 'ذخیرهٔ تغییرات', success: 'تغییرات ذخیره شد'},
+    withProvider: 'با {{name}}',
+    jobTitle: 'عنوان کار',
+    day: 'روز',
+    chooseDay: 'انتخاب روز',
+    openMonth: '{{month}}، انتخاب روز',
+    previousMonth: 'ماه قبل',
+    nextMonth: 'ماه بعد',
+    weekdayInitials: ['ش', 'ی', 'د', 'س', 'چ', 'پ', 'ج'],
+    dayLimit: 'تا {{dayCount, number}} روز آینده را می‌توانید انتخاب کنید.',
+    time: 'ساعت',
+    changeTime: 'ساعت {{time}}',
+    reminder: 'یادآوری',
+    note: 'یادداشت (اختیاری)',
+    notePlaceholder: 'نشانی، شمارهٔ زنگ یا وسیله‌ای که باید بیاورد',
+    reminderAfterConfirmation: 'بعد از تأیید متخصص، {{time}} به هر دوی شما یادآوری می‌کنیم.',
+    reminderScheduled: '{{time}} به هر دوی شما یادآوری می‌کنیم.',
+    reminderPassed:
+      'وقتِ یادآوری گذشته و دیگر یادآوری نمی‌فرستیم؛ ولی همین حالا به متخصص خبر می‌دهیم.',
+    privacyNote: 'متخصص نام و شمارهٔ موبایل شما را می‌بیند.',
+    offline: 'آفلاین هستید. برای ثبت پیگیری به اینترنت وصل شوید.',
+  },
+};

@@ -1,1 +1,61 @@
-export const notificationsMessages = {};
+export const notificationsMessages = {
+  notifications: {
+    issues: {
+      denied: {
+        message: 'اجازهٔ اعلان بدهید تا یادآوری و خبرِ قرارها به دستتان برسد.',
+        action: 'اجازه می‌دهم',
+      },
+      blocked: {
+        message: 'اعلان‌های حوالی در گوشی شما بسته است و یادآوری‌ها فقط پیامک می‌شوند.',
+        action: 'تنظیمات',
+      },
+      exactAlarms: {
+        message: 'تا اجازهٔ «زنگ‌ها و یادآوری‌ها» را به حوالی ندهید، شاید یادآوری‌ها دیر برسند.',
+        action: 'تنظیمات',
+      },
+      batteryOptimization: {
+        message: 'بهینه‌سازی باتری ممکن است جلوی یادآوری‌ها را بگیرد. برای حوالی خاموشش کنید.',
+        action: 'تنظیمات',
+      },
+    },
+    followUpTitles: {
+      followUpRequested: 'درخواست کار تازه',
+      followUpConfirmed: 'متخصص قرارتان را تأیید کرد',
+      followUpDeclined: 'متخصص درخواستتان را نپذیرفت',
+      followUpEdited: 'مشتری قرار را تغییر داد',
+      followUpCancelled: 'قرارتان لغو شد',
+      followUpReminder: 'یادآوری قرار',
+      followUpNudge: 'یک درخواست منتظر جواب شماست',
+    },
+    account: {
+      supportReplied: {title: 'پشتیبانی جواب داد', text: 'برای خواندن پیام بزنید.'},
+      reviewReceived: {title: 'نظر تازه‌ای دارید', text: 'در پیشخوان بخوانید و جواب بدهید.'},
+      identityApproved: {
+        title: 'هویت شما تأیید شد',
+        text: 'از حالا مشتری‌ها می‌توانند پیدایتان کنند و تماس بگیرند.',
+      },
+      identityRejected: {
+        title: 'مدرک شناسایی‌تان تأیید نشد',
+        text: 'دلیلش را ببینید و مدرک تازه بفرستید.',
+      },
+      licenseApproved: {
+        title: 'مجوزتان تأیید شد',
+        text: 'حالا با نشان تأیید در صفحه‌تان دیده می‌شود.',
+      },
+      licenseRejected: {title: 'مجوزتان تأیید نشد', text: 'دلیلش را در پیشخوان ببینید.'},
+      profileChangeApproved: {
+        title: 'تغییرات صفحه‌تان تأیید شد',
+        text: 'مشتری‌ها حالا اطلاعات تازه را می‌بینند.',
+      },
+      profileChangeRejected: {
+        title: 'تغییرات صفحه‌تان تأیید نشد',
+        text: 'اطلاعات قبلی در صفحه‌تان می‌ماند.',
+      },
+      providerSuspended: {title: 'صفحهٔ شما تعلیق شد', text: 'دلیلش را در پیشخوان ببینید.'},
+      providerReinstated: {
+        title: 'صفحهٔ شما دوباره فعال شد',
+        text: 'مشتری‌ها می‌توانند پیدایتان کنند و تماس بگیرند.',
+      },
+    },
+  },
+};

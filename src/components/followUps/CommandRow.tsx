@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+import type {FollowUpCommand} from '../../hooks/followUps/followUpCommands';
+import {IconTile} from '../IconTile';
+import {ListRow} from '../ListRow';
+import {useCommandAppearance} from './appearance';
+import type {FollowUpControlProps} from './ResponseButtons';
+
+export function CommandRow({
+  command,
+  followUp,
+  controller,
+}: FollowUpControlProps & {command: FollowUpCommand}): ReactElement {
+  const getAppearance = useCommandAppearance(followUp);
+  const {label, icon, hue} = getAppearance(command);
+  return (
+    <ListRow
+      title={label}
+      titleColor={hue === 'red' ? 'danger' : 'text'}
+      leading={<IconTile icon={icon} hue={hue} size={36} />}
+      trailing={null}
+      onPress={() => controller.runCommand(command, followUp)}
+    />
+  );
+}

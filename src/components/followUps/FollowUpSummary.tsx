@@ -1,0 +1,82 @@
+import {
+  formatNumber,
+  getCalendarDate,
+  getFollowUpDisplayState,
+  getMonthName,
+  type EpochMs,
+  type FollowUp,
+} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getOwnRole} from '../../hooks/followUps/getOwnRole';
+import {useLocale} from '../../hooks/useLocale';
+import {useNow} from '../../store/clockStore';
+import {RADIUS, SPACE, TONES, useTheme, type Tone} from '../../theme';
+import {Badge} from '../Badge';
+import {Column, Row} from '../Layout';
+import {Text} from '../Text';
+import {STATE_APPEARANCES} from './appearance';
+
+const MAX_TILE_FONT_SCALE = 1.3;
+
+function DateTile({instant, tone}: {instant: EpochMs; tone: Tone}): ReactElement {
+  const {language} = useLocale();
+  const {colors} = useTheme();
+  const {foreground, background} = TONES[tone];
+  const {month, day} = getCalendarDate(instant, language);
+  return (
+    <View style={[styles.tile, {backgroundColor: colors[background]}]}>
+      <Text variant="title" color={foreground} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+        {formatNumber(day, language)}
+      </Text>
+      <Text variant="caption" color={foreground} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+        {getMonthName(month, language)}
+      </Text>
+    </View>
+  );
+}
+
+interface FollowUpSummaryProps {
+  followUp: FollowUp;
+  subtitle?: string;
+  titleLineCount?: number;
+}
+
+/** The date, title and state of a follow-up. */
+export function FollowUpSummary({
+  followUp,
+  subtitle,
+  titleLineCount,
+}: FollowUpSummaryProps): ReactElement {
+  const {t} = useLocale();
+  const state = getFollowUpDisplayState(followUp, useNow());
+  const appearance = STATE_APPEARANCES[state];
+  const isNewRequest = state === 'Pending' && getOwnRole(followUp) === 'provider';
+  return (
+    <Row gap="md">
+      <DateTile instant={followUp.scheduledAt} tone={appearance.tone} />
+      <Row fill wrap gap="xs">
+        <Column style={styles.texts}>
+          <Text weight="bold" numberOfLines={titleLineCount}>
+            {followUp.title}
+          </Text>
+          {subtitle ? (
+            <Text variant="label" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        <Badge
+          {...appearance}
+          label={t(isNewRequest ? 'followUps.newRequest' : `followUps.states.${state}`)}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {alignItems: 'center', minWidth: 54, padding: SPACE.xs, borderRadius: RADIUS.control},
+  // Below this width the badge wraps to its own line.
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+});

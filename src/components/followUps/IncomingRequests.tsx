@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
+import {useUpcomingFollowUps} from '../../hooks/followUps/useFollowUps';
+import {useLocale} from '../../hooks/useLocale';
+import {useNow} from '../../store/clockStore';
+import {TextLink} from '../TextLink';
+import {FollowUpCard} from './FollowUpCard';
+import {FollowUpDialogs} from './FollowUpDialogs';
+import {ResponseButtons, findResponses} from './ResponseButtons';
+
+const MAX_CARD_COUNT = 3;
+
+/** The earliest jobs that are waiting for the provider's answer. The parent supplies the gaps. */
+export function IncomingRequests(): ReactElement {
+  const {t} = useLocale();
+  const navigation = useNavigation();
+  const now = useNow();
+  const controller = useFollowUpController();
+  const requests = useUpcomingFollowUps('provider').filter(job => findResponses(job, now));
+  return (
+    <>
+      {requests.slice(0, MAX_CARD_COUNT).map(followUp => (
+        <FollowUpCard key={followUp.id} hasPartyName followUp={followUp}>
+          <ResponseButtons followUp={followUp} controller={controller} />
+        </FollowUpCard>
+      ))}
+      {requests.length > MAX_CARD_COUNT && (
+        <TextLink
+          label={t('followUps.moreRequests', {count: requests.length - MAX_CARD_COUNT})}
+          onPress={() => navigation.navigate('Main', {screen: 'JobsTab'})}
+        />
+      )}
+      <FollowUpDialogs controller={controller} />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import {
+  getFollowUpDisplayState,
+  type EpochMs,
+  type FollowUp,
+  type FollowUpAction,
+  type FollowUpDisplayState,
+  type FollowUpRole,
+} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {getOwnRole} from '../../hooks/followUps/getOwnRole';
+import type {FollowUpController} from '../../hooks/followUps/useFollowUpController';
+import {useLocale} from '../../hooks/useLocale';
+import {useNow} from '../../store/clockStore';
+import {Button} from '../Button';
+import {Column, Row} from '../Layout';
+import {Text} from '../Text';
+
+type ResponsePair = [primary: FollowUpAction, secondary: FollowUpAction];
+
+const RESPONSES: Record<FollowUpRole, Partial<Record<FollowUpDisplayState, ResponsePair>>> = {
+  customer: {AwaitingDone: ['markDone', 'edit']},
+  provider: {Pending: ['confirm', 'decline'], TimeChanged: ['acknowledgeTimeChange', 'cancel']},
+};
+
+export interface FollowUpControlProps {
+  followUp: FollowUp;
+  controller: FollowUpController;
+}
+
+/** Returns the two actions to choose from when `followUp` is waiting for the signed-in user. */
+export function findResponses(followUp: FollowUp, now: EpochMs): ResponsePair | undefined {
+  return RESPONSES[getOwnRole(followUp)][getFollowUpDisplayState(followUp, now)];
+}
+
+export function ResponseButtons({followUp, controller}: FollowUpControlProps): ReactElement | null {
+  const {t} = useLocale();
+  const responses = findResponses(followUp, useNow());
+  if (!responses) {
+    return null;
+  }
+  const [primaryAction, secondaryAction] = responses;
+  const {isPending, variables} = controller.mutation;
+  const isBusy = isPending && variables.followUp.id === followUp.id;
+  return (
+    <Column gap="sm">
+      {primaryAction === 'markDone' && <Text weight="bold">{t('followUps.wasItDone')}</Text>}
+      <Row wrap gap="sm">
+        <Button
+          isCompact
+          icon="check"
+          label={t(`followUps.responses.${primaryAction}`)}
+          isLoading={isBusy && variables.command === primaryAction}
+          onPress={() => controller.runCommand(primaryAction, followUp)}
+          style={styles.button}
+        />
+        <Button
+          isCompact
+          variant="outline"
+          label={t(`followUps.responses.${secondaryAction}`)}
+          disabled={isBusy}
+          onPress={() => controller.runCommand(secondaryAction, followUp)}
+          style={styles.button}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({button: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'}});
