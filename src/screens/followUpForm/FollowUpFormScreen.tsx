@@ -1,3 +1,115 @@
-export function FollowUpFormScreen(): null {
-  return null;
+import {HOUR_MS, getOtherParty, getTehranDayStart} from '@havali/domain';
+import {useState, type ReactElement} from 'react';
+import {EmptyState} from '../../components/EmptyState';
+import {MissingFollowUp} from '../../components/followUps/MissingFollowUp';
+import {Header} from '../../components/Header';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScrollScreen} from '../../components/Screen';
+import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
+import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
+import {useProvider, useProviderEntry} from '../../hooks/directory/useProviderPage';
+import {useFollowUp, type FollowUpQuery} from '../../hooks/followUps/useFollowUps';
+import {useCallable} from '../../hooks/useCallable';
+import {useLocale} from '../../hooks/useLocale';
+import {useServices} from '../../hooks/useServices';
+import type {RootScreenProps} from '../../navigation/routes';
+import {useNow} from '../../store/clockStore';
+import {FollowUpForm} from './FollowUpForm';
+
+type ScreenProps = RootScreenProps<'FollowUpForm'>;
+
+const DEFAULT_TIME_OF_DAY_MS = 10 * HOUR_MS;
+const SKELETON_FIELD_HEIGHTS = [76, 104, 76, 68, 136];
+
+interface FormFallbackProps {
+  title: string;
+  query: FollowUpQuery<unknown>;
+  /** Shown when `query` found nothing. */
+  children: ReactElement;
+}
+
+function FormFallback({title, query, children}: FormFallbackProps): ReactElement {
+  const skeleton = (
+    <Skeleton>
+      {SKELETON_FIELD_HEIGHTS.map((height, index) => (
+        <SkeletonBlock key={index} height={height} />
+      ))}
+    </Skeleton>
+  );
+  return (
+    <ScrollScreen header={<Header backButton="close" title={title} />}>
+      <QueryBoundary query={query} skeleton={skeleton}>
+        {() => children}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
+}
+
+function CreateFollowUp({navigation, route}: ScreenProps): ReactElement {
+  const {t} = useLocale();
+  const {system} = useServices();
+  const {getSkillNames} = useCatalogNames();
+  const now = useNow();
+  const {providerId} = route.params;
+  const query = useProvider(providerId, Infinity);
+  const provider = useProviderEntry(providerId, query.data);
+  const {mutateAsync: createFollowUp} = useCallable('createFollowUp');
+  // One id for every attempt, so that a double tap or a retry creates one follow-up.
+  const [id] = useState(() => system.createId());
+
+  if (!provider) {
+    return (
+      <FormFallback title={t('followUpForm.create.title')} query={query}>
+        <EmptyState icon="account-off-outline" hue="brown" title={t('directory.noLongerListed')} />
+      </FormFallback>
+    );
+  }
+  return (
+    <FollowUpForm
+      mode="create"
+      provider={{name: provider.displayName, photoKey: provider.photoKey}}
+      defaultValues={{
+        title: getSkillNames(provider.categoryIds.slice(0, 1)),
+        note: '',
+        scheduledAt: getTehranDayStart(now, 1) + DEFAULT_TIME_OF_DAY_MS,
+        leadMinutes: 60,
+      }}
+      saveValues={values => createFollowUp({...values, id, providerId})}
+      onSaved={() => navigation.replace('FollowUpDetail', {followUpId: id})}
+    />
+  );
+}
+
+function EditFollowUp({navigation, followUpId}: ScreenProps & {followUpId: string}): ReactElement {
+  const {t} = useLocale();
+  const query = useFollowUp(followUpId);
+  const {mutateAsync: editFollowUp} = useCallable('editFollowUp');
+
+  if (!query.data) {
+    return (
+      <FormFallback title={t('followUpForm.edit.title')} query={query}>
+        <MissingFollowUp />
+      </FormFallback>
+    );
+  }
+  const {id, revision, state, title, note, scheduledAt, leadMinutes} = query.data;
+  return (
+    <FollowUpForm
+      mode="edit"
+      provider={getOtherParty(query.data, 'customer')}
+      defaultValues={{title, note, scheduledAt, leadMinutes}}
+      isConfirmed={state === 'Confirmed'}
+      saveValues={values => editFollowUp({...values, id, revision})}
+      onSaved={() => navigation.goBack()}
+    />
+  );
+}
+
+export function FollowUpFormScreen(props: ScreenProps): ReactElement {
+  const {followUpId} = props.route.params;
+  return followUpId ? (
+    <EditFollowUp {...props} followUpId={followUpId} />
+  ) : (
+    <CreateFollowUp {...props} />
+  );
 }

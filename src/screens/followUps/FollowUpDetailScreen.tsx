@@ -1,3 +1,49 @@
-export function FollowUpDetailScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
+import {MissingFollowUp} from '../../components/followUps/MissingFollowUp';
+import {ResponseButtons, findResponses} from '../../components/followUps/ResponseButtons';
+import {Header} from '../../components/Header';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScrollScreen} from '../../components/Screen';
+import {CardListSkeleton} from '../../components/Skeleton';
+import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
+import {useFollowUp} from '../../hooks/followUps/useFollowUps';
+import {useLocale} from '../../hooks/useLocale';
+import type {RootScreenProps} from '../../navigation/routes';
+import {useNow} from '../../store/clockStore';
+import {useUserId} from '../../store/sessionStore';
+import {FollowUpDetails} from './FollowUpDetails';
+import {GuestState} from './GuestState';
+
+export function FollowUpDetailScreen({route}: RootScreenProps<'FollowUpDetail'>): ReactElement {
+  const {t} = useLocale();
+  const now = useNow();
+  const isGuest = useUserId() === null;
+  const query = useFollowUp(route.params.followUpId);
+  const controller = useFollowUpController();
+  return (
+    <ScrollScreen
+      header={<Header title={t('followUpDetail.title')} />}
+      footer={
+        query.data &&
+        findResponses(query.data, now) && (
+          <ResponseButtons followUp={query.data} controller={controller} />
+        )
+      }>
+      {isGuest ? (
+        <GuestState />
+      ) : (
+        <QueryBoundary query={query} skeleton={<CardListSkeleton count={3} />}>
+          {followUp =>
+            followUp ? (
+              <FollowUpDetails followUp={followUp} controller={controller} />
+            ) : (
+              <MissingFollowUp />
+            )
+          }
+        </QueryBoundary>
+      )}
+      <FollowUpDialogs controller={controller} />
+    </ScrollScreen>
+  );
 }

@@ -1,3 +1,6 @@
-export function JobsScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {FollowUpList} from './FollowUpList';
+
+export function JobsScreen(): ReactElement {
+  return <FollowUpList partyRole="provider" />;
 }

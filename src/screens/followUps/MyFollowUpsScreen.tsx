@@ -1,3 +1,6 @@
-export function MyFollowUpsScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {FollowUpList} from './FollowUpList';
+
+export function MyFollowUpsScreen(): ReactElement {
+  return <FollowUpList partyRole="customer" />;
 }

@@ -5,7 +5,11 @@ export const followUpsMessages = {
     tabWithCount: '{{label}} ({{itemCount, number}})',
     dayAndTime: '{{day}} at {{time}}',
     tehranTime: 'Tehran time',
-    leadTimes: {60: '1 hour before', 180: '3 hours before', 1440: '1 day before'},
+    leadTimes: {
+      minutes60: '1 hour before',
+      minutes180: '3 hours before',
+      minutes1440: '1 day before',
+    },
     newRequest: 'New request',
     moreRequests_one: '{{count, number}} more request',
     moreRequests_other: '{{count, number}} more requests',

@@ -5,7 +5,7 @@ export const followUpsMessages = {
     tabWithCount: '{{label}} ({{itemCount, number}})',
     dayAndTime: '{{day}}، ساعت {{time}}',
     tehranTime: 'به وقت تهران',
-    leadTimes: {60: '۱ ساعت قبل', 180: '۳ ساعت قبل', 1440: '۱ روز قبل'},
+    leadTimes: {minutes60: '۱ ساعت قبل', minutes180: '۳ ساعت قبل', minutes1440: '۱ روز قبل'},
     newRequest: 'درخواست تازه',
     moreRequests_one: '{{count, number}} درخواست دیگر',
     moreRequests_other: '{{count, number}} درخواست دیگر',

@@ -1,0 +1,135 @@
+import {
+  FOLLOW_UP_NOTE_LENGTH,
+  findScheduleError,
+  followUpFormSchema,
+  getReminderTime,
+  type FollowUpFormValues,
+  type PartyContact,
+} from '@havali/domain';
+import {useMutation} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, type ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {Avatar} from '../../components/Avatar';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
+import {ErrorBanner} from '../../components/ErrorBanner';
+import {FormTextField} from '../../components/FormTextField';
+import {Header} from '../../components/Header';
+import {Icon} from '../../components/Icon';
+import {Row} from '../../components/Layout';
+import {ScrollScreen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useToast} from '../../hooks/useToast';
+import {useNow} from '../../store/clockStore';
+import {LeadTimeField, ReminderNotice} from './ReminderFields';
+import {DayField, TimeField} from './ScheduleFields';
+
+interface FollowUpFormProps {
+  mode: 'create' | 'edit';
+  provider: Pick<PartyContact, 'name' | 'photoKey'>;
+  defaultValues: FollowUpFormValues;
+  isConfirmed?: boolean;
+  saveValues: (values: FollowUpFormValues) => Promise<void>;
+  /** Leaves the screen. */
+  onSaved: () => void;
+}
+
+export function FollowUpForm({
+  mode,
+  provider,
+  defaultValues,
+  isConfirmed = false,
+  saveValues,
+  onSaved,
+}: FollowUpFormProps): ReactElement {
+  const {t} = useLocale();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const {control, formState, handleSubmit} = useSchemaForm(followUpFormSchema, defaultValues);
+  const {value: scheduledAt, onChange: setScheduledAt} = useController({
+    control,
+    name: 'scheduledAt',
+  }).field;
+  const {value: leadMinutes, onChange: setLeadMinutes} = useController({
+    control,
+    name: 'leadMinutes',
+  }).field;
+  const scheduleError = findScheduleError(scheduledAt, useNow());
+  const {mutate, isPending, isSuccess, error} = useMutation({mutationFn: saveValues});
+
+  const finishSave = useEffectEvent(() => {
+    toast.showSuccess(t(`followUpForm.${mode}.success`));
+    onSaved();
+  });
+  useEffect(() => {
+    if (isSuccess) {
+      finishSave();
+    }
+  }, [isSuccess]);
+
+  return (
+    <ScrollScreen
+      header={
+        <Header
+          backButton="close"
+          title={t(`followUpForm.${mode}.title`)}
+          subtitle={t('followUpForm.withProvider', {name: provider.name})}
+          trailing={<Avatar name={provider.name} photoKey={provider.photoKey} size={40} />}
+        />
+      }
+      footer={
+        <>
+          {isOnline ? (
+            <ErrorBanner error={error} />
+          ) : (
+            <Banner tone="warning" icon="wifi-off" message={t('followUpForm.offline')} />
+          )}
+          <Button
+            label={t(`followUpForm.${mode}.submit`)}
+            disabled={!isOnline || scheduleError !== null}
+            isLoading={isPending}
+            onPress={handleSubmit(values => mutate(values))}
+          />
+        </>
+      }>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('followUpForm.jobTitle')}
+        returnKeyType="done"
+      />
+      <DayField scheduledAt={scheduledAt} onChange={setScheduledAt} />
+      <TimeField
+        scheduledAt={scheduledAt}
+        errorMessage={scheduleError ? t(`errors.${scheduleError}`) : undefined}
+        onChange={setScheduledAt}
+      />
+      <LeadTimeField leadMinutes={leadMinutes} onChange={setLeadMinutes} />
+      {!scheduleError && (
+        <ReminderNotice
+          reminderTime={getReminderTime({scheduledAt, leadMinutes})}
+          isConfirmed={isConfirmed}
+        />
+      )}
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        label={t('followUpForm.note')}
+        placeholder={t('followUpForm.notePlaceholder')}
+        lengthLimit={FOLLOW_UP_NOTE_LENGTH.max}
+      />
+      <Row gap="sm">
+        <Icon name="eye-outline" size={18} color="textSecondary" />
+        <Text variant="caption" color="textSecondary">
+          {t('followUpForm.privacyNote')}
+        </Text>
+      </Row>
+      <DiscardChangesDialog hasChanges={formState.isDirty && !isSuccess} />
+    </ScrollScreen>
+  );
+}

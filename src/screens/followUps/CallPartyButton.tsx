@@ -1,0 +1,20 @@
+import type {PartyContact} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {IconButton} from '../../components/IconButton';
+import {useDialNumber} from '../../hooks/contacts/useCallProvider';
+import {useLocale} from '../../hooks/useLocale';
+
+/** Logs no ContactEvent: a call about an agreed job is not a new contact. */
+export function CallPartyButton({party: {name, phone}}: {party: PartyContact}): ReactElement {
+  const {t} = useLocale();
+  const dialNumber = useDialNumber();
+  return (
+    <IconButton
+      icon="phone"
+      variant="surface"
+      color="primary"
+      label={t('directory.callProvider', {name})}
+      onPress={() => dialNumber(phone)}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type {FollowUpRole, FollowUpTab} from '@havali/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {EmptyState} from '../../components/EmptyState';
+import type {LabelledAction} from '../../components/TextLink';
+import {useLocale} from '../../hooks/useLocale';
+
+interface EmptyFollowUpListProps {
+  partyRole: FollowUpRole;
+  tab: FollowUpTab;
+}
+
+export function EmptyFollowUpList({partyRole, tab}: EmptyFollowUpListProps): ReactElement {
+  const {t} = useLocale();
+  const navigation = useNavigation();
+  const browseAction: LabelledAction = {
+    label: t('followUps.findSpecialist'),
+    icon: 'magnify',
+    onPress: () => navigation.navigate('Main', {screen: 'HomeTab'}),
+  };
+  return (
+    <EmptyState
+      icon={tab === 'upcoming' ? 'calendar-blank' : 'history'}
+      hue="green"
+      title={t(`followUps.empty.${partyRole}.${tab}.title`)}
+      message={t(`followUps.empty.${partyRole}.${tab}.message`)}
+      action={partyRole === 'customer' ? browseAction : undefined}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import {formatPhoneNumber, getFollowUpDisplayState, getOtherParty} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {Avatar} from '../../components/Avatar';
+import {Banner} from '../../components/Banner';
+import {Card, Divider, ListCard} from '../../components/Card';
+import {STATE_APPEARANCES} from '../../components/followUps/appearance';
+import {CommandRow} from '../../components/followUps/CommandRow';
+import {FollowUpSummary} from '../../components/followUps/FollowUpSummary';
+import {findResponses, type FollowUpControlProps} from '../../components/followUps/ResponseButtons';
+import {IconTile} from '../../components/IconTile';
+import {Column} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
+import {Text} from '../../components/Text';
+import {UserText} from '../../components/UserText';
+import {listCommands, type FollowUpCommand} from '../../hooks/followUps/followUpCommands';
+import {getOwnRole} from '../../hooks/followUps/getOwnRole';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {describeFullTime} from '../../i18n/describeSchedule';
+import {useNow} from '../../store/clockStore';
+import {CallPartyButton} from './CallPartyButton';
+
+const TILE_SIZE = 36;
+
+export function FollowUpDetails({followUp, controller}: FollowUpControlProps): ReactElement {
+  const {t, language} = useLocale();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const role = getOwnRole(followUp);
+  const party = getOtherParty(followUp, role);
+  const state = getFollowUpDisplayState(followUp, now);
+  const hasReminder = followUp.reminderDueAt !== null;
+  const footerCommands: FollowUpCommand[] = findResponses(followUp, now) ?? [];
+  const commands = listCommands(followUp, now).filter(command => !footerCommands.includes(command));
+  return (
+    <>
+      {!isOnline && <Banner tone="warning" icon="wifi-off" message={t('followUpDetail.offline')} />}
+      <Card tone={STATE_APPEARANCES[state].tone}>
+        <FollowUpSummary followUp={followUp} />
+        <Divider />
+        <Text variant="label">{t(`followUpDetail.explanations.${state}.${role}`)}</Text>
+      </Card>
+      {hasReminder && <NotificationPermissionBanner />}
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="clock-outline" hue="blue" size={TILE_SIZE} />}
+          title={describeFullTime(t, language, followUp.scheduledAt)}
+          subtitle={t('followUps.tehranTime')}
+        />
+        {hasReminder && (
+          <ListRow
+            leading={<IconTile icon="bell-ring-outline" hue="amber" size={TILE_SIZE} />}
+            title={t(`followUps.leadTimes.minutes${followUp.leadMinutes}`)}
+            subtitle={t('followUpDetail.reminder')}
+          />
+        )}
+        <ListRow
+          leading={<Avatar name={party.name} photoKey={party.photoKey} size={TILE_SIZE} />}
+          title={party.name}
+          subtitle={formatPhoneNumber(party.phone, language)}
+          trailing={<CallPartyButton party={party} />}
+        />
+      </ListCard>
+      {followUp.note ? (
+        <Card>
+          <Column gap="xs">
+            <Text variant="label" color="textSecondary">
+              {t('followUpDetail.note')}
+            </Text>
+            <UserText selectable>{followUp.note}</UserText>
+          </Column>
+        </Card>
+      ) : null}
+      <ListCard testID="follow-up-commands">
+        {commands.map(command => (
+          <CommandRow key={command} command={command} followUp={followUp} controller={controller} />
+        ))}
+      </ListCard>
+    </>
+  );
+}

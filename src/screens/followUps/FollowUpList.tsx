@@ -1,0 +1,102 @@
+import {
+  FOLLOW_UP_TABS,
+  groupFollowUpsByTab,
+  type FollowUpRole,
+  type FollowUpTab,
+} from '@havali/domain';
+import {useState, type ReactElement} from 'react';
+import {CardList} from '../../components/CardList';
+import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
+import {Header} from '../../components/Header';
+import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {Screen, ScrollScreen} from '../../components/Screen';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {CardListSkeleton} from '../../components/Skeleton';
+import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
+import {useFollowUpPages} from '../../hooks/followUps/useFollowUpPages';
+import {useLocale} from '../../hooks/useLocale';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {useNow} from '../../store/clockStore';
+import {useUserId} from '../../store/sessionStore';
+import {EmptyFollowUpList} from './EmptyFollowUpList';
+import {FollowUpListItem} from './FollowUpListItem';
+import {GuestState} from './GuestState';
+
+interface FollowUpListProps {
+  partyRole: FollowUpRole;
+}
+
+function SignedInList({partyRole}: FollowUpListProps): ReactElement {
+  const {t} = useLocale();
+  const controller = useFollowUpController();
+  const [selectedTab, setSelectedTab] = useState<FollowUpTab>('upcoming');
+  const pages = {
+    upcoming: useFollowUpPages(partyRole, 'upcoming'),
+    past: useFollowUpPages(partyRole, 'past'),
+  };
+  const itemsByTab = groupFollowUpsByTab(
+    [...pages.upcoming.loadedItems, ...pages.past.loadedItems],
+    useNow(),
+  );
+  const items = itemsByTab[selectedTab];
+  const {query, loadNextPage} = pages[selectedTab];
+  const pullToRefresh = usePullToRefresh(query.refetch);
+
+  function describeTab(tab: FollowUpTab): string {
+    const label = t(`followUps.tabs.${tab}`);
+    const itemCount = itemsByTab[tab].length + pages[tab].unloadedCount;
+    return itemCount > 0 ? t('followUps.tabWithCount', {label, itemCount}) : label;
+  }
+
+  return (
+    <Screen
+      header={
+        <Header backButton="none" title={t(`followUps.titles.${partyRole}`)}>
+          <SegmentedControl
+            options={FOLLOW_UP_TABS.map(tab => ({value: tab, label: describeTab(tab)}))}
+            selectedValue={selectedTab}
+            onSelect={setSelectedTab}
+          />
+        </Header>
+      }>
+      <CardList
+        key={selectedTab}
+        {...pullToRefresh}
+        testID="follow-up-list"
+        data={items}
+        keyExtractor={followUp => followUp.id}
+        renderItem={({item}) => <FollowUpListItem followUp={item} controller={controller} />}
+        onEndReached={loadNextPage}
+        header={
+          <>
+            <StaleDataBanner query={query} />
+            {selectedTab === 'upcoming' && items.length > 0 && <NotificationPermissionBanner />}
+          </>
+        }
+        ListFooterComponent={
+          <QueryBoundary query={query} skeleton={<CardListSkeleton count={3} />}>
+            {() =>
+              items.length === 0 && <EmptyFollowUpList partyRole={partyRole} tab={selectedTab} />
+            }
+          </QueryBoundary>
+        }
+      />
+      <FollowUpDialogs controller={controller} />
+    </Screen>
+  );
+}
+
+/** My Follow-ups for a customer, and Jobs for a provider. */
+export function FollowUpList({partyRole}: FollowUpListProps): ReactElement {
+  const {t} = useLocale();
+  const userId = useUserId();
+  return userId === null ? (
+    <ScrollScreen header={<Header backButton="none" title={t(`followUps.titles.${partyRole}`)} />}>
+      <GuestState />
+    </ScrollScreen>
+  ) : (
+    <SignedInList key={userId} partyRole={partyRole} />
+  );
+}

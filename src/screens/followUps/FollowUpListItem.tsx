@@ -1,0 +1,58 @@
+import {getOtherParty} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {Avatar} from '../../components/Avatar';
+import {Divider} from '../../components/Card';
+import {useCommandAppearance} from '../../components/followUps/appearance';
+import {FollowUpCard} from '../../components/followUps/FollowUpCard';
+import {
+  ResponseButtons,
+  type FollowUpControlProps,
+} from '../../components/followUps/ResponseButtons';
+import {IconButton} from '../../components/IconButton';
+import {Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {listCommands, type FollowUpCommand} from '../../hooks/followUps/followUpCommands';
+import {getOwnRole} from '../../hooks/followUps/getOwnRole';
+import {useLocale} from '../../hooks/useLocale';
+import {useNow} from '../../store/clockStore';
+import {CallPartyButton} from './CallPartyButton';
+
+const SHORTCUT_COMMANDS: FollowUpCommand[] = ['addToCalendar', 'review'];
+
+export function FollowUpListItem({followUp, controller}: FollowUpControlProps): ReactElement {
+  const {t} = useLocale();
+  const getAppearance = useCommandAppearance(followUp);
+  const party = getOtherParty(followUp, getOwnRole(followUp));
+  const shortcut = listCommands(followUp, useNow()).find(command =>
+    SHORTCUT_COMMANDS.includes(command),
+  );
+  return (
+    <FollowUpCard followUp={followUp}>
+      <Divider />
+      <Row gap="sm">
+        <Row fill gap="sm">
+          <Avatar name={party.name} photoKey={party.photoKey} size={34} />
+          <Text variant="label" weight="bold" numberOfLines={2}>
+            {party.name}
+          </Text>
+        </Row>
+        <CallPartyButton party={party} />
+        {shortcut && (
+          <IconButton
+            variant="surface"
+            icon={getAppearance(shortcut).icon}
+            label={getAppearance(shortcut).label}
+            onPress={() => controller.runCommand(shortcut, followUp)}
+          />
+        )}
+        <IconButton
+          variant="surface"
+          icon="dots-horizontal"
+          label={t('followUps.moreActions', {title: followUp.title})}
+          onPress={() => controller.openMenu(followUp)}
+        />
+      </Row>
+      <ResponseButtons followUp={followUp} controller={controller} />
+    </FollowUpCard>
+  );
+}
