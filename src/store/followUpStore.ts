@@ -15,7 +15,7 @@ interface FollowUpStoreState {
   /** Alarms that were set and not cancelled. One that the system no longer lists has fired. */
   scheduledAlarmIds: string[];
   shownNotificationIds: string[];
-  /** The last report that the server accepted; null before the first. */
+  /** The report that the server holds; null when unknown. */
   reportedAlarms: ReportedAlarm[] | null;
 }
 
@@ -56,6 +56,6 @@ export function removeScheduledAlarmId(alarmId: string): void {
   }));
 }
 
-export function setReportedAlarms(reportedAlarms: ReportedAlarm[]): void {
+export function setReportedAlarms(reportedAlarms: ReportedAlarm[] | null): void {
   useFollowUpStore.setState({reportedAlarms});
 }

@@ -1,1 +1,7 @@
-export function useNotificationSync(): void {}
+import {useAlarmSync} from './useAlarmSync';
+import {useMessageDelivery} from './useMessageDelivery';
+
+export function useNotificationSync(): void {
+  useAlarmSync();
+  useMessageDelivery();
+}

@@ -1,0 +1,14 @@
+import {LINK_PREFIX} from '../links';
+import type {NotificationContent} from './models';
+
+export function createFollowUpLink(followUpId: string): string {
+  return `${LINK_PREFIX}follow-up/${followUpId}`;
+}
+
+/** Returns the link that a tap on the notification opens. */
+export function createNotificationLink(content: NotificationContent): string {
+  if ('followUp' in content) {
+    return createFollowUpLink(content.followUp.id);
+  }
+  return `${LINK_PREFIX}${content.kind === 'supportReplied' ? 'support' : 'dashboard'}`;
+}
