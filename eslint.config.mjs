@@ -21,6 +21,7 @@ const DEVICE_IMPORTS = {
     'expo-image-manipulator',
     'react-native-calendar-events',
     'react-native-image-picker',
+    'react-native-permissions',
   ],
   message: 'Wrap a device library in an adapter in src/native.',
 };

@@ -24,6 +24,8 @@ interface SheetProps extends SheetState {
   title: string;
   /** For content with a text field or a changing height. Otherwise the sheet fits its content. */
   isFullHeight?: boolean;
+  /** For content with its own drag gesture. Only the handle then moves the sheet. */
+  hasDraggableContent?: boolean;
   children: ReactNode;
 }
 
@@ -45,7 +47,13 @@ function Handle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
-function PresentedSheet({title, isFullHeight, onClose, children}: SheetProps): ReactElement {
+function PresentedSheet({
+  title,
+  isFullHeight,
+  hasDraggableContent,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const {t} = useLocale();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
@@ -77,6 +85,7 @@ function PresentedSheet({title, isFullHeight, onClose, children}: SheetProps): R
       topInset={top + SPACE.xl}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enableContentPanningGesture={!hasDraggableContent}
       stackBehavior="push"
       backdropComponent={Backdrop}
       backgroundComponent={Background}

@@ -19,7 +19,11 @@ export function IosTimePicker({minuteOfDay, onConfirm, onDismiss}: TimePickerPro
   const [selectedMinute, setSelectedMinute] = useState(minuteOfDay);
 
   return (
-    <Sheet isOpen title={formatMinuteOfDay(selectedMinute, language)} onClose={onDismiss}>
+    <Sheet
+      isOpen
+      hasDraggableContent
+      title={formatMinuteOfDay(selectedMinute, language)}
+      onClose={onDismiss}>
       <DateTimePicker
         {...PICKER_OPTIONS}
         display="spinner"
