@@ -1,3 +1,104 @@
-export function BlockedCustomersScreen(): null {
-  return null;
+import type {Block} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {ListCard} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {Header} from '../../components/Header';
+import {Column, Row} from '../../components/Layout';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScrollScreen} from '../../components/Screen';
+import {CardListSkeleton} from '../../components/Skeleton';
+import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {Text} from '../../components/Text';
+import {useBlocks} from '../../hooks/moderation/useBlocks';
+import {useCallable} from '../../hooks/useCallable';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {useToast} from '../../hooks/useToast';
+import {describeDay} from '../../i18n/describeTime';
+import {useNow} from '../../store/clockStore';
+import {SPACE} from '../../theme';
+
+function BlockRow({block}: {block: Block}): ReactElement {
+  const {t, language} = useLocale();
+  const {showSuccess, showError} = useToast();
+  const isOnline = useIsOnline();
+  const name = block.customerName ?? t('providerPage.formerUser');
+  const day = describeDay(t, language, block.createdAt, useNow());
+  const unblocking = useCallable('unblockCustomer', {
+    onSuccess: () => showSuccess(t('blockedCustomers.unblocked', {name})),
+    onError: showError,
+  });
+  return (
+    <Row wrap gap="sm" style={styles.row}>
+      <Row gap="md">
+        <Avatar name={name} size={40} />
+        <Column style={styles.details}>
+          <Text weight="bold">{name}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t('blockedCustomers.blockedOn', {day})}
+          </Text>
+        </Column>
+      </Row>
+      <Button
+        isCompact
+        variant="outline"
+        label={t('blockedCustomers.unblock')}
+        aria-label={t('blockedCustomers.unblockCustomer', {name})}
+        disabled={!isOnline}
+        isLoading={unblocking.isPending}
+        onPress={() => unblocking.mutate({blockId: block.id})}
+      />
+    </Row>
+  );
 }
+
+function BlockList({blocks}: {blocks: Block[]}): ReactElement {
+  const {t} = useLocale();
+  if (blocks.length === 0) {
+    return (
+      <EmptyState
+        icon="account-check-outline"
+        hue="green"
+        title={t('blockedCustomers.emptyTitle')}
+        message={t('blockedCustomers.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="label" color="textSecondary">
+        {t('blockedCustomers.explanation')}
+      </Text>
+      <ListCard>
+        {blocks.map(block => (
+          <BlockRow key={block.id} block={block} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+export function BlockedCustomersScreen(): ReactElement {
+  const {t} = useLocale();
+  const blocksQuery = useBlocks();
+  const pullToRefresh = usePullToRefresh(blocksQuery.refetch);
+  return (
+    <ScrollScreen
+      header={<Header title={t('blockedCustomers.title')} />}
+      pullToRefresh={pullToRefresh}>
+      <StaleDataBanner query={blocksQuery} />
+      <QueryBoundary query={blocksQuery} skeleton={<CardListSkeleton count={2} />}>
+        {blocks => <BlockList blocks={blocks} />}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {justifyContent: 'space-between', paddingVertical: SPACE.md},
+  details: {flexShrink: 1},
+});

@@ -1,3 +1,81 @@
-export function ReportScreen(): null {
-  return null;
+import {REPORT_REASONS, REPORT_TEXT_LENGTH, reportFormSchema} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {Banner} from '../../components/Banner';
+import {ListCard} from '../../components/Card';
+import {ChoiceRow} from '../../components/ChoiceRow';
+import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
+import {FormTextField} from '../../components/FormTextField';
+import {Header} from '../../components/Header';
+import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
+import {ScrollScreen} from '../../components/Screen';
+import {SectionHeader} from '../../components/SectionHeader';
+import {FieldError} from '../../components/TextField';
+import {useCallable} from '../../hooks/useCallable';
+import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
+import {useLocale} from '../../hooks/useLocale';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useToast} from '../../hooks/useToast';
+import type {RootScreenProps} from '../../navigation/routes';
+
+/** Reports the review `reviewId`, or without it the provider. */
+export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
+  const {t} = useLocale();
+  const {showSuccess} = useToast();
+  const {providerId, reviewId} = route.params;
+  const {control, formState, handleSubmit} = useSchemaForm(reportFormSchema, {text: ''});
+  const reasonInput = useController({control, name: 'reason'});
+  const submission = useCallable('submitReport', {onSuccess: () => showSuccess(t('report.sent'))});
+  useCloseOnSuccess(submission);
+
+  const submitReport = handleSubmit(fields =>
+    submission.mutate({
+      ...fields,
+      targetKind: reviewId ? 'review' : 'provider',
+      targetId: reviewId ?? providerId,
+    }),
+  );
+
+  return (
+    <ScrollScreen
+      header={
+        <Header
+          backButton="close"
+          title={t(reviewId ? 'providerPage.reportReview' : 'providerPage.reportProvider')}
+        />
+      }
+      footer={
+        <OnlineSubmitButton
+          label={t('report.submit')}
+          offlineMessage={t('report.offline')}
+          mutation={submission}
+          onPress={submitReport}
+        />
+      }>
+      <SectionHeader title={t('report.reasonQuestion')} />
+      <ListCard role="radiogroup" aria-label={t('report.reasonQuestion')}>
+        {REPORT_REASONS.map(reason => (
+          <ChoiceRow
+            key={reason}
+            role="radio"
+            title={t(`report.reasons.${reason}`)}
+            isSelected={reason === reasonInput.field.value}
+            onPress={() => reasonInput.field.onChange(reason)}
+          />
+        ))}
+      </ListCard>
+      {reasonInput.fieldState.invalid && <FieldError message={t('report.reasonRequired')} />}
+      <FormTextField
+        control={control}
+        name="text"
+        multiline
+        label={t('report.textLabel')}
+        lengthLimit={REPORT_TEXT_LENGTH.max}
+      />
+      <Banner tone="info" icon="shield-lock-outline" message={t('report.privateNotice')} />
+      <DiscardChangesDialog
+        hasChanges={Boolean(formState.dirtyFields.text) && !submission.isSuccess}
+      />
+    </ScrollScreen>
+  );
 }

@@ -1,3 +1,53 @@
-export function WriteReviewScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {EmptyState} from '../../components/EmptyState';
+import {Header} from '../../components/Header';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScrollScreen} from '../../components/Screen';
+import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
+import {useProvider, useProviderEntry} from '../../hooks/directory/useProviderPage';
+import {useReviewEligibility} from '../../hooks/reviews/useReviewEligibility';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import type {RootScreenProps} from '../../navigation/routes';
+import {ReviewForm} from './ReviewForm';
+
+function ReviewFormSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={72} />
+      <SkeletonBlock height={136} />
+      <SkeletonBlock width="30%" />
+      <SkeletonBlock height={112} />
+    </Skeleton>
+  );
+}
+
+export function WriteReviewScreen({route}: RootScreenProps<'WriteReview'>): ReactElement {
+  const {t} = useLocale();
+  const {providerId} = route.params;
+  const isOnline = useIsOnline();
+  const provider = useProviderEntry(providerId, useProvider(providerId).data);
+  const eligibilityQuery = useReviewEligibility(providerId);
+
+  if (eligibilityQuery.data) {
+    return (
+      <ReviewForm providerId={providerId} provider={provider} eligibility={eligibilityQuery.data} />
+    );
+  }
+  return (
+    <ScrollScreen header={<Header backButton="close" title={t('providerPage.writeReview')} />}>
+      {isOnline ? (
+        <QueryBoundary query={eligibilityQuery} skeleton={<ReviewFormSkeleton />}>
+          {() => null}
+        </QueryBoundary>
+      ) : (
+        <EmptyState
+          icon="wifi-off"
+          hue="amber"
+          title={t('common.offline')}
+          message={t('writeReview.offline')}
+        />
+      )}
+    </ScrollScreen>
+  );
 }

@@ -1,0 +1,160 @@
+import {screen} from '@testing-library/react-native';
+import {PROVIDER_ID, createAppWithProvider, openProviderPage} from '../../../test/app/directory';
+import {fillField, pressControl} from '../../../test/app/testApp';
+import {createReviewFixture} from '../../../test/support/fixtures';
+import {addUnclaimedEvent} from '../../store/contactStore';
+
+const CUSTOMER_ID = 'customer-1';
+const CONTACT_EVENT = {id: 'call-1', customerId: CUSTOMER_ID, providerId: PROVIDER_ID};
+const REVIEW_TEXT = 'Quick work at a fair price.';
+
+async function launchAsCustomer({contactEvents = [CONTACT_EVENT], reviews = []} = {}) {
+  const app = await createAppWithProvider();
+  await app.backend.insertUser({id: CUSTOMER_ID});
+  await app.backend.insertDocuments('contactEvents', contactEvents);
+  await app.backend.insertDocuments(
+    'reviews',
+    reviews.map(fields =>
+      createReviewFixture({...fields, providerId: PROVIDER_ID, authorId: CUSTOMER_ID}),
+    ),
+  );
+  await app.launchSignedIn(CUSTOMER_ID);
+  return app;
+}
+
+async function launchOnForm(documents = {}) {
+  const app = await launchAsCustomer(documents);
+  await openProviderPage(app);
+  await pressControl('Write review');
+  await screen.findByLabelText('Your review');
+  return app;
+}
+
+async function postReview(text = REVIEW_TEXT) {
+  await pressControl('4 stars, Good', 'radio');
+  await fillField('Your review', text);
+  await pressControl('Post review');
+}
+
+describe('without a call', () => {
+  it('disables the form and says why', async () => {
+    await launchOnForm({contactEvents: []});
+
+    expect(screen.getByRole('button', {name: 'Post review'})).toBeDisabled();
+    expect(screen.getByText(/after you have called this specialist/)).toBeOnTheScreen();
+  });
+
+  it('enables the form when a call queued offline reaches the server', async () => {
+    const app = await launchOnForm({contactEvents: []});
+    await app.updateDevice({isOnline: false});
+    await pressControl('Call');
+    await screen.findByText(/^Recording your call/);
+
+    await app.updateDevice({isOnline: true});
+
+    expect(await screen.findByRole('button', {name: 'Post review', disabled: false})).toBeEnabled();
+  });
+
+  it('enables the form when a call made as a guest is claimed', async () => {
+    await launchOnForm({contactEvents: [{...CONTACT_EVENT, customerId: null, isClaimable: true}]});
+
+    addUnclaimedEvent(CONTACT_EVENT.id);
+
+    expect(await screen.findByRole('button', {name: 'Post review', disabled: false})).toBeEnabled();
+  });
+});
+
+describe('saving', () => {
+  it('shows the review on the provider page', async () => {
+    await launchOnForm();
+
+    await postReview();
+
+    expect(await screen.findByText(REVIEW_TEXT)).toBeOnTheScreen();
+  });
+
+  it('updates the list that the user goes back to', async () => {
+    await launchAsCustomer();
+    await pressControl('Plumbing');
+    await pressControl('Reza Ahmadi');
+    await pressControl('Write review');
+
+    await postReview();
+    await pressControl('Back');
+
+    expect(await screen.findByText('(1 review)')).toBeOnTheScreen();
+  });
+
+  it('keeps the form when the server refuses the review', async () => {
+    const app = await launchOnForm();
+    await app.backend.mergeDocument(`providers/${PROVIDER_ID}`, {status: 'Suspended'});
+
+    await postReview();
+
+    expect(await screen.findByText('This specialist is no longer listed.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your review')).toHaveDisplayValue(REVIEW_TEXT);
+  });
+});
+
+describe('input', () => {
+  it('requires a rating', async () => {
+    await launchOnForm();
+
+    await pressControl('Post review');
+
+    expect(await screen.findByText('Choose a rating')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [9, 'Write at least 10 characters'],
+    [1001, /^Use at most 1,?000 characters$/],
+  ])('rejects a text of %i characters', async (length, expectedMessage) => {
+    await launchOnForm();
+
+    await postReview('a'.repeat(length));
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('starts from the existing review', async () => {
+    await launchOnForm({reviews: [{rating: 2, text: REVIEW_TEXT}]});
+
+    expect(screen.getByRole('radio', {name: '2 stars, Poor'})).toBeChecked();
+    expect(screen.getByLabelText('Your review')).toHaveDisplayValue(REVIEW_TEXT);
+  });
+
+  it('says that a hidden review stays hidden', async () => {
+    await launchOnForm({reviews: [{hidden: true}]});
+
+    expect(screen.getByText(/^Havali has hidden this review/)).toBeOnTheScreen();
+  });
+
+  it('asks before discarding typed text', async () => {
+    await launchOnForm();
+    await fillField('Your review', REVIEW_TEXT);
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('offline', () => {
+  it('disables an open form', async () => {
+    const app = await launchOnForm();
+
+    await app.updateDevice({isOnline: false});
+
+    expect(screen.getByRole('button', {name: 'Post review'})).toBeDisabled();
+  });
+
+  it('asks for a connection instead of opening the form', async () => {
+    const app = await launchAsCustomer();
+    await openProviderPage(app);
+    await app.updateDevice({isOnline: false});
+
+    await pressControl('Write review');
+
+    expect(await screen.findByText('Connect to the internet to write a review.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,24 @@
+import {createProviderLink, summarizeRatings} from '@havali/domain';
+import {expect, test} from '@playwright/test';
+import {backend, getVisibleText, launchApp, openLink, pressControl} from '../browser/app';
+import {createReviewFixture} from '../support/fixtures';
+import {insertProvider, insertUser} from '../support/insertFixtures';
+
+test('acceptance 9: a review needs a call, and ratings of 5 and 4 show as 4.5', async ({page}) => {
+  const provider = await insertProvider(backend, summarizeRatings([0, 0, 0, 0, 1]));
+  const review = createReviewFixture({providerId: provider.id, rating: 5});
+  await backend.collections.reviews.doc(review.id).set(review);
+  await launchApp(page, {userId: (await insertUser(backend)).id});
+  await openLink(page, createProviderLink(provider.id));
+
+  await pressControl(page, 'Write review');
+  await expect(page.getByRole('button', {name: 'Post review'})).toBeDisabled();
+
+  await pressControl(page, 'Call');
+  await pressControl(page, '4 stars, Good', 'radio');
+  await page.getByRole('textbox', {name: 'Your review'}).fill('Quick work at a fair price.');
+  await pressControl(page, 'Post review');
+
+  await expect(getVisibleText(page, '4.5')).toBeVisible();
+  await expect(getVisibleText(page, '2 reviews')).toBeVisible();
+});
