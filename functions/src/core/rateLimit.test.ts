@@ -32,4 +32,14 @@ describe('consumeRateLimit', () => {
 
     await expect(consumeRateLimit(context, LIMIT, 'other-subject')).resolves.toBeUndefined();
   });
+
+  it('admits exactly maxCount uses of a concurrent burst', async () => {
+    const context = createTestContext();
+
+    const results = await Promise.allSettled(
+      Array.from({length: 20}, () => consumeRateLimit(context, {...LIMIT, maxCount: 5}, 'subject')),
+    );
+
+    expect(results.filter(({status}) => status === 'fulfilled')).toHaveLength(5);
+  });
 });

@@ -17,8 +17,7 @@ interface RateCounter {
 
 /**
  * Counts one use by `subject` in the current fixed window, and throws `rateLimited` above
- * `maxCount`. It increments before it reads and holds no lock, so a concurrent burst across the
- * limit may be refused early but never exceeds it.
+ * `maxCount`. It holds no lock, and admits exactly `maxCount` uses of a concurrent burst.
  */
 export async function consumeRateLimit(
   context: Context,
@@ -30,11 +29,19 @@ export async function consumeRateLimit(
   const reference = getCollection<RateCounter>(context.firestore, 'rateLimits').doc(
     computeKeyedHash(context, name, subject, String(windowEnd)),
   );
-  await reference.set(
+  const {writeTime} = await reference.set(
     {count: FieldValue.increment(1), expiresAt: new Date(windowEnd)},
     {merge: true},
   );
-  if (requireData(await reference.get()).count > maxCount) {
+  // The counter as of this increment's commit excludes the uses that came after it.
+  const counter = await context.firestore.runTransaction(
+    transaction => transaction.get(reference),
+    {
+      readOnly: true,
+      readTime: writeTime,
+    },
+  );
+  if (requireData(counter).count > maxCount) {
     throw new AppError('rateLimited', `${name} allows ${maxCount} uses per ${windowMs} ms`, {
       retryAfterMs: windowEnd - now,
     });
