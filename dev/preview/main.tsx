@@ -9,6 +9,7 @@ import {DevPanel} from './panel/DevPanel';
 import {PhoneFrame} from './PhoneFrame';
 import {exposePreviewControls} from './previewControls';
 import {createPreviewDevice} from './previewDevice';
+import {readBrowserFile} from './readBrowserFile';
 
 const firebase = createFirebaseClients({
   firebaseOptions: DEV_FIREBASE_OPTIONS,
@@ -21,6 +22,7 @@ const services = createServices({
   firebase,
   device: createFakeDeviceServices(device),
   mediaBaseUrl: DEV_MEDIA_BASE_URL,
+  readUploadFile: readBrowserFile,
 });
 exposePreviewControls(device, firebase);
 

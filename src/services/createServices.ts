@@ -1,8 +1,10 @@
+import {callFunction} from './api/callFunction';
 import type {DeviceServices} from './device';
 import type {FirebaseClients} from './firebaseClients';
 import {createHttpMediaStore} from './httpMediaStore';
 import type {MediaStore} from './mediaStore';
 import {createPushService, type PushService} from './pushService';
+import {readLocalFile, type UploadFileReader} from './uploadFile';
 
 /** Everything outside the JavaScript process that the app uses. An entry point hands it to `App`. */
 export interface Services extends DeviceServices {
@@ -16,13 +18,24 @@ export interface ServiceOptions {
   device: DeviceServices;
   /** The public URL of the storage bucket, without a trailing slash. */
   mediaBaseUrl: string;
+  /** Reads what `device.imagePicker` returns; the default reads a file URI. */
+  readUploadFile?: UploadFileReader;
 }
 
-export function createServices({firebase, device, mediaBaseUrl}: ServiceOptions): Services {
+export function createServices({
+  firebase,
+  device,
+  mediaBaseUrl,
+  readUploadFile = readLocalFile,
+}: ServiceOptions): Services {
   return {
     ...device,
     firebase,
-    mediaStore: createHttpMediaStore(firebase, mediaBaseUrl),
+    mediaStore: createHttpMediaStore({
+      createUpload: kind => callFunction(firebase, 'createUpload', {kind}),
+      readUploadFile,
+      mediaBaseUrl,
+    }),
     pushService: createPushService(firebase, device),
   };
 }

@@ -1,9 +1,66 @@
-import type {FirebaseClients} from './firebaseClients';
+import {
+  AppError,
+  MAX_IMAGE_BYTE_COUNT,
+  MAX_UPLOAD_RETRY_COUNT,
+  SECOND_MS,
+  getErrorCode,
+  type CallableResult,
+  type MediaKind,
+} from '@havali/domain';
+import pRetry from 'p-retry';
+import {postUploadForm} from './api/uploadsApi';
 import type {MediaStore} from './mediaStore';
+import type {UploadFileReader} from './uploadFile';
 
-export function createHttpMediaStore(_firebase: FirebaseClients, mediaBaseUrl: string): MediaStore {
+export interface HttpMediaStoreOptions {
+  createUpload: (kind: MediaKind) => Promise<CallableResult<'createUpload'>>;
+  readUploadFile: UploadFileReader;
+  mediaBaseUrl: string;
+  /** The delay before the first retry; it doubles for each later one. */
+  retryDelayMs?: number;
+  idleTimeoutMs?: number;
+}
+
+function isTransientError(error: unknown): boolean {
+  return getErrorCode(error) === 'unreachable';
+}
+
+/** Uploads to an S3-protocol server through presigned POST forms. */
+export function createHttpMediaStore({
+  createUpload,
+  readUploadFile,
+  mediaBaseUrl,
+  retryDelayMs = SECOND_MS,
+  idleTimeoutMs = 60 * SECOND_MS,
+}: HttpMediaStoreOptions): MediaStore {
   return {
-    upload: () => Promise.reject(new Error('upload is not implemented')),
+    async upload(image, kind, onProgress) {
+      const file = await readUploadFile(image);
+      if (file.byteCount > MAX_IMAGE_BYTE_COUNT) {
+        throw new AppError(
+          'fileTooLarge',
+          `byteCount must be at most ${MAX_IMAGE_BYTE_COUNT}; received ${file.byteCount}`,
+        );
+      }
+
+      // Each attempt requests a new form, because the previous one may have expired.
+      async function attemptUpload(): Promise<string> {
+        onProgress?.(0);
+        const {fileKey, form} = await createUpload(kind);
+        await postUploadForm(form, file, {idleTimeoutMs, onProgress});
+        return fileKey;
+      }
+
+      try {
+        return await pRetry(attemptUpload, {
+          retries: MAX_UPLOAD_RETRY_COUNT,
+          minTimeout: retryDelayMs,
+          shouldRetry: isTransientError,
+        });
+      } catch (error) {
+        throw isTransientError(error) ? new AppError('uploadFailed', String(error)) : error;
+      }
+    },
     urlFor: fileKey => `${mediaBaseUrl}/${fileKey}`,
   };
 }

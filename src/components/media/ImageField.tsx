@@ -1,0 +1,88 @@
+import {isPublicFileKey} from '@havali/domain';
+import {Image} from 'expo-image';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import type {ImageUpload} from '../../hooks/media/useImageUpload';
+import {useLocale} from '../../hooks/useLocale';
+import {Badge} from '../Badge';
+import {Icon} from '../Icon';
+import {Column, Row} from '../Layout';
+import {Photo} from '../Photo';
+import {FieldError} from '../TextField';
+import {ImageFrame, type ImageShape} from './ImageFrame';
+import {ImageSourceButtons} from './ImageSourceButtons';
+import {PrivateImage} from './PrivateImage';
+import {UploadFailure, UploadProgress} from './UploadStatus';
+
+interface ImageFieldProps {
+  /** The accessible name of the image. */
+  label: string;
+  shape: ImageShape;
+  upload: ImageUpload;
+  /** The field's value; an empty string until an image is uploaded. */
+  fileKey: string;
+  errorMessage?: string;
+}
+
+const PLACEHOLDER_ICONS = {
+  portrait: 'account-outline',
+  document: 'card-account-details-outline',
+} as const;
+
+/** Chooses one image, uploads it at once, and shows its preview, progress and failure. */
+export function ImageField({
+  label,
+  shape,
+  upload,
+  fileKey,
+  errorMessage,
+}: ImageFieldProps): ReactElement {
+  const {t} = useLocale();
+  const {image, isUploading, progress, error, startUpload} = upload;
+  const isUnsent = isUploading || error !== null;
+
+  function renderPreview(): ReactElement {
+    if (image && (isUnsent || upload.fileKey === fileKey)) {
+      return (
+        <Image
+          accessibilityLabel={label}
+          source={image}
+          cachePolicy="none"
+          contentFit={shape === 'portrait' ? 'cover' : 'contain'}
+          style={[StyleSheet.absoluteFill, isUnsent && styles.unsent]}
+        />
+      );
+    }
+    if (fileKey === '') {
+      return <Icon name={PLACEHOLDER_ICONS[shape]} size={64} color="info" />;
+    }
+    return isPublicFileKey(fileKey) ? (
+      <Photo accessibilityLabel={label} fileKey={fileKey} style={StyleSheet.absoluteFill} />
+    ) : (
+      <PrivateImage fileKey={fileKey} label={label} />
+    );
+  }
+
+  return (
+    <Column gap="md">
+      <ImageFrame shape={shape} isEmpty={fileKey === '' && !isUnsent}>
+        {renderPreview()}
+      </ImageFrame>
+      {isUploading && <UploadProgress progress={progress} />}
+      {error && image && <UploadFailure error={error} onRetry={() => startUpload(image)} />}
+      {!isUnsent && fileKey !== '' && (
+        <Row aria-live="polite" style={styles.status}>
+          <Badge tone="primary" icon="check" label={t('media.uploaded')} />
+        </Row>
+      )}
+      {!isUnsent && <FieldError message={errorMessage} />}
+      <ImageSourceButtons
+        maxCount={1}
+        disabled={isUploading}
+        onPicked={([pickedImage]) => startUpload(pickedImage)}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({unsent: {opacity: 0.5}, status: {justifyContent: 'center'}});

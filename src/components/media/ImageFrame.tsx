@@ -1,0 +1,34 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {RADIUS, createThemedStyles} from '../../theme';
+
+export type ImageShape = 'portrait' | 'document';
+
+interface ImageFrameProps {
+  shape: ImageShape;
+  isEmpty?: boolean;
+  children: ReactNode;
+}
+
+export function ImageFrame({shape, isEmpty, children}: ImageFrameProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.frame, styles[shape], isEmpty && styles.empty]}>{children}</View>;
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  frame: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceMuted,
+  },
+  portrait: {width: 168, height: 168, borderRadius: RADIUS.full},
+  document: {width: '100%', aspectRatio: 1.75, borderRadius: RADIUS.compactCard},
+  empty: {
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.info,
+    backgroundColor: colors.infoTint,
+  },
+}));

@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {useImagePicker} from '../../hooks/media/useImagePicker';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {useServices} from '../../hooks/useServices';
+import type {LocalImage} from '../../services/device';
+import {Banner} from '../Banner';
+import {Button} from '../Button';
+import {Column, Row} from '../Layout';
+import {OfflineNotice} from './OfflineNotice';
+
+interface ImageSourceButtonsProps {
+  maxCount: number;
+  disabled?: boolean;
+  onPicked: (images: LocalImage[]) => void;
+}
+
+const SOURCES = [
+  {source: 'camera', icon: 'camera-outline'},
+  {source: 'gallery', icon: 'image-multiple-outline'},
+] as const;
+
+/** Camera and Gallery buttons, with the reason whenever one of them cannot deliver a photo. */
+export function ImageSourceButtons({
+  maxCount,
+  disabled,
+  onPicked,
+}: ImageSourceButtonsProps): ReactElement {
+  const {t} = useLocale();
+  const {system} = useServices();
+  const isOnline = useIsOnline();
+  const {status, activeSource, pickImages} = useImagePicker(maxCount, onPicked);
+  return (
+    <Column gap="md">
+      <OfflineNotice message={t('media.offline')} />
+      {status === 'blocked' && (
+        <Banner
+          tone="warning"
+          icon="camera-off-outline"
+          message={t('media.blocked')}
+          action={{label: t('common.openSettings'), onPress: () => system.openAppSettings()}}
+        />
+      )}
+      {(status === 'unavailable' || status === 'unreadable') && (
+        <Banner tone="warning" icon="image-off-outline" message={t(`media.${status}`)} />
+      )}
+      <Row wrap gap="sm">
+        {SOURCES.map(({source, icon}) => (
+          <Button
+            key={source}
+            label={t(`media.${source}`)}
+            icon={icon}
+            variant="secondary"
+            isLoading={source === activeSource}
+            disabled={disabled || !isOnline || activeSource !== undefined}
+            onPress={() => pickImages(source)}
+            style={styles.button}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({button: {flexGrow: 1}});

@@ -1,0 +1,49 @@
+import {Image} from 'expo-image';
+import {useState, type ReactElement} from 'react';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useOwnImageUrl} from '../../hooks/media/useOwnImageUrl';
+import {useLocale} from '../../hooks/useLocale';
+import {useTheme} from '../../theme';
+import {Text} from '../Text';
+import {TextLink} from '../TextLink';
+
+/** The user's own identity or license image, which fills an `ImageFrame` and is never cached. */
+export function PrivateImage({fileKey, label}: {fileKey: string; label: string}): ReactElement {
+  const {t} = useLocale();
+  const {colors} = useTheme();
+  const urlQuery = useOwnImageUrl(fileKey);
+  const [downloadStatus, setDownloadStatus] = useState<'pending' | 'loaded' | 'failed'>('pending');
+  const url = urlQuery.isFetching ? undefined : urlQuery.data;
+
+  function retryDownload(): void {
+    setDownloadStatus('pending');
+    urlQuery.refetch();
+  }
+
+  if (urlQuery.isError || downloadStatus === 'failed') {
+    return (
+      <>
+        <Text color="textSecondary">{t('common.loadFailed')}</Text>
+        <TextLink label={t('common.retry')} icon="refresh" onPress={retryDownload} />
+      </>
+    );
+  }
+  return (
+    <>
+      {downloadStatus === 'pending' && (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+      )}
+      {url !== undefined && (
+        <Image
+          accessibilityLabel={label}
+          source={{uri: url}}
+          cachePolicy="none"
+          contentFit="contain"
+          onLoad={() => setDownloadStatus('loaded')}
+          onError={() => setDownloadStatus('failed')}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
+  );
+}

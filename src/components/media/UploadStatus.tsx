@@ -1,0 +1,49 @@
+import {getErrorCode} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {describeError} from '../../i18n/describeError';
+import {RADIUS, createThemedStyles} from '../../theme';
+import {Banner} from '../Banner';
+import {ErrorBanner} from '../ErrorBanner';
+import {Column} from '../Layout';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+
+/** `progress` is the sent fraction, from 0 to 1. */
+export function UploadProgress({progress}: {progress: number}): ReactElement {
+  const {t} = useLocale();
+  const styles = useStyles();
+  const percent = Math.round(100 * progress);
+  const label = t('media.uploading', {percent});
+  return (
+    <Column accessible gap="xs" role="progressbar" aria-label={label}>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+      <View style={styles.track}>
+        <View style={[styles.fill, {width: `${percent}%`}]} />
+      </View>
+    </Column>
+  );
+}
+
+export function UploadFailure({error, onRetry}: {error: Error; onRetry: () => void}): ReactElement {
+  const {t} = useLocale();
+  const isOnline = useIsOnline();
+  if (getErrorCode(error) === 'fileTooLarge') {
+    return <ErrorBanner error={error} />;
+  }
+  const message = describeError(t, error);
+  return (
+    <Touchable aria-label={message} disabled={!isOnline} onPress={onRetry}>
+      <Banner tone="danger" icon="refresh" message={message} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  track: {height: 6, borderRadius: RADIUS.full, backgroundColor: colors.border},
+  fill: {height: 6, minWidth: 6, borderRadius: RADIUS.full, backgroundColor: colors.primary},
+}));

@@ -1,0 +1,61 @@
+import {AppError, getErrorCode, type UploadForm} from '@havali/domain';
+import type {FirebaseClients} from '../firebaseClients';
+import type {UploadFile} from '../uploadFile';
+import {callFunction} from './callFunction';
+
+interface PostOptions {
+  /** Restarts at every progress event, so it limits a stall and not the total duration. */
+  idleTimeoutMs: number;
+  onProgress?: (fraction: number) => void;
+}
+
+/** Uses XMLHttpRequest, because `fetch` reports no progress and Expo's rejects a `uri` part. */
+export function postUploadForm(
+  {url, fields}: UploadForm,
+  file: UploadFile,
+  {idleTimeoutMs, onProgress}: PostOptions,
+): Promise<void> {
+  const body = new FormData();
+  Object.entries(fields).forEach(([name, value]) => body.append(name, value));
+  // S3 ignores every field after the file. The DOM typings do not declare a `uri` part.
+  body.append('file', file.formValue as Blob);
+
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    let idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function restartIdleTimer(): void {
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(() => request.abort(), idleTimeoutMs);
+    }
+
+    request.upload.onprogress = ({loaded, total}) => {
+      restartIdleTimer();
+      onProgress?.(loaded / total);
+    };
+    request.onloadend = () => {
+      clearTimeout(idleTimer);
+      if (request.status >= 200 && request.status < 300) {
+        resolve();
+      } else {
+        reject(new AppError('unreachable', `POST ${url} ended with status ${request.status}`));
+      }
+    };
+    request.open('POST', url);
+    request.send(body);
+    restartIdleTimer();
+  });
+}
+
+/** Returns true when the server no longer holds the caller's upload at `fileKey`. */
+export async function isUploadExpired(
+  firebase: FirebaseClients,
+  fileKey: string,
+): Promise<boolean> {
+  try {
+    await callFunction(firebase, 'createOwnImageUrl', {fileKey});
+    return false;
+  } catch (error) {
+    return getErrorCode(error) === 'notFound';
+  }
+}
