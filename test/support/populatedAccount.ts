@@ -16,7 +16,6 @@ export const PERSONAL_DATA = {
   contactPhone: '02188776655',
 };
 
-const OWN_PROVIDER_ID = 'own-provider';
 const PERSONAL_TEXT = `I am ${PERSONAL_DATA.displayName}. Call me on ${PERSONAL_DATA.phone}.`;
 
 async function createVerifiedProfile(context: TestContext, caller, admin) {
@@ -33,9 +32,8 @@ async function createVerifiedProfile(context: TestContext, caller, admin) {
     contactPhone: PERSONAL_DATA.contactPhone,
   };
   const identityFileKey = await uploadImage(context, caller, 'identity');
-  await CALLABLES.registerProvider(context, caller, {
+  const {providerId} = await CALLABLES.registerProvider(context, caller, {
     ...profile,
-    id: OWN_PROVIDER_ID,
     identityFileKey,
   });
   const [{id, fingerprint}] = await CALLABLES.listPendingApprovals(context, admin, {});
@@ -58,6 +56,7 @@ async function createVerifiedProfile(context: TestContext, caller, admin) {
     caption: PERSONAL_TEXT,
     imageKey: await uploadImage(context, caller, 'portfolio'),
   });
+  return providerId;
 }
 
 export async function requestFollowUp(context: TestContext, customer, providerId = PROVIDER_ID) {
@@ -117,10 +116,10 @@ export async function createPopulatedAccount(context: TestContext) {
   const admin = await insertAdminCaller(context);
   const otherCustomer = createCaller((await insertUser(context)).id);
 
-  await createVerifiedProfile(context, caller, admin);
+  const providerId = await createVerifiedProfile(context, caller, admin);
   await uploadImage(context, caller, 'identity');
   await createInteractions(context, caller, OWNER_CALLER, PROVIDER_ID);
-  await createInteractions(context, otherCustomer, caller, OWN_PROVIDER_ID);
+  await createInteractions(context, otherCustomer, caller, providerId);
   await CALLABLES.sendSupportMessage(context, caller, {id: randomUUID(), text: PERSONAL_TEXT});
   await CALLABLES.replyToSupportThread(context, admin, {
     id: randomUUID(),
@@ -136,5 +135,5 @@ export async function createPopulatedAccount(context: TestContext) {
     followUps.where('customerId', '==', userId).where('state', '==', 'Declined'),
     150,
   );
-  return {caller, providerId: OWN_PROVIDER_ID};
+  return {caller, providerId};
 }

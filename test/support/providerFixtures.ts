@@ -9,7 +9,7 @@ import type {Caller} from '../../functions/src/core/caller';
 import {createUpload} from '../../functions/src/media/createUpload';
 import {deleteUnusedUploads} from '../../functions/src/media/deleteUnusedUploads';
 import {addLicense} from '../../functions/src/providers/licenses';
-import {registerProvider} from '../../functions/src/providers/registerProvider';
+import {createProvider} from '../../functions/src/providers/registerProvider';
 import {createProviderFixture} from './fixtures';
 import {insertProvider, insertUser} from './insertFixtures';
 import {createCaller, createTestContext, type TestContext} from './testContext';
@@ -101,19 +101,19 @@ export async function uploadImage(context: TestContext, caller: Caller, kind: Me
   return fileKey;
 }
 
-/** Inserts a user, uploads its two images and returns the input that registers provider `p1`. */
+/** Inserts a user, uploads its two images and returns the input of `registerProvider`. */
 export async function prepareRegistration(context: TestContext) {
   const caller = createCaller((await insertUser(context)).id);
   const photoKey = await uploadImage(context, caller, 'profile');
   const identityFileKey = await uploadImage(context, caller, 'identity');
-  return {caller, input: {...createProfileFields({photoKey}), id: 'p1', identityFileKey}};
+  return {caller, input: {...createProfileFields({photoKey}), identityFileKey}};
 }
 
 /** Registers provider `p1` in a new catalogue context. */
 export async function setUpPendingProvider() {
   const context = await createCatalogContext();
   const {caller, input} = await prepareRegistration(context);
-  await registerProvider(context, caller, input);
+  await createProvider(context, {id: 'p1', userId: caller.userId}, input);
   return {context, caller, input};
 }
 

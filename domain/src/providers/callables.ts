@@ -11,7 +11,7 @@ import {
 } from './schemas';
 
 export const PROVIDER_CALLABLE_SCHEMAS = {
-  registerProvider: providerRegistrationSchema.extend({id: idSchema}),
+  registerProvider: providerRegistrationSchema,
   updateProviderProfile: providerProfileSchema,
   submitIdentityDocument: z.object({id: idSchema, fileKey: fileKeySchema}),
   updateAvailability: availabilitySchema,
@@ -28,7 +28,7 @@ export const PROVIDER_CALLABLE_SCHEMAS = {
 };
 
 export interface ProviderCallableResults {
-  registerProvider: void;
+  registerProvider: {providerId: string};
   updateProviderProfile: {hasPendingChange: boolean};
   submitIdentityDocument: void;
   updateAvailability: void;

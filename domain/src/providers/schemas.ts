@@ -41,6 +41,8 @@ export const providerRegistrationSchema = providerProfileSchema.extend({
   identityFileKey: fileKeySchema,
 });
 
+export type ProviderRegistration = z.output<typeof providerRegistrationSchema>;
+
 export const dailyHoursSchema = z
   .object({
     opensAt: z.int().min(0).lt(END_OF_DAY_MINUTE),

@@ -8,6 +8,7 @@ import {
   uploadImage,
 } from '../../../test/support/providerFixtures';
 import {createTestContext, readDocuments} from '../../../test/support/testContext';
+import {createProvider} from '../providers/registerProvider';
 import {CALLABLES} from '../registry';
 import {rebuildShards} from './rebuildShards';
 
@@ -76,7 +77,7 @@ async function applySteps(context, steps) {
   const actorsByProviderId = {};
   for (const providerId of PROVIDER_IDS) {
     const {caller, input} = await prepareRegistration(context);
-    await CALLABLES.registerProvider(context, caller, {...input, id: providerId});
+    await createProvider(context, {id: providerId, userId: caller.userId}, input);
     actorsByProviderId[providerId] = {context, admin, caller, input, providerId};
   }
   for (const step of steps) {

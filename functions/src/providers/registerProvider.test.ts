@@ -1,10 +1,10 @@
-import {insertProvider} from '../../../test/support/insertFixtures';
 import {readIndexRows} from '../../../test/support/listingIndex';
 import {
   createCatalogContext,
   prepareRegistration,
   readProvider,
   setUpPendingProvider,
+  uploadImage,
 } from '../../../test/support/providerFixtures';
 import {readDocuments} from '../../../test/support/testContext';
 import {registerProvider} from './registerProvider';
@@ -21,9 +21,9 @@ describe('registerProvider', () => {
   it('creates a PendingVerification profile that no index lists', async () => {
     const {context, submitRegistration} = await setUpRegistration();
 
-    await submitRegistration();
+    const {providerId} = await submitRegistration();
 
-    expect(await readProvider(context)).toMatchObject({
+    expect(await readProvider(context, providerId)).toMatchObject({
       displayName: 'Reza Ahmadi',
       status: 'PendingVerification',
     });
@@ -33,17 +33,21 @@ describe('registerProvider', () => {
   it('links the profile to the account', async () => {
     const {context, submitRegistration} = await setUpRegistration();
 
-    await submitRegistration();
+    const {providerId} = await submitRegistration();
 
-    expect(await readDocuments(context.collections.users)).toMatchObject([{providerId: 'p1'}]);
+    expect(await readDocuments(context.collections.users)).toMatchObject([{providerId}]);
   });
 
   it('ignores server-only fields in the input', async () => {
     const {context, submitRegistration} = await setUpRegistration();
 
-    await submitRegistration({status: 'Verified', ratingAvg: 5, groupIds: ['music']});
+    const {providerId} = await submitRegistration({
+      status: 'Verified',
+      ratingAvg: 5,
+      groupIds: ['music'],
+    });
 
-    expect(await readProvider(context)).toMatchObject({
+    expect(await readProvider(context, providerId)).toMatchObject({
       status: 'PendingVerification',
       ratingAvg: 0,
       groupIds: ['plumbing'],
@@ -72,9 +76,9 @@ describe('registerProvider', () => {
   ])('stores %s', async (_description, overrides, expected) => {
     const {context, submitRegistration} = await setUpRegistration();
 
-    await submitRegistration(overrides);
+    const {providerId} = await submitRegistration(overrides);
 
-    expect(await readProvider(context)).toMatchObject(expected);
+    expect(await readProvider(context, providerId)).toMatchObject(expected);
   });
 
   it.each([
@@ -117,7 +121,21 @@ describe('registerProvider', () => {
     await expect(submitRegistration()).rejects.toMatchObject({code: 'invalidFileKey'});
   });
 
-  it('stores one identity document when the same id is sent twice', async () => {
+  it('ignores an id that the client supplies', async () => {
+    const {submitRegistration} = await setUpRegistration();
+
+    const {providerId} = await submitRegistration({id: 'deleted-provider'});
+
+    expect(providerId).toMatch(/^[0-9a-f-]{36}$/);
+  });
+
+  it('returns the existing id for a retry', async () => {
+    const {context, caller, input} = await setUpPendingProvider();
+
+    expect(await registerProvider(context, caller, input)).toEqual({providerId: 'p1'});
+  });
+
+  it('stores one identity document after a retry', async () => {
     const {context, caller, input} = await setUpPendingProvider();
 
     await registerProvider(context, caller, input);
@@ -128,16 +146,11 @@ describe('registerProvider', () => {
   });
 
   it('rejects a second profile for the account', async () => {
-    const {submitRegistration} = await setUpRegistration();
-    await submitRegistration();
+    const {context, caller, input} = await setUpPendingProvider();
+    const photoKey = await uploadImage(context, caller, 'profile');
 
-    await expect(submitRegistration({id: 'p2'})).rejects.toMatchObject({code: 'providerExists'});
-  });
-
-  it("rejects the id of another account's provider", async () => {
-    const {context, submitRegistration} = await setUpRegistration();
-    await insertProvider(context, {id: 'p1'});
-
-    await expect(submitRegistration()).rejects.toMatchObject({code: 'forbidden'});
+    await expect(registerProvider(context, caller, {...input, photoKey})).rejects.toMatchObject({
+      code: 'providerExists',
+    });
   });
 });

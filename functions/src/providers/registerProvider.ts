@@ -1,61 +1,77 @@
-import {AppError, summarizeRatings, type ProviderProfile} from '@havali/domain';
+import {randomUUID} from 'node:crypto';
+import {
+  AppError,
+  summarizeRatings,
+  type ProviderProfile,
+  type ProviderRegistration,
+} from '@havali/domain';
 import {defineUserCallable} from '../core/callable';
 import {requireUser} from '../core/caller';
+import type {Context} from '../core/context';
 import {saveProvider} from '../listings/saveProvider';
 import {attachUpload, requirePendingUpload} from '../media/uploads';
 import {createPendingDocument} from './pendingDocument';
 import {resolveProfileFields} from './resolveProfileFields';
 
-/** Idempotent on `id`. */
+/** Returns `id`, or the existing profile's id when `registration` repeats the one that created it. */
+export async function createProvider(
+  context: Context,
+  {id, userId}: Pick<ProviderProfile, 'id' | 'userId'>,
+  {identityFileKey, ...fields}: ProviderRegistration,
+): Promise<string> {
+  const {identityDocuments, providers, users} = context.collections;
+  const provider: ProviderProfile = {
+    id,
+    userId,
+    ...(await resolveProfileFields(context, fields)),
+    status: 'PendingVerification',
+    statusReason: null,
+    licenses: [],
+    workingHours: null,
+    isAway: false,
+    ...summarizeRatings([0, 0, 0, 0, 0]),
+    doneJobCount: 0,
+    createdAt: context.clock.now(),
+  };
+
+  return context.firestore.runTransaction(async transaction => {
+    const {providerId} = await requireUser(context, userId, transaction);
+    if (providerId !== null) {
+      const existingProvider = (await transaction.get(providers.doc(providerId))).data();
+      // An upload attaches only once, so an equal photoKey identifies a retry.
+      if (existingProvider?.photoKey === provider.photoKey) {
+        return providerId;
+      }
+      throw new AppError('providerExists', `The caller already owns provider ${providerId}`);
+    }
+    await requirePendingUpload(context, transaction, {
+      userId,
+      kind: 'profile',
+      fileKey: provider.photoKey,
+    });
+    await requirePendingUpload(context, transaction, {
+      userId,
+      kind: 'identity',
+      fileKey: identityFileKey,
+    });
+
+    await saveProvider(context, transaction, null, provider);
+    const document = identityDocuments.doc();
+    transaction.create(
+      document,
+      createPendingDocument(context, provider, {id: document.id, fileKey: identityFileKey}),
+    );
+    transaction.update(users.doc(userId), {providerId: id});
+    attachUpload(context, transaction, provider.photoKey);
+    attachUpload(context, transaction, identityFileKey);
+    return id;
+  });
+}
+
+/** The server generates the id, so that no client can claim a deleted provider's shared links. */
 export const registerProvider = defineUserCallable(
   'registerProvider',
-  async (context, {id: userId}, {id, identityFileKey, ...fields}) => {
-    const {identityDocuments, providers, users} = context.collections;
-    const provider: ProviderProfile = {
-      id,
-      userId,
-      ...(await resolveProfileFields(context, fields)),
-      status: 'PendingVerification',
-      statusReason: null,
-      licenses: [],
-      workingHours: null,
-      isAway: false,
-      ...summarizeRatings([0, 0, 0, 0, 0]),
-      doneJobCount: 0,
-      createdAt: context.clock.now(),
-    };
-
-    await context.firestore.runTransaction(async transaction => {
-      const {providerId} = await requireUser(context, userId, transaction);
-      if (providerId === id) {
-        return;
-      }
-      if (providerId !== null) {
-        throw new AppError('providerExists', `The caller already owns provider ${providerId}`);
-      }
-      if ((await transaction.get(providers.doc(id))).exists) {
-        throw new AppError('forbidden', `Provider id ${id} belongs to another account`);
-      }
-      await requirePendingUpload(context, transaction, {
-        userId,
-        kind: 'profile',
-        fileKey: provider.photoKey,
-      });
-      await requirePendingUpload(context, transaction, {
-        userId,
-        kind: 'identity',
-        fileKey: identityFileKey,
-      });
-
-      await saveProvider(context, transaction, null, provider);
-      const document = identityDocuments.doc();
-      transaction.create(
-        document,
-        createPendingDocument(context, provider, {id: document.id, fileKey: identityFileKey}),
-      );
-      transaction.update(users.doc(userId), {providerId: id});
-      attachUpload(context, transaction, provider.photoKey);
-      attachUpload(context, transaction, identityFileKey);
-    });
-  },
+  async (context, user, registration) => ({
+    providerId: await createProvider(context, {id: randomUUID(), userId: user.id}, registration),
+  }),
 );
