@@ -18,7 +18,6 @@ export interface HttpMediaStoreOptions {
   mediaBaseUrl: string;
   /** The delay before the first retry; it doubles for each later one. */
   retryDelayMs?: number;
-  idleTimeoutMs?: number;
 }
 
 function isTransientError(error: unknown): boolean {
@@ -31,7 +30,6 @@ export function createHttpMediaStore({
   readUploadFile,
   mediaBaseUrl,
   retryDelayMs = SECOND_MS,
-  idleTimeoutMs = 60 * SECOND_MS,
 }: HttpMediaStoreOptions): MediaStore {
   return {
     async upload(image, kind, onProgress) {
@@ -47,7 +45,7 @@ export function createHttpMediaStore({
       async function attemptUpload(): Promise<string> {
         onProgress?.(0);
         const {fileKey, form} = await createUpload(kind);
-        await postUploadForm(form, file, {idleTimeoutMs, onProgress});
+        await postUploadForm(form, file, onProgress);
         return fileKey;
       }
 

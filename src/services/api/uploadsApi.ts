@@ -1,19 +1,16 @@
-import {AppError, getErrorCode, type UploadForm} from '@havali/domain';
+import {AppError, SECOND_MS, getErrorCode, type UploadForm} from '@havali/domain';
 import type {FirebaseClients} from '../firebaseClients';
 import type {UploadFile} from '../uploadFile';
 import {callFunction} from './callFunction';
 
-interface PostOptions {
-  /** Restarts at every progress event, so it limits a stall and not the total duration. */
-  idleTimeoutMs: number;
-  onProgress?: (fraction: number) => void;
-}
+// Restarts at every progress event, so it limits a stall and not the total duration.
+const IDLE_TIMEOUT_MS = 60 * SECOND_MS;
 
 /** Uses XMLHttpRequest, because `fetch` reports no progress and Expo's rejects a `uri` part. */
 export function postUploadForm(
   {url, fields}: UploadForm,
   file: UploadFile,
-  {idleTimeoutMs, onProgress}: PostOptions,
+  onProgress?: (fraction: number) => void,
 ): Promise<void> {
   const body = new FormData();
   Object.entries(fields).forEach(([name, value]) => body.append(name, value));
@@ -26,7 +23,7 @@ export function postUploadForm(
 
     function restartIdleTimer(): void {
       clearTimeout(idleTimer);
-      idleTimer = setTimeout(() => request.abort(), idleTimeoutMs);
+      idleTimer = setTimeout(() => request.abort(), IDLE_TIMEOUT_MS);
     }
 
     request.upload.onprogress = ({loaded, total}) => {
