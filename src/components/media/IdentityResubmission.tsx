@@ -37,7 +37,7 @@ export function IdentityResubmission(): ReactElement {
       <ErrorBanner error={submission.error} />
       {fileKey !== '' && (
         <Button
-          label={t('identityDocument.send')}
+          label={t('media.sendForReview')}
           isLoading={submission.isPending}
           disabled={!isOnline}
           onPress={() => submission.mutate({id: documentId, fileKey})}

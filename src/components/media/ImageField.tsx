@@ -9,7 +9,7 @@ import {Icon} from '../Icon';
 import {Column, Row} from '../Layout';
 import {Photo} from '../Photo';
 import {FieldError} from '../TextField';
-import {ImageFrame, type ImageShape} from './ImageFrame';
+import {ImageFrame} from './ImageFrame';
 import {ImageSourceButtons} from './ImageSourceButtons';
 import {PrivateImage} from './PrivateImage';
 import {UploadFailure, UploadProgress} from './UploadStatus';
@@ -17,7 +17,7 @@ import {UploadFailure, UploadProgress} from './UploadStatus';
 interface ImageFieldProps {
   /** The accessible name of the image. */
   label: string;
-  shape: ImageShape;
+  shape: keyof typeof PLACEHOLDER_ICONS;
   upload: ImageUpload;
   /** The field's value; an empty string until an image is uploaded. */
   fileKey: string;

@@ -2,10 +2,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {RADIUS, createThemedStyles} from '../../theme';
 
-export type ImageShape = 'portrait' | 'document';
-
 interface ImageFrameProps {
-  shape: ImageShape;
+  shape: 'portrait' | 'document' | 'square';
   isEmpty?: boolean;
   children: ReactNode;
 }
@@ -25,6 +23,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   portrait: {width: 168, height: 168, borderRadius: RADIUS.full},
   document: {width: '100%', aspectRatio: 1.75, borderRadius: RADIUS.compactCard},
+  square: {width: '100%', aspectRatio: 1, borderRadius: RADIUS.compactCard},
   empty: {
     borderWidth: 1.5,
     borderStyle: 'dashed',

@@ -1,3 +1,83 @@
-export function LicensesScreen(): null {
-  return null;
+import {MAX_LICENSE_COUNT, type License} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Header} from '../../components/Header';
+import {OfflineNotice} from '../../components/media/OfflineNotice';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScrollScreen} from '../../components/Screen';
+import {CardListSkeleton} from '../../components/Skeleton';
+import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {useOwnLicenses} from '../../hooks/provider/useOwnProvider';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {AddLicenseSheet} from './AddLicenseSheet';
+import {LicenseCard} from './LicenseCard';
+
+function AddLicenseButton({isFull}: {isFull: boolean}): ReactElement {
+  const {t} = useLocale();
+  const isOnline = useIsOnline();
+  const sheet = useDisclosure();
+  return (
+    <>
+      <OfflineNotice message={t('licenseManager.offline')} />
+      {isFull && (
+        <Banner
+          tone="neutral"
+          icon="information-outline"
+          message={t('errors.licenseLimitReached')}
+        />
+      )}
+      <Button
+        icon="plus"
+        label={t('licenseManager.add')}
+        disabled={isFull || !isOnline}
+        onPress={sheet.onOpen}
+      />
+      {sheet.isOpen && <AddLicenseSheet onClose={sheet.onClose} />}
+    </>
+  );
+}
+
+function LicenseList({licenses}: {licenses: License[]}): ReactElement {
+  const {t} = useLocale();
+  if (licenses.length === 0) {
+    return (
+      <EmptyState
+        icon="certificate"
+        hue="amber"
+        title={t('licenseManager.emptyTitle')}
+        message={t('licenseManager.emptyMessage')}
+      />
+    );
+  }
+  const newestFirst = [...licenses].sort((first, second) => second.createdAt - first.createdAt);
+  return (
+    <>
+      <Banner tone="info" icon="lock-outline" message={t('licenseManager.hint')} />
+      {newestFirst.map(license => (
+        <LicenseCard key={license.id} license={license} />
+      ))}
+    </>
+  );
+}
+
+export function LicensesScreen(): ReactElement {
+  const {t} = useLocale();
+  const query = useOwnLicenses();
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  return (
+    <ScrollScreen
+      pullToRefresh={pullToRefresh}
+      header={<Header title={t('licenseManager.title')} />}
+      footer={query.data && <AddLicenseButton isFull={query.data.length >= MAX_LICENSE_COUNT} />}>
+      <StaleDataBanner query={query} />
+      <QueryBoundary query={query} skeleton={<CardListSkeleton count={3} />}>
+        {licenses => <LicenseList licenses={licenses} />}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
 }

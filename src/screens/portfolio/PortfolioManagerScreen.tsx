@@ -1,3 +1,91 @@
-export function PortfolioManagerScreen(): null {
-  return null;
+import {MAX_PORTFOLIO_ITEM_COUNT} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {ListCard} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {Header} from '../../components/Header';
+import {Row} from '../../components/Layout';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScrollScreen} from '../../components/Screen';
+import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
+import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {Text} from '../../components/Text';
+import {useOwnPortfolio} from '../../hooks/provider/useOwnPortfolio';
+import {usePortfolioUploads} from '../../hooks/provider/usePortfolioUploads';
+import {useLocale} from '../../hooks/useLocale';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {AddPhotosButton} from './AddPhotosButton';
+import {PortfolioGrid} from './PortfolioGrid';
+import {UploadRow} from './UploadRow';
+
+function PortfolioSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {[0, 1, 2].map(rowIndex => (
+        <Row key={rowIndex} gap="md">
+          <SkeletonBlock flex={1} height={200} />
+          <SkeletonBlock flex={1} height={200} />
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
+
+export function PortfolioManagerScreen(): ReactElement {
+  const {t} = useLocale();
+  const query = useOwnPortfolio();
+  const pullToRefresh = usePullToRefresh(query.refetch);
+  const {uploads, addImages, retryUpload} = usePortfolioUploads(query.data ?? []);
+  const total = MAX_PORTFOLIO_ITEM_COUNT;
+  return (
+    <ScrollScreen
+      pullToRefresh={pullToRefresh}
+      header={
+        <Header
+          title={t('portfolioManager.title')}
+          subtitle={
+            query.data && t('portfolioManager.photoCount', {value: query.data.length, total})
+          }
+        />
+      }
+      footer={
+        query.data && (
+          <>
+            {uploads.length > 0 && (
+              <Text variant="label" color="textSecondary" align="center">
+                {t('portfolioManager.unsentCount', {count: uploads.length})}
+              </Text>
+            )}
+            <AddPhotosButton
+              remainingCount={total - query.data.length - uploads.length}
+              onPicked={addImages}
+            />
+          </>
+        )
+      }>
+      <StaleDataBanner query={query} />
+      {uploads.length > 0 && (
+        <ListCard>
+          {uploads.map(upload => (
+            <UploadRow key={upload.id} upload={upload} onRetry={() => retryUpload(upload)} />
+          ))}
+        </ListCard>
+      )}
+      <QueryBoundary query={query} skeleton={<PortfolioSkeleton />}>
+        {items =>
+          items.length > 0 ? (
+            <PortfolioGrid items={items} />
+          ) : (
+            uploads.length === 0 && (
+              <EmptyState
+                icon="image-multiple"
+                hue="teal"
+                title={t('portfolioManager.emptyTitle')}
+                message={t('portfolioManager.emptyMessage')}
+              />
+            )
+          )
+        }
+      </QueryBoundary>
+    </ScrollScreen>
+  );
 }

@@ -1,3 +1,27 @@
-export function EditProviderScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {EmptyState} from '../../components/EmptyState';
+import {Header} from '../../components/Header';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScrollScreen} from '../../components/Screen';
+import {CardListSkeleton} from '../../components/Skeleton';
+import {useOwnProvider, useProfileChange} from '../../hooks/provider/useOwnProvider';
+import {useLocale} from '../../hooks/useLocale';
+import {ProfileEditorForm} from './ProfileEditorForm';
+
+export function EditProviderScreen(): ReactElement {
+  const {t} = useLocale();
+  const providerQuery = useOwnProvider();
+  const changeQuery = useProfileChange();
+  if (providerQuery.data && changeQuery.data !== undefined) {
+    return <ProfileEditorForm provider={providerQuery.data} change={changeQuery.data} />;
+  }
+  return (
+    <ScrollScreen header={<Header title={t('editProvider.title')} />}>
+      <QueryBoundary<unknown>
+        query={providerQuery.data ? changeQuery : providerQuery}
+        skeleton={<CardListSkeleton />}>
+        {() => <EmptyState icon="account-off-outline" hue="brown" title={t('errors.notFound')} />}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
 }

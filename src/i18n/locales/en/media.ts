@@ -3,6 +3,8 @@ export const mediaMessages = {
     camera: 'Camera',
     gallery: 'Gallery',
     uploading: 'Uploading, {{percent, number}}%',
+    sendForReview: 'Send for review',
+    rejectReason: 'Reason',
     uploaded: 'Uploaded',
     offline: 'You are offline. Connect to the internet to upload photos.',
     blocked: 'Havali cannot use your camera or photos. Allow access in your phone’s settings.',
@@ -13,7 +15,6 @@ export const mediaMessages = {
     label: 'Identity document',
     accepted: 'A national ID card, the photo page of a birth certificate, or a passport.',
     privacy: 'Only you and Havali’s verification team can see it. Customers never do.',
-    send: 'Send for review',
     sent: 'Your document was sent for review',
   },
   portfolioManager: {
@@ -27,6 +28,8 @@ export const mediaMessages = {
     remainingCount_other:
       'You can add up to {{count, number}} photos, several at a time from the gallery.',
     offline: 'You are offline. Connect to the internet to add or change photos.',
+    unsentCount_one: '{{count, number}} photo is not uploaded yet',
+    unsentCount_other: '{{count, number}} photos are not uploaded yet',
     photoLabel: 'Photo {{number, number}}: {{caption}}',
     addCaption: 'Add a caption',
     caption: 'Caption',

@@ -1,1 +1,112 @@
-export const providerFormMessages = {};
+export const providerFormMessages = {
+  providerForm: {
+    steps: {
+      skills: {
+        label: 'Skills',
+        title: 'What work do you do?',
+        hint: 'Choose up to {{maxSkillCount, number}} skills. You pay no commission.',
+      },
+      city: {
+        label: 'City',
+        title: 'Which city do you work in?',
+        hint: 'Your page is listed across the whole city and never expires.',
+      },
+      districts: {
+        label: 'Districts',
+        title: 'Where do you work?',
+        hint: 'Customers close to you see you first.',
+      },
+      about: {
+        label: 'Name and description',
+        title: 'Introduce yourself',
+        hint: 'Customers read this before they call.',
+      },
+      photo: {
+        label: 'Profile photo',
+        title: 'Add a photo of yourself',
+        hint: 'Customers like to know who is coming to their door.',
+      },
+      contact: {
+        label: 'Contact number',
+        title: 'Which number should customers call?',
+        hint: 'A mobile number, or a landline with its area code.',
+      },
+      identity: {
+        label: 'Identity document',
+        title: 'Verify your identity',
+        hint: 'Photograph the whole document, with its text easy to read.',
+      },
+      summary: {
+        label: 'Final check',
+        title: 'Is everything right?',
+        hint: 'Tap a part to change it. Your page goes live once we approve your document.',
+      },
+    },
+    fields: {
+      displayName: 'Display name',
+      description: 'About your work',
+      contactPhone: 'Contact number',
+    },
+    removeItem: 'Remove {{name}}',
+    checkAbove: 'Check the marked part at the top of this page',
+    searchSkills: 'Search skills',
+    noSkillMatch: 'No match — try another word',
+    skillLimit: 'You can choose up to {{limit, number}} skills. Remove one first.',
+    baseDistrict: 'Your district',
+    chooseBaseDistrict: 'Choose where you are based',
+    serviceAreas: 'Areas you serve',
+    districtSummary: 'Based in {{district}}. Serves: {{areas}}',
+    position: {
+      title: 'Measure distances from',
+      center: 'The centre of {{district}}',
+      none: 'No location',
+      current: 'Where I am now',
+      saved: 'My saved location',
+      rounding: 'Rounded to about 500 m, so your address stays private.',
+      pending: 'Finding your location…',
+      denied: 'Havali needs your permission to read the location. Try again and allow it.',
+      blocked: 'Location access is off. Allow it in your phone’s settings.',
+      unavailable: 'We could not find you. Turn on your phone’s location and try again.',
+      sortsLast: 'Without a location, you come last when customers sort by Nearest.',
+    },
+    descriptionPlaceholder: 'For example: 12 years of plumbing. You hear the price before I start.',
+    descriptionTip:
+      'In {{limit, number}} characters or more, tell customers about your experience, the jobs you take and any guarantee.',
+    photoTip:
+      'Face the camera in good light, without sunglasses. We compare this photo with your identity document.',
+    contactVisibility: 'This number is shown on your page, and customers call it directly.',
+  },
+  providerWizard: {
+    title: 'Become a specialist',
+    progress: 'Step {{value, number}} of {{total, number}}',
+    skillCount: '{{value, number}} of {{total, number}} skills',
+    acceptedDocuments: 'Which documents count',
+    documentPrivacy: 'Who sees it',
+    offline: 'You are offline. Your answers are saved; send them once you are connected.',
+    uploadExpired: 'We keep an unsent photo for only a few days. Add this one again.',
+    submitted: 'Your profile was sent for review',
+  },
+  editProvider: {
+    title: 'Edit profile',
+    approvalRule:
+      'A new name, photo or number appears after we approve it. Other changes appear at once.',
+    offline: 'You are offline. Connect to the internet to save changes.',
+    save: 'Save changes',
+    saved: 'Your changes are saved',
+    savedForReview: 'Saved. Your new name, photo or number appears once approved.',
+    change: {
+      Pending: {
+        title: 'Waiting for approval',
+        message: 'Until then, customers see your previous details.',
+      },
+      Rejected: {
+        title: 'Your change was not approved',
+        message: 'Your page keeps its previous details. You can send a new change.',
+      },
+    },
+    newName: 'New name: {{name}}',
+    newPhone: 'New number: {{phone}}',
+    newPhoto: 'New profile photo',
+    withdraw: 'Withdraw this change',
+  },
+};

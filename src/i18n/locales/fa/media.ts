@@ -3,6 +3,8 @@ export const mediaMessages = {
     camera: 'دوربین',
     gallery: 'گالری',
     uploading: 'در حال ارسال، {{percent, number}}٪',
+    sendForReview: 'ارسال برای بررسی',
+    rejectReason: 'دلیل رد',
     uploaded: 'بارگذاری شد',
     offline: 'آفلاین هستید. برای فرستادن عکس به اینترنت وصل شوید.',
     blocked: 'حوالی به دوربین یا عکس‌ها دسترسی ندارد. در تنظیمات گوشی اجازه بدهید.',
@@ -13,7 +15,6 @@ export const mediaMessages = {
     label: 'مدرک شناسایی',
     accepted: 'کارت ملی، صفحهٔ عکس‌دار شناسنامه یا گذرنامه.',
     privacy: 'فقط خودتان و تیم احراز هویت حوالی آن را می‌بینید، نه مشتری‌ها.',
-    send: 'ارسال برای بررسی',
     sent: 'مدرکتان برای بررسی فرستاده شد',
   },
   portfolioManager: {
@@ -27,6 +28,8 @@ export const mediaMessages = {
     remainingCount_other:
       'تا {{count, number}} عکس جا دارید. از گالری می‌توانید چند عکس را با هم انتخاب کنید.',
     offline: 'آفلاین هستید. برای افزودن یا تغییر عکس‌ها به اینترنت وصل شوید.',
+    unsentCount_one: '{{count, number}} عکس هنوز ارسال نشده',
+    unsentCount_other: '{{count, number}} عکس هنوز ارسال نشده',
     photoLabel: 'عکس {{number, number}}: {{caption}}',
     addCaption: 'نوشتن توضیح',
     caption: 'توضیح',

@@ -1,0 +1,38 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useLocale} from '../../hooks/useLocale';
+import {ConfirmDialog} from '../ConfirmDialog';
+import {Sheet} from '../Sheet';
+
+interface FormSheetProps {
+  title: string;
+  hasChanges: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet that is open while mounted, and asks before it closes with unsaved input. */
+export function FormSheet({title, hasChanges, onClose, children}: FormSheetProps): ReactElement {
+  const {t} = useLocale();
+  const confirmation = useDisclosure();
+  return (
+    <>
+      {/* A swipe has already dismissed the sheet, so it remounts after "Keep editing". */}
+      <Sheet
+        isFullHeight
+        title={title}
+        isOpen={!confirmation.isOpen}
+        onClose={hasChanges ? confirmation.onOpen : onClose}>
+        {children}
+      </Sheet>
+      <ConfirmDialog
+        {...confirmation}
+        title={t('common.discardTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('common.discard')}
+        dismissLabel={t('common.keepEditing')}
+        onConfirm={onClose}
+      />
+    </>
+  );
+}

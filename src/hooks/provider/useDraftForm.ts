@@ -1,0 +1,35 @@
+import {providerRegistrationSchema, type ProviderRegistration} from '@havali/domain';
+import {useEffect} from 'react';
+import type {UseFormReturn} from 'react-hook-form';
+import {updateProviderDraft, useProviderDraftStore} from '../../store/providerDraftStore';
+import {useUser} from '../../store/sessionStore';
+import {useCity} from '../directory/useCatalog';
+import {useSchemaForm} from '../useSchemaForm';
+import {useRevalidation} from './useRevalidation';
+
+/** The wizard's form. Every change is stored, because Android may kill the app behind the camera. */
+export function useDraftForm(): UseFormReturn<ProviderRegistration> {
+  const user = useUser();
+  const form = useSchemaForm(providerRegistrationSchema, {
+    categoryIds: [],
+    cityId: useCity().id,
+    baseDistrictId: '',
+    districts: [],
+    position: null,
+    displayName: user?.displayName ?? '',
+    description: '',
+    photoKey: '',
+    contactPhone: user?.phone ?? '',
+    identityFileKey: '',
+    ...useProviderDraftStore.getState().values,
+  });
+  useRevalidation(form);
+
+  const {subscribe} = form;
+  useEffect(
+    () =>
+      subscribe({formState: {values: true}, callback: ({values}) => updateProviderDraft({values})}),
+    [subscribe],
+  );
+  return form;
+}

@@ -1,0 +1,94 @@
+import {
+  PROFILE_STEPS,
+  STEP_FIELD_NAMES,
+  findInvalidStep,
+  getProfileFields,
+  providerProfileSchema,
+  type ProfileChange,
+  type ProfileStep,
+  type ProviderProfile,
+  type ProviderProfileFields,
+} from '@havali/domain';
+import {useEffect, useEffectEvent, useState} from 'react';
+import type {UseFormReturn} from 'react-hook-form';
+import {useCatalog} from '../directory/useCatalog';
+import {useImageUpload, type ImageUpload} from '../media/useImageUpload';
+import {useCallable, type CallableMutation} from '../useCallable';
+import {useLocale} from '../useLocale';
+import {useSchemaForm} from '../useSchemaForm';
+import {useToast} from '../useToast';
+import {useRevalidation} from './useRevalidation';
+
+export interface ProfileEditor {
+  form: UseFormReturn<ProviderProfileFields>;
+  /** Undefined on the overview. */
+  step: ProfileStep | undefined;
+  hasChanges: boolean;
+  photoUpload: ImageUpload;
+  update: CallableMutation<'updateProviderProfile'>;
+  isWithdrawing: boolean;
+  openStep: (step: ProfileStep | undefined) => void;
+  /** Validates the step and leaves it; on the overview, saves the profile. */
+  submitStep: () => Promise<void>;
+  withdrawChange: () => void;
+}
+
+export function useProfileEditor(
+  provider: ProviderProfile,
+  change: ProfileChange | null,
+): ProfileEditor {
+  const {t} = useLocale();
+  const toast = useToast();
+  const [step, openStep] = useState<ProfileStep>();
+  const liveFields = getProfileFields(provider, useCatalog().citiesById.get(provider.cityId));
+  // Sending the live values withdraws a Pending change, so the form starts from the requested ones.
+  const savedFields = {...liveFields, ...(change?.status === 'Pending' && change.fields)};
+  const form = useSchemaForm(providerProfileSchema, savedFields);
+  const {isDirty} = form.formState;
+  useRevalidation(form);
+
+  // The first values may come from the cache, and an admin may decide while the form is open.
+  const resetUneditedForm = useEffectEvent(() => {
+    if (!isDirty) {
+      form.reset(savedFields);
+    }
+  });
+  useEffect(() => resetUneditedForm(), [provider, change]);
+
+  const photoUpload = useImageUpload('profile', fileKey =>
+    form.setValue('photoKey', fileKey, {shouldDirty: true}),
+  );
+  const update = useCallable('updateProviderProfile', {
+    onSuccess({hasPendingChange}) {
+      toast.showSuccess(t(hasPendingChange ? 'editProvider.savedForReview' : 'editProvider.saved'));
+    },
+  });
+  const withdrawal = useCallable('updateProviderProfile', {
+    onSuccess: () => form.reset(liveFields),
+    onError: toast.showError,
+  });
+
+  function openInvalidStep(): void {
+    openStep(findInvalidStep(PROFILE_STEPS, form.getValues()));
+  }
+
+  async function submitStep(): Promise<void> {
+    if (step === undefined) {
+      await form.handleSubmit(fields => update.mutate(fields), openInvalidStep)();
+    } else if (await form.trigger(STEP_FIELD_NAMES[step], {shouldFocus: true})) {
+      openInvalidStep();
+    }
+  }
+
+  return {
+    form,
+    step,
+    hasChanges: isDirty && !update.isSuccess,
+    photoUpload,
+    update,
+    isWithdrawing: withdrawal.isPending,
+    openStep,
+    submitStep,
+    withdrawChange: () => withdrawal.mutate(liveFields),
+  };
+}

@@ -1,0 +1,96 @@
+import {
+  REGISTRATION_STEPS,
+  STEP_FIELD_NAMES,
+  findInvalidStep,
+  type ProviderRegistration,
+} from '@havali/domain';
+import type {UseFormReturn} from 'react-hook-form';
+import {isUploadExpired} from '../../services/api/uploadsApi';
+import {
+  updateProviderDraft,
+  useProviderDraftStore,
+  type WizardStep,
+} from '../../store/providerDraftStore';
+import {useSessionStore} from '../../store/sessionStore';
+import {useImageUpload, type ImageUpload} from '../media/useImageUpload';
+import {useCallable, type CallableMutation} from '../useCallable';
+import {useLocale} from '../useLocale';
+import {useServices} from '../useServices';
+import {useToast} from '../useToast';
+import {useDraftForm} from './useDraftForm';
+
+export interface ProviderWizard {
+  form: UseFormReturn<ProviderRegistration>;
+  step: WizardStep;
+  stepIndex: number;
+  uploads: Record<'photo' | 'identity', ImageUpload>;
+  registration: CallableMutation<'registerProvider'>;
+  openStep: (step: WizardStep) => void;
+  openPreviousStep: () => void;
+  /** Validates the step and opens the next one; on the summary, sends the registration. */
+  submitStep: () => Promise<void>;
+}
+
+const WIZARD_STEPS: WizardStep[] = [...REGISTRATION_STEPS, 'summary'];
+
+export function useProviderWizard(): ProviderWizard {
+  const {t} = useLocale();
+  const {firebase} = useServices();
+  const toast = useToast();
+  const form = useDraftForm();
+  const step = useProviderDraftStore(draft => draft.step);
+  const stepIndex = WIZARD_STEPS.indexOf(step);
+  const uploads = {
+    photo: useImageUpload('profile', fileKey => form.setValue('photoKey', fileKey)),
+    identity: useImageUpload('identity', fileKey => form.setValue('identityFileKey', fileKey)),
+  };
+  const registration = useCallable('registerProvider', {
+    onSuccess({providerId}) {
+      toast.showSuccess(t('providerWizard.submitted'));
+      // On a slow connection, the user document's listener reports this much later.
+      useSessionStore.setState(({user}) => ({user: user && {...user, providerId}}));
+    },
+    onError: ({code}) => code === 'invalidFileKey' && discardExpiredUploads(),
+  });
+
+  function openStep(nextStep: WizardStep): void {
+    updateProviderDraft({step: nextStep});
+  }
+
+  function openInvalidStep(): void {
+    openStep(findInvalidStep(REGISTRATION_STEPS, form.getValues()) ?? 'summary');
+  }
+
+  /** The server deletes an unattached upload after some days, and a draft can be older. */
+  async function discardExpiredUploads(): Promise<void> {
+    for (const name of ['photoKey', 'identityFileKey'] as const) {
+      if (await isUploadExpired(firebase, form.getValues(name))) {
+        form.setValue(name, '');
+        form.setError(name, {type: 'expired', message: t('providerWizard.uploadExpired')});
+      }
+    }
+    openInvalidStep();
+  }
+
+  async function submitStep(): Promise<void> {
+    if (step === 'summary') {
+      await form.handleSubmit(values => registration.mutate(values), openInvalidStep)();
+    } else if (await form.trigger(STEP_FIELD_NAMES[step], {shouldFocus: true})) {
+      registration.reset();
+      // A correction that started from the summary returns straight to it.
+      const isComplete = findInvalidStep(REGISTRATION_STEPS, form.getValues()) === undefined;
+      openStep(isComplete ? 'summary' : WIZARD_STEPS[stepIndex + 1]);
+    }
+  }
+
+  return {
+    form,
+    step,
+    stepIndex,
+    uploads,
+    registration,
+    openStep,
+    openPreviousStep: () => openStep(WIZARD_STEPS[stepIndex - 1]),
+    submitStep,
+  };
+}

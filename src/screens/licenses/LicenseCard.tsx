@@ -1,0 +1,88 @@
+import type {License} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Badge} from '../../components/Badge';
+import {Card, Divider} from '../../components/Card';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {IconButton} from '../../components/IconButton';
+import {IconTile} from '../../components/IconTile';
+import {Column, Row} from '../../components/Layout';
+import {ImageFrame} from '../../components/media/ImageFrame';
+import {PrivateImage} from '../../components/media/PrivateImage';
+import {RejectReason} from '../../components/media/RejectReason';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {TextLink} from '../../components/TextLink';
+import {useCallable} from '../../hooks/useCallable';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {SPACE} from '../../theme';
+
+const STATUS_BADGES = {
+  Pending: {tone: 'warning', icon: 'clock-outline'},
+  Approved: {tone: 'primary', icon: 'check'},
+  Rejected: {tone: 'danger', icon: 'close'},
+} as const;
+
+export function LicenseCard({license}: {license: License}): ReactElement {
+  const {t} = useLocale();
+  const isOnline = useIsOnline();
+  const imageSheet = useDisclosure();
+  const deleteDialog = useDisclosure();
+  const deletion = useCallable('deleteLicense', {onSuccess: deleteDialog.onClose});
+  const {id, title, status, rejectReason, fileKey} = license;
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon="certificate" hue="amber" size={48} />
+        <Column fill gap="xs">
+          <Text weight="bold">{title}</Text>
+          <Row aria-live="polite">
+            <Badge {...STATUS_BADGES[status]} label={t(`licenseManager.statuses.${status}`)} />
+          </Row>
+        </Column>
+      </Row>
+      <RejectReason reason={rejectReason} />
+      {status === 'Rejected' && (
+        <Text variant="label" color="textSecondary">
+          {t('licenseManager.rejectedHint')}
+        </Text>
+      )}
+      <Divider />
+      <Row style={styles.actions}>
+        <TextLink
+          icon="eye-outline"
+          label={t('licenseManager.viewImage')}
+          disabled={!isOnline}
+          onPress={imageSheet.onOpen}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          color="danger"
+          label={t('licenseManager.deleteLabel', {title})}
+          disabled={!isOnline}
+          onPress={deleteDialog.onOpen}
+        />
+      </Row>
+      <Sheet {...imageSheet} title={title}>
+        <ImageFrame shape="square">
+          <PrivateImage fileKey={fileKey} label={t('licenseManager.imageLabel')} />
+        </ImageFrame>
+      </Sheet>
+      <ConfirmDialog
+        {...deleteDialog}
+        title={t('licenseManager.deleteTitle')}
+        message={t('licenseManager.deleteMessage', {title})}
+        confirmLabel={t('licenseManager.deleteConfirm')}
+        isLoading={deletion.isPending}
+        error={deletion.error}
+        onConfirm={() => deletion.mutate({id})}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {justifyContent: 'space-between', marginTop: -SPACE.sm, marginBottom: -SPACE.md},
+});

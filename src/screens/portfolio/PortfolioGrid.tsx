@@ -1,0 +1,40 @@
+import type {PortfolioItem} from '@havali/domain';
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../components/Text';
+import {usePortfolioOrder} from '../../hooks/provider/useOwnPortfolio';
+import {useLocale} from '../../hooks/useLocale';
+import {SPACE} from '../../theme';
+import {PortfolioTile} from './PortfolioTile';
+
+/** Memoized, because the screen renders at every upload progress event. */
+export const PortfolioGrid = memo(function PortfolioGrid({
+  items,
+}: {
+  items: PortfolioItem[];
+}): ReactElement {
+  const {t} = useLocale();
+  const {orderedItems, moveItem} = usePortfolioOrder(items);
+  return (
+    <>
+      <Text variant="label" color="textSecondary">
+        {t('portfolioManager.hint')}
+      </Text>
+      <View style={styles.grid}>
+        {orderedItems.map((item, index) => (
+          <PortfolioTile
+            key={item.id}
+            item={item}
+            index={index}
+            isLast={index === items.length - 1}
+            onMove={moveItem}
+          />
+        ))}
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.md},
+});

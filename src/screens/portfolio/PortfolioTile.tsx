@@ -1,0 +1,90 @@
+import type {PortfolioItem} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Card, Divider} from '../../components/Card';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {IconButton} from '../../components/IconButton';
+import {Row} from '../../components/Layout';
+import {Photo} from '../../components/Photo';
+import {Touchable} from '../../components/Touchable';
+import {UserText} from '../../components/UserText';
+import {useCallable} from '../../hooks/useCallable';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {RADIUS, SPACE} from '../../theme';
+import {CaptionSheet} from './CaptionSheet';
+
+interface PortfolioTileProps {
+  item: PortfolioItem;
+  index: number;
+  isLast: boolean;
+  onMove: (fromIndex: number, toIndex: number) => void;
+}
+
+export function PortfolioTile({item, index, isLast, onMove}: PortfolioTileProps): ReactElement {
+  const {t} = useLocale();
+  const isOnline = useIsOnline();
+  const captionSheet = useDisclosure();
+  const deleteDialog = useDisclosure();
+  const deletion = useCallable('deletePortfolioItem', {onSuccess: deleteDialog.onClose});
+  const number = index + 1;
+  const caption = item.caption || t('portfolioManager.addCaption');
+  return (
+    <Card style={styles.tile}>
+      <Touchable
+        aria-label={t('portfolioManager.photoLabel', {number, caption})}
+        onPress={captionSheet.onOpen}
+        style={styles.content}>
+        <Photo fileKey={item.imageKey} style={styles.photo} />
+        <UserText
+          variant="label"
+          color={item.caption ? 'text' : 'info'}
+          numberOfLines={2}
+          style={styles.caption}>
+          {caption}
+        </UserText>
+      </Touchable>
+      <Divider />
+      <Row style={styles.actions}>
+        <IconButton
+          icon="arrow-left"
+          label={t('portfolioManager.moveEarlier', {number})}
+          disabled={!isOnline || index === 0}
+          onPress={() => onMove(index, index - 1)}
+        />
+        <IconButton
+          icon="arrow-right"
+          label={t('portfolioManager.moveLater', {number})}
+          disabled={!isOnline || isLast}
+          onPress={() => onMove(index, index + 1)}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          color="danger"
+          label={t('portfolioManager.deleteLabel', {number})}
+          disabled={!isOnline}
+          onPress={deleteDialog.onOpen}
+        />
+      </Row>
+      {captionSheet.isOpen && <CaptionSheet item={item} onClose={captionSheet.onClose} />}
+      <ConfirmDialog
+        {...deleteDialog}
+        title={t('portfolioManager.deleteTitle')}
+        message={t('portfolioManager.deleteMessage')}
+        confirmLabel={t('portfolioManager.deleteConfirm')}
+        isLoading={deletion.isPending}
+        error={deletion.error}
+        onConfirm={() => deletion.mutate({id: item.id})}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {width: '48.3%', gap: 0, padding: 0, overflow: 'hidden', borderRadius: RADIUS.compactCard},
+  content: {flexGrow: 1},
+  photo: {width: '100%', aspectRatio: 4 / 3},
+  caption: {marginHorizontal: SPACE.md, marginVertical: SPACE.sm},
+  actions: {justifyContent: 'space-around'},
+});

@@ -1,0 +1,115 @@
+import {screen} from '@testing-library/react-native';
+import {PROVIDER_ID, openProviderPage} from '../../../test/app/directory';
+import {launchAsProvider} from '../../../test/app/providerApp';
+import {fillField, pressControl} from '../../../test/app/testApp';
+
+const NEW_DESCRIPTION = 'I now install water purifiers as well as faucets.';
+
+async function launchEditor() {
+  const app = await launchAsProvider();
+  await app.backend.writeCatalog();
+  await openProviderPage(app);
+  await pressControl('Edit profile');
+  return app;
+}
+
+async function launchEditorWithPendingName() {
+  const app = await launchEditor();
+  await app.backend.callAsUser(app.provider.userId, 'updateProviderProfile', {
+    ...app.provider,
+    position: null,
+    displayName: 'Ahmadi Plumbing',
+  });
+  await screen.findByText('New name: Ahmadi Plumbing');
+  return app;
+}
+
+async function editAboutField(label: string, text: string) {
+  await pressControl(/^Name and description/);
+  await fillField(label, text);
+  await pressControl('Continue');
+}
+
+it('shows a saved description on the page at once', async () => {
+  await launchEditor();
+  await editAboutField('About your work', NEW_DESCRIPTION);
+
+  await pressControl('Save changes');
+
+  expect(await screen.findByText(NEW_DESCRIPTION)).toBeOnTheScreen();
+});
+
+it("holds a Verified provider's new name for approval", async () => {
+  const {backend} = await launchEditor();
+  await editAboutField('Display name', 'Ahmadi Plumbing');
+
+  await pressControl('Save changes');
+
+  await screen.findByText(/appears once approved/);
+  expect(await backend.readCollection('profileChanges')).toMatchObject([
+    {status: 'Pending', fields: {displayName: 'Ahmadi Plumbing'}},
+  ]);
+});
+
+it('keeps a Pending change when another field is saved', async () => {
+  const {backend} = await launchEditorWithPendingName();
+  await editAboutField('About your work', NEW_DESCRIPTION);
+
+  await pressControl('Save changes');
+
+  await screen.findByText(NEW_DESCRIPTION);
+  expect(await backend.readCollection('profileChanges')).toMatchObject([
+    {fields: {displayName: 'Ahmadi Plumbing'}},
+  ]);
+});
+
+it('withdraws a Pending change', async () => {
+  const {backend} = await launchEditorWithPendingName();
+
+  await pressControl('Withdraw this change');
+
+  await screen.findByText(/^A new name, photo or number appears after/);
+  expect(await backend.readCollection('profileChanges')).toEqual([]);
+});
+
+it("shows an admin's rejection with its reason at once", async () => {
+  const {backend} = await launchEditorWithPendingName();
+  const [{fingerprint}] = await backend.callAsAdmin('listPendingApprovals', {});
+
+  await backend.callAsAdmin('decideProfileChange', {
+    id: PROVIDER_ID,
+    fingerprint,
+    decision: {status: 'Rejected', reason: 'The name does not match your document.'},
+  });
+
+  expect(await screen.findByText('The name does not match your document.')).toBeOnTheScreen();
+});
+
+it('asks for new districts after the city changes', async () => {
+  await launchEditor();
+  await pressControl(/^City/);
+  await pressControl('Karaj', 'radio');
+
+  await pressControl('Continue');
+
+  expect(await screen.findByText('Choose where you are based')).toBeOnTheScreen();
+});
+
+it('returns from a step to the overview on Back', async () => {
+  await launchEditor();
+  await pressControl(/^Contact number/);
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Save changes')).toBeOnTheScreen();
+});
+
+it('asks before discarding unsaved changes', async () => {
+  await launchEditor();
+  await editAboutField('About your work', NEW_DESCRIPTION);
+  await screen.findByText('Save changes');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -1,0 +1,129 @@
+import {
+  PROFILE_STEPS,
+  requiresChangeApproval,
+  type ProfileChange,
+  type ProfileStep,
+  type ProviderProfile,
+} from '@havali/domain';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect, type ReactElement} from 'react';
+import {FormProvider} from 'react-hook-form';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
+import {ErrorBanner} from '../../components/ErrorBanner';
+import {Header} from '../../components/Header';
+import {OfflineNotice} from '../../components/media/OfflineNotice';
+import {UploadProgress} from '../../components/media/UploadStatus';
+import {ScrollScreen} from '../../components/Screen';
+import {useProfileEditor, type ProfileEditor} from '../../hooks/provider/useProfileEditor';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {ProfileStepFields} from './fields/ProfileStepFields';
+import {ProfileChangeCard} from './ProfileChangeCard';
+import {ProfileSummary} from './ProfileSummary';
+import {StepErrorHint} from './StepErrorHint';
+import {StepHeading} from './StepHeading';
+
+interface ProfileEditorFormProps {
+  provider: ProviderProfile;
+  change: ProfileChange | null;
+}
+
+function EditorStep({editor, step}: {editor: ProfileEditor; step: ProfileStep}): ReactElement {
+  const {t} = useLocale();
+  // Every way of going back leads to the overview, with the entered values kept.
+  usePreventRemove(true, () => editor.openStep(undefined));
+  return (
+    <ScrollScreen
+      header={
+        <Header title={t('editProvider.title')} subtitle={t(`providerForm.steps.${step}.label`)} />
+      }
+      footer={
+        <>
+          <StepErrorHint step={step} />
+          <Button
+            label={t('common.continue')}
+            disabled={step === 'photo' && editor.photoUpload.isUploading}
+            onPress={editor.submitStep}
+          />
+        </>
+      }>
+      <StepHeading step={step} />
+      <ProfileStepFields step={step} photoUpload={editor.photoUpload} />
+    </ScrollScreen>
+  );
+}
+
+function EditorOverview({
+  editor,
+  provider,
+  change,
+}: ProfileEditorFormProps & {editor: ProfileEditor}): ReactElement {
+  const {t} = useLocale();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const {hasChanges, photoUpload, update, isWithdrawing} = editor;
+
+  useEffect(() => {
+    if (update.isSuccess) {
+      navigation.goBack();
+    }
+  }, [update.isSuccess, navigation]);
+
+  return (
+    <ScrollScreen
+      header={<Header title={t('editProvider.title')} />}
+      footer={
+        <>
+          <OfflineNotice message={t('editProvider.offline')} />
+          <ErrorBanner error={update.error} />
+          {photoUpload.isUploading && <UploadProgress progress={photoUpload.progress} />}
+          <Button
+            label={t('editProvider.save')}
+            isLoading={update.isPending}
+            disabled={!hasChanges || !isOnline || photoUpload.isUploading}
+            onPress={editor.submitStep}
+          />
+        </>
+      }>
+      {change && (
+        <ProfileChangeCard change={change}>
+          {!hasChanges && (
+            <Button
+              isCompact
+              variant="outline"
+              label={t(change.status === 'Pending' ? 'editProvider.withdraw' : 'common.understood')}
+              isLoading={isWithdrawing}
+              disabled={!isOnline}
+              onPress={editor.withdrawChange}
+            />
+          )}
+        </ProfileChangeCard>
+      )}
+      {!change && requiresChangeApproval(provider.status) && (
+        <Banner tone="info" icon="shield-check-outline" message={t('editProvider.approvalRule')} />
+      )}
+      <ProfileSummary
+        steps={PROFILE_STEPS}
+        disabled={update.isPending || isWithdrawing}
+        onPressStep={editor.openStep}
+      />
+      <DiscardChangesDialog hasChanges={hasChanges} />
+    </ScrollScreen>
+  );
+}
+
+export function ProfileEditorForm(props: ProfileEditorFormProps): ReactElement {
+  const editor = useProfileEditor(props.provider, props.change);
+  const {form, step} = editor;
+  return (
+    <FormProvider {...form}>
+      {step ? (
+        <EditorStep key={step} editor={editor} step={step} />
+      ) : (
+        <EditorOverview {...props} editor={editor} />
+      )}
+    </FormProvider>
+  );
+}

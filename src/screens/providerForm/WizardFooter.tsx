@@ -1,0 +1,84 @@
+import {PROVIDER_SKILL_COUNT} from '@havali/domain';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useEffectEvent, type ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {BackHandler, StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {ErrorBanner} from '../../components/ErrorBanner';
+import {Row} from '../../components/Layout';
+import {OfflineNotice} from '../../components/media/OfflineNotice';
+import {Text} from '../../components/Text';
+import type {ProviderWizard} from '../../hooks/provider/useProviderWizard';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {StepErrorHint} from './StepErrorHint';
+
+/** Android's back button acts like this one while it is enabled. */
+function PreviousStepButton({
+  disabled,
+  onPress,
+}: {
+  disabled: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const {t} = useLocale();
+  const isFocused = useIsFocused();
+  const handleBackPress = useEffectEvent(() => {
+    const isHandled = isFocused && !disabled;
+    if (isHandled) {
+      onPress();
+    }
+    return isHandled;
+  });
+  // Subscribes once, so that the handler of a sheet that opens later takes precedence.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+  return (
+    <Button
+      label={t('common.back')}
+      variant="outline"
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.secondary}
+    />
+  );
+}
+
+export function WizardFooter({wizard}: {wizard: ProviderWizard}): ReactElement {
+  const {t} = useLocale();
+  const isOnline = useIsOnline();
+  const {form, step, uploads, registration} = wizard;
+  const skillIds = useWatch({control: form.control, name: 'categoryIds'});
+  const isSummary = step === 'summary';
+  const isUploading = (step === 'photo' || step === 'identity') && uploads[step].isUploading;
+  return (
+    <>
+      {isSummary && <OfflineNotice message={t('providerWizard.offline')} />}
+      {isSummary && <ErrorBanner error={registration.error} />}
+      <StepErrorHint step={step} />
+      <Row wrap gap="sm">
+        {step === 'skills' ? (
+          <Text variant="label" color="textSecondary" style={styles.secondary}>
+            {t('providerWizard.skillCount', {
+              value: skillIds.length,
+              total: PROVIDER_SKILL_COUNT.max,
+            })}
+          </Text>
+        ) : (
+          <PreviousStepButton disabled={registration.isPending} onPress={wizard.openPreviousStep} />
+        )}
+        <Button
+          label={t(isSummary ? 'media.sendForReview' : 'common.continue')}
+          isLoading={registration.isPending}
+          disabled={isSummary ? !isOnline : isUploading}
+          onPress={wizard.submitStep}
+          style={styles.primary}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({primary: {flexGrow: 3}, secondary: {flexGrow: 1}});

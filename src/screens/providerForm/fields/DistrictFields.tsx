@@ -1,0 +1,88 @@
+import {toggleServiceArea, type City} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {ListCard} from '../../../components/Card';
+import {AreaPicker} from '../../../components/directory/AreaPicker';
+import {IconTile} from '../../../components/IconTile';
+import {ListRow} from '../../../components/ListRow';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {Sheet} from '../../../components/Sheet';
+import {FieldError} from '../../../components/TextField';
+import {useCatalog} from '../../../hooks/directory/useCatalog';
+import {useCatalogNames} from '../../../hooks/directory/useCatalogNames';
+import {useDisclosure} from '../../../hooks/useDisclosure';
+import {useLocale} from '../../../hooks/useLocale';
+import {CityField} from './CityField';
+import {PositionField} from './PositionField';
+import {SelectionChips} from './SelectionChips';
+import {useProfileField} from './useProfileField';
+
+function BaseDistrictField({city}: {city: City}): ReactElement {
+  const {t, language} = useLocale();
+  const {field, fieldState} = useProfileField('baseDistrictId');
+  const sheet = useDisclosure();
+  const baseDistrict = city.districts.find(({id}) => id === field.value);
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="home-map-marker" hue="blue" />}
+          title={t('providerForm.baseDistrict')}
+          subtitle={baseDistrict?.name[language] ?? t('providerForm.chooseBaseDistrict')}
+          onPress={sheet.onOpen}
+        />
+      </ListCard>
+      <FieldError message={fieldState.error?.message} />
+      {baseDistrict && <PositionField baseDistrict={baseDistrict} />}
+      <Sheet {...sheet} isFullHeight title={t('providerForm.baseDistrict')}>
+        <AreaPicker
+          isDistrictOnly
+          city={city}
+          role="radio"
+          selectedIds={[field.value]}
+          onPressArea={districtId => {
+            field.onChange(districtId);
+            sheet.onClose();
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+function ServiceAreasField({city}: {city: City}): ReactElement {
+  const {t} = useLocale();
+  const {getAreaName} = useCatalogNames();
+  const {field, fieldState} = useProfileField('districts');
+
+  function toggleArea(areaId: string): void {
+    field.onChange(toggleServiceArea(city, field.value, areaId));
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('providerForm.serviceAreas')} />
+      <FieldError message={fieldState.error?.message} />
+      <SelectionChips
+        ids={field.value}
+        getName={id => getAreaName(city.id, id)}
+        onRemove={toggleArea}
+      />
+      <AreaPicker city={city} role="checkbox" selectedIds={field.value} onPressArea={toggleArea} />
+    </>
+  );
+}
+
+export function DistrictFields(): ReactElement {
+  const cityId = useProfileField('cityId').field.value;
+  const city = useCatalog().citiesById.get(cityId);
+  // A profile can name a city that this phone has not downloaded yet.
+  if (!city) {
+    return <CityField />;
+  }
+  return (
+    <>
+      <BaseDistrictField city={city} />
+      <ServiceAreasField city={city} />
+    </>
+  );
+}

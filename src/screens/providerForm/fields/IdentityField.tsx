@@ -1,0 +1,41 @@
+import type {ProviderRegistration} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {Card, ListCard} from '../../../components/Card';
+import {IconTile} from '../../../components/IconTile';
+import {ListRow} from '../../../components/ListRow';
+import {ImageField} from '../../../components/media/ImageField';
+import type {ImageUpload} from '../../../hooks/media/useImageUpload';
+import {useLocale} from '../../../hooks/useLocale';
+
+export function IdentityField({upload}: {upload: ImageUpload}): ReactElement {
+  const {t} = useLocale();
+  const {field, fieldState} = useController<ProviderRegistration, 'identityFileKey'>({
+    name: 'identityFileKey',
+  });
+  return (
+    <>
+      <Card>
+        <ImageField
+          label={t('identityDocument.label')}
+          shape="document"
+          upload={upload}
+          fileKey={field.value}
+          errorMessage={fieldState.error?.message}
+        />
+      </Card>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="card-account-details" hue="violet" />}
+          title={t('providerWizard.acceptedDocuments')}
+          subtitle={t('identityDocument.accepted')}
+        />
+        <ListRow
+          leading={<IconTile icon="lock" hue="green" />}
+          title={t('providerWizard.documentPrivacy')}
+          subtitle={t('identityDocument.privacy')}
+        />
+      </ListCard>
+    </>
+  );
+}

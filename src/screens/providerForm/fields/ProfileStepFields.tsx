@@ -1,0 +1,87 @@
+import {
+  PROVIDER_DESCRIPTION_LENGTH,
+  type ProfileStep,
+  type ProviderProfileFields,
+} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {useFormContext} from 'react-hook-form';
+import {Banner} from '../../../components/Banner';
+import {FormTextField} from '../../../components/FormTextField';
+import type {ImageUpload} from '../../../hooks/media/useImageUpload';
+import {useLocale} from '../../../hooks/useLocale';
+import {CityField} from './CityField';
+import {DistrictFields} from './DistrictFields';
+import {PhotoField} from './PhotoField';
+import {SkillsField} from './SkillsField';
+
+function AboutFields(): ReactElement {
+  const {t} = useLocale();
+  const {control, setFocus} = useFormContext<ProviderProfileFields>();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('providerForm.fields.displayName')}
+        autoComplete="name"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('description')}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="description"
+        label={t('providerForm.fields.description')}
+        placeholder={t('providerForm.descriptionPlaceholder')}
+        lengthLimit={PROVIDER_DESCRIPTION_LENGTH.max}
+      />
+      <Banner
+        tone="info"
+        icon="lightbulb-on-outline"
+        message={t('providerForm.descriptionTip', {limit: PROVIDER_DESCRIPTION_LENGTH.min})}
+      />
+    </>
+  );
+}
+
+function ContactField(): ReactElement {
+  const {t} = useLocale();
+  const {control} = useFormContext<ProviderProfileFields>();
+  return (
+    <>
+      <FormTextField
+        isLeftToRight
+        control={control}
+        name="contactPhone"
+        label={t('providerForm.fields.contactPhone')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+      <Banner tone="info" icon="eye-outline" message={t('providerForm.contactVisibility')} />
+    </>
+  );
+}
+
+export function ProfileStepFields({
+  step,
+  photoUpload,
+}: {
+  step: ProfileStep;
+  photoUpload: ImageUpload;
+}): ReactElement {
+  switch (step) {
+    case 'skills':
+      return <SkillsField />;
+    case 'city':
+      return <CityField />;
+    case 'districts':
+      return <DistrictFields />;
+    case 'about':
+      return <AboutFields />;
+    case 'photo':
+      return <PhotoField upload={photoUpload} />;
+    case 'contact':
+      return <ContactField />;
+  }
+}

@@ -1,0 +1,84 @@
+import {PROVIDER_SKILL_COUNT, SEARCH_QUERY_LENGTH, type Category} from '@havali/domain';
+import {useDeferredValue, useState, type ReactElement} from 'react';
+import {ListCard} from '../../../components/Card';
+import {ChoiceRow} from '../../../components/ChoiceRow';
+import {CategoryIcon} from '../../../components/directory/CategoryIcon';
+import {ExpandableRow} from '../../../components/ExpandableRow';
+import {SearchField} from '../../../components/SearchField';
+import {Text} from '../../../components/Text';
+import {FieldError} from '../../../components/TextField';
+import {useCatalog} from '../../../hooks/directory/useCatalog';
+import {useCatalogNames} from '../../../hooks/directory/useCatalogNames';
+import {useCategorySearch} from '../../../hooks/directory/useSearch';
+import {useLocale} from '../../../hooks/useLocale';
+import {useToast} from '../../../hooks/useToast';
+import {SelectionChips} from './SelectionChips';
+import {useProfileField} from './useProfileField';
+
+export function SkillsField(): ReactElement {
+  const {t, language} = useLocale();
+  const toast = useToast();
+  const {categories, groups} = useCatalog();
+  const {getSkillNames} = useCatalogNames();
+  const {field, fieldState} = useProfileField('categoryIds');
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text.trim());
+  const matches = useCategorySearch(query);
+  const listedCategories = query.length < SEARCH_QUERY_LENGTH.min ? groups : matches;
+
+  function toggleSkill(skillId: string): void {
+    if (field.value.includes(skillId)) {
+      field.onChange(field.value.filter(id => id !== skillId));
+    } else if (field.value.length < PROVIDER_SKILL_COUNT.max) {
+      field.onChange([...field.value, skillId]);
+    } else {
+      toast.showWarning(t('providerForm.skillLimit', {limit: PROVIDER_SKILL_COUNT.max}));
+    }
+  }
+
+  function renderSkill({id, name}: Category): ReactElement {
+    return (
+      <ChoiceRow
+        key={id}
+        role="checkbox"
+        title={name[language]}
+        isSelected={field.value.includes(id)}
+        onPress={() => toggleSkill(id)}
+      />
+    );
+  }
+
+  function renderGroup(group: Category): ReactElement {
+    return (
+      <ExpandableRow
+        key={group.id}
+        title={group.name[language]}
+        leading={<CategoryIcon category={group} />}>
+        {categories.filter(({parentId}) => parentId === group.id).map(renderSkill)}
+      </ExpandableRow>
+    );
+  }
+
+  return (
+    <>
+      <SearchField label={t('providerForm.searchSkills')} value={text} onChangeText={setText} />
+      <SelectionChips
+        ids={field.value}
+        getName={id => getSkillNames([id])}
+        onRemove={toggleSkill}
+      />
+      <FieldError message={fieldState.error?.message} />
+      {listedCategories.length > 0 ? (
+        <ListCard>
+          {listedCategories.map(category =>
+            category.parentId === null ? renderGroup(category) : renderSkill(category),
+          )}
+        </ListCard>
+      ) : (
+        <Text color="textSecondary" align="center">
+          {t('providerForm.noSkillMatch')}
+        </Text>
+      )}
+    </>
+  );
+}
