@@ -1,3 +1,4 @@
+import type {User} from '@havali/domain';
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {signOutUser, watchUser, watchUserId} from '../../services/api/sessionApi';
@@ -6,6 +7,25 @@ import {clearQueryCache} from '../../services/queryCache';
 import {resetUserStores} from '../../store/persistedStores';
 import {updateSession, useSessionStore, useUserId} from '../../store/sessionStore';
 import {useServices} from '../useServices';
+
+/**
+ * Adopts the account's mode at sign-in only. It adopts the notification toggle whenever the
+ * account's value changes, because the server applies that value to every phone.
+ */
+function storeUser(user: User): void {
+  const {userId, user: previousUser} = useSessionStore.getState();
+  // A snapshot can arrive between a sign-out and the removal of its listener.
+  if (user.id !== userId) {
+    return;
+  }
+  const {isProviderMode, areNotificationsEnabled} = user;
+  const hasToggleChanged = areNotificationsEnabled !== previousUser?.areNotificationsEnabled;
+  updateSession({
+    user,
+    ...(previousUser === null && {isProviderMode}),
+    ...(hasToggleChanged && {areNotificationsEnabled}),
+  });
+}
 
 /** Mirrors the Firebase session into the session store, and erases a user's data when it ends. */
 export function useSessionSync(): void {
@@ -34,7 +54,7 @@ export function useSessionSync(): void {
     }
     // A missing user document means that the account was deleted, possibly on another phone.
     return subscribeWithRetry(watchUser(firebase, userId), user =>
-      user ? updateSession({user}) : signOutUser(firebase),
+      user ? storeUser(user) : signOutUser(firebase),
     );
   }, [firebase, userId]);
 }

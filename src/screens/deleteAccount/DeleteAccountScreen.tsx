@@ -1,3 +1,80 @@
-export function DeleteAccountScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {Header} from '../../components/Header';
+import {ScrollScreen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useDeleteAccount} from '../../hooks/session/useDeleteAccount';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {useOwnProviderId} from '../../store/sessionStore';
+import {ConsequenceCard} from './ConsequenceCard';
+
+const CUSTOMER_DATA = [
+  {name: 'account', icon: 'account-outline'},
+  {name: 'followUps', icon: 'calendar-remove-outline'},
+  {name: 'messages', icon: 'message-text-outline'},
+] as const;
+
+const PROVIDER_DATA = [
+  {name: 'providerPage', icon: 'toolbox-outline'},
+  {name: 'documents', icon: 'card-account-details-outline'},
+] as const;
+
+const RETAINED_DATA = [
+  {name: 'reviews', icon: 'star-outline'},
+  {name: 'records', icon: 'phone-outline'},
+  {name: 'phoneHash', icon: 'shield-key-outline'},
+  {name: 'calendar', icon: 'calendar-outline'},
+] as const;
+
+export function DeleteAccountScreen(): ReactElement {
+  const {t} = useLocale();
+  const isOnline = useIsOnline();
+  const dialog = useDisclosure();
+  const deletion = useDeleteAccount();
+  const isProvider = useOwnProviderId() !== null;
+  const erasedData = [...CUSTOMER_DATA, ...(isProvider ? PROVIDER_DATA : [])];
+  return (
+    <ScrollScreen
+      header={<Header title={t('deleteAccount.title')} />}
+      footer={
+        <Button
+          variant="danger"
+          icon="trash-can-outline"
+          label={t('deleteAccount.action')}
+          disabled={!isOnline}
+          isLoading={deletion.isPending}
+          onPress={dialog.onOpen}
+        />
+      }>
+      {!isOnline && <Banner tone="warning" icon="wifi-off" message={t('deleteAccount.offline')} />}
+      <Text color="textSecondary">{t('deleteAccount.introduction')}</Text>
+      <ConsequenceCard
+        tone="danger"
+        title={t('deleteAccount.erasedTitle')}
+        items={erasedData.map(({name, icon}) => ({icon, text: t(`deleteAccount.erased.${name}`)}))}
+      />
+      <ConsequenceCard
+        tone="info"
+        title={t('deleteAccount.retainedTitle')}
+        items={RETAINED_DATA.map(({name, icon}) => ({
+          icon,
+          text: t(`deleteAccount.retained.${name}`),
+        }))}
+      />
+      <ConfirmDialog
+        {...dialog}
+        title={t('deleteAccount.confirmTitle')}
+        message={t('deleteAccount.confirmMessage')}
+        confirmLabel={t('deleteAccount.confirm')}
+        isLoading={deletion.isPending}
+        error={deletion.error}
+        // A failure reopens the dialog if the user closed it while waiting.
+        onConfirm={() => deletion.mutate({}, {onError: dialog.onOpen})}
+      />
+    </ScrollScreen>
+  );
 }

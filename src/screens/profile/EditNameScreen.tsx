@@ -1,3 +1,47 @@
-export function EditNameScreen(): null {
-  return null;
+import type {User} from '@havali/domain';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, type ReactElement} from 'react';
+import {NameFields} from '../../components/account/NameFields';
+import {Card} from '../../components/Card';
+import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
+import {Header} from '../../components/Header';
+import {ScrollScreen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useNameForm} from '../../hooks/session/useNameForm';
+import {useLocale} from '../../hooks/useLocale';
+import {useToast} from '../../hooks/useToast';
+import {useUser} from '../../store/sessionStore';
+
+function EditNameCard({user}: {user: User}): ReactElement {
+  const {t} = useLocale();
+  const toast = useToast();
+  const navigation = useNavigation();
+  const form = useNameForm(user);
+  const isSaved = form.mutation.isSuccess;
+
+  useEffect(() => {
+    if (isSaved) {
+      toast.showSuccess(t('nameForm.saved'));
+      navigation.goBack();
+    }
+  }, [isSaved, navigation, t, toast]);
+
+  return (
+    <Card>
+      <Text color="textSecondary">{t('nameForm.visibility')}</Text>
+      {user.providerId !== null && <Text color="textSecondary">{t('nameForm.providerHint')}</Text>}
+      <NameFields form={form} submitLabel={t('common.save')} />
+      <DiscardChangesDialog hasChanges={form.hasChanges} />
+    </Card>
+  );
+}
+
+export function EditNameScreen(): ReactElement {
+  const {t} = useLocale();
+  const user = useUser();
+  return (
+    <ScrollScreen header={<Header title={t('profile.editName')} />}>
+      {user && <EditNameCard user={user} />}
+    </ScrollScreen>
+  );
 }

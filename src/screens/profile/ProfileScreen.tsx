@@ -1,3 +1,44 @@
-export function ProfileScreen(): null {
-  return null;
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {ListCard} from '../../components/Card';
+import {SkyHeader} from '../../components/Header';
+import {IconTile} from '../../components/IconTile';
+import {ListRow} from '../../components/ListRow';
+import {ScrollScreen} from '../../components/Screen';
+import {useLocale} from '../../hooks/useLocale';
+import {useOwnProviderId, useUserId} from '../../store/sessionStore';
+import {AccountSummary} from './AccountSummary';
+import {BecomeProviderCard, GuestCard} from './InvitationCards';
+import {ModeCard} from './ModeCard';
+import {SettingsCard} from './SettingsCard';
+import {SignOutRow} from './SignOutRow';
+
+export function ProfileScreen(): ReactElement {
+  const {t} = useLocale();
+  const navigation = useNavigation();
+  const isSignedIn = useUserId() !== null;
+  const isProvider = useOwnProviderId() !== null;
+  return (
+    <ScrollScreen hasSky header={<SkyHeader />}>
+      {isSignedIn ? <AccountSummary /> : <GuestCard />}
+      {isProvider ? <ModeCard /> : <BecomeProviderCard />}
+      <SettingsCard />
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="shield-lock" hue="cyan" />}
+          title={t('legal.title')}
+          onPress={() => navigation.navigate('Legal')}
+        />
+        {isSignedIn && <SignOutRow />}
+        {isSignedIn && (
+          <ListRow
+            leading={<IconTile icon="trash-can" hue="red" />}
+            title={t('deleteAccount.title')}
+            titleColor="danger"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
+      </ListCard>
+    </ScrollScreen>
+  );
 }

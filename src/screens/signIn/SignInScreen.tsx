@@ -1,3 +1,73 @@
-export function SignInScreen(): null {
-  return null;
+import {StackActions, useIsFocused} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Skyline} from '../../components/art/Skyline';
+import {BackButton, SkyHeader} from '../../components/Header';
+import {LanguageButton} from '../../components/LanguageButton';
+import {ScrollScreen} from '../../components/Screen';
+import type {CodeRequest} from '../../hooks/session/useCodeSignIn';
+import {useBottomInset} from '../../hooks/useBottomInset';
+import type {RootScreenProps} from '../../navigation/routes';
+import {useUser, useUserId} from '../../store/sessionStore';
+import {SPACE} from '../../theme';
+import {AccountLoadingStep} from './AccountLoadingStep';
+import {CodeStep} from './CodeStep';
+import {NameStep} from './NameStep';
+import {PhoneStep} from './PhoneStep';
+
+function GuestSteps(): ReactElement {
+  const [initialPhone, setInitialPhone] = useState('');
+  const [codeRequest, setCodeRequest] = useState<CodeRequest | null>(null);
+  if (!codeRequest) {
+    return <PhoneStep initialPhone={initialPhone} onCodeSent={setCodeRequest} />;
+  }
+  return (
+    <CodeStep
+      // A new code resets the input, the errors and the countdown.
+      key={codeRequest.resendAt}
+      {...codeRequest}
+      onCodeSent={setCodeRequest}
+      onEditPhone={() => {
+        setInitialPhone(codeRequest.phone);
+        setCodeRequest(null);
+      }}
+    />
+  );
 }
+
+function AccountSteps(): ReactElement {
+  const user = useUser();
+  return user?.displayName === null ? <NameStep user={user} /> : <AccountLoadingStep />;
+}
+
+export function SignInScreen({navigation, route}: RootScreenProps<'SignIn'>): ReactElement {
+  const isGuest = useUserId() === null;
+  const hasName = Boolean(useUser()?.displayName);
+  const isFocused = useIsFocused();
+  const marginBottom = -(useBottomInset() + SPACE.lg);
+  const nextRoute = route.params?.nextRoute;
+
+  useEffect(() => {
+    if (hasName && isFocused) {
+      navigation.dispatch(
+        nextRoute ? StackActions.replace(nextRoute.name, nextRoute.params) : StackActions.pop(),
+      );
+    }
+  }, [hasName, isFocused, navigation, nextRoute]);
+
+  return (
+    <ScrollScreen
+      hasSky
+      header={
+        <SkyHeader trailing={<LanguageButton />}>
+          <BackButton kind="close" variant="surface" />
+        </SkyHeader>
+      }>
+      {isGuest ? <GuestSteps /> : <AccountSteps />}
+      <Skyline style={[styles.skyline, {marginBottom}]} />
+    </ScrollScreen>
+  );
+}
+
+// Negative margins cancel the page padding, so that the skyline reaches the screen's edges.
+const styles = StyleSheet.create({skyline: {marginTop: 'auto', marginHorizontal: -SPACE.lg}});

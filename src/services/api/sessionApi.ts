@@ -1,9 +1,15 @@
-import type {User} from '@havali/domain';
-import {onAuthStateChanged, signOut} from 'firebase/auth';
-import {doc} from 'firebase/firestore';
+import {AppError, type User, type UserPreferences} from '@havali/domain';
+import {onAuthStateChanged, signInWithCustomToken, signOut} from 'firebase/auth';
+import {doc, runTransaction, updateDoc} from 'firebase/firestore';
+import pTimeout from 'p-timeout';
 import type {Unsubscribe} from '../device';
 import type {FirebaseClients} from '../firebaseClients';
-import {watchDocument, type Subscribe} from './firestoreReads';
+import {
+  READ_TIMEOUT_MS,
+  awaitServerResponse,
+  watchDocument,
+  type Subscribe,
+} from './firestoreReads';
 
 export function watchUserId(
   {auth}: FirebaseClients,
@@ -16,6 +22,35 @@ export function watchUser({firestore}: FirebaseClients, userId: string): Subscri
   return watchDocument(doc(firestore, 'users', userId));
 }
 
+export async function signInWithToken({auth}: FirebaseClients, token: string): Promise<void> {
+  try {
+    await pTimeout(signInWithCustomToken(auth, token), {milliseconds: READ_TIMEOUT_MS});
+  } catch (error) {
+    throw new AppError('unreachable', (error as Error).message);
+  }
+}
+
 export function signOutUser({auth}: FirebaseClients): Promise<void> {
   return signOut(auth);
+}
+
+/** `watchUser` reports `preferences` at once, before the server has confirmed them. */
+export function updatePreferences(
+  {firestore}: FirebaseClients,
+  userId: string,
+  preferences: Partial<UserPreferences>,
+): Promise<void> {
+  return awaitServerResponse(firestore, updateDoc(doc(firestore, 'users', userId), preferences));
+}
+
+/** Uses a transaction, so that `watchUser` reports `displayName` only after the server stores it. */
+export function updateDisplayName(
+  {firestore}: FirebaseClients,
+  userId: string,
+  displayName: string,
+): Promise<void> {
+  const commit = runTransaction(firestore, async transaction => {
+    transaction.update(doc(firestore, 'users', userId), {displayName});
+  });
+  return awaitServerResponse(firestore, commit);
 }

@@ -1,0 +1,40 @@
+import {formatPhoneNumber} from '@havali/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {IconButton} from '../../components/IconButton';
+import {Column, Row} from '../../components/Layout';
+import {CardListSkeleton} from '../../components/Skeleton';
+import {Text} from '../../components/Text';
+import {useLocale} from '../../hooks/useLocale';
+import {useUser} from '../../store/sessionStore';
+import {SPACE} from '../../theme';
+
+export function AccountSummary(): ReactElement {
+  const {t, language} = useLocale();
+  const navigation = useNavigation();
+  const user = useUser();
+  if (!user) {
+    return <CardListSkeleton count={1} />;
+  }
+  return (
+    <Row gap="md" style={styles.summary}>
+      {user.displayName !== null && <Avatar name={user.displayName} size={56} />}
+      <Column fill>
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {user.displayName ?? t('profile.addName')}
+        </Text>
+        <Text variant="label">{formatPhoneNumber(user.phone, language)}</Text>
+      </Column>
+      <IconButton
+        icon="pencil-outline"
+        variant="surface"
+        label={t('profile.editName')}
+        onPress={() => navigation.navigate('EditName')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({summary: {marginBottom: SPACE.xs}});

@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+import {ListCard} from '../../components/Card';
+import {IconTile} from '../../components/IconTile';
+import {SwitchRow} from '../../components/SwitchRow';
+import {useLocale} from '../../hooks/useLocale';
+import {updateSession, useIsProviderMode} from '../../store/sessionStore';
+
+export function ModeCard(): ReactElement {
+  const {t} = useLocale();
+  const isProviderMode = useIsProviderMode();
+  return (
+    <ListCard>
+      <SwitchRow
+        leading={<IconTile icon="toolbox" hue="green" />}
+        title={t('profile.providerMode')}
+        subtitle={t(isProviderMode ? 'profile.providerModeOn' : 'profile.providerModeOff')}
+        isOn={isProviderMode}
+        onChange={isOn => updateSession({isProviderMode: isOn})}
+      />
+    </ListCard>
+  );
+}

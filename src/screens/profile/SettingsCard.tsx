@@ -1,0 +1,61 @@
+import {LANGUAGES} from '@havali/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {ListCard} from '../../components/Card';
+import {IconTile} from '../../components/IconTile';
+import {ListRow} from '../../components/ListRow';
+import {SwitchRow} from '../../components/SwitchRow';
+import {useCity} from '../../hooks/directory/useCatalog';
+import {useLocale} from '../../hooks/useLocale';
+import {updateSession, useSessionStore} from '../../store/sessionStore';
+import {APPEARANCES, updateSettings, useSettingsStore} from '../../store/settingsStore';
+import {OptionRow} from './OptionRow';
+
+function NotificationRow(): ReactElement {
+  const {t} = useLocale();
+  const areNotificationsEnabled = useSessionStore(session => session.areNotificationsEnabled);
+  return (
+    <SwitchRow
+      leading={<IconTile icon="bell" hue="amber" />}
+      title={t('profile.notifications')}
+      subtitle={areNotificationsEnabled ? undefined : t('profile.notificationsOff')}
+      isOn={areNotificationsEnabled}
+      onChange={isOn => updateSession({areNotificationsEnabled: isOn})}
+    />
+  );
+}
+
+export function SettingsCard(): ReactElement {
+  const {t, language} = useLocale();
+  const navigation = useNavigation();
+  const city = useCity();
+  const appearance = useSettingsStore(settings => settings.appearance);
+  const hasUser = useSessionStore(session => session.user !== null);
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="map-marker" hue="blue" />}
+        title={t('profile.city')}
+        value={city.name[language]}
+        onPress={() => navigation.navigate('CityPicker')}
+      />
+      <OptionRow
+        leading={<IconTile icon="translate" hue="teal" />}
+        title={t('profile.language')}
+        values={LANGUAGES}
+        selectedValue={language}
+        getLabel={value => t(`common.languageNames.${value}`)}
+        onSelect={value => updateSettings({language: value})}
+      />
+      <OptionRow
+        leading={<IconTile icon="theme-light-dark" hue="violet" />}
+        title={t('profile.appearance')}
+        values={APPEARANCES}
+        selectedValue={appearance}
+        getLabel={value => t(`profile.appearances.${value}`)}
+        onSelect={value => updateSettings({appearance: value})}
+      />
+      {hasUser && <NotificationRow />}
+    </ListCard>
+  );
+}

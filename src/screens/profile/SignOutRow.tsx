@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {IconTile} from '../../components/IconTile';
+import {ListRow} from '../../components/ListRow';
+import {useSignOut} from '../../hooks/session/useSignOut';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useLocale} from '../../hooks/useLocale';
+import {useContactStore} from '../../store/contactStore';
+import {useSupportStore} from '../../store/supportStore';
+
+export function SignOutRow(): ReactElement {
+  const {t} = useLocale();
+  const dialog = useDisclosure();
+  const signOut = useSignOut();
+  const unsentMessageCount = useSupportStore(state => state.outbox.length);
+  const unsentCallCount = useContactStore(state => state.outbox.length);
+  const paragraphs = [
+    unsentMessageCount > 0 && t('signOut.unsentMessages', {count: unsentMessageCount}),
+    unsentCallCount > 0 && t('signOut.unsentCalls', {count: unsentCallCount}),
+    t('signOut.message'),
+  ];
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="logout" hue="brown" />}
+        title={t('signOut.action')}
+        trailing={null}
+        onPress={dialog.onOpen}
+      />
+      <ConfirmDialog
+        {...dialog}
+        title={t('signOut.title')}
+        message={paragraphs.filter(Boolean).join('\n\n')}
+        confirmLabel={t('signOut.confirm')}
+        isLoading={signOut.isPending}
+        error={signOut.error}
+        onConfirm={() => signOut.mutate()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type {EpochMs} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import {Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {useCountdown} from '../../hooks/session/useCountdown';
+import {useLocale} from '../../hooks/useLocale';
+import {SIZE} from '../../theme';
+
+interface ResendButtonProps {
+  resendAt: EpochMs;
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+/** Shows a countdown until `resendAt`. */
+export function ResendButton({resendAt, ...props}: ResendButtonProps): ReactElement {
+  const {t} = useLocale();
+  const secondCount = useCountdown(resendAt);
+  if (secondCount === 0) {
+    return (
+      <Button {...props} isCompact variant="secondary" icon="refresh" label={t('signIn.resend')} />
+    );
+  }
+  return (
+    <Row gap="xs" style={styles.countdown}>
+      <Icon name="timer-outline" size={18} color="textSecondary" />
+      <Text variant="label" color="textSecondary">
+        {t('signIn.resendCountdown', {count: secondCount})}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: {justifyContent: 'center', minHeight: SIZE.touchTarget},
+});

@@ -1,0 +1,50 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {Logo} from '../../components/art/Logo';
+import {Card} from '../../components/Card';
+import {Column, Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {SPACE} from '../../theme';
+import {StepDots, type SignInStep} from './StepDots';
+
+interface StepCardProps {
+  step: SignInStep;
+  title: string;
+  message: string;
+  /** A link that follows `message`. */
+  link?: ReactNode;
+  children: ReactNode;
+}
+
+export function StepCard({step, title, message, link, children}: StepCardProps): ReactElement {
+  // Without the logo, the field and its button fit above the keyboard.
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  return (
+    <Card style={styles.card}>
+      <StepDots currentStep={step} />
+      {!isKeyboardVisible && (
+        <Row style={styles.centeredRow}>
+          <Logo size={60} />
+        </Row>
+      )}
+      <Column>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Row wrap style={styles.centeredRow}>
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+          {link}
+        </Row>
+      </Column>
+      <Column gap="md">{children}</Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACE.lg, paddingTop: SPACE.xl},
+  centeredRow: {justifyContent: 'center', columnGap: SPACE.sm},
+});
