@@ -1,3 +1,6 @@
-export function SupportTabScreen(): null {
-  return null;
+import type {ReactElement} from 'react';
+import {SupportThread} from './SupportThread';
+
+export function SupportTabScreen(): ReactElement {
+  return <SupportThread backButton="none" />;
 }

@@ -1,1 +1,51 @@
-export const supportMessages = {};
+export const supportMessages = {
+  support: {
+    title: 'Support',
+    emptyTitle: 'How can we help?',
+    emptyMessage: 'Send us a question, a problem or a suggestion. We will answer right here.',
+    messageLabel: 'Your message',
+    send: 'Send',
+    statuses: {
+      queued: 'Queued · waiting to send',
+      sent: 'Sent · {{time}}',
+      reply: 'Support · {{time}}',
+    },
+    offline: 'Offline. Messages are sent when you reconnect.',
+    refreshFailed: 'Could not check for new replies.',
+    signInRequired: 'Your message is sent once you sign in.',
+    help: 'Help topics',
+    readHelp: 'Read common questions',
+    topics: {
+      cost: {
+        question: 'What does Havali cost?',
+        answer:
+          'Nothing. You call the specialist directly, agree on the price and pay them yourself. Havali takes no commission and never asks for money.',
+      },
+      verification: {
+        question: 'What does the verified badge mean?',
+        answer:
+          'We have seen the specialist’s identity document. For the quality of their work, read the reviews and look at the portfolio.',
+      },
+      followUps: {
+        question: 'What is a follow-up?',
+        answer:
+          'After you agree on a time by phone, register it on the specialist’s page. Once they confirm, we remind you both.',
+      },
+      reminders: {
+        question: 'Why did I get no reminder?',
+        answer:
+          'Only confirmed follow-ups have reminders. Also check that notifications are on, both in Profile and in your phone’s settings.',
+      },
+      complaints: {
+        question: 'What if I am unhappy with a job?',
+        answer:
+          'Talk to the specialist first. You can also write a review, report them from their page, or tell us here what happened.',
+      },
+      registration: {
+        question: 'How do I register as a specialist?',
+        answer:
+          'In Profile, tap “Become a specialist”. Your page is listed once we have checked your identity document, and it never expires.',
+      },
+    },
+  },
+};

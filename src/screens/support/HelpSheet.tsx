@@ -1,0 +1,37 @@
+import {Fragment, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {Divider} from '../../components/Card';
+import {ExpandableRow} from '../../components/ExpandableRow';
+import {IconTile} from '../../components/IconTile';
+import {Sheet, type SheetState} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {useLocale} from '../../hooks/useLocale';
+
+const HELP_TOPICS = [
+  {name: 'cost', icon: 'phone', hue: 'green'},
+  {name: 'verification', icon: 'check-decagram', hue: 'blue'},
+  {name: 'followUps', icon: 'calendar-check', hue: 'violet'},
+  {name: 'reminders', icon: 'bell', hue: 'amber'},
+  {name: 'complaints', icon: 'flag', hue: 'red'},
+  {name: 'registration', icon: 'toolbox', hue: 'teal'},
+] as const;
+
+export function HelpSheet(props: SheetState): ReactElement {
+  const {t} = useLocale();
+  return (
+    <Sheet {...props} isFullHeight title={t('support.help')}>
+      <View>
+        {HELP_TOPICS.map(({name, icon, hue}, index) => (
+          <Fragment key={name}>
+            {index > 0 && <Divider />}
+            <ExpandableRow
+              leading={<IconTile icon={icon} hue={hue} />}
+              title={t(`support.topics.${name}.question`)}>
+              <Text color="textSecondary">{t(`support.topics.${name}.answer`)}</Text>
+            </ExpandableRow>
+          </Fragment>
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import {formatTime} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Icon} from '../../components/Icon';
+import {Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {UserText} from '../../components/UserText';
+import type {ThreadMessage} from '../../hooks/support/useThreadMessages';
+import {useLocale} from '../../hooks/useLocale';
+import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+
+const STATUS_ICONS = {reply: 'headset', sent: 'check', queued: 'clock-outline'} as const;
+
+function getVariant({fromSupport, localStatus}: ThreadMessage): keyof typeof STATUS_ICONS {
+  if (fromSupport) {
+    return 'reply';
+  }
+  return localStatus === 'Queued' ? 'queued' : 'sent';
+}
+
+export function MessageBubble({message}: {message: ThreadMessage}): ReactElement {
+  const {t, language} = useLocale();
+  const styles = useStyles();
+  const variant = getVariant(message);
+  return (
+    <View style={[styles.bubble, !message.fromSupport && styles.own, styles[variant]]}>
+      <UserText selectable>{message.text}</UserText>
+      <Row gap="xs">
+        <Icon name={STATUS_ICONS[variant]} size={14} color="textSecondary" />
+        <Text variant="caption" color="textSecondary">
+          {t(`support.statuses.${variant}`, {time: formatTime(message.sentAt, language)})}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  bubble: {
+    gap: 2,
+    maxWidth: '85%',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.compactCard,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+  },
+  own: {alignSelf: 'flex-end', borderBottomEndRadius: SPACE.xs},
+  reply: {
+    alignSelf: 'flex-start',
+    borderBottomStartRadius: SPACE.xs,
+    backgroundColor: colors.surface,
+  },
+  sent: {backgroundColor: colors.primaryTint},
+  queued: {borderStyle: 'dashed', borderColor: colors.textSecondary},
+}));

@@ -1,0 +1,88 @@
+import {getTehranDayKey} from '@havali/domain';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, type ReactElement} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ErrorBanner} from '../../components/ErrorBanner';
+import {Text} from '../../components/Text';
+import type {OlderPageState} from '../../hooks/support/useMessageHistory';
+import type {ThreadMessage} from '../../hooks/support/useThreadMessages';
+import {useLocale} from '../../hooks/useLocale';
+import {describeDay} from '../../i18n/describeTime';
+import {useNow} from '../../store/clockStore';
+import {useSupportStore} from '../../store/supportStore';
+import {SPACE, useTheme} from '../../theme';
+import {MessageBubble} from './MessageBubble';
+
+interface MessageRowProps {
+  message: ThreadMessage;
+  previousMessage: ThreadMessage | undefined;
+}
+
+interface MessageListProps {
+  /** Oldest first. */
+  messages: ThreadMessage[];
+  olderPage: OlderPageState;
+}
+
+const SCROLL_ANCHORING = {startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2};
+
+function MessageRow({message, previousMessage}: MessageRowProps): ReactElement {
+  const {t, language} = useLocale();
+  const now = useNow();
+  const isFirstOfDay =
+    !previousMessage || getTehranDayKey(previousMessage.sentAt) !== getTehranDayKey(message.sentAt);
+  return (
+    <View style={styles.row}>
+      {isFirstOfDay && (
+        <Text role="heading" variant="caption" color="textSecondary" align="center">
+          {describeDay(t, language, message.sentAt, now)}
+        </Text>
+      )}
+      <MessageBubble message={message} />
+    </View>
+  );
+}
+
+function OlderPageStatus({isLoading, error, loadPage}: OlderPageState): ReactElement {
+  const {t} = useLocale();
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.row, styles.status]}>
+      {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
+      <ErrorBanner error={error} onRetry={loadPage} />
+    </View>
+  );
+}
+
+export function MessageList({messages, olderPage}: MessageListProps): ReactElement {
+  const listRef = useRef<FlashListRef<ThreadMessage>>(null);
+  const lastQueuedId = useSupportStore(state => state.outbox.at(-1)?.id);
+
+  // Unlike a reply, the user's own message scrolls the list from any position.
+  useEffect(() => {
+    if (lastQueuedId) {
+      listRef.current?.scrollToEnd();
+    }
+  }, [lastQueuedId]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={messages}
+      keyExtractor={({id}) => id}
+      renderItem={({item, index}) => (
+        <MessageRow message={item} previousMessage={messages[index - 1]} />
+      )}
+      ListHeaderComponent={<OlderPageStatus {...olderPage} />}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onStartReached={olderPage.loadPage}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs},
+  status: {minHeight: SPACE.xxl},
+});
