@@ -3,10 +3,8 @@ import type {ReactElement} from 'react';
 import type {NameForm} from '../../hooks/session/useNameForm';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
-import {Banner} from '../Banner';
-import {Button} from '../Button';
-import {ErrorBanner} from '../ErrorBanner';
 import {FormTextField} from '../FormTextField';
+import {OnlineSubmitButton} from '../OnlineSubmitButton';
 
 interface NameFieldsProps {
   form: NameForm;
@@ -30,12 +28,10 @@ export function NameFields({form, submitLabel}: NameFieldsProps): ReactElement {
         enterKeyHint="done"
         onSubmitEditing={isOnline ? submitName : undefined}
       />
-      <ErrorBanner error={mutation.error} />
-      {!isOnline && <Banner tone="warning" icon="wifi-off" message={t('nameForm.offline')} />}
-      <Button
+      <OnlineSubmitButton
         label={submitLabel}
-        disabled={!isOnline}
-        isLoading={mutation.isPending}
+        mutation={mutation}
+        offlineMessage={t('nameForm.offline')}
         onPress={submitName}
       />
     </>

@@ -1,13 +1,11 @@
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {Header} from '../../components/Header';
+import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useDeleteAccount} from '../../hooks/session/useDeleteAccount';
 import {useDisclosure} from '../../hooks/useDisclosure';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {useOwnProviderId} from '../../store/sessionStore';
 import {ConsequenceCard} from './ConsequenceCard';
@@ -32,7 +30,6 @@ const RETAINED_DATA = [
 
 export function DeleteAccountScreen(): ReactElement {
   const {t} = useLocale();
-  const isOnline = useIsOnline();
   const dialog = useDisclosure();
   const deletion = useDeleteAccount();
   const isProvider = useOwnProviderId() !== null;
@@ -41,16 +38,15 @@ export function DeleteAccountScreen(): ReactElement {
     <ScrollScreen
       header={<Header title={t('deleteAccount.title')} />}
       footer={
-        <Button
+        <OnlineSubmitButton
           variant="danger"
           icon="trash-can-outline"
           label={t('deleteAccount.action')}
-          disabled={!isOnline}
-          isLoading={deletion.isPending}
+          mutation={deletion}
+          offlineMessage={t('deleteAccount.offline')}
           onPress={dialog.onOpen}
         />
       }>
-      {!isOnline && <Banner tone="warning" icon="wifi-off" message={t('deleteAccount.offline')} />}
       <Text color="textSecondary">{t('deleteAccount.introduction')}</Text>
       <ConsequenceCard
         tone="danger"
@@ -70,10 +66,10 @@ export function DeleteAccountScreen(): ReactElement {
         title={t('deleteAccount.confirmTitle')}
         message={t('deleteAccount.confirmMessage')}
         confirmLabel={t('deleteAccount.confirm')}
-        isLoading={deletion.isPending}
-        error={deletion.error}
-        // A failure reopens the dialog if the user closed it while waiting.
-        onConfirm={() => deletion.mutate({}, {onError: dialog.onOpen})}
+        onConfirm={() => {
+          dialog.onClose();
+          deletion.mutate({});
+        }}
       />
     </ScrollScreen>
   );

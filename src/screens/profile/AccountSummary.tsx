@@ -1,7 +1,7 @@
 import {formatPhoneNumber} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Layout';
@@ -9,10 +9,11 @@ import {CardListSkeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {useUser} from '../../store/sessionStore';
-import {SPACE} from '../../theme';
+import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 
 export function AccountSummary(): ReactElement {
   const {t, language} = useLocale();
+  const styles = useStyles();
   const navigation = useNavigation();
   const user = useUser();
   if (!user) {
@@ -20,12 +21,18 @@ export function AccountSummary(): ReactElement {
   }
   return (
     <Row gap="md" style={styles.summary}>
-      {user.displayName !== null && <Avatar name={user.displayName} size={56} />}
+      {user.displayName !== null && (
+        <View style={styles.avatarRing}>
+          <Avatar name={user.displayName} size={52} />
+        </View>
+      )}
       <Column fill>
         <Text role="heading" variant="title" numberOfLines={2}>
           {user.displayName ?? t('profile.addName')}
         </Text>
-        <Text variant="label">{formatPhoneNumber(user.phone, language)}</Text>
+        <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+          {formatPhoneNumber(user.phone, language)}
+        </Text>
       </Column>
       <IconButton
         icon="pencil-outline"
@@ -37,4 +44,7 @@ export function AccountSummary(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({summary: {marginBottom: SPACE.xs}});
+const useStyles = createThemedStyles(({colors}) => ({
+  summary: {marginBottom: SPACE.xs},
+  avatarRing: {padding: 3, borderRadius: RADIUS.full, backgroundColor: colors.surface},
+}));

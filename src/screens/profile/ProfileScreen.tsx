@@ -4,6 +4,7 @@ import {ListCard} from '../../components/Card';
 import {SkyHeader} from '../../components/Header';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
+import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
 import {ScrollScreen} from '../../components/Screen';
 import {useLocale} from '../../hooks/useLocale';
 import {useOwnProviderId, useUserId} from '../../store/sessionStore';
@@ -23,6 +24,7 @@ export function ProfileScreen(): ReactElement {
       {isSignedIn ? <AccountSummary /> : <GuestCard />}
       {isProvider ? <ModeCard /> : <BecomeProviderCard />}
       <SettingsCard />
+      <NotificationPermissionBanner />
       <ListCard>
         <ListRow
           leading={<IconTile icon="shield-lock" hue="cyan" />}

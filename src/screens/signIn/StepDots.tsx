@@ -39,21 +39,22 @@ export function StepDots({currentStep}: {currentStep: SignInStep}): ReactElement
   // Only a new user has a name step, which is known after the code step.
   const steps = currentStep === 'name' ? STEPS : STEPS.slice(0, -1);
   return (
-    <Row
+    <View
       accessible
       role="img"
-      aria-label={t('signIn.progress', {value: currentIndex + 1, total: steps.length})}
-      style={styles.steps}>
-      {steps.map((step, index) => (
-        <Fragment key={step}>
-          {index > 0 && <View style={[styles.line, index > currentIndex && styles.upcoming]} />}
-          <StepDot index={index} currentIndex={currentIndex} />
-          <Text variant="caption" allowFontScaling={false} style={styles.label}>
-            {t(`signIn.steps.${step}`)}
-          </Text>
-        </Fragment>
-      ))}
-    </Row>
+      aria-label={t('signIn.progress', {value: currentIndex + 1, total: steps.length})}>
+      <Row aria-hidden style={styles.steps}>
+        {steps.map((step, index) => (
+          <Fragment key={step}>
+            {index > 0 && <View style={[styles.line, index > currentIndex && styles.upcoming]} />}
+            <StepDot index={index} currentIndex={currentIndex} />
+            <Text variant="caption" allowFontScaling={false} style={styles.label}>
+              {t(`signIn.steps.${step}`)}
+            </Text>
+          </Fragment>
+        ))}
+      </Row>
+    </View>
   );
 }
 

@@ -1,11 +1,12 @@
 import {Fragment, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Divider} from '../../components/Card';
 import {ExpandableRow} from '../../components/ExpandableRow';
 import {IconTile} from '../../components/IconTile';
 import {Sheet, type SheetState} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useLocale} from '../../hooks/useLocale';
+import {SPACE} from '../../theme';
 
 const HELP_TOPICS = [
   {name: 'cost', icon: 'phone', hue: 'green'},
@@ -27,7 +28,9 @@ export function HelpSheet(props: SheetState): ReactElement {
             <ExpandableRow
               leading={<IconTile icon={icon} hue={hue} />}
               title={t(`support.topics.${name}.question`)}>
-              <Text color="textSecondary">{t(`support.topics.${name}.answer`)}</Text>
+              <Text color="textSecondary" style={styles.answer}>
+                {t(`support.topics.${name}.answer`)}
+              </Text>
             </ExpandableRow>
           </Fragment>
         ))}
@@ -35,3 +38,5 @@ export function HelpSheet(props: SheetState): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({answer: {paddingBottom: SPACE.md}});

@@ -6,7 +6,7 @@ export const accountMessages = {
     steps: {phone: 'Number', code: 'Code', name: 'Name'},
     progress: 'Step {{value, number}} of {{total, number}}',
     phoneTitle: 'Sign in or register',
-    phoneMessage: 'We will text you a code. No password needed.',
+    phoneMessage: 'We will text you a sign-in code.',
     phoneLabel: 'Mobile number',
     phonePlaceholder: '09XXXXXXXXX',
     sendCode: 'Send code',
@@ -25,7 +25,7 @@ export const accountMessages = {
   },
   nameForm: {
     label: 'Your name',
-    visibility: 'Your name appears on your reviews, and specialists see it on your follow-ups.',
+    visibility: 'Specialists see your name on follow-ups, and it appears on your reviews.',
     providerHint: 'To change the name on your specialist page, edit it from the dashboard.',
     offline: 'Offline. Connect to the internet to save your name.',
     saved: 'Name saved',
