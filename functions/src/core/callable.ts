@@ -8,6 +8,7 @@ import {
 } from '@havali/domain';
 import {requireUser, type Caller} from './caller';
 import type {Context} from './context';
+import {sanitizeInput} from './sanitizeInput';
 
 /** A callable function without its HTTP transport: it checks the caller, parses `data` and acts. */
 export type Callable<Name extends CallableName> = (
@@ -23,7 +24,7 @@ type Handler<Name extends CallableName, Actor> = (
 ) => Promise<CallableResult<Name>>;
 
 function parseInput<Name extends CallableName>(name: Name, data: unknown): ParsedInput<Name> {
-  const result = CALLABLE_SCHEMAS[name].safeParse(data, {
+  const result = CALLABLE_SCHEMAS[name].safeParse(sanitizeInput(data), {
     error: issue => (issue.code === 'custom' ? `Failed the ${issue.params?.rule} rule` : undefined),
   });
   if (!result.success) {
