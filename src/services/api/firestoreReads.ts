@@ -6,11 +6,14 @@ import {
   getDocsFromServer,
   onSnapshot,
   type DocumentReference,
+  type DocumentSnapshot,
   type Firestore,
   type FirestoreError,
   type Query,
+  type QuerySnapshot,
+  type SnapshotMetadata,
 } from 'firebase/firestore';
-import pTimeout, {TimeoutError} from 'p-timeout';
+import pTimeout from 'p-timeout';
 import type {Unsubscribe} from '../device';
 import type {FirebaseClients} from '../firebaseClients';
 
@@ -19,6 +22,11 @@ import type {FirebaseClients} from '../firebaseClients';
 
 export const READ_TIMEOUT_MS = 15 * SECOND_MS;
 
+/** Below READ_TIMEOUT_MS, so that a read which times out has already replaced its connection. */
+const LISTENER_STALL_TIMEOUT_MS = 12 * SECOND_MS;
+
+const offlineInstances = new WeakSet<Firestore>();
+
 export type Subscribe<Data> = (
   onData: (data: Data) => void,
   onError: (error: AppError) => void,
@@ -26,6 +34,14 @@ export type Subscribe<Data> = (
 
 function convertToAppError({code, message}: FirestoreError): AppError {
   return new AppError(code === 'permission-denied' ? 'forbidden' : 'unreachable', message);
+}
+
+/** Without this, a retry would wait on the stalled stream or on the SDK's backoff delay. */
+async function resetConnection(firestore: Firestore): Promise<void> {
+  if (!offlineInstances.has(firestore)) {
+    // The SDK runs these in order. Queued together, they cannot interleave with another reset.
+    await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+  }
 }
 
 /** Awaits a Firestore request. It rejects only with an `AppError`, within `timeoutMs`. */
@@ -37,12 +53,11 @@ export async function awaitServerResponse<Result>(
   try {
     return await pTimeout(request, {milliseconds: timeoutMs});
   } catch (error) {
-    if (error instanceof TimeoutError) {
-      // The SDK keeps a stalled stream open, so a retry needs a new connection.
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
+    const appError = convertToAppError(error as FirestoreError);
+    if (appError.code === 'unreachable') {
+      await resetConnection(firestore);
     }
-    throw convertToAppError(error as FirestoreError);
+    throw appError;
   }
 }
 
@@ -56,32 +71,61 @@ export async function fetchDocuments<Data>(query: Query, timeoutMs?: number): Pr
   return snapshot.docs.map(document => document.data() as Data);
 }
 
-export function watchDocument<Data>(reference: DocumentReference): Subscribe<Data | null> {
-  return (onData, onError) =>
-    onSnapshot(
-      reference,
-      {includeMetadataChanges: true},
+function watchServerSnapshots<Snapshot extends {metadata: SnapshotMetadata}, Data>(
+  firestore: Firestore,
+  addListener: (
+    onNext: (snapshot: Snapshot) => void,
+    onError: (error: FirestoreError) => void,
+  ) => Unsubscribe,
+  getData: (snapshot: Snapshot) => Data,
+): Subscribe<Data> {
+  return (onData, onError) => {
+    const stallTimer = setTimeout(() => resetConnection(firestore), LISTENER_STALL_TIMEOUT_MS);
+    const removeListener = addListener(
       snapshot => {
         if (!snapshot.metadata.fromCache) {
-          onData((snapshot.data() as Data | undefined) ?? null);
+          clearTimeout(stallTimer);
+          onData(getData(snapshot));
         }
       },
-      error => onError(convertToAppError(error)),
+      error => {
+        clearTimeout(stallTimer);
+        onError(convertToAppError(error));
+      },
     );
+    return () => {
+      clearTimeout(stallTimer);
+      removeListener();
+    };
+  };
+}
+
+export function watchDocument<Data>(reference: DocumentReference): Subscribe<Data | null> {
+  return watchServerSnapshots(
+    reference.firestore,
+    (onNext, onError) => onSnapshot(reference, {includeMetadataChanges: true}, onNext, onError),
+    (snapshot: DocumentSnapshot) => (snapshot.data() as Data | undefined) ?? null,
+  );
 }
 
 export function watchDocuments<Data>(query: Query): Subscribe<Data[]> {
-  return (onData, onError) =>
-    onSnapshot(
-      query,
-      {includeMetadataChanges: true},
-      snapshot => {
-        if (!snapshot.metadata.fromCache) {
-          onData(snapshot.docs.map(document => document.data() as Data));
-        }
-      },
-      error => onError(convertToAppError(error)),
-    );
+  return watchServerSnapshots(
+    query.firestore,
+    (onNext, onError) => onSnapshot(query, {includeMetadataChanges: true}, onNext, onError),
+    (snapshot: QuerySnapshot) => snapshot.docs.map(document => document.data() as Data),
+  );
+}
+
+async function disableInstance(firestore: Firestore): Promise<void> {
+  offlineInstances.add(firestore);
+  await disableNetwork(firestore);
+}
+
+async function enableInstance(firestore: Firestore): Promise<void> {
+  // On an enabled instance, enableNetwork opens a second stream with the same targets.
+  if (offlineInstances.delete(firestore)) {
+    await enableNetwork(firestore);
+  }
 }
 
 /** Offline, reads fail at once; back online, listeners resume without the SDK's backoff delay. */
@@ -89,6 +133,6 @@ export async function setFirestoreOnline(
   {firestore, publicFirestore}: FirebaseClients,
   isOnline: boolean,
 ): Promise<void> {
-  const applyNetworkState = isOnline ? enableNetwork : disableNetwork;
+  const applyNetworkState = isOnline ? enableInstance : disableInstance;
   await Promise.all([applyNetworkState(firestore), applyNetworkState(publicFirestore)]);
 }
