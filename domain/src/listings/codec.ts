@@ -1,5 +1,6 @@
 import type {WorkingHours} from '../providers/models';
 import type {ListingEntry, NameEntry} from './models';
+import {parseShardRows} from './shardJson';
 
 // A shard stores rows as JSON arrays, which omit the repeated property names. Released apps read
 // columns by index: append a new column, and never reorder or remove one.
@@ -59,7 +60,7 @@ export function encodeListingEntry(entry: ListingEntry): ListingRow {
 }
 
 export function decodeListingShard(rowsJson: string, cityId: string): ListingEntry[] {
-  return (JSON.parse(rowsJson) as ListingRow[]).map(row => ({
+  return parseShardRows<ListingRow>(rowsJson).map(row => ({
     id: row[0],
     cityId,
     displayName: row[1],
@@ -83,7 +84,7 @@ export function encodeNameEntry(entry: NameEntry): NameRow {
 }
 
 export function decodeNameShard(rowsJson: string): NameEntry[] {
-  return (JSON.parse(rowsJson) as NameRow[]).map(row => ({
+  return parseShardRows<NameRow>(rowsJson).map(row => ({
     id: row[0],
     displayName: row[1],
     photoKey: row[2],

@@ -1,4 +1,5 @@
 export * from './codec';
 export * from './filtering';
 export * from './models';
+export * from './shardJson';
 export * from './sorting';

@@ -5,6 +5,7 @@ import {convertToTehranTime} from '../time/tehranTime';
 import {decodeListingShard, encodeListingEntry} from './codec';
 import {NO_LISTING_FILTERS, filterListings} from './filtering';
 import {createListingEntry} from './models';
+import {stringifyShardRows} from './shardJson';
 import {SORT_ORDERS, sortListings} from './sorting';
 
 const POSITION = {lat: 35.7, lng: 51.4};
@@ -72,7 +73,7 @@ describe('decodeListingShard', () => {
       workingHours: [...Array(6).fill({opensAt: 0, closesAt: 600}), null],
     });
 
-    expect(decodeListingShard(JSON.stringify([encodeListingEntry(entry)]), 'tehran')).toEqual([
+    expect(decodeListingShard(stringifyShardRows([encodeListingEntry(entry)]), 'tehran')).toEqual([
       entry,
     ]);
   });

@@ -3,7 +3,7 @@ import {insertAdminCaller} from '../../../test/support/insertFixtures';
 import {readListedNames} from '../../../test/support/listingIndex';
 import {readProvider, setUpProvider} from '../../../test/support/providerFixtures';
 import {readDocuments, readNotificationKinds} from '../../../test/support/testContext';
-import {getShards} from '../listings/shards';
+import {getShards, parseRows} from '../listings/shards';
 import {reinstateProvider, suspendProvider} from './suspension';
 
 const INPUT = {providerId: 'p1', reason: 'Repeated complaints'};
@@ -21,10 +21,12 @@ describe('suspendProvider', () => {
 
     const {updateTime} = await context.collections.providers.doc('p1').get();
     const shards = await getShards(context).get();
-    expect(shards.docs.map(shard => [shard.id, shard.get('rowsJson'), shard.updateTime])).toEqual([
-      ['tehran_group_plumbing_0', '[]', updateTime],
-      ['tehran_names_0', '[]', updateTime],
-    ]);
+    expect(shards.docs.map(shard => [shard.id, parseRows(shard.data()), shard.updateTime])).toEqual(
+      [
+        ['tehran_group_plumbing_0', [], updateTime],
+        ['tehran_names_0', [], updateTime],
+      ],
+    );
   });
 
   it('tells the provider the reason', async () => {

@@ -5,6 +5,8 @@ import {
   encodeNameEntry,
   getGroupIndexKey,
   getNameIndexKey,
+  parseShardRows,
+  stringifyShardRows,
   type IndexRow,
   type ProviderProfile,
 } from '@havali/domain';
@@ -19,8 +21,8 @@ import {getCollection} from '../core/collections';
 import type {Context} from '../core/context';
 
 /**
- * A shard takes no new row once `rowsJson` has this size, and an edited row moves out of a shard
- * that it would grow past twice this size. A document thus stays far below Firestore's 1 MiB limit.
+ * A shard takes no new row once `byteCount` has this value, and an edited row moves out of a shard
+ * that it would grow past twice this value. A document thus stays far below Firestore's 1 MiB limit.
  */
 export const SHARD_FILL_BYTE_COUNT = 160_000;
 export const MAX_SHARD_BYTE_COUNT = 2 * SHARD_FILL_BYTE_COUNT;
@@ -29,6 +31,7 @@ export const MAX_SHARD_BYTE_COUNT = 2 * SHARD_FILL_BYTE_COUNT;
 export interface Shard {
   indexKey: string;
   rowsJson: string;
+  /** The size of the rows as plain JSON, to which each row adds independently of the others. */
   byteCount: number;
   /** The commit time, which orders changes without depending on any instance's clock. */
   updatedAt: Timestamp;
@@ -66,17 +69,16 @@ export function createShardId(indexKey: string, shardNumber: number): string {
 }
 
 export function createShard(indexKey: string, rows: IndexRow[]): WithFieldValue<Shard> {
-  const rowsJson = JSON.stringify(rows);
   return {
     indexKey,
-    rowsJson,
-    byteCount: Buffer.byteLength(rowsJson),
+    rowsJson: stringifyShardRows(rows),
+    byteCount: Buffer.byteLength(JSON.stringify(rows)),
     updatedAt: FieldValue.serverTimestamp(),
   };
 }
 
 export function parseRows({rowsJson}: Shard): IndexRow[] {
-  return JSON.parse(rowsJson) as IndexRow[];
+  return parseShardRows(rowsJson);
 }
 
 /** Includes the comma that separates the row from the next one. */
