@@ -11,9 +11,10 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress' | 'ro
 }
 
 const TRACK_WIDTH = 50;
+const TRACK_BORDER_WIDTH = 2;
 const TRACK_PADDING = 3;
-const THUMB_SIZE = 24;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+const THUMB_SIZE = 20;
+const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * (TRACK_BORDER_WIDTH + TRACK_PADDING);
 const TIMING_CONFIG = {duration: MOTION_DURATION_MS};
 
 /** Not the native Switch, which on iOS takes its direction from the system's language. */
@@ -25,7 +26,7 @@ function SwitchIndicator({isOn}: {isOn: boolean}): ReactElement {
   }));
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>
-      <Animated.View style={[styles.thumb, thumbStyle]} />
+      <Animated.View style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]} />
     </View>
   );
 }
@@ -48,13 +49,16 @@ const useStyles = createThemedStyles(({colors}) => ({
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.textSecondary,
+    borderWidth: TRACK_BORDER_WIDTH,
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.surfaceMuted,
   },
-  trackOn: {backgroundColor: colors.primary},
+  trackOn: {borderColor: colors.primary, backgroundColor: colors.primary},
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.textSecondary,
   },
+  thumbOn: {backgroundColor: colors.onPrimary},
 }));

@@ -59,10 +59,10 @@ export function DevPanel({device, firebase}: DevPanelProps): ReactElement | null
               <LoginsSection firebase={firebase} />
               <SmsInboxSection />
               <NotificationsSection device={device} />
-              <ActivitySection device={device} />
             </div>
             <div className="column">
               <DeviceSection device={device} />
+              <ActivitySection device={device} />
               <LinkSection device={device} />
             </div>
           </div>

@@ -96,7 +96,7 @@
   }
 
   .tall-lists {
-    --list-height: 320px;
+    --list-height: 55dvh;
   }
 
   li {
