@@ -1,1 +1,95 @@
-export const dashboardMessages = {};
+export const dashboardMessages = {
+  dashboard: {
+    greeting: 'سلام، {{name}}',
+    statusLine: {
+      Verified: 'صفحهٔ شما در {{city}} فعال است',
+      PendingVerification: 'در حال بررسی',
+      Rejected: 'تأیید نشده',
+      Suspended: 'تعلیق شده',
+    },
+    statusCard: {
+      PendingVerification: {
+        title: 'داریم مدرکتان را بررسی می‌کنیم',
+        message: 'به‌محض تأیید، مشتری‌ها شما را پیدا می‌کنند. تا آن موقع صفحه‌تان را آماده کنید.',
+      },
+      Rejected: {
+        title: 'مدرک شما تأیید نشد',
+        message: 'عکس تازه‌ای از مدرک شناسایی‌تان بفرستید تا دوباره بررسی کنیم.',
+      },
+      Suspended: {
+        title: 'صفحهٔ شما تعلیق شده است',
+        message: 'فعلاً مشتری‌ها شما را نمی‌بینند. برای حل مشکل به پشتیبانی پیام بدهید.',
+      },
+    },
+    statusReason: 'دلیل',
+    profileChange: {
+      Pending: 'تغییر نام، عکس یا شمارهٔ شما در حال بررسی است.',
+      Rejected: 'تغییر نام، عکس یا شمارهٔ شما تأیید نشد.',
+      details: 'جزئیات',
+    },
+    statistics: {
+      calls_one: 'تماس در {{dayCount, number}} روز',
+      calls_other: 'تماس در {{dayCount, number}} روز',
+      upcomingJobs_one: 'کار پیش رو',
+      upcomingJobs_other: 'کار پیش رو',
+      rating_one: 'از {{count, number}} نظر',
+      rating_other: 'از {{count, number}} نظر',
+    },
+    chart: {
+      title: 'تماس‌های {{dayCount, number}} روز اخیر',
+      weekdayAbbreviations: ['ش', 'ی', 'د', 'س', 'چ', 'پ', 'ج'],
+      barLabel_one: '{{day}}: {{count, number}} تماس',
+      barLabel_other: '{{day}}: {{count, number}} تماس',
+      countingRule: 'تماس‌های هر نفر روزی یک بار شمرده می‌شود.',
+      empty: 'این چند روز تماسی نداشته‌اید. صفحه‌تان را برای دیگران بفرستید تا بیشتر دیده شوید.',
+    },
+    availability: {
+      title: 'وضعیت شما برای مشتری‌ها',
+      noHours: 'بدون ساعت کاری',
+    },
+    checklist: {
+      title: 'صفحه‌تان را کامل کنید',
+      profile: 'افزودن عکس و معرفی',
+      position: 'تعیین محل کار',
+      workingHours: 'تعیین ساعت کاری',
+      portfolio: 'افزودن عکس نمونه‌کار',
+      license: 'افزودن مجوز یا گواهینامه',
+      doneStep: '{{title}}، انجام شده',
+    },
+    menu: {
+      photoCount: '{{value, number}} عکس از {{total, number}}',
+      licenses: 'مجوزها',
+      noLicenses: 'مجوزی در صفحه‌تان نیست',
+      confirmedLicenseCount: '{{value, number}} از {{total, number}} مجوز تأیید شده',
+      openDayCount_one: '{{count, number}} روز در هفته',
+      openDayCount_other: '{{count, number}} روز در هفته',
+      noHours: 'تعیین نشده',
+      viewPage: 'دیدن صفحهٔ من',
+    },
+    share: {
+      title: 'خودتان را معرفی کنید',
+      message: 'صفحه‌تان را برای مشتری‌های قبلی بفرستید تا نظر بدهند و معرفی‌تان کنند.',
+      action: 'فرستادن صفحهٔ من',
+    },
+  },
+  workingHours: {
+    away: 'فعلاً کار نمی‌گیرم',
+    awayHint: 'از فهرست حذف نمی‌شوید.',
+    quickFill: 'تنظیم سریع کل هفته',
+    presets: {
+      workWeek: 'شنبه تا پنجشنبه، ۸ تا ۱۸',
+      everyDay: 'هر روز، ۸ تا ۲۲',
+      roundTheClock: 'شبانه‌روزی',
+    },
+    week: 'برنامهٔ هفته، به وقت تهران',
+    noOpenDay: 'اگر همهٔ روزها تعطیل باشد، ساعت کاری در صفحه‌تان نمایش داده نمی‌شود.',
+    dayModes: {timeRange: 'ساعت مشخص', allDay: 'شبانه‌روزی', closed: 'تعطیل'},
+    opensAt: 'شروع کار',
+    closesAt: 'پایان کار',
+    nextDay: '{{time}} (روز بعد)',
+    copyToAllDays: 'همین برای همهٔ روزها',
+    done: 'تأیید',
+    saved: 'ساعت کاری‌تان ذخیره شد',
+    offline: 'برای ذخیرهٔ ساعت کاری به اینترنت وصل شوید.',
+  },
+};

@@ -1,0 +1,46 @@
+import type {ProviderProfile} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Badge} from '../../components/Badge';
+import {ListCard} from '../../components/Card';
+import {Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {useAvailabilityText} from '../../hooks/directory/useAvailabilityText';
+import {useCallable} from '../../hooks/useCallable';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLocale} from '../../hooks/useLocale';
+import {useToast} from '../../hooks/useToast';
+import {SPACE} from '../../theme';
+import {AwaySwitch} from '../workingHours/AwaySwitch';
+
+const BADGE_TONES = {open: 'primary', closed: 'neutral', away: 'warning'} as const;
+
+export function AvailabilityCard({provider}: {provider: ProviderProfile}): ReactElement {
+  const {t} = useLocale();
+  const {showError} = useToast();
+  const isOnline = useIsOnline();
+  const availability = useAvailabilityText(provider);
+  const update = useCallable('updateAvailability', {onError: showError});
+  return (
+    <ListCard>
+      <Row wrap gap="sm" style={styles.header}>
+        <Text role="heading" weight="bold">
+          {t('dashboard.availability.title')}
+        </Text>
+        <Badge
+          tone={availability ? BADGE_TONES[availability.kind] : 'neutral'}
+          label={availability?.text ?? t('dashboard.availability.noHours')}
+        />
+      </Row>
+      <AwaySwitch
+        isOn={update.isPending ? update.variables.isAway : provider.isAway}
+        disabled={!isOnline || update.isPending}
+        onChange={isAway => update.mutate({isAway, workingHours: provider.workingHours})}
+      />
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {justifyContent: 'space-between', paddingVertical: SPACE.md},
+});

@@ -1,0 +1,72 @@
+import {MAX_PORTFOLIO_ITEM_COUNT, type ProviderProfile} from '@havali/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {ListCard} from '../../components/Card';
+import {IconTile} from '../../components/IconTile';
+import {ListRow} from '../../components/ListRow';
+import {useOwnPortfolio} from '../../hooks/provider/useOwnPortfolio';
+import {useLocale} from '../../hooks/useLocale';
+
+export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactElement {
+  const {t} = useLocale();
+  const navigation = useNavigation();
+  const portfolio = useOwnPortfolio().data;
+  const {licenses, reviewCount, workingHours} = provider;
+  const approvedLicenseCount = licenses.filter(({status}) => status === 'Approved').length;
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="image-multiple" hue="teal" />}
+        title={t('providerPage.portfolio')}
+        subtitle={
+          portfolio &&
+          t('dashboard.menu.photoCount', {value: portfolio.length, total: MAX_PORTFOLIO_ITEM_COUNT})
+        }
+        onPress={() => navigation.navigate('PortfolioManager')}
+      />
+      <ListRow
+        leading={<IconTile icon="certificate" hue="amber" />}
+        title={t('dashboard.menu.licenses')}
+        subtitle={
+          licenses.length > 0
+            ? t('dashboard.menu.confirmedLicenseCount', {
+                value: approvedLicenseCount,
+                total: licenses.length,
+              })
+            : t('dashboard.menu.noLicenses')
+        }
+        onPress={() => navigation.navigate('Licenses')}
+      />
+      <ListRow
+        leading={<IconTile icon="message-star" hue="violet" />}
+        title={t('providerPage.reviews')}
+        subtitle={
+          reviewCount > 0
+            ? t('directory.reviewCount', {count: reviewCount})
+            : t('providerPage.noReviewsTitle')
+        }
+        onPress={() => navigation.navigate('ProviderReviews')}
+      />
+      <ListRow
+        leading={<IconTile icon="clock" hue="cyan" />}
+        title={t('availability.workingHours')}
+        subtitle={
+          workingHours
+            ? t('dashboard.menu.openDayCount', {count: workingHours.filter(Boolean).length})
+            : t('dashboard.menu.noHours')
+        }
+        onPress={() => navigation.navigate('WorkingHours')}
+      />
+      <ListRow
+        leading={<IconTile icon="account-cancel" hue="red" />}
+        title={t('blockedCustomers.title')}
+        onPress={() => navigation.navigate('BlockedCustomers')}
+      />
+      <ListRow
+        leading={<IconTile icon="eye" hue="blue" />}
+        title={t('dashboard.menu.viewPage')}
+        onPress={() => navigation.navigate('ProviderPage', {providerId: provider.id})}
+      />
+    </ListCard>
+  );
+}

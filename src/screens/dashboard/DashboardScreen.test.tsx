@@ -1,0 +1,179 @@
+import {DAY_MS, getTehranDayKey} from '@havali/domain';
+import {screen} from '@testing-library/react-native';
+import {launchOnDashboard, openDashboard} from '../../../test/app/dashboard';
+import {PROVIDER_ID, createAppWithProvider} from '../../../test/app/directory';
+import {pressControl} from '../../../test/app/testApp';
+import {createFollowUpFixture} from '../../../test/support/followUpFixtures';
+
+const ROUND_THE_CLOCK = Array(7).fill({opensAt: 0, closesAt: 1440});
+
+describe('status', () => {
+  it.each([
+    ['Verified', 'Your page is live in Tehran'],
+    ['PendingVerification', 'We are checking your document'],
+  ])('describes %s as "%s"', async (status, expectedText) => {
+    await launchOnDashboard({status});
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Rejected', /Camera/],
+    ['Suspended', 'Message support'],
+  ])('gives the reason and the next step for %s', async (status, expectedButtonName) => {
+    await launchOnDashboard({status, statusReason: 'The name does not match'});
+
+    expect(screen.getByText('The name does not match')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: expectedButtonName})).toBeOnTheScreen();
+  });
+
+  it('shows an admin decision without a refresh', async () => {
+    const app = await launchOnDashboard();
+
+    await app.backend.callAsAdmin('suspendProvider', {providerId: PROVIDER_ID, reason: 'Fraud'});
+
+    expect(await screen.findByText('Your page is suspended')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Pending', 'Your new name, photo or number is under review.'],
+    ['Rejected', 'Your new name, photo or number was not approved.'],
+  ])('reports a profile change that is %s', async (status, expectedText) => {
+    const app = await launchOnDashboard();
+
+    await app.backend.mergeDocument(`profileChanges/${PROVIDER_ID}`, {status});
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('opens from the cache offline after a restart', async () => {
+    const app = await launchOnDashboard();
+
+    await app.restartApp({isOnline: false});
+
+    expect(await screen.findByText('Your page is live in Tehran')).toBeOnTheScreen();
+    expect(screen.getByText(/^Offline\. Last updated/)).toBeOnTheScreen();
+  });
+});
+
+describe('statistics', () => {
+  it('sums the calls of the last 30 days only', async () => {
+    const app = await launchOnDashboard();
+
+    await app.backend.mergeDocument(`callStatistics/${PROVIDER_ID}`, {
+      callerCountsByDay: {
+        [getTehranDayKey(Date.now() - 2 * DAY_MS)]: 3,
+        [getTehranDayKey(Date.now() - 20 * DAY_MS)]: 4,
+        [getTehranDayKey(Date.now() - 40 * DAY_MS)]: 5,
+      },
+    });
+
+    expect(await screen.findByLabelText('7 calls in 30 days')).toBeOnTheScreen();
+  });
+
+  it('explains a chart without calls', async () => {
+    await launchOnDashboard();
+
+    expect(await screen.findByText(/^No calls in these days/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{doneJobCount: 94}, '94 jobs done'],
+    [{ratingAvg: 5, reviewCount: 2}, '5.0 from 2 reviews'],
+    [{ratingAvg: 0, reviewCount: 0}, '– no rating yet'],
+  ])('shows %j as "%s"', async (provider, expectedLabel) => {
+    await launchOnDashboard(provider);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('shows a new request and counts it as an upcoming job', async () => {
+    const app = await launchOnDashboard();
+    const fields = {
+      providerId: PROVIDER_ID,
+      providerUserId: app.provider.userId,
+      scheduledAt: Date.now() + DAY_MS,
+    };
+
+    await app.backend.insertDocuments('followUps', [createFollowUpFixture(fields, Date.now())]);
+
+    expect(await screen.findByText('Fix the kitchen faucet')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('1 upcoming job')).toBeOnTheScreen();
+  });
+});
+
+describe('away switch', () => {
+  it('marks the provider as away and keeps the working hours', async () => {
+    const app = await launchOnDashboard({workingHours: ROUND_THE_CLOCK});
+
+    await pressControl(/^I am away/, 'switch');
+
+    expect(await screen.findByText('Away for now')).toBeOnTheScreen();
+    expect(await app.backend.readCollection('providers')).toMatchObject([
+      {isAway: true, workingHours: ROUND_THE_CLOCK},
+    ]);
+  });
+
+  it('is disabled offline', async () => {
+    const app = await launchOnDashboard();
+
+    await app.updateDevice({isOnline: false});
+
+    expect(screen.getByRole('switch', {name: /^I am away/})).toBeDisabled();
+  });
+});
+
+describe('checklist', () => {
+  it('counts the finished steps', async () => {
+    await launchOnDashboard({workingHours: ROUND_THE_CLOCK});
+
+    expect(await screen.findByText('3 of 5')).toBeOnTheScreen();
+  });
+
+  it('opens the screen of a step', async () => {
+    await launchOnDashboard();
+
+    await pressControl('Set your working hours');
+
+    expect(await screen.findByText('Your week, in Tehran time')).toBeOnTheScreen();
+  });
+
+  it('is hidden when every step is done', async () => {
+    const app = await createAppWithProvider({
+      workingHours: ROUND_THE_CLOCK,
+      licenses: [{id: 'license-1', title: 'Trade license', status: 'Pending'}],
+    });
+    await app.backend.mergeDocument('portfolio/item-1', {providerId: PROVIDER_ID, order: 0});
+
+    await openDashboard(app);
+    await screen.findByText('1 of 30 photos');
+
+    expect(screen.queryByText('Complete your page')).not.toBeOnTheScreen();
+  });
+});
+
+describe('own page', () => {
+  it('opens from the menu', async () => {
+    await launchOnDashboard();
+
+    await pressControl('View my page');
+
+    expect(await screen.findByText(/^I have installed faucets/)).toBeOnTheScreen();
+  });
+
+  it('is shared with its link', async () => {
+    const app = await launchOnDashboard();
+
+    await pressControl('Share my page');
+
+    expect(app.device.getState().sharedTexts).toEqual([
+      expect.stringContaining('havali://provider/provider-1'),
+    ]);
+  });
+
+  it('cannot be shared before verification', async () => {
+    await launchOnDashboard({status: 'PendingVerification'});
+
+    expect(screen.queryByText('Share my page')).not.toBeOnTheScreen();
+  });
+});

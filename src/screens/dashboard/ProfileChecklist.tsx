@@ -1,0 +1,100 @@
+import type {ProviderProfile} from '@havali/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useOwnPortfolio} from '../../hooks/provider/useOwnPortfolio';
+import {useLocale} from '../../hooks/useLocale';
+import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
+
+const STEP_ROUTES = {
+  profile: 'EditProvider',
+  position: 'EditProvider',
+  workingHours: 'WorkingHours',
+  portfolio: 'PortfolioManager',
+  license: 'Licenses',
+} as const;
+
+interface Step {
+  name: keyof typeof STEP_ROUTES;
+  isDone: boolean;
+}
+
+function listSteps(provider: ProviderProfile, photoCount: number): Step[] {
+  return [
+    // Registration requires the photo and the description.
+    {name: 'profile', isDone: true},
+    {name: 'position', isDone: provider.lat !== null},
+    {name: 'workingHours', isDone: provider.workingHours !== null},
+    {name: 'portfolio', isDone: photoCount > 0},
+    {name: 'license', isDone: provider.licenses.length > 0},
+  ];
+}
+
+function StepRow({name, isDone}: Step): ReactElement {
+  const {t} = useLocale();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const title = t(`dashboard.checklist.${name}`);
+  return (
+    <Touchable
+      aria-label={isDone ? t('dashboard.checklist.doneStep', {title}) : title}
+      onPress={() => navigation.navigate(STEP_ROUTES[name])}
+      style={styles.step}>
+      <Icon
+        name={isDone ? 'check-circle' : 'circle-outline'}
+        color={isDone ? 'primary' : 'textSecondary'}
+      />
+      <Text
+        weight={isDone ? 'regular' : 'medium'}
+        color={isDone ? 'textSecondary' : 'text'}
+        style={styles.title}>
+        {title}
+      </Text>
+      {!isDone && <Icon name="chevron-right" color="textSecondary" />}
+    </Touchable>
+  );
+}
+
+/** Renders nothing once every step is done. */
+export function ProfileChecklist({provider}: {provider: ProviderProfile}): ReactElement | null {
+  const {t} = useLocale();
+  const styles = useStyles();
+  const portfolio = useOwnPortfolio().data;
+  const steps = portfolio ? listSteps(provider, portfolio.length) : [];
+  const doneCount = steps.filter(step => step.isDone).length;
+  if (doneCount === steps.length) {
+    return null;
+  }
+  return (
+    <Card>
+      <Row gap="sm">
+        <Text role="heading" weight="bold" style={styles.title}>
+          {t('dashboard.checklist.title')}
+        </Text>
+        <Text variant="label" weight="bold" color="primary">
+          {t('common.fraction', {value: doneCount, total: steps.length})}
+        </Text>
+      </Row>
+      <View style={styles.track}>
+        <View style={[styles.progress, {width: `${(100 * doneCount) / steps.length}%`}]} />
+      </View>
+      <View>
+        {steps.map(step => (
+          <StepRow key={step.name} {...step} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  title: {flex: 1},
+  track: {borderRadius: RADIUS.full, backgroundColor: colors.surfaceMuted},
+  progress: {height: 6, borderRadius: RADIUS.full, backgroundColor: colors.primary},
+  step: {flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: SIZE.touchTarget},
+}));

@@ -1,0 +1,115 @@
+import {screen} from '@testing-library/react-native';
+import {launchOnDashboard} from '../../../test/app/dashboard';
+import {PROVIDER_ID, createAppWithProvider, openProviderPage} from '../../../test/app/directory';
+import {fillField, pressControl} from '../../../test/app/testApp';
+import {createReviewFixture} from '../../../test/support/fixtures';
+
+describe('ReportScreen', () => {
+  async function launchOnReport(buttonName = 'Report this specialist') {
+    const app = await createAppWithProvider();
+    const review = createReviewFixture({id: 'review-1', providerId: PROVIDER_ID});
+    await app.backend.insertDocuments('reviews', [review]);
+    await app.launchSignedIn((await app.backend.insertUser()).id);
+    await openProviderPage(app);
+    await pressControl(buttonName);
+    return app;
+  }
+
+  it.each([
+    ['Report this specialist', null],
+    ['Report this review', 'review-1'],
+  ])('stores "%s" with reviewId %j', async (buttonName, reviewId) => {
+    const app = await launchOnReport(buttonName);
+    await pressControl('Fraud', 'radio');
+    await fillField('Details (optional)', 'Asked for a deposit');
+
+    await pressControl('Send report');
+
+    await screen.findByText('We received your report and will look into it.');
+    expect(await app.backend.readCollection('reports')).toMatchObject([
+      {providerId: PROVIDER_ID, reviewId, reason: 'fraud', text: 'Asked for a deposit'},
+    ]);
+  });
+
+  it('closes after sending a report without details', async () => {
+    await launchOnReport();
+    await pressControl('Fraud', 'radio');
+
+    await pressControl('Send report');
+
+    expect(await screen.findByRole('button', {name: 'Call'})).toBeOnTheScreen();
+  });
+
+  it('requires a reason', async () => {
+    await launchOnReport();
+
+    await pressControl('Send report');
+
+    expect(await screen.findByText('Choose a reason')).toBeOnTheScreen();
+  });
+
+  it('asks for a connection offline', async () => {
+    const app = await launchOnReport();
+
+    await app.updateDevice({isOnline: false});
+
+    expect(screen.getByText('Connect to the internet to send a report.')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding typed details', async () => {
+    await launchOnReport();
+    await fillField('Details (optional)', 'Asked for a deposit');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('BlockedCustomersScreen', () => {
+  async function launchWithBlocks(customerNames) {
+    const app = await launchOnDashboard();
+    await app.backend.insertDocuments(
+      'blocks',
+      customerNames.map((customerName, index) => ({
+        id: `block-${index}`,
+        providerUserId: app.provider.userId,
+        customerName,
+        createdAt: Date.parse('2027-01-01T08:30Z') + index,
+      })),
+    );
+    await pressControl('Blocked customers');
+    await screen.findByText('These customers cannot register a follow-up with you.');
+    return app;
+  }
+
+  it('lists the newest block first', async () => {
+    await launchWithBlocks(['Sara', 'Nima']);
+
+    const buttons = screen.getAllByRole('button', {name: /^Unblock/});
+
+    expect(buttons[0]).toHaveAccessibleName('Unblock Nima');
+  });
+
+  it('shows a deleted account as "Former user"', async () => {
+    await launchWithBlocks([null]);
+
+    expect(screen.getByText('Former user')).toBeOnTheScreen();
+  });
+
+  it('is empty after the last customer is unblocked', async () => {
+    await launchWithBlocks(['Sara']);
+
+    await pressControl('Unblock Sara');
+
+    expect(await screen.findByText('You have not blocked anyone')).toBeOnTheScreen();
+  });
+
+  it('disables Unblock offline', async () => {
+    const app = await launchWithBlocks(['Sara']);
+
+    await app.updateDevice({isOnline: false});
+
+    expect(screen.getByRole('button', {name: 'Unblock Sara'})).toBeDisabled();
+  });
+});

@@ -1,0 +1,77 @@
+import type {ProviderProfile, Review} from '@havali/domain';
+import {useState, type ReactElement} from 'react';
+import {CardList} from '../../components/CardList';
+import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
+import {EmptyState} from '../../components/EmptyState';
+import {PageFooter, fetchNextPage} from '../../components/PageFooter';
+import {RatingSummaryCard} from '../../components/reviews/RatingSummaryCard';
+import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {useReviews} from '../../hooks/directory/useProviderPage';
+import {useShareProvider} from '../../hooks/directory/useShareProvider';
+import {useLocale} from '../../hooks/useLocale';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {ReceivedReviewCard} from './ReceivedReviewCard';
+import {ReplySheet} from './ReplySheet';
+
+function EmptyReviewList({provider}: {provider: ProviderProfile}): ReactElement {
+  const {t} = useLocale();
+  const shareProvider = useShareProvider();
+  const shareAction = {
+    label: t('dashboard.share.action'),
+    icon: 'share-variant-outline',
+    onPress: () => shareProvider(provider),
+  } as const;
+  return (
+    <EmptyState
+      icon="star-outline"
+      hue="amber"
+      title={t('providerPage.noReviewsTitle')}
+      message={t('providerReviews.emptyMessage')}
+      action={provider.status === 'Verified' ? shareAction : undefined}
+    />
+  );
+}
+
+export function ReceivedReviewList({provider}: {provider: ProviderProfile}): ReactElement {
+  const reviewsQuery = useReviews(provider.id);
+  const pullToRefresh = usePullToRefresh(reviewsQuery.refetch);
+  const [selectedReview, setSelectedReview] = useState<Review | null>(null);
+  const [draftsByReviewId, setDraftsByReviewId] = useState<Partial<Record<string, string>>>({});
+
+  return (
+    <>
+      <CardList
+        {...pullToRefresh}
+        data={reviewsQuery.data}
+        keyExtractor={review => review.id}
+        renderItem={({item}) => (
+          <ReceivedReviewCard
+            review={item}
+            hasDraft={draftsByReviewId[item.id] !== undefined}
+            onReply={() => setSelectedReview(item)}
+          />
+        )}
+        onEndReached={() => fetchNextPage(reviewsQuery)}
+        header={
+          <>
+            <StaleDataBanner query={reviewsQuery} />
+            {provider.reviewCount > 0 && <RatingSummaryCard summary={provider} />}
+          </>
+        }
+        ListEmptyComponent={reviewsQuery.data && <EmptyReviewList provider={provider} />}
+        ListFooterComponent={<PageFooter query={reviewsQuery} />}
+      />
+      {selectedReview && (
+        <ReplySheet
+          review={selectedReview}
+          draft={draftsByReviewId[selectedReview.id]}
+          onClose={draft => {
+            setDraftsByReviewId({...draftsByReviewId, [selectedReview.id]: draft});
+            setSelectedReview(null);
+          }}
+        />
+      )}
+      <DiscardChangesDialog hasChanges={Object.values(draftsByReviewId).some(Boolean)} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import {REVIEW_REPLY_LENGTH, replyFormSchema, type Review} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {Stars} from '../../components/directory/Stars';
+import {FormTextField} from '../../components/FormTextField';
+import {Column} from '../../components/Layout';
+import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
+import {Sheet} from '../../components/Sheet';
+import {UserText} from '../../components/UserText';
+import {useReplyToReview} from '../../hooks/reviews/useReviewMutations';
+import {useLocale} from '../../hooks/useLocale';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+
+interface ReplySheetProps {
+  review: Review;
+  draft: string | undefined;
+  /** Receives the unsaved text, if any, because a swipe dismisses a sheet without confirmation. */
+  onClose: (draft?: string) => void;
+}
+
+export function ReplySheet({review, draft, onClose}: ReplySheetProps): ReactElement {
+  const {t} = useLocale();
+  const savedReply = review.reply ?? '';
+  const {control, getValues, handleSubmit} = useSchemaForm(replyFormSchema, {
+    reply: draft ?? savedReply,
+  });
+  const submission = useReplyToReview(review.providerId);
+
+  function closeWithDraft(): void {
+    const text = getValues('reply').trim();
+    onClose(text === '' || text === savedReply ? undefined : text);
+  }
+
+  return (
+    <Sheet
+      isOpen
+      isFullHeight
+      title={t('providerReviews.replyTo', {
+        name: review.authorName ?? t('providerPage.formerUser'),
+      })}
+      onClose={closeWithDraft}>
+      <Column gap="xs">
+        <Stars rating={review.rating} />
+        <UserText color="textSecondary" numberOfLines={3}>
+          {review.text}
+        </UserText>
+      </Column>
+      <FormTextField
+        control={control}
+        name="reply"
+        multiline
+        label={t('providerReviews.replyLabel')}
+        placeholder={t('providerReviews.replyPlaceholder')}
+        lengthLimit={REVIEW_REPLY_LENGTH.max}
+      />
+      <OnlineSubmitButton
+        label={t('providerReviews.submit')}
+        offlineMessage={t('providerReviews.offline')}
+        mutation={submission}
+        onPress={handleSubmit(({reply}) =>
+          submission.mutate({reviewId: review.id, reply}, {onSuccess: () => onClose()}),
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+import {IconTile} from '../../components/IconTile';
+import {SwitchRow} from '../../components/SwitchRow';
+import {useLocale} from '../../hooks/useLocale';
+
+interface AwaySwitchProps {
+  isOn: boolean;
+  onChange: (isAway: boolean) => void;
+  disabled?: boolean;
+}
+
+export function AwaySwitch(props: AwaySwitchProps): ReactElement {
+  const {t} = useLocale();
+  return (
+    <SwitchRow
+      {...props}
+      leading={<IconTile icon="pause-circle-outline" hue="amber" />}
+      title={t('workingHours.away')}
+      subtitle={t('workingHours.awayHint')}
+    />
+  );
+}

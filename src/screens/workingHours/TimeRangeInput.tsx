@@ -1,0 +1,55 @@
+import {END_OF_DAY_MINUTE, formatMinuteOfDay, type DailyHours} from '@havali/domain';
+import {useState, type ReactElement} from 'react';
+import {ListCard} from '../../components/Card';
+import {IconTile} from '../../components/IconTile';
+import {ListRow} from '../../components/ListRow';
+import {useLocale} from '../../hooks/useLocale';
+import {useServices} from '../../hooks/useServices';
+
+interface TimeRangeInputProps {
+  hours: DailyHours;
+  onChange: (hours: DailyHours) => void;
+}
+
+export function TimeRangeInput({hours, onChange}: TimeRangeInputProps): ReactElement {
+  const {t, language} = useLocale();
+  const {TimePicker} = useServices();
+  const [editedField, setEditedField] = useState<keyof DailyHours | null>(null);
+  const closingTime = formatMinuteOfDay(hours.closesAt, language);
+
+  function applyTime(field: keyof DailyHours, minuteOfDay: number): void {
+    const closesAtMidnight = field === 'closesAt' && minuteOfDay === 0;
+    onChange({...hours, [field]: closesAtMidnight ? END_OF_DAY_MINUTE : minuteOfDay});
+    setEditedField(null);
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon="weather-sunset-up" hue="amber" />}
+          title={t('workingHours.opensAt')}
+          value={formatMinuteOfDay(hours.opensAt, language)}
+          onPress={() => setEditedField('opensAt')}
+        />
+        <ListRow
+          leading={<IconTile icon="weather-night" hue="violet" />}
+          title={t('workingHours.closesAt')}
+          value={
+            hours.closesAt < hours.opensAt
+              ? t('workingHours.nextDay', {time: closingTime})
+              : closingTime
+          }
+          onPress={() => setEditedField('closesAt')}
+        />
+      </ListCard>
+      {editedField && (
+        <TimePicker
+          minuteOfDay={hours[editedField] % END_OF_DAY_MINUTE}
+          onConfirm={minuteOfDay => applyTime(editedField, minuteOfDay)}
+          onDismiss={() => setEditedField(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  availabilitySchema,
+  getWeekdayName,
+  type ProviderProfile,
+  type WorkingHours,
+} from '@havali/domain';
+import {useState, type ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {Banner} from '../../components/Banner';
+import {ListCard} from '../../components/Card';
+import {Chip} from '../../components/Chip';
+import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
+import {Header} from '../../components/Header';
+import {Row} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
+import {ScrollScreen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useCallable} from '../../hooks/useCallable';
+import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
+import {useLocale} from '../../hooks/useLocale';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useToast} from '../../hooks/useToast';
+import {describeDailyHours} from '../../i18n/describeTime';
+import {AwaySwitch} from './AwaySwitch';
+import {DaySheet} from './DaySheet';
+import {WEEK_PRESETS, fillWeek} from './weeklyHours';
+
+export function WorkingHoursForm({provider}: {provider: ProviderProfile}): ReactElement {
+  const {t, language} = useLocale();
+  const {showSuccess} = useToast();
+  const {control, formState, handleSubmit, trigger} = useSchemaForm(availabilitySchema, {
+    workingHours: provider.workingHours,
+    isAway: provider.isAway,
+  });
+  const {field: hoursField} = useController({control, name: 'workingHours'});
+  const {field: awayField} = useController({control, name: 'isAway'});
+  const [editedDayIndex, setEditedDayIndex] = useState<number | null>(null);
+  const submission = useCallable('updateAvailability', {
+    onSuccess: () => showSuccess(t('workingHours.saved')),
+  });
+  useCloseOnSuccess(submission);
+  const week = hoursField.value ?? fillWeek(null);
+  const dayErrors = formState.errors.workingHours;
+
+  function changeWeek(nextWeek: WorkingHours): void {
+    hoursField.onChange(nextWeek.some(Boolean) ? nextWeek : null);
+    trigger();
+  }
+
+  return (
+    <ScrollScreen
+      header={<Header title={t('availability.workingHours')} />}
+      footer={
+        <OnlineSubmitButton
+          label={t('common.save')}
+          offlineMessage={t('workingHours.offline')}
+          mutation={submission}
+          onPress={handleSubmit(fields => submission.mutate(fields))}
+        />
+      }>
+      <ListCard>
+        <AwaySwitch isOn={awayField.value} onChange={awayField.onChange} />
+      </ListCard>
+      <Text role="heading" weight="bold">
+        {t('workingHours.quickFill')}
+      </Text>
+      <Row wrap gap="sm">
+        {WEEK_PRESETS.map(preset => (
+          <Chip
+            key={preset.name}
+            label={t(`workingHours.presets.${preset.name}`)}
+            onPress={() => changeWeek(preset.week)}
+          />
+        ))}
+      </Row>
+      <Text role="heading" weight="bold">
+        {t('workingHours.week')}
+      </Text>
+      {hoursField.value === null && (
+        <Banner tone="info" icon="information-outline" message={t('workingHours.noOpenDay')} />
+      )}
+      <ListCard>
+        {week.map((hours, weekdayIndex) => (
+          <ListRow
+            key={weekdayIndex}
+            title={getWeekdayName(weekdayIndex, language)}
+            titleColor={dayErrors?.[weekdayIndex] ? 'danger' : 'text'}
+            subtitle={dayErrors?.[weekdayIndex]?.message}
+            value={describeDailyHours(t, language, hours)}
+            onPress={() => setEditedDayIndex(weekdayIndex)}
+          />
+        ))}
+      </ListCard>
+      {editedDayIndex !== null && (
+        <DaySheet
+          week={week}
+          weekdayIndex={editedDayIndex}
+          errorMessage={dayErrors?.[editedDayIndex]?.message}
+          onChange={changeWeek}
+          onClose={() => setEditedDayIndex(null)}
+        />
+      )}
+      <DiscardChangesDialog hasChanges={formState.isDirty && !submission.isSuccess} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,124 @@
+import {screen} from '@testing-library/react-native';
+import {launchOnDashboard} from '../../../test/app/dashboard';
+import {fillField, pressControl} from '../../../test/app/testApp';
+
+const NINE_TO_FIVE = {opensAt: 540, closesAt: 1020};
+const SATURDAY_ONLY = [NINE_TO_FIVE, ...Array(6).fill(null)];
+
+async function launchOnEditor(workingHours = SATURDAY_ONLY) {
+  const app = await launchOnDashboard({workingHours});
+  await pressControl(/^Working hours/);
+  return app;
+}
+
+async function pickSaturdayTime(rowName, time) {
+  await pressControl(/^Saturday/);
+  await pressControl(rowName);
+  await fillField('HH:MM', time);
+  await pressControl('OK');
+}
+
+/** Presses Save and returns the stored provider. */
+async function saveForm(app) {
+  await pressControl('Save');
+  await screen.findByText('Your working hours are saved');
+  const [provider] = await app.backend.readCollection('providers');
+  return provider;
+}
+
+it('fills Saturday to Thursday from a preset', async () => {
+  const app = await launchOnEditor(null);
+
+  await pressControl('Sat to Thu, 8 to 18');
+
+  expect((await saveForm(app)).workingHours).toEqual([
+    ...Array(6).fill({opensAt: 480, closesAt: 1080}),
+    null,
+  ]);
+});
+
+it.each([
+  [/^Opens/, '7:30', {opensAt: 450, closesAt: 1020}],
+  [/^Closes/, '2:00', {opensAt: 540, closesAt: 120}],
+  [/^Closes/, '0:00', {opensAt: 540, closesAt: 1440}],
+])('saves %s at %s as %j', async (rowName, time, expectedHours) => {
+  const app = await launchOnEditor();
+
+  await pickSaturdayTime(rowName, time);
+  await pressControl('Done');
+
+  expect((await saveForm(app)).workingHours[0]).toEqual(expectedHours);
+});
+
+it('marks a closing time after midnight as the next day', async () => {
+  await launchOnEditor();
+
+  await pickSaturdayTime(/^Closes/, '2:00');
+
+  expect(await screen.findByText('2:00 (next day)')).toBeOnTheScreen();
+});
+
+it('shows an error on a day with equal opening and closing times', async () => {
+  await launchOnEditor();
+
+  await pickSaturdayTime(/^Closes/, '9:00');
+  await pressControl('Done');
+
+  expect(
+    await screen.findByRole('button', {name: /^Saturday, Opening and closing times must differ/}),
+  ).toBeOnTheScreen();
+});
+
+it('opens Friday round the clock', async () => {
+  const app = await launchOnEditor();
+
+  await pressControl(/^Friday/);
+  await pressControl('24 hours', 'radio');
+  await pressControl('Done');
+
+  expect((await saveForm(app)).workingHours[6]).toEqual({opensAt: 0, closesAt: 1440});
+});
+
+it('copies one day to all days', async () => {
+  const app = await launchOnEditor();
+
+  await pressControl(/^Saturday/);
+  await pressControl('Use for all days');
+
+  expect((await saveForm(app)).workingHours).toEqual(Array(7).fill(NINE_TO_FIVE));
+});
+
+it('removes the working hours when every day is closed', async () => {
+  const app = await launchOnEditor();
+
+  await pressControl(/^Saturday/);
+  await pressControl('Closed', 'radio');
+  await pressControl('Done');
+
+  expect((await saveForm(app)).workingHours).toBeNull();
+});
+
+it('saves the away switch', async () => {
+  const app = await launchOnEditor();
+
+  await pressControl(/^I am away/, 'switch');
+
+  expect((await saveForm(app)).isAway).toBe(true);
+});
+
+it('disables Save offline', async () => {
+  const app = await launchOnEditor();
+
+  await app.updateDevice({isOnline: false});
+
+  expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+});
+
+it('asks before discarding changed hours', async () => {
+  await launchOnEditor();
+  await pressControl('Round the clock');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -1,0 +1,8 @@
+import {expect, type Page} from '@playwright/test';
+import {launchApp, openLink} from './app';
+
+export async function launchOnDashboard(page: Page, {userId}: {userId: string}) {
+  await launchApp(page, {userId});
+  await openLink(page, 'havali://dashboard');
+  await expect(page.getByRole('heading', {name: /^Hello/})).toBeVisible();
+}
