@@ -6,6 +6,7 @@ import {useCallable} from '../useCallable';
 import {useLiveQuery} from '../useLiveQuery';
 import {useServices} from '../useServices';
 import {useToast} from '../useToast';
+import {useOwnPageRefresh} from './useOwnPageRefresh';
 
 export interface PortfolioOrder {
   /** Shows a move at once, and reverts it if the server rejects it. */
@@ -20,10 +21,12 @@ function usePortfolioQueryKey(): QueryKey {
 export function useOwnPortfolio(): UseQueryResult<PortfolioItem[]> {
   const {firebase} = useServices();
   const providerId = useOwnProviderId();
-  return useLiveQuery(
+  const query = useLiveQuery(
     usePortfolioQueryKey(),
     providerId ? watchOwnPortfolio(firebase, providerId) : null,
   );
+  useOwnPageRefresh(query.data);
+  return query;
 }
 
 /** Items that `ids` omits go last, as on the server. */

@@ -1,15 +1,12 @@
 import {CALLABLE_SCHEMAS, PORTFOLIO_CAPTION_LENGTH, type PortfolioItem} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {ErrorBanner} from '../../components/ErrorBanner';
 import {FormTextField} from '../../components/FormTextField';
 import {FormSheet} from '../../components/media/FormSheet';
 import {ImageFrame} from '../../components/media/ImageFrame';
-import {OfflineNotice} from '../../components/media/OfflineNotice';
+import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
 import {Photo} from '../../components/Photo';
 import {useCallable} from '../../hooks/useCallable';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 
@@ -21,7 +18,6 @@ export function CaptionSheet({
   onClose: () => void;
 }): ReactElement {
   const {t} = useLocale();
-  const isOnline = useIsOnline();
   const form = useSchemaForm(CALLABLE_SCHEMAS.updatePortfolioCaption, {
     id: item.id,
     caption: item.caption,
@@ -43,12 +39,10 @@ export function CaptionSheet({
         placeholder={t('portfolioManager.captionPlaceholder')}
         lengthLimit={PORTFOLIO_CAPTION_LENGTH.max}
       />
-      <OfflineNotice message={t('portfolioManager.offline')} />
-      <ErrorBanner error={update.error} />
-      <Button
+      <OnlineSubmitButton
         label={t('common.save')}
-        isLoading={update.isPending}
-        disabled={!isOnline}
+        mutation={update}
+        offlineMessage={t('portfolioManager.offline')}
         onPress={form.handleSubmit(input => update.mutate(input, {onSuccess: onClose}))}
       />
     </FormSheet>

@@ -1,10 +1,9 @@
 import {formatPhoneNumber, type ProfileChange} from '@havali/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {Avatar} from '../../components/Avatar';
-import {Card} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
 import {Column, Row} from '../../components/Layout';
 import {RejectReason} from '../../components/media/RejectReason';
+import {NoticeCard} from '../../components/NoticeCard';
 import {Text} from '../../components/Text';
 import {useLocale} from '../../hooks/useLocale';
 
@@ -22,19 +21,12 @@ export function ProfileChangeCard({
   children: ReactNode;
 }): ReactElement {
   const {t, language} = useLocale();
-  const {tone, ...tile} = STATUS_STYLES[change.status];
   const {displayName, photoKey, contactPhone} = change.fields;
   return (
-    <Card tone={tone} aria-live="polite">
-      <Row gap="md">
-        <IconTile {...tile} />
-        <Column fill>
-          <Text weight="bold">{t(`editProvider.change.${change.status}.title`)}</Text>
-          <Text variant="label" color="textSecondary">
-            {t(`editProvider.change.${change.status}.message`)}
-          </Text>
-        </Column>
-      </Row>
+    <NoticeCard
+      {...STATUS_STYLES[change.status]}
+      title={t(`editProvider.change.${change.status}.title`)}
+      message={t(`editProvider.change.${change.status}.message`)}>
       <Row gap="md">
         <Column fill>
           {displayName ? <Text>{t('editProvider.newName', {name: displayName})}</Text> : null}
@@ -49,6 +41,6 @@ export function ProfileChangeCard({
       </Row>
       <RejectReason reason={change.rejectReason} />
       {children}
-    </Card>
+    </NoticeCard>
   );
 }

@@ -11,10 +11,9 @@ import {FormProvider} from 'react-hook-form';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
-import {ErrorBanner} from '../../components/ErrorBanner';
 import {Header} from '../../components/Header';
-import {OfflineNotice} from '../../components/media/OfflineNotice';
 import {UploadProgress} from '../../components/media/UploadStatus';
+import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/Screen';
 import {useProfileEditor, type ProfileEditor} from '../../hooks/provider/useProfileEditor';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -76,13 +75,12 @@ function EditorOverview({
       header={<Header title={t('editProvider.title')} />}
       footer={
         <>
-          <OfflineNotice message={t('editProvider.offline')} />
-          <ErrorBanner error={update.error} />
           {photoUpload.isUploading && <UploadProgress progress={photoUpload.progress} />}
-          <Button
+          <OnlineSubmitButton
             label={t('editProvider.save')}
-            isLoading={update.isPending}
-            disabled={!hasChanges || !isOnline || photoUpload.isUploading}
+            mutation={update}
+            offlineMessage={t('editProvider.offline')}
+            disabled={!hasChanges || photoUpload.isUploading}
             onPress={editor.submitStep}
           />
         </>
