@@ -12,7 +12,7 @@ import {FieldError} from '../TextField';
 import {ImageFrame} from './ImageFrame';
 import {ImageSourceButtons} from './ImageSourceButtons';
 import {PrivateImage} from './PrivateImage';
-import {UploadFailure, UploadProgress} from './UploadStatus';
+import {UploadStatus} from './UploadStatus';
 
 interface ImageFieldProps {
   /** The accessible name of the image. */
@@ -38,7 +38,7 @@ export function ImageField({
   errorMessage,
 }: ImageFieldProps): ReactElement {
   const {t} = useLocale();
-  const {image, isUploading, progress, error, startUpload} = upload;
+  const {image, isUploading, error, startUpload} = upload;
   const isUnsent = isUploading || error !== null;
 
   function renderPreview(): ReactElement {
@@ -68,8 +68,7 @@ export function ImageField({
       <ImageFrame shape={shape} isEmpty={fileKey === '' && !isUnsent}>
         {renderPreview()}
       </ImageFrame>
-      {isUploading && <UploadProgress progress={progress} />}
-      {error && image && <UploadFailure error={error} onRetry={() => startUpload(image)} />}
+      <UploadStatus upload={upload} />
       {!isUnsent && fileKey !== '' && (
         <Row aria-live="polite" style={styles.status}>
           <Badge tone="primary" icon="check" label={t('media.uploaded')} />

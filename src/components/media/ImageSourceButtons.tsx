@@ -34,16 +34,17 @@ export function ImageSourceButtons({
   return (
     <Column gap="md">
       <OfflineNotice message={t('media.offline')} />
-      {status === 'blocked' && (
-        <Banner
-          tone="warning"
-          icon="camera-off-outline"
-          message={t('media.blocked')}
-          action={{label: t('common.openSettings'), onPress: () => system.openAppSettings()}}
-        />
-      )}
-      {(status === 'unavailable' || status === 'unreadable') && (
+      {(status === 'blocked' || status === 'unavailable' || status === 'unreadable') && (
         <Banner tone="warning" icon="image-off-outline" message={t(`media.${status}`)} />
+      )}
+      {status === 'blocked' && (
+        <Button
+          isCompact
+          variant="outline"
+          icon="cog-outline"
+          label={t('common.openSettings')}
+          onPress={() => system.openAppSettings()}
+        />
       )}
       <Row wrap gap="sm">
         {SOURCES.map(({source, icon}) => (

@@ -1,6 +1,7 @@
 import {getErrorCode} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import type {ImageUpload} from '../../hooks/media/useImageUpload';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {describeError} from '../../i18n/describeError';
@@ -41,6 +42,15 @@ export function UploadFailure({error, onRetry}: {error: Error; onRetry: () => vo
       <Banner tone="danger" icon="refresh" message={message} />
     </Touchable>
   );
+}
+
+/** Nothing is rendered before the upload starts or after it succeeds. */
+export function UploadStatus({upload}: {upload: ImageUpload}): ReactElement | null {
+  const {image, isUploading, progress, error, startUpload} = upload;
+  if (error && image) {
+    return <UploadFailure error={error} onRetry={() => startUpload(image)} />;
+  }
+  return isUploading ? <UploadProgress progress={progress} /> : null;
 }
 
 const useStyles = createThemedStyles(({colors}) => ({

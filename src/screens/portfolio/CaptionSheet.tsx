@@ -28,9 +28,6 @@ export function CaptionSheet({
       title={t('portfolioManager.captionTitle')}
       hasChanges={form.formState.isDirty}
       onClose={onClose}>
-      <ImageFrame shape="document">
-        <Photo fileKey={item.imageKey} contentFit="contain" style={StyleSheet.absoluteFill} />
-      </ImageFrame>
       <FormTextField
         multiline
         control={form.control}
@@ -45,6 +42,10 @@ export function CaptionSheet({
         offlineMessage={t('portfolioManager.offline')}
         onPress={form.handleSubmit(input => update.mutate(input, {onSuccess: onClose}))}
       />
+      {/* Last, so that the keyboard covers the photo instead of the field. */}
+      <ImageFrame shape="document">
+        <Photo fileKey={item.imageKey} contentFit="contain" style={StyleSheet.absoluteFill} />
+      </ImageFrame>
     </FormSheet>
   );
 }

@@ -1,6 +1,5 @@
 import type {PortfolioItem} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {Card, Divider} from '../../components/Card';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {IconButton} from '../../components/IconButton';
@@ -12,7 +11,7 @@ import {useCallable} from '../../hooks/useCallable';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
-import {RADIUS, SPACE} from '../../theme';
+import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 import {CaptionSheet} from './CaptionSheet';
 
 interface PortfolioTileProps {
@@ -24,6 +23,7 @@ interface PortfolioTileProps {
 
 export function PortfolioTile({item, index, isLast, onMove}: PortfolioTileProps): ReactElement {
   const {t} = useLocale();
+  const styles = useStyles();
   const isOnline = useIsOnline();
   const captionSheet = useDisclosure();
   const deleteDialog = useDisclosure();
@@ -45,6 +45,16 @@ export function PortfolioTile({item, index, isLast, onMove}: PortfolioTileProps)
           {caption}
         </UserText>
       </Touchable>
+      {index > 0 && (
+        <IconButton
+          icon="arrow-collapse-up"
+          variant="surface"
+          label={t('portfolioManager.moveFirst', {number})}
+          disabled={!isOnline}
+          onPress={() => onMove(index, 0)}
+          style={styles.moveFirstButton}
+        />
+      )}
       <Divider />
       <Row style={styles.actions}>
         <IconButton
@@ -81,10 +91,11 @@ export function PortfolioTile({item, index, isLast, onMove}: PortfolioTileProps)
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({colors}) => ({
   tile: {width: '48.3%', gap: 0, padding: 0, overflow: 'hidden', borderRadius: RADIUS.compactCard},
   content: {flexGrow: 1},
-  photo: {width: '100%', aspectRatio: 4 / 3},
+  photo: {width: '100%', aspectRatio: 4 / 3, backgroundColor: colors.surfaceMuted},
+  moveFirstButton: {position: 'absolute', top: SPACE.xs, end: SPACE.xs},
   caption: {marginHorizontal: SPACE.md, marginVertical: SPACE.sm},
   actions: {justifyContent: 'space-around'},
-});
+}));

@@ -12,7 +12,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
 import {Header} from '../../components/Header';
-import {UploadProgress} from '../../components/media/UploadStatus';
+import {UploadStatus} from '../../components/media/UploadStatus';
 import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/Screen';
 import {useProfileEditor, type ProfileEditor} from '../../hooks/provider/useProfileEditor';
@@ -75,7 +75,7 @@ function EditorOverview({
       header={<Header title={t('editProvider.title')} />}
       footer={
         <>
-          {photoUpload.isUploading && <UploadProgress progress={photoUpload.progress} />}
+          <UploadStatus upload={photoUpload} />
           <OnlineSubmitButton
             label={t('editProvider.save')}
             mutation={update}

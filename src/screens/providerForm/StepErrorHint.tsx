@@ -5,13 +5,17 @@ import {FieldError} from '../../components/TextField';
 import {useLocale} from '../../hooks/useLocale';
 import type {WizardStep} from '../../store/providerDraftStore';
 
-/** For the footer of a step with a long list, where a field's own error may be scrolled away. */
+/** Repeats the first error in the footer of a step whose long list can scroll its field out of view. */
 export function StepErrorHint({step}: {step: WizardStep}): ReactElement | null {
   const {t} = useLocale();
   const {errors} = useFormState<ProviderRegistration>();
   if (step !== 'skills' && step !== 'districts') {
     return null;
   }
-  const hasError = STEP_FIELD_NAMES[step].some(name => errors[name]);
-  return hasError ? <FieldError message={t('providerForm.checkAbove')} /> : null;
+  const fieldName = STEP_FIELD_NAMES[step].find(name => errors[name]);
+  return fieldName ? (
+    <FieldError
+      message={`${t(`providerForm.fields.${fieldName}`)}: ${errors[fieldName]?.message}`}
+    />
+  ) : null;
 }

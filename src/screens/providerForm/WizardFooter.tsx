@@ -7,6 +7,7 @@ import {Button} from '../../components/Button';
 import {ErrorBanner} from '../../components/ErrorBanner';
 import {Row} from '../../components/Layout';
 import {OfflineNotice} from '../../components/media/OfflineNotice';
+import {UploadStatus} from '../../components/media/UploadStatus';
 import {Text} from '../../components/Text';
 import type {ProviderWizard} from '../../hooks/provider/useProviderWizard';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -52,11 +53,19 @@ export function WizardFooter({wizard}: {wizard: ProviderWizard}): ReactElement {
   const {form, step, uploads, registration} = wizard;
   const skillIds = useWatch({control: form.control, name: 'categoryIds'});
   const isSummary = step === 'summary';
-  const isUploading = (step === 'photo' || step === 'identity') && uploads[step].isUploading;
+  const isUploading = Object.entries(uploads).some(
+    ([uploadStep, upload]) => upload.isUploading && (isSummary || uploadStep === step),
+  );
   return (
     <>
-      {isSummary && <OfflineNotice message={t('providerWizard.offline')} />}
-      {isSummary && <ErrorBanner error={registration.error} />}
+      {isSummary && (
+        <>
+          <OfflineNotice message={t('providerWizard.offline')} />
+          <UploadStatus upload={uploads.photo} />
+          <UploadStatus upload={uploads.identity} />
+          <ErrorBanner error={registration.error} />
+        </>
+      )}
       <StepErrorHint step={step} />
       <Row wrap gap="sm">
         {step === 'skills' ? (
@@ -72,7 +81,7 @@ export function WizardFooter({wizard}: {wizard: ProviderWizard}): ReactElement {
         <Button
           label={t(isSummary ? 'media.sendForReview' : 'common.continue')}
           isLoading={registration.isPending}
-          disabled={isSummary ? !isOnline : isUploading}
+          disabled={isUploading || (isSummary && !isOnline)}
           onPress={wizard.submitStep}
           style={styles.primary}
         />

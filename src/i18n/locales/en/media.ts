@@ -35,6 +35,7 @@ export const mediaMessages = {
     caption: 'Caption',
     captionTitle: 'Photo caption',
     captionPlaceholder: 'For example: new kitchen faucet in Vanak',
+    moveFirst: 'Show photo {{number, number}} first',
     moveEarlier: 'Move photo {{number, number}} earlier',
     moveLater: 'Move photo {{number, number}} later',
     deleteLabel: 'Delete photo {{number, number}}',

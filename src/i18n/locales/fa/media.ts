@@ -35,6 +35,7 @@ export const mediaMessages = {
     caption: 'توضیح',
     captionTitle: 'توضیح عکس',
     captionPlaceholder: 'مثلاً: تعویض شیر آشپزخانه در ونک',
+    moveFirst: 'بردن عکس {{number, number}} به اول فهرست',
     moveEarlier: 'جلو بردن عکس {{number, number}}',
     moveLater: 'عقب بردن عکس {{number, number}}',
     deleteLabel: 'حذف عکس {{number, number}}',

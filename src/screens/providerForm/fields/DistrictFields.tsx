@@ -26,14 +26,14 @@ function BaseDistrictField({city}: {city: City}): ReactElement {
       <ListCard>
         <ListRow
           leading={<IconTile icon="home-map-marker" hue="blue" />}
-          title={t('providerForm.baseDistrict')}
+          title={t('providerForm.fields.baseDistrictId')}
           subtitle={baseDistrict?.name[language] ?? t('providerForm.chooseBaseDistrict')}
           onPress={sheet.onOpen}
         />
       </ListCard>
       <FieldError message={fieldState.error?.message} />
       {baseDistrict && <PositionField baseDistrict={baseDistrict} />}
-      <Sheet {...sheet} isFullHeight title={t('providerForm.baseDistrict')}>
+      <Sheet {...sheet} isFullHeight title={t('providerForm.fields.baseDistrictId')}>
         <AreaPicker
           isDistrictOnly
           city={city}
@@ -60,7 +60,7 @@ function ServiceAreasField({city}: {city: City}): ReactElement {
 
   return (
     <>
-      <SectionHeader title={t('providerForm.serviceAreas')} />
+      <SectionHeader title={t('providerForm.fields.districts')} />
       <FieldError message={fieldState.error?.message} />
       <SelectionChips
         ids={field.value}

@@ -19,7 +19,7 @@ export function PositionField({baseDistrict}: {baseDistrict: District}): ReactEl
   const settingsAction = {label: t('common.openSettings'), onPress: () => system.openAppSettings()};
   return (
     <>
-      <SectionHeader title={t('providerForm.position.title')} />
+      <SectionHeader title={t('providerForm.fields.position')} />
       <ListCard role="radiogroup">
         <ChoiceRow
           role="radio"
