@@ -1,0 +1,45 @@
+import {screen} from '@testing-library/react-native';
+import {launchWizardAt} from '../../../../test/app/providerWizard';
+import {pressControl} from '../../../../test/app/testApp';
+
+it('retries a failed upload on a tap', async () => {
+  const {mediaStore} = await launchWizardAt('photo');
+  mediaStore.errorCode = 'uploadFailed';
+  await pressControl('Gallery');
+  await screen.findByText('Upload failed — tap to retry');
+  mediaStore.errorCode = null;
+
+  await pressControl('Upload failed — tap to retry');
+
+  expect(await screen.findByText('Uploaded')).toBeOnTheScreen();
+});
+
+it('offers no retry for a file above the size limit', async () => {
+  const {mediaStore} = await launchWizardAt('photo');
+  mediaStore.errorCode = 'fileTooLarge';
+
+  await pressControl('Gallery');
+
+  expect(await screen.findByText(/larger than 5 MB/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /larger than 5 MB/})).not.toBeOnTheScreen();
+});
+
+it('opens the settings when the camera is blocked', async () => {
+  const {device} = await launchWizardAt('photo', {}, {imagePickStatus: 'blocked'});
+  await pressControl('Camera');
+
+  await pressControl('Open settings');
+
+  expect(device.getState().settingsOpenCount).toBe(1);
+});
+
+it('disables uploads offline, with a message', async () => {
+  const app = await launchWizardAt('photo');
+
+  await app.updateDevice({isOnline: false});
+
+  expect(
+    await screen.findByText('You are offline. Connect to the internet to upload photos.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Camera'})).toBeDisabled();
+});
