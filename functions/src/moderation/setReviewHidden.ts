@@ -1,17 +1,16 @@
 import {writeAuditEntry} from '../core/auditLog';
 import {defineAdminCallable} from '../core/callable';
 import {requireData} from '../core/collections';
-import {runRatingTransaction} from '../reviews/ratingTransaction';
+import {runQueuedTransaction} from '../core/queuedTransaction';
 import {saveReview} from '../reviews/saveReview';
 
 export const setReviewHidden = defineAdminCallable(
   'setReviewHidden',
   async (context, admin, {reviewId, hidden}) => {
     const {providers, reviews} = context.collections;
-    const {providerId} = requireData(await reviews.doc(reviewId).get());
-    await runRatingTransaction(context, providerId, async transaction => {
+    await runQueuedTransaction(context, async transaction => {
       const review = requireData(await transaction.get(reviews.doc(reviewId)));
-      const provider = requireData(await transaction.get(providers.doc(providerId)));
+      const provider = requireData(await transaction.get(providers.doc(review.providerId)));
       await saveReview(context, transaction, provider, review, {...review, hidden});
       await writeAuditEntry(
         context,

@@ -4,10 +4,10 @@ import {defineUserCallable} from '../core/callable';
 import {requireDisplayName, requireUser} from '../core/caller';
 import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
+import {runQueuedTransaction} from '../core/queuedTransaction';
 import {consumeRateLimit, type RateLimit} from '../core/rateLimit';
 import {findReviewByPhone, getAuthorshipReference} from './authorships';
 import {getRefusalReason, readContactHistory} from './eligibility';
-import {runRatingTransaction} from './ratingTransaction';
 import {saveReview} from './saveReview';
 
 const REVIEW_RATE_LIMIT: RateLimit = {name: 'reviewsPerUser', maxCount: 20, windowMs: DAY_MS};
@@ -46,7 +46,7 @@ export const submitReview = defineUserCallable('submitReview', async (context, u
     hasDoneFollowUp: history.hasDoneFollowUp,
   };
 
-  return runRatingTransaction(context, providerId, async transaction => {
+  return runQueuedTransaction(context, async transaction => {
     await requireUser(context, user.id, transaction);
     const previous = await findReviewByPhone(context, transaction, providerId, user);
     const provider = requireData(

@@ -10,8 +10,8 @@ import {
   readRatingSummary,
 } from '../../../test/support/reviews';
 import {createTestContext, readDocuments} from '../../../test/support/testContext';
+import {runQueuedTransaction} from '../core/queuedTransaction';
 import {setReviewHidden} from '../moderation/setReviewHidden';
-import {runRatingTransaction} from './ratingTransaction';
 
 const AUTHOR_COUNT = 6;
 const INITIAL_REVIEW_COUNT = 3;
@@ -102,8 +102,8 @@ describe('concurrent rating changes', () => {
     const context = createTestContext();
 
     const results = await Promise.allSettled([
-      runRatingTransaction(context, PROVIDER_ID, () => Promise.reject(new Error('Injected fault'))),
-      runRatingTransaction(context, PROVIDER_ID, () => Promise.resolve()),
+      runQueuedTransaction(context, () => Promise.reject(new Error('Injected fault'))),
+      runQueuedTransaction(context, () => Promise.resolve()),
     ]);
 
     expect(results.map(({status}) => status)).toEqual(['rejected', 'fulfilled']);
