@@ -4,7 +4,8 @@ import {inMemoryPersistence} from 'firebase/auth';
 import {connectFunctionsEmulator} from 'firebase/functions';
 import {DEV_FIREBASE_OPTIONS, connectEmulators} from '../../dev/connectEmulators';
 import {DEV_HOST} from '../../dev/ports';
-import {createFirebaseClients} from '../../src/services/firebaseClients';
+import {createFirebaseClients, type FirebaseClients} from '../../src/services/firebaseClients';
+import {assertIndexesDeclared} from '../support/indexUsage';
 import type * as backendActions from './backendActions';
 
 type Actions = typeof backendActions;
@@ -19,18 +20,26 @@ export type TestBackend = {
     : never;
 };
 
-const PORT = Number(process.env.TEST_BACKEND_PORT);
+export const TEST_BACKEND_PORT = Number(process.env.TEST_BACKEND_PORT);
 
 async function runAction(projectId: string, name: string, args: unknown[]) {
-  const response = await fetch(`http://${DEV_HOST}:${PORT}/${projectId}/actions/${name}`, {
-    method: 'POST',
-    headers: {'Content-Type': 'application/json'},
-    body: JSON.stringify(args),
-  });
+  const response = await fetch(
+    `http://${DEV_HOST}:${TEST_BACKEND_PORT}/${projectId}/actions/${name}`,
+    {
+      method: 'POST',
+      headers: {'Content-Type': 'application/json'},
+      body: JSON.stringify(args),
+    },
+  );
   if (!response.ok) {
     throw new Error(`Backend action ${name} failed: ${await response.text()}`);
   }
   return (await response.json()).result;
+}
+
+export function connectTestBackend(firebase: FirebaseClients) {
+  connectEmulators(firebase);
+  connectFunctionsEmulator(firebase.functions, DEV_HOST, TEST_BACKEND_PORT);
 }
 
 /** Creates an empty emulator project, and the app's Firebase clients connected to it. */
@@ -41,8 +50,7 @@ export function createTestProject() {
     persistence: inMemoryPersistence,
     firestoreSettings: {experimentalForceLongPolling: true},
   });
-  connectEmulators(firebase);
-  connectFunctionsEmulator(firebase.functions, DEV_HOST, PORT);
+  connectTestBackend(firebase);
   const backend = new Proxy({} as TestBackend, {
     get:
       (_target, name: string) =>
@@ -52,6 +60,9 @@ export function createTestProject() {
   return {firebase, backend};
 }
 
+/** Also fails the test if one of its queries needed an undeclared index. */
 export async function deleteFirebaseApps() {
+  const projectIds = new Set(getApps().map(app => app.options.projectId));
   await Promise.all(getApps().map(deleteApp));
+  await Promise.all([...projectIds].map(assertIndexesDeclared));
 }

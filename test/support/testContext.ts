@@ -7,6 +7,7 @@ import {FakeObjectStorage} from '../../dev/fakes/FakeObjectStorage';
 import {FakeSmsSender} from '../../dev/fakes/FakeSmsSender';
 import {createCollections} from '../../functions/src/core/collections';
 import {createFirestorePushSender} from '../../functions/src/notifications/firestorePushSender';
+import {assertIndexesDeclared} from './indexUsage';
 
 /** Saturday 9 January 2027, 12:00 in Tehran. */
 export const TEST_START_TIME = Date.parse('2027-01-09T08:30Z');
@@ -17,8 +18,10 @@ const openApps: App[] = [];
 
 afterEach(async () => {
   for (const app of openApps.splice(0)) {
+    const {projectId} = app.options;
     await getFirestore(app).terminate();
     await deleteApp(app);
+    await assertIndexesDeclared(projectId);
   }
 });
 
