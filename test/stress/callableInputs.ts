@@ -1,0 +1,90 @@
+import type {CallableInput, CallableName} from '@havali/domain';
+import {computeFingerprint} from '../../functions/src/admin/fingerprint';
+import {createProviderFixture} from '../support/fixtures';
+import {CUSTOMER, FOLLOW_UP_ID, FORM_VALUES, PROVIDER_ID} from '../support/followUpContext';
+import {createProfileFields} from '../support/providerFixtures';
+import {PHONE} from '../support/signInCodes';
+import {TEST_START_TIME} from '../support/testContext';
+
+const NAME = {fa: 'شیراز', en: 'Shiraz'};
+const POSITION = {lat: 35.7, lng: 51.4};
+const REJECTION = {id: 'submission-1', decision: {status: 'Rejected', reason: 'Blurred photo'}};
+const FINGERPRINT = computeFingerprint(createProviderFixture());
+
+/** One valid input per callable, with every optional field present. */
+export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
+  requestCode: {phone: PHONE, language: 'en'},
+  verifyCode: {phone: PHONE, code: '123456', displayName: 'Sara Moradi'},
+  deleteAccount: {},
+
+  listPendingApprovals: {},
+  createDocumentUrl: {kind: 'identity', id: REJECTION.id},
+  decideIdentityDocument: {...REJECTION, fingerprint: FINGERPRINT},
+  decideLicense: REJECTION,
+  decideProfileChange: {...REJECTION, fingerprint: FINGERPRINT},
+  suspendProvider: {providerId: PROVIDER_ID, reason: 'Repeated complaints'},
+  reinstateProvider: {providerId: PROVIDER_ID},
+  addCity: {
+    id: 'shiraz',
+    name: NAME,
+    active: true,
+    districts: [{id: 'eram', name: NAME, zoneNumber: 1, center: POSITION}],
+  },
+  publishCatalog: {},
+  rebuildListingIndex: {},
+
+  logContactEvent: {
+    id: 'call-1',
+    providerId: PROVIDER_ID,
+    installationId: 'installation-1',
+    at: TEST_START_TIME,
+  },
+  claimContactEvents: {ids: ['call-1']},
+
+  createFollowUp: {...FORM_VALUES, id: 'follow-up-2', providerId: PROVIDER_ID},
+  editFollowUp: {...FORM_VALUES, id: FOLLOW_UP_ID, revision: 1},
+  confirmFollowUp: {id: FOLLOW_UP_ID, revision: 1},
+  declineFollowUp: {id: FOLLOW_UP_ID},
+  cancelFollowUp: {id: FOLLOW_UP_ID},
+  markFollowUpDone: {id: FOLLOW_UP_ID},
+  acknowledgeTimeChange: {id: FOLLOW_UP_ID, revision: 1},
+  acknowledgeNotifications: {ids: ['notification-1']},
+  reportAlarms: {alarms: [{followUpId: FOLLOW_UP_ID, revision: 1}]},
+
+  createUpload: {kind: 'portfolio'},
+  createOwnImageUrl: {fileKey: 'license/new'},
+
+  blockCustomer: {followUpId: FOLLOW_UP_ID},
+  unblockCustomer: {blockId: 'block-1'},
+  submitReport: {targetKind: 'provider', targetId: PROVIDER_ID, reason: 'other', text: 'Rude'},
+  listReports: {},
+  closeReport: {reportId: 'report-1'},
+  setReviewHidden: {reviewId: 'review-1', hidden: true},
+
+  registerProvider: {
+    ...createProfileFields({position: POSITION, photoKey: 'profile/new'}),
+    id: 'provider-2',
+    identityFileKey: 'identity/new',
+  },
+  updateProviderProfile: createProfileFields({position: POSITION}),
+  submitIdentityDocument: {id: 'document-2', fileKey: 'identity/new'},
+  updateAvailability: {
+    workingHours: [{opensAt: 480, closesAt: 1080}, ...Array(6).fill(null)],
+    isAway: false,
+  },
+  addPortfolioItem: {id: 'item-2', imageKey: 'portfolio/new', caption: 'Kitchen faucet'},
+  updatePortfolioCaption: {id: 'item-1', caption: 'Kitchen faucet'},
+  reorderPortfolio: {ids: ['item-1']},
+  deletePortfolioItem: {id: 'item-1'},
+  addLicense: {id: 'license-2', title: 'Gas fitting', fileKey: 'license/new'},
+  deleteLicense: {id: REJECTION.id},
+
+  getReviewEligibility: {providerId: PROVIDER_ID},
+  submitReview: {providerId: PROVIDER_ID, rating: 5, text: 'Arrived on time.'},
+  replyToReview: {reviewId: 'review-1', reply: 'Thank you.'},
+
+  sendSupportMessage: {id: 'message-1', text: 'Please add Shiraz.'},
+  listSupportThreads: {},
+  listSupportMessages: {userId: CUSTOMER.userId, sentBefore: TEST_START_TIME},
+  replyToSupportThread: {id: 'message-1', userId: CUSTOMER.userId, text: 'We will.'},
+};

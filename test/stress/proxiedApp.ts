@@ -1,0 +1,23 @@
+import {connectFirestoreEmulator, setLogLevel} from 'firebase/firestore';
+import {connectFunctionsEmulator} from 'firebase/functions';
+import {DEV_HOST, PORTS} from '../../dev/ports';
+import {createAppWithProvider} from '../app/directory';
+import {TEST_BACKEND_PORT} from '../app/testBackend';
+import {FaultProxy} from './faultProxy';
+
+/** An app with one provider, whose Firestore and Functions traffic each pass a fault proxy. */
+export async function createProxiedApp() {
+  // The SDK logs every failed connection.
+  setLogLevel('silent');
+  const firestoreProxy = new FaultProxy(PORTS.firestore);
+  const functionsProxy = new FaultProxy(TEST_BACKEND_PORT);
+  await firestoreProxy.startForwarding();
+  await functionsProxy.startForwarding();
+
+  const app = await createAppWithProvider();
+  const {firestore, publicFirestore, functions} = app.services.firebase;
+  connectFirestoreEmulator(firestore, DEV_HOST, firestoreProxy.port);
+  connectFirestoreEmulator(publicFirestore, DEV_HOST, firestoreProxy.port);
+  connectFunctionsEmulator(functions, DEV_HOST, functionsProxy.port);
+  return {...app, firestoreProxy, functionsProxy};
+}
