@@ -6,16 +6,18 @@ export const FOLLOW_UP_TABS = ['upcoming', 'past'] as const;
 
 export type FollowUpTab = (typeof FOLLOW_UP_TABS)[number];
 
-/**
- * Assigns each follow-up to its tab at `now`, without waiting for the sweep to update `isUpcoming`.
- * Two queries can hold different versions of one item; the later `updatedAt` counts.
- */
+/** Two queries can hold different versions of one follow-up; the later `updatedAt` counts. */
+export function listLatestVersions(followUps: FollowUp[]): FollowUp[] {
+  const versions = [...followUps].sort((first, second) => first.updatedAt - second.updatedAt);
+  return [...new Map(versions.map(version => [version.id, version])).values()];
+}
+
+/** Assigns each follow-up to its tab at `now`, without waiting for the sweep to set `isUpcoming`. */
 export function groupFollowUpsByTab(
   followUps: FollowUp[],
   now: EpochMs,
 ): Record<FollowUpTab, FollowUp[]> {
-  const versions = [...followUps].sort((first, second) => first.updatedAt - second.updatedAt);
-  const latestVersions = [...new Map(versions.map(version => [version.id, version])).values()].sort(
+  const latestVersions = listLatestVersions(followUps).sort(
     (first, second) => first.scheduledAt - second.scheduledAt || first.createdAt - second.createdAt,
   );
   return {

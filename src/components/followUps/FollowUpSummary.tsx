@@ -7,7 +7,7 @@ import {
   type FollowUp,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {getOwnRole} from '../../hooks/followUps/getOwnRole';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
@@ -18,6 +18,8 @@ import {Text} from '../Text';
 import {STATE_APPEARANCES} from './appearance';
 
 const MAX_TILE_FONT_SCALE = 1.3;
+// With less room for the texts, the badge wraps to its own line.
+const MIN_TEXT_WIDTH = 130;
 
 function DateTile({instant, tone}: {instant: EpochMs; tone: Tone}): ReactElement {
   const {language} = useLocale();
@@ -38,7 +40,7 @@ function DateTile({instant, tone}: {instant: EpochMs; tone: Tone}): ReactElement
 
 interface FollowUpSummaryProps {
   followUp: FollowUp;
-  subtitle?: string;
+  subtitle: string;
   titleLineCount?: number;
 }
 
@@ -49,6 +51,7 @@ export function FollowUpSummary({
   titleLineCount,
 }: FollowUpSummaryProps): ReactElement {
   const {t} = useLocale();
+  const {fontScale} = useWindowDimensions();
   const state = getFollowUpDisplayState(followUp, useNow());
   const appearance = STATE_APPEARANCES[state];
   const isNewRequest = state === 'Pending' && getOwnRole(followUp) === 'provider';
@@ -56,15 +59,13 @@ export function FollowUpSummary({
     <Row gap="md">
       <DateTile instant={followUp.scheduledAt} tone={appearance.tone} />
       <Row fill wrap gap="xs">
-        <Column style={styles.texts}>
+        <Column style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <Text weight="bold" numberOfLines={titleLineCount}>
             {followUp.title}
           </Text>
-          {subtitle ? (
-            <Text variant="label" color="textSecondary">
-              {subtitle}
-            </Text>
-          ) : null}
+          <Text variant="label" color="textSecondary">
+            {subtitle}
+          </Text>
         </Column>
         <Badge
           {...appearance}
@@ -77,6 +78,5 @@ export function FollowUpSummary({
 
 const styles = StyleSheet.create({
   tile: {alignItems: 'center', minWidth: 54, padding: SPACE.xs, borderRadius: RADIUS.control},
-  // Below this width the badge wraps to its own line.
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  texts: {flexGrow: 1, flexShrink: 1},
 });

@@ -28,7 +28,7 @@ const COMMAND_ICONS: Record<FollowUpCommand | 'inCalendar', Omit<CommandAppearan
   acknowledgeTimeChange: {icon: 'check', hue: 'green'},
   markDone: {icon: 'check-all', hue: 'green'},
   edit: {icon: 'pencil-outline', hue: 'blue'},
-  addToCalendar: {icon: 'calendar-import', hue: 'violet'},
+  addToCalendar: {icon: 'calendar-plus', hue: 'violet'},
   inCalendar: {icon: 'calendar-check', hue: 'violet'},
   review: {icon: 'star-outline', hue: 'amber'},
   viewProvider: {icon: 'account-outline', hue: 'teal'},

@@ -1,5 +1,6 @@
 import {
   isFollowUpUpcoming,
+  listLatestVersions,
   type FollowUp,
   type FollowUpRole,
   type FollowUpTab,
@@ -66,19 +67,18 @@ export function useFollowUp(followUpId: string): FollowUpQuery<FollowUp | null> 
   const {firebase} = useServices();
   const queryClient = useQueryClient();
   const userId = useUserId();
-  const upcomingItem = useAllUpcomingFollowUps()?.find(({id}) => id === followUpId);
-  const pastItem = queryClient
-    .getQueriesData<FollowUp[]>({queryKey: ['followUps', {userId, tab: 'past'}]})
-    .flatMap(([, followUps = []]) => followUps)
-    .find(({id}) => id === followUpId);
-  const {
-    data = pastItem,
-    error,
-    isFetching,
-    refetch,
-  } = useLiveQuery(
+  const {data, error, isFetching, refetch} = useLiveQuery(
     ['followUp', userId, followUpId],
     userId === null ? null : watchFollowUp(firebase, followUpId),
   );
-  return {data: upcomingItem ?? data, error, isFetching, refetch};
+  const upcomingItems = useAllUpcomingFollowUps() ?? [];
+  const pastItems = queryClient
+    .getQueriesData<FollowUp[]>({queryKey: ['followUps', {userId, tab: 'past'}]})
+    .flatMap(([, followUps = []]) => followUps);
+  const latestVersion = listLatestVersions([
+    ...upcomingItems,
+    ...pastItems,
+    ...(data ? [data] : []),
+  ]).find(({id}) => id === followUpId);
+  return {data: data === null ? null : latestVersion, error, isFetching, refetch};
 }

@@ -28,7 +28,7 @@ function sendAlarmReport({pushService}: Services, alarms: ReportedAlarm[]): Prom
 
 /** Reconciles the alarms at launch, on foreground and on every change, and reports what changed. */
 export function useAlarmSync(): void {
-  const {pushService, crashReporter} = useServices();
+  const {pushService, notifier, crashReporter} = useServices();
   const {language} = useLocale();
   const userId = useUserId();
   const followUps = useAllUpcomingFollowUps();
@@ -52,6 +52,13 @@ export function useAlarmSync(): void {
       setReport(undefined);
     };
   }, [userId, followUps, language, isEnabled, access, accessCheckedAt, pushService, crashReporter]);
+
+  // A reconciliation that overlaps sign-out would otherwise leave that user's alarms behind.
+  useEffect(() => {
+    if (userId === null) {
+      runSerially(() => notifier.clearAll()).catch(error => crashReporter.reportError(error));
+    }
+  }, [userId, notifier, crashReporter]);
 
   useBackgroundSync(report, sendAlarmReport);
 }

@@ -7,7 +7,7 @@ import {describeFullDate} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
 import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
 
-const MAX_DAY_FONT_SCALE = 1.5;
+const MAX_DAY_FONT_SCALE = 1.3;
 
 /** A day is Tehran's midnight at its start. */
 export interface DaySelection {

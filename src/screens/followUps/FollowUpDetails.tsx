@@ -17,7 +17,7 @@ import {listCommands, type FollowUpCommand} from '../../hooks/followUps/followUp
 import {getOwnRole} from '../../hooks/followUps/getOwnRole';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
-import {describeFullTime} from '../../i18n/describeSchedule';
+import {describeFullTime, describeShortTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
 import {CallPartyButton} from './CallPartyButton';
 
@@ -37,7 +37,10 @@ export function FollowUpDetails({followUp, controller}: FollowUpControlProps): R
     <>
       {!isOnline && <Banner tone="warning" icon="wifi-off" message={t('followUpDetail.offline')} />}
       <Card tone={STATE_APPEARANCES[state].tone}>
-        <FollowUpSummary followUp={followUp} />
+        <FollowUpSummary
+          followUp={followUp}
+          subtitle={describeShortTime(t, language, followUp.scheduledAt, now)}
+        />
         <Divider />
         <Text variant="label">{t(`followUpDetail.explanations.${state}.${role}`)}</Text>
       </Card>

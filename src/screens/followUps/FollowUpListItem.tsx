@@ -1,5 +1,6 @@
 import {getOtherParty} from '@havali/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Divider} from '../../components/Card';
 import {useCommandAppearance} from '../../components/followUps/appearance';
@@ -18,10 +19,13 @@ import {useNow} from '../../store/clockStore';
 import {CallPartyButton} from './CallPartyButton';
 
 const SHORTCUT_COMMANDS: FollowUpCommand[] = ['addToCalendar', 'review'];
+// Above this, the name needs a line of its own.
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 export function FollowUpListItem({followUp, controller}: FollowUpControlProps): ReactElement {
   const {t} = useLocale();
   const getAppearance = useCommandAppearance(followUp);
+  const hasLargeFont = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const party = getOtherParty(followUp, getOwnRole(followUp));
   const shortcut = listCommands(followUp, useNow()).find(command =>
     SHORTCUT_COMMANDS.includes(command),
@@ -29,8 +33,8 @@ export function FollowUpListItem({followUp, controller}: FollowUpControlProps): 
   return (
     <FollowUpCard followUp={followUp}>
       <Divider />
-      <Row gap="sm">
-        <Row fill gap="sm">
+      <Row wrap gap="sm">
+        <Row fill gap="sm" style={hasLargeFont && styles.fullWidth}>
           <Avatar name={party.name} photoKey={party.photoKey} size={34} />
           <Text variant="label" weight="bold" numberOfLines={2}>
             {party.name}
@@ -56,3 +60,5 @@ export function FollowUpListItem({followUp, controller}: FollowUpControlProps): 
     </FollowUpCard>
   );
 }
+
+const styles = StyleSheet.create({fullWidth: {minWidth: '100%'}});

@@ -182,6 +182,6 @@ export const followUpsMessages = {
     reminderPassed:
       'The reminder time has already passed, so there will be no reminder. We will still tell the specialist now.',
     privacyNote: 'The specialist will see your name and mobile number.',
-    offline: 'Offline. Connect to the internet to save this follow-up.',
+    offline: 'Offline. Connect to the internet to save.',
   },
 };

@@ -35,7 +35,7 @@ export const followUpsMessages = {
     states: {
       Pending: 'در انتظار',
       Confirmed: 'تأیید شده',
-      TimeChanged: 'تغییر زمان',
+      TimeChanged: 'جابه‌جا شده',
       AwaitingDone: 'تأیید شده',
       Done: 'انجام شده',
       Missed: 'از دست رفته',
@@ -47,7 +47,7 @@ export const followUpsMessages = {
       confirm: 'تأیید درخواست',
       acknowledgeTimeChange: 'تأیید زمان تازه',
       decline: 'رد درخواست',
-      markDone: 'کار انجام شد',
+      markDone: 'ثبت انجام کار',
       edit: 'ویرایش',
       cancel: 'لغو قرار',
       addToCalendar: 'افزودن به تقویم',
