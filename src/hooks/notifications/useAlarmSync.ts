@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import {useEffect, useState} from 'react';
 import type {Services} from '../../services/createServices';
 import {setReportedAlarms, useFollowUpStore} from '../../store/followUpStore';
-import {useUserId} from '../../store/sessionStore';
+import {useSessionStore, useUserId} from '../../store/sessionStore';
 import {useAllUpcomingFollowUps} from '../followUps/useFollowUps';
 import {useBackgroundSync} from '../useBackgroundSync';
 import {useLocale} from '../useLocale';
@@ -21,7 +21,8 @@ function sendAlarmReport({pushService}: Services, alarms: ReportedAlarm[]): Prom
       // If the response is lost, the server may hold either report.
       setReportedAlarms(null);
       await pushService.reportAlarms(alarms);
-      setReportedAlarms(alarms);
+      const isSignedIn = useSessionStore.getState().userId !== null;
+      setReportedAlarms(isSignedIn ? alarms : null);
     }
   });
 }

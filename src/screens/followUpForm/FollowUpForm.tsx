@@ -10,17 +10,14 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {Avatar} from '../../components/Avatar';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
-import {ErrorBanner} from '../../components/ErrorBanner';
 import {FormTextField} from '../../components/FormTextField';
 import {Header} from '../../components/Header';
 import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Layout';
+import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useToast} from '../../hooks/useToast';
@@ -48,7 +45,6 @@ export function FollowUpForm({
 }: FollowUpFormProps): ReactElement {
   const {t} = useLocale();
   const toast = useToast();
-  const isOnline = useIsOnline();
   const {control, formState, handleSubmit} = useSchemaForm(followUpFormSchema, defaultValues);
   const {value: scheduledAt, onChange: setScheduledAt} = useController({
     control,
@@ -59,17 +55,17 @@ export function FollowUpForm({
     name: 'leadMinutes',
   }).field;
   const scheduleError = findScheduleError(scheduledAt, useNow());
-  const {mutate, isPending, isSuccess, error} = useMutation({mutationFn: saveValues});
+  const mutation = useMutation({mutationFn: saveValues});
 
   const finishSave = useEffectEvent(() => {
     toast.showSuccess(t(`followUpForm.${mode}.success`));
     onSaved();
   });
   useEffect(() => {
-    if (isSuccess) {
+    if (mutation.isSuccess) {
       finishSave();
     }
-  }, [isSuccess]);
+  }, [mutation.isSuccess]);
 
   return (
     <ScrollScreen
@@ -82,19 +78,13 @@ export function FollowUpForm({
         />
       }
       footer={
-        <>
-          {isOnline ? (
-            <ErrorBanner error={error} />
-          ) : (
-            <Banner tone="warning" icon="wifi-off" message={t('followUpForm.offline')} />
-          )}
-          <Button
-            label={t(`followUpForm.${mode}.submit`)}
-            disabled={!isOnline || scheduleError !== null}
-            isLoading={isPending}
-            onPress={handleSubmit(values => mutate(values))}
-          />
-        </>
+        <OnlineSubmitButton
+          label={t(`followUpForm.${mode}.submit`)}
+          offlineMessage={t('followUpForm.offline')}
+          mutation={mutation}
+          disabled={scheduleError !== null}
+          onPress={handleSubmit(values => mutation.mutate(values))}
+        />
       }>
       <FormTextField
         control={control}
@@ -129,7 +119,7 @@ export function FollowUpForm({
           {t('followUpForm.privacyNote')}
         </Text>
       </Row>
-      <DiscardChangesDialog hasChanges={formState.isDirty && !isSuccess} />
+      <DiscardChangesDialog hasChanges={formState.isDirty && !mutation.isSuccess} />
     </ScrollScreen>
   );
 }

@@ -22,8 +22,7 @@ export const followUpsMessages = {
       customer: {
         upcoming: {
           title: 'Nothing coming up',
-          message:
-            'Agreed a time with a specialist? Register a follow-up on their page, and we will remind you both.',
+          message: 'Register a follow-up on a specialist’s page, and we remind you both.',
         },
         past: {title: 'No past follow-ups', message: 'Finished and cancelled jobs are kept here.'},
       },
