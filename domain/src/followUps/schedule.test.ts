@@ -1,4 +1,4 @@
-import {findScheduleError, getReminderTime} from './schedule';
+import {findScheduleError, getReminderTime, isDaySchedulable} from './schedule';
 
 describe('findScheduleError', () => {
   it.each([
@@ -25,4 +25,15 @@ describe('getReminderTime', () => {
 
     expect(reminderTime).toBe(Date.parse(expectedTime));
   });
+});
+
+it.each([
+  ['2027-01-08T20:29Z', false],
+  ['2027-01-08T20:30Z', true],
+  ['2027-04-09T20:29Z', true],
+  ['2027-04-09T20:30Z', false],
+])('on 9 January, isDaySchedulable for %s is %s', (instant, expectedResult) => {
+  expect(isDaySchedulable(Date.parse(instant), Date.parse('2027-01-09T08:30Z'))).toBe(
+    expectedResult,
+  );
 });

@@ -1,0 +1,198 @@
+import {fireEvent, screen, userEvent, within} from '@testing-library/react-native';
+import {openProviderPage} from '../../../test/app/directory';
+import {
+  CUSTOMER_ID,
+  createAppWithFollowUps,
+  expectStoredDocuments,
+  getTehranHour,
+  launchOnFollowUp,
+} from '../../../test/app/followUps';
+import {fillField, pressControl} from '../../../test/app/testApp';
+import {describeFullDate} from '../../i18n/describeSchedule';
+
+async function launchOnForm() {
+  const app = await createAppWithFollowUps([]);
+  await app.launchSignedIn(CUSTOMER_ID);
+  await openProviderPage(app);
+  await pressControl('Register follow-up');
+  return app;
+}
+
+async function launchOnEditForm(followUp) {
+  const app = await launchOnFollowUp(CUSTOMER_ID, followUp);
+  await pressControl('Edit');
+  return app;
+}
+
+async function chooseTime(time) {
+  await pressControl(/^Time, /);
+  await fillField('HH:MM', time);
+  await pressControl('OK');
+}
+
+describe('creating', () => {
+  it('stores the entered values as a Pending follow-up', async () => {
+    const app = await launchOnForm();
+    await fillField('Job title', '  تعمیر آب‌گرم‌کن ');
+    await pressControl(describeFullDate('en', getTehranHour(2, 0)), 'radio');
+    await chooseTime('17:30');
+    await pressControl('3 hours before', 'radio');
+    await fillField('Note (optional)', 'Third bell');
+
+    await pressControl('Save follow-up');
+
+    await expectStoredDocuments(app, 'followUps', [
+      {
+        state: 'Pending',
+        title: 'تعمیر آب‌گرم‌کن',
+        scheduledAt: getTehranHour(2, 17.5),
+        leadMinutes: 180,
+        note: 'Third bell',
+      },
+    ]);
+  });
+
+  it('opens for a guest after sign-in', async () => {
+    const app = await createAppWithFollowUps([]);
+    await app.launchApp();
+    await openProviderPage(app);
+    await pressControl('Register follow-up');
+    await screen.findByLabelText('Mobile number');
+
+    await app.signInUser(CUSTOMER_ID);
+
+    expect(await screen.findByText('with Reza Ahmadi')).toBeOnTheScreen();
+  });
+
+  it('prefills the title with the provider’s first skill', async () => {
+    await launchOnForm();
+
+    expect(await screen.findByLabelText('Job title')).toHaveDisplayValue('Faucet installation');
+  });
+
+  it('creates one follow-up for a double tap', async () => {
+    const app = await launchOnForm();
+    const button = await screen.findByRole('button', {name: 'Save follow-up'});
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await screen.findByText(/^Waiting for the specialist/);
+
+    expect(await app.backend.readCollection('followUps')).toHaveLength(1);
+  });
+
+  it.each([
+    ['Job title', 2, 'Write at least 3 characters'],
+    ['Job title', 81, 'Use at most 80 characters'],
+    ['Note (optional)', 501, 'Use at most 500 characters'],
+  ])('rejects a %s of %i characters', async (label, length, expectedMessage) => {
+    await launchOnForm();
+    await fillField(label, 'a'.repeat(length));
+
+    await pressControl('Save follow-up');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text when the server refuses', async () => {
+    const app = await launchOnForm();
+    await fillField('Note (optional)', 'Third bell');
+    await app.backend.mergeDocument('providers/provider-1', {status: 'Suspended'});
+
+    await pressControl('Save follow-up');
+    await screen.findByText('This specialist is no longer listed.');
+
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Third bell');
+  });
+
+  it('saves on a second attempt after a refusal', async () => {
+    const app = await launchOnForm();
+    await app.backend.setServerTime(getTehranHour(2, 0));
+    await pressControl('Save follow-up');
+    await screen.findByText('Choose a future time');
+    await app.backend.setServerTime(Date.now());
+
+    await pressControl('Save follow-up');
+
+    await expectStoredDocuments(app, 'followUps', [{revision: 1}]);
+  });
+
+  it('disables saving with a message while offline', async () => {
+    const app = await launchOnForm();
+
+    await app.updateDevice({isOnline: false});
+
+    expect(screen.getByText(/^Offline. Connect/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Save follow-up'})).toBeDisabled();
+  });
+
+  it('asks before discarding typed text', async () => {
+    await launchOnForm();
+    await fillField('Note (optional)', 'Third bell');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('reminder line', () => {
+  it('follows the lead time', async () => {
+    await launchOnForm();
+
+    await pressControl('3 hours before', 'radio');
+
+    expect(screen.getByText(/^Once the specialist confirms.* at 7:00\.$/)).toBeOnTheScreen();
+  });
+
+  it('says when the reminder time has already passed', async () => {
+    await launchOnForm();
+    await chooseTime('0:00');
+
+    await pressControl('1 day before', 'radio');
+
+    expect(screen.getByText(/already passed/)).toBeOnTheScreen();
+  });
+});
+
+describe('month grid', () => {
+  it('changes the day and keeps the time', async () => {
+    await launchOnForm();
+    await pressControl(/choose a day$/);
+    await pressControl('Next month');
+
+    await userEvent.press(within(screen.getByLabelText('Choose a day')).getByText('15'));
+
+    expect(await screen.findByText(/remind you both on \w+ 15 \w+ at 9:00/)).toBeOnTheScreen();
+  });
+
+  it('ends with the month of the 90th day', async () => {
+    await launchOnEditForm({scheduledAt: getTehranHour(90, 0)});
+
+    await pressControl(/choose a day$/);
+
+    expect(await screen.findByRole('button', {name: 'Next month'})).toBeDisabled();
+  });
+});
+
+describe('editing', () => {
+  it('moves a Confirmed job and keeps its other values', async () => {
+    const app = await launchOnEditForm({state: 'Confirmed', note: 'Third bell', leadMinutes: 180});
+    await chooseTime('16:00');
+
+    await pressControl('Save changes');
+
+    await expectStoredDocuments(app, 'followUps', [
+      {state: 'Confirmed', scheduledAt: getTehranHour(1, 16), note: 'Third bell', leadMinutes: 180},
+    ]);
+  });
+
+  it('returns to details that show the change', async () => {
+    await launchOnEditForm({state: 'Confirmed'});
+    await chooseTime('16:00');
+
+    await pressControl('Save changes');
+
+    expect(await screen.findByText('Time changed')).toBeOnTheScreen();
+  });
+});

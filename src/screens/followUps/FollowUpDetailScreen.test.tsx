@@ -1,0 +1,104 @@
+import {screen, within} from '@testing-library/react-native';
+import {
+  CUSTOMER_ID,
+  PROVIDER_USER_ID,
+  createAppWithFollowUps,
+  expectStoredDocuments,
+  getTehranHour,
+  launchOnFollowUp,
+} from '../../../test/app/followUps';
+import {pressControl} from '../../../test/app/testApp';
+
+it.each([
+  [CUSTOMER_ID, 'Pending', ['Edit', 'Add to calendar', 'View specialist’s page', 'Cancel job']],
+  [
+    CUSTOMER_ID,
+    'Confirmed',
+    ['Mark done', 'Edit', 'Add to calendar', 'View specialist’s page', 'Cancel job'],
+  ],
+  [CUSTOMER_ID, 'Done', ['Write review', 'View specialist’s page']],
+  [PROVIDER_USER_ID, 'Confirmed', ['Add to calendar', 'Cancel job', 'Block customer']],
+  [PROVIDER_USER_ID, 'Cancelled', ['Block customer']],
+])('offers %s only the commands of a %s job', async (userId, state, expectedLabels) => {
+  await launchOnFollowUp(userId, {state});
+
+  const buttons = within(screen.getByTestId('follow-up-commands')).getAllByRole('button');
+
+  expect(buttons.map(button => button.props.accessibilityLabel)).toEqual(expectedLabels);
+});
+
+it.each([
+  [CUSTOMER_ID, 'Call Reza Ahmadi', '09123456789'],
+  [PROVIDER_USER_ID, 'Call Maryam Sadeghi', '09351112233'],
+])('lets %s call the other party', async (userId, label, expectedPhone) => {
+  const app = await launchOnFollowUp(userId);
+
+  await pressControl(label);
+
+  expect(app.device.getState().dialedNumbers).toEqual([expectedPhone]);
+});
+
+it.each([
+  ['Declined', PROVIDER_USER_ID, 'Pending', 'Decline', 'Yes, decline'],
+  ['Cancelled', CUSTOMER_ID, 'Pending', 'Cancel job', 'Yes, cancel it'],
+  ['Done', CUSTOMER_ID, 'Confirmed', 'Mark done', 'Yes, it is done'],
+])('stores %s after a confirmation', async (expectedState, userId, state, label, confirmLabel) => {
+  const app = await launchOnFollowUp(userId, {state});
+
+  await pressControl(label);
+  await pressControl(confirmLabel);
+
+  await expectStoredDocuments(app, 'followUps', [{state: expectedState}]);
+});
+
+it('shows the server’s refusal in the confirmation', async () => {
+  const app = await launchOnFollowUp(CUSTOMER_ID, {state: 'Confirmed'});
+  await app.backend.setServerTime(getTehranHour(3, 10));
+
+  await pressControl('Cancel job');
+  await pressControl('Yes, cancel it');
+
+  expect(
+    await within(screen.getByLabelText('Cancel this job?')).findByText(/no longer possible/),
+  ).toBeOnTheScreen();
+});
+
+it('acknowledges a changed time', async () => {
+  const app = await launchOnFollowUp(PROVIDER_USER_ID, {
+    state: 'Confirmed',
+    isTimeChanged: true,
+    revision: 2,
+  });
+
+  await pressControl('Confirm');
+
+  await expectStoredDocuments(app, 'followUps', [{isTimeChanged: false}]);
+});
+
+it('blocks the customer after a confirmation', async () => {
+  const app = await launchOnFollowUp(PROVIDER_USER_ID);
+
+  await pressControl('Block customer');
+  await pressControl('Yes, block');
+
+  await expectStoredDocuments(app, 'blocks', [{customerId: CUSTOMER_ID}]);
+});
+
+it('shows another account’s follow-up as not available', async () => {
+  const app = await createAppWithFollowUps([{customerId: 'other-customer'}]);
+  await app.launchSignedIn(CUSTOMER_ID);
+
+  await app.updateDevice({pendingLinkUrl: 'havali://follow-up/job-1'});
+
+  expect(await screen.findByText('This follow-up is not available')).toBeOnTheScreen();
+});
+
+it('opens offline from the cached list after a cold start', async () => {
+  const app = await createAppWithFollowUps([{note: 'Third bell'}]);
+  await app.launchSignedIn(CUSTOMER_ID);
+  await screen.findByText('Fix the kitchen faucet');
+
+  await app.restartApp({isOnline: false, pendingNotificationUrl: 'havali://follow-up/job-1'});
+
+  expect(await screen.findByText('Third bell')).toBeOnTheScreen();
+});

@@ -1,0 +1,62 @@
+import {HOUR_MS, createFollowUpLink, getTehranDayStart, type FollowUp} from '@havali/domain';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {screen, waitFor} from '@testing-library/react-native';
+import type {FakeDeviceState} from '../../dev/fakes/fakeDeviceState';
+import {createFollowUpFixture} from '../support/followUpFixtures';
+import {PROVIDER_ID, createAppWithProvider} from './directory';
+import type {TestApp} from './testApp';
+
+export const CUSTOMER_ID = 'customer-1';
+export const PROVIDER_USER_ID = 'provider-user-1';
+export const FOLLOW_UP_ID = 'job-1';
+
+/** Returns `hour` o'clock in Tehran, `dayOffset` days from today. */
+export function getTehranHour(dayOffset: number, hour: number) {
+  return getTehranDayStart(Date.now(), dayOffset) + hour * HOUR_MS;
+}
+
+/** By default, a Pending follow-up for tomorrow at 10:00. */
+export function createTestFollowUp(overrides: Partial<FollowUp> = {}) {
+  return createFollowUpFixture(
+    {
+      id: FOLLOW_UP_ID,
+      customerId: CUSTOMER_ID,
+      providerId: PROVIDER_ID,
+      providerUserId: PROVIDER_USER_ID,
+      scheduledAt: getTehranHour(1, 10),
+      ...overrides,
+    },
+    Date.now(),
+  );
+}
+
+/** An app whose backend has the customer Maryam Sadeghi, the plumber Reza Ahmadi and their follow-ups. */
+export async function createAppWithFollowUps(
+  followUps: Partial<FollowUp>[],
+  deviceState: Partial<FakeDeviceState> = {},
+) {
+  const app = await createAppWithProvider({userId: PROVIDER_USER_ID}, deviceState);
+  await app.backend.insertUser({id: CUSTOMER_ID});
+  await app.backend.insertDocuments('followUps', followUps.map(createTestFollowUp));
+  // The query persister defers its writes, so the previous test's can land after beforeEach.
+  await createAsyncStorage('cache').clear();
+  return app;
+}
+
+export async function launchOnFollowUp(
+  userId: string,
+  followUp: Partial<FollowUp> = {},
+  deviceState: Partial<FakeDeviceState> = {},
+) {
+  const app = await createAppWithFollowUps([followUp], deviceState);
+  await app.launchSignedIn(userId);
+  await app.updateDevice({pendingLinkUrl: createFollowUpLink(FOLLOW_UP_ID)});
+  await screen.findByText('Tehran time');
+  return app;
+}
+
+export function expectStoredDocuments(app: TestApp, collectionName: string, documents: object[]) {
+  return waitFor(async () =>
+    expect(await app.backend.readCollection(collectionName)).toMatchObject(documents),
+  );
+}
