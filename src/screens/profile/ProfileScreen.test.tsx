@@ -1,0 +1,101 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {USER_ID, launchOnProfile} from '../../../test/app/account';
+import {createTestApp, fillField, pressControl, type TestApp} from '../../../test/app/testApp';
+
+function waitForUserDocument(app: TestApp, expectedFields: object) {
+  return waitFor(async () =>
+    expect(await app.backend.readCollection('users')).toMatchObject([expectedFields]),
+  );
+}
+
+describe('name', () => {
+  it('shows the edited name', async () => {
+    await launchOnProfile();
+    await pressControl('Edit name');
+    await fillField('Your name', 'Maryam Karimi');
+
+    await pressControl('Save');
+
+    expect(await screen.findByRole('heading', {name: 'Maryam Karimi'})).toBeOnTheScreen();
+  });
+
+  it('rejects a name of one character', async () => {
+    await launchOnProfile();
+    await pressControl('Edit name');
+    await fillField('Your name', 'M');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Write at least 2 characters')).toBeOnTheScreen();
+  });
+});
+
+describe('settings', () => {
+  it('lets a guest choose the appearance', async () => {
+    await createTestApp().launchApp();
+    await pressControl('Profile', 'tab');
+    await pressControl('Appearance, System');
+
+    await pressControl('Dark', 'radio');
+
+    expect(await screen.findByRole('button', {name: 'Appearance, Dark'})).toBeOnTheScreen();
+  });
+
+  it('shows the provider tabs in specialist mode', async () => {
+    await launchOnProfile({providerId: 'provider-1'});
+
+    await pressControl(/^Specialist mode/, 'switch');
+
+    expect(await screen.findByRole('tab', {name: 'Dashboard'})).toBeOnTheScreen();
+  });
+});
+
+describe('preference sync', () => {
+  it('writes the chosen city to the user document', async () => {
+    const app = await launchOnProfile();
+    await pressControl('City, Tehran');
+
+    await pressControl(/^Karaj/);
+
+    await waitForUserDocument(app, {cityId: 'karaj'});
+  });
+
+  it('writes a toggle changed offline after a restart', async () => {
+    const app = await launchOnProfile();
+    await app.updateDevice({isOnline: false});
+    await pressControl(/^Notifications/, 'switch');
+
+    await app.restartApp({isOnline: true});
+
+    await waitForUserDocument(app, {areNotificationsEnabled: false});
+  });
+
+  it('adopts the mode and the toggle of the account at sign-in', async () => {
+    await launchOnProfile({
+      providerId: 'provider-1',
+      isProviderMode: true,
+      areNotificationsEnabled: false,
+    });
+
+    expect(await screen.findByRole('switch', {name: /^Specialist mode/})).toBeChecked();
+    expect(screen.getByRole('switch', {name: /^Notifications/})).not.toBeChecked();
+  });
+
+  it('does not overwrite the preferences that another phone writes', async () => {
+    const app = await launchOnProfile();
+
+    await app.backend.mergeDocument(`users/${USER_ID}`, {
+      language: 'fa',
+      areNotificationsEnabled: false,
+      unreadSupportCount: 1,
+    });
+
+    // Writes commit in order, so an overwrite would precede the reset of the unread count.
+    await pressControl('Support, 1 unread', 'tab');
+    await waitForUserDocument(app, {
+      language: 'fa',
+      areNotificationsEnabled: false,
+      unreadSupportCount: 0,
+    });
+  });
+});

@@ -1,0 +1,158 @@
+import {MINUTE_MS, SECOND_MS} from '@havali/domain';
+import {screen} from '@testing-library/react-native';
+import {
+  PHONE,
+  launchOnProfile,
+  launchWithRegisteredPhone,
+  readLatestCode,
+  signInBySms,
+  submitPhone,
+} from '../../../test/app/account';
+import {failNextRequest} from '../../../test/app/interceptRequest';
+import {fillField, pressControl} from '../../../test/app/testApp';
+
+async function launchOnSignIn() {
+  const app = await launchWithRegisteredPhone();
+  await pressControl('Profile', 'tab');
+  await pressControl('Sign in');
+  return app;
+}
+
+function fillWrongCode(code: string) {
+  return fillField(
+    'Verification code',
+    code.replace(/\d/, digit => String(9 - Number(digit))),
+  );
+}
+
+function findProfileHeading(name = 'Maryam Sadeghi') {
+  return screen.findByRole('heading', {name});
+}
+
+describe('number step', () => {
+  it('sends the code to a number typed in Persian digits', async () => {
+    const app = await launchOnSignIn();
+
+    await submitPhone(app, '+۹۸ ۹۳۵ ۱۲۳ ۴۵۶۷');
+
+    expect((await app.backend.readSmsMessages()).at(-1).phone).toBe('09351234567');
+  });
+
+  it('names the expected format for a landline', async () => {
+    await launchOnSignIn();
+    await fillField('Mobile number', '02123456789');
+
+    await pressControl('Send code');
+
+    expect(
+      await screen.findByText('Enter an 11-digit mobile number in the form 09XXXXXXXXX'),
+    ).toBeOnTheScreen();
+  });
+
+  it('retries with the entered number after an unreachable server', async () => {
+    await launchOnSignIn();
+    await fillField('Mobile number', PHONE);
+    failNextRequest('requestCode');
+    await pressControl('Send code');
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText(/Sent to .0912\s345\s6789/)).toBeOnTheScreen();
+  });
+});
+
+describe('code step', () => {
+  it('returns to the previous screen after a correct code', async () => {
+    const app = await launchOnSignIn();
+
+    await signInBySms(app);
+
+    expect(await findProfileHeading()).toBeOnTheScreen();
+  });
+
+  it('keeps the number for editing', async () => {
+    await submitPhone(await launchOnSignIn());
+
+    await pressControl('Edit number');
+
+    expect(await screen.findByLabelText('Mobile number')).toHaveDisplayValue('09123456789');
+  });
+
+  it('counts down the attempts until the fifth wrong code locks sign-in', async () => {
+    const code = await submitPhone(await launchOnSignIn());
+    for (const attempts of ['4 attempts', '3 attempts', '2 attempts', '1 attempt']) {
+      await fillWrongCode(code);
+      await screen.findByText(`Wrong code. ${attempts} left.`);
+    }
+
+    await fillWrongCode(code);
+
+    expect(await screen.findByText(/locked .* Try again in 10 minutes/)).toBeOnTheScreen();
+  });
+
+  it('reports an expired code', async () => {
+    const app = await launchOnSignIn();
+    const code = await submitPhone(app);
+    await app.backend.setServerTime(Date.now() + 2 * MINUTE_MS);
+
+    await fillField('Verification code', code);
+
+    expect(await screen.findByText('This code has expired. Request a new one.')).toBeOnTheScreen();
+  });
+
+  it('shows a countdown instead of the resend button', async () => {
+    await submitPhone(await launchOnSignIn());
+
+    expect(screen.getByText(/^Resend in \d+ seconds$/)).toBeOnTheScreen();
+    expect(screen.queryByText('Send a new code')).toBeNull();
+  });
+
+  it('signs in with a code resent after the countdown', async () => {
+    const app = await launchOnSignIn();
+    const firstSentAt = Date.now();
+    await app.backend.setServerTime(firstSentAt);
+    await app.backend.callAsUser(null, 'requestCode', {phone: PHONE});
+    await app.backend.setServerTime(firstSentAt + 59 * SECOND_MS);
+    await submitPhone(app);
+    await app.backend.setServerTime(firstSentAt + 2 * MINUTE_MS);
+    await pressControl('Send a new code');
+    await screen.findByText(/^Resend in/);
+
+    await fillField('Verification code', await readLatestCode(app));
+
+    expect(await findProfileHeading()).toBeOnTheScreen();
+  });
+
+  it.each(['verifyCode', 'signInWithCustomToken'])(
+    'signs in on Retry after %s fails once',
+    async requestName => {
+      const app = await launchOnSignIn();
+      failNextRequest(requestName);
+      await signInBySms(app);
+
+      await pressControl('Retry');
+
+      expect(await findProfileHeading()).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('name step', () => {
+  it('stores the name of a new user', async () => {
+    const app = await launchOnSignIn();
+    await fillField('Verification code', await submitPhone(app, '09350000000'));
+    await fillField('Your name', ' Sara Karimi ');
+
+    await pressControl('Continue');
+
+    expect(await findProfileHeading('Sara Karimi')).toBeOnTheScreen();
+  });
+
+  it('is the first step for an account without a name', async () => {
+    await launchOnProfile({displayName: null});
+
+    await pressControl('Become a specialist');
+
+    expect(await screen.findByText('What is your name?')).toBeOnTheScreen();
+  });
+});

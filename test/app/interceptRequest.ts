@@ -1,0 +1,33 @@
+const sendRequest = globalThis.fetch;
+
+afterEach(() => {
+  globalThis.fetch = sendRequest;
+});
+
+/** Passes the next request whose URL contains `urlPart` to `handleRequest` instead of the network. */
+function interceptRequest(urlPart: string, handleRequest: typeof fetch) {
+  globalThis.fetch = (url, options) => {
+    if (!String(url).includes(urlPart)) {
+      return sendRequest(url, options);
+    }
+    globalThis.fetch = sendRequest;
+    return handleRequest(url, options);
+  };
+}
+
+export function failNextRequest(urlPart: string) {
+  interceptRequest(urlPart, () => Promise.reject(new TypeError('Network request failed')));
+}
+
+/** The server never receives the request, and the app never receives a response. */
+export function dropNextRequest(urlPart: string) {
+  interceptRequest(urlPart, () => new Promise(() => {}));
+}
+
+/** The server handles the request, but the app never receives the response. */
+export function dropNextResponse(urlPart: string) {
+  interceptRequest(urlPart, async (url, options) => {
+    await sendRequest(url, options);
+    return new Promise(() => {});
+  });
+}
