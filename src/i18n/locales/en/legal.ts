@@ -4,6 +4,7 @@ const PRIVACY_SECTIONS = [
     paragraphs: [
       'You can browse and call without an account. When you tap Call, we record the specialist, the time and, if you are signed in, your account. A random identifier of this installation lets us count each caller once. We never hear your calls.',
       'An account holds your number, name and settings, and your saved specialists, follow-ups, reviews, reports and support messages. For a specialist it also holds the page, its photos, licenses and identity documents.',
+      'To limit abuse, we count requests per number, account and network address. These counters hold only unreadable codes, and expire by themselves.',
     ],
   },
   {
