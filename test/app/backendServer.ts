@@ -54,6 +54,8 @@ export async function startBackendServer() {
       getProject(request.params.projectId).functions[request.params.name](request, response),
     )
     .listen(0, DEV_HOST);
+  // A Jest worker that is busy compiling would reuse a connection that the server has since closed.
+  server.keepAliveTimeout = 0;
   await once(server, 'listening');
   return server;
 }
