@@ -57,6 +57,11 @@ body {
   direction: rtl;
 }
 
+/* On a phone, a multiline field grows with its text. */
+.phone textarea {
+  field-sizing: content;
+}
+
 .phone * {
   scrollbar-width: none;
 }

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACE, type ColorName} from '../theme';
 import {Icon} from './Icon';
-import {Column} from './Layout';
+import {Column, Row} from './Layout';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
@@ -31,20 +31,22 @@ export function ListRow({
     <>
       {leading}
       <Column fill>
-        <Text weight={leading ? 'bold' : 'medium'} color={titleColor}>
-          {title}
-        </Text>
+        <Row wrap style={styles.titleLine}>
+          <Text weight={leading ? 'bold' : 'medium'} color={titleColor}>
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="label" color="textSecondary">
+              {value}
+            </Text>
+          ) : null}
+        </Row>
         {subtitle ? (
           <Text variant="label" color="textSecondary">
             {subtitle}
           </Text>
         ) : null}
       </Column>
-      {value ? (
-        <Text variant="label" color="textSecondary" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
     </>
   );
@@ -70,5 +72,5 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: SPACE.sm + 2,
   },
-  value: {maxWidth: '40%'},
+  titleLine: {justifyContent: 'space-between', columnGap: SPACE.md},
 });
