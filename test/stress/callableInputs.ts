@@ -63,7 +63,6 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
 
   registerProvider: {
     ...createProfileFields({position: POSITION, photoKey: 'profile/new'}),
-    id: 'provider-2',
     identityFileKey: 'identity/new',
   },
   updateProviderProfile: createProfileFields({position: POSITION}),

@@ -2,7 +2,6 @@ import {summarizeRatings} from '@havali/domain';
 import fc from 'fast-check';
 import {insertAdminCaller} from '../../../test/support/insertFixtures';
 import {
-  PROVIDER_ID,
   callSubmitReview,
   createReviewContext,
   insertAuthor,
