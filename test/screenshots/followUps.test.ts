@@ -45,6 +45,8 @@ test('customer detail', async ({page}) => {
     userId: TEST_LOGINS.customer.userId,
     device: {notificationPermission: 'prompt'},
   });
+  await expect(getVisibleText(page, 'Confirmed')).toBeVisible();
+  await captureScreen(page, 'home-next-follow-up');
   await pressControl(page, /Confirmed/);
   await captureScreen(page, 'follow-up-detail');
   await pressControl(page, 'Cancel job');
@@ -62,6 +64,15 @@ test('job awaiting an answer', async ({page}) => {
   await captureScreen(page, 'follow-up-review-offer');
 });
 
+test('incoming requests', async ({page}) => {
+  await launchApp(page, {userId: TEST_LOGINS.provider.userId});
+  await openLink(page, 'havali://dashboard');
+  await expect(getVisibleText(page, 'New request')).toBeVisible();
+  await captureScreen(page, 'incoming-requests');
+  await pressControl(page, 'Jobs', 'tab');
+  await captureScreen(page, 'jobs-upcoming');
+});
+
 test('provider jobs with the longest texts', async ({page}) => {
   const parties = await insertParties();
   await insertFollowUp({...parties, scheduledAt: Date.now() + DAY_MS});
@@ -76,7 +87,7 @@ test('provider jobs with the longest texts', async ({page}) => {
   await openLink(page, 'havali://dashboard');
   await pressControl(page, 'Jobs', 'tab');
   await expect(getVisibleText(page, 'Upcoming (2)')).toBeVisible();
-  await captureScreen(page, 'jobs');
+  await captureScreen(page, 'jobs-long');
   await updateDevice(page, {notificationPermission: 'blocked'});
   await openLink(page, createFollowUpLink(id));
   await captureScreen(page, 'job-detail-long');

@@ -93,17 +93,6 @@ it('shows the earliest job that is still ahead on Home', async () => {
   expect(await screen.findByText(/^(Boiler|Radiator|Shower)$/)).toHaveTextContent('Radiator');
 });
 
-it('confirms a request from the provider’s Jobs tab', async () => {
-  const app = await createAppWithFollowUps([{}]);
-  await app.launchSignedIn(PROVIDER_USER_ID);
-  await app.updateDevice({pendingLinkUrl: 'havali://dashboard'});
-  await pressControl('Jobs', 'tab');
-
-  await pressControl('Confirm');
-
-  await expectStoredDocuments(app, 'followUps', [{state: 'Confirmed'}]);
-});
-
 describe('with 1,000 past items', () => {
   function getLoadedCount() {
     return screen.UNSAFE_getByType(CardList).props.data.length;

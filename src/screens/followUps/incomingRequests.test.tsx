@@ -1,0 +1,44 @@
+import {screen} from '@testing-library/react-native';
+import {
+  PROVIDER_USER_ID,
+  createAppWithFollowUps,
+  expectStoredDocuments,
+  getTehranHour,
+} from '../../../test/app/followUps';
+import {pressControl} from '../../../test/app/testApp';
+
+async function launchOnDashboard(followUps) {
+  const app = await createAppWithFollowUps(followUps);
+  await app.launchSignedIn(PROVIDER_USER_ID);
+  await app.updateDevice({pendingLinkUrl: 'havali://dashboard'});
+  return app;
+}
+
+it('shows only the jobs that are waiting for an answer', async () => {
+  await launchOnDashboard([
+    {id: 'job-1', title: 'Job 1', state: 'Confirmed'},
+    {id: 'job-2', title: 'Job 2', state: 'Confirmed', isTimeChanged: true},
+    {id: 'job-3', title: 'Job 3', scheduledAt: getTehranHour(2, 10)},
+  ]);
+
+  const titles = await screen.findAllByText(/^Job \d$/);
+
+  expect(titles.map(title => title.props.children)).toEqual(['Job 2', 'Job 3']);
+});
+
+it('links to the Jobs tab after the first three requests', async () => {
+  await launchOnDashboard([1, 2, 3, 4, 5].map(number => ({id: `job-${number}`})));
+
+  await pressControl('2 more requests');
+
+  expect(await screen.findByText('Upcoming (5)')).toBeOnTheScreen();
+});
+
+it.each(['Dashboard', 'Jobs'])('confirms a request from the %s tab', async tabName => {
+  const app = await launchOnDashboard([{}]);
+  await pressControl(tabName, 'tab');
+
+  await pressControl('Confirm');
+
+  await expectStoredDocuments(app, 'followUps', [{state: 'Confirmed'}]);
+});
