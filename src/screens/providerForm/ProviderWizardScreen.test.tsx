@@ -161,7 +161,7 @@ describe('summary', () => {
 
     await pressControl('Send for review');
 
-    expect(await screen.findByRole('tab', {name: 'Dashboard', selected: true})).toBeOnTheScreen();
+    expect(await screen.findByText('We are checking your document')).toBeOnTheScreen();
     expect(useProviderDraftStore.getState()).toEqual({step: 'skills', values: null});
   });
 });
@@ -171,5 +171,5 @@ it('leaves the wizard when the account registers on another phone', async () => 
 
   await backend.insertProvider({userId});
 
-  expect(await screen.findByRole('tab', {name: 'Dashboard', selected: true})).toBeOnTheScreen();
+  expect(await screen.findByText('Your page is live in Tehran')).toBeOnTheScreen();
 });

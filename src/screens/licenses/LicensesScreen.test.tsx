@@ -1,0 +1,78 @@
+import {screen} from '@testing-library/react-native';
+import {launchAsProvider, pressDashboardRow} from '../../../test/app/providerApp';
+import {fillField, pressControl} from '../../../test/app/testApp';
+
+async function launchLicenses(licenseCount: number) {
+  const app = await launchAsProvider();
+  for (let number = 1; number <= licenseCount; number++) {
+    await app.backend.callAsUser(app.provider.userId, 'addLicense', {
+      id: `license-${number}`,
+      title: `Certificate ${number}`,
+      fileKey: await app.mediaStore.upload({uri: 'file:///license.jpg'}, 'license'),
+    });
+  }
+  await pressDashboardRow(app, /^Licenses/);
+  await screen.findByText('Add a license');
+  return app;
+}
+
+it('lists a new license as under review', async () => {
+  await launchLicenses(0);
+  await pressControl('Add a license');
+  await fillField('License title', 'Gas fitting');
+  await pressControl('Camera');
+  await screen.findByText('Uploaded');
+
+  await pressControl('Send for review');
+
+  expect(await screen.findByText('Gas fitting')).toBeOnTheScreen();
+  expect(screen.getByText('Under review')).toBeOnTheScreen();
+});
+
+it('requires an image', async () => {
+  await launchLicenses(0);
+  await pressControl('Add a license');
+  await fillField('License title', 'Gas fitting');
+
+  await pressControl('Send for review');
+
+  expect(await screen.findByText('This is required')).toBeOnTheScreen();
+});
+
+it.each([
+  [{status: 'Approved'}, 'Confirmed'],
+  [{status: 'Rejected', reason: 'This license has expired.'}, 'This license has expired.'],
+])('shows the decision %j at once', async (decision, expectedText) => {
+  const {backend} = await launchLicenses(1);
+
+  await backend.callAsAdmin('decideLicense', {id: 'license-1', decision});
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('shows the image from a signed URL', async () => {
+  const {mediaStore} = await launchLicenses(1);
+  const [fileKey] = mediaStore.files.keys();
+
+  await pressControl('View image');
+
+  expect(await screen.findByLabelText('Photo of the license')).toHaveProp('source', [
+    {uri: `fake://${fileKey}?signed`},
+  ]);
+});
+
+it('deletes a license after confirmation', async () => {
+  await launchLicenses(1);
+  await pressControl('Delete Certificate 1');
+
+  await pressControl('Delete license');
+
+  expect(await screen.findByText('No licenses yet')).toBeOnTheScreen();
+});
+
+it('disables adding at 10 licenses, with a message', async () => {
+  await launchLicenses(10);
+
+  expect(screen.getByText(/^You can have up to 10 licenses/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Add a license'})).toBeDisabled();
+});

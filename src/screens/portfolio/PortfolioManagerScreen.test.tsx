@@ -1,0 +1,97 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {PROVIDER_ID} from '../../../test/app/directory';
+import {launchAsProvider, pressDashboardRow} from '../../../test/app/providerApp';
+import {fillField, pressControl} from '../../../test/app/testApp';
+import {createPortfolioFixtures} from '../../../test/support/portfolioFixtures';
+
+async function launchManager(itemCount: number, deviceState = {}) {
+  const app = await launchAsProvider({}, deviceState);
+  await app.backend.insertDocuments('portfolio', createPortfolioFixtures(PROVIDER_ID, itemCount));
+  await pressDashboardRow(app, /^Portfolio/);
+  await screen.findByText('Add photos');
+  return app;
+}
+
+async function addFromGallery() {
+  await pressControl('Add photos');
+  await pressControl('Gallery');
+}
+
+it('shows an empty state without photos', async () => {
+  await launchManager(0);
+
+  expect(screen.getByText('Show your work')).toBeOnTheScreen();
+});
+
+it('limits a multiple selection to the remaining count', async () => {
+  const {mediaStore} = await launchManager(28, {pickedImageCount: 5});
+
+  await addFromGallery();
+
+  await screen.findByText('30 of 30 photos');
+  expect(mediaStore.files.size).toBe(2);
+});
+
+it("shows an upload's progress", async () => {
+  const {mediaStore} = await launchManager(0);
+  mediaStore.upload = (_image, _kind, onProgress) => new Promise(() => onProgress(0.4));
+
+  await addFromGallery();
+
+  expect(await screen.findByText('Uploading, 40%')).toBeOnTheScreen();
+});
+
+it('retries a failed upload on a tap', async () => {
+  const {mediaStore} = await launchManager(0);
+  mediaStore.errorCode = 'uploadFailed';
+  await addFromGallery();
+  await screen.findByText('Upload failed — tap to retry');
+  mediaStore.errorCode = null;
+
+  await pressControl('Upload failed — tap to retry');
+
+  expect(await screen.findByText('1 of 30 photos')).toBeOnTheScreen();
+});
+
+it('saves a caption', async () => {
+  await launchManager(1);
+  await pressControl('Photo 1: Job 1');
+  await fillField('Caption', 'Kitchen faucet');
+
+  await pressControl('Save');
+
+  expect(await screen.findByLabelText('Photo 1: Kitchen faucet')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Move photo 3 earlier', [0, 2, 1]],
+  ['Move photo 1 later', [1, 0, 2]],
+  ['Show photo 3 first', [1, 2, 0]],
+])('stores the order after "%s"', async (controlName, expectedOrders) => {
+  const {backend} = await launchManager(3);
+
+  await pressControl(controlName);
+
+  await waitFor(async () => {
+    const items = await backend.readCollection('portfolio');
+    expect(items.map(item => item.order)).toEqual(expectedOrders);
+  });
+});
+
+it('deletes a photo after confirmation', async () => {
+  await launchManager(2);
+  await pressControl('Delete photo 1');
+
+  await pressControl('Delete photo');
+
+  expect(await screen.findByLabelText('Photo 1: Job 2')).toBeOnTheScreen();
+});
+
+it('disables adding offline, with a message', async () => {
+  const app = await launchManager(1);
+
+  await app.updateDevice({isOnline: false});
+
+  expect(await screen.findByText(/to add or change photos/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Add photos'})).toBeDisabled();
+});

@@ -1,0 +1,127 @@
+import {expect, test, type Page} from '@playwright/test';
+import {callAsAdmin} from '../../dev/devServerClient';
+import {backend, getVisibleText, launchApp, pressControl, updateDevice} from '../browser/app';
+import {insertCity} from '../browser/insertCity';
+import {insertPortfolio, launchAsNewProvider} from '../browser/providerAccount';
+import {chooseBaseDistrict, continueTo, launchWizard, uploadPhoto} from '../browser/providerWizard';
+
+async function completeWizard(page: Page) {
+  await page.getByLabel('Search skills').fill('faucet');
+  await pressControl(page, 'Faucet installation', 'checkbox');
+  await continueTo(page, 'Step 2 of 7');
+  await expect(page.getByRole('radio', {name: 'Test City', checked: true})).toBeVisible();
+  await continueTo(page, 'Step 3 of 7');
+  await chooseBaseDistrict(page, 'Vanak');
+  await pressControl(page, 'All of Test City', 'checkbox');
+  await continueTo(page, 'Step 4 of 7');
+  await page.getByLabel('About your work').fill('I have installed faucets for 18 years.');
+  await continueTo(page, 'Step 5 of 7');
+  await uploadPhoto(page);
+  await continueTo(page, 'Step 6 of 7');
+  await continueTo(page, 'Step 7 of 7');
+  await uploadPhoto(page);
+  await continueTo(page, 'Final check');
+  await pressControl(page, 'Send for review');
+}
+
+/** Searches on a new installation, which has no cached index. */
+async function searchAsGuest(browser, cityId: string, query: string) {
+  const page = await browser.newPage();
+  await launchApp(page, {settings: {cityId}});
+  await expect(page.getByRole('button', {name: /Test City/})).toBeVisible();
+  await pressControl(page, 'Search');
+  await page.getByRole('textbox').fill(query);
+  return page;
+}
+
+async function readDocumentsWhere(collectionName: string, fieldName: string, value: string) {
+  const {docs} = await backend.firestore
+    .collection(collectionName)
+    .where(fieldName, '==', value)
+    .get();
+  return docs.map(snapshot => snapshot.data());
+}
+
+test('acceptance 2: a new provider is findable only after an admin approves', async ({
+  page,
+  browser,
+}) => {
+  test.slow();
+  const cityId = await insertCity();
+  const userId = await launchWizard(page, 'Kaveh Daneshvar', cityId);
+  await completeWizard(page);
+
+  await expect(page.getByRole('tab', {name: 'Dashboard'})).toBeVisible();
+  const [provider] = await readDocumentsWhere('providers', 'userId', userId);
+  expect(provider.status).toBe('PendingVerification');
+  const pageBeforeApproval = await searchAsGuest(browser, cityId, 'Daneshvar');
+  await expect(getVisibleText(pageBeforeApproval, 'No match — try another word')).toBeVisible();
+  await expect(pageBeforeApproval.getByText(/names did not load/)).toBeHidden();
+  await pageBeforeApproval.close();
+
+  const approvals = await callAsAdmin('listPendingApprovals', {});
+  const {id, fingerprint} = approvals.find(({providerId}) => providerId === provider.id);
+  await callAsAdmin('decideIdentityDocument', {id, fingerprint, decision: {status: 'Approved'}});
+
+  const pageAfterApproval = await searchAsGuest(browser, cityId, 'Daneshvar');
+  const result = pageAfterApproval.getByRole('button', {name: /Kaveh Daneshvar/});
+  await expect(result.getByLabel('Identity verified')).toBeVisible();
+  await pageAfterApproval.close();
+});
+
+test('acceptance 11: a 31st portfolio image shows the limit and uploads nothing', async ({
+  page,
+}) => {
+  const {id, userId} = await launchAsNewProvider(page);
+  await insertPortfolio(id, 30);
+  await pressControl(page, /^Portfolio/);
+
+  await pressControl(page, 'Add photos');
+
+  await expect(
+    getVisibleText(page, 'A portfolio holds up to 30 photos. Delete one to add another.'),
+  ).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Gallery'})).toBeHidden();
+  expect(await readDocumentsWhere('uploads', 'userId', userId)).toEqual([]);
+});
+
+test('a multiple selection uploads each photo to the storage server', async ({page}) => {
+  const {id} = await launchAsNewProvider(page);
+  await updateDevice(page, {pickedImageCount: 2});
+  await pressControl(page, /^Portfolio/);
+  await pressControl(page, 'Add photos');
+
+  await pressControl(page, 'Gallery');
+
+  await expect(page.getByLabel('Photo 2: Add a caption')).toBeVisible();
+  const items = await readDocumentsWhere('portfolio', 'providerId', id);
+  expect(
+    await Promise.all(items.map(({imageKey}) => backend.objectStorage.hasObject(imageKey))),
+  ).toEqual([true, true]);
+});
+
+// A browser test, because a sheet never finishes closing under Jest, which has no layout.
+test('a typed caption is saved after the user declines to discard it', async ({page}) => {
+  const {id} = await launchAsNewProvider(page);
+  await insertPortfolio(id, 1);
+  await pressControl(page, /^Portfolio/);
+  await pressControl(page, 'Photo 1: Job 1');
+  await page.getByRole('textbox', {name: 'Caption'}).fill('Kitchen faucet');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Keep editing');
+
+  await pressControl(page, 'Save');
+
+  await expect(page.getByLabel('Photo 1: Kitchen faucet')).toBeVisible();
+});
+
+test('a Rejected provider sends a new identity document', async ({page}) => {
+  const {userId} = await launchAsNewProvider(page, {status: 'Rejected', statusReason: 'Blurred'});
+  await uploadPhoto(page);
+
+  await pressControl(page, 'Send for review');
+
+  await expect
+    .poll(() => readDocumentsWhere('providers', 'userId', userId))
+    .toMatchObject([{status: 'PendingVerification'}]);
+});

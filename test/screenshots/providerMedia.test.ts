@@ -1,0 +1,52 @@
+import {expect, test} from '@playwright/test';
+import {DEV_SERVER_URL} from '../../dev/ports';
+import {TEST_LOGINS} from '../../dev/testLogins';
+import {getVisibleText, pressControl, updateDevice} from '../browser/app';
+import {launchAsNewProvider, launchDashboard} from '../browser/providerAccount';
+import {captureScreen} from './captureScreen';
+
+test('portfolio manager', async ({page}) => {
+  await launchDashboard(page, TEST_LOGINS.provider.userId);
+  await pressControl(page, /^Portfolio/);
+  await expect(getVisibleText(page, 'Add photos')).toBeVisible();
+  await captureScreen(page, 'portfolio-manager');
+  await pressControl(page, /^Photo 1:/);
+  await captureScreen(page, 'portfolio-caption');
+});
+
+test('portfolio uploads', async ({page}) => {
+  await launchAsNewProvider(page);
+  await pressControl(page, /^Portfolio/);
+  await expect(getVisibleText(page, 'Show your work')).toBeVisible();
+  await captureScreen(page, 'portfolio-empty');
+
+  // The later route takes precedence: the first photo fails 4 times, and the second gets no answer.
+  const uploadUrl = `${DEV_SERVER_URL}/storage`;
+  await page.route(uploadUrl, () => {});
+  await page.route(uploadUrl, route => route.abort(), {times: 4});
+  await updateDevice(page, {pickedImageCount: 3});
+  await pressControl(page, 'Add photos');
+  await captureScreen(page, 'portfolio-add');
+  await pressControl(page, 'Gallery');
+  await getVisibleText(page, 'Upload failed — tap to retry').waitFor({timeout: 60_000});
+  await captureScreen(page, 'portfolio-uploads');
+});
+
+test('license list', async ({page}) => {
+  await launchDashboard(page, TEST_LOGINS.provider.userId);
+  await pressControl(page, /^Licenses/);
+  await expect(getVisibleText(page, 'View image')).toBeVisible();
+  await captureScreen(page, 'licenses');
+  await pressControl(page, 'View image');
+  await expect(page.getByRole('img', {name: 'Photo of the license'})).toBeVisible();
+  await captureScreen(page, 'license-image');
+});
+
+test('license form', async ({page}) => {
+  await launchAsNewProvider(page);
+  await pressControl(page, /^Licenses/);
+  await expect(getVisibleText(page, 'No licenses yet')).toBeVisible();
+  await captureScreen(page, 'licenses-empty');
+  await pressControl(page, 'Add a license');
+  await captureScreen(page, 'license-form');
+});
