@@ -47,7 +47,7 @@ export function PortfolioTile({item, index, isLast, onMove}: PortfolioTileProps)
       </Touchable>
       {index > 0 && (
         <IconButton
-          icon="arrow-collapse-up"
+          icon="chevron-double-up"
           variant="surface"
           label={t('portfolioManager.moveFirst', {number})}
           disabled={!isOnline}
