@@ -10,6 +10,7 @@ import type {Transaction} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
+import {runQueuedTransaction} from '../core/queuedTransaction';
 import {saveProvider} from '../listings/saveProvider';
 import {assertActionAllowed, assertCurrentRevision, requireRole} from './guards';
 import {notifyParty} from './notifyParty';
@@ -58,7 +59,8 @@ async function applyTransition(
   {id, revision}: {id: string; revision?: number},
 ): Promise<void> {
   const {changes, notificationKind} = TRANSITIONS[action];
-  await context.firestore.runTransaction(async transaction => {
+
+  async function writeTransition(transaction: Transaction): Promise<void> {
     const followUp = requireData(await transaction.get(context.collections.followUps.doc(id)));
     const role = requireRole(followUp, user, action);
     if (revision !== undefined) {
@@ -77,7 +79,12 @@ async function applyTransition(
     if (notificationKind) {
       notifyParty(context, transaction, followUp, getOtherRole(role), notificationKind);
     }
-  });
+  }
+
+  // Only markDone changes the provider.
+  await (action === 'markDone'
+    ? runQueuedTransaction(context, writeTransition)
+    : context.firestore.runTransaction(writeTransition));
 }
 
 export const confirmFollowUp = defineUserCallable('confirmFollowUp', (context, user, input) =>

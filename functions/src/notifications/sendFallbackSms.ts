@@ -76,7 +76,7 @@ export async function sendFallbackSms(context: Context): Promise<void> {
     .where('smsDueAt', '<=', context.clock.now())
     .orderBy('smsDueAt');
 
-  // One recipient's attempts run in sequence: consumeRateLimit can refuse a whole concurrent burst.
+  // One recipient's attempts run in sequence, so that their messages are sent in order.
   const lastAttemptByRecipient = new Map<string, Promise<void>>();
   await sweepDocuments(dueNotifications, snapshot => {
     const {recipientId} = snapshot.data();

@@ -4,20 +4,28 @@ import {requireUser} from '../core/caller';
 import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
 
-/** Runs `applyChange` on the caller's provider. It cannot commit after an account deletion starts. */
+/** Returns the caller's provider. `transaction` then cannot commit after an account deletion starts. */
+export async function requireOwnProvider(
+  context: Context,
+  transaction: Transaction,
+  user: User,
+): Promise<ProviderProfile> {
+  const {providerId} = await requireUser(context, user.id, transaction);
+  if (providerId === null) {
+    throw new AppError('forbidden', 'The caller has no provider profile');
+  }
+  return requireData(await transaction.get(context.collections.providers.doc(providerId)));
+}
+
+/** Runs `applyChange` on the caller's provider. */
 export function runProviderTransaction<Result>(
   context: Context,
   user: User,
   applyChange: (transaction: Transaction, provider: ProviderProfile) => Promise<Result>,
 ): Promise<Result> {
-  return context.firestore.runTransaction(async transaction => {
-    const {providerId} = await requireUser(context, user.id, transaction);
-    if (providerId === null) {
-      throw new AppError('forbidden', 'The caller has no provider profile');
-    }
-    const provider = await transaction.get(context.collections.providers.doc(providerId));
-    return applyChange(transaction, requireData(provider));
-  });
+  return context.firestore.runTransaction(async transaction =>
+    applyChange(transaction, await requireOwnProvider(context, transaction, user)),
+  );
 }
 
 /** Returns undefined when the document does not exist, and throws if another provider owns it. */

@@ -1,15 +1,17 @@
 import {defineUserCallable} from '../core/callable';
+import {runQueuedTransaction} from '../core/queuedTransaction';
 import {consumeRateLimit} from '../core/rateLimit';
 import {saveProvider} from '../listings/saveProvider';
 import {EDIT_RATE_LIMIT} from './editRateLimit';
-import {runProviderTransaction} from './ownership';
+import {requireOwnProvider} from './ownership';
 
 export const updateAvailability = defineUserCallable(
   'updateAvailability',
   async (context, user, {workingHours, isAway}) => {
     await consumeRateLimit(context, EDIT_RATE_LIMIT, user.id);
-    await runProviderTransaction(context, user, (transaction, provider) =>
-      saveProvider(context, transaction, provider, {...provider, workingHours, isAway}),
-    );
+    await runQueuedTransaction(context, async transaction => {
+      const provider = await requireOwnProvider(context, transaction, user);
+      await saveProvider(context, transaction, provider, {...provider, workingHours, isAway});
+    });
   },
 );
