@@ -53,7 +53,10 @@ export const ADMIN_CALLABLE_SCHEMAS = {
   addCity: z.object({
     id: idSchema,
     name: catalogNameSchema,
-    active: z.boolean().default(true),
+    active: z
+      .boolean()
+      .nullish()
+      .transform(active => active ?? true),
     districts: z
       .array(districtSchema)
       .min(CITY_DISTRICT_COUNT.min)
