@@ -1,5 +1,5 @@
 import type {Category, City, Published} from '@havali/domain';
-import {createPersistedStore} from './createPersistedStore';
+import {createPersistedStore, itemListSchema} from './createPersistedStore';
 
 /** Items published after the catalogue that the app ships with. */
 export interface CatalogUpdates {
@@ -7,7 +7,11 @@ export interface CatalogUpdates {
   cities: Published<City>[];
 }
 
-export const useCatalogStore = createPersistedStore<CatalogUpdates>('catalog', {
-  categories: [],
-  cities: [],
-});
+export const useCatalogStore = createPersistedStore<CatalogUpdates>(
+  'catalog',
+  {
+    categories: [],
+    cities: [],
+  },
+  {categories: itemListSchema, cities: itemListSchema},
+);

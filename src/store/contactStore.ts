@@ -1,5 +1,6 @@
 import {CLAIMED_CONTACT_EVENT_COUNT, type CallableInput, type ListingEntry} from '@havali/domain';
-import {createPersistedStore} from './createPersistedStore';
+import {z} from 'zod';
+import {createPersistedStore, itemListSchema} from './createPersistedStore';
 
 const MAX_RECENT_PROVIDER_COUNT = 30;
 
@@ -14,11 +15,15 @@ interface ContactState {
   recentProviders: ListingEntry[];
 }
 
-export const useContactStore = createPersistedStore<ContactState>('contacts', {
-  outbox: [],
-  unclaimedEventIds: [],
-  recentProviders: [],
-});
+export const useContactStore = createPersistedStore<ContactState>(
+  'contacts',
+  {
+    outbox: [],
+    unclaimedEventIds: [],
+    recentProviders: [],
+  },
+  {outbox: itemListSchema, unclaimedEventIds: z.array(z.string()), recentProviders: itemListSchema},
+);
 
 export function enqueueContactEvent(event: QueuedContactEvent, provider: ListingEntry): void {
   useContactStore.setState(({outbox, recentProviders}) => ({

@@ -1,4 +1,5 @@
 import type {ReportedAlarm} from '@havali/domain';
+import {z} from 'zod';
 import {createPersistedStore} from './createPersistedStore';
 
 const MAX_RECORDED_ID_COUNT = 300;
@@ -21,12 +22,21 @@ interface FollowUpStoreState {
 
 type IdListName = 'scheduledAlarmIds' | 'shownNotificationIds';
 
-export const useFollowUpStore = createPersistedStore<FollowUpStoreState>('followUps', {
-  calendarLinks: {},
-  scheduledAlarmIds: [],
-  shownNotificationIds: [],
-  reportedAlarms: null,
-});
+export const useFollowUpStore = createPersistedStore<FollowUpStoreState>(
+  'followUps',
+  {
+    calendarLinks: {},
+    scheduledAlarmIds: [],
+    shownNotificationIds: [],
+    reportedAlarms: null,
+  },
+  {
+    calendarLinks: z.record(z.string(), z.object({eventId: z.string(), revision: z.int()})),
+    scheduledAlarmIds: z.array(z.string()),
+    shownNotificationIds: z.array(z.string()),
+    reportedAlarms: z.array(z.object({followUpId: z.string(), revision: z.int()})).nullable(),
+  },
+);
 
 export function getCalendarLink(followUpId: string): CalendarLink | undefined {
   return useFollowUpStore.getState().calendarLinks[followUpId];

@@ -1,4 +1,5 @@
-import type {ProviderRegistration, RegistrationStep} from '@havali/domain';
+import {REGISTRATION_STEPS, type ProviderRegistration, type RegistrationStep} from '@havali/domain';
+import {z} from 'zod';
 import {createPersistedStore} from './createPersistedStore';
 
 export type WizardStep = RegistrationStep | 'summary';
@@ -9,10 +10,17 @@ interface ProviderDraft {
   values: ProviderRegistration | null;
 }
 
-export const useProviderDraftStore = createPersistedStore<ProviderDraft>('providerDraft', {
-  step: 'skills',
-  values: null,
-});
+export const useProviderDraftStore = createPersistedStore<ProviderDraft>(
+  'providerDraft',
+  {
+    step: 'skills',
+    values: null,
+  },
+  {
+    step: z.enum([...REGISTRATION_STEPS, 'summary']),
+    values: z.object({categoryIds: z.array(z.string()), districts: z.array(z.string())}).nullable(),
+  },
+);
 
 export function updateProviderDraft(draft: Partial<ProviderDraft>): void {
   useProviderDraftStore.setState(draft);

@@ -1,5 +1,6 @@
 import type {ListingEntry, SavedListChange} from '@havali/domain';
-import {createPersistedStore} from './createPersistedStore';
+import {z} from 'zod';
+import {createPersistedStore, itemListSchema} from './createPersistedStore';
 
 interface SavedState {
   /** Edits not yet merged into an account, oldest first. For a guest this is the whole list. */
@@ -8,7 +9,14 @@ interface SavedState {
   entries: ListingEntry[];
 }
 
-export const useSavedStore = createPersistedStore<SavedState>('saved', {changes: [], entries: []});
+export const useSavedStore = createPersistedStore<SavedState>(
+  'saved',
+  {changes: [], entries: []},
+  {
+    changes: z.array(z.object({providerId: z.string(), isSaved: z.boolean()})),
+    entries: itemListSchema,
+  },
+);
 
 function recordChange(providerId: string, savedEntry: ListingEntry | null): void {
   useSavedStore.setState(({changes, entries}) => {

@@ -1,10 +1,15 @@
+import {z} from 'zod';
 import {createPersistedStore} from './createPersistedStore';
 
 const MAX_RECENT_QUERY_COUNT = 8;
 
-export const useSearchHistoryStore = createPersistedStore<{queries: string[]}>('searchHistory', {
-  queries: [],
-});
+export const useSearchHistoryStore = createPersistedStore<{queries: string[]}>(
+  'searchHistory',
+  {
+    queries: [],
+  },
+  {queries: z.array(z.string())},
+);
 
 export function addRecentQuery(query: string): void {
   useSearchHistoryStore.setState(({queries}) => ({

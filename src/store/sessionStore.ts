@@ -1,4 +1,5 @@
 import type {User} from '@havali/domain';
+import {z} from 'zod';
 import {createPersistedStore} from './createPersistedStore';
 
 interface Session {
@@ -10,12 +11,21 @@ interface Session {
   areNotificationsEnabled: boolean;
 }
 
-export const useSessionStore = createPersistedStore<Session>('session', {
-  userId: null,
-  user: null,
-  isProviderMode: false,
-  areNotificationsEnabled: true,
-});
+export const useSessionStore = createPersistedStore<Session>(
+  'session',
+  {
+    userId: null,
+    user: null,
+    isProviderMode: false,
+    areNotificationsEnabled: true,
+  },
+  {
+    userId: z.string().nullable(),
+    user: z.object({id: z.string(), savedProviderIds: z.array(z.string())}).nullable(),
+    isProviderMode: z.boolean(),
+    areNotificationsEnabled: z.boolean(),
+  },
+);
 
 export function updateSession(session: Partial<Session>): void {
   useSessionStore.setState(session);

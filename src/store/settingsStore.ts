@@ -1,4 +1,5 @@
-import type {Language} from '@havali/domain';
+import {LANGUAGES, idSchema, type Language} from '@havali/domain';
+import {z} from 'zod';
 import {createPersistedStore} from './createPersistedStore';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -11,12 +12,21 @@ export interface Settings {
   installationId: string | null;
 }
 
-export const useSettingsStore = createPersistedStore<Settings>('settings', {
-  cityId: null,
-  language: 'fa',
-  appearance: 'system',
-  installationId: null,
-});
+export const useSettingsStore = createPersistedStore<Settings>(
+  'settings',
+  {
+    cityId: null,
+    language: 'fa',
+    appearance: 'system',
+    installationId: null,
+  },
+  {
+    cityId: z.string().nullable(),
+    language: z.enum(LANGUAGES),
+    appearance: z.enum(APPEARANCES),
+    installationId: idSchema.nullable(),
+  },
+);
 
 export function updateSettings(settings: Partial<Settings>): void {
   useSettingsStore.setState(settings);

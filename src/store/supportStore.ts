@@ -1,5 +1,6 @@
 import type {EpochMs, SupportMessage} from '@havali/domain';
-import {createPersistedStore} from './createPersistedStore';
+import {z} from 'zod';
+import {createPersistedStore, itemListSchema} from './createPersistedStore';
 
 export type QueuedMessage = Pick<SupportMessage, 'id' | 'text'>;
 
@@ -11,11 +12,15 @@ interface SupportState {
   acknowledgedMessages: SupportMessage[];
 }
 
-export const useSupportStore = createPersistedStore<SupportState>('support', {
-  draftText: '',
-  outbox: [],
-  acknowledgedMessages: [],
-});
+export const useSupportStore = createPersistedStore<SupportState>(
+  'support',
+  {
+    draftText: '',
+    outbox: [],
+    acknowledgedMessages: [],
+  },
+  {draftText: z.string(), outbox: itemListSchema, acknowledgedMessages: itemListSchema},
+);
 
 export function setDraftText(draftText: string): void {
   useSupportStore.setState({draftText});
