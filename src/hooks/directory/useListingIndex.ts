@@ -9,11 +9,29 @@ import {
 } from '@havali/domain';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useCallback} from 'react';
-import {fetchIndexReplica, type IndexReplica} from '../../services/api/listingsApi';
+import {
+  fetchIndexReplica,
+  indexReplicaSchema,
+  type IndexReplica,
+} from '../../services/api/listingsApi';
 import {useServices} from '../useServices';
 
 // A city's names are several times larger than a group, and category results do not wait for them.
 const NAME_INDEX_TIMEOUT_MS = MINUTE_MS;
+
+/** Returns undefined for a corrupt replica, which an incremental download would never repair. */
+function parseCachedReplica(
+  cachedData: unknown,
+  decodeReplica: (replica: IndexReplica) => unknown,
+): IndexReplica | undefined {
+  try {
+    const replica = indexReplicaSchema.parse(cachedData);
+    decodeReplica(replica);
+    return replica;
+  } catch {
+    return undefined;
+  }
+}
 
 function useIndexEntries<Entry>(
   indexKey: string,
@@ -22,13 +40,19 @@ function useIndexEntries<Entry>(
 ): UseQueryResult<Entry[]> {
   const {firebase} = useServices();
   const selectEntries = useCallback(
-    (replica: IndexReplica) => Object.values(replica.rowsJsonByShardId).flatMap(decodeShard),
+    (replica: IndexReplica) =>
+      Object.values(indexReplicaSchema.parse(replica).rowsJsonByShardId).flatMap(decodeShard),
     [decodeShard],
   );
   return useQuery({
     queryKey: ['listingIndex', indexKey],
     queryFn: ({client, queryKey}) =>
-      fetchIndexReplica(firebase, indexKey, client.getQueryData<IndexReplica>(queryKey), timeoutMs),
+      fetchIndexReplica(
+        firebase,
+        indexKey,
+        parseCachedReplica(client.getQueryData(queryKey), selectEntries),
+        timeoutMs,
+      ),
     select: selectEntries,
   });
 }

@@ -1,13 +1,16 @@
 import {Timestamp, collection, getDocsFromServer, query, where} from 'firebase/firestore';
+import {z} from 'zod';
 import type {FirebaseClients} from '../firebaseClients';
 import {awaitServerResponse} from './firestoreReads';
 
 /** The phone's copy of one listing index. */
-export interface IndexReplica {
-  rowsJsonByShardId: Record<string, string>;
+export const indexReplicaSchema = z.object({
+  rowsJsonByShardId: z.record(z.string(), z.string()),
   /** The commit time of the most recently changed shard. */
-  updatedAt: {seconds: number; nanoseconds: number};
-}
+  updatedAt: z.object({seconds: z.int(), nanoseconds: z.int()}),
+});
+
+export type IndexReplica = z.output<typeof indexReplicaSchema>;
 
 const EMPTY_REPLICA: IndexReplica = {
   rowsJsonByShardId: {},
