@@ -32,6 +32,7 @@ function Bar({day: {dayStart, callerCount}, maxCallerCount, isToday}: BarProps):
   const labelProps = {
     variant: 'caption',
     align: 'center',
+    numberOfLines: 1,
     color: isToday ? 'info' : 'textSecondary',
     weight: isToday ? 'bold' : 'medium',
     maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE,

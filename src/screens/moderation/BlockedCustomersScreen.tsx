@@ -34,9 +34,9 @@ function BlockRow({block}: {block: Block}): ReactElement {
   });
   return (
     <Row wrap gap="sm" style={styles.row}>
-      <Row gap="md">
+      <Row gap="md" style={styles.customer}>
         <Avatar name={name} size={40} />
-        <Column style={styles.details}>
+        <Column fill>
           <Text weight="bold">{name}</Text>
           <Text variant="caption" color="textSecondary">
             {t('blockedCustomers.blockedOn', {day})}
@@ -99,6 +99,6 @@ export function BlockedCustomersScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {justifyContent: 'space-between', paddingVertical: SPACE.md},
-  details: {flexShrink: 1},
+  row: {justifyContent: 'flex-end', paddingVertical: SPACE.md},
+  customer: {flexGrow: 1, flexBasis: '55%'},
 });

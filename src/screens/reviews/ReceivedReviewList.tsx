@@ -38,6 +38,11 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
   const [selectedReview, setSelectedReview] = useState<Review | null>(null);
   const [draftsByReviewId, setDraftsByReviewId] = useState<Partial<Record<string, string>>>({});
 
+  function hasDraft({id, reply}: Review): boolean {
+    const draft = draftsByReviewId[id];
+    return draft !== undefined && draft !== reply;
+  }
+
   return (
     <>
       <CardList
@@ -47,7 +52,7 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
         renderItem={({item}) => (
           <ReceivedReviewCard
             review={item}
-            hasDraft={draftsByReviewId[item.id] !== undefined}
+            hasDraft={hasDraft(item)}
             onReply={() => setSelectedReview(item)}
           />
         )}
@@ -71,7 +76,7 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
           }}
         />
       )}
-      <DiscardChangesDialog hasChanges={Object.values(draftsByReviewId).some(Boolean)} />
+      <DiscardChangesDialog hasChanges={reviewsQuery.data?.some(hasDraft) ?? false} />
     </>
   );
 }

@@ -13,22 +13,16 @@ import {useSchemaForm} from '../../hooks/useSchemaForm';
 interface ReplySheetProps {
   review: Review;
   draft: string | undefined;
-  /** Receives the unsaved text, if any, because a swipe dismisses a sheet without confirmation. */
+  /** Receives the field's text, if any, because a swipe dismisses a sheet without confirmation. */
   onClose: (draft?: string) => void;
 }
 
 export function ReplySheet({review, draft, onClose}: ReplySheetProps): ReactElement {
   const {t} = useLocale();
-  const savedReply = review.reply ?? '';
   const {control, getValues, handleSubmit} = useSchemaForm(replyFormSchema, {
-    reply: draft ?? savedReply,
+    reply: draft ?? review.reply ?? '',
   });
   const submission = useReplyToReview(review.providerId);
-
-  function closeWithDraft(): void {
-    const text = getValues('reply').trim();
-    onClose(text === '' || text === savedReply ? undefined : text);
-  }
 
   return (
     <Sheet
@@ -37,7 +31,7 @@ export function ReplySheet({review, draft, onClose}: ReplySheetProps): ReactElem
       title={t('providerReviews.replyTo', {
         name: review.authorName ?? t('providerPage.formerUser'),
       })}
-      onClose={closeWithDraft}>
+      onClose={() => onClose(getValues('reply').trim() || undefined)}>
       <Column gap="xs">
         <Stars rating={review.rating} />
         <UserText color="textSecondary" numberOfLines={3}>

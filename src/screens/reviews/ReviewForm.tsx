@@ -21,6 +21,7 @@ import {useSubmitReview} from '../../hooks/reviews/useReviewMutations';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useTheme} from '../../theme';
 import {RatingInput} from './RatingInput';
 import {RefusalNotice} from './RefusalNotice';
 
@@ -33,6 +34,7 @@ interface ReviewFormProps {
 
 export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps): ReactElement {
   const {t} = useLocale();
+  const {colors} = useTheme();
   const {getSkillNames} = useCatalogNames();
   const {refusalReason, existingReview} = eligibility;
   const isDisabled = refusalReason !== null;
@@ -89,6 +91,7 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
         name="text"
         multiline
         readOnly={isDisabled}
+        frameStyle={isDisabled && {backgroundColor: colors.surfaceMuted}}
         label={t('writeReview.textLabel')}
         placeholder={t('writeReview.textPlaceholder')}
         lengthLimit={REVIEW_TEXT_LENGTH.max}

@@ -29,13 +29,13 @@ export function TimeRangeInput({hours, onChange}: TimeRangeInputProps): ReactEle
         <ListRow
           leading={<IconTile icon="weather-sunset-up" hue="amber" />}
           title={t('workingHours.opensAt')}
-          value={formatMinuteOfDay(hours.opensAt, language)}
+          subtitle={formatMinuteOfDay(hours.opensAt, language)}
           onPress={() => setEditedField('opensAt')}
         />
         <ListRow
           leading={<IconTile icon="weather-night" hue="violet" />}
           title={t('workingHours.closesAt')}
-          value={
+          subtitle={
             hours.closesAt < hours.opensAt
               ? t('workingHours.nextDay', {time: closingTime})
               : closingTime

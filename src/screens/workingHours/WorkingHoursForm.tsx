@@ -28,7 +28,7 @@ import {WEEK_PRESETS, fillWeek} from './weeklyHours';
 
 export function WorkingHoursForm({provider}: {provider: ProviderProfile}): ReactElement {
   const {t, language} = useLocale();
-  const {showSuccess} = useToast();
+  const {showSuccess, showWarning} = useToast();
   const {control, formState, handleSubmit, trigger} = useSchemaForm(availabilitySchema, {
     workingHours: provider.workingHours,
     isAway: provider.isAway,
@@ -56,7 +56,11 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
           label={t('common.save')}
           offlineMessage={t('workingHours.offline')}
           mutation={submission}
-          onPress={handleSubmit(fields => submission.mutate(fields))}
+          onPress={handleSubmit(
+            fields => submission.mutate(fields),
+            // The invalid day may be scrolled out of view.
+            () => showWarning(t('validation.distinctTimes')),
+          )}
         />
       }>
       <ListCard>
