@@ -1,14 +1,20 @@
-import {providerRegistrationSchema, type ProviderRegistration} from '@havali/domain';
+import {
+  localizeDigits,
+  providerRegistrationSchema,
+  type ProviderRegistration,
+} from '@havali/domain';
 import {useEffect} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {updateProviderDraft, useProviderDraftStore} from '../../store/providerDraftStore';
 import {useUser} from '../../store/sessionStore';
 import {useCity} from '../directory/useCatalog';
+import {useLocale} from '../useLocale';
 import {useSchemaForm} from '../useSchemaForm';
 import {useRevalidation} from './useRevalidation';
 
 /** The wizard's form. Every change is stored, because Android may kill the app behind the camera. */
 export function useDraftForm(): UseFormReturn<ProviderRegistration> {
+  const {language} = useLocale();
   const user = useUser();
   const form = useSchemaForm(providerRegistrationSchema, {
     categoryIds: [],
@@ -19,7 +25,7 @@ export function useDraftForm(): UseFormReturn<ProviderRegistration> {
     displayName: user?.displayName ?? '',
     description: '',
     photoKey: '',
-    contactPhone: user?.phone ?? '',
+    contactPhone: localizeDigits(user?.phone ?? '', language),
     identityFileKey: '',
     ...useProviderDraftStore.getState().values,
   });

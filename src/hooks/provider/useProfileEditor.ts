@@ -3,6 +3,7 @@ import {
   STEP_FIELD_NAMES,
   findInvalidStep,
   getProfileFields,
+  localizeDigits,
   providerProfileSchema,
   type ProfileChange,
   type ProfileStep,
@@ -37,20 +38,24 @@ export function useProfileEditor(
   provider: ProviderProfile,
   change: ProfileChange | null,
 ): ProfileEditor {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   const toast = useToast();
   const [step, openStep] = useState<ProfileStep>();
   const liveFields = getProfileFields(provider, useCatalog().citiesById.get(provider.cityId));
   // Sending the live values withdraws a Pending change, so the form starts from the requested ones.
   const savedFields = {...liveFields, ...(change?.status === 'Pending' && change.fields)};
-  const form = useSchemaForm(providerProfileSchema, savedFields);
+  const defaultValues = {
+    ...savedFields,
+    contactPhone: localizeDigits(savedFields.contactPhone, language),
+  };
+  const form = useSchemaForm(providerProfileSchema, defaultValues);
   const {isDirty} = form.formState;
   useRevalidation(form);
 
   // The first values may come from the cache, and an admin may decide while the form is open.
   const resetUneditedForm = useEffectEvent(() => {
     if (!isDirty) {
-      form.reset(savedFields);
+      form.reset(defaultValues);
     }
   });
   useEffect(() => resetUneditedForm(), [provider, change]);
@@ -64,7 +69,6 @@ export function useProfileEditor(
     },
   });
   const withdrawal = useCallable('updateProviderProfile', {
-    onSuccess: () => form.reset(liveFields),
     onError: toast.showError,
   });
 
