@@ -24,6 +24,13 @@ export function createDevObjectStorage(baseUrl: string, clock: Clock): ObjectSto
     async hasObject(fileKey) {
       return (await fetch(signUrl('read', fileKey), {method: 'HEAD'})).ok;
     },
+    async copyObject(sourceKey, destinationKey) {
+      await fetch(signUrl('copy', destinationKey), {
+        method: 'PUT',
+        headers: {'Copy-Source': sourceKey},
+      });
+    },
+
     async deleteObject(fileKey) {
       await fetch(signUrl('delete', fileKey), {method: 'DELETE'});
     },

@@ -17,6 +17,10 @@ export class FakeObjectStorage implements ObjectStorage {
     return this.fileKeys.has(fileKey);
   }
 
+  async copyObject(_sourceKey: string, destinationKey: string): Promise<void> {
+    this.fileKeys.add(destinationKey);
+  }
+
   async deleteObject(fileKey: string): Promise<void> {
     this.fileKeys.delete(fileKey);
   }

@@ -40,6 +40,16 @@ export function createStorageRouter(): Router {
     return content ? response.type(IMAGE_CONTENT_TYPE).send(content) : response.sendStatus(404);
   });
 
+  router.put('/:kind/:id', (request, response) => {
+    const fileKey = getFileKey(request.params);
+    const content = objects.get(request.get('Copy-Source') ?? '');
+    if (!content || !hasValidSignature('copy', fileKey, request.query)) {
+      return response.sendStatus(403);
+    }
+    objects.set(fileKey, content);
+    return response.sendStatus(204);
+  });
+
   router.delete('/:kind/:id', ({params, query}, response) => {
     const fileKey = getFileKey(params);
     if (!hasValidSignature('delete', fileKey, query)) {

@@ -3,7 +3,7 @@ import type {EpochMs} from '@havali/domain';
 
 const SIGNING_KEY = 'development-storage-key';
 
-export type StorageOperation = 'read' | 'write' | 'delete';
+export type StorageOperation = 'read' | 'write' | 'copy' | 'delete';
 
 /** Returns the form fields or query parameters that permit one operation on one object. */
 export function signStorageRequest(

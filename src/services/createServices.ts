@@ -33,6 +33,7 @@ export function createServices({
     firebase,
     mediaStore: createHttpMediaStore({
       createUpload: kind => callFunction(firebase, 'createUpload', {kind}),
+      completeUpload: fileKey => callFunction(firebase, 'completeUpload', {fileKey}),
       readUploadFile,
       mediaBaseUrl,
     }),

@@ -20,6 +20,7 @@ async function setUpMediaStore(statuses: number[], options = {}) {
       const fileKey = `${kind}/attempt-${requestBodies.length + 1}`;
       return {fileKey, form: {url, fields: {key: fileKey}}};
     },
+    completeUpload: jest.fn(),
     readUploadFile: async () => ({byteCount: 5_242_880, formValue: new Blob(['JPEG bytes'])}),
     mediaBaseUrl: url,
     retryDelayMs: 1,
@@ -42,6 +43,15 @@ it('returns the file key of the attempt that succeeds', async () => {
   const {mediaStore} = await setUpMediaStore([500, 403, 503, 204]);
 
   expect(await mediaStore.upload(IMAGE, 'profile')).toBe('profile/attempt-4');
+});
+
+it('completes only the attempt that succeeds', async () => {
+  const completeUpload = jest.fn();
+  const {mediaStore} = await setUpMediaStore([500, 204], {completeUpload});
+
+  await mediaStore.upload(IMAGE, 'profile');
+
+  expect(completeUpload.mock.calls).toEqual([['profile/attempt-2']]);
 });
 
 it('rejects with uploadFailed after 3 retries', async () => {

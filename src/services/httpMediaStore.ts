@@ -14,6 +14,7 @@ import type {UploadFileReader} from './uploadFile';
 
 export interface HttpMediaStoreOptions {
   createUpload: (kind: MediaKind) => Promise<CallableResult<'createUpload'>>;
+  completeUpload: (fileKey: string) => Promise<void>;
   readUploadFile: UploadFileReader;
   mediaBaseUrl: string;
   /** The delay before the first retry; it doubles for each later one. */
@@ -27,6 +28,7 @@ function isTransientError(error: unknown): boolean {
 /** Uploads to an S3-protocol server through presigned POST forms. */
 export function createHttpMediaStore({
   createUpload,
+  completeUpload,
   readUploadFile,
   mediaBaseUrl,
   retryDelayMs = SECOND_MS,
@@ -46,6 +48,7 @@ export function createHttpMediaStore({
         onProgress?.(0);
         const {fileKey, form} = await createUpload(kind);
         await postUploadForm(form, file, onProgress);
+        await completeUpload(fileKey);
         return fileKey;
       }
 

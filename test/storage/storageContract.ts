@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import type {MediaKind, UploadForm} from '@havali/domain';
 import type {Clock, ObjectStorage} from '../../functions/src/core/dependencies';
 import {createFileKey} from '../../functions/src/media/createUpload';
+import {getStagingKey} from '../../functions/src/media/uploads';
 
 export interface StorageTarget {
   createStorage(clock: Clock): ObjectStorage;
@@ -175,6 +176,18 @@ export function defineStorageContract(
       await storage.deleteObject(fileKey);
 
       assert.equal(await storage.hasObject(fileKey), false);
+    },
+  );
+
+  defineObjectTest(
+    'publishes a copy of a staged image',
+    'profile',
+    async ({storage, fileKey, unsignedUrl}) => {
+      const stagingKey = getStagingKey(fileKey);
+      await submitForm(await storage.createUploadForm(stagingKey));
+      await storage.copyObject(stagingKey, fileKey);
+      await storage.deleteObject(stagingKey);
+      assert.deepEqual(await sendRequest(unsignedUrl), expectedImageResponse);
     },
   );
 

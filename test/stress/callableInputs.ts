@@ -52,6 +52,7 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   reportAlarms: {alarms: [{followUpId: FOLLOW_UP_ID, revision: 1}]},
 
   createUpload: {kind: 'portfolio'},
+  completeUpload: {fileKey: 'license/new'},
   createOwnImageUrl: {fileKey: 'license/new'},
 
   blockCustomer: {followUpId: FOLLOW_UP_ID},

@@ -25,6 +25,7 @@ export interface ObjectStorage {
   /** Returns a short-lived download URL. */
   createSignedUrl(fileKey: string): Promise<string>;
   hasObject(fileKey: string): Promise<boolean>;
+  copyObject(sourceKey: string, destinationKey: string): Promise<void>;
   /** Succeeds when the object does not exist. */
   deleteObject(fileKey: string): Promise<void>;
 }

@@ -3,7 +3,7 @@ import {DAY_MS, type MediaKind} from '@havali/domain';
 import {defineUserCallable} from '../core/callable';
 import {requireUser} from '../core/caller';
 import {consumeRateLimit, type RateLimit} from '../core/rateLimit';
-import {getUploadReference} from './uploads';
+import {getStagingKey, getUploadReference} from './uploads';
 
 // Allows every image of a full profile to use all of its retries.
 const UPLOAD_RATE_LIMIT: RateLimit = {name: 'createUpload', maxCount: 200, windowMs: DAY_MS};
@@ -19,7 +19,7 @@ export function createFileKey(kind: MediaKind): string {
 export const createUpload = defineUserCallable('createUpload', async (context, user, {kind}) => {
   await consumeRateLimit(context, UPLOAD_RATE_LIMIT, user.id);
   const fileKey = createFileKey(kind);
-  const form = await context.objectStorage.createUploadForm(fileKey);
+  const form = await context.objectStorage.createUploadForm(getStagingKey(fileKey));
   await context.firestore.runTransaction(async transaction => {
     await requireUser(context, user.id, transaction);
     transaction.create(getUploadReference(context, fileKey), {

@@ -1,5 +1,5 @@
 import {sweepDocuments, type ScheduledJob} from '../core/scheduledJob';
-import {getUploads} from './uploads';
+import {deleteUploadObjects, getUploads} from './uploads';
 
 /** Deletes the objects that were replaced, removed or never attached. */
 export const deleteUnusedUploads: ScheduledJob = {
@@ -10,7 +10,7 @@ export const deleteUnusedUploads: ScheduledJob = {
       async snapshot => {
         // The precondition fails if the upload was attached after the query read it.
         await snapshot.ref.update({state: 'Released'}, {lastUpdateTime: snapshot.updateTime});
-        await context.objectStorage.deleteObject(snapshot.data().fileKey);
+        await deleteUploadObjects(context, snapshot.data().fileKey);
         await snapshot.ref.delete();
       },
     ),

@@ -1,6 +1,6 @@
 import pMap from 'p-map';
 import type {Context} from '../core/context';
-import {getUploads} from './uploads';
+import {deleteUploadObjects, getUploads} from './uploads';
 
 const CONCURRENCY = 10;
 
@@ -11,13 +11,10 @@ export async function deleteUserUploads(context: Context, userId: string): Promi
     uploads.docs,
     async snapshot => {
       const {fileKey, state} = snapshot.data();
-      if (state === 'Pending' && !(await context.objectStorage.hasObject(fileKey))) {
-        // The transfer may be in progress. An ownerless record lets the scheduled job delete it.
-        await snapshot.ref.update({userId: null});
-        return;
-      }
-      await context.objectStorage.deleteObject(fileKey);
-      await snapshot.ref.delete();
+      const isIncomplete = state === 'Pending' && !(await context.objectStorage.hasObject(fileKey));
+      await deleteUploadObjects(context, fileKey);
+      // A transfer may be in progress. An ownerless record lets the scheduled job delete its object.
+      await (isIncomplete ? snapshot.ref.update({userId: null}) : snapshot.ref.delete());
     },
     {concurrency: CONCURRENCY},
   );

@@ -1,7 +1,8 @@
+import {completeUpload} from './completeUpload';
 import {createOwnImageUrl} from './createOwnImageUrl';
 import {createUpload} from './createUpload';
 import {deleteUnusedUploads} from './deleteUnusedUploads';
 
-export const MEDIA_CALLABLES = {createOwnImageUrl, createUpload};
+export const MEDIA_CALLABLES = {completeUpload, createOwnImageUrl, createUpload};
 
 export const MEDIA_JOBS = {deleteUnusedUploads};

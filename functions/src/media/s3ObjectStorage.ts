@@ -68,6 +68,11 @@ export function createS3ObjectStorage(getConfig: () => S3Config, clock: Clock): 
       }
     },
 
+    async copyObject(sourceKey, destinationKey) {
+      const {client, bucket} = openBucket();
+      await client.copyObject(bucket, destinationKey, `/${bucket}/${sourceKey}`);
+    },
+
     async deleteObject(fileKey) {
       const {client, bucket} = openBucket();
       await client.removeObject(bucket, fileKey);

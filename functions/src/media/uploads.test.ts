@@ -23,13 +23,13 @@ async function setUpUser() {
 }
 
 describe('createUpload', () => {
-  it('returns a form for a random key of the requested kind', async () => {
+  it('returns a random key of the requested kind, and a form for its staging key', async () => {
     const {context, caller} = await setUpUser();
 
     const {fileKey, form} = await createUpload(context, caller, {kind: 'license'});
 
     expect(fileKey).toMatch(/^license\/[\w-]{16}$/);
-    expect(form.fields.key).toBe(fileKey);
+    expect(form.fields.key).toMatch(/^staging\/license-[\w-]{16}$/);
   });
 
   it('rejects the 201st upload of a day', async () => {
@@ -121,10 +121,10 @@ describe('deleteUserUploads', () => {
 
   it('leaves a transfer that completes afterwards to the cleanup job', async () => {
     const {context, caller} = await setUpUser();
-    const {fileKey} = await createUpload(context, caller, {kind: 'identity'});
+    const {form} = await createUpload(context, caller, {kind: 'identity'});
 
     await deleteUserUploads(context, caller.userId);
-    context.objectStorage.fileKeys.add(fileKey);
+    context.objectStorage.fileKeys.add(form.fields.key);
 
     expect(await listRetainedFileKeys(context)).toEqual([]);
   });

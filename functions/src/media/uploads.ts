@@ -74,3 +74,25 @@ export function releaseUpload(
     deleteAt: context.clock.now() + UPLOAD_FORM_TTL_MS,
   });
 }
+
+/** Throws `notFound`, for another user's key as for an unknown one. */
+export async function requireOwnUpload(
+  context: Context,
+  userId: string,
+  fileKey: string,
+): Promise<void> {
+  const upload = (await getUploadReference(context, fileKey).get()).data();
+  if (upload?.userId !== userId) {
+    throw new AppError('notFound', `The caller has no upload with fileKey ${fileKey}`);
+  }
+}
+
+/** The private key that the upload form of `fileKey` writes to. */
+export function getStagingKey(fileKey: string): string {
+  return `staging/${fileKey.replace('/', '-')}`;
+}
+
+export async function deleteUploadObjects(context: Context, fileKey: string): Promise<void> {
+  await context.objectStorage.deleteObject(getStagingKey(fileKey));
+  await context.objectStorage.deleteObject(fileKey);
+}
