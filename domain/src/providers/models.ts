@@ -1,7 +1,8 @@
 import type {EpochMs} from '../time/durations';
 
 export const PROVIDER_SKILL_COUNT = {min: 1, max: 5};
-export const SERVICE_AREA_COUNT = {min: 1, max: 40};
+// The maximum allows a whole city except one district, also where districts have no zones.
+export const SERVICE_AREA_COUNT = {min: 1, max: 100};
 export const PROVIDER_DESCRIPTION_LENGTH = {min: 30, max: 2000};
 export const PORTFOLIO_CAPTION_LENGTH = {min: 0, max: 200};
 export const LICENSE_TITLE_LENGTH = {min: 3, max: 80};
