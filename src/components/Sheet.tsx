@@ -6,9 +6,10 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
-import {BackHandler, Keyboard, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBackPress} from '../hooks/useBackPress';
 import {useLocale} from '../hooks/useLocale';
 import {MOTION_DURATION_MS, RADIUS, SPACE, createThemedStyles} from '../theme';
 import {IconButton} from './IconButton';
@@ -65,13 +66,7 @@ function PresentedSheet({
     modalRef.current?.present();
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackPress(onClose);
 
   return (
     <BottomSheetModal

@@ -6,7 +6,7 @@ import {
   formatDateWithYear,
   formatMinuteOfDay,
   getCalendarDate,
-  getTehranDayStart,
+  getDayOffset,
   type DailyHours,
   type EpochMs,
   type Language,
@@ -36,7 +36,7 @@ export function describeDay(
   instant: EpochMs,
   now: EpochMs,
 ): string {
-  switch (Math.round((getTehranDayStart(instant) - getTehranDayStart(now)) / DAY_MS)) {
+  switch (getDayOffset(instant, now)) {
     case -1:
       return t('common.yesterday');
     case 0:

@@ -1,6 +1,6 @@
 import type {ErrorCode} from '../errors';
 import {DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs} from '../time/durations';
-import {getTehranDayStart} from '../time/tehranTime';
+import {getDayOffset} from '../time/tehranTime';
 import {MAX_SCHEDULE_AHEAD_DAY_COUNT, type FollowUp} from './models';
 
 /** A Confirmed follow-up becomes Missed this long after `scheduledAt`. */
@@ -21,11 +21,6 @@ export function findScheduleError(scheduledAt: EpochMs, now: EpochMs): ScheduleE
 
 export function getReminderTime(schedule: Pick<FollowUp, 'scheduledAt' | 'leadMinutes'>): EpochMs {
   return schedule.scheduledAt - schedule.leadMinutes * MINUTE_MS;
-}
-
-/** Returns the number of calendar days in Tehran from `now` to `instant`; tomorrow is 1. */
-export function getDayOffset(instant: EpochMs, now: EpochMs): number {
-  return Math.round((getTehranDayStart(instant) - getTehranDayStart(now)) / DAY_MS);
 }
 
 export function isDaySchedulable(instant: EpochMs, now: EpochMs): boolean {

@@ -1,7 +1,7 @@
 import {toJalaali} from 'jalaali-js';
 // Bundled zone data is used because outdated phones still apply Iran's abolished daylight saving time.
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
-import type {EpochMs} from './durations';
+import {DAY_MS, type EpochMs} from './durations';
 
 export const TEHRAN_TIME_ZONE = 'Asia/Tehran';
 
@@ -45,4 +45,9 @@ export function getTehranDayStart(instant: EpochMs, dayOffset = 0): EpochMs {
 /** Returns the Gregorian date in Tehran as YYYY-MM-DD. */
 export function getTehranDayKey(instant: EpochMs): string {
   return moment.tz(instant, TEHRAN_TIME_ZONE).format('YYYY-MM-DD');
+}
+
+/** Returns the number of calendar days in Tehran from `now` to `instant`; tomorrow is 1. */
+export function getDayOffset(instant: EpochMs, now: EpochMs): number {
+  return Math.round((getTehranDayStart(instant) - getTehranDayStart(now)) / DAY_MS);
 }

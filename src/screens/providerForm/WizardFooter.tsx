@@ -1,8 +1,8 @@
 import {PROVIDER_SKILL_COUNT} from '@havali/domain';
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {BackHandler, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {ErrorBanner} from '../../components/ErrorBanner';
 import {Row} from '../../components/Layout';
@@ -11,6 +11,7 @@ import {UploadStatus} from '../../components/media/UploadStatus';
 import {Text} from '../../components/Text';
 import type {ProviderWizard} from '../../hooks/provider/useProviderWizard';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useBackPress} from '../../hooks/useBackPress';
 import {useLocale} from '../../hooks/useLocale';
 import {StepErrorHint} from './StepErrorHint';
 
@@ -23,19 +24,7 @@ function PreviousStepButton({
   onPress: () => void;
 }): ReactElement {
   const {t} = useLocale();
-  const isFocused = useIsFocused();
-  const handleBackPress = useEffectEvent(() => {
-    const isHandled = isFocused && !disabled;
-    if (isHandled) {
-      onPress();
-    }
-    return isHandled;
-  });
-  // Subscribes once, so that the handler of a sheet that opens later takes precedence.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackPress(onPress, useIsFocused() && !disabled);
   return (
     <Button
       label={t('common.back')}

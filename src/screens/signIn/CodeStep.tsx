@@ -1,10 +1,10 @@
 import {SIGN_IN_CODE_LENGTH, formatPhoneNumber, getErrorCode} from '@havali/domain';
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState, type ReactElement} from 'react';
-import {BackHandler} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {TextLink} from '../../components/TextLink';
 import {useCodeSignIn, useRequestCode, type CodeRequest} from '../../hooks/session/useCodeSignIn';
+import {useBackPress} from '../../hooks/useBackPress';
 import {useLocale} from '../../hooks/useLocale';
 import {CodeInput} from './CodeInput';
 import {ResendButton} from './ResendButton';
@@ -22,15 +22,7 @@ export function CodeStep({phone, resendAt, onCodeSent, onEditPhone}: CodeStepPro
   const signIn = useCodeSignIn(phone);
   const resend = useRequestCode(onCodeSent);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onEditPhone();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onEditPhone]),
-  );
+  useBackPress(onEditPhone, useIsFocused());
 
   function submitCode(completeCode: string): void {
     resend.reset();
