@@ -1,5 +1,4 @@
 import {HOUR_MS, createFollowUpLink, getTehranDayStart, type FollowUp} from '@havali/domain';
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {screen, waitFor} from '@testing-library/react-native';
 import type {FakeDeviceState} from '../../dev/fakes/fakeDeviceState';
 import {createFollowUpFixture} from '../support/followUpFixtures';
@@ -38,8 +37,6 @@ export async function createAppWithFollowUps(
   const app = await createAppWithProvider({userId: PROVIDER_USER_ID}, deviceState);
   await app.backend.insertUser({id: CUSTOMER_ID});
   await app.backend.insertDocuments('followUps', followUps.map(createTestFollowUp));
-  // The query persister defers its writes, so the previous test's can land after beforeEach.
-  await createAsyncStorage('cache').clear();
   return app;
 }
 

@@ -26,6 +26,8 @@ async function resetStoreMemory() {
 beforeEach(async () => {
   // Real listeners update the app at any time, so React must not expect act() around every update.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  // The query persister defers its writes by a timer, so the previous test may still have one.
+  await new Promise(resolve => setTimeout(resolve));
   await createAsyncStorage('state').clear();
   await createAsyncStorage('cache').clear();
   await resetStoreMemory();
