@@ -51,6 +51,15 @@ describe('getPosition', () => {
     expect(await createLocationService().getPosition()).toEqual({lat: 35.7, lng: 51.4});
   });
 
+  it('uses GPS after network positioning times out', async () => {
+    Geolocation.getCurrentPosition
+      .mockImplementationOnce((_onSuccess, onError) => onError({code: 3, message: 'Timed out'}))
+      .mockImplementationOnce(onSuccess => onSuccess({coords: {latitude: 35.8, longitude: 51}}));
+
+    expect(await createLocationService().getPosition()).toEqual({lat: 35.8, lng: 51});
+    expect(Geolocation.getCurrentPosition.mock.lastCall[2].enableHighAccuracy).toBe(true);
+  });
+
   it('rejects with the error code of the library', async () => {
     Geolocation.getCurrentPosition.mockImplementation((_onSuccess, onError) =>
       onError({code: 3, message: 'Location request timed out'}),

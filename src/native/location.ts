@@ -12,12 +12,7 @@ const {LOCATION_WHEN_IN_USE} = PERMISSIONS.IOS;
 const REQUIRED_PERMISSION = Platform.OS === 'ios' ? LOCATION_WHEN_IN_USE : ACCESS_COARSE_LOCATION;
 const OPTIONAL_PERMISSIONS = Platform.OS === 'ios' ? [] : [ACCESS_FINE_LOCATION];
 
-const POSITION_OPTIONS = {
-  // High accuracy selects GPS, which fails under approximate access and is slow indoors.
-  enableHighAccuracy: false,
-  timeout: 15 * SECOND_MS,
-  maximumAge: 5 * MINUTE_MS,
-};
+const POSITION_OPTIONS = {timeout: 15 * SECOND_MS, maximumAge: 5 * MINUTE_MS};
 
 async function hasPermission(): Promise<boolean> {
   return convertPermissionStatus(await check(REQUIRED_PERMISSION)) === 'granted';
@@ -28,15 +23,22 @@ async function requestPermission(): Promise<PermissionStatus> {
   return convertPermissionStatus(statuses[REQUIRED_PERMISSION]);
 }
 
-function getPosition(): Promise<Coordinates> {
+function readPosition(accuracy: {enableHighAccuracy: boolean}): Promise<Coordinates> {
   return new Promise((resolve, reject) => {
     Geolocation.getCurrentPosition(
       ({coords}) => resolve({lat: coords.latitude, lng: coords.longitude}),
       ({code, message}) =>
         reject(new Error(`getCurrentPosition failed with code ${code}: ${message}`)),
-      POSITION_OPTIONS,
+      {...POSITION_OPTIONS, ...accuracy},
     );
   });
+}
+
+/** Network positioning needs a connection. GPS does not, but is slow and needs precise access. */
+function getPosition(): Promise<Coordinates> {
+  return readPosition({enableHighAccuracy: false}).catch(() =>
+    readPosition({enableHighAccuracy: true}),
+  );
 }
 
 export function createLocationService(): LocationService {
