@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import type {DeviceServices} from '../services/device';
 import {AndroidTimePicker} from './AndroidTimePicker';
+import {syncNativeAppearance} from './appearance';
 import {calendar} from './calendar';
 import {createCrashReporter} from './crashReporter';
 import {dialer} from './dialer';
@@ -16,6 +17,7 @@ import {system} from './system';
 export function createDeviceServices(
   config: Pick<ReleaseConfig, 'bugsnagApiKey' | 'reachabilityUrl'>,
 ): DeviceServices {
+  syncNativeAppearance();
   return {
     calendar,
     crashReporter: createCrashReporter(config.bugsnagApiKey),
