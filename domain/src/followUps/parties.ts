@@ -1,3 +1,4 @@
+import type {ReviewedFields} from '../providers/models';
 import {FOLLOW_UP_ROLES, type FollowUp, type FollowUpRole} from './models';
 
 /** The field that holds each party's user id. The rules require every query to filter on one. */
@@ -14,6 +15,15 @@ export function findFollowUpRole(followUp: FollowUp, userId: string): FollowUpRo
 
 export function getOtherRole(role: FollowUpRole): FollowUpRole {
   return role === 'customer' ? 'provider' : 'customer';
+}
+
+/** Returns the copy of a provider's contact details that a follow-up stores. */
+export function getProviderContactFields({
+  displayName,
+  contactPhone,
+  photoKey,
+}: ReviewedFields): Pick<FollowUp, 'providerName' | 'providerPhone' | 'providerPhotoKey'> {
+  return {providerName: displayName, providerPhone: contactPhone, providerPhotoKey: photoKey};
 }
 
 export interface PartyContact {

@@ -1,3 +1,4 @@
+import {insertFollowUp, readFollowUp} from '../../../test/support/followUpContext';
 import {insertAdminCaller} from '../../../test/support/insertFixtures';
 import {readListedNames} from '../../../test/support/listingIndex';
 import {
@@ -42,7 +43,7 @@ async function setUpProfileChangeDecision() {
   await updateProviderProfile(
     context,
     caller,
-    createProfileFields({displayName: 'Ali Karimi', photoKey}),
+    createProfileFields({displayName: 'Ali Karimi', photoKey, contactPhone: '09350001122'}),
   );
   return {photoKey, ...(await prepareDecision({context, caller}, decideProfileChange))};
 }
@@ -174,6 +175,39 @@ describe('decideProfileChange', () => {
     await submitDecision(decision);
 
     expect(await readListedNames(context)).toEqual([expectedName]);
+  });
+
+  it.each(['Confirmed', 'Done'])('copies the approved values to a %s follow-up', async state => {
+    const {context, photoKey, submitDecision} = await setUpProfileChangeDecision();
+    await insertFollowUp(context, {providerId: 'p1', state});
+
+    await submitDecision(APPROVAL);
+
+    expect(await readFollowUp(context)).toMatchObject({
+      providerName: 'Ali Karimi',
+      providerPhone: '09350001122',
+      providerPhotoKey: photoKey,
+    });
+  });
+
+  it.each([
+    ['p1', REJECTION],
+    ['p2', APPROVAL],
+  ])('leaves a follow-up of %s unchanged after the decision %j', async (providerId, decision) => {
+    const {context, submitDecision} = await setUpProfileChangeDecision();
+    const followUp = await insertFollowUp(context, {providerId});
+
+    await submitDecision(decision);
+
+    expect(await readFollowUp(context)).toEqual(followUp);
+  });
+
+  it('removes an approved change from the pending approvals', async () => {
+    const {context, admin, submitDecision} = await setUpProfileChangeDecision();
+
+    await submitDecision(APPROVAL);
+
+    expect(await listPendingApprovals(context, admin, {})).toEqual([]);
   });
 
   it('releases the previous photo on approval', async () => {

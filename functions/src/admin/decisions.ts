@@ -8,7 +8,7 @@ import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 import {defineAdminCallable} from '../core/callable';
 import {requireData} from '../core/collections';
 import {saveProvider} from '../listings/saveProvider';
-import {releaseUpload} from '../media/uploads';
+import {applyProfileChange} from './applyProfileChange';
 import {requireFingerprint} from './fingerprint';
 import {recordProviderAction} from './recordProviderAction';
 import {requireProvider} from './requireProvider';
@@ -99,11 +99,8 @@ export const decideProfileChange = defineAdminCallable(
 
       const isApproved = decision.status === 'Approved';
       if (isApproved) {
-        await saveProvider(context, transaction, provider, {...provider, ...fields});
+        await applyProfileChange(context, transaction, provider, fields);
         transaction.delete(reference);
-        if (fields.photoKey) {
-          releaseUpload(context, transaction, provider.userId, provider.photoKey);
-        }
       } else {
         transaction.update(reference, getDecisionFields(decision));
       }

@@ -1,3 +1,4 @@
+import {getProviderContactFields} from '@havali/domain';
 import {defineUserCallable} from '../core/callable';
 import {requireDisplayName, requireUser} from '../core/caller';
 import {consumeRateLimit} from '../core/rateLimit';
@@ -39,9 +40,7 @@ export const createFollowUp = defineUserCallable(
         customerPhone: customer.phone,
         providerId,
         providerUserId: provider.userId,
-        providerName: provider.displayName,
-        providerPhone: provider.contactPhone,
-        providerPhotoKey: provider.photoKey,
+        ...getProviderContactFields(provider),
         state: 'Pending',
         revision: FIRST_REVISION,
         isTimeChanged: false,
