@@ -1,41 +1,31 @@
 import type {ProviderProfile, ReviewRefusalReason} from '@havali/domain';
-import {Filter, type Query} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
 
-export interface ContactHistory {
-  /** True after a ContactEvent, or a follow-up in any state. */
-  hasContact: boolean;
-  hasDoneFollowUp: boolean;
-}
-
-async function hasResults(query: Query): Promise<boolean> {
-  return !(await query.select().limit(1).get()).empty;
-}
-
-export async function readContactHistory(
+/** Returns true after a ContactEvent, or a follow-up in any state. */
+export async function hasContactedProvider(
   {collections}: Context,
   providerId: string,
   customerId: string,
-): Promise<ContactHistory> {
-  const partyFilter = Filter.and(
-    Filter.where('customerId', '==', customerId),
-    Filter.where('providerId', '==', providerId),
+): Promise<boolean> {
+  const results = await Promise.all(
+    [collections.contactEvents, collections.followUps].map(collection =>
+      collection
+        .where('customerId', '==', customerId)
+        .where('providerId', '==', providerId)
+        .select()
+        .limit(1)
+        .get(),
+    ),
   );
-  const followUps = collections.followUps.where(partyFilter);
-  const [hasContactEvent, hasFollowUp, hasDoneFollowUp] = await Promise.all([
-    hasResults(collections.contactEvents.where(partyFilter)),
-    hasResults(followUps),
-    hasResults(followUps.where('state', '==', 'Done')),
-  ]);
-  return {hasContact: hasContactEvent || hasFollowUp, hasDoneFollowUp};
+  return results.some(result => !result.empty);
 }
 
 export function getRefusalReason(
   provider: ProviderProfile,
   authorId: string,
-  {hasContact}: ContactHistory,
+  hasContact: boolean,
 ): ReviewRefusalReason | null {
   if (provider.userId === authorId) {
     return 'ownProfile';
@@ -51,13 +41,13 @@ export const getReviewEligibility = defineUserCallable(
   'getReviewEligibility',
   async (context, user, {providerId}) => {
     const {providers, reviews} = context.collections;
-    const [provider, history, ownReviews] = await Promise.all([
+    const [provider, hasContact, ownReviews] = await Promise.all([
       providers.doc(providerId).get(),
-      readContactHistory(context, providerId, user.id),
+      hasContactedProvider(context, providerId, user.id),
       reviews.where('authorId', '==', user.id).where('providerId', '==', providerId).get(),
     ]);
     return {
-      refusalReason: getRefusalReason(requireData(provider), user.id, history),
+      refusalReason: getRefusalReason(requireData(provider), user.id, hasContact),
       existingReview: ownReviews.docs.at(0)?.data() ?? null,
     };
   },

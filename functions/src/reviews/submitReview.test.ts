@@ -1,3 +1,8 @@
+import {
+  CUSTOMER,
+  FOLLOW_UP_ID,
+  createContextWithFollowUp,
+} from '../../../test/support/followUpContext';
 import {createFollowUpFixture} from '../../../test/support/followUpFixtures';
 import {insertUser} from '../../../test/support/insertFixtures';
 import {
@@ -18,6 +23,7 @@ import {
   readDocuments,
   readNotificationKinds,
 } from '../../../test/support/testContext';
+import {markFollowUpDone} from '../followUps/transitions';
 
 describe('submitReview for a new review', () => {
   it('stores the trimmed text with the name of the author', async () => {
@@ -80,6 +86,19 @@ describe('submitReview for a new review', () => {
     const review = await callSubmitReview(context, createCaller(customerId));
 
     expect(review.hasDoneFollowUp).toBe(expectedValue);
+  });
+
+  it('sets hasDoneFollowUp when the follow-up is marked done concurrently', async () => {
+    const context = await createContextWithFollowUp({state: 'Confirmed'});
+
+    await Promise.all([
+      markFollowUpDone(context, CUSTOMER, {id: FOLLOW_UP_ID}),
+      callSubmitReview(context, CUSTOMER),
+    ]);
+
+    expect(await readDocuments(context.collections.reviews)).toMatchObject([
+      {hasDoneFollowUp: true},
+    ]);
   });
 
   it('notifies the provider', async () => {

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {AppError, DAY_MS, type Review} from '@havali/domain';
+import type {Transaction} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import {requireDisplayName, requireUser} from '../core/caller';
 import {requireData} from '../core/collections';
@@ -7,7 +8,7 @@ import type {Context} from '../core/context';
 import {runQueuedTransaction} from '../core/queuedTransaction';
 import {consumeRateLimit, type RateLimit} from '../core/rateLimit';
 import {findReviewByPhone, getAuthorshipReference} from './authorships';
-import {getRefusalReason, readContactHistory} from './eligibility';
+import {getRefusalReason, hasContactedProvider} from './eligibility';
 import {saveReview} from './saveReview';
 
 const REVIEW_RATE_LIMIT: RateLimit = {name: 'reviewsPerUser', maxCount: 20, windowMs: DAY_MS};
@@ -16,6 +17,20 @@ type Submission = Pick<
   Review,
   'providerId' | 'authorId' | 'authorName' | 'rating' | 'text' | 'hasDoneFollowUp'
 >;
+
+/** Reads in `transaction`, so that a concurrent `markFollowUpDone` is neither missed nor undone. */
+async function hasDoneFollowUp(
+  context: Context,
+  transaction: Transaction,
+  providerId: string,
+  customerId: string,
+): Promise<boolean> {
+  const doneFollowUps = context.collections.followUps
+    .where('customerId', '==', customerId)
+    .where('providerId', '==', providerId)
+    .where('state', '==', 'Done');
+  return !(await transaction.get(doneFollowUps.select().limit(1))).empty;
+}
 
 function createReview(context: Context, submission: Submission): Review {
   return {
@@ -38,21 +53,21 @@ export const submitReview = defineUserCallable('submitReview', async (context, u
   const {providerId} = input;
   const authorName = requireDisplayName(user);
   await consumeRateLimit(context, REVIEW_RATE_LIMIT, user.phone);
-  const history = await readContactHistory(context, providerId, user.id);
-  const submission: Submission = {
-    ...input,
-    authorId: user.id,
-    authorName,
-    hasDoneFollowUp: history.hasDoneFollowUp,
-  };
+  const hasContact = await hasContactedProvider(context, providerId, user.id);
 
   return runQueuedTransaction(context, async transaction => {
     await requireUser(context, user.id, transaction);
+    const submission: Submission = {
+      ...input,
+      authorId: user.id,
+      authorName,
+      hasDoneFollowUp: await hasDoneFollowUp(context, transaction, providerId, user.id),
+    };
     const previous = await findReviewByPhone(context, transaction, providerId, user);
     const provider = requireData(
       await transaction.get(context.collections.providers.doc(providerId)),
     );
-    const refusalReason = getRefusalReason(provider, user.id, history);
+    const refusalReason = getRefusalReason(provider, user.id, hasContact);
     if (refusalReason) {
       throw new AppError(refusalReason, `The caller cannot review provider ${providerId}`);
     }
