@@ -1,8 +1,10 @@
+import {HOUR_MS} from '@havali/domain';
 import pMap from 'p-map';
 import type {Context} from '../core/context';
 import {deleteUploadObjects, getUploads} from './uploads';
 
 const CONCURRENCY = 10;
+const MAX_TRANSFER_DURATION_MS = HOUR_MS;
 
 /** Deletes every object that `userId` uploaded. A record outlives its object, so a retry is safe. */
 export async function deleteUserUploads(context: Context, userId: string): Promise<void> {
@@ -13,8 +15,15 @@ export async function deleteUserUploads(context: Context, userId: string): Promi
       const {fileKey, state} = snapshot.data();
       const isIncomplete = state === 'Pending' && !(await context.objectStorage.hasObject(fileKey));
       await deleteUploadObjects(context, fileKey);
-      // A transfer may be in progress. An ownerless record lets the scheduled job delete its object.
-      await (isIncomplete ? snapshot.ref.update({userId: null}) : snapshot.ref.delete());
+      if (isIncomplete) {
+        // A transfer may be in progress. An ownerless record lets the scheduled job delete its object.
+        await snapshot.ref.update({
+          userId: null,
+          deleteAt: context.clock.now() + MAX_TRANSFER_DURATION_MS,
+        });
+      } else {
+        await snapshot.ref.delete();
+      }
     },
     {concurrency: CONCURRENCY},
   );

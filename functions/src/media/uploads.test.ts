@@ -1,4 +1,4 @@
-import {DAY_MS} from '@havali/domain';
+import {DAY_MS, HOUR_MS} from '@havali/domain';
 import {insertUser} from '../../../test/support/insertFixtures';
 import {
   listRetainedFileKeys,
@@ -119,13 +119,15 @@ describe('deleteUserUploads', () => {
     expect([...context.objectStorage.fileKeys]).toEqual([]);
   });
 
-  it('leaves a transfer that completes afterwards to the cleanup job', async () => {
+  it('lets the cleanup job delete an unfinished transfer after one hour', async () => {
     const {context, caller} = await setUpUser();
     const {form} = await createUpload(context, caller, {kind: 'identity'});
-
     await deleteUserUploads(context, caller.userId);
     context.objectStorage.fileKeys.add(form.fields.key);
+    context.clock.advanceBy(HOUR_MS);
 
-    expect(await listRetainedFileKeys(context)).toEqual([]);
+    await deleteUnusedUploads.run(context);
+
+    expect([...context.objectStorage.fileKeys]).toEqual([]);
   });
 });
