@@ -14,7 +14,7 @@ export function convertToPersianDigits(text: string): string {
 /** Converts digits to ASCII and removes the spaces, punctuation and direction marks between them. */
 export function normalizeDigitSequence(text: string): string {
   return convertToAsciiDigits(text).replace(
-    /[\s().\-\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212]/g,
+    /[\s().\-\u061c\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212]/g,
     '',
   );
 }

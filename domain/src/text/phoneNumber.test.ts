@@ -14,6 +14,7 @@ describe('normalizePhoneNumber', () => {
     '00989123456789',
     '989123456789',
     '9123456789',
+    '\u061c۰۹۱۲۳۴۵۶۷۸۹',
     '\u202a+98 912 345 6789\u202c',
   ])('normalizes %j', input => {
     expect(normalizePhoneNumber(input)).toBe('09123456789');
