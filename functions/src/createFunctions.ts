@@ -11,8 +11,6 @@ import {CALLABLES, SCHEDULED_JOBS} from './registry';
 
 type CloudFunction = CallableFunction<unknown, unknown> | ScheduleFunction;
 
-const SCHEDULED_JOB_TIMEOUT_SECONDS = 540;
-
 function getCaller({auth, rawRequest}: CallableRequest): Caller {
   // Google's front end appends the connecting address; earlier entries are client-controlled.
   const forwardedAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
@@ -37,14 +35,7 @@ function createCallableFunction(
 }
 
 function createScheduledFunction(context: Context, job: ScheduledJob): CloudFunction {
-  return onSchedule(
-    {
-      region: FUNCTIONS_REGION,
-      schedule: job.schedule,
-      timeoutSeconds: SCHEDULED_JOB_TIMEOUT_SECONDS,
-    },
-    () => job.run(context),
-  );
+  return onSchedule({region: FUNCTIONS_REGION, schedule: job.schedule}, () => job.run(context));
 }
 
 /** Returns every Cloud Function by its deployed name. */

@@ -1,9 +1,10 @@
 import type {Transaction} from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
 import type {Context} from './context';
 
 const MAX_ATTEMPT_COUNT = 10;
 
-let queueTail: Promise<unknown> = Promise.resolve();
+const runSerially = pLimit(1);
 
 /**
  * Runs a transaction after this instance's earlier queued ones. Use it for a frequent change to a
@@ -14,9 +15,7 @@ export function runQueuedTransaction<Result>(
   context: Context,
   applyChange: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const result = queueTail.then(() =>
+  return runSerially(() =>
     context.firestore.runTransaction(applyChange, {maxAttempts: MAX_ATTEMPT_COUNT}),
   );
-  queueTail = Promise.allSettled([result]);
-  return result;
 }

@@ -5,12 +5,12 @@ import {getPhoneAccountReference} from '../accounts/phoneAccounts';
 import {definePublicCallable} from '../core/callable';
 import {getCollection, requireData} from '../core/collections';
 import type {Context} from '../core/context';
-import {sweepDocuments} from '../core/scheduledJob';
+import {sweepDocuments} from '../core/sweepDocuments';
 import {deleteProvider} from '../listings/saveProvider';
 import {deleteUserUploads} from '../media/deleteUserUploads';
 import {anonymiseSharedData, eraseProviderData, eraseUserData} from './eraseData';
 
-/** Longer than a callable's timeout, so that the job does not overlap a running `deleteAccount`. */
+/** Leaves a recent deletion to its running `deleteAccount`. A longer one may overlap the job safely. */
 const RESUME_DELAY_MS = 2 * MINUTE_MS;
 
 /** Exists from the commit that closes an account until all of its data is erased. */

@@ -1,31 +1,24 @@
 import type {FollowUp} from '@havali/domain';
 import type {Query, Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
-import {sweepDocuments} from '../core/scheduledJob';
+import {sweepDocuments} from '../core/sweepDocuments';
 
 /**
  * Runs `updateFollowUp` on each result of `query` in its own transaction, and returns the number of
  * failures. The document is read again there and may have changed, so `updateFollowUp` must recheck
  * its condition.
  */
-export async function sweepFollowUps(
+export function sweepFollowUps(
   context: Context,
   query: Query<FollowUp>,
   updateFollowUp: (context: Context, transaction: Transaction, followUp: FollowUp) => void,
 ): Promise<number> {
-  let failureCount = 0;
-  await sweepDocuments(query, async ({ref}) => {
-    try {
-      await context.firestore.runTransaction(async transaction => {
-        const followUp = (await transaction.get(ref)).data();
-        if (followUp) {
-          updateFollowUp(context, transaction, followUp);
-        }
-      });
-    } catch (error) {
-      failureCount += 1;
-      throw error;
-    }
-  });
-  return failureCount;
+  return sweepDocuments(query, ({ref}) =>
+    context.firestore.runTransaction(async transaction => {
+      const followUp = (await transaction.get(ref)).data();
+      if (followUp) {
+        updateFollowUp(context, transaction, followUp);
+      }
+    }),
+  );
 }

@@ -1,4 +1,5 @@
-import {sweepDocuments, type ScheduledJob} from '../core/scheduledJob';
+import type {ScheduledJob} from '../core/scheduledJob';
+import {sweepDocuments} from '../core/sweepDocuments';
 import {deleteUploadObjects, getUploads} from './uploads';
 
 /** Deletes the objects that were replaced, removed or never attached. */

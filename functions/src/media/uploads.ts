@@ -60,7 +60,7 @@ export function attachUpload(context: Context, transaction: Transaction, fileKey
   transaction.update(getUploadReference(context, fileKey), {state: 'Attached', deleteAt: null});
 }
 
-/** Schedules the object's deletion for when its upload form can no longer recreate it. */
+/** Schedules the deletion for when the upload form can no longer recreate the staging object. */
 export function releaseUpload(
   context: Context,
   transaction: Transaction,

@@ -1,8 +1,9 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS, type FollowUpNotificationContent} from '@havali/domain';
 import type {DocumentReference} from 'firebase-admin/firestore';
+import pLimit, {type Limit} from 'p-limit';
 import type {Context} from '../core/context';
 import {consumeRateLimit, type RateLimit} from '../core/rateLimit';
-import {sweepDocuments} from '../core/scheduledJob';
+import {sweepDocuments} from '../core/sweepDocuments';
 import {getNotifications, type NotificationDocument} from './collection';
 import {isSmsRequired} from './isSmsRequired';
 import {formatSmsText} from './smsText';
@@ -77,14 +78,11 @@ export async function sendFallbackSms(context: Context): Promise<void> {
     .orderBy('smsDueAt');
 
   // One recipient's attempts run in sequence, so that their messages are sent in order.
-  const lastAttemptByRecipient = new Map<string, Promise<void>>();
+  const queuesByRecipient = new Map<string, Limit>();
   await sweepDocuments(dueNotifications, snapshot => {
     const {recipientId} = snapshot.data();
-    const previousAttempt = lastAttemptByRecipient.get(recipientId);
-    const attempt = Promise.allSettled([previousAttempt]).then(() =>
-      attemptSms(context, snapshot.ref),
-    );
-    lastAttemptByRecipient.set(recipientId, attempt);
-    return attempt;
+    const runSerially = queuesByRecipient.get(recipientId) ?? pLimit(1);
+    queuesByRecipient.set(recipientId, runSerially);
+    return runSerially(() => attemptSms(context, snapshot.ref));
   });
 }
