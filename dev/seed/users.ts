@@ -1,4 +1,4 @@
-import type {ProviderProfile, User} from '@havali/domain';
+import {DEFAULT_USER_PREFERENCES, type ProviderProfile, type User} from '@havali/domain';
 import {getPhoneAccountReference} from '../../functions/src/accounts/phoneAccounts';
 import type {Context} from '../../functions/src/core/context';
 import {writeInBatches} from './writeDocuments';
@@ -7,13 +7,8 @@ type UserFields = Pick<User, 'id' | 'phone' | 'displayName' | 'createdAt'> & Par
 
 export function createUser(fields: UserFields): User {
   return {
+    ...DEFAULT_USER_PREFERENCES,
     cityId: 'tehran',
-    language: 'fa',
-    isProviderMode: false,
-    areNotificationsEnabled: true,
-    pushToken: null,
-    savedProviderIds: [],
-    unreadSupportCount: 0,
     providerId: null,
     ...fields,
   };

@@ -1,5 +1,10 @@
 import {randomInt, randomUUID} from 'node:crypto';
-import type {ProviderProfile, Review, User} from '@havali/domain';
+import {
+  DEFAULT_USER_PREFERENCES,
+  type ProviderProfile,
+  type Review,
+  type User,
+} from '@havali/domain';
 
 const CREATED_AT = Date.parse('2026-12-01T08:30Z');
 
@@ -9,16 +14,12 @@ export function createUniquePhone() {
 
 export function createUserFixture(overrides: Partial<User> = {}): User {
   return {
+    ...DEFAULT_USER_PREFERENCES,
     id: randomUUID(),
     phone: createUniquePhone(),
     displayName: 'Maryam Sadeghi',
     cityId: 'tehran',
     language: 'en',
-    isProviderMode: false,
-    areNotificationsEnabled: true,
-    pushToken: null,
-    savedProviderIds: [],
-    unreadSupportCount: 0,
     providerId: null,
     createdAt: CREATED_AT,
     ...overrides,

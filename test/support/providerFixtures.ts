@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
   DAY_MS,
+  getProfileFields,
   type MediaKind,
   type ProviderProfile,
   type ProviderProfileFields,
@@ -61,6 +62,12 @@ export async function createCatalogContext() {
   return context;
 }
 
+/** Returns a new context with one user, as `caller`. */
+export async function setUpUser() {
+  const context = createTestContext();
+  return {context, caller: createCaller((await insertUser(context)).id)};
+}
+
 /** Inserts provider `p1` into a new catalogue context, and returns its owner as `caller`. */
 export async function setUpProvider(overrides: Partial<ProviderProfile> = {}) {
   const context = await createCatalogContext();
@@ -71,28 +78,7 @@ export async function setUpProvider(overrides: Partial<ProviderProfile> = {}) {
 
 /** Returns the form values that match `createProviderFixture`. */
 export function createProfileFields(overrides: Partial<ProviderProfileFields> = {}) {
-  const {
-    categoryIds,
-    cityId,
-    baseDistrictId,
-    districts,
-    displayName,
-    description,
-    photoKey,
-    contactPhone,
-  } = createProviderFixture();
-  return {
-    categoryIds,
-    cityId,
-    baseDistrictId,
-    districts,
-    position: null,
-    displayName,
-    description,
-    photoKey,
-    contactPhone,
-    ...overrides,
-  };
+  return {...getProfileFields(createProviderFixture(), undefined), position: null, ...overrides};
 }
 
 export async function uploadImage(context: TestContext, caller: Caller, kind: MediaKind) {

@@ -6,7 +6,6 @@ export const CATALOG_NAME_LENGTH = {min: 1, max: 60};
 export const CITY_DISTRICT_COUNT = {min: 1, max: 1000};
 
 export const DOCUMENT_KINDS = ['identity', 'license'] as const;
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 /**
  * A `fingerprint` identifies the reviewed fields as listed. A decision must repeat it, and is

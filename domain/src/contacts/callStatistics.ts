@@ -3,7 +3,7 @@ import {getTehranDayKey, getTehranDayStart} from '../time/tehranTime';
 import type {CallStatistics} from './models';
 
 export const CALL_STATISTICS_DAY_COUNT = 30;
-export const CALL_CHART_DAY_COUNT = 7;
+const CALL_CHART_DAY_COUNT = 7;
 
 export interface DailyCallerCount {
   /** Midnight in Tehran. */

@@ -4,17 +4,9 @@ export const FOLLOW_UP_TITLE_LENGTH = {min: 3, max: 80};
 export const FOLLOW_UP_NOTE_LENGTH = {min: 0, max: 500};
 export const MAX_SCHEDULE_AHEAD_DAY_COUNT = 90;
 export const LEAD_MINUTES_OPTIONS = [60, 180, 1440] as const;
-export const FOLLOW_UP_STATES = [
-  'Pending',
-  'Confirmed',
-  'Declined',
-  'Cancelled',
-  'Done',
-  'Missed',
-] as const;
 
 export type LeadMinutes = (typeof LEAD_MINUTES_OPTIONS)[number];
-export type FollowUpState = (typeof FOLLOW_UP_STATES)[number];
+export type FollowUpState = 'Pending' | 'Confirmed' | 'Declined' | 'Cancelled' | 'Done' | 'Missed';
 export type FollowUpRole = 'customer' | 'provider';
 
 export const FOLLOW_UP_ROLES: readonly FollowUpRole[] = ['customer', 'provider'];

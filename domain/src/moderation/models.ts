@@ -5,7 +5,6 @@ export const REPORT_TEXT_LENGTH = {min: 0, max: 500};
 export const REPORT_TARGET_KINDS = ['review', 'provider'] as const;
 export const REPORT_REASONS = ['offensive', 'falseInformation', 'spam', 'fraud', 'other'] as const;
 
-export type ReportTargetKind = (typeof REPORT_TARGET_KINDS)[number];
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
 /** Stops a customer from registering follow-ups with a provider. Only that provider can read it. */

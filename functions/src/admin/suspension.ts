@@ -1,7 +1,7 @@
-import {AppError} from '@havali/domain';
 import {defineAdminCallable} from '../core/callable';
 import {cancelOpenFollowUps} from '../followUps/cancelOpenFollowUps';
 import {saveProvider} from '../listings/saveProvider';
+import {assertProviderStatus} from '../providers/assertProviderStatus';
 import {recordProviderAction} from './recordProviderAction';
 import {requireProvider} from './requireProvider';
 
@@ -12,12 +12,7 @@ export const suspendProvider = defineAdminCallable(
     await context.firestore.runTransaction(async transaction => {
       const provider = await requireProvider(context, transaction, providerId);
       // Reinstatement sets Verified, so only a provider with an approved document can be suspended.
-      if (provider.status !== 'Verified' && provider.status !== 'Suspended') {
-        throw new AppError(
-          'invalidState',
-          `Provider status must be Verified; it is ${provider.status}`,
-        );
-      }
+      assertProviderStatus(provider, ['Verified', 'Suspended']);
       await saveProvider(context, transaction, provider, {
         ...provider,
         status: 'Suspended',
@@ -39,12 +34,7 @@ export const reinstateProvider = defineAdminCallable(
   (context, admin, {providerId}) =>
     context.firestore.runTransaction(async transaction => {
       const provider = await requireProvider(context, transaction, providerId);
-      if (provider.status !== 'Suspended') {
-        throw new AppError(
-          'invalidState',
-          `Provider status must be Suspended; it is ${provider.status}`,
-        );
-      }
+      assertProviderStatus(provider, ['Suspended']);
       await saveProvider(context, transaction, provider, {
         ...provider,
         status: 'Verified',

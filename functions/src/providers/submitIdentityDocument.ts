@@ -1,7 +1,7 @@
-import {AppError} from '@havali/domain';
 import {defineUserCallable} from '../core/callable';
 import {saveProvider} from '../listings/saveProvider';
 import {attachUpload, releaseUpload, requirePendingUpload} from '../media/uploads';
+import {assertProviderStatus} from './assertProviderStatus';
 import {readOwnDocument, runProviderTransaction} from './ownership';
 import {createPendingDocument} from './pendingDocument';
 
@@ -14,12 +14,7 @@ export const submitIdentityDocument = defineUserCallable(
       if (await readOwnDocument(transaction, provider, identityDocuments.doc(id))) {
         return;
       }
-      if (provider.status !== 'Rejected') {
-        throw new AppError(
-          'invalidState',
-          `Provider status must be Rejected; it is ${provider.status}`,
-        );
-      }
+      assertProviderStatus(provider, ['Rejected']);
       await requirePendingUpload(context, transaction, {
         userId: user.id,
         kind: 'identity',
