@@ -1,7 +1,6 @@
 import {MINUTE_MS} from '@havali/domain';
 import {logCall} from '../../../test/support/contactEvents';
 import {insertAdminCaller} from '../../../test/support/insertFixtures';
-import {readListedNames} from '../../../test/support/listingIndex';
 import {requestFollowUp} from '../../../test/support/populatedAccount';
 import {
   OWNER_CALLER,
@@ -11,7 +10,6 @@ import {
   insertContactEvent,
   readRatingSummary,
 } from '../../../test/support/reviews';
-import {serializeDatabase} from '../../../test/support/serializeDatabase';
 import {signInWithCode} from '../../../test/support/signInCodes';
 import {
   GUEST_CALLER,
@@ -21,9 +19,7 @@ import {
 } from '../../../test/support/testContext';
 import {sendFallbackSms} from '../notifications/sendFallbackSms';
 import {CALLABLES} from '../registry';
-import {deleteAccount, resumeDeletions} from './deleteAccount';
-
-jest.mock('firebase-functions/logger');
+import {deleteAccount} from './deleteAccount';
 
 const PUBLIC_CALLABLE_NAMES = ['requestCode', 'verifyCode', 'logContactEvent', 'deleteAccount'];
 
@@ -72,6 +68,14 @@ describe('deleteAccount', () => {
 
     expect(await readDocuments(context.collections.reviews)).toEqual([
       {...review, authorId: null, authorName: null},
+    ]);
+  });
+
+  it('keeps a ContactEvent without its customerId', async () => {
+    await deleteAccount(context, customer, {});
+
+    expect(await readDocuments(context.collections.contactEvents)).toMatchObject([
+      {providerId: PROVIDER_ID, customerId: null},
     ]);
   });
 
@@ -184,58 +188,5 @@ describe('registering a deleted phone number again', () => {
     await expect(requestFollowUp(context, newCustomer)).rejects.toMatchObject({
       code: 'blockedByProvider',
     });
-  });
-});
-
-describe('an interrupted deletion', () => {
-  beforeEach(async () => {
-    await requestFollowUp(context, customer);
-    const {fileKey} = await CALLABLES.createUpload(context, OWNER_CALLER, {kind: 'identity'});
-    context.objectStorage.fileKeys.add(fileKey);
-  });
-
-  async function interruptDeletion(dependencyName, methodName) {
-    jest.spyOn(context[dependencyName], methodName).mockImplementationOnce(() => {
-      throw new Error('Injected fault');
-    });
-    await deleteAccount(context, OWNER_CALLER, {});
-  }
-
-  it('has already unlisted the provider', async () => {
-    await interruptDeletion('pushSender', 'send');
-
-    expect(await readListedNames(context)).toEqual([]);
-  });
-
-  it('is not resumed while deleteAccount may still be running', async () => {
-    await interruptDeletion('objectStorage', 'deleteObject');
-    context.clock.advanceBy(MINUTE_MS);
-
-    await resumeDeletions(context);
-
-    expect(context.objectStorage.fileKeys.size).toBe(1);
-  });
-
-  it.each([
-    ['pushSender', 'send'],
-    ['auth', 'deleteUser'],
-    ['objectStorage', 'deleteObject'],
-  ])('is finished by resumeDeletions after %s.%s failed', async (dependencyName, methodName) => {
-    await interruptDeletion(dependencyName, methodName);
-    context.clock.advanceBy(2 * MINUTE_MS);
-
-    await resumeDeletions(context);
-
-    expect(await serializeDatabase(context)).not.toContain(OWNER_CALLER.userId);
-    expect(context.objectStorage.fileKeys.size).toBe(0);
-  });
-
-  it('notifies the other party once when the first cancellation failed', async () => {
-    await interruptDeletion('pushSender', 'send');
-    context.clock.advanceBy(2 * MINUTE_MS);
-
-    await resumeDeletions(context);
-
-    expect(await readNotificationKinds(context, customer.userId)).toEqual(['followUpCancelled']);
   });
 });

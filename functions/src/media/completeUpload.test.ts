@@ -1,13 +1,12 @@
 import {insertUser} from '../../../test/support/insertFixtures';
-import {listRetainedFileKeys} from '../../../test/support/providerFixtures';
-import {createCaller, createTestContext} from '../../../test/support/testContext';
+import {listRetainedFileKeys, setUpUser} from '../../../test/support/providerFixtures';
+import {createCaller} from '../../../test/support/testContext';
 import {completeUpload} from './completeUpload';
 import {createUpload} from './createUpload';
 import {deleteUserUploads} from './deleteUserUploads';
 
 async function setUpPostedForm() {
-  const context = createTestContext();
-  const caller = createCaller((await insertUser(context)).id);
+  const {context, caller} = await setUpUser();
   const {fileKey, form} = await createUpload(context, caller, {kind: 'profile'});
   context.objectStorage.fileKeys.add(form.fields.key);
   return {context, caller, fileKey, form};

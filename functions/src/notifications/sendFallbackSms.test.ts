@@ -9,12 +9,14 @@ import {
   PROVIDER_USER_PHONE,
   createContextWithFollowUp,
   createContextWithParties,
+  insertFollowUp,
 } from '../../../test/support/followUpContext';
 import {exhaustRateLimit} from '../../../test/support/rateLimits';
 import type {TestContext} from '../../../test/support/testContext';
 import {cancelOpenFollowUps} from '../followUps/cancelOpenFollowUps';
 import {createFollowUp} from '../followUps/createFollowUp';
 import {editFollowUp} from '../followUps/editFollowUp';
+import {cancelFollowUp} from '../followUps/transitions';
 import {DAILY_NOTICE_BUDGET, sendFallbackSms} from './sendFallbackSms';
 
 jest.mock('firebase-functions/logger');
@@ -75,6 +77,20 @@ describe('sendFallbackSms', () => {
     await Promise.all([sendFallbackSms(context), sendFallbackSms(context)]);
 
     expect(context.smsSender.messages).toHaveLength(1);
+  });
+
+  it("sends one recipient's messages in order", async () => {
+    const context = await createContextWithRequest();
+    await insertFollowUp(context, {id: 'follow-up-2'});
+    context.clock.advanceBy(1);
+    await cancelFollowUp(context, CUSTOMER, {id: 'follow-up-2'});
+
+    await runSweeps(context, 1);
+
+    expect(context.smsSender.messages.map(({text}) => text)).toEqual([
+      'Havali: New job request for 10 Jan at 10:00. Answer in the app.',
+      'Havali: The job on 10 Jan at 10:00 was cancelled.',
+    ]);
   });
 
   it('continues after a failed recipient', async () => {

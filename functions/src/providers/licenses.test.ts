@@ -28,6 +28,14 @@ describe('addLicense', () => {
     expect((await readProvider(context)).licenses).toHaveLength(1);
   });
 
+  it('exempts the image from the cleanup job', async () => {
+    const {context, caller} = await setUpProvider();
+
+    const {fileKey} = await submitLicense(context, caller);
+
+    expect(await listRetainedFileKeys(context)).toEqual(['profile/fixture', fileKey]);
+  });
+
   it('rejects an 11th license', async () => {
     const {context, caller} = await setUpProvider();
     await Promise.all(

@@ -92,6 +92,18 @@ describe('updateProviderProfile', () => {
     ]);
   });
 
+  it('returns a rejected change to Pending when it is sent again', async () => {
+    const {context, editProfile} = await setUpEditor();
+    await editProfile({displayName: 'Ali Karimi'});
+    await context.collections.profileChanges.doc('p1').update({status: 'Rejected'});
+
+    await editProfile({displayName: 'Ali Karimi'});
+
+    expect(await readDocuments(context.collections.profileChanges)).toMatchObject([
+      {status: 'Pending'},
+    ]);
+  });
+
   it('releases a replaced live photo', async () => {
     const {context, caller, editProfile} = await setUpEditor('PendingVerification');
     const photoKey = await uploadImage(context, caller, 'profile');

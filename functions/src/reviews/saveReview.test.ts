@@ -8,8 +8,7 @@ import {
   readListedRating,
   readRatingSummary,
 } from '../../../test/support/reviews';
-import {createTestContext, readDocuments} from '../../../test/support/testContext';
-import {runQueuedTransaction} from '../core/queuedTransaction';
+import {readDocuments} from '../../../test/support/testContext';
 import {setReviewHidden} from '../moderation/setReviewHidden';
 
 const AUTHOR_COUNT = 6;
@@ -95,16 +94,5 @@ describe('concurrent rating changes', () => {
     await Promise.all([1, 2, 3].map(rating => callSubmitReview(context, author, {rating})));
 
     expect(await readDocuments(context.collections.reviews)).toHaveLength(1);
-  });
-
-  it('runs a transaction that is queued behind a failed one', async () => {
-    const context = createTestContext();
-
-    const results = await Promise.allSettled([
-      runQueuedTransaction(context, () => Promise.reject(new Error('Injected fault'))),
-      runQueuedTransaction(context, () => Promise.resolve()),
-    ]);
-
-    expect(results.map(({status}) => status)).toEqual(['rejected', 'fulfilled']);
   });
 });

@@ -1,0 +1,27 @@
+import {insertAdminCaller} from '../../../test/support/insertFixtures';
+import {setUpProvider} from '../../../test/support/providerFixtures';
+import {readDocuments} from '../../../test/support/testContext';
+import {getAuditLog} from '../core/auditLog';
+import {ADMIN_CALLABLES} from '.';
+
+const NAME = {fa: 'یزد', en: 'Yazd'};
+
+describe('admin callables', () => {
+  it.each([
+    ['addCity', {id: 'yazd', name: NAME, districts: [{id: 'center', name: NAME}]}],
+    ['listPendingApprovals', {}],
+    ['publishCatalog', {}],
+    ['rebuildListingIndex', {}],
+    ['reinstateProvider', {providerId: 'p1'}],
+    ['suspendProvider', {providerId: 'p1', reason: 'Repeated complaints'}],
+  ])('%s writes an audit entry', async (action, input) => {
+    const {context} = await setUpProvider({status: 'Suspended'});
+    const admin = await insertAdminCaller(context);
+
+    await ADMIN_CALLABLES[action](context, admin, input);
+
+    expect(await readDocuments(getAuditLog(context))).toMatchObject([
+      {adminId: admin.userId, action},
+    ]);
+  });
+});

@@ -1,0 +1,52 @@
+import {insertUser} from '../../test/support/insertFixtures';
+import {exhaustRateLimit} from '../../test/support/rateLimits';
+import {createTestContext} from '../../test/support/testContext';
+import {CODE_RATE_LIMITS} from './accounts/requestCode';
+import {createFunctions} from './createFunctions';
+
+/** Runs a Cloud Function on a request whose ID token, if any, is already verified. */
+function runFunction(context, name, {auth = undefined, headers = {}, data = {}}) {
+  const rawRequest = {get: headerName => headers[headerName]};
+  return createFunctions(context)[name].run({auth, rawRequest, data});
+}
+
+describe('createFunctions', () => {
+  it('treats a token with the admin claim as an admin', async () => {
+    const context = createTestContext();
+    const {id: uid} = await insertUser(context);
+
+    const result = runFunction(context, 'listReports', {auth: {uid, token: {admin: true}}});
+
+    await expect(result).resolves.toEqual([]);
+  });
+
+  it.each([{}, {admin: false}])('does not treat the token %j as an admin', async token => {
+    const context = createTestContext();
+    const {id: uid} = await insertUser(context);
+
+    const result = runFunction(context, 'listReports', {auth: {uid, token}});
+
+    await expect(result).rejects.toMatchObject({code: 'permission-denied'});
+  });
+
+  it('sends the code of an AppError in the details of an HttpsError', async () => {
+    const result = runFunction(createTestContext(), 'deleteAccount', {});
+
+    await expect(result).rejects.toMatchObject({
+      code: 'unauthenticated',
+      details: {code: 'signInRequired'},
+    });
+  });
+
+  it('identifies a caller by the last X-Forwarded-For address', async () => {
+    const context = createTestContext();
+    await exhaustRateLimit(context, CODE_RATE_LIMITS.ipAddress, '192.0.2.2');
+
+    const result = runFunction(context, 'requestCode', {
+      headers: {'x-forwarded-for': '192.0.2.1, 192.0.2.2'},
+      data: {phone: '09123456789'},
+    });
+
+    await expect(result).rejects.toMatchObject({details: {code: 'rateLimited'}});
+  });
+});

@@ -1,0 +1,51 @@
+import {HOUR_MS} from '@havali/domain';
+import {setUpPendingProvider, setUpUser, uploadImage} from '../../../test/support/providerFixtures';
+import {readDocuments} from '../../../test/support/testContext';
+import {createUpload} from './createUpload';
+import {deleteUnusedUploads} from './deleteUnusedUploads';
+import {deleteUserUploads} from './deleteUserUploads';
+import {getUploads} from './uploads';
+
+describe('deleteUserUploads', () => {
+  it('deletes attached and unattached objects with their records', async () => {
+    const {context, caller} = await setUpPendingProvider();
+    await uploadImage(context, caller, 'portfolio');
+
+    await deleteUserUploads(context, caller.userId);
+
+    expect([...context.objectStorage.fileKeys]).toEqual([]);
+    expect(await readDocuments(getUploads(context))).toEqual([]);
+  });
+
+  it("keeps another user's objects", async () => {
+    const {context, caller} = await setUpUser();
+    const fileKey = await uploadImage(context, caller, 'profile');
+
+    await deleteUserUploads(context, 'other-user');
+
+    expect([...context.objectStorage.fileKeys]).toEqual([fileKey]);
+  });
+
+  it('completes on a retry after a storage failure', async () => {
+    const {context, caller} = await setUpUser();
+    await uploadImage(context, caller, 'identity');
+    jest.spyOn(context.objectStorage, 'deleteObject').mockRejectedValueOnce(new Error('Timeout'));
+    await Promise.allSettled([deleteUserUploads(context, caller.userId)]);
+
+    await deleteUserUploads(context, caller.userId);
+
+    expect([...context.objectStorage.fileKeys]).toEqual([]);
+  });
+
+  it('lets the cleanup job delete an unfinished transfer after one hour', async () => {
+    const {context, caller} = await setUpUser();
+    const {form} = await createUpload(context, caller, {kind: 'identity'});
+    await deleteUserUploads(context, caller.userId);
+    context.objectStorage.fileKeys.add(form.fields.key);
+    context.clock.advanceBy(HOUR_MS);
+
+    await deleteUnusedUploads.run(context);
+
+    expect([...context.objectStorage.fileKeys]).toEqual([]);
+  });
+});

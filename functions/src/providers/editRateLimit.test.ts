@@ -1,0 +1,17 @@
+import {createProfileFields, setUpProvider} from '../../../test/support/providerFixtures';
+import {exhaustRateLimit} from '../../../test/support/rateLimits';
+import {EDIT_RATE_LIMIT} from './editRateLimit';
+import {updateAvailability} from './updateAvailability';
+import {updateProviderProfile} from './updateProviderProfile';
+
+describe('EDIT_RATE_LIMIT', () => {
+  it.each([
+    ['updateAvailability', updateAvailability, {workingHours: null, isAway: true}],
+    ['updateProviderProfile', updateProviderProfile, createProfileFields()],
+  ])('applies to %s', async (_name, runCallable, input) => {
+    const {context, caller} = await setUpProvider();
+    await exhaustRateLimit(context, EDIT_RATE_LIMIT, caller.userId);
+
+    await expect(runCallable(context, caller, input)).rejects.toMatchObject({code: 'rateLimited'});
+  });
+});
