@@ -120,6 +120,6 @@ export async function readProvider(context: TestContext, providerId = 'p1') {
 /** Returns the stored keys after the cleanup job has run past every retention period. */
 export async function listRetainedFileKeys(context: TestContext) {
   context.clock.advanceBy(30 * DAY_MS);
-  await deleteUnusedUploads.run(context);
+  await deleteUnusedUploads(context);
   return [...context.objectStorage.fileKeys];
 }

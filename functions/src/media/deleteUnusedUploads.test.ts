@@ -18,7 +18,7 @@ describe('deleteUnusedUploads', () => {
     await uploadImage(context, caller, 'identity');
     context.clock.advanceBy(dayCount * DAY_MS);
 
-    await deleteUnusedUploads.run(context);
+    await deleteUnusedUploads(context);
 
     expect(context.objectStorage.fileKeys.size).toBe(expectedCount);
     expect(await readDocuments(getUploads(context))).toHaveLength(expectedCount);

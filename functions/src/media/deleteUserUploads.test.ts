@@ -44,7 +44,7 @@ describe('deleteUserUploads', () => {
     context.objectStorage.fileKeys.add(form.fields.key);
     context.clock.advanceBy(HOUR_MS);
 
-    await deleteUnusedUploads.run(context);
+    await deleteUnusedUploads(context);
 
     expect([...context.objectStorage.fileKeys]).toEqual([]);
   });

@@ -5,4 +5,6 @@ import {deleteUnusedUploads} from './deleteUnusedUploads';
 
 export const MEDIA_CALLABLES = {completeUpload, createOwnImageUrl, createUpload};
 
-export const MEDIA_JOBS = {deleteUnusedUploads};
+export const MEDIA_JOBS = {
+  deleteUnusedUploads: {schedule: 'every 60 minutes', run: deleteUnusedUploads},
+};
