@@ -10,7 +10,7 @@ import {
   readFollowUp,
 } from '../../../test/support/followUpContext';
 import {FOLLOW_UP_FIELDS_BY_DISPLAY_STATE} from '../../../test/support/followUpFixtures';
-import {readDocuments} from '../../../test/support/testContext';
+import {readDocuments, readNotificationKinds} from '../../../test/support/testContext';
 import {getNotifications} from '../notifications/collection';
 import {editFollowUp} from './editFollowUp';
 import {
@@ -77,6 +77,14 @@ describe('a refused transition', () => {
 });
 
 describe('acknowledgeTimeChange', () => {
+  it('tells the customer that the new time is confirmed', async () => {
+    const context = await createContextWithFollowUp({state: 'Confirmed', isTimeChanged: true});
+
+    await acknowledgeTimeChange(context, PROVIDER, INPUT);
+
+    expect(await readNotificationKinds(context, CUSTOMER.userId)).toEqual(['followUpConfirmed']);
+  });
+
   it('clears isTimeChanged', async () => {
     const context = await createContextWithFollowUp({state: 'Confirmed', isTimeChanged: true});
 

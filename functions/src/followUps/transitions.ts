@@ -29,7 +29,10 @@ const TRANSITIONS: Record<TransitionAction, Transition> = {
   decline: {changes: {state: 'Declined'}, notificationKind: 'followUpDeclined'},
   cancel: {changes: {state: 'Cancelled'}, notificationKind: 'followUpCancelled'},
   markDone: {changes: {state: 'Done'}},
-  acknowledgeTimeChange: {changes: {state: 'Confirmed', isTimeChanged: false}},
+  acknowledgeTimeChange: {
+    changes: {state: 'Confirmed', isTimeChanged: false},
+    notificationKind: 'followUpConfirmed',
+  },
 };
 
 async function recordDoneJob(
