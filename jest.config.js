@@ -47,6 +47,8 @@ module.exports = {
   globalSetup: './test/app/globalSetup.js',
   // Firestore's long polls would keep Jest alive for another 45 s.
   forceExit: true,
+  // Tests spend much of their time waiting for the emulators, so no core is kept free.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   projects: [
     {...nodeProject, displayName: 'domain', testMatch: ['<rootDir>/domain/**/*.test.ts']},
