@@ -49,6 +49,16 @@ describe('moderation commands', () => {
     expect(await readDocuments(context.collections.reviews)).toMatchObject([{hidden}]);
   });
 
+  it('finds a suspended provider by a contact number in Persian digits', async () => {
+    const {context} = await setUpProvider({status: 'Suspended'});
+    const runAsAdmin = await createAdminRunner(context);
+
+    expect(await runAsAdmin('find-provider', '۰۹۱۲ ۳۴۵ ۶۷۸۹')).toEqual([
+      ['PROVIDER ID', 'STATUS', 'NAME'],
+      ['p1', 'Suspended', 'Reza Ahmadi'],
+    ]);
+  });
+
   it.each([
     [['suspend', 'p1', 'Complaints'], 'Verified', 'Suspended'],
     [['reinstate', 'p1'], 'Suspended', 'Verified'],

@@ -58,6 +58,22 @@ export function addModerationCommands(
     });
 
   program
+    .command('find-provider <phone>')
+    .description('find providers by their contact number')
+    .action(async (contactPhone: string) => {
+      const providers = await runCallable('findProviders', {contactPhone});
+      printLine(
+        formatTable(
+          providers.map(({id, status, displayName}) => ({
+            'PROVIDER ID': id,
+            STATUS: status,
+            NAME: displayName,
+          })),
+        ),
+      );
+    });
+
+  program
     .command('suspend <providerId> <reason>')
     .description('unlist a provider and cancel its follow-ups')
     .action(async (providerId: string, reason: string) => {

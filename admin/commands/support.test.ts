@@ -16,8 +16,8 @@ describe('support commands', () => {
     const runAsAdmin = await setUpThread('\u001b[2JAdd\nQom');
 
     expect(await runAsAdmin('list-threads')).toEqual([
-      ['USER ID', 'STATE', 'UPDATED', 'NAME', 'LAST MESSAGE'],
-      ['u1', 'unanswered', '2027-01-09 12:00', 'Maryam Sadeghi', 'Add Qom'],
+      ['USER ID', 'PROVIDER ID', 'STATE', 'UPDATED', 'NAME', 'LAST MESSAGE'],
+      ['u1', '-', 'unanswered', '2027-01-09 12:00', 'Maryam Sadeghi', 'Add Qom'],
     ]);
   });
 

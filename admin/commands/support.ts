@@ -20,6 +20,7 @@ export function addSupportCommands(
       const threads = await runCallable('listSupportThreads', {});
       const rows = threads.map(thread => ({
         'USER ID': thread.userId,
+        'PROVIDER ID': thread.providerId,
         STATE: thread.isAwaitingReply ? 'unanswered' : 'answered',
         UPDATED: formatTimestamp(thread.lastSentAt),
         NAME: thread.displayName,

@@ -22,6 +22,7 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   decideIdentityDocument: {...REJECTION, fingerprint: FINGERPRINT},
   decideLicense: REJECTION,
   decideProfileChange: {...REJECTION, fingerprint: FINGERPRINT},
+  findProviders: {contactPhone: '09123456789'},
   suspendProvider: {providerId: PROVIDER_ID, reason: 'Repeated complaints'},
   reinstateProvider: {providerId: PROVIDER_ID},
   addCity: {

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {WHOLE_CITY_AREA_ID, parseZoneNumber} from '../catalog/serviceAreas';
+import type {ProviderProfile} from '../providers/models';
 import {
+  contactNumberSchema,
   coordinatesSchema,
   createRuleOptions,
   createTextSchema,
@@ -48,6 +50,7 @@ export const ADMIN_CALLABLE_SCHEMAS = {
   decideIdentityDocument: z.object({id: idSchema, fingerprint: idSchema, decision: decisionSchema}),
   decideLicense: z.object({id: idSchema, decision: decisionSchema}),
   decideProfileChange: z.object({id: idSchema, fingerprint: idSchema, decision: decisionSchema}),
+  findProviders: z.object({contactPhone: contactNumberSchema}),
   suspendProvider: z.object({providerId: idSchema, reason: reasonSchema}),
   reinstateProvider: z.object({providerId: idSchema}),
   addCity: z.object({
@@ -73,6 +76,7 @@ export interface AdminCallableResults {
   decideIdentityDocument: void;
   decideLicense: void;
   decideProfileChange: void;
+  findProviders: Pick<ProviderProfile, 'id' | 'displayName' | 'status'>[];
   suspendProvider: void;
   reinstateProvider: void;
   addCity: void;

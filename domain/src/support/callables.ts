@@ -19,7 +19,7 @@ export const SUPPORT_CALLABLE_SCHEMAS = {
 export interface SupportCallableResults {
   sendSupportMessage: SupportMessage;
   /** Threads that await a reply first, then newest first. */
-  listSupportThreads: (SupportThread & Pick<User, 'displayName'>)[];
+  listSupportThreads: (SupportThread & Pick<User, 'displayName' | 'providerId'>)[];
   /** The latest page, oldest first. */
   listSupportMessages: SupportMessage[];
   replyToSupportThread: SupportMessage;

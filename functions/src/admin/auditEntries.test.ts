@@ -11,6 +11,7 @@ describe('admin callables', () => {
     ['addCity', {id: 'yazd', name: NAME, districts: [{id: 'center', name: NAME}]}],
     ['listPendingApprovals', {}],
     ['publishCatalog', {}],
+    ['findProviders', {contactPhone: '09123456789'}],
     ['rebuildListingIndex', {}],
     ['reinstateProvider', {providerId: 'p1'}],
     ['suspendProvider', {providerId: 'p1', reason: 'Repeated complaints'}],

@@ -1,6 +1,7 @@
 import {addCity, publishCatalog} from './catalog';
 import {createDocumentUrl} from './createDocumentUrl';
 import {decideIdentityDocument, decideLicense, decideProfileChange} from './decisions';
+import {findProviders} from './findProviders';
 import {listPendingApprovals} from './listPendingApprovals';
 import {rebuildListingIndex} from './rebuildListingIndex';
 import {reinstateProvider, suspendProvider} from './suspension';
@@ -11,6 +12,7 @@ export const ADMIN_CALLABLES = {
   decideIdentityDocument,
   decideLicense,
   decideProfileChange,
+  findProviders,
   listPendingApprovals,
   publishCatalog,
   rebuildListingIndex,

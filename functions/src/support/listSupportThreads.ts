@@ -21,7 +21,11 @@ export const listSupportThreads = defineAdminCallable(
     return Promise.all(
       docs.map(async snapshot => {
         const user = (await context.collections.users.doc(snapshot.id).get()).data();
-        return {...snapshot.data(), displayName: user?.displayName ?? null};
+        return {
+          ...snapshot.data(),
+          displayName: user?.displayName ?? null,
+          providerId: user?.providerId ?? null,
+        };
       }),
     );
   },
