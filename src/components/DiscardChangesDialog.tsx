@@ -4,8 +4,8 @@ import {useLocale} from '../hooks/useLocale';
 import {ConfirmDialog} from './ConfirmDialog';
 
 /**
- * Asks before a screen with unsaved input is closed by any means. To leave after saving, navigate
- * in an effect, once `hasChanges` has rendered as false.
+ * Asks before a screen with unsaved input is closed by any means. To leave after saving, use
+ * `useCloseOnSuccess`.
  */
 export function DiscardChangesDialog({hasChanges}: {hasChanges: boolean}): ReactElement {
   const {t} = useLocale();

@@ -31,3 +31,11 @@ export function dropNextResponse(urlPart: string) {
     return new Promise(() => {});
   });
 }
+
+/** The server receives the request when the returned function is called. */
+export function deferNextRequest(urlPart: string) {
+  let resumeRequest: () => void;
+  const resumption = new Promise<void>(resolve => (resumeRequest = resolve));
+  interceptRequest(urlPart, (url, options) => resumption.then(() => sendRequest(url, options)));
+  return resumeRequest;
+}

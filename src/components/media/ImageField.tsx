@@ -38,8 +38,7 @@ export function ImageField({
   errorMessage,
 }: ImageFieldProps): ReactElement {
   const {t} = useLocale();
-  const {image, isUploading, error, startUpload} = upload;
-  const isUnsent = isUploading || error !== null;
+  const {image, isUploading, isUnsent, startUpload} = upload;
 
   function renderPreview(): ReactElement {
     if (image && (isUnsent || upload.fileKey === fileKey)) {

@@ -10,6 +10,8 @@ export interface ImageUpload {
   /** The key of `image`, once it is uploaded. */
   fileKey: string | undefined;
   isUploading: boolean;
+  /** True while `image` is uploading, and after its upload has failed. */
+  isUnsent: boolean;
   /** The sent fraction, from 0 to 1. */
   progress: number;
   error: Error | null;
@@ -30,6 +32,7 @@ export function useImageUpload(
     image: variables,
     fileKey: data,
     isUploading: isPending,
+    isUnsent: isPending || error !== null,
     progress,
     error,
     startUpload: mutate,

@@ -15,13 +15,14 @@ export interface NameForm {
   submitName: () => void;
 }
 
-export function useNameForm(user: User): NameForm {
+export function useNameForm(user: User, onSuccess?: () => void): NameForm {
   const {firebase} = useServices();
   const {control, formState, handleSubmit} = useSchemaForm(nameFormSchema, {
     displayName: user.displayName ?? '',
   });
   const mutation = useMutation({
     mutationFn: (displayName: string) => updateDisplayName(firebase, user.id, displayName),
+    onSuccess,
   });
   return {
     control,

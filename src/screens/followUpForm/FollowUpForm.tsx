@@ -7,7 +7,7 @@ import {
   type PartyContact,
 } from '@havali/domain';
 import {useMutation} from '@tanstack/react-query';
-import {useEffect, useEffectEvent, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {Avatar} from '../../components/Avatar';
 import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
@@ -18,6 +18,7 @@ import {Row} from '../../components/Layout';
 import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useToast} from '../../hooks/useToast';
@@ -31,8 +32,8 @@ interface FollowUpFormProps {
   defaultValues: FollowUpFormValues;
   isConfirmed?: boolean;
   saveValues: (values: FollowUpFormValues) => Promise<void>;
-  /** Leaves the screen. */
-  onSaved: () => void;
+  /** Leaves the screen; the default goes back. */
+  onSaved?: () => void;
 }
 
 export function FollowUpForm({
@@ -45,7 +46,11 @@ export function FollowUpForm({
 }: FollowUpFormProps): ReactElement {
   const {t} = useLocale();
   const toast = useToast();
-  const {control, formState, handleSubmit} = useSchemaForm(followUpFormSchema, defaultValues);
+  const {control, formState, handleSubmit} = useSchemaForm(
+    followUpFormSchema,
+    defaultValues,
+    mode === 'edit' ? defaultValues : undefined,
+  );
   const {value: scheduledAt, onChange: setScheduledAt} = useController({
     control,
     name: 'scheduledAt',
@@ -55,17 +60,11 @@ export function FollowUpForm({
     name: 'leadMinutes',
   }).field;
   const scheduleError = findScheduleError(scheduledAt, useNow());
-  const mutation = useMutation({mutationFn: saveValues});
-
-  const finishSave = useEffectEvent(() => {
-    toast.showSuccess(t(`followUpForm.${mode}.success`));
-    onSaved();
+  const mutation = useMutation({
+    mutationFn: saveValues,
+    onSuccess: () => toast.showSuccess(t(`followUpForm.${mode}.success`)),
   });
-  useEffect(() => {
-    if (mutation.isSuccess) {
-      finishSave();
-    }
-  }, [mutation.isSuccess]);
+  useCloseOnSuccess(mutation, onSaved);
 
   return (
     <ScrollScreen

@@ -2,6 +2,7 @@ import {fireEvent, screen, userEvent, within} from '@testing-library/react-nativ
 import {openProviderPage} from '../../../test/app/directory';
 import {
   CUSTOMER_ID,
+  FOLLOW_UP_ID,
   createAppWithFollowUps,
   expectStoredDocuments,
   getTehranHour,
@@ -184,6 +185,19 @@ describe('editing', () => {
 
     await expectStoredDocuments(app, 'followUps', [
       {state: 'Confirmed', scheduledAt: getTehranHour(1, 16), note: 'Third bell', leadMinutes: 180},
+    ]);
+  });
+
+  it('merges an edit that another phone saves while the form is open', async () => {
+    const app = await launchOnEditForm({note: 'Third bell'});
+    await chooseTime('16:00');
+    await app.backend.mergeDocument(`followUps/${FOLLOW_UP_ID}`, {note: 'Back door', revision: 2});
+    await screen.findByDisplayValue('Back door');
+
+    await pressControl('Save changes');
+
+    await expectStoredDocuments(app, 'followUps', [
+      {scheduledAt: getTehranHour(1, 16), note: 'Back door'},
     ]);
   });
 

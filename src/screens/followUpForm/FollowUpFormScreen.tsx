@@ -100,7 +100,6 @@ function EditFollowUp({navigation, followUpId}: ScreenProps & {followUpId: strin
       defaultValues={{title, note, scheduledAt, leadMinutes}}
       isConfirmed={state === 'Confirmed'}
       saveValues={values => editFollowUp({...values, id, revision})}
-      onSaved={() => navigation.goBack()}
     />
   );
 }

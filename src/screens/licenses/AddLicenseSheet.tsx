@@ -33,7 +33,7 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
   return (
     <FormSheet
       title={t('licenseManager.add')}
-      hasChanges={formState.isDirty || upload.isUploading}
+      hasChanges={formState.isDirty || upload.isUnsent}
       onClose={onClose}>
       <FormTextField
         control={control}
@@ -59,7 +59,7 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
       <Button
         label={t('media.sendForReview')}
         isLoading={addition.isPending}
-        disabled={!isOnline || upload.isUploading}
+        disabled={!isOnline || upload.isUnsent}
         onPress={handleSubmit(fields =>
           addition.mutate({id: licenseId, ...fields}, {onSuccess: onClose}),
         )}

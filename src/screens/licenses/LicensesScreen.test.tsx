@@ -39,6 +39,19 @@ it('requires an image', async () => {
   expect(await screen.findByText('This is required')).toBeOnTheScreen();
 });
 
+it('does not send the previous image after its replacement fails to upload', async () => {
+  const {mediaStore} = await launchLicenses(0);
+  await pressControl('Add a license');
+  await pressControl('Camera');
+  await screen.findByText('Uploaded');
+  mediaStore.errorCode = 'uploadFailed';
+
+  await pressControl('Camera');
+
+  await screen.findByText('Upload failed — tap to retry');
+  expect(screen.getByRole('button', {name: 'Send for review'})).toBeDisabled();
+});
+
 it.each([
   [{status: 'Approved'}, 'Confirmed'],
   [{status: 'Rejected', reason: 'This license has expired.'}, 'This license has expired.'],

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {launchOnDashboard} from '../../../test/app/dashboard';
 import {PROVIDER_ID, createAppWithProvider, openProviderPage} from '../../../test/app/directory';
+import {deferNextRequest} from '../../../test/app/interceptRequest';
 import {fillField, pressControl} from '../../../test/app/testApp';
 import {createReviewFixture} from '../../../test/support/fixtures';
 
@@ -37,6 +38,21 @@ describe('ReportScreen', () => {
 
     await pressControl('Send report');
 
+    expect(await screen.findByRole('button', {name: 'Call'})).toBeOnTheScreen();
+  });
+
+  it('leaves open a screen that a notification opened during the request', async () => {
+    const app = await launchOnReport();
+    const resumeRequest = deferNextRequest('submitReport');
+    await pressControl('Fraud', 'radio');
+    await pressControl('Send report');
+    await app.updateDevice({pendingNotificationUrl: 'havali://support'});
+    await screen.findByText('How can we help?');
+
+    resumeRequest();
+
+    await screen.findByText('We received your report and will look into it.');
+    await pressControl('Back');
     expect(await screen.findByRole('button', {name: 'Call'})).toBeOnTheScreen();
   });
 

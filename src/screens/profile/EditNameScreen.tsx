@@ -1,6 +1,5 @@
 import type {User} from '@havali/domain';
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {NameFields} from '../../components/account/NameFields';
 import {Card} from '../../components/Card';
 import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
@@ -8,6 +7,7 @@ import {Header} from '../../components/Header';
 import {ScrollScreen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useNameForm} from '../../hooks/session/useNameForm';
+import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
 import {useToast} from '../../hooks/useToast';
 import {useUser} from '../../store/sessionStore';
@@ -15,16 +15,8 @@ import {useUser} from '../../store/sessionStore';
 function EditNameCard({user}: {user: User}): ReactElement {
   const {t} = useLocale();
   const toast = useToast();
-  const navigation = useNavigation();
-  const form = useNameForm(user);
-  const isSaved = form.mutation.isSuccess;
-
-  useEffect(() => {
-    if (isSaved) {
-      toast.showSuccess(t('nameForm.saved'));
-      navigation.goBack();
-    }
-  }, [isSaved, navigation, t, toast]);
+  const form = useNameForm(user, () => toast.showSuccess(t('nameForm.saved')));
+  useCloseOnSuccess(form.mutation);
 
   return (
     <Card>

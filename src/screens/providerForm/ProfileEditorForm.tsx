@@ -5,8 +5,8 @@ import {
   type ProfileStep,
   type ProviderProfile,
 } from '@havali/domain';
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, type ReactElement} from 'react';
+import {usePreventRemove} from '@react-navigation/native';
+import type {ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -16,6 +16,7 @@ import {UploadStatus} from '../../components/media/UploadStatus';
 import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/Screen';
 import {useProfileEditor, type ProfileEditor} from '../../hooks/provider/useProfileEditor';
+import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {ProfileStepFields} from './fields/ProfileStepFields';
@@ -60,15 +61,9 @@ function EditorOverview({
   change,
 }: ProfileEditorFormProps & {editor: ProfileEditor}): ReactElement {
   const {t} = useLocale();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const {hasChanges, photoUpload, update, isWithdrawing} = editor;
-
-  useEffect(() => {
-    if (update.isSuccess) {
-      navigation.goBack();
-    }
-  }, [update.isSuccess, navigation]);
+  useCloseOnSuccess(update);
 
   return (
     <ScrollScreen

@@ -104,6 +104,26 @@ describe('filters', () => {
     expect(getListedNames()).toEqual(['Far']);
   });
 
+  it('clears the district when the city changes', async () => {
+    const app = await openPlumbingList();
+    await app.backend.insertProvider({
+      displayName: 'Karaj plumber',
+      cityId: 'karaj',
+      baseDistrictId: 'azimiyeh',
+      districts: ['azimiyeh'],
+    });
+    await pressControl('District');
+    await fillField('Search districts', 'tajrish');
+    await pressControl(/^Tajrish/, 'radio');
+
+    await pressControl('Profile', 'tab');
+    await pressControl('City, Tehran');
+    await pressControl(/^Karaj/);
+    await pressControl('Home', 'tab');
+
+    expect(await screen.findByText('Karaj plumber')).toBeOnTheScreen();
+  });
+
   it('offers to clear filters that match nobody', async () => {
     const app = await createAppWithProvider();
     await app.launchApp();

@@ -25,10 +25,7 @@ import {EmptyProviderList} from './EmptyProviderList';
 import {FilterBar} from './FilterBar';
 import {LocationBanner} from './LocationBanner';
 
-export function ProviderListScreen({
-  navigation,
-  route,
-}: HomeScreenProps<'ProviderList'>): ReactElement {
+function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): ReactElement {
   const {t, language} = useLocale();
   const city = useCity();
   const openedCategory = useCategory(route.params.categoryId);
@@ -122,4 +119,9 @@ export function ProviderListScreen({
       />
     </Screen>
   );
+}
+
+export function ProviderListScreen(props: HomeScreenProps<'ProviderList'>): ReactElement {
+  // The key resets the filters, because a district belongs to one city.
+  return <ProviderList key={useCity().id} {...props} />;
 }

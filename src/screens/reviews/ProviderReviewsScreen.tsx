@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Header} from '../../components/Header';
 import {QueryBoundary} from '../../components/QueryBoundary';
-import {Screen} from '../../components/Screen';
+import {Screen, ScrollScreen} from '../../components/Screen';
 import {CardListSkeleton} from '../../components/Skeleton';
 import {useOwnProvider} from '../../hooks/provider/useOwnProvider';
 import {useLocale} from '../../hooks/useLocale';
@@ -9,11 +9,20 @@ import {ReceivedReviewList} from './ReceivedReviewList';
 
 export function ProviderReviewsScreen(): ReactElement {
   const {t} = useLocale();
+  const providerQuery = useOwnProvider();
+  const header = <Header title={t('providerPage.reviews')} />;
+  if (providerQuery.data) {
+    return (
+      <Screen header={header}>
+        <ReceivedReviewList provider={providerQuery.data} />
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<Header title={t('providerPage.reviews')} />}>
-      <QueryBoundary query={useOwnProvider()} skeleton={<CardListSkeleton />}>
-        {provider => provider && <ReceivedReviewList provider={provider} />}
+    <ScrollScreen header={header}>
+      <QueryBoundary query={providerQuery} skeleton={<CardListSkeleton />}>
+        {() => null}
       </QueryBoundary>
-    </Screen>
+    </ScrollScreen>
   );
 }

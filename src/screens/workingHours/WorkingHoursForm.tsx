@@ -29,10 +29,12 @@ import {WEEK_PRESETS, fillWeek} from './weeklyHours';
 export function WorkingHoursForm({provider}: {provider: ProviderProfile}): ReactElement {
   const {t, language} = useLocale();
   const {showSuccess, showWarning} = useToast();
-  const {control, formState, handleSubmit, trigger} = useSchemaForm(availabilitySchema, {
-    workingHours: provider.workingHours,
-    isAway: provider.isAway,
-  });
+  const storedValues = {workingHours: provider.workingHours, isAway: provider.isAway};
+  const {control, formState, handleSubmit, trigger} = useSchemaForm(
+    availabilitySchema,
+    storedValues,
+    storedValues,
+  );
   const {field: hoursField} = useController({control, name: 'workingHours'});
   const {field: awayField} = useController({control, name: 'isAway'});
   const [editedDayIndex, setEditedDayIndex] = useState<number | null>(null);

@@ -122,3 +122,30 @@ it('asks before discarding changed hours', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+describe('when the provider becomes away while the hours are being edited', () => {
+  async function launchWithConcurrentChange() {
+    const app = await launchOnEditor();
+    await pressControl('Round the clock');
+    await app.backend.mergeDocument(`providers/${app.provider.id}`, {isAway: true});
+    await screen.findByRole('switch', {name: /^I am away/, checked: true});
+    return app;
+  }
+
+  it('saves both changes', async () => {
+    const app = await launchWithConcurrentChange();
+
+    expect(await saveForm(app)).toMatchObject({
+      isAway: true,
+      workingHours: Array(7).fill({opensAt: 0, closesAt: 1440}),
+    });
+  });
+
+  it('still asks before discarding the hours', async () => {
+    await launchWithConcurrentChange();
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});

@@ -20,6 +20,18 @@ describe('subscribeWithRetry', () => {
     expect(subscribe).toHaveBeenCalledTimes(2);
   });
 
+  it('resets the backoff delay after a snapshot', () => {
+    const {subscribe} = createFailedSubscription();
+    jest.advanceTimersByTime(1000);
+    const [onData, onError] = subscribe.mock.lastCall;
+
+    onData('snapshot');
+    onError(new AppError('unreachable', 'The listener dropped again'));
+    jest.advanceTimersByTime(1000);
+
+    expect(subscribe).toHaveBeenCalledTimes(3);
+  });
+
   it('does not subscribe again after it is unsubscribed', () => {
     const {subscribe, unsubscribe} = createFailedSubscription();
     unsubscribe();

@@ -14,12 +14,17 @@ export function subscribeWithRetry<Data>(
 ): Unsubscribe {
   let delayMs = MIN_RESUBSCRIBE_DELAY_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let unsubscribe = subscribe(onData, handleError);
+  let unsubscribe = subscribe(handleData, handleError);
+
+  function handleData(data: Data): void {
+    delayMs = MIN_RESUBSCRIBE_DELAY_MS;
+    onData(data);
+  }
 
   function handleError(error: AppError): void {
     onError?.(error);
     timer = setTimeout(() => {
-      unsubscribe = subscribe(onData, handleError);
+      unsubscribe = subscribe(handleData, handleError);
     }, delayMs);
     delayMs = Math.min(2 * delayMs, MAX_RESUBSCRIBE_DELAY_MS);
   }
