@@ -5,7 +5,7 @@ import {Icon, type IconName} from './Icon';
 import {Row} from './Layout';
 import {Text} from './Text';
 
-export interface BadgeProps {
+interface BadgeProps {
   label: string;
   tone: Tone;
   icon?: IconName;

@@ -37,7 +37,8 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
-const MAX_HEADER_FONT_SCALE = 1.4;
+// A header does not scroll, so its height must stay bounded.
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 export function Header({
   title,

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 import {useIsOnline} from '../hooks/useIsOnline';
-import {Banner} from './Banner';
 import {Button, type ButtonProps} from './Button';
 import {ErrorBanner} from './ErrorBanner';
+import {OfflineNotice} from './OfflineNotice';
 
 interface OnlineSubmitButtonProps extends ButtonProps {
   mutation: {isPending: boolean; error: Error | null};
-  offlineMessage: string;
+  /** Omit it where the form already shows an `OfflineNotice`. */
+  offlineMessage?: string;
 }
 
 /** A form's main button, below the last error. Offline, it is disabled and says why. */
@@ -19,11 +20,8 @@ export function OnlineSubmitButton({
   const isOnline = useIsOnline();
   return (
     <>
-      {isOnline ? (
-        <ErrorBanner error={mutation.error} />
-      ) : (
-        <Banner tone="warning" icon="wifi-off" message={offlineMessage} />
-      )}
+      {isOnline && <ErrorBanner error={mutation.error} />}
+      {offlineMessage !== undefined && <OfflineNotice message={offlineMessage} />}
       <Button {...props} disabled={disabled || !isOnline} isLoading={mutation.isPending} />
     </>
   );

@@ -11,6 +11,7 @@ import {
   createThemedStyles,
   useTheme,
 } from '../theme';
+import {FieldError} from './FieldError';
 import {Icon, type IconName} from './Icon';
 import {Column, Row} from './Layout';
 import {Text} from './Text';
@@ -27,17 +28,6 @@ export interface TextFieldProps extends TextInputProps {
   trailing?: ReactNode;
   frameStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
-}
-
-export function FieldError({message}: {message?: string}): ReactElement | null {
-  return message ? (
-    <Row gap="xs">
-      <Icon name="alert-circle" size={16} color="danger" />
-      <Text role="alert" aria-live="polite" variant="label" color="danger">
-        {message}
-      </Text>
-    </Row>
-  ) : null;
 }
 
 export function TextField({

@@ -6,7 +6,6 @@ import {
   useQuery,
   useQueryClient,
   type QueryKey,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useEffect, useEffectEvent} from 'react';
@@ -28,7 +27,6 @@ async function readWhenOnline<Data>(subscribe: Subscribe<Data>): Promise<Data> {
 export function useLiveQuery<Data>(
   queryKey: QueryKey,
   subscribe: Subscribe<Data> | null,
-  options?: Pick<UseQueryOptions<Data>, 'placeholderData'>,
 ): UseQueryResult<Data> {
   const queryClient = useQueryClient();
   const subscriptionKey = subscribe && hashKey(queryKey);
@@ -53,7 +51,6 @@ export function useLiveQuery<Data>(
 
   // Firestore shares one server target between identical listeners, so this costs no extra reads.
   return useQuery({
-    ...options,
     queryKey,
     queryFn: subscribe ? () => readWhenOnline(subscribe) : skipToken,
   });

@@ -3,7 +3,7 @@ import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {useSettingsStore} from '../store/settingsStore';
 
-export interface Locale {
+interface Locale {
   t: TFunction;
   language: Language;
 }

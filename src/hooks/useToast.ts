@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message';
 import {describeError} from '../i18n/describeError';
 import {useLocale} from './useLocale';
 
-export interface ToastActions {
+interface ToastActions {
   showSuccess(message: string): void;
   showWarning(message: string): void;
   showError(error: unknown): void;

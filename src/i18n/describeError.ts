@@ -1,6 +1,9 @@
 import {AppError, MINUTE_MS, getErrorCode} from '@havali/domain';
 import type {TFunction} from 'i18next';
 
+// A longer delay is stated in hours.
+const MAX_DISPLAYED_MINUTE_COUNT = 90;
+
 /** Returns the text that users see for any failure. */
 export function describeError(t: TFunction, error: unknown): string {
   const {remainingAttemptCount = 0, retryAfterMs = MINUTE_MS} =
@@ -9,7 +12,7 @@ export function describeError(t: TFunction, error: unknown): string {
   return t(`errors.${getErrorCode(error)}`, {
     attempts: t('common.attemptCount', {count: remainingAttemptCount}),
     duration:
-      minuteCount > 90
+      minuteCount > MAX_DISPLAYED_MINUTE_COUNT
         ? t('common.hourCount', {count: Math.ceil(minuteCount / 60)})
         : t('common.minuteCount', {count: minuteCount}),
   });

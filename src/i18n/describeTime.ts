@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  END_OF_DAY_MINUTE,
   HOUR_MS,
   MINUTE_MS,
   formatDate,
@@ -58,7 +59,7 @@ export function describeDailyHours(
   if (!hours) {
     return t('availability.closedAllDay');
   }
-  if (hours.closesAt - hours.opensAt === DAY_MS / MINUTE_MS) {
+  if (hours.closesAt - hours.opensAt === END_OF_DAY_MINUTE) {
     return t('availability.openAllDay');
   }
   return t('availability.timeRange', {

@@ -6,7 +6,7 @@ export interface StorageLimits {
   maxItemLength: number;
 }
 
-export type CappedStorage = Pick<AsyncStorage, 'getItem' | 'setItem' | 'removeItem' | 'clear'>;
+type CappedStorage = Pick<AsyncStorage, 'getItem' | 'setItem' | 'removeItem' | 'clear'>;
 
 const INDEX_KEY = 'index';
 const indexSchema = z.array(z.tuple([z.string(), z.number()]));

@@ -13,7 +13,7 @@ export interface Services extends DeviceServices {
   pushService: PushService;
 }
 
-export interface ServiceOptions {
+interface ServiceOptions {
   firebase: FirebaseClients;
   device: DeviceServices;
   /** The public URL of the storage bucket, without a trailing slash. */

@@ -16,7 +16,7 @@ export interface FirebaseClients {
   publicFirestore: Firestore;
 }
 
-export interface FirebaseClientOptions {
+interface FirebaseClientOptions {
   firebaseOptions: FirebaseOptions;
   persistence: Persistence;
   firestoreSettings?: FirestoreSettings;

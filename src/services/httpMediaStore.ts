@@ -12,7 +12,7 @@ import {postUploadForm} from './api/uploadsApi';
 import type {MediaStore} from './mediaStore';
 import type {UploadFileReader} from './uploadFile';
 
-export interface HttpMediaStoreOptions {
+interface HttpMediaStoreOptions {
   createUpload: (kind: MediaKind) => Promise<CallableResult<'createUpload'>>;
   completeUpload: (fileKey: string) => Promise<void>;
   readUploadFile: UploadFileReader;

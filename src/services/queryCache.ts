@@ -5,7 +5,7 @@ import {QueryClient} from '@tanstack/react-query';
 import {createCappedStorage, type StorageLimits} from './cappedStorage';
 
 /** In UTF-16 code units. Android cannot read a stored value above about 2 MB. */
-export const CACHE_LIMITS: StorageLimits = {maxTotalLength: 4_000_000, maxItemLength: 900_000};
+const CACHE_LIMITS: StorageLimits = {maxTotalLength: 4_000_000, maxItemLength: 900_000};
 
 /** Change this when the shape of any cached result changes; older entries are then downloaded again. */
 const CACHE_FORMAT_VERSION = '1';

@@ -3,9 +3,7 @@ import {z} from 'zod';
 import {create, type Mutate, type StoreApi, type UseBoundStore} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 
-export type PersistedStore<State> = UseBoundStore<
-  Mutate<StoreApi<State>, [['zustand/persist', State]]>
->;
+type PersistedStore<State> = UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', State]]>>;
 
 type FieldSchemas<State> = Record<keyof State, z.ZodType>;
 

@@ -4,7 +4,7 @@ import {createPersistedStore} from './createPersistedStore';
 
 const MAX_RECORDED_ID_COUNT = 300;
 
-export interface CalendarLink {
+interface CalendarLink {
   eventId: string;
   /** The follow-up revision that the event shows. */
   revision: number;
@@ -53,11 +53,19 @@ export function removeCalendarLink(followUpId: string): void {
   useFollowUpStore.setState({calendarLinks});
 }
 
-export function recordId(listName: IdListName, id: string): void {
+function appendId(listName: IdListName, id: string): void {
   const ids = useFollowUpStore.getState()[listName];
   if (!ids.includes(id)) {
     useFollowUpStore.setState({[listName]: [...ids, id].slice(-MAX_RECORDED_ID_COUNT)});
   }
+}
+
+export function addShownNotificationId(notificationId: string): void {
+  appendId('shownNotificationIds', notificationId);
+}
+
+export function addScheduledAlarmId(alarmId: string): void {
+  appendId('scheduledAlarmIds', alarmId);
 }
 
 export function removeScheduledAlarmId(alarmId: string): void {

@@ -18,7 +18,6 @@ const LIGHT_COLORS = {
   star: '#F5A623',
   skyTop: '#9CCFFB',
   skyMiddle: '#E5F1FF',
-  scrim: 'rgba(11, 18, 32, 0.5)',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -45,7 +44,6 @@ const DARK_COLORS: Colors = {
   star: '#FBBF24',
   skyTop: '#16305A',
   skyMiddle: '#0F1D36',
-  scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
 export const COLORS: Record<ColorScheme, Colors> = {light: LIGHT_COLORS, dark: DARK_COLORS};

@@ -2,7 +2,7 @@ import type {ProviderProfile} from '@havali/domain';
 import {screen} from '@testing-library/react-native';
 import {createAppWithProvider} from './directory';
 
-export type ProviderApp = Awaited<ReturnType<typeof createAppWithProvider>>;
+type ProviderApp = Awaited<ReturnType<typeof createAppWithProvider>>;
 
 /** Signs in as the owner of `app.provider` and waits for the dashboard. */
 export async function openDashboard(app: ProviderApp) {

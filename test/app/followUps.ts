@@ -15,7 +15,7 @@ export function getTehranHour(dayOffset: number, hour: number) {
 }
 
 /** By default, a Pending follow-up for tomorrow at 10:00. */
-export function createTestFollowUp(overrides: Partial<FollowUp> = {}) {
+function createTestFollowUp(overrides: Partial<FollowUp> = {}) {
   return createFollowUpFixture(
     {
       id: FOLLOW_UP_ID,

@@ -11,7 +11,7 @@ import type * as backendActions from './backendActions';
 type Actions = typeof backendActions;
 
 /** The functions of backendActions.ts, without their `context` parameter. */
-export type TestBackend = {
+type TestBackend = {
   [Name in keyof Actions]: Actions[Name] extends (
     context: never,
     ...args: infer Args

@@ -8,7 +8,7 @@ import {IconTile} from '../IconTile';
 // Groups take these hues in catalogue order, repeating after the last.
 const GROUP_HUES: Hue[] = ['teal', 'blue', 'amber', 'cyan', 'red', 'violet', 'brown', 'green'];
 
-export function useCategoryArt(category: Category): {icon: IconName; hue: Hue} {
+export function useCategoryIconProps(category: Category): {icon: IconName; hue: Hue} {
   const groupIndex = useCatalog().groups.findIndex(
     ({id}) => id === (category.parentId ?? category.id),
   );
@@ -19,5 +19,5 @@ export function useCategoryArt(category: Category): {icon: IconName; hue: Hue} {
 }
 
 export function CategoryIcon({category, size}: {category: Category; size?: number}): ReactElement {
-  return <IconTile {...useCategoryArt(category)} size={size} />;
+  return <IconTile {...useCategoryIconProps(category)} size={size} />;
 }

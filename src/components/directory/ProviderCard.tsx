@@ -3,7 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useCallProvider} from '../../hooks/contacts/useCallProvider';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
-import {useOpenProviderPage} from '../../hooks/directory/useProviderPage';
+import {useOpenProviderPage} from '../../hooks/directory/useProviderEntry';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACE} from '../../theme';
 import {Avatar} from '../Avatar';
@@ -45,11 +45,11 @@ export const ProviderCard = memo(function ProviderCard({
               {getSkillNames(entry.categoryIds)}
             </Text>
           )}
-          <Row wrap style={styles.facts}>
+          <Row wrap style={styles.metadataRow}>
             <RatingLabel ratingAvg={entry.ratingAvg} reviewCount={entry.reviewCount} />
             <AvailabilityLabel provider={entry} />
           </Row>
-          <Row wrap style={styles.facts}>
+          <Row wrap style={styles.metadataRow}>
             <Row gap="xs">
               <Icon name="map-marker-outline" size={16} color="textSecondary" />
               <Text variant="label" color="textSecondary" numberOfLines={1}>
@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     paddingEnd: SPACE.xs,
   },
   details: {gap: 2},
-  facts: {columnGap: SPACE.sm, rowGap: 2},
+  metadataRow: {columnGap: SPACE.sm, rowGap: 2},
 });

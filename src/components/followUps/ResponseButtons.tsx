@@ -1,14 +1,7 @@
-import {
-  getFollowUpDisplayState,
-  type EpochMs,
-  type FollowUp,
-  type FollowUpAction,
-  type FollowUpDisplayState,
-  type FollowUpRole,
-} from '@havali/domain';
+import type {FollowUp} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {getOwnRole} from '../../hooks/followUps/getOwnRole';
+import {findResponses} from '../../hooks/followUps/findResponses';
 import type {FollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
@@ -16,21 +9,9 @@ import {Button} from '../Button';
 import {Column, Row} from '../Layout';
 import {Text} from '../Text';
 
-type ResponsePair = [primary: FollowUpAction, secondary: FollowUpAction];
-
-const RESPONSES: Record<FollowUpRole, Partial<Record<FollowUpDisplayState, ResponsePair>>> = {
-  customer: {AwaitingDone: ['markDone', 'edit']},
-  provider: {Pending: ['confirm', 'decline'], TimeChanged: ['acknowledgeTimeChange', 'cancel']},
-};
-
 export interface FollowUpControlProps {
   followUp: FollowUp;
   controller: FollowUpController;
-}
-
-/** Returns the two actions to choose from when `followUp` is waiting for the signed-in user. */
-export function findResponses(followUp: FollowUp, now: EpochMs): ResponsePair | undefined {
-  return RESPONSES[getOwnRole(followUp)][getFollowUpDisplayState(followUp, now)];
 }
 
 export function ResponseButtons({followUp, controller}: FollowUpControlProps): ReactElement | null {

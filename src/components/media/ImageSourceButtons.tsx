@@ -8,7 +8,7 @@ import type {LocalImage} from '../../services/device';
 import {Banner} from '../Banner';
 import {Button} from '../Button';
 import {Column, Row} from '../Layout';
-import {OfflineNotice} from './OfflineNotice';
+import {OfflineNotice} from '../OfflineNotice';
 
 interface ImageSourceButtonsProps {
   maxCount: number;

@@ -1,16 +1,15 @@
 import {Image} from 'expo-image';
 import {useState, type ReactElement} from 'react';
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useOwnImageUrl} from '../../hooks/media/useOwnImageUrl';
 import {useLocale} from '../../hooks/useLocale';
-import {useTheme} from '../../theme';
+import {Spinner} from '../Spinner';
 import {Text} from '../Text';
 import {TextLink} from '../TextLink';
 
 /** The user's own identity or license image, which fills an `ImageFrame` and is never cached. */
 export function PrivateImage({fileKey, label}: {fileKey: string; label: string}): ReactElement {
   const {t} = useLocale();
-  const {colors} = useTheme();
   const urlQuery = useOwnImageUrl(fileKey);
   const [downloadStatus, setDownloadStatus] = useState<'pending' | 'loaded' | 'failed'>('pending');
   const url = urlQuery.isFetching ? undefined : urlQuery.data;
@@ -30,9 +29,7 @@ export function PrivateImage({fileKey, label}: {fileKey: string; label: string})
   }
   return (
     <>
-      {downloadStatus === 'pending' && (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-      )}
+      {downloadStatus === 'pending' && <Spinner />}
       {url !== undefined && (
         <Image
           accessibilityLabel={label}

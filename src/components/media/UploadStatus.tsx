@@ -1,21 +1,19 @@
 import {getErrorCode} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import type {ImageUpload} from '../../hooks/media/useImageUpload';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {describeError} from '../../i18n/describeError';
-import {RADIUS, createThemedStyles} from '../../theme';
 import {Banner} from '../Banner';
 import {ErrorBanner} from '../ErrorBanner';
 import {Column} from '../Layout';
+import {ProgressBar} from '../ProgressBar';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 
 /** `progress` is the sent fraction, from 0 to 1. */
 export function UploadProgress({progress}: {progress: number}): ReactElement {
   const {t} = useLocale();
-  const styles = useStyles();
   const percent = Math.round(100 * progress);
   const label = t('media.uploading', {percent});
   return (
@@ -23,9 +21,7 @@ export function UploadProgress({progress}: {progress: number}): ReactElement {
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
-      <View style={styles.track}>
-        <View style={[styles.fill, {width: `${percent}%`}]} />
-      </View>
+      <ProgressBar fraction={progress} trackColor="border" />
     </Column>
   );
 }
@@ -52,8 +48,3 @@ export function UploadStatus({upload}: {upload: ImageUpload}): ReactElement | nu
   }
   return isUploading ? <UploadProgress progress={progress} /> : null;
 }
-
-const useStyles = createThemedStyles(({colors}) => ({
-  track: {height: 6, borderRadius: RADIUS.full, backgroundColor: colors.border},
-  fill: {height: 6, minWidth: 6, borderRadius: RADIUS.full, backgroundColor: colors.primary},
-}));

@@ -1,19 +1,18 @@
 import {formatNumber, type RatingSummary} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
-import {RADIUS, createThemedStyles} from '../../theme';
 import {Card} from '../Card';
-import {Stars} from '../directory/Stars';
 import {Column, Row} from '../Layout';
+import {ProgressBar} from '../ProgressBar';
 import {Text} from '../Text';
+import {Stars} from './Stars';
 
 const RATINGS_DESCENDING = [5, 4, 3, 2, 1];
 
 /** The average and the histogram. `summary.reviewCount` must be above 0. */
 export function RatingSummaryCard({summary}: {summary: RatingSummary}): ReactElement {
   const {t, language} = useLocale();
-  const styles = useStyles();
   const {ratingAvg, reviewCount, ratingCounts} = summary;
   return (
     <Card>
@@ -38,9 +37,9 @@ export function RatingSummaryCard({summary}: {summary: RatingSummary}): ReactEle
                 <Text variant="caption" color="textSecondary" align="center" style={styles.rating}>
                   {formatNumber(rating, language)}
                 </Text>
-                <View style={styles.track}>
-                  <View style={[styles.bar, {width: `${(100 * total) / reviewCount}%`}]} />
-                </View>
+                <Column fill>
+                  <ProgressBar fraction={total / reviewCount} color="star" />
+                </Column>
               </Row>
             );
           })}
@@ -50,9 +49,4 @@ export function RatingSummaryCard({summary}: {summary: RatingSummary}): ReactEle
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
-  average: {alignItems: 'center', gap: 2},
-  rating: {minWidth: 12},
-  track: {flex: 1, borderRadius: RADIUS.full, backgroundColor: colors.surfaceMuted},
-  bar: {height: 6, borderRadius: RADIUS.full, backgroundColor: colors.star},
-}));
+const styles = StyleSheet.create({average: {alignItems: 'center', gap: 2}, rating: {minWidth: 12}});

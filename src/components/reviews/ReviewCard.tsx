@@ -8,10 +8,10 @@ import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 import {Avatar} from '../Avatar';
 import {Badge} from '../Badge';
 import {Card} from '../Card';
-import {Stars} from '../directory/Stars';
 import {Column, Row} from '../Layout';
 import {Text} from '../Text';
 import {UserText} from '../UserText';
+import {Stars} from './Stars';
 
 interface ReviewCardProps {
   review: Review;

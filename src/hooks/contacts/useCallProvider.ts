@@ -1,20 +1,8 @@
 import type {ListingEntry} from '@havali/domain';
 import {enqueueContactEvent} from '../../store/contactStore';
-import {setUndialedPhone} from '../../store/dialerStore';
 import {updateSettings, useSettingsStore} from '../../store/settingsStore';
 import {useServices} from '../useServices';
-
-/** Returns a function that opens the dialer or the copy-number sheet; false means cancelled. */
-export function useDialNumber(): (phone: string) => Promise<boolean> {
-  const {dialer} = useServices();
-  return async phone => {
-    const result = await dialer.dialNumber(phone);
-    if (result === 'unavailable') {
-      setUndialedPhone(phone);
-    }
-    return result !== 'cancelled';
-  };
-}
+import {useDialNumber} from './useDialNumber';
 
 /** Returns a function that dials first and then queues the ContactEvent, so it works offline. */
 export function useCallProvider(): (provider: ListingEntry) => Promise<void> {

@@ -9,7 +9,7 @@ import {useLocale} from '../useLocale';
 
 export type ProviderSchedule = Pick<ListingEntry, 'workingHours' | 'isAway'>;
 
-export interface AvailabilityText {
+interface AvailabilityText {
   kind: 'open' | 'closed' | 'away';
   text: string;
 }

@@ -1,25 +1,17 @@
 import {
-  CATALOG_UPDATED_AT,
   CATEGORIES,
   CITIES,
-  HOUR_MS,
   createCategoryIndex,
   mergeCatalogItems,
   type Category,
   type CategoryIndex,
   type City,
-  type Published,
 } from '@havali/domain';
-import {useQuery} from '@tanstack/react-query';
 import {createContext, useContext, useMemo} from 'react';
-import {fetchCatalogUpdates} from '../../services/api/catalogApi';
-import type {FirebaseClients} from '../../services/firebaseClients';
-import {MEMORY_ONLY} from '../../services/queryCache';
 import {useCatalogStore, type CatalogUpdates} from '../../store/catalogStore';
 import {useSettingsStore} from '../../store/settingsStore';
-import {useServices} from '../useServices';
 
-export interface Catalog {
+interface Catalog {
   categories: Category[];
   categoriesById: Map<string, Category>;
   groups: Category[];
@@ -69,34 +61,4 @@ export function useCity(): City {
   const {activeCities} = useCatalog();
   const cityId = useSettingsStore(settings => settings.cityId);
   return activeCities.find(city => city.id === cityId) ?? activeCities[0];
-}
-
-async function downloadCatalogUpdates(firebase: FirebaseClients): Promise<null> {
-  const storedCategories = useCatalogStore.getState().categories;
-  const categoriesUpdatedAt = Math.max(
-    CATALOG_UPDATED_AT,
-    ...storedCategories.map(category => category.updatedAt),
-  );
-  const [categories, cities] = await Promise.all([
-    fetchCatalogUpdates(firebase, 'categories', categoriesUpdatedAt),
-    fetchCatalogUpdates(firebase, 'cities', CATALOG_UPDATED_AT),
-  ]);
-  if (categories.length > 0 || cities.length > 0) {
-    useCatalogStore.setState({
-      categories: mergeCatalogItems<Published<Category>>(storedCategories, categories),
-      cities,
-    });
-  }
-  return null;
-}
-
-/** Downloads newly published categories and cities, at most once per `staleTime`. */
-export function useCatalogSync(staleTime = 12 * HOUR_MS): void {
-  const {firebase} = useServices();
-  useQuery({
-    ...MEMORY_ONLY,
-    queryKey: ['catalog'],
-    queryFn: () => downloadCatalogUpdates(firebase),
-    staleTime,
-  });
 }

@@ -6,7 +6,7 @@ import {MEMORY_ONLY} from '../../services/queryCache';
 import {useServices} from '../useServices';
 import {FIRST_PAGE_SIZES, useFollowUpFilter, useFollowUps} from './useFollowUps';
 
-export interface FollowUpPages {
+interface FollowUpPages {
   /** The latest request. Its `data` is undefined while a further page loads or has failed. */
   query: UseQueryResult<FollowUp[]>;
   loadedItems: FollowUp[];

@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import type {ImagePickResult, ImageSource, LocalImage} from '../../services/device';
 import {useServices} from '../useServices';
 
-export interface ImagePickerState {
+interface ImagePickerState {
   /** The outcome of the last attempt; `unreadable` means that a chosen file could not be decoded. */
   status: ImagePickResult['status'] | 'unreadable' | undefined;
   /** Set while the picker is open and while its images are being encoded. */

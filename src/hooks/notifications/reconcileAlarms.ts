@@ -7,7 +7,11 @@ import {
 } from '@havali/domain';
 import {describeNotification} from '../../i18n/describeNotification';
 import type {PushService} from '../../services/pushService';
-import {recordId, removeScheduledAlarmId, useFollowUpStore} from '../../store/followUpStore';
+import {
+  addScheduledAlarmId,
+  removeScheduledAlarmId,
+  useFollowUpStore,
+} from '../../store/followUpStore';
 
 /** Makes the phone hold the alarms that `followUps` require, and returns them as a report. */
 export async function reconcileAlarms(
@@ -37,7 +41,7 @@ export async function reconcileAlarms(
       at,
       describeNotification(content, user.language),
     );
-    recordId('scheduledAlarmIds', id);
+    addScheduledAlarmId(id);
   }
   return alarms.map(({content: {followUp}}) => ({
     followUpId: followUp.id,

@@ -8,7 +8,11 @@ import {
 } from '@havali/domain';
 import {describeNotification} from '../../i18n/describeNotification';
 import type {PushService} from '../../services/pushService';
-import {recordId, removeScheduledAlarmId, useFollowUpStore} from '../../store/followUpStore';
+import {
+  addShownNotificationId,
+  removeScheduledAlarmId,
+  useFollowUpStore,
+} from '../../store/followUpStore';
 
 /** Does not depend on the displayed notifications, which the user may have dismissed. */
 async function hasAlerted(pushService: PushService, id: string): Promise<boolean> {
@@ -34,7 +38,7 @@ export async function showMessages(
         describeNotification(message, language),
         createNotificationLink(message),
       );
-      recordId('shownNotificationIds', id);
+      addShownNotificationId(id);
     }
   }
 }

@@ -13,7 +13,7 @@ import {
 import {useSessionStore, useUserId} from '../../store/sessionStore';
 import {useServices} from '../useServices';
 
-export interface PortfolioUploads {
+interface PortfolioUploads {
   uploads: PortfolioUpload[];
   addImages: (images: LocalImage[]) => void;
   retryUpload: (upload: PortfolioUpload) => void;
@@ -47,7 +47,7 @@ function recordFailure(error: Error, {id}: PortfolioUpload): void {
 export function usePortfolioUploads(items: PortfolioItem[]): PortfolioUploads {
   const services = useServices();
   const userId = useUserId();
-  const {uploads} = usePortfolioUploadStore();
+  const uploads = usePortfolioUploadStore(state => state.uploads);
   const {mutate} = useMutation({
     // One upload at a time keeps the chosen order, and gives each the whole of a slow connection.
     scope: {id: 'portfolioUpload'},

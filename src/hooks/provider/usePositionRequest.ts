@@ -3,7 +3,7 @@ import {useMutation} from '@tanstack/react-query';
 import type {PermissionStatus} from '../../services/device';
 import {useServices} from '../useServices';
 
-export interface PositionRequest {
+interface PositionRequest {
   /** The outcome of the last request; `unavailable` means that the phone found no position. */
   status: PermissionStatus | 'unavailable' | undefined;
   isPending: boolean;

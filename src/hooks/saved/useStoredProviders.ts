@@ -2,7 +2,7 @@ import type {ListingEntry} from '@havali/domain';
 import type {StoredListName} from '../../navigation/routes';
 import {removeRecentProvider, useContactStore} from '../../store/contactStore';
 import {removeSavedProvider, useSavedStore} from '../../store/savedStore';
-import {useSavedProviderIds} from './useSavedProviders';
+import {useSavedProviderIds} from './useSavedProviderIds';
 
 export interface StoredProvider {
   providerId: string;

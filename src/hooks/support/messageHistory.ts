@@ -2,7 +2,7 @@ import type {SupportMessage} from '@havali/domain';
 import {SUPPORT_PAGE_SIZE} from '../../services/api/supportApi';
 
 /** The downloaded part of a thread. */
-export interface MessageHistory {
+interface MessageHistory {
   /** Consecutive messages, newest first. */
   messages: SupportMessage[];
   hasOlderMessages: boolean;

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {ListCard} from '../../components/Card';
 import {Row} from '../../components/Layout';
+import {AwaySwitch} from '../../components/provider/AwaySwitch';
 import {Text} from '../../components/Text';
 import {useAvailabilityText} from '../../hooks/directory/useAvailabilityText';
 import {useCallable} from '../../hooks/useCallable';
@@ -11,7 +12,6 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {useToast} from '../../hooks/useToast';
 import {SPACE} from '../../theme';
-import {AwaySwitch} from '../workingHours/AwaySwitch';
 
 const BADGE_TONES = {open: 'primary', closed: 'neutral', away: 'warning'} as const;
 

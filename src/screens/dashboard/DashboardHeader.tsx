@@ -2,7 +2,7 @@ import type {ProviderProfile} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Avatar} from '../../components/Avatar';
-import {SkyHeader} from '../../components/Header';
+import {MAX_HEADER_FONT_SCALE, SkyHeader} from '../../components/Header';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Layout';
@@ -11,9 +11,6 @@ import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useLocale} from '../../hooks/useLocale';
 import {STATUS_APPEARANCES} from './statusAppearances';
 
-// The header does not scroll, so its height must stay bounded.
-const MAX_FONT_SCALE = 1.4;
-
 export function DashboardHeader({provider}: {provider?: ProviderProfile | null}): ReactElement {
   const {t, language} = useLocale();
   const navigation = useNavigation();
@@ -21,7 +18,7 @@ export function DashboardHeader({provider}: {provider?: ProviderProfile | null})
   if (!provider) {
     return (
       <SkyHeader>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {t('tabs.DashboardTab')}
         </Text>
       </SkyHeader>
@@ -45,12 +42,12 @@ export function DashboardHeader({provider}: {provider?: ProviderProfile | null})
           role="heading"
           variant="title"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {t('dashboard.greeting', {name: displayName})}
         </Text>
         <Row gap="xs" aria-live="polite">
           <Icon name={icon} color={tone} size={16} />
-          <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {t(`dashboard.statusLine.${status}`, {
               city: citiesById.get(cityId)?.name[language] ?? '',
             })}

@@ -20,7 +20,10 @@ export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactEle
         title={t('providerPage.portfolio')}
         subtitle={
           portfolio &&
-          t('dashboard.menu.photoCount', {value: portfolio.length, total: MAX_PORTFOLIO_ITEM_COUNT})
+          t('portfolioManager.photoCount', {
+            value: portfolio.length,
+            total: MAX_PORTFOLIO_ITEM_COUNT,
+          })
         }
         onPress={() => navigation.navigate('PortfolioManager')}
       />

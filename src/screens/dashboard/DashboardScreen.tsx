@@ -1,7 +1,6 @@
 import type {ProviderProfile} from '@havali/domain';
 import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {IncomingRequests} from '../../components/followUps/IncomingRequests';
 import {Row} from '../../components/Layout';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
 import {QueryBoundary} from '../../components/QueryBoundary';
@@ -13,6 +12,7 @@ import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {AvailabilityCard} from './AvailabilityCard';
 import {DashboardHeader} from './DashboardHeader';
 import {DashboardMenu} from './DashboardMenu';
+import {IncomingRequests} from './IncomingRequests';
 import {ProfileChangeBanner} from './ProfileChangeBanner';
 import {ProfileChecklist} from './ProfileChecklist';
 import {SharePanel} from './SharePanel';

@@ -1,15 +1,16 @@
 import type {ProviderProfile} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Layout';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useOwnPortfolio} from '../../hooks/provider/useOwnPortfolio';
 import {useLocale} from '../../hooks/useLocale';
-import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
+import {SIZE, SPACE} from '../../theme';
 
 const STEP_ROUTES = {
   profile: 'EditProvider',
@@ -37,7 +38,6 @@ function listSteps(provider: ProviderProfile, photoCount: number): Step[] {
 
 function StepRow({name, isDone}: Step): ReactElement {
   const {t} = useLocale();
-  const styles = useStyles();
   const navigation = useNavigation();
   const title = t(`dashboard.checklist.${name}`);
   return (
@@ -63,7 +63,6 @@ function StepRow({name, isDone}: Step): ReactElement {
 /** Renders nothing once every step is done. */
 export function ProfileChecklist({provider}: {provider: ProviderProfile}): ReactElement | null {
   const {t} = useLocale();
-  const styles = useStyles();
   const portfolio = useOwnPortfolio().data;
   const steps = portfolio ? listSteps(provider, portfolio.length) : [];
   const doneCount = steps.filter(step => step.isDone).length;
@@ -80,9 +79,7 @@ export function ProfileChecklist({provider}: {provider: ProviderProfile}): React
           {t('common.fraction', {value: doneCount, total: steps.length})}
         </Text>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.progress, {width: `${(100 * doneCount) / steps.length}%`}]} />
-      </View>
+      <ProgressBar fraction={doneCount / steps.length} />
       <View>
         {steps.map(step => (
           <StepRow key={step.name} {...step} />
@@ -92,9 +89,7 @@ export function ProfileChecklist({provider}: {provider: ProviderProfile}): React
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
+const styles = StyleSheet.create({
   title: {flex: 1},
-  track: {borderRadius: RADIUS.full, backgroundColor: colors.surfaceMuted},
-  progress: {height: 6, borderRadius: RADIUS.full, backgroundColor: colors.primary},
   step: {flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: SIZE.touchTarget},
-}));
+});

@@ -1,14 +1,11 @@
 import type {ProviderStatus} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {Button} from '../../components/Button';
-import {IdentityResubmission} from '../../components/media/IdentityResubmission';
 import {NoticeCard} from '../../components/NoticeCard';
-import {Text} from '../../components/Text';
-import {UserText} from '../../components/UserText';
+import {DecisionReason} from '../../components/provider/DecisionReason';
 import {useLocale} from '../../hooks/useLocale';
-import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {IdentityResubmission} from './IdentityResubmission';
 import {STATUS_APPEARANCES} from './statusAppearances';
 
 interface StatusCardProps {
@@ -19,21 +16,13 @@ interface StatusCardProps {
 /** Says why the page is not listed, and offers the next step. */
 export function StatusCard({status, reason}: StatusCardProps): ReactElement {
   const {t} = useLocale();
-  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <NoticeCard
       {...STATUS_APPEARANCES[status]}
       title={t(`dashboard.statusCard.${status}.title`)}
       message={t(`dashboard.statusCard.${status}.message`)}>
-      {reason !== null && (
-        <View style={styles.reason}>
-          <Text variant="label" weight="bold" color="danger">
-            {t('dashboard.statusReason')}
-          </Text>
-          <UserText>{reason}</UserText>
-        </View>
-      )}
+      <DecisionReason label={t('dashboard.statusReason')} reason={reason} />
       {status === 'Rejected' && <IdentityResubmission />}
       {status === 'Suspended' && (
         <Button
@@ -45,7 +34,3 @@ export function StatusCard({status, reason}: StatusCardProps): ReactElement {
     </NoticeCard>
   );
 }
-
-const useStyles = createThemedStyles(({colors}) => ({
-  reason: {padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.dangerTint},
-}));

@@ -6,11 +6,11 @@ import {
   type EpochMs,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
+import {FieldError} from '../../components/FieldError';
 import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
-import {FieldError} from '../../components/TextField';
 import {TextLink} from '../../components/TextLink';
 import {Touchable} from '../../components/Touchable';
 import {useDisclosure} from '../../hooks/useDisclosure';

@@ -1,7 +1,7 @@
 import type {PartyContact} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {IconButton} from '../../components/IconButton';
-import {useDialNumber} from '../../hooks/contacts/useCallProvider';
+import {useDialNumber} from '../../hooks/contacts/useDialNumber';
 import {useLocale} from '../../hooks/useLocale';
 
 /** Logs no ContactEvent: a call about an agreed job is not a new contact. */

@@ -14,7 +14,7 @@ export function EmptyFollowUpList({partyRole, tab}: EmptyFollowUpListProps): Rea
   const {t} = useLocale();
   const navigation = useNavigation();
   const browseAction: LabelledAction = {
-    label: t('followUps.findSpecialist'),
+    label: t('directory.findSpecialist'),
     icon: 'magnify',
     onPress: () => navigation.navigate('Main', {screen: 'HomeTab'}),
   };

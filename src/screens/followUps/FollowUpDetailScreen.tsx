@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
 import {MissingFollowUp} from '../../components/followUps/MissingFollowUp';
-import {ResponseButtons, findResponses} from '../../components/followUps/ResponseButtons';
+import {ResponseButtons} from '../../components/followUps/ResponseButtons';
 import {Header} from '../../components/Header';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ScrollScreen} from '../../components/Screen';
 import {CardListSkeleton} from '../../components/Skeleton';
+import {findResponses} from '../../hooks/followUps/findResponses';
 import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useFollowUp} from '../../hooks/followUps/useFollowUps';
 import {useLocale} from '../../hooks/useLocale';

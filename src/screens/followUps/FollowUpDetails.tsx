@@ -1,21 +1,21 @@
 import {formatPhoneNumber, getFollowUpDisplayState, getOtherParty} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Avatar} from '../../components/Avatar';
-import {Banner} from '../../components/Banner';
 import {Card, Divider, ListCard} from '../../components/Card';
 import {STATE_APPEARANCES} from '../../components/followUps/appearance';
 import {CommandRow} from '../../components/followUps/CommandRow';
 import {FollowUpSummary} from '../../components/followUps/FollowUpSummary';
-import {findResponses, type FollowUpControlProps} from '../../components/followUps/ResponseButtons';
+import type {FollowUpControlProps} from '../../components/followUps/ResponseButtons';
 import {IconTile} from '../../components/IconTile';
 import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
+import {OfflineNotice} from '../../components/OfflineNotice';
 import {Text} from '../../components/Text';
 import {UserText} from '../../components/UserText';
+import {findResponses} from '../../hooks/followUps/findResponses';
 import {listCommands, type FollowUpCommand} from '../../hooks/followUps/followUpCommands';
 import {getOwnRole} from '../../hooks/followUps/getOwnRole';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {describeFullTime, describeShortTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
@@ -25,7 +25,6 @@ const TILE_SIZE = 36;
 
 export function FollowUpDetails({followUp, controller}: FollowUpControlProps): ReactElement {
   const {t, language} = useLocale();
-  const isOnline = useIsOnline();
   const now = useNow();
   const role = getOwnRole(followUp);
   const party = getOtherParty(followUp, role);
@@ -35,7 +34,7 @@ export function FollowUpDetails({followUp, controller}: FollowUpControlProps): R
   const commands = listCommands(followUp, now).filter(command => !footerCommands.includes(command));
   return (
     <>
-      {!isOnline && <Banner tone="warning" icon="wifi-off" message={t('followUpDetail.offline')} />}
+      <OfflineNotice message={t('followUpDetail.offline')} />
       <Card tone={STATE_APPEARANCES[state].tone}>
         <FollowUpSummary
           followUp={followUp}

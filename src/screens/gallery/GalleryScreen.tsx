@@ -21,7 +21,7 @@ export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement
   const item = items.at(index);
   const paddingBottom = useBottomInset() + SPACE.lg;
 
-  function movePage(step: number): void {
+  function changePage(step: number): void {
     setSelectedIndex(Math.max(0, index + step));
   }
 
@@ -39,14 +39,14 @@ export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement
             <BackButton kind="close" variant="surface" />
           </SkyHeader>
         }>
-        {item && <ZoomablePhoto key={item.id} item={item} onSwipe={movePage} />}
+        {item && <ZoomablePhoto key={item.id} item={item} onSwipe={changePage} />}
         <Row gap="md" style={[styles.controls, {paddingBottom}]}>
           <IconButton
             variant="surface"
             icon="chevron-left"
             label={t('providerPage.previousPhoto')}
             disabled={index <= 0}
-            onPress={() => movePage(-1)}
+            onPress={() => changePage(-1)}
           />
           <ScrollView style={styles.caption} contentContainerStyle={styles.captionContent}>
             <Text align="center" aria-live="polite">
@@ -58,7 +58,7 @@ export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement
             icon="chevron-right"
             label={t('providerPage.nextPhoto')}
             disabled={index === items.length - 1}
-            onPress={() => movePage(1)}
+            onPress={() => changePage(1)}
           />
         </Row>
       </Screen>

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Skyline} from '../../components/art/Skyline';
 import {Chip} from '../../components/Chip';
-import {NextFollowUpCard} from '../../components/followUps/NextFollowUpCard';
 import {SkyHeader} from '../../components/Header';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
@@ -15,6 +14,7 @@ import {useLocale} from '../../hooks/useLocale';
 import type {HomeScreenProps, StoredListName} from '../../navigation/routes';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 import {CategoryGrid} from './CategoryGrid';
+import {NextFollowUpCard} from './NextFollowUpCard';
 import {StoredProvidersSection} from './StoredProvidersSection';
 
 const GRID_ITEM_COUNT = 8;

@@ -13,7 +13,7 @@ import type {HomeScreenProps, StoredListName} from '../../navigation/routes';
 import {StoredProviderCard} from './StoredProviderCard';
 
 const LIST_NAMES: StoredListName[] = ['saved', 'recent'];
-const EMPTY_STATE_ART = {
+const EMPTY_STATE_ICONS = {
   saved: {icon: 'heart', hue: 'red'},
   recent: {icon: 'phone-log', hue: 'green'},
 } as const;
@@ -48,7 +48,7 @@ export function MyProvidersScreen({
         renderItem={({item}) => <StoredProviderCard {...item} />}
         ListEmptyComponent={
           <EmptyState
-            {...EMPTY_STATE_ART[listName]}
+            {...EMPTY_STATE_ICONS[listName]}
             title={t(`myProviders.${listName}.emptyTitle`)}
             message={t(`myProviders.${listName}.emptyMessage`)}
             action={{

@@ -1,15 +1,13 @@
 import {LICENSE_TITLE_LENGTH, licenseFormSchema} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {Button} from '../../components/Button';
-import {ErrorBanner} from '../../components/ErrorBanner';
+import {FormSheet} from '../../components/FormSheet';
 import {FormTextField} from '../../components/FormTextField';
-import {FormSheet} from '../../components/media/FormSheet';
 import {ImageField} from '../../components/media/ImageField';
+import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
 import {Text} from '../../components/Text';
 import {useImageUpload} from '../../hooks/media/useImageUpload';
 import {useCallable} from '../../hooks/useCallable';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useServices} from '../../hooks/useServices';
@@ -17,7 +15,6 @@ import {useToast} from '../../hooks/useToast';
 
 export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement {
   const {t} = useLocale();
-  const isOnline = useIsOnline();
   const toast = useToast();
   const {system} = useServices();
   const [licenseId] = useState(() => system.createId());
@@ -55,11 +52,10 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
       <Text variant="label" color="textSecondary">
         {t('licenseManager.hint')}
       </Text>
-      <ErrorBanner error={addition.error} />
-      <Button
+      <OnlineSubmitButton
         label={t('media.sendForReview')}
-        isLoading={addition.isPending}
-        disabled={!isOnline || upload.isUnsent}
+        mutation={addition}
+        disabled={upload.isUnsent}
         onPress={handleSubmit(fields =>
           addition.mutate({id: licenseId, ...fields}, {onSuccess: onClose}),
         )}

@@ -9,7 +9,7 @@ import {IconTile} from '../../components/IconTile';
 import {Column, Row} from '../../components/Layout';
 import {ImageFrame} from '../../components/media/ImageFrame';
 import {PrivateImage} from '../../components/media/PrivateImage';
-import {RejectReason} from '../../components/media/RejectReason';
+import {DecisionReason} from '../../components/provider/DecisionReason';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {TextLink} from '../../components/TextLink';
@@ -43,7 +43,7 @@ export function LicenseCard({license}: {license: License}): ReactElement {
           </Row>
         </Column>
       </Row>
-      <RejectReason reason={rejectReason} />
+      <DecisionReason label={t('media.rejectReason')} reason={rejectReason} />
       {status === 'Rejected' && (
         <Text variant="label" color="textSecondary">
           {t('licenseManager.rejectedHint')}

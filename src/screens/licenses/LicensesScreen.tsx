@@ -4,7 +4,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
-import {OfflineNotice} from '../../components/media/OfflineNotice';
+import {OfflineNotice} from '../../components/OfflineNotice';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ScrollScreen} from '../../components/Screen';
 import {CardListSkeleton} from '../../components/Skeleton';
@@ -54,11 +54,11 @@ function LicenseList({licenses}: {licenses: License[]}): ReactElement {
       />
     );
   }
-  const newestFirst = [...licenses].sort((first, second) => second.createdAt - first.createdAt);
+  const sortedLicenses = [...licenses].sort((first, second) => second.createdAt - first.createdAt);
   return (
     <>
       <Banner tone="info" icon="lock-outline" message={t('licenseManager.hint')} />
-      {newestFirst.map(license => (
+      {sortedLicenses.map(license => (
         <LicenseCard key={license.id} license={license} />
       ))}
     </>

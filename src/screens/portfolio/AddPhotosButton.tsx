@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ImageSourceButtons} from '../../components/media/ImageSourceButtons';
-import {OfflineNotice} from '../../components/media/OfflineNotice';
+import {OfflineNotice} from '../../components/OfflineNotice';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useDisclosure} from '../../hooks/useDisclosure';

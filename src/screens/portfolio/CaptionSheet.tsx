@@ -1,8 +1,8 @@
 import {CALLABLE_SCHEMAS, PORTFOLIO_CAPTION_LENGTH, type PortfolioItem} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {FormSheet} from '../../components/FormSheet';
 import {FormTextField} from '../../components/FormTextField';
-import {FormSheet} from '../../components/media/FormSheet';
 import {ImageFrame} from '../../components/media/ImageFrame';
 import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
 import {Photo} from '../../components/Photo';

@@ -2,7 +2,7 @@ import type {PortfolioItem} from '@havali/domain';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
-import {usePortfolioOrder} from '../../hooks/provider/useOwnPortfolio';
+import {usePortfolioOrder} from '../../hooks/provider/usePortfolioOrder';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACE} from '../../theme';
 import {PortfolioTile} from './PortfolioTile';

@@ -2,8 +2,8 @@ import {formatPhoneNumber, type ProfileChange} from '@havali/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {Avatar} from '../../components/Avatar';
 import {Column, Row} from '../../components/Layout';
-import {RejectReason} from '../../components/media/RejectReason';
 import {NoticeCard} from '../../components/NoticeCard';
+import {DecisionReason} from '../../components/provider/DecisionReason';
 import {Text} from '../../components/Text';
 import {useLocale} from '../../hooks/useLocale';
 
@@ -39,7 +39,7 @@ export function ProfileChangeCard({
         </Column>
         {photoKey ? <Avatar name="" photoKey={photoKey} size={56} /> : null}
       </Row>
-      <RejectReason reason={change.rejectReason} />
+      <DecisionReason label={t('media.rejectReason')} reason={change.rejectReason} />
       {children}
     </NoticeCard>
   );

@@ -37,7 +37,7 @@ export function ProfileSummary<Step extends RegistrationStep>({
 }: ProfileSummaryProps<Step>): ReactElement {
   const {t, language} = useLocale();
   const {citiesById} = useCatalog();
-  const {getSkillNames, getAreaName} = useCatalogNames();
+  const {getSkillNames, getAreaName, getAreaNames} = useCatalogNames();
   const values = useWatch({compute: (fields: ProviderProfileFields) => fields});
   const {cityId, displayName, contactPhone} = values;
   const rows = {
@@ -53,7 +53,7 @@ export function ProfileSummary<Step extends RegistrationStep>({
       leading: <IconTile icon="map-marker-radius" hue="blue" />,
       subtitle: t('providerForm.districtSummary', {
         district: getAreaName(cityId, values.baseDistrictId),
-        areas: values.districts.map(id => getAreaName(cityId, id)).join(t('common.listSeparator')),
+        areas: getAreaNames(cityId, values.districts),
       }),
     },
     about: {

@@ -17,7 +17,7 @@ export function WizardHeader({stepIndex}: {stepIndex: number}): ReactElement {
       title={t('providerWizard.title')}
       subtitle={
         stepIndex < total
-          ? t('providerWizard.progress', {value: stepIndex + 1, total})
+          ? t('common.stepProgress', {value: stepIndex + 1, total})
           : t('providerForm.steps.summary.label')
       }>
       <Row aria-hidden gap="xs" style={styles.segments}>

@@ -1,7 +1,7 @@
 import {NO_LISTING_FILTERS, type Category, type ListingFilters} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useCategoryArt} from '../../components/directory/CategoryIcon';
+import {useCategoryIconProps} from '../../components/directory/CategoryIcon';
 import {EmptyState} from '../../components/EmptyState';
 import {useCity} from '../../hooks/directory/useCatalog';
 import {useLocale} from '../../hooks/useLocale';
@@ -20,7 +20,7 @@ export function EmptyProviderList({
   const {t, language} = useLocale();
   const navigation = useNavigation();
   const city = useCity().name[language];
-  const art = useCategoryArt(category);
+  const iconProps = useCategoryIconProps(category);
 
   if (filters.isOpenNow || filters.isLicensed || filters.areaId !== NO_LISTING_FILTERS.areaId) {
     return (
@@ -38,7 +38,7 @@ export function EmptyProviderList({
   const draftText = t('providerList.supportDraft', {category: category.name[language], city});
   return (
     <EmptyState
-      {...art}
+      {...iconProps}
       title={t('providerList.emptyTitle')}
       message={t('providerList.emptyMessage', {city})}
       action={{

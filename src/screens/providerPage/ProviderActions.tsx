@@ -10,13 +10,13 @@ import {useOwnProviderId} from '../../store/sessionStore';
 export function ProviderActions({entry}: {entry: ListingEntry}): ReactElement {
   const {t} = useLocale();
   const callProvider = useCallProvider();
-  const navigateSignedIn = useSignedInNavigation();
+  const openSignedInRoute = useSignedInNavigation();
   if (useOwnProviderId() === entry.id) {
     return (
       <Button
         icon="pencil-outline"
         label={t('providerPage.editProfile')}
-        onPress={() => navigateSignedIn({name: 'EditProvider'})}
+        onPress={() => openSignedInRoute({name: 'EditProvider'})}
       />
     );
   }
@@ -34,7 +34,7 @@ export function ProviderActions({entry}: {entry: ListingEntry}): ReactElement {
         icon="calendar-plus"
         label={t('providerPage.followUp')}
         aria-label={t('providerPage.registerFollowUp')}
-        onPress={() => navigateSignedIn({name: 'FollowUpForm', params: {providerId: entry.id}})}
+        onPress={() => openSignedInRoute({name: 'FollowUpForm', params: {providerId: entry.id}})}
       />
     </Row>
   );

@@ -24,11 +24,11 @@ interface ProviderDetailsProps {
 /** Everything between the summary card and the first review. */
 export function ProviderDetails({provider, portfolioQuery}: ProviderDetailsProps): ReactElement {
   const {t} = useLocale();
-  const navigateSignedIn = useSignedInNavigation();
+  const openSignedInRoute = useSignedInNavigation();
   const isOwner = useOwnProviderId() === provider.id;
   const writeReviewAction = {
     label: t('providerPage.writeReview'),
-    onPress: () => navigateSignedIn({name: 'WriteReview', params: {providerId: provider.id}}),
+    onPress: () => openSignedInRoute({name: 'WriteReview', params: {providerId: provider.id}}),
   };
   return (
     <>

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {BackButton, SkyHeader} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {useShareProvider} from '../../hooks/directory/useShareProvider';
-import {useSavedProviderIds} from '../../hooks/saved/useSavedProviders';
+import {useSavedProviderIds} from '../../hooks/saved/useSavedProviderIds';
 import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';
 import {useLocale} from '../../hooks/useLocale';
 import {useToast} from '../../hooks/useToast';
@@ -44,7 +44,7 @@ function SaveButton({entry}: {entry: ListingEntry}): ReactElement {
 function HeaderActions({entry}: {entry: ListingEntry}): ReactElement {
   const {t} = useLocale();
   const shareProvider = useShareProvider();
-  const navigateSignedIn = useSignedInNavigation();
+  const openSignedInRoute = useSignedInNavigation();
   const isOwner = useOwnProviderId() === entry.id;
   return (
     <>
@@ -53,7 +53,7 @@ function HeaderActions({entry}: {entry: ListingEntry}): ReactElement {
           variant="surface"
           icon="flag-outline"
           label={t('providerPage.reportProvider')}
-          onPress={() => navigateSignedIn({name: 'Report', params: {providerId: entry.id}})}
+          onPress={() => openSignedInRoute({name: 'Report', params: {providerId: entry.id}})}
         />
       )}
       <IconButton

@@ -3,15 +3,16 @@ import type {ReactElement} from 'react';
 import {CardList} from '../../components/CardList';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryBoundary} from '../../components/QueryBoundary';
+import {ReviewActionButton} from '../../components/reviews/ReviewActionButton';
 import {ReviewCard} from '../../components/reviews/ReviewCard';
 import {PageFooter, fetchNextPage} from '../../components/PageFooter';
 import {Screen, ScrollScreen} from '../../components/Screen';
 import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {useProviderEntry} from '../../hooks/directory/useProviderEntry';
 import {
   invalidateProviderPage,
   usePortfolio,
   useProvider,
-  useProviderEntry,
   useReviews,
 } from '../../hooks/directory/useProviderPage';
 import {useLocale} from '../../hooks/useLocale';
@@ -21,7 +22,6 @@ import {ProviderActions} from './ProviderActions';
 import {ProviderDetails, ProviderDetailsSkeleton} from './ProviderDetails';
 import {ProviderPageHeader} from './ProviderPageHeader';
 import {ProviderSummaryCard} from './ProviderSummaryCard';
-import {ReviewActionButton} from './ReviewActionButton';
 import {StatusBanner} from './StatusBanner';
 
 export function ProviderPageScreen({

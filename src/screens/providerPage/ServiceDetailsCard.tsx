@@ -41,7 +41,7 @@ function WorkingDay({
 /** When and where the provider works, and their number. */
 export function ServiceDetailsCard({provider}: {provider: ProviderProfile}): ReactElement {
   const {t, language} = useLocale();
-  const {getAreaName} = useCatalogNames();
+  const {getAreaName, getAreaNames} = useCatalogNames();
   const {cityId, baseDistrictId, districts, workingHours, isAway, contactPhone} = provider;
   const hoursRow = {
     leading: <IconTile icon="clock-outline" hue="violet" />,
@@ -61,11 +61,7 @@ export function ServiceDetailsCard({provider}: {provider: ProviderProfile}): Rea
       <ListRow
         leading={<IconTile icon="map-marker-radius" hue="blue" />}
         title={t('providerPage.basedIn', {district: getAreaName(cityId, baseDistrictId)})}
-        subtitle={t('providerPage.serviceAreas', {
-          areas: districts
-            .map(areaId => getAreaName(cityId, areaId))
-            .join(t('common.listSeparator')),
-        })}
+        subtitle={t('providerPage.serviceAreas', {areas: getAreaNames(cityId, districts)})}
       />
       <ListRow
         leading={<IconTile icon="phone" hue="green" />}

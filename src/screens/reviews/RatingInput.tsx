@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {FieldError} from '../../components/FieldError';
 import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
-import {FieldError} from '../../components/TextField';
 import {Touchable} from '../../components/Touchable';
 import {useLocale} from '../../hooks/useLocale';
 import {SIZE} from '../../theme';

@@ -1,9 +1,9 @@
 import type {Review} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
+import {ReviewActionButton} from '../../components/reviews/ReviewActionButton';
 import {ReviewCard} from '../../components/reviews/ReviewCard';
 import {useLocale} from '../../hooks/useLocale';
-import {ReviewActionButton} from '../providerPage/ReviewActionButton';
 
 interface ReceivedReviewCardProps {
   review: Review;

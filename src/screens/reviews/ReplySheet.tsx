@@ -1,9 +1,9 @@
 import {REVIEW_REPLY_LENGTH, replyFormSchema, type Review} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Stars} from '../../components/directory/Stars';
 import {FormTextField} from '../../components/FormTextField';
 import {Column} from '../../components/Layout';
 import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
+import {Stars} from '../../components/reviews/Stars';
 import {Sheet} from '../../components/Sheet';
 import {UserText} from '../../components/UserText';
 import {useReplyToReview} from '../../hooks/reviews/useReviewMutations';

@@ -6,7 +6,7 @@ import {FormTextField} from '../../components/FormTextField';
 import {Column} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {TextLink} from '../../components/TextLink';
-import {useRequestCode, type CodeRequest} from '../../hooks/session/useCodeSignIn';
+import {useRequestCode, type CodeRequest} from '../../hooks/session/useRequestCode';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {SignInError} from './SignInError';

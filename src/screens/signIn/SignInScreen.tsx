@@ -5,7 +5,7 @@ import {Skyline} from '../../components/art/Skyline';
 import {BackButton, SkyHeader} from '../../components/Header';
 import {LanguageButton} from '../../components/LanguageButton';
 import {ScrollScreen} from '../../components/Screen';
-import type {CodeRequest} from '../../hooks/session/useCodeSignIn';
+import type {CodeRequest} from '../../hooks/session/useRequestCode';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useUser, useUserId} from '../../store/sessionStore';

@@ -42,7 +42,7 @@ export function StepDots({currentStep}: {currentStep: SignInStep}): ReactElement
     <View
       accessible
       role="img"
-      aria-label={t('signIn.progress', {value: currentIndex + 1, total: steps.length})}>
+      aria-label={t('common.stepProgress', {value: currentIndex + 1, total: steps.length})}>
       <Row aria-hidden style={styles.steps}>
         {steps.map((step, index) => (
           <Fragment key={step}>

@@ -1,8 +1,9 @@
 import {getTehranDayKey} from '@havali/domain';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type ReactElement} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ErrorBanner} from '../../components/ErrorBanner';
+import {Spinner} from '../../components/Spinner';
 import {Text} from '../../components/Text';
 import type {OlderPageState} from '../../hooks/support/useMessageHistory';
 import type {ThreadMessage} from '../../hooks/support/useThreadMessages';
@@ -10,7 +11,7 @@ import {useLocale} from '../../hooks/useLocale';
 import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
 import {useSupportStore} from '../../store/supportStore';
-import {SPACE, useTheme} from '../../theme';
+import {SPACE} from '../../theme';
 import {MessageBubble} from './MessageBubble';
 
 interface MessageRowProps {
@@ -44,11 +45,9 @@ function MessageRow({message, previousMessage}: MessageRowProps): ReactElement {
 }
 
 function OlderPageStatus({isLoading, error, loadPage}: OlderPageState): ReactElement {
-  const {t} = useLocale();
-  const {colors} = useTheme();
   return (
     <View style={[styles.row, styles.status]}>
-      {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
+      {isLoading && <Spinner />}
       <ErrorBanner error={error} onRetry={loadPage} />
     </View>
   );

@@ -2,9 +2,9 @@ import {getWeekdayName, type WorkingHours} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
+import {FieldError} from '../../components/FieldError';
 import {Row} from '../../components/Layout';
 import {Sheet} from '../../components/Sheet';
-import {FieldError} from '../../components/TextField';
 import {useLocale} from '../../hooks/useLocale';
 import {TimeRangeInput} from './TimeRangeInput';
 import {

@@ -14,6 +14,7 @@ import {Header} from '../../components/Header';
 import {Row} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
+import {AwaySwitch} from '../../components/provider/AwaySwitch';
 import {ScrollScreen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useCallable} from '../../hooks/useCallable';
@@ -22,7 +23,6 @@ import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useToast} from '../../hooks/useToast';
 import {describeDailyHours} from '../../i18n/describeTime';
-import {AwaySwitch} from './AwaySwitch';
 import {DaySheet} from './DaySheet';
 import {WEEK_PRESETS, fillWeek} from './weeklyHours';
 

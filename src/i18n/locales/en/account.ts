@@ -4,7 +4,6 @@ export const accountMessages = {
   ...legalMessages,
   signIn: {
     steps: {phone: 'Number', code: 'Code', name: 'Name'},
-    progress: 'Step {{value, number}} of {{total, number}}',
     phoneTitle: 'Sign in or register',
     phoneMessage: 'We will text you a sign-in code.',
     phoneLabel: 'Mobile number',

@@ -31,6 +31,7 @@ export const commonMessages = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
     fraction: '{{value, number}} of {{total, number}}',
+    stepProgress: 'Step {{value, number}} of {{total, number}}',
     listSeparator: ', ',
     yesterday: 'Yesterday',
     today: 'Today',

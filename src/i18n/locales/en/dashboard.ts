@@ -58,7 +58,6 @@ export const dashboardMessages = {
       doneStep: '{{title}}, done',
     },
     menu: {
-      photoCount: '{{value, number}} of {{total, number}} photos',
       licenses: 'Licenses',
       noLicenses: 'None on your page',
       confirmedLicenseCount: '{{value, number}} of {{total, number}} confirmed',

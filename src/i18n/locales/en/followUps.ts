@@ -15,7 +15,6 @@ export const followUpsMessages = {
     moreRequests_other: '{{count, number}} more requests',
     moreActions: 'More actions for {{title}}',
     wasItDone: 'Was the job done?',
-    findSpecialist: 'Find a specialist',
     guestTitle: 'Never miss an agreed time',
     guestMessage: 'Sign in to see your follow-ups. We remind both you and the specialist.',
     empty: {

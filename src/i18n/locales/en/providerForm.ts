@@ -78,7 +78,6 @@ export const providerFormMessages = {
   },
   providerWizard: {
     title: 'Become a specialist',
-    progress: 'Step {{value, number}} of {{total, number}}',
     skillCount: '{{value, number}} of {{total, number}} skills',
     acceptedDocuments: 'Which documents count',
     documentPrivacy: 'Who sees it',

@@ -4,7 +4,6 @@ export const accountMessages = {
   ...legalMessages,
   signIn: {
     steps: {phone: 'شماره', code: 'کد تأیید', name: 'نام'},
-    progress: 'مرحلهٔ {{value, number}} از {{total, number}}',
     phoneTitle: 'ورود یا ثبت‌نام',
     phoneMessage: 'کد ورود را برایتان پیامک می‌کنیم.',
     phoneLabel: 'شمارهٔ موبایل',

@@ -31,6 +31,7 @@ export const commonMessages = {
     discard: 'خروج بدون ذخیره',
     keepEditing: 'ادامهٔ ویرایش',
     fraction: '{{value, number}} از {{total, number}}',
+    stepProgress: 'مرحلهٔ {{value, number}} از {{total, number}}',
     listSeparator: '، ',
     yesterday: 'دیروز',
     today: 'امروز',

@@ -57,7 +57,6 @@ export const dashboardMessages = {
       doneStep: '{{title}}، انجام شده',
     },
     menu: {
-      photoCount: '{{value, number}} عکس از {{total, number}}',
       licenses: 'مجوزها',
       noLicenses: 'مجوزی در صفحه‌تان نیست',
       confirmedLicenseCount: '{{value, number}} از {{total, number}} مجوز تأیید شده',

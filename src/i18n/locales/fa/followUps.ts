@@ -11,7 +11,6 @@ export const followUpsMessages = {
     moreRequests_other: '{{count, number}} درخواست دیگر',
     moreActions: 'گزینه‌های بیشتر برای {{title}}',
     wasItDone: 'کار انجام شد؟',
-    findSpecialist: 'پیدا کردن متخصص',
     guestTitle: 'هیچ قراری یادتان نمی‌رود',
     guestMessage:
       'برای دیدن پیگیری‌هایتان وارد شوید. وقتِ کار را هم به شما یادآوری می‌کنیم، هم به متخصص.',

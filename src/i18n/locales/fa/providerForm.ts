@@ -78,7 +78,6 @@ export const providerFormMessages = {
   },
   providerWizard: {
     title: 'ثبت‌نام متخصص',
-    progress: 'مرحلهٔ {{value, number}} از {{total, number}}',
     skillCount: '{{value, number}} مهارت از {{total, number}}',
     acceptedDocuments: 'چه مدرکی قبول است؟',
     documentPrivacy: 'چه کسی آن را می‌بیند؟',

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
+import {FollowUpCard} from '../../components/followUps/FollowUpCard';
 import {useUpcomingFollowUps} from '../../hooks/followUps/useFollowUps';
 import {useNow} from '../../store/clockStore';
-import {FollowUpCard} from './FollowUpCard';
 
 /** The customer's next job or, when none is ahead, the latest that is not yet marked done. */
 export function NextFollowUpCard(): ReactElement | null {

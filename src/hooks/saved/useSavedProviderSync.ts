@@ -1,4 +1,4 @@
-import {applySavedListChanges, type SavedListChange} from '@havali/domain';
+import type {SavedListChange} from '@havali/domain';
 import {useMemo} from 'react';
 import {commitSavedListChanges} from '../../services/api/savedProvidersApi';
 import type {Services} from '../../services/createServices';
@@ -9,13 +9,6 @@ import {useBackgroundSync} from '../useBackgroundSync';
 interface PendingCommit {
   userId: string;
   changes: SavedListChange[];
-}
-
-/** Most recently saved first. */
-export function useSavedProviderIds(): string[] {
-  const accountIds = useSessionStore(session => session.user?.savedProviderIds);
-  const changes = useSavedStore(state => state.changes);
-  return useMemo(() => applySavedListChanges(accountIds ?? [], changes), [accountIds, changes]);
 }
 
 async function commitChanges(

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {IconTile} from '../../components/IconTile';
-import {SwitchRow} from '../../components/SwitchRow';
 import {useLocale} from '../../hooks/useLocale';
+import {IconTile} from '../IconTile';
+import {SwitchRow} from '../SwitchRow';
 
 interface AwaySwitchProps {
   isOn: boolean;

@@ -1,22 +1,19 @@
 import {useState, type ReactElement} from 'react';
+import {Column} from '../../components/Layout';
+import {ImageField} from '../../components/media/ImageField';
+import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
+import {Text} from '../../components/Text';
 import {useImageUpload} from '../../hooks/media/useImageUpload';
 import {useCallable} from '../../hooks/useCallable';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {useServices} from '../../hooks/useServices';
 import {useToast} from '../../hooks/useToast';
-import {Button} from '../Button';
-import {ErrorBanner} from '../ErrorBanner';
-import {Column} from '../Layout';
-import {Text} from '../Text';
-import {ImageField} from './ImageField';
 
 /** Lets a Rejected provider send a new identity document, which restores PendingVerification. */
 export function IdentityResubmission(): ReactElement {
   const {t} = useLocale();
   const {system} = useServices();
   const toast = useToast();
-  const isOnline = useIsOnline();
   const [documentId] = useState(() => system.createId());
   const upload = useImageUpload('identity');
   const submission = useCallable('submitIdentityDocument', {
@@ -34,12 +31,10 @@ export function IdentityResubmission(): ReactElement {
         upload={upload}
         fileKey={fileKey}
       />
-      <ErrorBanner error={submission.error} />
       {fileKey !== '' && (
-        <Button
+        <OnlineSubmitButton
           label={t('media.sendForReview')}
-          isLoading={submission.isPending}
-          disabled={!isOnline}
+          mutation={submission}
           onPress={() => submission.mutate({id: documentId, fileKey})}
         />
       )}

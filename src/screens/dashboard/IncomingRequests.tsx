@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {FollowUpCard} from '../../components/followUps/FollowUpCard';
+import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
+import {ResponseButtons} from '../../components/followUps/ResponseButtons';
+import {TextLink} from '../../components/TextLink';
+import {findResponses} from '../../hooks/followUps/findResponses';
 import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useUpcomingFollowUps} from '../../hooks/followUps/useFollowUps';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
-import {TextLink} from '../TextLink';
-import {FollowUpCard} from './FollowUpCard';
-import {FollowUpDialogs} from './FollowUpDialogs';
-import {ResponseButtons, findResponses} from './ResponseButtons';
 
 const MAX_CARD_COUNT = 3;
 

@@ -1,9 +1,9 @@
 import type {Review} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {IconButton} from '../../components/IconButton';
 import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';
 import {useLocale} from '../../hooks/useLocale';
 import {useUserId} from '../../store/sessionStore';
+import {IconButton} from '../IconButton';
 
 /** Edit for the review's author; Report for everyone else. */
 export function ReviewActionButton({
@@ -12,21 +12,21 @@ export function ReviewActionButton({
   review: Review;
 }): ReactElement {
   const {t} = useLocale();
-  const navigateSignedIn = useSignedInNavigation();
+  const openSignedInRoute = useSignedInNavigation();
   const userId = useUserId();
   return userId !== null && userId === authorId ? (
     <IconButton
       icon="pencil-outline"
       color="info"
       label={t('providerPage.editReview')}
-      onPress={() => navigateSignedIn({name: 'WriteReview', params: {providerId}})}
+      onPress={() => openSignedInRoute({name: 'WriteReview', params: {providerId}})}
     />
   ) : (
     <IconButton
       icon="flag-outline"
       color="textSecondary"
       label={t('providerPage.reportReview')}
-      onPress={() => navigateSignedIn({name: 'Report', params: {providerId, reviewId: id}})}
+      onPress={() => openSignedInRoute({name: 'Report', params: {providerId, reviewId: id}})}
     />
   );
 }

@@ -1,18 +1,22 @@
 import type {ReactElement} from 'react';
-import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 import {Column} from '../Layout';
 import {Text} from '../Text';
 import {UserText} from '../UserText';
 
-/** An admin's reason for rejecting a submission. Nothing is rendered while `reason` is null. */
-export function RejectReason({reason}: {reason: string | null}): ReactElement | null {
-  const {t} = useLocale();
+interface DecisionReasonProps {
+  label: string;
+  /** Nothing is rendered while this is null. */
+  reason: string | null;
+}
+
+/** An admin's reason for a rejection or a suspension. */
+export function DecisionReason({label, reason}: DecisionReasonProps): ReactElement | null {
   const styles = useStyles();
   return reason === null ? null : (
     <Column accessible style={styles.reason}>
       <Text variant="label" weight="bold" color="danger">
-        {t('media.rejectReason')}
+        {label}
       </Text>
       <UserText>{reason}</UserText>
     </Column>

@@ -1,8 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useDisclosure} from '../../hooks/useDisclosure';
-import {useLocale} from '../../hooks/useLocale';
-import {ConfirmDialog} from '../ConfirmDialog';
-import {Sheet} from '../Sheet';
+import {useDisclosure} from '../hooks/useDisclosure';
+import {DiscardConfirmation} from './DiscardConfirmation';
+import {Sheet} from './Sheet';
 
 interface FormSheetProps {
   title: string;
@@ -13,7 +12,6 @@ interface FormSheetProps {
 
 /** A sheet that is open while mounted, and asks before it closes with unsaved input. */
 export function FormSheet({title, hasChanges, onClose, children}: FormSheetProps): ReactElement {
-  const {t} = useLocale();
   const confirmation = useDisclosure();
   return (
     <>
@@ -25,14 +23,7 @@ export function FormSheet({title, hasChanges, onClose, children}: FormSheetProps
         onClose={hasChanges ? confirmation.onOpen : onClose}>
         {children}
       </Sheet>
-      <ConfirmDialog
-        {...confirmation}
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        dismissLabel={t('common.keepEditing')}
-        onConfirm={onClose}
-      />
+      <DiscardConfirmation {...confirmation} onConfirm={onClose} />
     </>
   );
 }
