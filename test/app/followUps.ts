@@ -1,9 +1,8 @@
 import {HOUR_MS, createFollowUpLink, getTehranDayStart, type FollowUp} from '@havali/domain';
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import type {FakeDeviceState} from '../../dev/fakes/fakeDeviceState';
 import {createFollowUpFixture} from '../support/followUpFixtures';
 import {PROVIDER_ID, createAppWithProvider} from './directory';
-import type {TestApp} from './testApp';
 
 export const CUSTOMER_ID = 'customer-1';
 export const PROVIDER_USER_ID = 'provider-user-1';
@@ -50,10 +49,4 @@ export async function launchOnFollowUp(
   await app.updateDevice({pendingLinkUrl: createFollowUpLink(FOLLOW_UP_ID)});
   await screen.findByText('Tehran time');
   return app;
-}
-
-export function expectStoredDocuments(app: TestApp, collectionName: string, documents: object[]) {
-  return waitFor(async () =>
-    expect(await app.backend.readCollection(collectionName)).toMatchObject(documents),
-  );
 }

@@ -100,3 +100,9 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 export async function fillField(label: string | RegExp, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
+
+export function expectStoredDocuments(app: TestApp, collectionName: string, documents: object[]) {
+  return waitFor(async () =>
+    expect(await app.backend.readCollection(collectionName)).toMatchObject(documents),
+  );
+}

@@ -2,12 +2,8 @@ import type {ProviderProfile} from '@havali/domain';
 import type {Page} from '@playwright/test';
 import {insertProvider} from '../support/insertFixtures';
 import {createPortfolioFixtures} from '../support/portfolioFixtures';
-import {backend, launchApp, openLink} from './app';
-
-export async function launchDashboard(page: Page, userId: string) {
-  await launchApp(page, {userId});
-  await openLink(page, 'havali://dashboard');
-}
+import {backend} from './app';
+import {launchOnDashboard} from './dashboard';
 
 /** The default status keeps the provider out of the lists that other tests read. */
 export async function launchAsNewProvider(page: Page, overrides: Partial<ProviderProfile> = {}) {
@@ -16,7 +12,7 @@ export async function launchAsNewProvider(page: Page, overrides: Partial<Provide
     photoKey: 'profile/sample-m1',
     ...overrides,
   });
-  await launchDashboard(page, provider.userId);
+  await launchOnDashboard(page, provider);
   return provider;
 }
 

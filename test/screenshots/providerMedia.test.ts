@@ -2,11 +2,12 @@ import {expect, test} from '@playwright/test';
 import {DEV_SERVER_URL} from '../../dev/ports';
 import {TEST_LOGINS} from '../../dev/testLogins';
 import {getVisibleText, pressControl, updateDevice} from '../browser/app';
-import {launchAsNewProvider, launchDashboard} from '../browser/providerAccount';
+import {launchOnDashboard} from '../browser/dashboard';
+import {launchAsNewProvider} from '../browser/providerAccount';
 import {captureScreen} from './captureScreen';
 
 test('portfolio manager', async ({page}) => {
-  await launchDashboard(page, TEST_LOGINS.provider.userId);
+  await launchOnDashboard(page, TEST_LOGINS.provider);
   await pressControl(page, /^Portfolio/);
   await expect(getVisibleText(page, 'Add photos')).toBeVisible();
   await captureScreen(page, 'portfolio-manager');
@@ -33,7 +34,7 @@ test('portfolio uploads', async ({page}) => {
 });
 
 test('license list', async ({page}) => {
-  await launchDashboard(page, TEST_LOGINS.provider.userId);
+  await launchOnDashboard(page, TEST_LOGINS.provider);
   await pressControl(page, /^Licenses/);
   await expect(getVisibleText(page, 'View image')).toBeVisible();
   await captureScreen(page, 'licenses');

@@ -2,6 +2,7 @@ import {DAY_MS, getTehranDayKey} from '@havali/domain';
 import {screen} from '@testing-library/react-native';
 import {launchOnDashboard, openDashboard} from '../../../test/app/dashboard';
 import {PROVIDER_ID, createAppWithProvider} from '../../../test/app/directory';
+import {installFakeMediaStore} from '../../../test/app/providerApp';
 import {pressControl} from '../../../test/app/testApp';
 import {createFollowUpFixture} from '../../../test/support/followUpFixtures';
 
@@ -25,6 +26,17 @@ describe('status', () => {
 
     expect(screen.getByText('The name does not match')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: expectedButtonName})).toBeOnTheScreen();
+  });
+
+  it('returns to review after a Rejected provider sends a new document', async () => {
+    const app = await createAppWithProvider({status: 'Rejected'});
+    installFakeMediaStore(app, app.provider.userId);
+    await openDashboard(app);
+    await pressControl('Camera');
+
+    await pressControl('Send for review');
+
+    expect(await screen.findByText('We are checking your document')).toBeOnTheScreen();
   });
 
   it('shows an admin decision without a refresh', async () => {

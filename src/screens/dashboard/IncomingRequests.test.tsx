@@ -1,21 +1,16 @@
 import {screen} from '@testing-library/react-native';
-import {
-  PROVIDER_USER_ID,
-  createAppWithFollowUps,
-  expectStoredDocuments,
-  getTehranHour,
-} from '../../../test/app/followUps';
-import {pressControl} from '../../../test/app/testApp';
+import {openDashboard} from '../../../test/app/dashboard';
+import {createAppWithFollowUps, getTehranHour} from '../../../test/app/followUps';
+import {expectStoredDocuments, pressControl} from '../../../test/app/testApp';
 
-async function launchOnDashboard(followUps) {
+async function launchWithRequests(followUps) {
   const app = await createAppWithFollowUps(followUps);
-  await app.launchSignedIn(PROVIDER_USER_ID);
-  await app.updateDevice({pendingLinkUrl: 'havali://dashboard'});
+  await openDashboard(app);
   return app;
 }
 
 it('shows only the jobs that are waiting for an answer', async () => {
-  await launchOnDashboard([
+  await launchWithRequests([
     {id: 'job-1', title: 'Job 1', state: 'Confirmed'},
     {id: 'job-2', title: 'Job 2', state: 'Confirmed', isTimeChanged: true},
     {id: 'job-3', title: 'Job 3', scheduledAt: getTehranHour(2, 10)},
@@ -27,7 +22,7 @@ it('shows only the jobs that are waiting for an answer', async () => {
 });
 
 it('links to the Jobs tab after the first three requests', async () => {
-  await launchOnDashboard([1, 2, 3, 4, 5].map(number => ({id: `job-${number}`})));
+  await launchWithRequests([1, 2, 3, 4, 5].map(number => ({id: `job-${number}`})));
 
   await pressControl('2 more requests');
 
@@ -35,7 +30,7 @@ it('links to the Jobs tab after the first three requests', async () => {
 });
 
 it.each(['Dashboard', 'Jobs'])('confirms a request from the %s tab', async tabName => {
-  const app = await launchOnDashboard([{}]);
+  const app = await launchWithRequests([{}]);
   await pressControl(tabName, 'tab');
 
   await pressControl('Confirm');

@@ -4,11 +4,10 @@ import {
   CUSTOMER_ID,
   FOLLOW_UP_ID,
   createAppWithFollowUps,
-  expectStoredDocuments,
   getTehranHour,
   launchOnFollowUp,
 } from '../../../test/app/followUps';
-import {fillField, pressControl} from '../../../test/app/testApp';
+import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
 import {describeFullDate} from '../../i18n/describeSchedule';
 
 async function launchOnForm() {

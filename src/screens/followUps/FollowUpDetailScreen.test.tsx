@@ -3,11 +3,10 @@ import {
   CUSTOMER_ID,
   PROVIDER_USER_ID,
   createAppWithFollowUps,
-  expectStoredDocuments,
   getTehranHour,
   launchOnFollowUp,
 } from '../../../test/app/followUps';
-import {pressControl} from '../../../test/app/testApp';
+import {expectStoredDocuments, pressControl} from '../../../test/app/testApp';
 
 it.each([
   [CUSTOMER_ID, 'Pending', ['Edit', 'Add to calendar', 'View specialist’s page', 'Cancel job']],

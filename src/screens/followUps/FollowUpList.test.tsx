@@ -5,10 +5,9 @@ import {
   FOLLOW_UP_ID,
   PROVIDER_USER_ID,
   createAppWithFollowUps,
-  expectStoredDocuments,
   getTehranHour,
 } from '../../../test/app/followUps';
-import {createTestApp, pressControl} from '../../../test/app/testApp';
+import {createTestApp, expectStoredDocuments, pressControl} from '../../../test/app/testApp';
 import {CardList} from '../../components/CardList';
 
 async function launchOnList(followUps) {

@@ -1,12 +1,11 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {USER_ID, launchOnProfile} from '../../../test/app/account';
-import {createTestApp, fillField, pressControl, type TestApp} from '../../../test/app/testApp';
-
-function waitForUserDocument(app: TestApp, expectedFields: object) {
-  return waitFor(async () =>
-    expect(await app.backend.readCollection('users')).toMatchObject([expectedFields]),
-  );
-}
+import {
+  createTestApp,
+  expectStoredDocuments,
+  fillField,
+  pressControl,
+} from '../../../test/app/testApp';
 
 describe('name', () => {
   it('shows the edited name', async () => {
@@ -57,7 +56,7 @@ describe('preference sync', () => {
 
     await pressControl(/^Karaj/);
 
-    await waitForUserDocument(app, {cityId: 'karaj'});
+    await expectStoredDocuments(app, 'users', [{cityId: 'karaj'}]);
   });
 
   it('writes a toggle changed offline after a restart', async () => {
@@ -67,7 +66,7 @@ describe('preference sync', () => {
 
     await app.restartApp({isOnline: true});
 
-    await waitForUserDocument(app, {areNotificationsEnabled: false});
+    await expectStoredDocuments(app, 'users', [{areNotificationsEnabled: false}]);
   });
 
   it('adopts the mode and the toggle of the account at sign-in', async () => {
@@ -92,10 +91,12 @@ describe('preference sync', () => {
 
     // Writes commit in order, so an overwrite would precede the reset of the unread count.
     await pressControl('Support, 1 unread', 'tab');
-    await waitForUserDocument(app, {
-      language: 'fa',
-      areNotificationsEnabled: false,
-      unreadSupportCount: 0,
-    });
+    await expectStoredDocuments(app, 'users', [
+      {
+        language: 'fa',
+        areNotificationsEnabled: false,
+        unreadSupportCount: 0,
+      },
+    ]);
   });
 });

@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {PROVIDER_ID, createAppWithProvider, openProviderPage} from '../../../test/app/directory';
-import {pressControl} from '../../../test/app/testApp';
+import {expectStoredDocuments, pressControl} from '../../../test/app/testApp';
 import {createReviewFixture} from '../../../test/support/fixtures';
 import {useContactStore} from '../../store/contactStore';
 
@@ -55,6 +55,27 @@ describe('calling', () => {
     expect(await screen.findByRole('button', {name: 'Call'})).toBeOnTheScreen();
   });
 
+  it('queues no ContactEvent when the user cancels the system prompt', async () => {
+    const app = await launchOnPage();
+    await app.updateDevice({isOnline: false});
+    app.services.dialer.dialNumber = async () => 'cancelled';
+
+    await pressControl('Call');
+
+    expect(useContactStore.getState().outbox).toEqual([]);
+  });
+
+  it('stores a call that is queued behind a call to a deleted provider', async () => {
+    const app = await launchOnPage();
+    useContactStore.setState({
+      outbox: [{id: 'call-1', providerId: 'deleted', installationId: 'phone-1', at: Date.now()}],
+    });
+
+    await pressControl('Call');
+
+    await expectStoredDocuments(app, 'contactEvents', [{providerId: PROVIDER_ID}]);
+  });
+
   it('assigns a call made as a guest to the account after sign-in', async () => {
     const app = await launchOnPage();
     await app.backend.insertUser({id: 'customer-1'});
@@ -63,12 +84,18 @@ describe('calling', () => {
 
     await app.signInUser('customer-1');
 
-    await waitFor(async () =>
-      expect(await app.backend.readCollection('contactEvents')).toMatchObject([
-        {customerId: 'customer-1'},
-      ]),
-    );
+    await expectStoredDocuments(app, 'contactEvents', [{customerId: 'customer-1'}]);
   });
+});
+
+it('rejects a 101st saved provider', async () => {
+  const app = await launchOnPage();
+  const savedProviderIds = Array.from({length: 100}, (_, index) => `saved-${index}`);
+  await app.signInUser((await app.backend.insertUser({savedProviderIds})).id);
+
+  await pressControl('Save specialist');
+
+  expect(await screen.findByText(/^You can save up to 100 specialists/)).toBeOnTheScreen();
 });
 
 describe('content', () => {

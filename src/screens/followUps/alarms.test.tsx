@@ -1,0 +1,98 @@
+import {act, waitFor} from '@testing-library/react-native';
+import {
+  FOLLOW_UP_ID,
+  PROVIDER_USER_ID,
+  createAppWithFollowUps,
+  getTehranHour,
+} from '../../../test/app/followUps';
+import {
+  launchAndConfirm,
+  launchWithFakePush,
+  returnToForeground,
+} from '../../../test/app/notifications';
+import {createTestApp, expectStoredDocuments} from '../../../test/app/testApp';
+import {updateSession} from '../../store/sessionStore';
+
+it('sets alarms for both roles of one account', async () => {
+  const app = await createAppWithFollowUps([
+    {},
+    {
+      id: 'job-2',
+      state: 'Confirmed',
+      customerId: PROVIDER_USER_ID,
+      providerUserId: 'other-user',
+      scheduledAt: getTehranHour(2, 16),
+    },
+  ]);
+
+  await app.launchSignedIn(PROVIDER_USER_ID);
+
+  await waitFor(() =>
+    expect(app.device.getState().alarms).toMatchObject([
+      {at: getTehranHour(1, 9), title: 'A request is waiting for your answer'},
+      {at: getTehranHour(2, 15), title: 'Job reminder', url: 'havali://follow-up/job-2'},
+    ]),
+  );
+});
+
+it('reports an alarm to the server', async () => {
+  const app = await launchAndConfirm();
+
+  await expectStoredDocuments(app, 'alarmReports', [
+    {alarms: [{followUpId: 'job-1', revision: 1}]},
+  ]);
+});
+
+it('removes the alarm when the other party cancels', async () => {
+  const {pushService, backend} = await launchWithFakePush([{state: 'Confirmed'}]);
+
+  await backend.callAsUser(PROVIDER_USER_ID, 'cancelFollowUp', {id: FOLLOW_UP_ID});
+
+  await waitFor(() =>
+    expect(pushService).toMatchObject({alarms: [], alarmReports: [[{followUpId: 'job-1'}], []]}),
+  );
+});
+
+it('removes the alarm when the toggle is turned off', async () => {
+  const {pushService} = await launchWithFakePush([{state: 'Confirmed'}]);
+
+  await act(async () => updateSession({areNotificationsEnabled: false}));
+
+  await waitFor(() => expect(pushService.alarms).toEqual([]));
+});
+
+it('reports no alarm while permission is denied, so that the SMS is sent', async () => {
+  const {pushService} = await launchWithFakePush([{state: 'Confirmed'}], {
+    notificationPermission: 'denied',
+  });
+
+  expect(pushService.alarmReports).toEqual([[]]);
+});
+
+it('removes an alarm that outlived its session', async () => {
+  const alarm = {id: 'reminder-1', at: getTehranHour(1, 9), title: '', body: '', url: ''};
+  const app = createTestApp({alarms: [alarm]});
+
+  await app.launchApp();
+
+  await waitFor(() => expect(app.device.getState().alarms).toEqual([]));
+});
+
+it('restores a dropped alarm on foreground', async () => {
+  const {pushService} = await launchWithFakePush([{state: 'Confirmed'}]);
+  pushService.alarms = [];
+
+  await returnToForeground();
+
+  await waitFor(() => expect(pushService.alarms).toHaveLength(1));
+});
+
+it('does not report unchanged alarms again after a restart', async () => {
+  const {pushService, restartApp} = await launchWithFakePush([{state: 'Confirmed'}]);
+  pushService.alarms = [];
+
+  await restartApp();
+  await waitFor(() => expect(pushService.alarms).toHaveLength(1));
+
+  expect(pushService.alarmReports).toHaveLength(1);
+});

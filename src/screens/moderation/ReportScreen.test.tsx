@@ -1,0 +1,80 @@
+import {screen} from '@testing-library/react-native';
+import {PROVIDER_ID, createAppWithProvider, openProviderPage} from '../../../test/app/directory';
+import {deferNextRequest} from '../../../test/app/interceptRequest';
+import {fillField, pressControl} from '../../../test/app/testApp';
+import {createReviewFixture} from '../../../test/support/fixtures';
+
+async function launchOnReport(buttonName = 'Report this specialist') {
+  const app = await createAppWithProvider();
+  const review = createReviewFixture({id: 'review-1', providerId: PROVIDER_ID});
+  await app.backend.insertDocuments('reviews', [review]);
+  await app.launchSignedIn((await app.backend.insertUser()).id);
+  await openProviderPage(app);
+  await pressControl(buttonName);
+  return app;
+}
+
+it.each([
+  ['Report this specialist', null],
+  ['Report this review', 'review-1'],
+])('stores "%s" with reviewId %j', async (buttonName, reviewId) => {
+  const app = await launchOnReport(buttonName);
+  await pressControl('Fraud', 'radio');
+  await fillField('Details (optional)', 'Asked for a deposit');
+
+  await pressControl('Send report');
+
+  await screen.findByText('We received your report and will look into it.');
+  expect(await app.backend.readCollection('reports')).toMatchObject([
+    {providerId: PROVIDER_ID, reviewId, reason: 'fraud', text: 'Asked for a deposit'},
+  ]);
+});
+
+it('closes after sending a report without details', async () => {
+  await launchOnReport();
+  await pressControl('Fraud', 'radio');
+
+  await pressControl('Send report');
+
+  expect(await screen.findByRole('button', {name: 'Call'})).toBeOnTheScreen();
+});
+
+it('leaves open a screen that a notification opened during the request', async () => {
+  const app = await launchOnReport();
+  const resumeRequest = deferNextRequest('submitReport');
+  await pressControl('Fraud', 'radio');
+  await pressControl('Send report');
+  await app.updateDevice({pendingNotificationUrl: 'havali://support'});
+  await screen.findByText('How can we help?');
+
+  resumeRequest();
+
+  await screen.findByText('We received your report and will look into it.');
+  await pressControl('Back');
+  expect(await screen.findByRole('button', {name: 'Call'})).toBeOnTheScreen();
+});
+
+it('requires a reason', async () => {
+  await launchOnReport();
+
+  await pressControl('Send report');
+
+  expect(await screen.findByText('Choose a reason')).toBeOnTheScreen();
+});
+
+it('asks for a connection offline', async () => {
+  const app = await launchOnReport();
+
+  await app.updateDevice({isOnline: false});
+
+  expect(screen.getByText('Connect to the internet to send a report.')).toBeOnTheScreen();
+});
+
+it('asks before discarding typed details', async () => {
+  await launchOnReport();
+  await fillField('Details (optional)', 'Asked for a deposit');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

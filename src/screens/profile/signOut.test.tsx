@@ -1,0 +1,104 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {screen, waitFor} from '@testing-library/react-native';
+import {USER_ID, launchOnProfile} from '../../../test/app/account';
+import {openProviderPage} from '../../../test/app/directory';
+import {failNextRequest} from '../../../test/app/interceptRequest';
+import {fillField, pressControl} from '../../../test/app/testApp';
+
+const PRIVATE_DATA_PATTERN = /customer-1|09123456789|Maryam|Private \w+/g;
+
+/** Returns the distinct private values in both AsyncStorage databases, keys included. */
+async function listStoredPrivateData() {
+  const databases = await Promise.all(
+    ['state', 'cache'].map(async name => {
+      const storage = createAsyncStorage(name);
+      return storage.getMany(await storage.getAllKeys());
+    }),
+  );
+  return [...new Set(JSON.stringify(databases).match(PRIVATE_DATA_PATTERN))];
+}
+
+/** Leaves a cached reply, a queued message and a draft on a phone that is offline. */
+async function launchWithSupportData() {
+  const app = await launchOnProfile();
+  await app.backend.insertDocuments('supportMessages', [
+    {id: 'reply-1', userId: USER_ID, fromSupport: true, text: 'Private reply', sentAt: 1},
+  ]);
+  await pressControl('Support', 'tab');
+  await screen.findByText('Private reply');
+  await app.updateDevice({isOnline: false});
+  await fillField('Your message', 'Private question');
+  await pressControl('Send');
+  await fillField('Your message', 'Private draft');
+  await pressControl('Profile', 'tab');
+  return app;
+}
+
+async function signOut() {
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+  await screen.findByText('Welcome to Havali');
+}
+
+it('warns about an unsent support message', async () => {
+  await launchWithSupportData();
+
+  await pressControl('Sign out');
+
+  expect(await screen.findByText(/^1 support message is not sent yet/)).toBeOnTheScreen();
+});
+
+it('warns about an unrecorded call', async () => {
+  const app = await launchOnProfile();
+  await app.backend.insertProvider({id: 'provider-1'});
+  await openProviderPage(app);
+  await app.updateDevice({isOnline: false});
+  await pressControl('Call');
+  await pressControl('Back');
+
+  await pressControl('Sign out');
+
+  expect(await screen.findByText(/^1 call is not recorded yet/)).toBeOnTheScreen();
+});
+
+it('erases the data of the user from both databases', async () => {
+  await launchWithSupportData();
+  expect(await listStoredPrivateData()).toHaveLength(6);
+
+  await signOut();
+
+  await waitFor(async () => expect(await listStoredPrivateData()).toEqual([]));
+});
+
+it('shows the next user an empty thread and composer', async () => {
+  const app = await launchWithSupportData();
+  await signOut();
+  await app.updateDevice({isOnline: true});
+  await app.backend.insertUser({id: 'customer-2'});
+
+  await app.signInUser('customer-2');
+
+  await pressControl('Support', 'tab');
+  expect(await screen.findByText('How can we help?')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue('');
+});
+
+it('reports that the phone holds no alarms', async () => {
+  const app = await launchOnProfile();
+  await app.backend.callAsUser(USER_ID, 'reportAlarms', {
+    alarms: [{followUpId: 'follow-up-1', revision: 1}],
+  });
+
+  await signOut();
+
+  expect(await app.backend.readCollection('alarmReports')).toMatchObject([{alarms: []}]);
+});
+
+it('ends the session when the alarm report fails', async () => {
+  const app = await launchOnProfile();
+  failNextRequest('reportAlarms');
+
+  await signOut();
+
+  expect(app.services.firebase.auth.currentUser).toBeNull();
+});
