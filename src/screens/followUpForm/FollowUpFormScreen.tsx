@@ -81,7 +81,7 @@ function CreateFollowUp({navigation, route}: ScreenProps): ReactElement {
   );
 }
 
-function EditFollowUp({navigation, followUpId}: ScreenProps & {followUpId: string}): ReactElement {
+function EditFollowUp({followUpId}: {followUpId: string}): ReactElement {
   const {t} = useLocale();
   const query = useFollowUp(followUpId);
   const {mutateAsync: editFollowUp} = useCallable('editFollowUp');
@@ -107,9 +107,5 @@ function EditFollowUp({navigation, followUpId}: ScreenProps & {followUpId: strin
 
 export function FollowUpFormScreen(props: ScreenProps): ReactElement {
   const {followUpId} = props.route.params;
-  return followUpId ? (
-    <EditFollowUp {...props} followUpId={followUpId} />
-  ) : (
-    <CreateFollowUp {...props} />
-  );
+  return followUpId ? <EditFollowUp followUpId={followUpId} /> : <CreateFollowUp {...props} />;
 }
