@@ -2,7 +2,7 @@ import {SECOND_MS} from '@havali/domain';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
-import {setFirestoreOnline} from '../services/api/firestoreReads';
+import {setFirestoreOnline} from '../services/api/firestoreConnection';
 import {updateClock} from '../store/clockStore';
 import {useServices} from './useServices';
 

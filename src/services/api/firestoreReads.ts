@@ -1,7 +1,5 @@
 import {AppError, SECOND_MS} from '@havali/domain';
 import {
-  disableNetwork,
-  enableNetwork,
   getDocFromServer,
   getDocsFromServer,
   onSnapshot,
@@ -15,7 +13,7 @@ import {
 } from 'firebase/firestore';
 import pTimeout from 'p-timeout';
 import type {Unsubscribe} from '../device';
-import type {FirebaseClients} from '../firebaseClients';
+import {resetConnection} from './firestoreConnection';
 
 // Offline, the SDK answers from its empty memory cache, which looks like "no results". Every
 // function here therefore reports only what the server has confirmed.
@@ -25,8 +23,6 @@ export const READ_TIMEOUT_MS = 15 * SECOND_MS;
 /** Below READ_TIMEOUT_MS, so that a read which times out has already replaced its connection. */
 const LISTENER_STALL_TIMEOUT_MS = 12 * SECOND_MS;
 
-const offlineInstances = new WeakSet<Firestore>();
-
 export type Subscribe<Data> = (
   onData: (data: Data) => void,
   onError: (error: AppError) => void,
@@ -34,14 +30,6 @@ export type Subscribe<Data> = (
 
 function convertToAppError({code, message}: FirestoreError): AppError {
   return new AppError(code === 'permission-denied' ? 'forbidden' : 'unreachable', message);
-}
-
-/** Without this, a retry would wait on the stalled stream or on the SDK's backoff delay. */
-async function resetConnection(firestore: Firestore): Promise<void> {
-  if (!offlineInstances.has(firestore)) {
-    // The SDK runs these in order. Queued together, they cannot interleave with another reset.
-    await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
-  }
 }
 
 /** Awaits a Firestore request. It rejects only with an `AppError`, within `timeoutMs`. */
@@ -114,25 +102,4 @@ export function watchDocuments<Data>(query: Query): Subscribe<Data[]> {
     (onNext, onError) => onSnapshot(query, {includeMetadataChanges: true}, onNext, onError),
     (snapshot: QuerySnapshot) => snapshot.docs.map(document => document.data() as Data),
   );
-}
-
-async function disableInstance(firestore: Firestore): Promise<void> {
-  offlineInstances.add(firestore);
-  await disableNetwork(firestore);
-}
-
-async function enableInstance(firestore: Firestore): Promise<void> {
-  // On an enabled instance, enableNetwork opens a second stream with the same targets.
-  if (offlineInstances.delete(firestore)) {
-    await enableNetwork(firestore);
-  }
-}
-
-/** Offline, reads fail at once; back online, listeners resume without the SDK's backoff delay. */
-export async function setFirestoreOnline(
-  {firestore, publicFirestore}: FirebaseClients,
-  isOnline: boolean,
-): Promise<void> {
-  const applyNetworkState = isOnline ? enableInstance : disableInstance;
-  await Promise.all([applyNetworkState(firestore), applyNetworkState(publicFirestore)]);
 }
