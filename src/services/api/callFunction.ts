@@ -26,14 +26,21 @@ function convertToAppError(error: FunctionsError): AppError {
 
 /** Calls a Cloud Function. It rejects only with an `AppError`, within CALL_TIMEOUT_MS. */
 export async function callFunction<Name extends CallableName>(
-  {functions}: FirebaseClients,
+  {auth, functions}: FirebaseClients,
   name: Name,
   input: CallableInput<Name>,
 ): Promise<CallableResult<Name>> {
-  const request = httpsCallable<CallableInput<Name>, CallableResult<Name>>(functions, name)(input);
+  async function sendRequest(): Promise<CallableResult<Name>> {
+    // The SDK omits the token when its refresh fails, which the server would read as a guest's call.
+    await auth.authStateReady();
+    await auth.currentUser?.getIdToken();
+    return (await httpsCallable<CallableInput<Name>, CallableResult<Name>>(functions, name)(input))
+      .data;
+  }
+
   try {
     // The SDK's own timeout starts only after it has obtained an ID token.
-    return (await pTimeout(request, {milliseconds: CALL_TIMEOUT_MS})).data;
+    return await pTimeout(sendRequest(), {milliseconds: CALL_TIMEOUT_MS});
   } catch (error) {
     throw convertToAppError(error as FunctionsError);
   }
