@@ -8,11 +8,13 @@ export function DashboardLinkScreen({navigation}: RootScreenProps<'DashboardLink
   const isProviderMode = useIsProviderMode();
   useEffect(() => {
     if (isProviderMode) {
+      // An edited form below may refuse popTo, and this empty screen must not remain above it.
+      navigation.goBack();
       navigation.popTo('Main', {screen: 'DashboardTab'});
     } else if (isProvider) {
       updateSession({isProviderMode: true});
     } else {
-      navigation.popToTop();
+      navigation.goBack();
     }
   }, [isProvider, isProviderMode, navigation]);
   return null;
