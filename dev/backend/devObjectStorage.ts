@@ -25,10 +25,13 @@ export function createDevObjectStorage(baseUrl: string, clock: Clock): ObjectSto
       return (await fetch(signUrl('read', fileKey), {method: 'HEAD'})).ok;
     },
     async copyObject(sourceKey, destinationKey) {
-      await fetch(signUrl('copy', destinationKey), {
+      const response = await fetch(signUrl('copy', destinationKey), {
         method: 'PUT',
         headers: {'Copy-Source': sourceKey},
       });
+      if (!response.ok) {
+        throw new Error(`Copying ${sourceKey} failed with HTTP ${response.status}`);
+      }
     },
 
     async deleteObject(fileKey) {
