@@ -18,10 +18,7 @@ export function Banner({tone, icon, message, action, style}: BannerProps): React
   const {colors} = useTheme();
   const {foreground, background} = TONES[tone];
   return (
-    <Row
-      gap="sm"
-      aria-live="polite"
-      style={[styles.banner, {backgroundColor: colors[background]}, style]}>
+    <Row gap="sm" style={[styles.banner, {backgroundColor: colors[background]}, style]}>
       <Icon name={icon} size={20} color={foreground} />
       <Text variant="label" color={foreground} style={styles.message}>
         {message}

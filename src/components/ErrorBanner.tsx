@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useLocale} from '../hooks/useLocale';
 import {describeError} from '../i18n/describeError';
 import {Banner} from './Banner';
@@ -11,14 +12,14 @@ interface ErrorBannerProps {
 
 export function ErrorBanner({error, onRetry}: ErrorBannerProps): ReactElement | null {
   const {t} = useLocale();
-  return (
-    error && (
-      <Banner
-        tone="danger"
-        icon="alert-circle-outline"
-        message={describeError(t, error)}
-        action={onRetry && {label: t('common.retry'), onPress: onRetry}}
-      />
-    )
+  const message = error && describeError(t, error);
+  useAnnouncement(message);
+  return message === null ? null : (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      message={message}
+      action={onRetry && {label: t('common.retry'), onPress: onRetry}}
+    />
   );
 }

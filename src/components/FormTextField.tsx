@@ -1,5 +1,7 @@
+import {localizeDigits} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
+import {useLocale} from '../hooks/useLocale';
 import {TextField, type TextFieldProps} from './TextField';
 
 interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
@@ -13,12 +15,13 @@ export function FormTextField<Input extends FieldValues, Output>({
   name,
   ...props
 }: FormTextFieldProps<Input, Output>): ReactElement {
+  const {language} = useLocale();
   const {field, fieldState} = useController({control, name});
   return (
     <TextField
       {...props}
       ref={field.ref}
-      value={field.value}
+      value={props.inputMode === 'tel' ? localizeDigits(field.value, language) : field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       errorMessage={fieldState.error?.message}

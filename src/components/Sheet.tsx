@@ -11,6 +11,7 @@ import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackPress} from '../hooks/useBackPress';
 import {useLocale} from '../hooks/useLocale';
+import {registerOpenSheet} from '../store/sheetStore';
 import {MOTION_DURATION_MS, RADIUS, SPACE, createThemedStyles} from '../theme';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
@@ -58,12 +59,13 @@ function PresentedSheet({
   const {t} = useLocale();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const keyboardHeight = useKeyboardState(keyboard => (isFullHeight ? keyboard.height : 0));
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    return registerOpenSheet();
   }, []);
 
   useBackPress(onClose);

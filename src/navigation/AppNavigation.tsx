@@ -2,9 +2,20 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type ReactElement} from 'react';
 import {CopyNumberSheet} from '../components/directory/CopyNumberSheet';
+import {Column} from '../components/Layout';
 import {useIsRtl} from '../hooks/useLocale';
+import {useHasOpenSheet} from '../store/sheetStore';
 import {useTheme} from '../theme';
 import {RootNavigator} from './RootNavigator';
+
+/** Hides the screens from VoiceOver and TalkBack while a sheet covers them. */
+function SheetUnderlay({children}: {children: ReactElement}): ReactElement {
+  return (
+    <Column fill collapsable={false} aria-hidden={useHasOpenSheet()}>
+      {children}
+    </Column>
+  );
+}
 
 export function AppNavigation(): ReactElement {
   const {colors, scheme} = useTheme();
@@ -19,7 +30,9 @@ export function AppNavigation(): ReactElement {
   return (
     <NavigationContainer direction={useIsRtl() ? 'rtl' : 'ltr'} theme={theme}>
       <BottomSheetModalProvider>
-        <RootNavigator />
+        <SheetUnderlay>
+          <RootNavigator />
+        </SheetUnderlay>
         <CopyNumberSheet />
       </BottomSheetModalProvider>
     </NavigationContainer>

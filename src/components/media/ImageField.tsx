@@ -69,7 +69,7 @@ export function ImageField({
       </ImageFrame>
       <UploadStatus upload={upload} />
       {!isUnsent && fileKey !== '' && (
-        <Row aria-live="polite" style={styles.status}>
+        <Row aria-live="polite" collapsable={false} style={styles.status}>
           <Badge tone="primary" icon="check" label={t('media.uploaded')} />
         </Row>
       )}

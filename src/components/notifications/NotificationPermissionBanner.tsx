@@ -10,20 +10,28 @@ const APPEARANCES = {
   batteryOptimization: {tone: 'info', icon: 'battery-alert-variant-outline'},
 } as const;
 
+interface NotificationPermissionBannerProps {
+  /** Battery optimization is Android's default, so the advice would otherwise be on every screen. */
+  showsBatteryAdvice?: boolean;
+}
+
 /** Offers to fix whatever stops notifications on this phone, and renders nothing otherwise. */
-export function NotificationPermissionBanner(): ReactElement | null {
+export function NotificationPermissionBanner({
+  showsBatteryAdvice,
+}: NotificationPermissionBannerProps): ReactElement | null {
   const {t} = useLocale();
   const issue = useNotificationIssue();
+  if (!issue || (issue.kind === 'batteryOptimization' && !showsBatteryAdvice)) {
+    return null;
+  }
   return (
-    issue && (
-      <Banner
-        {...APPEARANCES[issue.kind]}
-        message={t(`notifications.issues.${issue.kind}.message`)}
-        action={{
-          label: t(`notifications.issues.${issue.kind}.action`),
-          onPress: issue.resolveIssue,
-        }}
-      />
-    )
+    <Banner
+      {...APPEARANCES[issue.kind]}
+      message={t(`notifications.issues.${issue.kind}.message`)}
+      action={{
+        label: t(`notifications.issues.${issue.kind}.action`),
+        onPress: issue.resolveIssue,
+      }}
+    />
   );
 }

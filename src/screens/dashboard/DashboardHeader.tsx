@@ -45,7 +45,7 @@ export function DashboardHeader({provider}: {provider?: ProviderProfile | null})
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {t('dashboard.greeting', {name: displayName})}
         </Text>
-        <Row gap="xs" aria-live="polite">
+        <Row gap="xs" aria-live="polite" collapsable={false}>
           <Icon name={icon} color={tone} size={16} />
           <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {t(`dashboard.statusLine.${status}`, {

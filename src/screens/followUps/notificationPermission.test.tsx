@@ -29,3 +29,13 @@ it('opens the setting of the first alarm restriction', async () => {
 
   expect(app.device.getState().alarmRestrictions).toEqual(['batteryOptimization']);
 });
+
+it('gives battery advice in Profile only', async () => {
+  await launchOnFollowUp(CUSTOMER_ID, {}, {alarmRestrictions: ['batteryOptimization']});
+  expect(screen.queryByText(/battery/i)).toBeNull();
+
+  await pressControl('Back');
+  await pressControl('Profile', 'tab');
+
+  expect(await screen.findByText(/battery/i)).toBeOnTheScreen();
+});

@@ -38,7 +38,7 @@ export function LicenseCard({license}: {license: License}): ReactElement {
         <IconTile icon="certificate" hue="amber" size={48} />
         <Column fill gap="xs">
           <Text weight="bold">{title}</Text>
-          <Row aria-live="polite">
+          <Row aria-live="polite" collapsable={false}>
             <Badge {...STATUS_BADGES[status]} label={t(`licenseManager.statuses.${status}`)} />
           </Row>
         </Column>

@@ -24,7 +24,7 @@ export function ProfileScreen(): ReactElement {
       {isSignedIn ? <AccountSummary /> : <GuestCard />}
       {isProvider ? <ModeCard /> : <BecomeProviderCard />}
       <SettingsCard />
-      <NotificationPermissionBanner />
+      <NotificationPermissionBanner showsBatteryAdvice />
       <ListCard>
         <ListRow
           leading={<IconTile icon="shield-lock" hue="cyan" />}

@@ -1,8 +1,9 @@
 import {PROVIDER_SKILL_COUNT} from '@havali/domain';
-import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Column} from '../../components/Layout';
 import {Text} from '../../components/Text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useLocale} from '../../hooks/useLocale';
 import type {WizardStep} from '../../store/providerDraftStore';
 import {SPACE} from '../../theme';
@@ -11,9 +12,7 @@ export function StepHeading({step}: {step: WizardStep}): ReactElement {
   const {t} = useLocale();
   const title = t(`providerForm.steps.${step}.title`);
   // A step is not a navigation event, so a screen reader would not announce it.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <Column style={styles.heading}>
       <Text role="heading" variant="title">

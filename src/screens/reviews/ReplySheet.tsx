@@ -1,11 +1,9 @@
 import {REVIEW_REPLY_LENGTH, replyFormSchema, type Review} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {FormTextField} from '../../components/FormTextField';
-import {Column} from '../../components/Layout';
 import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
-import {Stars} from '../../components/reviews/Stars';
+import {ReviewCard} from '../../components/reviews/ReviewCard';
 import {Sheet} from '../../components/Sheet';
-import {UserText} from '../../components/UserText';
 import {useReplyToReview} from '../../hooks/reviews/useReviewMutations';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
@@ -32,12 +30,6 @@ export function ReplySheet({review, draft, onClose}: ReplySheetProps): ReactElem
         name: review.authorName ?? t('providerPage.formerUser'),
       })}
       onClose={() => onClose(getValues('reply').trim() || undefined)}>
-      <Column gap="xs">
-        <Stars rating={review.rating} />
-        <UserText color="textSecondary" numberOfLines={3}>
-          {review.text}
-        </UserText>
-      </Column>
       <FormTextField
         control={control}
         name="reply"
@@ -54,6 +46,7 @@ export function ReplySheet({review, draft, onClose}: ReplySheetProps): ReactElem
           submission.mutate({reviewId: review.id, reply}, {onSuccess: () => onClose()}),
         )}
       />
+      <ReviewCard review={{...review, reply: null}} />
     </Sheet>
   );
 }

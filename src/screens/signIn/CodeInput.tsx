@@ -38,7 +38,6 @@ export function CodeInput({code, isInvalid, onChange}: CodeInputProps): ReactEle
         value={code}
         onChangeText={text => onChange(parseCodeInput(code, text))}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         selection={{start: code.length, end: code.length}}

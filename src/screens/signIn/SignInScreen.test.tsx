@@ -38,6 +38,16 @@ describe('number step', () => {
     expect((await app.backend.readSmsMessages()).at(-1).phone).toBe('09351234567');
   });
 
+  it('translates a field error when the language changes', async () => {
+    await launchOnSignIn();
+    await pressControl('Send code');
+    await screen.findByText('This is required');
+
+    await pressControl('فارسی');
+
+    expect(await screen.findByText('این قسمت را کامل کنید')).toBeOnTheScreen();
+  });
+
   it('names the expected format for a landline', async () => {
     await launchOnSignIn();
     await fillField('Mobile number', '02123456789');

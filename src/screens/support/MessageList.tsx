@@ -2,6 +2,7 @@ import {getTehranDayKey} from '@havali/domain';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {KeyboardEvents} from 'react-native-keyboard-controller';
 import {ErrorBanner} from '../../components/ErrorBanner';
 import {Spinner} from '../../components/Spinner';
 import {Text} from '../../components/Text';
@@ -63,6 +64,14 @@ export function MessageList({messages, olderPage}: MessageListProps): ReactEleme
       listRef.current?.scrollToEnd();
     }
   }, [lastQueuedId]);
+
+  // FlashList drops its own autoscroll when the keyboard shrinks the list in one frame.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      listRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return (
     <FlashList

@@ -11,7 +11,7 @@ export const dashboardMessages = {
       PendingVerification: {
         title: 'We are checking your document',
         message:
-          'Customers can find you as soon as it is approved. Meanwhile, get your page ready.',
+          'Customers can find you as soon as it is approved. Check back here for the result, and meanwhile get your page ready.',
       },
       Rejected: {
         title: 'Your document was not approved',
