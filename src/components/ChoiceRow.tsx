@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Icon} from './Icon';
 import {ListRow, type ListRowProps} from './ListRow';
+import {Text} from './Text';
 
 interface ChoiceRowProps extends Omit<ListRowProps, 'trailing'> {
   role: 'checkbox' | 'radio';
@@ -10,11 +11,27 @@ interface ChoiceRowProps extends Omit<ListRowProps, 'trailing'> {
 const SELECTED_ICONS = {checkbox: 'checkbox-marked', radio: 'radiobox-marked'} as const;
 const UNSELECTED_ICONS = {checkbox: 'checkbox-blank-outline', radio: 'radiobox-blank'} as const;
 
-export function ChoiceRow({isSelected, ...props}: ChoiceRowProps): ReactElement {
+export function ChoiceRow({isSelected, value, ...props}: ChoiceRowProps): ReactElement {
   const indicator = isSelected ? (
     <Icon name={SELECTED_ICONS[props.role]} color="primary" size={24} />
   ) : (
     <Icon name={UNSELECTED_ICONS[props.role]} color="textSecondary" size={24} />
   );
-  return <ListRow {...props} aria-checked={isSelected} trailing={indicator} />;
+  return (
+    <ListRow
+      {...props}
+      aria-label={[props.title, props.subtitle, value].filter(Boolean).join(', ')}
+      aria-checked={isSelected}
+      trailing={
+        <>
+          {value ? (
+            <Text variant="label" color="textSecondary">
+              {value}
+            </Text>
+          ) : null}
+          {indicator}
+        </>
+      }
+    />
+  );
 }

@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({colors, cardShadow}) => ({
+const useStyles = createThemedStyles(({colors, scheme, cardShadow}) => ({
   track: {
     flexDirection: 'row',
     marginHorizontal: SPACE.lg,
@@ -57,5 +57,8 @@ const useStyles = createThemedStyles(({colors, cardShadow}) => ({
     minHeight: SIZE.touchTarget,
     borderRadius: RADIUS.control - 3,
   },
-  selected: {backgroundColor: colors.surface, boxShadow: cardShadow},
+  selected: {
+    backgroundColor: scheme === 'dark' ? colors.infoTint : colors.surface,
+    boxShadow: cardShadow,
+  },
 }));
