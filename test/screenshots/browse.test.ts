@@ -86,3 +86,12 @@ test('invalid link', async ({page}) => {
   await launchApp(page, {device: {pendingLinkUrl: 'havali://provider/'}});
   await captureScreen(page, 'invalid-link');
 });
+
+test('crash', async ({page}) => {
+  await launchApp(page);
+  await page.evaluate(() =>
+    window.previewControls.sessionStore.setState({user: {savedProviderIds: 0}}),
+  );
+  await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
+  await captureScreen(page, 'crash');
+});

@@ -71,8 +71,10 @@ export async function captureScreen(page: Page, name: string) {
       }
     }
     const largeFontStyle = await page.addStyleTag({content: LARGE_FONT_STYLE});
+    await page.evaluate(() => window.previewControls.setFontScale(2));
     images.push(await saveScreenshot(page, `${name}/large-font-${viewport.width}`));
     await largeFontStyle.evaluate(element => element.remove());
+    await page.evaluate(() => window.previewControls.setFontScale(1));
     imageRows.unshift(images);
   }
   await saveContactSheet(page, name, imageRows);
