@@ -8,8 +8,8 @@ import {parseShardRows} from './shardJson';
 export type ListingRow = [
   id: string,
   displayName: string,
-  photoKey: string,
-  contactPhone: string,
+  photoId: string,
+  contactPhoneWithoutZero: number,
   categoryIds: string[],
   baseDistrictId: string,
   districts: string[],
@@ -25,12 +25,14 @@ export type ListingRow = [
 export type NameRow = [
   id: string,
   displayName: string,
-  photoKey: string,
+  photoId: string,
   ratingAvg: number,
   primaryCategoryId: string,
 ];
 
 export type IndexRow = ListingRow | NameRow;
+
+const PHOTO_KEY_PREFIX = 'profile/';
 
 function encodeWorkingHours(workingHours: WorkingHours): number[][] {
   return workingHours.map(hours => (hours ? [hours.opensAt, hours.closesAt] : []));
@@ -44,8 +46,8 @@ export function encodeListingEntry(entry: ListingEntry): ListingRow {
   return [
     entry.id,
     entry.displayName,
-    entry.photoKey,
-    entry.contactPhone,
+    entry.photoKey.slice(PHOTO_KEY_PREFIX.length),
+    Number(entry.contactPhone),
     entry.categoryIds,
     entry.baseDistrictId,
     entry.districts,
@@ -64,8 +66,8 @@ export function decodeListingShard(rowsJson: string, cityId: string): ListingEnt
     id: row[0],
     cityId,
     displayName: row[1],
-    photoKey: row[2],
-    contactPhone: row[3],
+    photoKey: PHOTO_KEY_PREFIX + row[2],
+    contactPhone: `0${row[3]}`,
     categoryIds: row[4],
     baseDistrictId: row[5],
     districts: row[6],
@@ -80,14 +82,20 @@ export function decodeListingShard(rowsJson: string, cityId: string): ListingEnt
 }
 
 export function encodeNameEntry(entry: NameEntry): NameRow {
-  return [entry.id, entry.displayName, entry.photoKey, entry.ratingAvg, entry.primaryCategoryId];
+  return [
+    entry.id,
+    entry.displayName,
+    entry.photoKey.slice(PHOTO_KEY_PREFIX.length),
+    entry.ratingAvg,
+    entry.primaryCategoryId,
+  ];
 }
 
 export function decodeNameShard(rowsJson: string): NameEntry[] {
   return parseShardRows<NameRow>(rowsJson).map(row => ({
     id: row[0],
     displayName: row[1],
-    photoKey: row[2],
+    photoKey: PHOTO_KEY_PREFIX + row[2],
     ratingAvg: row[3],
     primaryCategoryId: row[4],
   }));

@@ -1,22 +1,23 @@
 /** The content of a shard's `rowsJson`. */
 interface ShardJson {
-  /** Each distinct value of DICTIONARY_COLUMNS, once. */
+  /** Each distinct value of LIST_COLUMNS and VALUE_COLUMNS, once. */
   dictionary: unknown[];
   rows: unknown[][];
 }
 
-/**
- * The columns of category ids, area ids and working hours. Their values repeat across rows, so a
- * cell stores a dictionary index instead, or one index per item if it is an array.
- */
-const DICTIONARY_COLUMNS = new Set([4, 5, 6, 13]);
+// These values repeat across rows, so a cell stores their dictionary indexes instead.
+/** The category ids and the service area ids: one index per item. */
+const LIST_COLUMNS = new Set([4, 6]);
+/** The base district id and the week's working hours: one index per cell. */
+const VALUE_COLUMNS = new Set([5, 13]);
 
 function mapDictionaryCells(row: unknown[], mapValue: (value: unknown) => unknown): unknown[] {
   return row.map((cell, column) => {
-    if (!DICTIONARY_COLUMNS.has(column)) {
-      return cell;
+    if (LIST_COLUMNS.has(column)) {
+      // A name row has a single category id in column 4.
+      return Array.isArray(cell) ? cell.map(mapValue) : mapValue(cell);
     }
-    return Array.isArray(cell) ? cell.map(mapValue) : mapValue(cell);
+    return VALUE_COLUMNS.has(column) ? mapValue(cell) : cell;
   });
 }
 
