@@ -6,14 +6,12 @@ import {backend} from './app';
 export async function insertCity() {
   const id = randomUUID();
   const districts = CITIES[0].districts.filter(district => district.id === 'vanak');
-  await backend.collections.cities
-    .doc(id)
-    .set({
-      id,
-      name: {fa: 'شهر آزمایشی', en: 'Test City'},
-      active: true,
-      districts,
-      updatedAt: Date.now(),
-    });
+  await backend.collections.cities.doc(id).set({
+    id,
+    name: {fa: 'شهر آزمایشی', en: 'Test City'},
+    active: true,
+    districts,
+    updatedAt: Date.now(),
+  });
   return id;
 }
