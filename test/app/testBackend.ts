@@ -7,6 +7,7 @@ import {DEV_HOST} from '../../dev/ports';
 import {createFirebaseClients, type FirebaseClients} from '../../src/services/firebaseClients';
 import {assertIndexesDeclared} from '../support/indexUsage';
 import type * as backendActions from './backendActions';
+import {runAfterRegistrations} from './listenerRace';
 
 type Actions = typeof backendActions;
 
@@ -55,7 +56,7 @@ export function createTestProject() {
     get:
       (_target, name: string) =>
       (...args) =>
-        runAction(projectId, name, args),
+        runAfterRegistrations(() => runAction(projectId, name, args)),
   });
   return {firebase, backend};
 }
