@@ -9,7 +9,7 @@ import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {StaleDataBanner} from '../../components/StaleDataBanner';
 import {useOwnProvider} from '../../hooks/provider/useOwnProvider';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
-import {AvailabilityCard} from './AvailabilityCard';
+import {OpenStatusCard} from './OpenStatusCard';
 import {DashboardHeader} from './DashboardHeader';
 import {DashboardMenu} from './DashboardMenu';
 import {IncomingRequests} from './IncomingRequests';
@@ -47,7 +47,7 @@ function DashboardContent({provider}: {provider: ProviderProfile}): ReactElement
       {status === 'Verified' && (
         <>
           <Statistics provider={provider} />
-          <AvailabilityCard provider={provider} />
+          <OpenStatusCard provider={provider} />
         </>
       )}
       {status !== 'Suspended' && <ProfileChecklist provider={provider} />}

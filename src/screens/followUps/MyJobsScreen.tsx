@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {FollowUpList} from './FollowUpList';
 
-export function JobsScreen(): ReactElement {
+export function MyJobsScreen(): ReactElement {
   return <FollowUpList partyRole="provider" />;
 }
