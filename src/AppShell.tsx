@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar, StyleSheet, View, useColorScheme} from 'react-native';
 import {BackgroundTasks} from './BackgroundTasks';
-import {ToastHost} from './components/ToastHost';
+import {ToastHost} from './components/overlays/ToastHost';
 import {CatalogContext, useMergedCatalog} from './hooks/directory/useCatalog';
 import {useIsRtl} from './hooks/useLocale';
 import {useServices} from './hooks/useServices';

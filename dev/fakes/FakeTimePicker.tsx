@@ -1,8 +1,8 @@
 import {formatMinuteOfDay} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
-import {Button} from '../../src/components/Button';
-import {Sheet} from '../../src/components/Sheet';
-import {TextField} from '../../src/components/TextField';
+import {Button} from '../../src/components/controls/Button';
+import {Sheet} from '../../src/components/overlays/Sheet';
+import {TextField} from '../../src/components/forms/TextField';
 import type {TimePickerProps} from '../../src/services/device';
 
 const TIME_PATTERN = /^([01]?\d|2[0-3]):([0-5]\d)$/;

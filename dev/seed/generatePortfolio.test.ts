@@ -7,11 +7,16 @@ describe('generatePortfolio', () => {
     [0, 0],
     [12, 3],
     [94, 12],
-  ])('gives a provider with %i finished jobs %i pictures', (doneJobCount, expectedItemCount) => {
-    const provider = createProviderFixture({doneJobCount});
+  ])(
+    'gives a provider with %i finished follow-ups %i pictures',
+    (doneJobCount, expectedItemCount) => {
+      const provider = createProviderFixture({doneJobCount});
 
-    expect(generatePortfolio(new SimpleFaker({seed: 1}), provider)).toHaveLength(expectedItemCount);
-  });
+      expect(generatePortfolio(new SimpleFaker({seed: 1}), provider)).toHaveLength(
+        expectedItemCount,
+      );
+    },
+  );
 
   it("cycles the captions through the provider's skills", () => {
     const categoryIds = ['faucet-installation', 'drain-unblocking'];

@@ -4,12 +4,12 @@ import {MAX_VARIANT_NUMBER, createPortfolioKey} from '../sampleImages/sampleKeys
 import {getSkill, getTrade} from './skills';
 
 const MAX_ITEM_COUNT = 12;
-const DONE_JOBS_PER_ITEM = 4;
+const DONE_FOLLOW_UPS_PER_ITEM = 4;
 
-/** A provider with more finished jobs has more pictures; the pictures cycle through its skills. */
+/** A provider with more Done follow-ups has more pictures; the pictures cycle through its skills. */
 export function generatePortfolio(random: SimpleFaker, provider: ProviderProfile): PortfolioItem[] {
   const {categoryIds, doneJobCount} = provider;
-  const itemCount = Math.min(Math.round(doneJobCount / DONE_JOBS_PER_ITEM), MAX_ITEM_COUNT);
+  const itemCount = Math.min(Math.round(doneJobCount / DONE_FOLLOW_UPS_PER_ITEM), MAX_ITEM_COUNT);
   const firstVariantNumber = random.number.int(MAX_VARIANT_NUMBER - MAX_ITEM_COUNT);
   return Array.from({length: itemCount}, (_, order) => {
     const skill = getSkill(categoryIds[order % categoryIds.length]);

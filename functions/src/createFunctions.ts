@@ -6,8 +6,8 @@ import type {Caller} from './core/caller';
 import {createContext, type Context} from './core/context';
 import type {Dependencies} from './core/dependencies';
 import {convertToHttpsError} from './core/httpsError';
-import type {ScheduledJob} from './core/scheduledJob';
-import {CALLABLES, SCHEDULED_JOBS} from './registry';
+import type {ScheduledTask} from './core/scheduledTask';
+import {CALLABLES, SCHEDULED_TASKS} from './registry';
 
 type CloudFunction = CallableFunction<unknown, unknown> | ScheduleFunction;
 
@@ -34,8 +34,8 @@ function createCallableFunction(
   });
 }
 
-function createScheduledFunction(context: Context, job: ScheduledJob): CloudFunction {
-  return onSchedule({region: FUNCTIONS_REGION, schedule: job.schedule}, () => job.run(context));
+function createScheduledFunction(context: Context, task: ScheduledTask): CloudFunction {
+  return onSchedule({region: FUNCTIONS_REGION, schedule: task.schedule}, () => task.run(context));
 }
 
 /** Returns every Cloud Function by its deployed name. */
@@ -45,8 +45,8 @@ export function createFunctions(dependencies: Dependencies): Record<string, Clou
   for (const [name, callable] of Object.entries(CALLABLES)) {
     functions[name] = createCallableFunction(context, callable);
   }
-  for (const [name, job] of Object.entries(SCHEDULED_JOBS)) {
-    functions[name] = createScheduledFunction(context, job);
+  for (const [name, task] of Object.entries(SCHEDULED_TASKS)) {
+    functions[name] = createScheduledFunction(context, task);
   }
   return functions;
 }

@@ -3,12 +3,12 @@ import {ACCOUNT_CALLABLES} from './accounts';
 import {ADMIN_CALLABLES} from './admin';
 import {CONTACT_CALLABLES} from './contacts';
 import type {Callable} from './core/callable';
-import type {ScheduledJob} from './core/scheduledJob';
-import {DELETION_CALLABLES, DELETION_JOBS} from './deletion';
-import {FOLLOW_UP_CALLABLES, FOLLOW_UP_JOBS} from './followUps';
-import {MEDIA_CALLABLES, MEDIA_JOBS} from './media';
+import type {ScheduledTask} from './core/scheduledTask';
+import {DELETION_CALLABLES, DELETION_TASKS} from './deletion';
+import {FOLLOW_UP_CALLABLES, FOLLOW_UP_TASKS} from './followUps';
+import {MEDIA_CALLABLES, MEDIA_TASKS} from './media';
 import {MODERATION_CALLABLES} from './moderation';
-import {NOTIFICATION_CALLABLES, NOTIFICATION_JOBS} from './notifications';
+import {NOTIFICATION_CALLABLES, NOTIFICATION_TASKS} from './notifications';
 import {PROVIDER_CALLABLES} from './providers';
 import {REVIEW_CALLABLES} from './reviews';
 import {SUPPORT_CALLABLES} from './support';
@@ -27,9 +27,9 @@ export const CALLABLES: {[Name in CallableName]: Callable<Name>} = {
   ...SUPPORT_CALLABLES,
 };
 
-export const SCHEDULED_JOBS: Record<string, ScheduledJob> = {
-  ...DELETION_JOBS,
-  ...FOLLOW_UP_JOBS,
-  ...MEDIA_JOBS,
-  ...NOTIFICATION_JOBS,
+export const SCHEDULED_TASKS: Record<string, ScheduledTask> = {
+  ...DELETION_TASKS,
+  ...FOLLOW_UP_TASKS,
+  ...MEDIA_TASKS,
+  ...NOTIFICATION_TASKS,
 };

@@ -2,7 +2,7 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type ReactElement} from 'react';
 import {CopyNumberSheet} from '../components/directory/CopyNumberSheet';
-import {Column} from '../components/Layout';
+import {Column} from '../components/layout/Layout';
 import {useIsRtl} from '../hooks/useLocale';
 import {useHasOpenSheet} from '../store/sheetStore';
 import {useTheme} from '../theme';

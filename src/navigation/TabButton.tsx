@@ -1,9 +1,9 @@
 import {formatNumber} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Icon, type IconName} from '../components/Icon';
-import {Text} from '../components/Text';
-import {Touchable} from '../components/Touchable';
+import {Icon, type IconName} from '../components/art/Icon';
+import {Text} from '../components/text/Text';
+import {Touchable} from '../components/controls/Touchable';
 import {useLocale} from '../hooks/useLocale';
 import {useSessionStore} from '../store/sessionStore';
 import {RADIUS, SPACE, createThemedStyles} from '../theme';
@@ -19,7 +19,7 @@ const TAB_ICONS: Record<keyof TabParams, {selected: IconName; unselected: IconNa
   HomeTab: {selected: 'home-variant', unselected: 'home-variant-outline'},
   FollowUpsTab: {selected: 'calendar-check', unselected: 'calendar-check-outline'},
   DashboardTab: {selected: 'view-dashboard', unselected: 'view-dashboard-outline'},
-  JobsTab: {selected: 'calendar-check', unselected: 'calendar-check-outline'},
+  AgendaTab: {selected: 'calendar-check', unselected: 'calendar-check-outline'},
   SupportTab: {selected: 'message-text', unselected: 'message-text-outline'},
   ProfileTab: {selected: 'account-circle', unselected: 'account-circle-outline'},
 };

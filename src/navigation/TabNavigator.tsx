@@ -2,7 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {CityPickerScreen} from '../screens/cityPicker/CityPickerScreen';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
-import {MyJobsScreen} from '../screens/followUps/MyJobsScreen';
+import {AgendaScreen} from '../screens/followUps/AgendaScreen';
 import {MyFollowUpsScreen} from '../screens/followUps/MyFollowUpsScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
 import {SupportTabScreen} from '../screens/support/SupportTabScreen';
@@ -30,7 +30,7 @@ export function TabNavigator(): ReactElement {
       {isProviderMode ? (
         <>
           <Tab.Screen name="DashboardTab" component={DashboardScreen} />
-          <Tab.Screen name="JobsTab" component={MyJobsScreen} />
+          <Tab.Screen name="AgendaTab" component={AgendaScreen} />
         </>
       ) : (
         <>

@@ -15,7 +15,7 @@ export type TabParams = {
   HomeTab: NavigatorScreenParams<HomeStackParams> | undefined;
   FollowUpsTab: undefined;
   DashboardTab: undefined;
-  JobsTab: undefined;
+  AgendaTab: undefined;
   SupportTab: undefined;
   ProfileTab: undefined;
 };

@@ -3,7 +3,7 @@ import type {CallableName} from '@havali/domain';
 import type {FakeSmsSender} from '../../dev/fakes/FakeSmsSender';
 import type {FakeObjectStorage} from '../../dev/fakes/FakeObjectStorage';
 import type {Context} from '../../functions/src/core/context';
-import {CALLABLES, SCHEDULED_JOBS} from '../../functions/src/registry';
+import {CALLABLES, SCHEDULED_TASKS} from '../../functions/src/registry';
 import {insertAdminCaller} from '../support/insertFixtures';
 
 export {writeCatalog} from '../../functions/src/admin/writeCatalog';
@@ -40,9 +40,9 @@ export async function callAsAdmin(context: Context, name: CallableName, input: o
   return CALLABLES[name](context, await insertAdminCaller(context), input);
 }
 
-export async function runScheduledJobs(context: Context) {
-  for (const job of Object.values(SCHEDULED_JOBS)) {
-    await job.run(context);
+export async function runScheduledTasks(context: Context) {
+  for (const task of Object.values(SCHEDULED_TASKS)) {
+    await task.run(context);
   }
 }
 

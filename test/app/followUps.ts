@@ -6,7 +6,7 @@ import {PROVIDER_ID, createAppWithProvider} from './directory';
 
 export const CUSTOMER_ID = 'customer-1';
 export const PROVIDER_USER_ID = 'provider-user-1';
-export const FOLLOW_UP_ID = 'job-1';
+export const FOLLOW_UP_ID = 'follow-up-1';
 
 /** Returns `hour` o'clock in Tehran, `dayOffset` days from today. */
 export function getTehranHour(dayOffset: number, hour: number) {

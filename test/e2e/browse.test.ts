@@ -36,7 +36,7 @@ async function openNewProviderPage(page: Page) {
   return id;
 }
 
-test('a newcomer finds and calls a water heater specialist in Persian', async ({page}) => {
+test('a newcomer finds and calls a water heater provider in Persian', async ({page}) => {
   await page.goto('/');
   await pressControl(page, /^تهران/);
   await pressControl(page, 'جست‌وجو');

@@ -26,7 +26,7 @@ async function expectReminderAt(page: Page, at: number) {
   await expect.poll(() => readNotificationTitles(page)).toContain('Job reminder');
 }
 
-test('acceptance 6: both phones get a reminder at 09:00 in Tehran for a job confirmed for 10:00', async ({
+test('acceptance 6: both phones get a reminder at 09:00 in Tehran for a follow-up confirmed for 10:00', async ({
   page: customerPage,
   browser,
 }) => {
@@ -60,7 +60,7 @@ test('acceptance 7: a past time blocks saving with "Choose a future time"', asyn
   await expect(page.getByRole('button', {name: 'Save follow-up'})).toBeDisabled();
 });
 
-test('acceptance 8: a job confirmed for 25 hours ago shows Missed before any sweep', async ({
+test('acceptance 8: a follow-up confirmed for 25 hours ago shows Missed before any sweep', async ({
   page,
 }) => {
   const parties = await insertParties();

@@ -3,9 +3,7 @@ import {expect, test} from '@playwright/test';
 import {insertSupportThread, launchAsNewUser, sendSupportMessage} from '../browser/account';
 import {getVisibleText, pressControl, updateDevice} from '../browser/app';
 
-test('acceptance 1: Electrical in Karaj has no specialists and links to support', async ({
-  page,
-}) => {
+test('acceptance 1: Electrical in Karaj has no providers and links to support', async ({page}) => {
   await page.goto('/');
   await pressControl(page, 'English');
   await pressControl(page, /^Karaj/);

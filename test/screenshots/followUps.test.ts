@@ -53,7 +53,7 @@ test('customer detail', async ({page}) => {
   await captureScreen(page, 'follow-up-cancel');
 });
 
-test('job awaiting an answer', async ({page}) => {
+test('follow-up awaiting an answer', async ({page}) => {
   const parties = await insertParties();
   await insertFollowUp({...parties, state: 'Confirmed', scheduledAt: Date.now() - HOUR_MS});
   await openFollowUps(page, parties.customerId);
@@ -73,7 +73,7 @@ test('incoming requests', async ({page}) => {
   await captureScreen(page, 'jobs-upcoming');
 });
 
-test('provider jobs with the longest texts', async ({page}) => {
+test('provider follow-ups with the longest texts', async ({page}) => {
   const parties = await insertParties();
   await insertFollowUp({...parties, scheduledAt: Date.now() + DAY_MS});
   const {id} = await insertFollowUp({

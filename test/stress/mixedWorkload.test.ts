@@ -68,7 +68,7 @@ async function fetchListingEntries(client: FirebaseClients) {
   );
 }
 
-async function runJob(customer: FirebaseClients, owner: FirebaseClients, providerId: string) {
+async function runTask(customer: FirebaseClients, owner: FirebaseClients, providerId: string) {
   // Each of the customer's documents is in another collection, so they can share one id.
   const id = customer.auth.currentUser.uid;
   const scheduledAt = Date.now() + DAY_MS;
@@ -95,7 +95,7 @@ async function runProviderWorkload(providerIndex: number) {
   const owner = await signInClient(await backend.createCustomToken(`owner-${providerIndex}`));
   const customerWorkloads = RATINGS.map(async rating => {
     const customer = await registerCustomer(`093500000${providerIndex}${rating}`);
-    await runJob(customer, owner, providerId);
+    await runTask(customer, owner, providerId);
     const review = await callWithRetry(customer, 'submitReview', {
       providerId,
       rating,

@@ -18,7 +18,7 @@ async function createCustomerClient() {
   const app = await createProxiedApp();
   await app.backend.insertUser({id: CUSTOMER_ID});
   await app.backend.insertDocuments('followUps', [
-    createFollowUpFixture({id: 'job-1', customerId: CUSTOMER_ID, providerId: PROVIDER_ID}),
+    createFollowUpFixture({id: 'follow-up-1', customerId: CUSTOMER_ID, providerId: PROVIDER_ID}),
   ]);
   const {firebase} = app.services;
   await signInWithCustomToken(firebase.auth, await app.backend.createCustomToken(CUSTOMER_ID));
@@ -28,7 +28,7 @@ async function createCustomerClient() {
 function submitForms(firebase: FirebaseClients) {
   return Promise.allSettled([
     callFunction(firebase, 'createFollowUp', {
-      id: 'job-2',
+      id: 'follow-up-2',
       providerId: PROVIDER_ID,
       title: 'Fix the kitchen faucet',
       note: '',
@@ -57,8 +57,8 @@ describe.each(FAULTS)('fault %s', fault => {
 
     expect(results).toMatchObject(Array(3).fill({status: 'fulfilled'}));
     expect(await backend.readCollection('followUps')).toMatchObject([
-      {id: 'job-1'},
-      {id: 'job-2', revision: 1},
+      {id: 'follow-up-1'},
+      {id: 'follow-up-2', revision: 1},
     ]);
     expect(await backend.readCollection('reviews')).toMatchObject([{isEdited: false}]);
     expect(await backend.readCollection('providers')).toMatchObject([{reviewCount: 1}]);

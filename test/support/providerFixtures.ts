@@ -117,7 +117,7 @@ export async function readProvider(context: TestContext, providerId = 'p1') {
   return (await context.collections.providers.doc(providerId).get()).data();
 }
 
-/** Returns the stored keys after the cleanup job has run past every retention period. */
+/** Returns the stored keys after the cleanup task has run past every retention period. */
 export async function listRetainedFileKeys(context: TestContext) {
   context.clock.advanceBy(30 * DAY_MS);
   await deleteUnusedUploads(context);

@@ -26,9 +26,9 @@ it('lists a missed item under past before the sweep has stored it', () => {
 });
 
 it('keeps only the latest version of an item', () => {
-  const pendingVersion = createFollowUpFixture({id: 'job-1'});
+  const pendingVersion = createFollowUpFixture({id: 'follow-up-1'});
   const cancelledVersion = createFollowUpFixture({
-    id: 'job-1',
+    id: 'follow-up-1',
     state: 'Cancelled',
     updatedAt: NOW + 1,
   });

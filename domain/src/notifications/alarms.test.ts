@@ -9,10 +9,14 @@ const USER = {id: 'user-1', areNotificationsEnabled: true};
 
 describe('listExpectedAlarms', () => {
   it('sets the alarm at the reminder time', () => {
-    const followUp = createFollowUpFixture({id: 'job-1', customerId: USER.id, state: 'Confirmed'});
+    const followUp = createFollowUpFixture({
+      id: 'follow-up-1',
+      customerId: USER.id,
+      state: 'Confirmed',
+    });
 
     expect(listExpectedAlarms([followUp], USER, NOW)).toMatchObject([
-      {id: 'reminder-job-1-1799559000000', at: REMINDER_TIME},
+      {id: 'reminder-follow-up-1-1799559000000', at: REMINDER_TIME},
     ]);
   });
 
@@ -80,12 +84,12 @@ describe('listExpectedAlarms', () => {
 
 describe('getLocalNotificationId', () => {
   it.each([
-    ['followUpReminder', 'reminder-job-1-1799559000000'],
-    ['followUpNudge', 'reminder-job-1-1799559000000'],
+    ['followUpReminder', 'reminder-follow-up-1-1799559000000'],
+    ['followUpNudge', 'reminder-follow-up-1-1799559000000'],
     ['followUpEdited', 'notification-1'],
   ] as const)('for kind %s returns %s', (kind, expectedId) => {
     const notification = {
-      ...createFollowUpNotification(kind, 'provider', createFollowUpFixture({id: 'job-1'})),
+      ...createFollowUpNotification(kind, 'provider', createFollowUpFixture({id: 'follow-up-1'})),
       id: 'notification-1',
       recipientId: USER.id,
       isAcknowledged: false,

@@ -34,7 +34,7 @@ it.each([
   ['followUpRequested', 0, 0],
   ['followUpCancelled', -23, 1],
   ['followUpCancelled', -24, 0],
-])('reduces one %s for a job in %i hours to %i', (kind, hourOffset, expectedCount) => {
+])('reduces one %s for a follow-up in %i hours to %i', (kind, hourOffset, expectedCount) => {
   const followUp = createFollowUpFixture({scheduledAt: NOW + hourOffset * HOUR_MS});
   const backlog = [createFollowUpNotificationFixture(kind, followUp)];
 

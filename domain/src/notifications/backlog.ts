@@ -12,8 +12,8 @@ function isExpired(notification: StoredNotification, now: EpochMs): boolean {
     return false;
   }
   const {kind, followUp} = notification;
-  const expiresWithJob = isAlarmKind(kind) || kind === 'followUpRequested';
-  return now >= followUp.scheduledAt + (expiresWithJob ? 0 : MISSED_DELAY_MS);
+  const expiresWithFollowUp = isAlarmKind(kind) || kind === 'followUpRequested';
+  return now >= followUp.scheduledAt + (expiresWithFollowUp ? 0 : MISSED_DELAY_MS);
 }
 
 /**

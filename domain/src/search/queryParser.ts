@@ -18,7 +18,7 @@ const MAX_COMPOUND_PART_COUNT = 4;
 const MIN_PART_LENGTH = 3;
 const MIN_MISSPELLED_COMPOUND_LENGTH = 6;
 
-/** Returns the words of `query` that describe the job, spaced as the catalogue spaces them. */
+/** Returns the words of `query` that describe the service, spaced as the catalogue spaces them. */
 export function parseQuery(index: CategoryIndex, query: string): string[] {
   const {vocabulary, locationNames} = index;
   const text = query.slice(0, SEARCH_QUERY_LENGTH.max).replace(ELONGATED_LETTERS, '$1');

@@ -10,7 +10,7 @@ import {deleteProvider} from '../listings/saveProvider';
 import {deleteUserUploads} from '../media/deleteUserUploads';
 import {anonymiseSharedData, eraseProviderData, eraseUserData} from './eraseData';
 
-/** Leaves a recent deletion to its running `deleteAccount`. A longer one may overlap the job safely. */
+/** Leaves a recent deletion to its running `deleteAccount`. A longer one may overlap the scheduled task safely. */
 const RESUME_DELAY_MS = 2 * MINUTE_MS;
 
 /** Exists from the commit that closes an account until all of its data is erased. */

@@ -2,6 +2,6 @@ import {deleteAccount, resumeDeletions} from './deleteAccount';
 
 export const DELETION_CALLABLES = {deleteAccount};
 
-export const DELETION_JOBS = {
+export const DELETION_TASKS = {
   resumeDeletions: {schedule: 'every 5 minutes', run: resumeDeletions},
 };

@@ -64,7 +64,7 @@ describe('cancelOpenFollowUps', () => {
   it('cancels more follow-ups than one page holds', async () => {
     const context = createTestContext();
     await Promise.all(
-      Array.from({length: 201}, (_, index) => insertFollowUp(context, {id: `job-${index}`})),
+      Array.from({length: 201}, (_, index) => insertFollowUp(context, {id: `follow-up-${index}`})),
     );
 
     await cancelOpenFollowUps(context, {providerId: PROVIDER_ID});
@@ -74,12 +74,12 @@ describe('cancelOpenFollowUps', () => {
 
   it('rejects after cancelling the remaining items when one fails', async () => {
     const context = injectPushFailure(createTestContext(), 'failing-customer');
-    await insertFollowUp(context, {id: 'job-1', customerId: 'failing-customer'});
-    await insertFollowUp(context, {id: 'job-2'});
+    await insertFollowUp(context, {id: 'follow-up-1', customerId: 'failing-customer'});
+    await insertFollowUp(context, {id: 'follow-up-2'});
 
     const result = cancelOpenFollowUps(context, {providerId: PROVIDER_ID});
 
     await expect(result).rejects.toThrow('Failed to cancel 1 open follow-ups');
-    expect(await readCancelledIds(context)).toEqual(['job-2']);
+    expect(await readCancelledIds(context)).toEqual(['follow-up-2']);
   });
 });

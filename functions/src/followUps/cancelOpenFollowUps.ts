@@ -10,7 +10,11 @@ import {notifyParty} from './notifyParty';
 import {saveFollowUp} from './saveFollowUp';
 import {sweepFollowUps} from './sweepFollowUps';
 
-function cancelWithNotice(context: Context, transaction: Transaction, followUp: FollowUp): void {
+function cancelWithNotification(
+  context: Context,
+  transaction: Transaction,
+  followUp: FollowUp,
+): void {
   if (!listAllowedActions(followUp, 'customer', context.clock.now()).includes('cancel')) {
     return;
   }
@@ -33,7 +37,7 @@ export async function cancelOpenFollowUps(
     'providerId' in party
       ? openFollowUps.where('providerId', '==', party.providerId)
       : openFollowUps.where('customerId', '==', party.customerId);
-  const failureCount = await sweepFollowUps(context, query, cancelWithNotice);
+  const failureCount = await sweepFollowUps(context, query, cancelWithNotification);
   if (failureCount > 0) {
     throw new Error(`Failed to cancel ${failureCount} open follow-ups`);
   }

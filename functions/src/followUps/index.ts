@@ -20,7 +20,7 @@ export const FOLLOW_UP_CALLABLES = {
   acknowledgeTimeChange,
 };
 
-export const FOLLOW_UP_JOBS = {
+export const FOLLOW_UP_TASKS = {
   dispatchReminders: {schedule: 'every 1 minutes', run: dispatchReminders},
   expireFollowUps: {schedule: 'every 1 minutes', run: expireFollowUps},
 };

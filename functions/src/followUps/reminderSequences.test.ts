@@ -74,7 +74,12 @@ class ReminderModel {
     const {context} = this;
     const scheduledAt = context.clock.now() + (minutesUntilReminder + leadMinutes) * MINUTE_MS;
     if (action === 'create' || this.openItems.length === 0) {
-      const input = {...FORM_VALUES, id: `job-${this.createdCount++}`, scheduledAt, leadMinutes};
+      const input = {
+        ...FORM_VALUES,
+        id: `follow-up-${this.createdCount++}`,
+        scheduledAt,
+        leadMinutes,
+      };
       this.openItems.push({...input, revision: 1, isConfirmed: false});
       return createFollowUp(context, CUSTOMER, {...input, providerId: PROVIDER_ID});
     }

@@ -35,7 +35,7 @@ const TRANSITIONS: Record<TransitionAction, Transition> = {
   },
 };
 
-async function recordDoneJob(
+async function recordDoneFollowUp(
   context: Context,
   transaction: Transaction,
   {providerId, customerId}: FollowUp,
@@ -76,7 +76,7 @@ async function applyTransition(
     assertActionAllowed(followUp, role, action, context.clock.now());
 
     if (action === 'markDone') {
-      await recordDoneJob(context, transaction, followUp);
+      await recordDoneFollowUp(context, transaction, followUp);
     }
     saveFollowUp(context, transaction, changedFollowUp);
     if (notificationKind) {

@@ -50,7 +50,7 @@ it('rejects the key of another user', async () => {
 });
 
 describe('an image that was posted but never completed', () => {
-  it('is deleted by the cleanup job', async () => {
+  it('is deleted by the cleanup task', async () => {
     const {context} = await setUpPostedForm();
 
     expect(await listRetainedFileKeys(context)).toEqual([]);

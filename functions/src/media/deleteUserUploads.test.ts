@@ -37,7 +37,7 @@ describe('deleteUserUploads', () => {
     expect([...context.objectStorage.fileKeys]).toEqual([]);
   });
 
-  it('lets the cleanup job delete an unfinished transfer after one hour', async () => {
+  it('lets the cleanup task delete an unfinished transfer after one hour', async () => {
     const {context, caller} = await setUpUser();
     const {form} = await createUpload(context, caller, {kind: 'identity'});
     await deleteUserUploads(context, caller.userId);

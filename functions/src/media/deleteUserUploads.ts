@@ -16,7 +16,7 @@ export async function deleteUserUploads(context: Context, userId: string): Promi
       const isIncomplete = state === 'Pending' && !(await context.objectStorage.hasObject(fileKey));
       await deleteUploadObjects(context, fileKey);
       if (isIncomplete) {
-        // A transfer may be in progress. An ownerless record lets the scheduled job delete its object.
+        // A transfer may be in progress. An ownerless record lets the scheduled task delete its object.
         await snapshot.ref.update({
           userId: null,
           deleteAt: context.clock.now() + MAX_TRANSFER_DURATION_MS,

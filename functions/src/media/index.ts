@@ -5,6 +5,6 @@ import {deleteUnusedUploads} from './deleteUnusedUploads';
 
 export const MEDIA_CALLABLES = {completeUpload, createOwnImageUrl, createUpload};
 
-export const MEDIA_JOBS = {
+export const MEDIA_TASKS = {
   deleteUnusedUploads: {schedule: 'every 60 minutes', run: deleteUnusedUploads},
 };

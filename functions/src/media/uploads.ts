@@ -16,7 +16,7 @@ export interface Upload {
   userId: string | null;
   /** Moves only forward: Pending, then Attached to one document, then Released. */
   state: 'Pending' | 'Attached' | 'Released';
-  /** When the scheduled job may delete the object; null while Attached. */
+  /** When the scheduled task may delete the object; null while Attached. */
   deleteAt: EpochMs | null;
 }
 

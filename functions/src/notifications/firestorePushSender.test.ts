@@ -15,7 +15,7 @@ async function sendAndReadNotification(content: NotificationContent) {
 
 describe('createFirestorePushSender', () => {
   it('stores an unacknowledged follow-up notification without names or phone numbers', async () => {
-    const followUp = createFollowUpFixture({id: 'job-1'});
+    const followUp = createFollowUpFixture({id: 'follow-up-1'});
 
     const notification = await sendAndReadNotification(
       createFollowUpNotification('followUpRequested', 'provider', followUp),
@@ -27,7 +27,7 @@ describe('createFirestorePushSender', () => {
       recipientRole: 'provider',
       kind: 'followUpRequested',
       followUp: {
-        id: 'job-1',
+        id: 'follow-up-1',
         title: 'Fix the kitchen faucet',
         scheduledAt: Date.parse('2027-01-10T06:30Z'),
         leadMinutes: 60,

@@ -4,6 +4,6 @@ import {sendFallbackSms} from './sendFallbackSms';
 
 export const NOTIFICATION_CALLABLES = {acknowledgeNotifications, reportAlarms};
 
-export const NOTIFICATION_JOBS = {
+export const NOTIFICATION_TASKS = {
   sendFallbackSms: {schedule: 'every 1 minutes', run: sendFallbackSms},
 };

@@ -159,7 +159,7 @@ describe('SMS caps', () => {
     ]);
   });
 
-  it('stop every notice when the daily budget is exhausted', async () => {
+  it('stop every notification when the daily budget is exhausted', async () => {
     const context = await createContextWithParties();
     await exhaustRateLimit(context, DAILY_NOTICE_BUDGET, 'all');
     await createFollowUp(context, CUSTOMER, INPUT);
@@ -172,7 +172,7 @@ describe('SMS caps', () => {
   it('send exactly 6 of 12 messages that are due together for one recipient', async () => {
     const context = await createContextWithParties();
     for (let index = 0; index < 12; index++) {
-      await createFollowUp(context, CUSTOMER, {...INPUT, id: `job-${index}`});
+      await createFollowUp(context, CUSTOMER, {...INPUT, id: `follow-up-${index}`});
     }
 
     await runSweeps(context, 1);

@@ -28,7 +28,7 @@ describe('addLicense', () => {
     expect((await readProvider(context)).licenses).toHaveLength(1);
   });
 
-  it('exempts the image from the cleanup job', async () => {
+  it('exempts the image from the cleanup task', async () => {
     const {context, caller} = await setUpProvider();
 
     const {fileKey} = await submitLicense(context, caller);

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import type {NameForm} from '../../hooks/session/useNameForm';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
-import {FormTextField} from '../FormTextField';
-import {OnlineSubmitButton} from '../OnlineSubmitButton';
+import {FormTextField} from '../forms/FormTextField';
+import {OnlineSubmitButton} from '../forms/OnlineSubmitButton';
 
 interface NameFieldsProps {
   form: NameForm;

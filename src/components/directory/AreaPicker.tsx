@@ -10,12 +10,12 @@ import {
 } from '@havali/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
-import {ListCard} from '../Card';
-import {ChoiceRow} from '../ChoiceRow';
-import {ExpandableRow} from '../ExpandableRow';
-import {Column} from '../Layout';
-import {SearchField} from '../SearchField';
-import {Text} from '../Text';
+import {ListCard} from '../layout/Card';
+import {ChoiceRow} from '../controls/ChoiceRow';
+import {ExpandableRow} from '../layout/ExpandableRow';
+import {Column} from '../layout/Layout';
+import {SearchField} from '../forms/SearchField';
+import {Text} from '../text/Text';
 
 interface AreaPickerProps {
   city: City;

@@ -3,9 +3,9 @@ import {
   useAvailabilityText,
   type ProviderSchedule,
 } from '../../hooks/directory/useAvailabilityText';
-import {Icon} from '../Icon';
-import {Row} from '../Layout';
-import {Text} from '../Text';
+import {Icon} from '../art/Icon';
+import {Row} from '../layout/Layout';
+import {Text} from '../text/Text';
 
 const APPEARANCES = {
   open: {icon: 'clock-check-outline', color: 'primary'},

@@ -2,8 +2,8 @@ import type {Category} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useCatalog} from '../../hooks/directory/useCatalog';
 import type {Hue} from '../../theme';
-import type {IconName} from '../Icon';
-import {IconTile} from '../IconTile';
+import type {IconName} from '../art/Icon';
+import {IconTile} from '../art/IconTile';
 
 // Groups take these hues in catalogue order, repeating after the last.
 const GROUP_HUES: Hue[] = ['teal', 'blue', 'amber', 'cyan', 'red', 'violet', 'brown', 'green'];

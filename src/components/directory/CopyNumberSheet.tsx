@@ -4,9 +4,9 @@ import {useLocale} from '../../hooks/useLocale';
 import {useServices} from '../../hooks/useServices';
 import {useToast} from '../../hooks/useToast';
 import {setUndialedPhone, useDialerStore} from '../../store/dialerStore';
-import {Button} from '../Button';
-import {Sheet} from '../Sheet';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {Sheet} from '../overlays/Sheet';
+import {Text} from '../text/Text';
 
 /** Opens when `useDialNumber` finds no dialer. */
 export function CopyNumberSheet(): ReactElement | null {

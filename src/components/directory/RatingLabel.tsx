@@ -1,9 +1,9 @@
 import {formatNumber} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
-import {Icon} from '../Icon';
-import {Row} from '../Layout';
-import {Text} from '../Text';
+import {Icon} from '../art/Icon';
+import {Row} from '../layout/Layout';
+import {Text} from '../text/Text';
 
 /** Shows "New" for a `ratingAvg` of 0, which means that there are no reviews. */
 export function RatingLabel({

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
 import type {TextVariant} from '../../theme';
-import {Icon} from '../Icon';
-import {Row} from '../Layout';
-import {Text} from '../Text';
+import {Icon} from '../art/Icon';
+import {Row} from '../layout/Layout';
+import {Text} from '../text/Text';
 
 export function VerifiedName({name, variant}: {name: string; variant: TextVariant}): ReactElement {
   const {t} = useLocale();

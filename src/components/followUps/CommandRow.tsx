@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {FollowUpCommand} from '../../hooks/followUps/followUpCommands';
-import {IconTile} from '../IconTile';
-import {ListRow} from '../ListRow';
+import {IconTile} from '../art/IconTile';
+import {ListRow} from '../layout/ListRow';
 import {useCommandAppearance} from './appearance';
 import type {FollowUpControlProps} from './ResponseButtons';
 

@@ -5,8 +5,8 @@ import {getOwnRole} from '../../hooks/followUps/getOwnRole';
 import {useLocale} from '../../hooks/useLocale';
 import {describeShortTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
-import {Card} from '../Card';
-import {Touchable} from '../Touchable';
+import {Card} from '../layout/Card';
+import {Touchable} from '../controls/Touchable';
 import {STATE_APPEARANCES} from './appearance';
 import {FollowUpSummary} from './FollowUpSummary';
 

@@ -6,9 +6,9 @@ import type {FollowUpController} from '../../hooks/followUps/useFollowUpControll
 import {useLocale} from '../../hooks/useLocale';
 import {useServices} from '../../hooks/useServices';
 import {useNow} from '../../store/clockStore';
-import {ConfirmDialog} from '../ConfirmDialog';
-import {Column} from '../Layout';
-import {Sheet} from '../Sheet';
+import {ConfirmDialog} from '../overlays/ConfirmDialog';
+import {Column} from '../layout/Layout';
+import {Sheet} from '../overlays/Sheet';
 import {CommandRow} from './CommandRow';
 
 /** Renders the menu, confirmation or offer that `controller` has open. */

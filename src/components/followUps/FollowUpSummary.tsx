@@ -12,9 +12,9 @@ import {getOwnRole} from '../../hooks/followUps/getOwnRole';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
 import {RADIUS, SPACE, TONES, useTheme, type Tone} from '../../theme';
-import {Badge} from '../Badge';
-import {Column, Row} from '../Layout';
-import {Text} from '../Text';
+import {Badge} from '../feedback/Badge';
+import {Column, Row} from '../layout/Layout';
+import {Text} from '../text/Text';
 import {STATE_APPEARANCES} from './appearance';
 
 const MAX_TILE_FONT_SCALE = 1.3;

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
-import {EmptyState} from '../EmptyState';
+import {EmptyState} from '../feedback/EmptyState';
 
 export function MissingFollowUp(): ReactElement {
   const {t} = useLocale();

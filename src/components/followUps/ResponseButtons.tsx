@@ -5,9 +5,9 @@ import {findResponses} from '../../hooks/followUps/findResponses';
 import type {FollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
-import {Button} from '../Button';
-import {Column, Row} from '../Layout';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {Column, Row} from '../layout/Layout';
+import {Text} from '../text/Text';
 
 export interface FollowUpControlProps {
   followUp: FollowUp;

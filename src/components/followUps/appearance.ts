@@ -3,7 +3,7 @@ import type {FollowUpCommand} from '../../hooks/followUps/followUpCommands';
 import {useLocale} from '../../hooks/useLocale';
 import {useFollowUpStore} from '../../store/followUpStore';
 import type {Hue, Tone} from '../../theme';
-import type {IconName} from '../Icon';
+import type {IconName} from '../art/Icon';
 
 export const STATE_APPEARANCES: Record<FollowUpDisplayState, {tone: Tone; icon: IconName}> = {
   Pending: {tone: 'warning', icon: 'clock-outline'},

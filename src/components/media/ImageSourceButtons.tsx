@@ -5,10 +5,10 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {useServices} from '../../hooks/useServices';
 import type {LocalImage} from '../../services/device';
-import {Banner} from '../Banner';
-import {Button} from '../Button';
-import {Column, Row} from '../Layout';
-import {OfflineNotice} from '../OfflineNotice';
+import {Banner} from '../feedback/Banner';
+import {Button} from '../controls/Button';
+import {Column, Row} from '../layout/Layout';
+import {OfflineBanner} from '../feedback/OfflineBanner';
 
 interface ImageSourceButtonsProps {
   maxCount: number;
@@ -33,7 +33,7 @@ export function ImageSourceButtons({
   const {status, activeSource, pickImages} = useImagePicker(maxCount, onPicked);
   return (
     <Column gap="md">
-      <OfflineNotice message={t('media.offline')} />
+      <OfflineBanner message={t('media.offline')} />
       {(status === 'blocked' || status === 'unavailable' || status === 'unreadable') && (
         <Banner tone="warning" icon="image-off-outline" message={t(`media.${status}`)} />
       )}

@@ -3,9 +3,9 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useOwnImageUrl} from '../../hooks/media/useOwnImageUrl';
 import {useLocale} from '../../hooks/useLocale';
-import {Spinner} from '../Spinner';
-import {Text} from '../Text';
-import {TextLink} from '../TextLink';
+import {Spinner} from '../feedback/Spinner';
+import {Text} from '../text/Text';
+import {TextLink} from '../controls/TextLink';
 
 /** The user's own identity or license image, which fills an `ImageFrame` and is never cached. */
 export function PrivateImage({fileKey, label}: {fileKey: string; label: string}): ReactElement {

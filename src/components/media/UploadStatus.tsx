@@ -4,12 +4,12 @@ import type {ImageUpload} from '../../hooks/media/useImageUpload';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {describeError} from '../../i18n/describeError';
-import {Banner} from '../Banner';
-import {ErrorBanner} from '../ErrorBanner';
-import {Column} from '../Layout';
-import {ProgressBar} from '../ProgressBar';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {Banner} from '../feedback/Banner';
+import {ErrorBanner} from '../feedback/ErrorBanner';
+import {Column} from '../layout/Layout';
+import {ProgressBar} from '../feedback/ProgressBar';
+import {Text} from '../text/Text';
+import {Touchable} from '../controls/Touchable';
 
 /** `progress` is the sent fraction, from 0 to 1. */
 export function UploadProgress({progress}: {progress: number}): ReactElement {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useNotificationIssue} from '../../hooks/notifications/useNotificationIssue';
 import {useLocale} from '../../hooks/useLocale';
-import {Banner} from '../Banner';
+import {Banner} from '../feedback/Banner';
 
 const APPEARANCES = {
   denied: {tone: 'info', icon: 'bell-ring-outline'},

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
-import {IconTile} from '../IconTile';
-import {SwitchRow} from '../SwitchRow';
+import {IconTile} from '../art/IconTile';
+import {SwitchRow} from '../controls/SwitchRow';
 
 interface AwaySwitchProps {
   isOn: boolean;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
-import {Column} from '../Layout';
-import {Text} from '../Text';
-import {UserText} from '../UserText';
+import {Column} from '../layout/Layout';
+import {Text} from '../text/Text';
+import {UserText} from '../text/UserText';
 
 interface DecisionReasonProps {
   label: string;

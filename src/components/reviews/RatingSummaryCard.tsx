@@ -2,10 +2,10 @@ import {formatNumber, type RatingSummary} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
-import {Card} from '../Card';
-import {Column, Row} from '../Layout';
-import {ProgressBar} from '../ProgressBar';
-import {Text} from '../Text';
+import {Card} from '../layout/Card';
+import {Column, Row} from '../layout/Layout';
+import {ProgressBar} from '../feedback/ProgressBar';
+import {Text} from '../text/Text';
 import {Stars} from './Stars';
 
 const RATINGS_DESCENDING = [5, 4, 3, 2, 1];

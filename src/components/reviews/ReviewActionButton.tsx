@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';
 import {useLocale} from '../../hooks/useLocale';
 import {useUserId} from '../../store/sessionStore';
-import {IconButton} from '../IconButton';
+import {IconButton} from '../controls/IconButton';
 
 /** Edit for the review's author; Report for everyone else. */
 export function ReviewActionButton({

@@ -5,12 +5,12 @@ import {useLocale} from '../../hooks/useLocale';
 import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
-import {Avatar} from '../Avatar';
-import {Badge} from '../Badge';
-import {Card} from '../Card';
-import {Column, Row} from '../Layout';
-import {Text} from '../Text';
-import {UserText} from '../UserText';
+import {Avatar} from '../media/Avatar';
+import {Badge} from '../feedback/Badge';
+import {Card} from '../layout/Card';
+import {Column, Row} from '../layout/Layout';
+import {Text} from '../text/Text';
+import {UserText} from '../text/UserText';
 import {Stars} from './Stars';
 
 interface ReviewCardProps {
@@ -44,7 +44,7 @@ export function ReviewCard({review, trailing, children}: ReviewCardProps): React
       <UserText>{review.text}</UserText>
       {review.hasDoneFollowUp && (
         <Row>
-          <Badge tone="primary" icon="check" label={t('providerPage.jobDone')} />
+          <Badge tone="primary" icon="check" label={t('providerPage.followUpDone')} />
         </Row>
       )}
       {review.reply !== null && (

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
-import {Icon, type IconName} from '../Icon';
-import {Row} from '../Layout';
+import {Icon, type IconName} from '../art/Icon';
+import {Row} from '../layout/Layout';
 
 const STAR_NUMBERS = [1, 2, 3, 4, 5];
 

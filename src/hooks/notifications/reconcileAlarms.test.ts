@@ -16,7 +16,7 @@ const ALARM_TITLES = {
 /** Moves the clock, then creates or changes one of four follow-ups. */
 const stepArbitrary = fc.record({
   elapsedHourCount: fc.integer({min: 0, max: 6}),
-  id: fc.constantFrom('job-1', 'job-2', 'job-3', 'job-4'),
+  id: fc.constantFrom('follow-up-1', 'follow-up-2', 'follow-up-3', 'follow-up-4'),
   state: fc.constantFrom('Pending', 'Confirmed', 'Confirmed', 'Declined', 'Cancelled', 'Done'),
   partyField: fc.constantFrom('customerId', 'providerUserId'),
   hourOffset: fc.integer({min: 1, max: 48}),

@@ -6,9 +6,9 @@ import {
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Card} from '../../components/Card';
-import {Column, Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {Column, Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACE, createThemedStyles} from '../../theme';
 

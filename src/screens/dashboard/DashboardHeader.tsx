@@ -1,12 +1,12 @@
 import type {ProviderProfile} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Avatar} from '../../components/Avatar';
-import {MAX_HEADER_FONT_SCALE, SkyHeader} from '../../components/Header';
-import {Icon} from '../../components/Icon';
-import {IconButton} from '../../components/IconButton';
-import {Column, Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Avatar} from '../../components/media/Avatar';
+import {MAX_HEADER_FONT_SCALE, SkyHeader} from '../../components/layout/Header';
+import {Icon} from '../../components/art/Icon';
+import {IconButton} from '../../components/controls/IconButton';
+import {Column, Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useLocale} from '../../hooks/useLocale';
 import {STATUS_APPEARANCES} from './statusAppearances';

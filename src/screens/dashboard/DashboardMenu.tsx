@@ -1,9 +1,9 @@
 import {MAX_PORTFOLIO_ITEM_COUNT, type ProviderProfile} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ListCard} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
-import {ListRow} from '../../components/ListRow';
+import {ListCard} from '../../components/layout/Card';
+import {IconTile} from '../../components/art/IconTile';
+import {ListRow} from '../../components/layout/ListRow';
 import {useOwnPortfolio} from '../../hooks/provider/useOwnPortfolio';
 import {useLocale} from '../../hooks/useLocale';
 

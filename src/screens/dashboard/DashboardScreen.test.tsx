@@ -99,7 +99,7 @@ describe('statistics', () => {
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
-  it('shows a new request and counts it as an upcoming job', async () => {
+  it('shows a new request and counts it as an upcoming follow-up', async () => {
     const app = await launchOnDashboard();
     const fields = {
       providerId: PROVIDER_ID,

@@ -1,12 +1,12 @@
 import type {ProviderProfile} from '@havali/domain';
 import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {Row} from '../../components/Layout';
+import {Row} from '../../components/layout/Layout';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScrollScreen} from '../../components/Screen';
-import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
-import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
+import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useOwnProvider} from '../../hooks/provider/useOwnProvider';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {OpenStatusCard} from './OpenStatusCard';

@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
-import {Column} from '../../components/Layout';
+import {Column} from '../../components/layout/Layout';
 import {ImageField} from '../../components/media/ImageField';
-import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
-import {Text} from '../../components/Text';
+import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
+import {Text} from '../../components/text/Text';
 import {useImageUpload} from '../../hooks/media/useImageUpload';
 import {useCallable} from '../../hooks/useCallable';
 import {useLocale} from '../../hooks/useLocale';

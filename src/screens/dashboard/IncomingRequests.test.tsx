@@ -9,11 +9,11 @@ async function launchWithRequests(followUps) {
   return app;
 }
 
-it('shows only the jobs that are waiting for an answer', async () => {
+it('shows only the follow-ups that are waiting for an answer', async () => {
   await launchWithRequests([
-    {id: 'job-1', title: 'Job 1', state: 'Confirmed'},
-    {id: 'job-2', title: 'Job 2', state: 'Confirmed', isTimeChanged: true},
-    {id: 'job-3', title: 'Job 3', scheduledAt: getTehranHour(2, 10)},
+    {id: 'follow-up-1', title: 'Job 1', state: 'Confirmed'},
+    {id: 'follow-up-2', title: 'Job 2', state: 'Confirmed', isTimeChanged: true},
+    {id: 'follow-up-3', title: 'Job 3', scheduledAt: getTehranHour(2, 10)},
   ]);
 
   const titles = await screen.findAllByText(/^Job \d$/);
@@ -22,7 +22,7 @@ it('shows only the jobs that are waiting for an answer', async () => {
 });
 
 it('links to the Jobs tab after the first three requests', async () => {
-  await launchWithRequests([1, 2, 3, 4, 5].map(number => ({id: `job-${number}`})));
+  await launchWithRequests([1, 2, 3, 4, 5].map(number => ({id: `follow-up-${number}`})));
 
   await pressControl('2 more requests');
 

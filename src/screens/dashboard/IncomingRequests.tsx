@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {FollowUpCard} from '../../components/followUps/FollowUpCard';
 import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
 import {ResponseButtons} from '../../components/followUps/ResponseButtons';
-import {TextLink} from '../../components/TextLink';
+import {TextLink} from '../../components/controls/TextLink';
 import {findResponses} from '../../hooks/followUps/findResponses';
 import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useUpcomingFollowUps} from '../../hooks/followUps/useFollowUps';
@@ -12,13 +12,15 @@ import {useNow} from '../../store/clockStore';
 
 const MAX_CARD_COUNT = 3;
 
-/** The earliest jobs that are waiting for the provider's answer. The parent supplies the gaps. */
+/** The earliest follow-ups that are waiting for the provider's answer. The parent supplies the gaps. */
 export function IncomingRequests(): ReactElement {
   const {t} = useLocale();
   const navigation = useNavigation();
   const now = useNow();
   const controller = useFollowUpController();
-  const requests = useUpcomingFollowUps('provider').filter(job => findResponses(job, now));
+  const requests = useUpcomingFollowUps('provider').filter(followUp =>
+    findResponses(followUp, now),
+  );
   return (
     <>
       {requests.slice(0, MAX_CARD_COUNT).map(followUp => (
@@ -29,7 +31,7 @@ export function IncomingRequests(): ReactElement {
       {requests.length > MAX_CARD_COUNT && (
         <TextLink
           label={t('followUps.moreRequests', {count: requests.length - MAX_CARD_COUNT})}
-          onPress={() => navigation.navigate('Main', {screen: 'JobsTab'})}
+          onPress={() => navigation.navigate('Main', {screen: 'AgendaTab'})}
         />
       )}
       <FollowUpDialogs controller={controller} />

@@ -1,11 +1,11 @@
 import type {ProviderProfile} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Badge} from '../../components/Badge';
-import {ListCard} from '../../components/Card';
-import {Row} from '../../components/Layout';
+import {Badge} from '../../components/feedback/Badge';
+import {ListCard} from '../../components/layout/Card';
+import {Row} from '../../components/layout/Layout';
 import {AwaySwitch} from '../../components/provider/AwaySwitch';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {useAvailabilityText} from '../../hooks/directory/useAvailabilityText';
 import {useCallable} from '../../hooks/useCallable';
 import {useIsOnline} from '../../hooks/useIsOnline';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/feedback/Banner';
 import {useProfileChange} from '../../hooks/provider/useOwnProvider';
 import {useLocale} from '../../hooks/useLocale';
 

@@ -1,7 +1,7 @@
 import type {ProviderProfile} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {NoticeCard} from '../../components/NoticeCard';
+import {Button} from '../../components/controls/Button';
+import {CalloutCard} from '../../components/feedback/CalloutCard';
 import {useShareProvider} from '../../hooks/directory/useShareProvider';
 import {useLocale} from '../../hooks/useLocale';
 
@@ -9,7 +9,7 @@ export function SharePanel({provider}: {provider: ProviderProfile}): ReactElemen
   const {t} = useLocale();
   const shareProvider = useShareProvider();
   return (
-    <NoticeCard
+    <CalloutCard
       tone="primary"
       icon="bullhorn"
       hue="green"
@@ -20,6 +20,6 @@ export function SharePanel({provider}: {provider: ProviderProfile}): ReactElemen
         label={t('dashboard.share.action')}
         onPress={() => shareProvider(provider)}
       />
-    </NoticeCard>
+    </CalloutCard>
   );
 }

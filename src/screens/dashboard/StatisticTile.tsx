@@ -1,11 +1,11 @@
 import {formatNumber} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Card} from '../../components/Card';
-import type {IconName} from '../../components/Icon';
-import {IconTile} from '../../components/IconTile';
-import {Column} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import type {IconName} from '../../components/art/Icon';
+import {IconTile} from '../../components/art/IconTile';
+import {Column} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, SPACE, type Hue} from '../../theme';
 

@@ -5,11 +5,11 @@ import {
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {ErrorBanner} from '../../components/ErrorBanner';
-import {Row} from '../../components/Layout';
-import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
+import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {Row} from '../../components/layout/Layout';
+import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {useCallStatistics} from '../../hooks/dashboard/useCallStatistics';
-import {useUpcomingJobCount} from '../../hooks/followUps/useUpcomingJobCount';
+import {useUpcomingFollowUpCount} from '../../hooks/followUps/useUpcomingFollowUpCount';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
 import {CallChart} from './CallChart';
@@ -18,7 +18,7 @@ import {StatisticTile} from './StatisticTile';
 export function Statistics({provider}: {provider: ProviderProfile}): ReactElement {
   const {t} = useLocale();
   const now = useNow();
-  const upcomingJobCount = useUpcomingJobCount();
+  const upcomingFollowUpCount = useUpcomingFollowUpCount();
   const callsQuery = useCallStatistics(provider.id);
   const callSummary =
     callsQuery.data === undefined ? null : summarizeCallStatistics(callsQuery.data, now);
@@ -39,14 +39,14 @@ export function Statistics({provider}: {provider: ProviderProfile}): ReactElemen
         <StatisticTile
           icon="calendar-clock"
           hue="violet"
-          value={upcomingJobCount}
-          label={t('dashboard.statistics.upcomingJobs', {count: upcomingJobCount ?? 0})}
+          value={upcomingFollowUpCount}
+          label={t('dashboard.statistics.upcomingFollowUps', {count: upcomingFollowUpCount ?? 0})}
         />
         <StatisticTile
           icon="check-circle"
           hue="green"
           value={doneJobCount}
-          label={t('providerPage.jobsDone', {count: doneJobCount})}
+          label={t('providerPage.followUpsDone', {count: doneJobCount})}
         />
         <StatisticTile
           icon="star"

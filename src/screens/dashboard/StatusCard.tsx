@@ -1,8 +1,8 @@
 import type {ProviderStatus} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {NoticeCard} from '../../components/NoticeCard';
+import {Button} from '../../components/controls/Button';
+import {CalloutCard} from '../../components/feedback/CalloutCard';
 import {DecisionReason} from '../../components/provider/DecisionReason';
 import {useLocale} from '../../hooks/useLocale';
 import {IdentityResubmission} from './IdentityResubmission';
@@ -18,7 +18,7 @@ export function StatusCard({status, reason}: StatusCardProps): ReactElement {
   const {t} = useLocale();
   const navigation = useNavigation();
   return (
-    <NoticeCard
+    <CalloutCard
       {...STATUS_APPEARANCES[status]}
       title={t(`dashboard.statusCard.${status}.title`)}
       message={t(`dashboard.statusCard.${status}.message`)}>
@@ -31,6 +31,6 @@ export function StatusCard({status, reason}: StatusCardProps): ReactElement {
           onPress={() => navigation.navigate('SupportChat')}
         />
       )}
-    </NoticeCard>
+    </CalloutCard>
   );
 }

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Card} from '../../components/Card';
-import {Icon, type IconName} from '../../components/Icon';
-import {Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {Icon, type IconName} from '../../components/art/Icon';
+import {Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 
 interface ConsequenceCardProps {
   tone: 'danger' | 'info';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
-import {Header} from '../../components/Header';
-import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
-import {ScrollScreen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
+import {Header} from '../../components/layout/Header';
+import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {Text} from '../../components/text/Text';
 import {useDeleteAccount} from '../../hooks/session/useDeleteAccount';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';

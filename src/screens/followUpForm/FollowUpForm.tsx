@@ -9,21 +9,21 @@ import {
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {Avatar} from '../../components/Avatar';
-import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
-import {FormTextField} from '../../components/FormTextField';
-import {Header} from '../../components/Header';
-import {Icon} from '../../components/Icon';
-import {Row} from '../../components/Layout';
-import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
-import {ScrollScreen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {Avatar} from '../../components/media/Avatar';
+import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
+import {FormTextField} from '../../components/forms/FormTextField';
+import {Header} from '../../components/layout/Header';
+import {Icon} from '../../components/art/Icon';
+import {Row} from '../../components/layout/Layout';
+import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {Text} from '../../components/text/Text';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useToast} from '../../hooks/useToast';
 import {useNow} from '../../store/clockStore';
-import {LeadTimeField, ReminderNotice} from './ReminderFields';
+import {LeadTimeField, ReminderHint} from './ReminderFields';
 import {DayField, TimeField} from './ScheduleFields';
 
 interface FollowUpFormProps {
@@ -88,7 +88,7 @@ export function FollowUpForm({
       <FormTextField
         control={control}
         name="title"
-        label={t('followUpForm.jobTitle')}
+        label={t('followUpForm.titleLabel')}
         returnKeyType="done"
       />
       <DayField scheduledAt={scheduledAt} onChange={setScheduledAt} />
@@ -99,7 +99,7 @@ export function FollowUpForm({
       />
       <LeadTimeField leadMinutes={leadMinutes} onChange={setLeadMinutes} />
       {!scheduleError && (
-        <ReminderNotice
+        <ReminderHint
           reminderTime={getReminderTime({scheduledAt, leadMinutes})}
           isConfirmed={isConfirmed}
         />

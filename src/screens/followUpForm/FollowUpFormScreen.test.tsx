@@ -176,7 +176,7 @@ describe('month grid', () => {
 });
 
 describe('editing', () => {
-  it('moves a Confirmed job and keeps its other values', async () => {
+  it('moves a Confirmed follow-up and keeps its other values', async () => {
     const app = await launchOnEditForm({state: 'Confirmed', note: 'Third bell', leadMinutes: 180});
     await chooseTime('16:00');
 

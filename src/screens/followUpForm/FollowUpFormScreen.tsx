@@ -1,11 +1,11 @@
 import {HOUR_MS, getOtherParty, getTehranDayStart} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyState} from '../../components/feedback/EmptyState';
 import {MissingFollowUp} from '../../components/followUps/MissingFollowUp';
-import {Header} from '../../components/Header';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScrollScreen} from '../../components/Screen';
-import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
+import {Header} from '../../components/layout/Header';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useProviderEntry} from '../../hooks/directory/useProviderEntry';
 import {useProvider} from '../../hooks/directory/useProviderPage';

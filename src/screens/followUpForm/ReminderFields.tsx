@@ -1,10 +1,10 @@
 import {LEAD_MINUTES_OPTIONS, type EpochMs, type LeadMinutes} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Banner} from '../../components/Banner';
-import {Chip} from '../../components/Chip';
-import {Column, Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Banner} from '../../components/feedback/Banner';
+import {Chip} from '../../components/controls/Chip';
+import {Column, Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {describeFullTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
@@ -37,12 +37,12 @@ export function LeadTimeField({leadMinutes, onChange}: LeadTimeFieldProps): Reac
   );
 }
 
-interface ReminderNoticeProps {
+interface ReminderHintProps {
   reminderTime: EpochMs;
   isConfirmed: boolean;
 }
 
-export function ReminderNotice({reminderTime, isConfirmed}: ReminderNoticeProps): ReactElement {
+export function ReminderHint({reminderTime, isConfirmed}: ReminderHintProps): ReactElement {
   const {t, language} = useLocale();
   if (reminderTime <= useNow()) {
     return (

@@ -6,13 +6,13 @@ import {
   type EpochMs,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
-import {FieldError} from '../../components/FieldError';
-import {Icon} from '../../components/Icon';
-import {Column, Row} from '../../components/Layout';
-import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
-import {TextLink} from '../../components/TextLink';
-import {Touchable} from '../../components/Touchable';
+import {FieldError} from '../../components/forms/FieldError';
+import {Icon} from '../../components/art/Icon';
+import {Column, Row} from '../../components/layout/Layout';
+import {Sheet} from '../../components/overlays/Sheet';
+import {Text} from '../../components/text/Text';
+import {TextLink} from '../../components/controls/TextLink';
+import {Touchable} from '../../components/controls/Touchable';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
 import {useServices} from '../../hooks/useServices';

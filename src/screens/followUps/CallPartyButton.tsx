@@ -1,10 +1,10 @@
 import type {PartyContact} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {IconButton} from '../../components/IconButton';
+import {IconButton} from '../../components/controls/IconButton';
 import {useDialNumber} from '../../hooks/contacts/useDialNumber';
 import {useLocale} from '../../hooks/useLocale';
 
-/** Logs no ContactEvent: a call about an agreed job is not a new contact. */
+/** Logs no ContactEvent: a call about a follow-up is not a new contact. */
 export function CallPartyButton({party: {name, phone}}: {party: PartyContact}): ReactElement {
   const {t} = useLocale();
   const dialNumber = useDialNumber();

@@ -1,8 +1,8 @@
 import type {FollowUpRole, FollowUpTab} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {EmptyState} from '../../components/EmptyState';
-import type {LabelledAction} from '../../components/TextLink';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import type {LabelledAction} from '../../components/controls/TextLink';
 import {useLocale} from '../../hooks/useLocale';
 
 interface EmptyFollowUpListProps {
@@ -14,7 +14,7 @@ export function EmptyFollowUpList({partyRole, tab}: EmptyFollowUpListProps): Rea
   const {t} = useLocale();
   const navigation = useNavigation();
   const browseAction: LabelledAction = {
-    label: t('directory.findSpecialist'),
+    label: t('directory.findProvider'),
     icon: 'magnify',
     onPress: () => navigation.navigate('Main', {screen: 'HomeTab'}),
   };

@@ -18,7 +18,7 @@ it.each([
   [CUSTOMER_ID, 'Done', ['Write review', 'View specialist’s page']],
   [PROVIDER_USER_ID, 'Confirmed', ['Add to calendar', 'Cancel job', 'Block customer']],
   [PROVIDER_USER_ID, 'Cancelled', ['Block customer']],
-])('offers %s only the commands of a %s job', async (userId, state, expectedLabels) => {
+])('offers %s only the commands of a %s follow-up', async (userId, state, expectedLabels) => {
   await launchOnFollowUp(userId, {state});
 
   const buttons = within(screen.getByTestId('follow-up-commands')).getAllByRole('button');

@@ -1,18 +1,18 @@
 import {formatPhoneNumber, getFollowUpDisplayState, getOtherParty} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Avatar} from '../../components/Avatar';
-import {Card, Divider, ListCard} from '../../components/Card';
+import {Avatar} from '../../components/media/Avatar';
+import {Card, Divider, ListCard} from '../../components/layout/Card';
 import {STATE_APPEARANCES} from '../../components/followUps/appearance';
 import {CommandRow} from '../../components/followUps/CommandRow';
 import {FollowUpSummary} from '../../components/followUps/FollowUpSummary';
 import type {FollowUpControlProps} from '../../components/followUps/ResponseButtons';
-import {IconTile} from '../../components/IconTile';
-import {Column} from '../../components/Layout';
-import {ListRow} from '../../components/ListRow';
+import {IconTile} from '../../components/art/IconTile';
+import {Column} from '../../components/layout/Layout';
+import {ListRow} from '../../components/layout/ListRow';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
-import {OfflineNotice} from '../../components/OfflineNotice';
-import {Text} from '../../components/Text';
-import {UserText} from '../../components/UserText';
+import {OfflineBanner} from '../../components/feedback/OfflineBanner';
+import {Text} from '../../components/text/Text';
+import {UserText} from '../../components/text/UserText';
 import {findResponses} from '../../hooks/followUps/findResponses';
 import {listCommands, type FollowUpCommand} from '../../hooks/followUps/followUpCommands';
 import {getOwnRole} from '../../hooks/followUps/getOwnRole';
@@ -34,7 +34,7 @@ export function FollowUpDetails({followUp, controller}: FollowUpControlProps): R
   const commands = listCommands(followUp, now).filter(command => !footerCommands.includes(command));
   return (
     <>
-      <OfflineNotice message={t('followUpDetail.offline')} />
+      <OfflineBanner message={t('followUpDetail.offline')} />
       <Card tone={STATE_APPEARANCES[state].tone}>
         <FollowUpSummary
           followUp={followUp}

@@ -8,7 +8,7 @@ import {
   getTehranHour,
 } from '../../../test/app/followUps';
 import {createTestApp, expectStoredDocuments, pressControl} from '../../../test/app/testApp';
-import {CardList} from '../../components/CardList';
+import {CardList} from '../../components/layout/CardList';
 
 async function launchOnList(followUps) {
   const app = await createAppWithFollowUps(followUps);
@@ -71,7 +71,7 @@ it('cancels from the menu of a row', async () => {
   await expectStoredDocuments(app, 'followUps', [{state: 'Cancelled'}]);
 });
 
-it('offers a review after the customer answers that the job was done', async () => {
+it('offers a review after the customer answers that the follow-up was done', async () => {
   await launchOnList([{state: 'Confirmed', scheduledAt: Date.now() - HOUR_MS}]);
 
   await pressControl('Yes, done');
@@ -80,11 +80,11 @@ it('offers a review after the customer answers that the job was done', async () 
   expect(await screen.findByText('How was their work?')).toBeOnTheScreen();
 });
 
-it('shows the earliest job that is still ahead on Home', async () => {
+it('shows the earliest follow-up that is still ahead on Home', async () => {
   const app = await createAppWithFollowUps([
-    {id: 'job-1', title: 'Boiler', state: 'Confirmed', scheduledAt: Date.now() - HOUR_MS},
-    {id: 'job-2', title: 'Radiator', scheduledAt: getTehranHour(2, 10)},
-    {id: 'job-3', title: 'Shower', scheduledAt: getTehranHour(3, 10)},
+    {id: 'follow-up-1', title: 'Boiler', state: 'Confirmed', scheduledAt: Date.now() - HOUR_MS},
+    {id: 'follow-up-2', title: 'Radiator', scheduledAt: getTehranHour(2, 10)},
+    {id: 'follow-up-3', title: 'Shower', scheduledAt: getTehranHour(3, 10)},
   ]);
 
   await app.launchSignedIn(CUSTOMER_ID);
@@ -100,7 +100,7 @@ describe('with 1,000 past items', () => {
   async function launchOnLongList() {
     const app = await launchOnList(
       Array.from({length: 1000}, (_, index) => ({
-        id: `job-${index}`,
+        id: `follow-up-${index}`,
         state: 'Done',
         scheduledAt: getTehranHour(-1 - index, 10),
       })),

@@ -5,15 +5,15 @@ import {
   type FollowUpTab,
 } from '@havali/domain';
 import {useState, type ReactElement} from 'react';
-import {CardList} from '../../components/CardList';
+import {CardList} from '../../components/layout/CardList';
 import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
-import {Header} from '../../components/Header';
+import {Header} from '../../components/layout/Header';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {Screen, ScrollScreen} from '../../components/Screen';
-import {SegmentedControl} from '../../components/SegmentedControl';
-import {CardListSkeleton} from '../../components/Skeleton';
-import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {Screen, ScrollScreen} from '../../components/layout/Screen';
+import {SegmentedControl} from '../../components/controls/SegmentedControl';
+import {CardListSkeleton} from '../../components/feedback/Skeleton';
+import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useFollowUpPages} from '../../hooks/followUps/useFollowUpPages';
 import {useLocale} from '../../hooks/useLocale';

@@ -1,17 +1,17 @@
 import {getOtherParty} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Avatar} from '../../components/Avatar';
-import {Divider} from '../../components/Card';
+import {Avatar} from '../../components/media/Avatar';
+import {Divider} from '../../components/layout/Card';
 import {useCommandAppearance} from '../../components/followUps/appearance';
 import {FollowUpCard} from '../../components/followUps/FollowUpCard';
 import {
   ResponseButtons,
   type FollowUpControlProps,
 } from '../../components/followUps/ResponseButtons';
-import {IconButton} from '../../components/IconButton';
-import {Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {IconButton} from '../../components/controls/IconButton';
+import {Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {listCommands, type FollowUpCommand} from '../../hooks/followUps/followUpCommands';
 import {getOwnRole} from '../../hooks/followUps/getOwnRole';
 import {useLocale} from '../../hooks/useLocale';

@@ -17,7 +17,7 @@ it('sets alarms for both roles of one account', async () => {
   const app = await createAppWithFollowUps([
     {},
     {
-      id: 'job-2',
+      id: 'follow-up-2',
       state: 'Confirmed',
       customerId: PROVIDER_USER_ID,
       providerUserId: 'other-user',
@@ -39,7 +39,7 @@ it('reports an alarm to the server', async () => {
   const app = await launchAndConfirm();
 
   await expectStoredDocuments(app, 'alarmReports', [
-    {alarms: [{followUpId: 'job-1', revision: 1}]},
+    {alarms: [{followUpId: 'follow-up-1', revision: 1}]},
   ]);
 });
 
@@ -49,7 +49,10 @@ it('removes the alarm when the other party cancels', async () => {
   await backend.callAsUser(PROVIDER_USER_ID, 'cancelFollowUp', {id: FOLLOW_UP_ID});
 
   await waitFor(() =>
-    expect(pushService).toMatchObject({alarms: [], alarmReports: [[{followUpId: 'job-1'}], []]}),
+    expect(pushService).toMatchObject({
+      alarms: [],
+      alarmReports: [[{followUpId: 'follow-up-1'}], []],
+    }),
   );
 });
 

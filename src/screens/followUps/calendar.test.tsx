@@ -71,7 +71,7 @@ it('moves the provider’s event when the customer edits the time', async () => 
   ]);
 });
 
-it('removes the event of a job that is cancelled after a restart', async () => {
+it('removes the event of a follow-up that is cancelled after a restart', async () => {
   const app = await launchWithEvent(CUSTOMER_ID);
   await app.restartApp();
 
@@ -80,7 +80,7 @@ it('removes the event of a job that is cancelled after a restart', async () => {
   await expectCalendarEvents(app, []);
 });
 
-it('keeps the event of a job that is done', async () => {
+it('keeps the event of a follow-up that is done', async () => {
   const app = await launchWithEvent(CUSTOMER_ID);
 
   await app.backend.callAsUser(CUSTOMER_ID, 'markFollowUpDone', {id: FOLLOW_UP_ID});

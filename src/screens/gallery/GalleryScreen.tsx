@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {ScrollView, StatusBar, StyleSheet} from 'react-native';
-import {BackButton, SkyHeader} from '../../components/Header';
-import {IconButton} from '../../components/IconButton';
-import {Row} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {BackButton, SkyHeader} from '../../components/layout/Header';
+import {IconButton} from '../../components/controls/IconButton';
+import {Row} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {Text} from '../../components/text/Text';
 import {usePortfolio} from '../../hooks/directory/useProviderPage';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useLocale} from '../../hooks/useLocale';

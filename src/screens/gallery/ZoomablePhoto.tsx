@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {Photo} from '../../components/Photo';
+import {Photo} from '../../components/media/Photo';
 import {useIsRtl} from '../../hooks/useLocale';
 import {MOTION_DURATION_MS} from '../../theme';
 

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {ListCard} from '../../components/Card';
+import {ListCard} from '../../components/layout/Card';
 import {CategoryIcon} from '../../components/directory/CategoryIcon';
-import {ExpandableRow} from '../../components/ExpandableRow';
-import {Header} from '../../components/Header';
-import {IconButton} from '../../components/IconButton';
-import {ListRow} from '../../components/ListRow';
-import {ScrollScreen} from '../../components/Screen';
+import {ExpandableRow} from '../../components/layout/ExpandableRow';
+import {Header} from '../../components/layout/Header';
+import {IconButton} from '../../components/controls/IconButton';
+import {ListRow} from '../../components/layout/ListRow';
+import {ScrollScreen} from '../../components/layout/Screen';
 import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useLocale} from '../../hooks/useLocale';
 import type {HomeScreenProps} from '../../navigation/routes';

@@ -1,10 +1,10 @@
 import type {Category} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Card} from '../../components/Card';
+import {Card} from '../../components/layout/Card';
 import {CategoryIcon} from '../../components/directory/CategoryIcon';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import {Text} from '../../components/text/Text';
+import {Touchable} from '../../components/controls/Touchable';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACE} from '../../theme';
 

@@ -1,10 +1,10 @@
 import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {CardList} from '../../components/CardList';
-import {EmptyState} from '../../components/EmptyState';
-import {Header} from '../../components/Header';
-import {Screen} from '../../components/Screen';
-import {SegmentedControl} from '../../components/SegmentedControl';
+import {CardList} from '../../components/layout/CardList';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Header} from '../../components/layout/Header';
+import {Screen} from '../../components/layout/Screen';
+import {SegmentedControl} from '../../components/controls/SegmentedControl';
 import {invalidateProviderPage} from '../../hooks/directory/useProviderPage';
 import {useStoredProviders} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
@@ -52,7 +52,7 @@ export function MyProvidersScreen({
             title={t(`myProviders.${listName}.emptyTitle`)}
             message={t(`myProviders.${listName}.emptyMessage`)}
             action={{
-              label: t('directory.findSpecialist'),
+              label: t('directory.findProvider'),
               icon: 'magnify',
               onPress: () => navigation.navigate('Search'),
             }}

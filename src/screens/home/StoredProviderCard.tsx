@@ -3,12 +3,12 @@ import type {ReactElement} from 'react';
 import {useProvider} from '../../hooks/directory/useProviderPage';
 import type {StoredProvider} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
-import {ListCard} from '../../components/Card';
-import {ErrorBanner} from '../../components/ErrorBanner';
-import {IconTile} from '../../components/IconTile';
-import {ListRow} from '../../components/ListRow';
-import {CardListSkeleton} from '../../components/Skeleton';
-import {TextLink} from '../../components/TextLink';
+import {ListCard} from '../../components/layout/Card';
+import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {IconTile} from '../../components/art/IconTile';
+import {ListRow} from '../../components/layout/ListRow';
+import {CardListSkeleton} from '../../components/feedback/Skeleton';
+import {TextLink} from '../../components/controls/TextLink';
 import {ProviderCard} from '../../components/directory/ProviderCard';
 
 /** A saved or recently called provider: shown from the phone at once, then checked with the server. */
@@ -24,7 +24,7 @@ export function StoredProviderCard({
       <ListCard>
         <ListRow
           leading={<IconTile icon="account-off-outline" hue="brown" />}
-          title={storedEntry?.displayName ?? t('directory.specialist')}
+          title={storedEntry?.displayName ?? t('directory.provider')}
           subtitle={t('directory.noLongerListed')}
           trailing={<TextLink label={t('common.remove')} onPress={() => onRemove(providerId)} />}
         />

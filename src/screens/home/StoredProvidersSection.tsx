@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {SectionHeader} from '../../components/SectionHeader';
+import {SectionHeader} from '../../components/layout/SectionHeader';
 import {useStoredProviders} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
 import type {StoredListName} from '../../navigation/routes';

@@ -1,11 +1,11 @@
 import {LICENSE_TITLE_LENGTH, licenseFormSchema} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {FormSheet} from '../../components/FormSheet';
-import {FormTextField} from '../../components/FormTextField';
+import {FormSheet} from '../../components/forms/FormSheet';
+import {FormTextField} from '../../components/forms/FormTextField';
 import {ImageField} from '../../components/media/ImageField';
-import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
-import {Text} from '../../components/Text';
+import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
+import {Text} from '../../components/text/Text';
 import {useImageUpload} from '../../hooks/media/useImageUpload';
 import {useCallable} from '../../hooks/useCallable';
 import {useLocale} from '../../hooks/useLocale';

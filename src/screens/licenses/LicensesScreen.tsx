@@ -1,14 +1,14 @@
 import {MAX_LICENSE_COUNT, type License} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Header} from '../../components/Header';
-import {OfflineNotice} from '../../components/OfflineNotice';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScrollScreen} from '../../components/Screen';
-import {CardListSkeleton} from '../../components/Skeleton';
-import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {Banner} from '../../components/feedback/Banner';
+import {Button} from '../../components/controls/Button';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Header} from '../../components/layout/Header';
+import {OfflineBanner} from '../../components/feedback/OfflineBanner';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {CardListSkeleton} from '../../components/feedback/Skeleton';
+import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useOwnLicenses} from '../../hooks/provider/useOwnProvider';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useIsOnline} from '../../hooks/useIsOnline';
@@ -23,7 +23,7 @@ function AddLicenseButton({isFull}: {isFull: boolean}): ReactElement {
   const sheet = useDisclosure();
   return (
     <>
-      <OfflineNotice message={t('licenseManager.offline')} />
+      <OfflineBanner message={t('licenseManager.offline')} />
       {isFull && (
         <Banner
           tone="neutral"

@@ -1,16 +1,16 @@
 import {REPORT_REASONS, REPORT_TEXT_LENGTH, reportFormSchema} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {Banner} from '../../components/Banner';
-import {ListCard} from '../../components/Card';
-import {ChoiceRow} from '../../components/ChoiceRow';
-import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
-import {FieldError} from '../../components/FieldError';
-import {FormTextField} from '../../components/FormTextField';
-import {Header} from '../../components/Header';
-import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
-import {ScrollScreen} from '../../components/Screen';
-import {SectionHeader} from '../../components/SectionHeader';
+import {Banner} from '../../components/feedback/Banner';
+import {ListCard} from '../../components/layout/Card';
+import {ChoiceRow} from '../../components/controls/ChoiceRow';
+import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
+import {FieldError} from '../../components/forms/FieldError';
+import {FormTextField} from '../../components/forms/FormTextField';
+import {Header} from '../../components/layout/Header';
+import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {SectionHeader} from '../../components/layout/SectionHeader';
 import {useCallable} from '../../hooks/useCallable';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
@@ -72,7 +72,7 @@ export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
         label={t('report.textLabel')}
         lengthLimit={REPORT_TEXT_LENGTH.max}
       />
-      <Banner tone="info" icon="shield-lock-outline" message={t('report.privateNotice')} />
+      <Banner tone="info" icon="shield-lock-outline" message={t('report.privateHint')} />
       <DiscardChangesDialog
         hasChanges={Boolean(formState.dirtyFields.text) && !submission.isSuccess}
       />

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
+import {Banner} from '../../components/feedback/Banner';
+import {Button} from '../../components/controls/Button';
 import {ImageSourceButtons} from '../../components/media/ImageSourceButtons';
-import {OfflineNotice} from '../../components/OfflineNotice';
-import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
+import {OfflineBanner} from '../../components/feedback/OfflineBanner';
+import {Sheet} from '../../components/overlays/Sheet';
+import {Text} from '../../components/text/Text';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
@@ -21,7 +21,7 @@ export function AddPhotosButton({remainingCount, onPicked}: AddPhotosButtonProps
   const sheet = useDisclosure();
   return (
     <>
-      <OfflineNotice message={t('portfolioManager.offline')} />
+      <OfflineBanner message={t('portfolioManager.offline')} />
       <Button
         icon="image-plus"
         label={t('portfolioManager.add')}

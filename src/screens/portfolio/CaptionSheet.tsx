@@ -1,11 +1,11 @@
 import {CALLABLE_SCHEMAS, PORTFOLIO_CAPTION_LENGTH, type PortfolioItem} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {FormSheet} from '../../components/FormSheet';
-import {FormTextField} from '../../components/FormTextField';
+import {FormSheet} from '../../components/forms/FormSheet';
+import {FormTextField} from '../../components/forms/FormTextField';
 import {ImageFrame} from '../../components/media/ImageFrame';
-import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
-import {Photo} from '../../components/Photo';
+import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
+import {Photo} from '../../components/media/Photo';
 import {useCallable} from '../../hooks/useCallable';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';

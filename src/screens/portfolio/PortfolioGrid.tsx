@@ -1,7 +1,7 @@
 import type {PortfolioItem} from '@havali/domain';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {usePortfolioOrder} from '../../hooks/provider/usePortfolioOrder';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACE} from '../../theme';

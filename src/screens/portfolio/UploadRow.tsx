@@ -1,8 +1,8 @@
 import {Image} from 'expo-image';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {IconButton} from '../../components/IconButton';
-import {Column, Row} from '../../components/Layout';
+import {IconButton} from '../../components/controls/IconButton';
+import {Column, Row} from '../../components/layout/Layout';
 import {UploadFailure, UploadProgress} from '../../components/media/UploadStatus';
 import {useLocale} from '../../hooks/useLocale';
 import {removePortfolioUpload, type PortfolioUpload} from '../../store/portfolioUploadStore';

@@ -1,11 +1,11 @@
 import type {User} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {NameFields} from '../../components/account/NameFields';
-import {Card} from '../../components/Card';
-import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
-import {Header} from '../../components/Header';
-import {ScrollScreen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
+import {Header} from '../../components/layout/Header';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {Text} from '../../components/text/Text';
 import {useNameForm} from '../../hooks/session/useNameForm';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {NoticeCard} from '../../components/NoticeCard';
+import {Button} from '../../components/controls/Button';
+import {CalloutCard} from '../../components/feedback/CalloutCard';
 import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';
 import {useLocale} from '../../hooks/useLocale';
 import {useUserId} from '../../store/sessionStore';
@@ -10,14 +10,14 @@ export function GuestCard(): ReactElement {
   const {t} = useLocale();
   const navigation = useNavigation();
   return (
-    <NoticeCard
+    <CalloutCard
       tone="info"
       icon="account"
       hue="blue"
       title={t('profile.guestTitle')}
       message={t('profile.guestMessage')}>
       <Button label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
-    </NoticeCard>
+    </CalloutCard>
   );
 }
 
@@ -26,7 +26,7 @@ export function BecomeProviderCard(): ReactElement {
   const isGuest = useUserId() === null;
   const openSignedInRoute = useSignedInNavigation();
   return (
-    <NoticeCard
+    <CalloutCard
       tone="primary"
       icon="toolbox"
       hue="green"
@@ -37,6 +37,6 @@ export function BecomeProviderCard(): ReactElement {
         variant={isGuest ? 'outline' : 'primary'}
         onPress={() => openSignedInRoute({name: 'ProviderWizard'})}
       />
-    </NoticeCard>
+    </CalloutCard>
   );
 }

@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
-import {Card} from '../../components/Card';
-import {Header} from '../../components/Header';
-import {ScrollScreen} from '../../components/Screen';
-import {SegmentedControl} from '../../components/SegmentedControl';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {Header} from '../../components/layout/Header';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {SegmentedControl} from '../../components/controls/SegmentedControl';
+import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 
 const DOCUMENT_NAMES = ['privacy', 'terms'] as const;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {ListCard} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
-import {SwitchRow} from '../../components/SwitchRow';
+import {ListCard} from '../../components/layout/Card';
+import {IconTile} from '../../components/art/IconTile';
+import {SwitchRow} from '../../components/controls/SwitchRow';
 import {useLocale} from '../../hooks/useLocale';
 import {updateSession, useIsProviderMode} from '../../store/sessionStore';
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {ListRow} from '../../components/ListRow';
-import {OptionSheet} from '../../components/OptionSheet';
+import {ListRow} from '../../components/layout/ListRow';
+import {OptionSheet} from '../../components/overlays/OptionSheet';
 import {useDisclosure} from '../../hooks/useDisclosure';
 
 interface OptionRowProps<Value> {

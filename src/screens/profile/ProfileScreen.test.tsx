@@ -40,7 +40,7 @@ describe('settings', () => {
     expect(await screen.findByRole('button', {name: 'Appearance, Dark'})).toBeOnTheScreen();
   });
 
-  it('shows the provider tabs in specialist mode', async () => {
+  it('shows the provider tabs in provider mode', async () => {
     await launchOnProfile({providerId: 'provider-1'});
 
     await pressControl(/^Specialist mode/, 'switch');

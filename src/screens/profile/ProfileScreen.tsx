@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ListCard} from '../../components/Card';
-import {SkyHeader} from '../../components/Header';
-import {IconTile} from '../../components/IconTile';
-import {ListRow} from '../../components/ListRow';
+import {ListCard} from '../../components/layout/Card';
+import {SkyHeader} from '../../components/layout/Header';
+import {IconTile} from '../../components/art/IconTile';
+import {ListRow} from '../../components/layout/ListRow';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
-import {ScrollScreen} from '../../components/Screen';
+import {ScrollScreen} from '../../components/layout/Screen';
 import {useLocale} from '../../hooks/useLocale';
 import {useOwnProviderId, useUserId} from '../../store/sessionStore';
 import {AccountSummary} from './AccountSummary';

@@ -1,10 +1,10 @@
 import {LANGUAGES} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ListCard} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
-import {ListRow} from '../../components/ListRow';
-import {SwitchRow} from '../../components/SwitchRow';
+import {ListCard} from '../../components/layout/Card';
+import {IconTile} from '../../components/art/IconTile';
+import {ListRow} from '../../components/layout/ListRow';
+import {SwitchRow} from '../../components/controls/SwitchRow';
 import {useCity} from '../../hooks/directory/useCatalog';
 import {useLocale} from '../../hooks/useLocale';
 import {updateSession, useSessionStore} from '../../store/sessionStore';

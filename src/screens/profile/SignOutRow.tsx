@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
-import {IconTile} from '../../components/IconTile';
-import {ListRow} from '../../components/ListRow';
+import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
+import {IconTile} from '../../components/art/IconTile';
+import {ListRow} from '../../components/layout/ListRow';
 import {useSignOut} from '../../hooks/session/useSignOut';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {EmptyState} from '../../components/EmptyState';
-import {Header} from '../../components/Header';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScrollScreen} from '../../components/Screen';
-import {CardListSkeleton} from '../../components/Skeleton';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Header} from '../../components/layout/Header';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {useOwnProvider, useProfileChange} from '../../hooks/provider/useOwnProvider';
 import {useLocale} from '../../hooks/useLocale';
 import {ProfileEditorForm} from './ProfileEditorForm';

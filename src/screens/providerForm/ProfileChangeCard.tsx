@@ -1,10 +1,10 @@
 import {formatPhoneNumber, type ProfileChange} from '@havali/domain';
 import type {ReactElement, ReactNode} from 'react';
-import {Avatar} from '../../components/Avatar';
-import {Column, Row} from '../../components/Layout';
-import {NoticeCard} from '../../components/NoticeCard';
+import {Avatar} from '../../components/media/Avatar';
+import {Column, Row} from '../../components/layout/Layout';
+import {CalloutCard} from '../../components/feedback/CalloutCard';
 import {DecisionReason} from '../../components/provider/DecisionReason';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 
 const STATUS_STYLES = {
@@ -23,7 +23,7 @@ export function ProfileChangeCard({
   const {t, language} = useLocale();
   const {displayName, photoKey, contactPhone} = change.fields;
   return (
-    <NoticeCard
+    <CalloutCard
       {...STATUS_STYLES[change.status]}
       title={t(`editProvider.change.${change.status}.title`)}
       message={t(`editProvider.change.${change.status}.message`)}>
@@ -41,6 +41,6 @@ export function ProfileChangeCard({
       </Row>
       <DecisionReason label={t('media.rejectReason')} reason={change.rejectReason} />
       {children}
-    </NoticeCard>
+    </CalloutCard>
   );
 }

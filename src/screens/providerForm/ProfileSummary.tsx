@@ -6,11 +6,11 @@ import {
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {Avatar} from '../../components/Avatar';
-import {ListCard} from '../../components/Card';
-import {Icon} from '../../components/Icon';
-import {IconTile} from '../../components/IconTile';
-import {ListRow} from '../../components/ListRow';
+import {Avatar} from '../../components/media/Avatar';
+import {ListCard} from '../../components/layout/Card';
+import {Icon} from '../../components/art/Icon';
+import {IconTile} from '../../components/art/IconTile';
+import {ListRow} from '../../components/layout/ListRow';
 import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useLocale} from '../../hooks/useLocale';

@@ -125,7 +125,7 @@ describe('draft', () => {
   it('asks again for only the upload that has expired', async () => {
     const {backend, values} = await launchCompletedWizard();
     await backend.mergeDocument(`uploads/${values.photoKey.replace('/', ':')}`, {deleteAt: 1});
-    await backend.runScheduledJobs();
+    await backend.runScheduledTasks();
 
     await pressControl('Send for review');
 

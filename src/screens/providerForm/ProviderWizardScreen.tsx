@@ -1,7 +1,7 @@
 import {REGISTRATION_STEPS} from '@havali/domain';
 import {useEffect, type ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
-import {ScrollScreen} from '../../components/Screen';
+import {ScrollScreen} from '../../components/layout/Screen';
 import {useProviderWizard, type ProviderWizard} from '../../hooks/provider/useProviderWizard';
 import type {RootScreenProps} from '../../navigation/routes';
 import {clearProviderDraft} from '../../store/providerDraftStore';

@@ -1,7 +1,7 @@
 import {STEP_FIELD_NAMES, type ProviderRegistration} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useFormState} from 'react-hook-form';
-import {FieldError} from '../../components/FieldError';
+import {FieldError} from '../../components/forms/FieldError';
 import {useLocale} from '../../hooks/useLocale';
 import type {WizardStep} from '../../store/providerDraftStore';
 

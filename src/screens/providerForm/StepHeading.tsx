@@ -1,8 +1,8 @@
 import {PROVIDER_SKILL_COUNT} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Column} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Column} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useLocale} from '../../hooks/useLocale';
 import type {WizardStep} from '../../store/providerDraftStore';

@@ -3,12 +3,12 @@ import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {ErrorBanner} from '../../components/ErrorBanner';
-import {Row} from '../../components/Layout';
+import {Button} from '../../components/controls/Button';
+import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {Row} from '../../components/layout/Layout';
 import {UploadStatus} from '../../components/media/UploadStatus';
-import {OfflineNotice} from '../../components/OfflineNotice';
-import {Text} from '../../components/Text';
+import {OfflineBanner} from '../../components/feedback/OfflineBanner';
+import {Text} from '../../components/text/Text';
 import type {ProviderWizard} from '../../hooks/provider/useProviderWizard';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useBackPress} from '../../hooks/useBackPress';
@@ -49,7 +49,7 @@ export function WizardFooter({wizard}: {wizard: ProviderWizard}): ReactElement {
     <>
       {isSummary && (
         <>
-          <OfflineNotice message={t('providerWizard.offline')} />
+          <OfflineBanner message={t('providerWizard.offline')} />
           <UploadStatus upload={uploads.photo} />
           <UploadStatus upload={uploads.identity} />
           <ErrorBanner error={registration.error} />

@@ -1,8 +1,8 @@
 import {REGISTRATION_STEPS} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Header} from '../../components/Header';
-import {Row} from '../../components/Layout';
+import {Header} from '../../components/layout/Header';
+import {Row} from '../../components/layout/Layout';
 import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 

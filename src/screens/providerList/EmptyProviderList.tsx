@@ -2,7 +2,7 @@ import {NO_LISTING_FILTERS, type Category, type ListingFilters} from '@havali/do
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useCategoryIconProps} from '../../components/directory/CategoryIcon';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyState} from '../../components/feedback/EmptyState';
 import {useCity} from '../../hooks/directory/useCatalog';
 import {useLocale} from '../../hooks/useLocale';
 

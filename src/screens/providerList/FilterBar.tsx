@@ -8,10 +8,10 @@ import {
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Chip} from '../../components/Chip';
+import {Chip} from '../../components/controls/Chip';
 import {AreaPicker} from '../../components/directory/AreaPicker';
-import {OptionSheet} from '../../components/OptionSheet';
-import {Sheet} from '../../components/Sheet';
+import {OptionSheet} from '../../components/overlays/OptionSheet';
+import {Sheet} from '../../components/overlays/Sheet';
 import {useCatalog, useCity} from '../../hooks/directory/useCatalog';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useDisclosure} from '../../hooks/useDisclosure';

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/feedback/Banner';
 import type {DevicePosition} from '../../hooks/directory/useDevicePosition';
 import {useLocale} from '../../hooks/useLocale';
 import {useServices} from '../../hooks/useServices';

@@ -6,14 +6,14 @@ import {
   type SortOrder,
 } from '@havali/domain';
 import {useMemo, useState, type ReactElement} from 'react';
-import {CardList} from '../../components/CardList';
+import {CardList} from '../../components/layout/CardList';
 import {ProviderCard} from '../../components/directory/ProviderCard';
-import {Header} from '../../components/Header';
-import {IconButton} from '../../components/IconButton';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {Screen} from '../../components/Screen';
-import {CardListSkeleton} from '../../components/Skeleton';
-import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {Header} from '../../components/layout/Header';
+import {IconButton} from '../../components/controls/IconButton';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {Screen} from '../../components/layout/Screen';
+import {CardListSkeleton} from '../../components/feedback/Skeleton';
+import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useCategory, useCity} from '../../hooks/directory/useCatalog';
 import {useDevicePosition} from '../../hooks/directory/useDevicePosition';
 import {useListingEntries} from '../../hooks/directory/useListingIndex';

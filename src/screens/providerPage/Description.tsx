@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TextLink} from '../../components/TextLink';
-import {UserText} from '../../components/UserText';
+import {TextLink} from '../../components/controls/TextLink';
+import {UserText} from '../../components/text/UserText';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACE} from '../../theme';
 

@@ -2,11 +2,11 @@ import type {PortfolioItem} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {ErrorBanner} from '../../components/ErrorBanner';
-import {Row} from '../../components/Layout';
-import {Photo} from '../../components/Photo';
-import {SectionHeader} from '../../components/SectionHeader';
-import {Touchable} from '../../components/Touchable';
+import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {Row} from '../../components/layout/Layout';
+import {Photo} from '../../components/media/Photo';
+import {SectionHeader} from '../../components/layout/SectionHeader';
+import {Touchable} from '../../components/controls/Touchable';
 import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, createThemedStyles} from '../../theme';
 

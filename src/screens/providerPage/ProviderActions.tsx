@@ -1,7 +1,7 @@
 import type {ListingEntry} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {Row} from '../../components/Layout';
+import {Button} from '../../components/controls/Button';
+import {Row} from '../../components/layout/Layout';
 import {useCallProvider} from '../../hooks/contacts/useCallProvider';
 import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';
 import {useLocale} from '../../hooks/useLocale';

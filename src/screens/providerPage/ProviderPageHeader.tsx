@@ -1,7 +1,7 @@
 import {MAX_SAVED_PROVIDER_COUNT, type ListingEntry} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {BackButton, SkyHeader} from '../../components/Header';
-import {IconButton} from '../../components/IconButton';
+import {BackButton, SkyHeader} from '../../components/layout/Header';
+import {IconButton} from '../../components/controls/IconButton';
 import {useShareProvider} from '../../hooks/directory/useShareProvider';
 import {useSavedProviderIds} from '../../hooks/saved/useSavedProviderIds';
 import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';

@@ -1,13 +1,13 @@
 import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {CardList} from '../../components/CardList';
-import {EmptyState} from '../../components/EmptyState';
-import {QueryBoundary} from '../../components/QueryBoundary';
+import {CardList} from '../../components/layout/CardList';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {ReviewActionButton} from '../../components/reviews/ReviewActionButton';
 import {ReviewCard} from '../../components/reviews/ReviewCard';
-import {PageFooter, fetchNextPage} from '../../components/PageFooter';
-import {Screen, ScrollScreen} from '../../components/Screen';
-import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {PageFooter, fetchNextPage} from '../../components/layout/PageFooter';
+import {Screen, ScrollScreen} from '../../components/layout/Screen';
+import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useProviderEntry} from '../../hooks/directory/useProviderEntry';
 import {
   invalidateProviderPage,

@@ -1,11 +1,11 @@
 import {formatNumber, getListingDistanceKm, type ListingEntry} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Avatar} from '../../components/Avatar';
-import {Card, Divider} from '../../components/Card';
-import {Icon} from '../../components/Icon';
-import {Column, Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Avatar} from '../../components/media/Avatar';
+import {Card, Divider} from '../../components/layout/Card';
+import {Icon} from '../../components/art/Icon';
+import {Column, Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useDevicePosition} from '../../hooks/directory/useDevicePosition';
 import {useLocale} from '../../hooks/useLocale';
@@ -77,7 +77,7 @@ export function ProviderSummaryCard({
         )}
         <Statistic
           value={doneJobCount === undefined ? '…' : formatNumber(doneJobCount, language)}
-          label={t('providerPage.jobsDone', {count: doneJobCount ?? 0})}
+          label={t('providerPage.followUpsDone', {count: doneJobCount ?? 0})}
         />
         {distanceKm !== null && (
           <Statistic

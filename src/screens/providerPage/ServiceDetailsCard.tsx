@@ -6,12 +6,12 @@ import {
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {ListCard} from '../../components/Card';
-import {ExpandableRow} from '../../components/ExpandableRow';
-import {IconTile} from '../../components/IconTile';
-import {Row} from '../../components/Layout';
-import {ListRow} from '../../components/ListRow';
-import {Text} from '../../components/Text';
+import {ListCard} from '../../components/layout/Card';
+import {ExpandableRow} from '../../components/layout/ExpandableRow';
+import {IconTile} from '../../components/art/IconTile';
+import {Row} from '../../components/layout/Layout';
+import {ListRow} from '../../components/layout/ListRow';
+import {Text} from '../../components/text/Text';
 import {useAvailabilityText} from '../../hooks/directory/useAvailabilityText';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useLocale} from '../../hooks/useLocale';

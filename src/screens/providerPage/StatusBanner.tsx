@@ -1,6 +1,6 @@
 import type {ProviderStatus} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/feedback/Banner';
 import {useLocale} from '../../hooks/useLocale';
 
 /** Tells the owner of an unlisted page that customers cannot see it. */

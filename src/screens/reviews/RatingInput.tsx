@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {FieldError} from '../../components/FieldError';
-import {Icon} from '../../components/Icon';
-import {Column, Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import {FieldError} from '../../components/forms/FieldError';
+import {Icon} from '../../components/art/Icon';
+import {Column, Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
+import {Touchable} from '../../components/controls/Touchable';
 import {useLocale} from '../../hooks/useLocale';
 import {SIZE} from '../../theme';
 

@@ -1,6 +1,6 @@
 import type {Review} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/controls/Button';
 import {ReviewActionButton} from '../../components/reviews/ReviewActionButton';
 import {ReviewCard} from '../../components/reviews/ReviewCard';
 import {useLocale} from '../../hooks/useLocale';

@@ -1,11 +1,11 @@
 import type {ProviderProfile, Review} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
-import {CardList} from '../../components/CardList';
-import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
-import {EmptyState} from '../../components/EmptyState';
-import {PageFooter, fetchNextPage} from '../../components/PageFooter';
+import {CardList} from '../../components/layout/CardList';
+import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {PageFooter, fetchNextPage} from '../../components/layout/PageFooter';
 import {RatingSummaryCard} from '../../components/reviews/RatingSummaryCard';
-import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useReviews} from '../../hooks/directory/useProviderPage';
 import {useShareProvider} from '../../hooks/directory/useShareProvider';
 import {useLocale} from '../../hooks/useLocale';

@@ -1,9 +1,9 @@
 import {REVIEW_REPLY_LENGTH, replyFormSchema, type Review} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {FormTextField} from '../../components/FormTextField';
-import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
+import {FormTextField} from '../../components/forms/FormTextField';
+import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {ReviewCard} from '../../components/reviews/ReviewCard';
-import {Sheet} from '../../components/Sheet';
+import {Sheet} from '../../components/overlays/Sheet';
 import {useReplyToReview} from '../../hooks/reviews/useReviewMutations';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';

@@ -6,16 +6,16 @@ import {
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {Avatar} from '../../components/Avatar';
-import {Banner} from '../../components/Banner';
-import {Card, ListCard} from '../../components/Card';
-import {DiscardChangesDialog} from '../../components/DiscardChangesDialog';
-import {FormTextField} from '../../components/FormTextField';
-import {Header} from '../../components/Header';
-import {ListRow} from '../../components/ListRow';
-import {OnlineSubmitButton} from '../../components/OnlineSubmitButton';
-import {ScrollScreen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {Avatar} from '../../components/media/Avatar';
+import {Banner} from '../../components/feedback/Banner';
+import {Card, ListCard} from '../../components/layout/Card';
+import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
+import {FormTextField} from '../../components/forms/FormTextField';
+import {Header} from '../../components/layout/Header';
+import {ListRow} from '../../components/layout/ListRow';
+import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {Text} from '../../components/text/Text';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useSubmitReview} from '../../hooks/reviews/useReviewMutations';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
@@ -23,7 +23,7 @@ import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useTheme} from '../../theme';
 import {RatingInput} from './RatingInput';
-import {RefusalNotice} from './RefusalNotice';
+import {RefusalCallout} from './RefusalCallout';
 
 interface ReviewFormProps {
   providerId: string;
@@ -64,7 +64,7 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
         />
       }>
       {refusalReason && (
-        <RefusalNotice reason={refusalReason} providerId={providerId} provider={provider} />
+        <RefusalCallout reason={refusalReason} providerId={providerId} provider={provider} />
       )}
       {existingReview?.hidden && (
         <Banner tone="warning" icon="eye-off-outline" message={t('writeReview.hidden')} />
@@ -97,7 +97,7 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
         lengthLimit={REVIEW_TEXT_LENGTH.max}
       />
       <Text variant="caption" color="textSecondary">
-        {t('writeReview.publicNotice')}
+        {t('writeReview.publicHint')}
       </Text>
       <DiscardChangesDialog hasChanges={formState.isDirty && !submission.isSuccess} />
     </ScrollScreen>

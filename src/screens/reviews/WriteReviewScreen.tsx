@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {EmptyState} from '../../components/EmptyState';
-import {Header} from '../../components/Header';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScrollScreen} from '../../components/Screen';
-import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {Header} from '../../components/layout/Header';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {useProviderEntry} from '../../hooks/directory/useProviderEntry';
 import {useProvider} from '../../hooks/directory/useProviderPage';
 import {useReviewEligibility} from '../../hooks/reviews/useReviewEligibility';

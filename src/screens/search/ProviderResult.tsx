@@ -1,11 +1,11 @@
 import type {NameEntry} from '@havali/domain';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Avatar} from '../../components/Avatar';
+import {Avatar} from '../../components/media/Avatar';
 import {RatingLabel} from '../../components/directory/RatingLabel';
 import {VerifiedName} from '../../components/directory/VerifiedName';
-import {Column, Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Column, Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {SPACE} from '../../theme';
 

@@ -1,7 +1,7 @@
 import {useDeferredValue, useState, type ReactElement} from 'react';
-import {Header} from '../../components/Header';
-import {ScrollScreen} from '../../components/Screen';
-import {SearchField} from '../../components/SearchField';
+import {Header} from '../../components/layout/Header';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {SearchField} from '../../components/forms/SearchField';
 import {useLocale} from '../../hooks/useLocale';
 import {SearchResults} from './SearchResults';
 

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {Chip} from '../../components/Chip';
-import {Row} from '../../components/Layout';
-import {SectionHeader} from '../../components/SectionHeader';
-import {Text} from '../../components/Text';
+import {Chip} from '../../components/controls/Chip';
+import {Row} from '../../components/layout/Layout';
+import {SectionHeader} from '../../components/layout/SectionHeader';
+import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {clearRecentQueries, useSearchHistoryStore} from '../../store/searchHistoryStore';
 

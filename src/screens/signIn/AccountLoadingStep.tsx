@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Spinner} from '../../components/Spinner';
+import {Spinner} from '../../components/feedback/Spinner';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {StepCard} from './StepCard';

@@ -1,8 +1,8 @@
 import {SIGN_IN_CODE_LENGTH, localizeDigits} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useIsRtl, useLocale} from '../../hooks/useLocale';
 import {RADIUS, SIZE, createThemedStyles} from '../../theme';
 import {parseCodeInput} from './parseCodeInput';

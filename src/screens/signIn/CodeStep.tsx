@@ -1,8 +1,8 @@
 import {SIGN_IN_CODE_LENGTH, formatPhoneNumber, getErrorCode} from '@havali/domain';
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {TextLink} from '../../components/TextLink';
+import {Button} from '../../components/controls/Button';
+import {TextLink} from '../../components/controls/TextLink';
 import {useCodeSignIn} from '../../hooks/session/useCodeSignIn';
 import {useRequestCode, type CodeRequest} from '../../hooks/session/useRequestCode';
 import {useBackPress} from '../../hooks/useBackPress';

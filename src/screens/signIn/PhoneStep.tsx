@@ -1,11 +1,11 @@
 import {ACCOUNT_CALLABLE_SCHEMAS} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {FormTextField} from '../../components/FormTextField';
-import {Column} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {TextLink} from '../../components/TextLink';
+import {Button} from '../../components/controls/Button';
+import {FormTextField} from '../../components/forms/FormTextField';
+import {Column} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
+import {TextLink} from '../../components/controls/TextLink';
 import {useRequestCode, type CodeRequest} from '../../hooks/session/useRequestCode';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';

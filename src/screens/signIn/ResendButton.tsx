@@ -1,10 +1,10 @@
 import type {EpochMs} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {Icon} from '../../components/Icon';
-import {Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Button} from '../../components/controls/Button';
+import {Icon} from '../../components/art/Icon';
+import {Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useCountdown} from '../../hooks/session/useCountdown';
 import {useLocale} from '../../hooks/useLocale';
 import {SIZE} from '../../theme';

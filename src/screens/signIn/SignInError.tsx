@@ -1,6 +1,6 @@
 import {getErrorCode, type ErrorCode} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {ErrorBanner} from '../../components/ErrorBanner';
+import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 
 const TRANSIENT_ERROR_CODES: ErrorCode[] = ['unreachable', 'smsUnavailable', 'unknown'];
 

@@ -2,9 +2,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Logo} from '../../components/art/Logo';
-import {Card} from '../../components/Card';
-import {Column, Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {Column, Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {SPACE} from '../../theme';
 import {StepDots, type SignInStep} from './StepDots';
 

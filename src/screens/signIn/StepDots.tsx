@@ -1,9 +1,9 @@
 import {formatNumber} from '@havali/domain';
 import {Fragment, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Icon} from '../../components/art/Icon';
+import {Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, createThemedStyles} from '../../theme';
 

@@ -1,9 +1,9 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {EmptyState} from '../../components/EmptyState';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {useLocale} from '../../hooks/useLocale';
 import {useUserId} from '../../store/sessionStore';
 import {SPACE} from '../../theme';

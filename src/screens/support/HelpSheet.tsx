@@ -1,10 +1,10 @@
 import {Fragment, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Divider} from '../../components/Card';
-import {ExpandableRow} from '../../components/ExpandableRow';
-import {IconTile} from '../../components/IconTile';
-import {Sheet, type SheetState} from '../../components/Sheet';
-import {Text} from '../../components/Text';
+import {Divider} from '../../components/layout/Card';
+import {ExpandableRow} from '../../components/layout/ExpandableRow';
+import {IconTile} from '../../components/art/IconTile';
+import {Sheet, type SheetState} from '../../components/overlays/Sheet';
+import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACE} from '../../theme';
 

@@ -1,10 +1,10 @@
 import {formatTime} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {UserText} from '../../components/UserText';
+import {Icon} from '../../components/art/Icon';
+import {Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
+import {UserText} from '../../components/text/UserText';
 import type {ThreadMessage} from '../../hooks/support/useThreadMessages';
 import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';

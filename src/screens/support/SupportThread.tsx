@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import {Header} from '../../components/Header';
-import {IconButton} from '../../components/IconButton';
-import {Screen} from '../../components/Screen';
+import {Header} from '../../components/layout/Header';
+import {IconButton} from '../../components/controls/IconButton';
+import {Screen} from '../../components/layout/Screen';
 import {useMessageHistory} from '../../hooks/support/useMessageHistory';
 import {useThreadMessages} from '../../hooks/support/useThreadMessages';
 import {useUnreadCountReset} from '../../hooks/support/useUnreadCountReset';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/feedback/Banner';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {useUserId} from '../../store/sessionStore';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import type {FallbackProps} from 'react-error-boundary';
-import {EmptyState} from '../../components/EmptyState';
-import {SkyHeader} from '../../components/Header';
-import {ScrollScreen} from '../../components/Screen';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {SkyHeader} from '../../components/layout/Header';
+import {ScrollScreen} from '../../components/layout/Screen';
 import {useLocale} from '../../hooks/useLocale';
 
 export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {EmptyState} from '../../components/EmptyState';
-import {BackButton, SkyHeader} from '../../components/Header';
-import {ScrollScreen} from '../../components/Screen';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {BackButton, SkyHeader} from '../../components/layout/Header';
+import {ScrollScreen} from '../../components/layout/Screen';
 import {useLocale} from '../../hooks/useLocale';
 import type {RootScreenProps} from '../../navigation/routes';
 

@@ -1,10 +1,10 @@
 import {getWeekdayName, type WorkingHours} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {Chip} from '../../components/Chip';
-import {FieldError} from '../../components/FieldError';
-import {Row} from '../../components/Layout';
-import {Sheet} from '../../components/Sheet';
+import {Button} from '../../components/controls/Button';
+import {Chip} from '../../components/controls/Chip';
+import {FieldError} from '../../components/forms/FieldError';
+import {Row} from '../../components/layout/Layout';
+import {Sheet} from '../../components/overlays/Sheet';
 import {useLocale} from '../../hooks/useLocale';
 import {TimeRangeInput} from './TimeRangeInput';
 import {

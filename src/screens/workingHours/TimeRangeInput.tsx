@@ -1,8 +1,8 @@
 import {END_OF_DAY_MINUTE, formatMinuteOfDay, type DailyHours} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
-import {ListCard} from '../../components/Card';
-import {IconTile} from '../../components/IconTile';
-import {ListRow} from '../../components/ListRow';
+import {ListCard} from '../../components/layout/Card';
+import {IconTile} from '../../components/art/IconTile';
+import {ListRow} from '../../components/layout/ListRow';
 import {useLocale} from '../../hooks/useLocale';
 import {useServices} from '../../hooks/useServices';
 

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {Header} from '../../components/Header';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScrollScreen} from '../../components/Screen';
-import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
+import {Header} from '../../components/layout/Header';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {useOwnProvider} from '../../hooks/provider/useOwnProvider';
 import {useLocale} from '../../hooks/useLocale';
 import {WorkingHoursForm} from './WorkingHoursForm';

@@ -1,8 +1,8 @@
 /** The language-specific data of category search. Each word list is separated by whitespace. */
 export interface Lexicon {
-  /** Words that say nothing about the job. */
+  /** Words that say nothing about the service. */
   stopWords: string;
-  /** Words that fit many jobs, and so weigh less than the object of the job. */
+  /** Words that fit many services, and so weigh less than the object of the service. */
   genericWords: string;
   /** Generic words that describe a state, keyed by the action that the state calls for. */
   symptomsByAction: Record<string, string>;
@@ -10,6 +10,6 @@ export interface Lexicon {
   detailsBySubject: Record<string, string>;
   /** Lists of interchangeable words. The first word of a list is the term for all of them. */
   equivalentWords: string[];
-  /** Inflectional endings, and those that name the person who does a job. */
+  /** Inflectional endings, and those that name the person who provides a service. */
   suffixes: string;
 }

@@ -51,7 +51,7 @@ export const commonMessages = {
     HomeTab: 'Home',
     FollowUpsTab: 'Follow-ups',
     DashboardTab: 'Dashboard',
-    JobsTab: 'Jobs',
+    AgendaTab: 'Jobs',
     SupportTab: 'Support',
     ProfileTab: 'Profile',
     withUnread: '{{label}}, {{unreadCount, number}} unread',

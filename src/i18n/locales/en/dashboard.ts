@@ -31,8 +31,8 @@ export const dashboardMessages = {
     statistics: {
       calls_one: 'call in {{dayCount, number}} days',
       calls_other: 'calls in {{dayCount, number}} days',
-      upcomingJobs_one: 'upcoming job',
-      upcomingJobs_other: 'upcoming jobs',
+      upcomingFollowUps_one: 'upcoming job',
+      upcomingFollowUps_other: 'upcoming jobs',
       rating_one: 'from {{count, number}} review',
       rating_other: 'from {{count, number}} reviews',
     },

@@ -88,8 +88,8 @@ export const directoryMessages = {
     clearFilters: 'Clear filters',
   },
   directory: {
-    specialist: 'Specialist',
-    findSpecialist: 'Find a specialist',
+    provider: 'Specialist',
+    findProvider: 'Find a specialist',
     identityVerified: 'Identity verified',
     newProvider: 'New',
     noLongerListed: 'No longer listed',

@@ -162,7 +162,7 @@ export const followUpsMessages = {
     create: {title: 'New follow-up', submit: 'Save follow-up', success: 'Sent to the specialist'},
     edit: {title: 'Edit follow-up', submit: 'Save changes', success: 'Changes saved'},
     withProvider: 'with {{name}}',
-    jobTitle: 'Job title',
+    titleLabel: 'Job title',
     day: 'Day',
     chooseDay: 'Choose a day',
     openMonth: '{{month}}, choose a day',

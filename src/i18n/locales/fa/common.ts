@@ -51,7 +51,7 @@ export const commonMessages = {
     HomeTab: 'خانه',
     FollowUpsTab: 'پیگیری‌ها',
     DashboardTab: 'پیشخوان',
-    JobsTab: 'کارها',
+    AgendaTab: 'کارها',
     SupportTab: 'پشتیبانی',
     ProfileTab: 'حساب من',
     withUnread: '{{label}}، {{unreadCount, number}} پیام خوانده‌نشده',

@@ -31,8 +31,8 @@ export const dashboardMessages = {
     statistics: {
       calls_one: 'تماس در {{dayCount, number}} روز',
       calls_other: 'تماس در {{dayCount, number}} روز',
-      upcomingJobs_one: 'کار پیش رو',
-      upcomingJobs_other: 'کار پیش رو',
+      upcomingFollowUps_one: 'کار پیش رو',
+      upcomingFollowUps_other: 'کار پیش رو',
       rating_one: 'از {{count, number}} نظر',
       rating_other: 'از {{count, number}} نظر',
     },

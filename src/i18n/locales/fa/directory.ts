@@ -89,8 +89,8 @@ export const directoryMessages = {
     clearFilters: 'برداشتن فیلترها',
   },
   directory: {
-    specialist: 'متخصص',
-    findSpecialist: 'پیدا کردن متخصص',
+    provider: 'متخصص',
+    findProvider: 'پیدا کردن متخصص',
     identityVerified: 'هویت تأیید شده',
     newProvider: 'تازه‌وارد',
     noLongerListed: 'دیگر در حوالی فعال نیست',

@@ -161,7 +161,7 @@ export const followUpsMessages = {
     create: {title: 'ثبت پیگیری', submit: 'ثبت پیگیری', success: 'برای متخصص فرستاده شد'},
     edit: {title: 'ویرایش پیگیری', submit: 'ذخیرهٔ تغییرات', success: 'تغییرات ذخیره شد'},
     withProvider: 'با {{name}}',
-    jobTitle: 'عنوان کار',
+    titleLabel: 'عنوان کار',
     day: 'روز',
     chooseDay: 'انتخاب روز',
     openMonth: '{{month}}، انتخاب روز',

@@ -1,9 +1,9 @@
 import type {ProviderProfileFields} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
-import {ListCard} from '../../../components/Card';
-import {ChoiceRow} from '../../../components/ChoiceRow';
-import {IconTile} from '../../../components/IconTile';
+import {ListCard} from '../../../components/layout/Card';
+import {ChoiceRow} from '../../../components/controls/ChoiceRow';
+import {IconTile} from '../../../components/art/IconTile';
 import {useCatalog} from '../../../hooks/directory/useCatalog';
 import {useLocale} from '../../../hooks/useLocale';
 import {useProfileField} from './useProfileField';

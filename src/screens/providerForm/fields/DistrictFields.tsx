@@ -1,12 +1,12 @@
 import {toggleServiceArea, type City} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {ListCard} from '../../../components/Card';
+import {ListCard} from '../../../components/layout/Card';
 import {AreaPicker} from '../../../components/directory/AreaPicker';
-import {FieldError} from '../../../components/FieldError';
-import {IconTile} from '../../../components/IconTile';
-import {ListRow} from '../../../components/ListRow';
-import {SectionHeader} from '../../../components/SectionHeader';
-import {Sheet} from '../../../components/Sheet';
+import {FieldError} from '../../../components/forms/FieldError';
+import {IconTile} from '../../../components/art/IconTile';
+import {ListRow} from '../../../components/layout/ListRow';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
+import {Sheet} from '../../../components/overlays/Sheet';
 import {useCatalog} from '../../../hooks/directory/useCatalog';
 import {useCatalogNames} from '../../../hooks/directory/useCatalogNames';
 import {useDisclosure} from '../../../hooks/useDisclosure';

@@ -1,9 +1,9 @@
 import type {ProviderRegistration} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {Card, ListCard} from '../../../components/Card';
-import {IconTile} from '../../../components/IconTile';
-import {ListRow} from '../../../components/ListRow';
+import {Card, ListCard} from '../../../components/layout/Card';
+import {IconTile} from '../../../components/art/IconTile';
+import {ListRow} from '../../../components/layout/ListRow';
 import {ImageField} from '../../../components/media/ImageField';
 import type {ImageUpload} from '../../../hooks/media/useImageUpload';
 import {useLocale} from '../../../hooks/useLocale';

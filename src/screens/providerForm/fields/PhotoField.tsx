@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Banner} from '../../../components/Banner';
-import {Card} from '../../../components/Card';
+import {Banner} from '../../../components/feedback/Banner';
+import {Card} from '../../../components/layout/Card';
 import {ImageField} from '../../../components/media/ImageField';
 import type {ImageUpload} from '../../../hooks/media/useImageUpload';
 import {useLocale} from '../../../hooks/useLocale';

@@ -1,9 +1,9 @@
 import type {District} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Banner} from '../../../components/Banner';
-import {ListCard} from '../../../components/Card';
-import {ChoiceRow} from '../../../components/ChoiceRow';
-import {SectionHeader} from '../../../components/SectionHeader';
+import {Banner} from '../../../components/feedback/Banner';
+import {ListCard} from '../../../components/layout/Card';
+import {ChoiceRow} from '../../../components/controls/ChoiceRow';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {usePositionRequest} from '../../../hooks/provider/usePositionRequest';
 import {useLocale} from '../../../hooks/useLocale';
 import {useServices} from '../../../hooks/useServices';

@@ -5,8 +5,8 @@ import {
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
-import {Banner} from '../../../components/Banner';
-import {FormTextField} from '../../../components/FormTextField';
+import {Banner} from '../../../components/feedback/Banner';
+import {FormTextField} from '../../../components/forms/FormTextField';
 import type {ImageUpload} from '../../../hooks/media/useImageUpload';
 import {useLocale} from '../../../hooks/useLocale';
 import {CityField} from './CityField';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {Chip} from '../../../components/Chip';
-import {Row} from '../../../components/Layout';
+import {Chip} from '../../../components/controls/Chip';
+import {Row} from '../../../components/layout/Layout';
 import {useLocale} from '../../../hooks/useLocale';
 
 interface SelectionChipsProps {

@@ -1,12 +1,12 @@
 import {PROVIDER_SKILL_COUNT, SEARCH_QUERY_LENGTH, type Category} from '@havali/domain';
 import {useDeferredValue, useState, type ReactElement} from 'react';
-import {ListCard} from '../../../components/Card';
-import {ChoiceRow} from '../../../components/ChoiceRow';
+import {ListCard} from '../../../components/layout/Card';
+import {ChoiceRow} from '../../../components/controls/ChoiceRow';
 import {CategoryIcon} from '../../../components/directory/CategoryIcon';
-import {ExpandableRow} from '../../../components/ExpandableRow';
-import {FieldError} from '../../../components/FieldError';
-import {SearchField} from '../../../components/SearchField';
-import {Text} from '../../../components/Text';
+import {ExpandableRow} from '../../../components/layout/ExpandableRow';
+import {FieldError} from '../../../components/forms/FieldError';
+import {SearchField} from '../../../components/forms/SearchField';
+import {Text} from '../../../components/text/Text';
 import {useCatalog} from '../../../hooks/directory/useCatalog';
 import {useCatalogNames} from '../../../hooks/directory/useCatalogNames';
 import {useCategorySearch} from '../../../hooks/directory/useSearch';

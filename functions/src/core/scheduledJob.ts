@@ -1,7 +1,0 @@
-import type {Context} from './context';
-
-export interface ScheduledJob {
-  /** A Cloud Scheduler expression, such as `every 1 minutes`. */
-  schedule: string;
-  run(context: Context): Promise<void>;
-}

@@ -1,8 +1,0 @@
-import type {ReactElement} from 'react';
-import {useIsOnline} from '../hooks/useIsOnline';
-import {Banner} from './Banner';
-
-/** Explains a control that is disabled while the phone is offline. */
-export function OfflineNotice({message}: {message: string}): ReactElement | null {
-  return useIsOnline() ? null : <Banner tone="warning" icon="wifi-off" message={message} />;
-}

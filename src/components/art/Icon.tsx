@@ -1,0 +1,47 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {useIsRtl} from '../../hooks/useLocale';
+import {HUES, useTheme, type ColorName, type Hue} from '../../theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  /** A directional icon is named as in English, and mirrored in Persian. */
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+  /** Overrides `color`. */
+  hue?: Hue;
+}
+
+const DIRECTIONAL_ICONS: IconName[] = [
+  'arrow-left',
+  'arrow-right',
+  'chevron-left',
+  'chevron-right',
+  'login',
+  'logout',
+  'reply',
+  'send',
+  'star-half-full',
+];
+
+export function Icon({name, size = 22, color = 'text', hue}: IconProps): ReactElement {
+  const {colors, scheme} = useTheme();
+  const isMirrored = useIsRtl() && DIRECTIONAL_ICONS.includes(name);
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={hue ? HUES[hue][scheme] : colors[color]}
+      style={isMirrored && styles.mirrored}
+    />
+  );
+}
+
+const styles = StyleSheet.create({mirrored: {transform: [{scaleX: -1}]}});

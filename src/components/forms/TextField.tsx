@@ -1,0 +1,126 @@
+import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {TextInput, type StyleProp, type TextInputProps, type ViewStyle} from 'react-native';
+import {useIsRtl, useLocale} from '../../hooks/useLocale';
+import {
+  FONTS,
+  MAX_FONT_SCALES,
+  RADIUS,
+  SIZE,
+  SPACE,
+  TYPOGRAPHY,
+  createThemedStyles,
+  useTheme,
+} from '../../theme';
+import {FieldError} from './FieldError';
+import {Icon, type IconName} from '../art/Icon';
+import {Column, Row} from '../layout/Layout';
+import {Text} from '../text/Text';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  isLabelHidden?: boolean;
+  errorMessage?: string;
+  /** Shows a counter. Unlike `maxLength`, it never truncates pasted text. */
+  lengthLimit?: number;
+  /** For phone numbers and codes, which read left to right in both languages. */
+  isLeftToRight?: boolean;
+  icon?: IconName;
+  trailing?: ReactNode;
+  frameStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  errorMessage,
+  lengthLimit,
+  isLeftToRight,
+  icon,
+  trailing,
+  frameStyle,
+  style,
+  ...props
+}: TextFieldProps): ReactElement {
+  const {t} = useLocale();
+  const {colors, scheme} = useTheme();
+  const styles = useStyles();
+  const textAlign = useIsRtl() && !isLeftToRight ? 'right' : 'left';
+  const [isFocused, setIsFocused] = useState(false);
+  const length = props.value?.trim().length ?? 0;
+  return (
+    <Column gap="sm">
+      {!isLabelHidden && (
+        <Row gap="sm" style={styles.labelRow}>
+          <Text variant="label" weight="bold">
+            {label}
+          </Text>
+          {lengthLimit !== undefined && (
+            <Text variant="caption" color={length > lengthLimit ? 'danger' : 'textSecondary'}>
+              {t('common.fraction', {value: length, total: lengthLimit})}
+            </Text>
+          )}
+        </Row>
+      )}
+      <Row
+        style={[
+          styles.frame,
+          icon && styles.frameWithIcon,
+          isFocused && styles.focused,
+          Boolean(errorMessage) && styles.invalid,
+          frameStyle,
+        ]}>
+        {icon && <Icon name={icon} color="textSecondary" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
+          {...props}
+          onFocus={event => {
+            setIsFocused(true);
+            props.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            props.onBlur?.(event);
+          }}
+          style={[styles.input, {textAlign}, props.multiline && styles.multiline, style]}
+        />
+        {trailing}
+      </Row>
+      <FieldError message={errorMessage} />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  labelRow: {justifyContent: 'space-between'},
+  frame: {
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  frameWithIcon: {paddingStart: SPACE.md},
+  focused: {borderColor: colors.primary},
+  invalid: {borderColor: colors.danger},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.control - 2,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    fontFamily: FONTS.regular,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.text,
+  },
+  multiline: {
+    minHeight: 112,
+    maxHeight: 220,
+    paddingVertical: SPACE.md,
+    lineHeight: TYPOGRAPHY.body.lineHeight,
+    verticalAlign: 'top',
+  },
+}));

@@ -1,0 +1,76 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SPACE, type ColorName} from '../../theme';
+import {Icon} from '../art/Icon';
+import {Column, Row} from './Layout';
+import {Text} from '../text/Text';
+import {Touchable, type TouchableProps} from '../controls/Touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** The current value of a setting. */
+  value?: string;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  leading,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" color="textSecondary" />,
+  ...props
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <Column fill>
+        <Row wrap style={styles.titleLine}>
+          <Text weight={leading ? 'bold' : 'medium'} color={titleColor}>
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="label" color="textSecondary">
+              {value}
+            </Text>
+          ) : null}
+        </Row>
+        {subtitle ? (
+          <Text variant="label" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      {...props}
+      onPress={onPress}
+      style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: 52,
+    paddingVertical: SPACE.sm + 2,
+  },
+  titleLine: {justifyContent: 'space-between', columnGap: SPACE.md},
+});

@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {ChoiceRow} from '../controls/ChoiceRow';
+import {Sheet, type SheetState} from './Sheet';
+
+interface OptionSheetProps<Value> extends SheetState {
+  title: string;
+  options: {value: Value; label: string; detail?: string}[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+/** A single choice that closes on selection. */
+export function OptionSheet<Value extends string>({
+  options,
+  selectedValue,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactElement {
+  return (
+    <Sheet {...sheetProps}>
+      <View role="radiogroup">
+        {options.map(({value, label, detail}) => (
+          <ChoiceRow
+            key={value}
+            role="radio"
+            title={label}
+            value={detail}
+            isSelected={value === selectedValue}
+            onPress={() => {
+              sheetProps.onClose();
+              onSelect(value);
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
