@@ -33,8 +33,17 @@ const COMPONENT_IMPORTS = {
   regex: '^(\\.\\.?/)+components/',
   message: 'This layer renders nothing.',
 };
+const SERVICE_IMPORTS = {
+  regex: '^(\\.\\.?/)+(services/|sync/|hooks/use(Services|Sync)$)',
+  allowTypeImports: true,
+  message: 'Call a hook from src/hooks.',
+};
+const HOOK_IMPORTS = {
+  regex: '^(react|react-native|@react-navigation/.*|(\\.\\.?/)+hooks/.*)$',
+  message: 'The sync module also runs headless.',
+};
 const STATE_IMPORTS = {
-  regex: '^(\\.\\.?/)+(hooks|store)/',
+  regex: '^(\\.\\.?/)+(hooks|store|sync)/',
   message: 'Pass the value as a parameter.',
 };
 const REACT_IMPORTS = {
@@ -45,6 +54,12 @@ const PRIMITIVE_IMPORTS = {
   regex: '^react-native$',
   importNames: ['Text', 'Alert'],
   message: 'Use Text and ConfirmDialog from src/components.',
+};
+
+const FIRESTORE_REST_IMPORTS = {
+  regex: '^firebase/firestore$',
+  importNames: ['getAggregateFromServer', 'getCountFromServer', 'runTransaction'],
+  message: 'The SDK crashes when this request is answered with HTML. Use a callable.',
 };
 
 function restrictImports(files, patterns) {
@@ -109,11 +124,23 @@ export default defineConfig(
   restrictImports(['index.js', 'functions/src/**/*.ts', 'admin/**/*.ts'], []),
   restrictImports(['domain/**/*.ts'], [FIREBASE_IMPORTS, REACT_IMPORTS]),
   restrictImports(['src/**/*.{ts,tsx}'], [...APP_IMPORTS, PRIMITIVE_IMPORTS]),
-  restrictImports(['src/components/**'], [...APP_IMPORTS, SCREEN_IMPORTS]),
+  restrictImports(['src/screens/**'], [...APP_IMPORTS, PRIMITIVE_IMPORTS, SERVICE_IMPORTS]),
+  restrictImports(['src/components/**'], [...APP_IMPORTS, SCREEN_IMPORTS, SERVICE_IMPORTS]),
+  restrictImports(
+    ['src/sync/**'],
+    [...APP_IMPORTS, SCREEN_IMPORTS, COMPONENT_IMPORTS, HOOK_IMPORTS],
+  ),
   restrictImports(['src/{hooks,store}/**'], [...APP_IMPORTS, SCREEN_IMPORTS, COMPONENT_IMPORTS]),
   restrictImports(
     ['src/services/**'],
-    [NATIVE_IMPORTS, DEVICE_IMPORTS, SCREEN_IMPORTS, COMPONENT_IMPORTS, STATE_IMPORTS],
+    [
+      NATIVE_IMPORTS,
+      DEVICE_IMPORTS,
+      SCREEN_IMPORTS,
+      COMPONENT_IMPORTS,
+      STATE_IMPORTS,
+      FIRESTORE_REST_IMPORTS,
+    ],
   ),
   restrictImports(['src/native/**'], [FIREBASE_IMPORTS, SCREEN_IMPORTS]),
 );

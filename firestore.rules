@@ -1,7 +1,7 @@
 rules_version = '2';
 
-// Everything not allowed here is denied. Clients write only their own user document; every other
-// write goes through a callable function.
+// Everything not allowed here is denied. Clients write only the preferences in their own user
+// document; every other write goes through a callable function.
 service cloud.firestore {
   match /databases/{database}/documents {
     // An ID token outlives its deleted account by up to an hour, so the user document must exist.
@@ -23,33 +23,17 @@ service cloud.firestore {
       return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
     }
 
-    // Rules cannot iterate, so the ids are matched as one string. Splitting it again rejects an
-    // element that is not a string or that contains the separator.
-    function areValidIds(ids) {
-      let joinedIds = ids.join(',');
-      return joinedIds.split(',') == ids && (joinedIds + ',').matches('([A-Za-z0-9-]{1,64},)+');
-    }
-
-    function isIdList(value, maxCount) {
-      return value is list
-        && value.size() <= maxCount
-        && value.toSet().size() == value.size()
-        && (value.size() == 0 || areValidIds(value));
-    }
-
     function isValidUserUpdate(user, changedKeys) {
       return changedKeys.hasOnly([
-          'displayName', 'cityId', 'language', 'isProviderMode', 'areNotificationsEnabled',
-          'pushToken', 'savedProviderIds', 'unreadSupportCount'
+          'cityId', 'language', 'isProviderMode', 'areNotificationsEnabled', 'pushToken',
+          'unreadSupportCount'
         ])
-        && (!('displayName' in changedKeys) || isText(user.displayName, 2, 50))
         && (!('unreadSupportCount' in changedKeys) || user.unreadSupportCount == 0)
         && (user.cityId == null || isText(user.cityId, 1, 64))
         && (user.pushToken == null || isText(user.pushToken, 1, 256))
         && user.language in ['fa', 'en']
         && user.isProviderMode is bool
-        && user.areNotificationsEnabled is bool
-        && isIdList(user.savedProviderIds, 100);
+        && user.areNotificationsEnabled is bool;
     }
 
     // Not isOwner: a deleted account may observe that its document is missing, and so sign out.

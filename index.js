@@ -10,6 +10,7 @@ import {createDeviceServices} from './src/native/createDeviceServices';
 import {parseReleaseConfig} from './src/native/releaseConfig';
 import {createServices} from './src/services/createServices';
 import {createFirebaseClients} from './src/services/firebaseClients';
+import {startSync} from './src/sync/startSync';
 
 const config = parseReleaseConfig(releaseConfigJson);
 const device = createDeviceServices(config);
@@ -17,6 +18,6 @@ const firebase = createFirebaseClients({
   firebaseOptions: config.firebase,
   persistence: getReactNativePersistence(createAsyncStorage('auth')),
 });
-const services = createServices({device, firebase, mediaBaseUrl: config.mediaBaseUrl});
+const sync = startSync(createServices({device, firebase, mediaBaseUrl: config.mediaBaseUrl}));
 
-AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+AppRegistry.registerComponent(appName, () => () => <App sync={sync} />);

@@ -1,6 +1,6 @@
 import {AppError, type ErrorCode, type MediaKind} from '@havali/domain';
 import type {LocalImage} from '../src/services/device';
-import type {MediaStore} from '../src/services/mediaStore';
+import type {MediaStore, UploadOptions} from '../src/services/mediaStore';
 
 type FileKeyFactory = (kind: MediaKind) => Promise<string>;
 
@@ -9,6 +9,8 @@ export class FakeMediaStore implements MediaStore {
   readonly files = new Map<string, LocalImage>();
   /** While set, every upload rejects with this code. */
   errorCode: ErrorCode | null = null;
+  /** While true, a new upload makes no progress until it is aborted. */
+  isStalled = false;
   private readonly createFileKey: FileKeyFactory;
 
   constructor(createFileKey: FileKeyFactory = async kind => `${kind}/${crypto.randomUUID()}`) {
@@ -18,8 +20,11 @@ export class FakeMediaStore implements MediaStore {
   async upload(
     file: LocalImage,
     kind: MediaKind,
-    onProgress?: (fraction: number) => void,
+    {onProgress, signal}: UploadOptions = {},
   ): Promise<string> {
+    if (this.isStalled) {
+      await new Promise((_resolve, reject) => signal?.addEventListener('abort', reject));
+    }
     if (this.errorCode) {
       throw new AppError(this.errorCode, `FakeMediaStore has errorCode ${this.errorCode}`);
     }

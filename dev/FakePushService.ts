@@ -5,7 +5,7 @@ import {
   type ReportedAlarm,
   type StoredNotification,
 } from '@havali/domain';
-import type {Unsubscribe} from '../src/services/device';
+import type {Unsubscribe} from '../src/services/deviceTypes';
 import type {MessageBody, PendingAlarm, PushService} from '../src/services/pushService';
 
 type MessageCallback = (messages: StoredNotification[]) => void;

@@ -9,6 +9,7 @@ import {App} from '../src/App';
 import {createDeviceServices} from '../src/native/createDeviceServices';
 import {createServices} from '../src/services/createServices';
 import {createFirebaseClients} from '../src/services/firebaseClients';
+import {startSync} from '../src/sync/startSync';
 import {connectEmulators, DEV_FIREBASE_OPTIONS, DEV_MEDIA_BASE_URL} from './connectEmulators';
 import {DEV_SERVER_URL} from './ports';
 
@@ -18,6 +19,6 @@ const firebase = createFirebaseClients({
   persistence: getReactNativePersistence(createAsyncStorage('auth')),
 });
 connectEmulators(firebase);
-const services = createServices({device, firebase, mediaBaseUrl: DEV_MEDIA_BASE_URL});
+const sync = startSync(createServices({device, firebase, mediaBaseUrl: DEV_MEDIA_BASE_URL}));
 
-AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+AppRegistry.registerComponent(appName, () => () => <App sync={sync} />);

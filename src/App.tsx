@@ -5,23 +5,20 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {AppShell} from './AppShell';
-import {ServicesContext} from './hooks/useServices';
+import {SyncProvider} from './hooks/useSync';
 import {i18n} from './i18n';
-import type {Services} from './services/createServices';
-import {createQueryClient} from './services/queryCache';
-import {hydrateStores} from './store/persistedStores';
+import type {Sync} from './sync/startSync';
 
-export function App({services}: {services: Services}): ReactElement {
-  const [queryClient] = useState(createQueryClient);
+export function App({sync}: {sync: Sync}): ReactElement {
   const [isHydrated, setIsHydrated] = useState(false);
 
   useEffect(() => {
-    hydrateStores().then(() => setIsHydrated(true));
-  }, []);
+    sync.startup.then(() => setIsHydrated(true));
+  }, [sync]);
 
   return (
-    <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>
+    <SyncProvider value={sync}>
+      <QueryClientProvider client={sync.queryClient}>
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider>
@@ -30,6 +27,6 @@ export function App({services}: {services: Services}): ReactElement {
           </GestureHandlerRootView>
         </I18nextProvider>
       </QueryClientProvider>
-    </ServicesContext>
+    </SyncProvider>
   );
 }

@@ -2,7 +2,6 @@ import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar, StyleSheet, View, useColorScheme} from 'react-native';
-import {BackgroundTasks} from './BackgroundTasks';
 import {ToastHost} from './components/overlays/ToastHost';
 import {CatalogContext, useMergedCatalog} from './hooks/directory/useCatalog';
 import {useIsRtl} from './hooks/useLocale';
@@ -39,7 +38,6 @@ export function AppShell(): ReactElement {
         <StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />
         <View style={[styles.root, {direction, backgroundColor: theme.colors.background}]}>
           <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
-            <BackgroundTasks />
             <AppNavigation />
           </ErrorBoundary>
           <ToastHost />

@@ -1,5 +1,7 @@
 import type {Command} from 'commander';
 import {getS3Config} from '../../functions/src/config';
+import {migrateStoredData} from '../../functions/src/migrations/migrateStoredData';
+import {CURRENT_FORMAT} from '../../functions/src/migrations/steps';
 import {setAdminClaim} from '../adminAccounts';
 import type {CommandContext} from '../commandContext';
 import {prepareBucket} from '../prepareBucket';
@@ -20,6 +22,16 @@ export function addSetupCommands(program: Command, {context, printLine}: Command
     .action(async (phone: string) => {
       await setAdminClaim(context, phone, false);
       printLine(`${phone} is not an admin.`);
+    });
+
+  program
+    .command('migrate')
+    .description('convert stored data to the current format')
+    .action(async () => {
+      await migrateStoredData(context, (stepName, documentCount) =>
+        printLine(`${stepName}: ${documentCount} documents`),
+      );
+      printLine(`Stored data has format ${CURRENT_FORMAT}.`);
     });
 
   program

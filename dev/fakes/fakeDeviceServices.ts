@@ -2,6 +2,7 @@ import type {
   CalendarService,
   DeviceServices,
   Dialer,
+  ForegroundMonitor,
   ImagePicker,
   LocationService,
   NetworkMonitor,
@@ -73,13 +74,16 @@ function createFakeLocation(device: FakeDevice): LocationService {
   };
 }
 
-function createFakeNetwork(device: FakeDevice): NetworkMonitor {
+function createFakeMonitor(
+  device: FakeDevice,
+  field: 'isOnline' | 'isInForeground',
+): NetworkMonitor & ForegroundMonitor {
   return {
     subscribe(onChange) {
-      onChange(device.getState().isOnline);
-      return device.subscribe(({isOnline}, previousState) => {
-        if (isOnline !== previousState.isOnline) {
-          onChange(isOnline);
+      onChange(device.getState()[field]);
+      return device.subscribe((state, previousState) => {
+        if (state[field] !== previousState[field]) {
+          onChange(state[field]);
         }
       });
     },
@@ -97,10 +101,11 @@ export function createFakeDeviceServices(device: FakeDevice): DeviceServices {
         })),
     },
     dialer: createFakeDialer(device),
+    foreground: createFakeMonitor(device, 'isInForeground'),
     imagePicker: createFakeImagePicker(device),
     links: {onOpen: listener => watchPendingUrl(device, 'pendingLinkUrl', listener)},
     location: createFakeLocation(device),
-    network: createFakeNetwork(device),
+    network: createFakeMonitor(device, 'isOnline'),
     notifier: createFakeNotifier(device),
     system: {
       createId: () => crypto.randomUUID(),

@@ -1,6 +1,7 @@
 import type {Coordinates} from '@havali/domain';
 import {createStore, type StoreApi} from 'zustand';
-import type {CalendarEvent, ImagePickResult, PermissionStatus} from '../../src/services/device';
+import type {CalendarEvent, ImagePickResult} from '../../src/services/device';
+import type {PermissionStatus} from '../../src/services/deviceTypes';
 import type {Alarm, AlarmRestriction, LocalNotification} from '../../src/services/notifier';
 
 export const PERMISSION_NAMES = [
@@ -17,6 +18,7 @@ export type FakePermission = PermissionStatus | 'prompt';
 /** How the stand-in phone behaves, followed by a record of what the app did with it. */
 export interface FakeDeviceState extends Record<PermissionName, FakePermission> {
   isOnline: boolean;
+  isInForeground: boolean;
   hasDialer: boolean;
   position: Coordinates | null;
   imagePickStatus: ImagePickResult['status'];
@@ -45,6 +47,7 @@ const DEFAULT_STATE: FakeDeviceState = {
   calendarPermission: 'prompt',
   notificationPermission: 'granted',
   isOnline: true,
+  isInForeground: true,
   hasDialer: true,
   position: {lat: 35.73, lng: 51.41},
   imagePickStatus: 'picked',

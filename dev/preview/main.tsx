@@ -3,6 +3,7 @@ import {browserLocalPersistence} from 'firebase/auth';
 import {createRoot} from 'react-dom/client';
 import {createServices} from '../../src/services/createServices';
 import {createFirebaseClients} from '../../src/services/firebaseClients';
+import {startSync} from '../../src/sync/startSync';
 import {DEV_FIREBASE_OPTIONS, DEV_MEDIA_BASE_URL, connectEmulators} from '../connectEmulators';
 import {createFakeDeviceServices} from '../fakes/fakeDeviceServices';
 import {DevPanel} from './panel/DevPanel';
@@ -24,11 +25,12 @@ const services = createServices({
   mediaBaseUrl: DEV_MEDIA_BASE_URL,
   readUploadFile: readBrowserFile,
 });
+const sync = startSync(services);
 exposePreviewControls(device, firebase);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <>
-    <PhoneFrame services={services} />
+    <PhoneFrame sync={sync} />
     <DevPanel device={device} firebase={firebase} />
   </>,
 );

@@ -9,8 +9,8 @@ describe('generatePortfolio', () => {
     [94, 12],
   ])(
     'gives a provider with %i finished follow-ups %i pictures',
-    (doneJobCount, expectedItemCount) => {
-      const provider = createProviderFixture({doneJobCount});
+    (doneFollowUpCount, expectedItemCount) => {
+      const provider = createProviderFixture({doneFollowUpCount});
 
       expect(generatePortfolio(new SimpleFaker({seed: 1}), provider)).toHaveLength(
         expectedItemCount,
@@ -20,7 +20,7 @@ describe('generatePortfolio', () => {
 
   it("cycles the captions through the provider's skills", () => {
     const categoryIds = ['faucet-installation', 'drain-unblocking'];
-    const provider = createProviderFixture({categoryIds, doneJobCount: 12});
+    const provider = createProviderFixture({categoryIds, doneFollowUpCount: 12});
 
     const items = generatePortfolio(new SimpleFaker({seed: 1}), provider);
 

@@ -8,8 +8,11 @@ const DONE_FOLLOW_UPS_PER_ITEM = 4;
 
 /** A provider with more Done follow-ups has more pictures; the pictures cycle through its skills. */
 export function generatePortfolio(random: SimpleFaker, provider: ProviderProfile): PortfolioItem[] {
-  const {categoryIds, doneJobCount} = provider;
-  const itemCount = Math.min(Math.round(doneJobCount / DONE_FOLLOW_UPS_PER_ITEM), MAX_ITEM_COUNT);
+  const {categoryIds, doneFollowUpCount} = provider;
+  const itemCount = Math.min(
+    Math.round(doneFollowUpCount / DONE_FOLLOW_UPS_PER_ITEM),
+    MAX_ITEM_COUNT,
+  );
   const firstVariantNumber = random.number.int(MAX_VARIANT_NUMBER - MAX_ITEM_COUNT);
   return Array.from({length: itemCount}, (_, order) => {
     const skill = getSkill(categoryIds[order % categoryIds.length]);

@@ -100,7 +100,8 @@ function generateProvider(random: SimpleFaker, index: number, now: EpochMs): Pro
     workingHours: pickWorkingHours(random),
     isAway: random.datatype.boolean(0.03),
     ...ratingSummary,
-    doneJobCount: random.number.int({min: reviewCount, max: reviewCount * 3}),
+    doneFollowUpCount: random.number.int({min: reviewCount, max: reviewCount * 3}),
+    version: 1,
     createdAt: now - random.number.int({min: DAY_MS, max: 30 * DAY_MS}) - reviewCount * 20 * DAY_MS,
   };
 }

@@ -1,4 +1,4 @@
-import {DEFAULT_USER_PREFERENCES, type ProviderProfile, type User} from '@havali/domain';
+import {NEW_USER_FIELDS, type ProviderProfile, type User} from '@havali/domain';
 import {getPhoneAccountReference} from '../../functions/src/accounts/phoneAccounts';
 import type {Context} from '../../functions/src/core/context';
 import {writeInBatches} from './writeDocuments';
@@ -7,7 +7,7 @@ type UserFields = Pick<User, 'id' | 'phone' | 'displayName' | 'createdAt'> & Par
 
 export function createUser(fields: UserFields): User {
   return {
-    ...DEFAULT_USER_PREFERENCES,
+    ...NEW_USER_FIELDS,
     cityId: 'tehran',
     providerId: null,
     ...fields,

@@ -13,6 +13,7 @@ import {
 import {PROVIDER_CALLABLE_SCHEMAS, type ProviderCallableResults} from './providers/callables';
 import {REVIEW_CALLABLE_SCHEMAS, type ReviewCallableResults} from './reviews/callables';
 import {SUPPORT_CALLABLE_SCHEMAS, type SupportCallableResults} from './support/callables';
+import {SYSTEM_CALLABLE_SCHEMAS, type SystemCallableResults} from './system/callables';
 
 /** The input schema of every callable function, by its deployed name. */
 export const CALLABLE_SCHEMAS = {
@@ -27,6 +28,7 @@ export const CALLABLE_SCHEMAS = {
   ...PROVIDER_CALLABLE_SCHEMAS,
   ...REVIEW_CALLABLE_SCHEMAS,
   ...SUPPORT_CALLABLE_SCHEMAS,
+  ...SYSTEM_CALLABLE_SCHEMAS,
 };
 
 type CallableResults = AccountCallableResults &
@@ -39,7 +41,8 @@ type CallableResults = AccountCallableResults &
   NotificationCallableResults &
   ProviderCallableResults &
   ReviewCallableResults &
-  SupportCallableResults;
+  SupportCallableResults &
+  SystemCallableResults;
 
 export type CallableName = keyof typeof CALLABLE_SCHEMAS;
 

@@ -23,6 +23,8 @@ export const ERROR_CODES = [
   'timeTooFarAhead',
   'staleRevision',
   'contactRequired',
+  'storageUnavailable',
+  'serverError',
   'unreachable',
   'unknown',
 ] as const;

@@ -38,6 +38,17 @@ describe('createFunctions', () => {
     });
   });
 
+  it('reports an unhandled exception as serverError', async () => {
+    const context = createTestContext();
+    context.clock.now = () => {
+      throw new Error('The clock failed');
+    };
+
+    const result = runFunction(context, 'getServerStatus', {});
+
+    await expect(result).rejects.toMatchObject({code: 'internal', details: {code: 'serverError'}});
+  });
+
   it('identifies a caller by the last X-Forwarded-For address', async () => {
     const context = createTestContext();
     await exhaustRateLimit(context, CODE_RATE_LIMITS.ipAddress, '192.0.2.2');

@@ -1,5 +1,6 @@
 import {AppError, FUNCTIONS_REGION, type CallableName} from '@havali/domain';
 import {onCall, type CallableFunction, type CallableRequest} from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import {onSchedule, type ScheduleFunction} from 'firebase-functions/scheduler';
 import type {Callable} from './core/callable';
 import type {Caller} from './core/caller';
@@ -29,7 +30,12 @@ function createCallableFunction(
     try {
       return await runCallable(context, getCaller(request), request.data);
     } catch (error) {
-      throw error instanceof AppError ? convertToHttpsError(error) : error;
+      if (error instanceof AppError) {
+        throw convertToHttpsError(error);
+      }
+      // Without an error code, the app could not tell a crash from a dropped connection.
+      logger.error('Unhandled error in a callable', error);
+      throw convertToHttpsError(new AppError('serverError', 'The handler threw an exception'));
     }
   });
 }

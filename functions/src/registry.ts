@@ -12,6 +12,7 @@ import {NOTIFICATION_CALLABLES, NOTIFICATION_TASKS} from './notifications';
 import {PROVIDER_CALLABLES} from './providers';
 import {REVIEW_CALLABLES} from './reviews';
 import {SUPPORT_CALLABLES} from './support';
+import {SYSTEM_CALLABLES} from './system';
 
 export const CALLABLES: {[Name in CallableName]: Callable<Name>} = {
   ...ACCOUNT_CALLABLES,
@@ -25,6 +26,7 @@ export const CALLABLES: {[Name in CallableName]: Callable<Name>} = {
   ...PROVIDER_CALLABLES,
   ...REVIEW_CALLABLES,
   ...SUPPORT_CALLABLES,
+  ...SYSTEM_CALLABLES,
 };
 
 export const SCHEDULED_TASKS: Record<string, ScheduledTask> = {

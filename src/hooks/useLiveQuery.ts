@@ -4,14 +4,14 @@ import {
   onlineManager,
   skipToken,
   useQuery,
-  useQueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useEffect, useEffectEvent} from 'react';
 import type {Subscribe} from '../services/api/firestoreReads';
 import {readFirstSnapshot, subscribeWithRetry} from '../services/api/subscriptions';
-import {queryPersister} from '../services/queryCache';
+import {accountCache} from '../services/queryCache';
+import {useSync} from './useSync';
 
 async function readWhenOnline<Data>(subscribe: Subscribe<Data>): Promise<Data> {
   if (!onlineManager.isOnline()) {
@@ -28,7 +28,7 @@ export function useLiveQuery<Data>(
   queryKey: QueryKey,
   subscribe: Subscribe<Data> | null,
 ): UseQueryResult<Data> {
-  const queryClient = useQueryClient();
+  const {queryClient, reportError} = useSync();
   const subscriptionKey = subscribe && hashKey(queryKey);
 
   const startListener = useEffectEvent(() => {
@@ -41,7 +41,7 @@ export function useLiveQuery<Data>(
         // A slower read from the phone's cache must not replace this snapshot.
         await queryClient.cancelQueries({queryKey, exact: true});
         queryClient.setQueryData(queryKey, data);
-        await queryPersister.persistQueryByKey(queryKey, queryClient);
+        await accountCache.persister.persistQueryByKey(queryKey, queryClient).catch(reportError);
       },
       // Refetching reports the listener's error through the query result.
       () => queryClient.refetchQueries({queryKey, exact: true}),
@@ -53,5 +53,6 @@ export function useLiveQuery<Data>(
   return useQuery({
     queryKey,
     queryFn: subscribe ? () => readWhenOnline(subscribe) : skipToken,
+    persister: accountCache.persister.persisterFn,
   });
 }

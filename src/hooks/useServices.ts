@@ -1,12 +1,6 @@
-import {createContext, useContext} from 'react';
 import type {Services} from '../services/createServices';
-
-export const ServicesContext = createContext<Services | null>(null);
+import {useSync} from './useSync';
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (!services) {
-    throw new Error('useServices requires a ServicesContext provider');
-  }
-  return services;
+  return useSync().services;
 }

@@ -1,5 +1,5 @@
 import {Appearance} from 'react-native';
-import type {Unsubscribe} from '../services/device';
+import type {Unsubscribe} from '../services/deviceTypes';
 import {useSettingsStore} from '../store/settingsStore';
 
 /** Applies the appearance setting to system UI: dialogs, refresh spinners and the navigation bar. */

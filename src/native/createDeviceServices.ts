@@ -5,6 +5,7 @@ import {syncNativeAppearance} from './appearance';
 import {calendar} from './calendar';
 import {createCrashReporter} from './crashReporter';
 import {dialer} from './dialer';
+import {foreground} from './foreground';
 import {imagePicker} from './imagePicker';
 import {IosTimePicker} from './IosTimePicker';
 import {createLinkService} from './links';
@@ -22,6 +23,7 @@ export function createDeviceServices(
     calendar,
     crashReporter: createCrashReporter(config.bugsnagApiKey),
     dialer,
+    foreground,
     imagePicker,
     links: createLinkService(),
     location: createLocationService(),

@@ -1,4 +1,4 @@
-import type {Unsubscribe} from '../services/device';
+import type {Unsubscribe} from '../services/deviceTypes';
 
 type LinkListener = (url: string) => void;
 

@@ -2,7 +2,8 @@ import {type Coordinates, MINUTE_MS, SECOND_MS} from '@havali/domain';
 import Geolocation from '@react-native-community/geolocation';
 import {Platform} from 'react-native';
 import {check, PERMISSIONS, requestMultiple} from 'react-native-permissions';
-import type {LocationService, PermissionStatus} from '../services/device';
+import type {LocationService} from '../services/device';
+import type {PermissionStatus} from '../services/deviceTypes';
 import {convertPermissionStatus} from './permissions';
 
 const {ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION} = PERMISSIONS.ANDROID;

@@ -15,7 +15,7 @@ import {
   type NotificationsResponse,
   requestNotifications,
 } from 'react-native-permissions';
-import type {PermissionStatus} from '../services/device';
+import type {PermissionStatus} from '../services/deviceTypes';
 import type {Alarm, AlarmRestriction, LocalNotification, Notifier} from '../services/notifier';
 import {createLinkDispatcher} from './linkDispatcher';
 import {convertPermissionStatus} from './permissions';

@@ -1,5 +1,5 @@
 import type {PermissionStatus as SystemPermissionStatus} from 'react-native-permissions';
-import type {PermissionStatus} from '../services/device';
+import type {PermissionStatus} from '../services/deviceTypes';
 
 const PERMISSION_STATUSES: Record<SystemPermissionStatus, PermissionStatus> = {
   granted: 'granted',

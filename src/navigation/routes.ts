@@ -1,3 +1,4 @@
+import type {FollowUp} from '@havali/domain';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
@@ -51,7 +52,7 @@ export type RootStackParams = SignedInParams & {
   SignIn: {nextRoute?: SignedInRoute} | undefined;
   Legal: undefined;
   SupportChat: {draftText?: string} | undefined;
-  FollowUpDetail: {followUpId: string};
+  FollowUpDetail: {followUpId: string; listedFollowUp?: FollowUp};
   DashboardLink: undefined;
   InvalidLink: undefined;
 };

@@ -1,11 +1,7 @@
 import type {Coordinates, EpochMs} from '@havali/domain';
 import type {ComponentType} from 'react';
+import type {PermissionStatus, Unsubscribe} from './deviceTypes';
 import type {Notifier} from './notifier';
-
-export type Unsubscribe = () => void;
-
-/** `denied` can be requested again; `blocked` can be changed only in the system settings. */
-export type PermissionStatus = 'granted' | 'denied' | 'blocked';
 
 export interface Dialer {
   /** `phone` has ASCII digits only. `cancelled` means that the user dismissed the system prompt. */
@@ -23,6 +19,11 @@ export interface LocationService {
 export interface NetworkMonitor {
   /** Calls `onChange` with the current state, then on every change. */
   subscribe(onChange: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface ForegroundMonitor {
+  /** Calls `onChange` with the current state, then on every change. A headless run is not in the foreground. */
+  subscribe(onChange: (isInForeground: boolean) => void): Unsubscribe;
 }
 
 export interface CalendarEvent {
@@ -88,6 +89,7 @@ export interface DeviceServices {
   calendar: CalendarService;
   crashReporter: CrashReporter;
   dialer: Dialer;
+  foreground: ForegroundMonitor;
   imagePicker: ImagePicker;
   links: LinkService;
   location: LocationService;

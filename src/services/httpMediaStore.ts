@@ -34,7 +34,7 @@ export function createHttpMediaStore({
   retryDelayMs = SECOND_MS,
 }: HttpMediaStoreOptions): MediaStore {
   return {
-    async upload(image, kind, onProgress) {
+    async upload(image, kind, options = {}) {
       const file = await readUploadFile(image);
       if (file.byteCount > MAX_IMAGE_BYTE_COUNT) {
         throw new AppError(
@@ -45,9 +45,9 @@ export function createHttpMediaStore({
 
       // Each attempt requests a new form, because the previous one may have expired.
       async function attemptUpload(): Promise<string> {
-        onProgress?.(0);
+        options.onProgress?.(0);
         const {fileKey, form} = await createUpload(kind);
-        await postUploadForm(form, file, onProgress);
+        await postUploadForm(form, file, options);
         await completeUpload(fileKey);
         return fileKey;
       }
@@ -57,6 +57,7 @@ export function createHttpMediaStore({
           retries: MAX_UPLOAD_RETRY_COUNT,
           minTimeout: retryDelayMs,
           shouldRetry: isTransientError,
+          signal: options.signal,
         });
       } catch (error) {
         throw isTransientError(error) ? new AppError('uploadFailed', String(error)) : error;

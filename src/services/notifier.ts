@@ -1,5 +1,5 @@
 import type {EpochMs} from '@havali/domain';
-import type {PermissionStatus, Unsubscribe} from './device';
+import type {PermissionStatus, Unsubscribe} from './deviceTypes';
 
 export interface LocalNotification {
   /** Showing or scheduling an id again replaces the earlier notification without a second alert. */

@@ -8,7 +8,8 @@ import {
 import {callFunction} from './api/callFunction';
 import {watchUnacknowledgedNotifications} from './api/notificationsApi';
 import {subscribeWithRetry} from './api/subscriptions';
-import type {DeviceServices, Unsubscribe} from './device';
+import type {DeviceServices} from './device';
+import type {Unsubscribe} from './deviceTypes';
 import type {FirebaseClients} from './firebaseClients';
 
 export interface MessageBody {

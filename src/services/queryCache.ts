@@ -1,23 +1,38 @@
 import {DAY_MS} from '@havali/domain';
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import {experimental_createQueryPersister} from '@tanstack/query-persist-client-core';
 import {QueryClient} from '@tanstack/react-query';
-import {createCappedStorage, type StorageLimits} from './cappedStorage';
+import {createCappedStorage} from './cappedStorage';
+import {accountCacheStorage, directoryCacheStorage} from './storage';
 
 /** In UTF-16 code units. Android cannot read a stored value above about 2 MB. */
-const CACHE_LIMITS: StorageLimits = {maxTotalLength: 4_000_000, maxItemLength: 900_000};
+const MAX_ITEM_LENGTH = 900_000;
 
-/** Change this when the shape of any cached result changes; older entries are then downloaded again. */
-const CACHE_FORMAT_VERSION = '1';
+/** An entry of another format is dropped, so a new format needs a migration. */
+const CACHE_FORMAT_VERSION = '2';
 
-// Drafts and outboxes are in a separate database, so eviction cannot reach them.
-const cacheStorage = createCappedStorage(createAsyncStorage('cache'), CACHE_LIMITS);
+export interface DiskCache {
+  persister: ReturnType<typeof experimental_createQueryPersister>;
+  clearEntries(): Promise<void>;
+}
 
-export const queryPersister = experimental_createQueryPersister({
-  storage: cacheStorage,
-  buster: CACHE_FORMAT_VERSION,
-  maxAge: 365 * DAY_MS,
-});
+function createDiskCache(database: AsyncStorage, maxTotalLength: number): DiskCache {
+  const storage = createCappedStorage(database, {maxTotalLength, maxItemLength: MAX_ITEM_LENGTH});
+  return {
+    persister: experimental_createQueryPersister({
+      storage,
+      buster: CACHE_FORMAT_VERSION,
+      maxAge: 365 * DAY_MS,
+    }),
+    clearEntries: storage.clear,
+  };
+}
+
+/** Lists and provider pages. It is the default cache of a query. */
+export const directoryCache = createDiskCache(directoryCacheStorage, 4_000_000);
+
+/** The user's own documents, which browsing must not evict. `useLiveQuery` writes it. */
+export const accountCache = createDiskCache(accountCacheStorage, 2_000_000);
 
 /** Query options for a result that must not be written to the phone's storage. */
 export const MEMORY_ONLY = {persister: undefined};
@@ -30,7 +45,7 @@ export function createQueryClient(): QueryClient {
         networkMode: 'always',
         retry: false,
         refetchOnReconnect: true,
-        persister: queryPersister.persisterFn,
+        persister: directoryCache.persister.persisterFn,
       },
       mutations: {networkMode: 'always'},
     },
@@ -38,6 +53,6 @@ export function createQueryClient(): QueryClient {
 }
 
 export async function clearQueryCache(queryClient: QueryClient): Promise<void> {
-  await cacheStorage.clear();
+  await Promise.all([directoryCache.clearEntries(), accountCache.clearEntries()]);
   await queryClient.resetQueries();
 }

@@ -4,39 +4,32 @@ import {createPersistedStore} from './createPersistedStore';
 
 const MAX_RECORDED_ID_COUNT = 300;
 
-interface CalendarLink {
-  eventId: string;
+const calendarLinkSchema = z.object({
+  eventId: z.string(),
   /** The follow-up revision that the event shows. */
-  revision: number;
-}
+  revision: z.int(),
+});
 
-interface FollowUpStoreState {
+type CalendarLink = z.output<typeof calendarLinkSchema>;
+
+const followUpStateSchema = z.object({
   /** By follow-up id. An event id is valid on one phone only, so the server does not store it. */
-  calendarLinks: Partial<Record<string, CalendarLink>>;
+  calendarLinks: z.record(z.string(), calendarLinkSchema),
   /** Alarms that were set and not cancelled. One that the system no longer lists has fired. */
-  scheduledAlarmIds: string[];
-  shownNotificationIds: string[];
-  /** The report that the server holds; null when unknown. */
-  reportedAlarms: ReportedAlarm[] | null;
-}
+  scheduledAlarmIds: z.array(z.string()),
+  shownNotificationIds: z.array(z.string()),
+  /** The last queued report; null when there is none. */
+  reportedAlarms: z.array(z.object({followUpId: z.string(), revision: z.int()})).nullable(),
+});
 
 type IdListName = 'scheduledAlarmIds' | 'shownNotificationIds';
 
-export const useFollowUpStore = createPersistedStore<FollowUpStoreState>(
-  'followUps',
-  {
-    calendarLinks: {},
-    scheduledAlarmIds: [],
-    shownNotificationIds: [],
-    reportedAlarms: null,
-  },
-  {
-    calendarLinks: z.record(z.string(), z.object({eventId: z.string(), revision: z.int()})),
-    scheduledAlarmIds: z.array(z.string()),
-    shownNotificationIds: z.array(z.string()),
-    reportedAlarms: z.array(z.object({followUpId: z.string(), revision: z.int()})).nullable(),
-  },
-);
+export const useFollowUpStore = createPersistedStore('followUps', followUpStateSchema, {
+  calendarLinks: {},
+  scheduledAlarmIds: [],
+  shownNotificationIds: [],
+  reportedAlarms: null,
+});
 
 export function getCalendarLink(followUpId: string): CalendarLink | undefined {
   return useFollowUpStore.getState().calendarLinks[followUpId];

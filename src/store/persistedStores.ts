@@ -1,22 +1,25 @@
-import type {StoreApi} from 'zustand';
+import type {Unsubscribe} from '../services/deviceTypes';
+import {stateStorage} from '../services/storage';
 import {useCatalogStore} from './catalogStore';
+import {useClockOffsetStore} from './clockStore';
 import {useContactStore} from './contactStore';
+import type {Persistence} from './createPersistedStore';
 import {useFollowUpStore} from './followUpStore';
 import {useProviderDraftStore} from './providerDraftStore';
-import {useSavedStore} from './savedStore';
+import {useProviderRecordStore} from './providerRecordStore';
 import {useSearchHistoryStore} from './searchHistoryStore';
 import {useSessionStore} from './sessionStore';
 import {useSettingsStore} from './settingsStore';
 import {useSupportStore} from './supportStore';
 
-const DEVICE_STORES = [useCatalogStore, useSettingsStore];
+const DEVICE_STORES: Persistence[] = [useCatalogStore, useClockOffsetStore, useSettingsStore];
 
 /** A guest's data carries over into the account at sign-in; sign-out erases it. */
-const USER_STORES = [
+const USER_STORES: Persistence[] = [
   useContactStore,
   useFollowUpStore,
   useProviderDraftStore,
-  useSavedStore,
+  useProviderRecordStore,
   useSearchHistoryStore,
   useSessionStore,
   useSupportStore,
@@ -24,10 +27,16 @@ const USER_STORES = [
 
 export const PERSISTED_STORES = [...DEVICE_STORES, ...USER_STORES];
 
-export async function hydrateStores(): Promise<void> {
-  await Promise.all(PERSISTED_STORES.map(store => store.persist.rehydrate()));
+/** A store that cannot be read works in memory until the next launch. */
+export async function connectStores(onError: (error: unknown) => void): Promise<Unsubscribe> {
+  const connections = await Promise.all(
+    PERSISTED_STORES.map(store => store.connectStorage(onError).catch(onError)),
+  );
+  return () => connections.forEach(disconnectStorage => disconnectStorage?.());
 }
 
-export function resetUserStores(): void {
-  USER_STORES.forEach((store: StoreApi<object>) => store.setState(store.getInitialState(), true));
+export async function eraseUserStores(): Promise<void> {
+  USER_STORES.forEach(store => store.resetState());
+  // Resetting a store that could not be read leaves its stored value.
+  await stateStorage.removeMany(USER_STORES.map(store => store.storageKey));
 }

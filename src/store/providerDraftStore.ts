@@ -1,26 +1,37 @@
-import {REGISTRATION_STEPS, type ProviderRegistration, type RegistrationStep} from '@havali/domain';
+import {REGISTRATION_STEPS, coordinatesSchema} from '@havali/domain';
 import {z} from 'zod';
 import {createPersistedStore} from './createPersistedStore';
 
-export type WizardStep = RegistrationStep | 'summary';
+/** The form's values as entered, valid or not. */
+const draftValuesSchema = z
+  .object({
+    categoryIds: z.array(z.string()),
+    cityId: z.string(),
+    baseDistrictId: z.string(),
+    districts: z.array(z.string()),
+    position: coordinatesSchema.nullable(),
+    displayName: z.string(),
+    description: z.string(),
+    photoKey: z.string(),
+    contactPhone: z.string(),
+    identityFileKey: z.string(),
+  })
+  .partial();
 
-interface ProviderDraft {
-  step: WizardStep;
-  /** The form's values as entered, valid or not; null until the first change. */
-  values: ProviderRegistration | null;
-}
+const providerDraftSchema = z.object({
+  step: z.enum([...REGISTRATION_STEPS, 'summary']),
+  /** Null until the first change. */
+  values: draftValuesSchema.nullable(),
+});
 
-export const useProviderDraftStore = createPersistedStore<ProviderDraft>(
-  'providerDraft',
-  {
-    step: 'skills',
-    values: null,
-  },
-  {
-    step: z.enum([...REGISTRATION_STEPS, 'summary']),
-    values: z.object({categoryIds: z.array(z.string()), districts: z.array(z.string())}).nullable(),
-  },
-);
+type ProviderDraft = z.output<typeof providerDraftSchema>;
+
+export type WizardStep = ProviderDraft['step'];
+
+export const useProviderDraftStore = createPersistedStore('providerDraft', providerDraftSchema, {
+  step: 'skills',
+  values: null,
+});
 
 export function updateProviderDraft(draft: Partial<ProviderDraft>): void {
   useProviderDraftStore.setState(draft);

@@ -3,13 +3,11 @@ import {createPersistedStore} from './createPersistedStore';
 
 const MAX_RECENT_QUERY_COUNT = 8;
 
-export const useSearchHistoryStore = createPersistedStore<{queries: string[]}>(
-  'searchHistory',
-  {
-    queries: [],
-  },
-  {queries: z.array(z.string())},
-);
+const searchHistorySchema = z.object({queries: z.array(z.string())});
+
+export const useSearchHistoryStore = createPersistedStore('searchHistory', searchHistorySchema, {
+  queries: [],
+});
 
 export function addRecentQuery(query: string): void {
   useSearchHistoryStore.setState(({queries}) => ({

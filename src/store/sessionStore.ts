@@ -1,34 +1,41 @@
-import type {User} from '@havali/domain';
+import {userSchema, type FollowUp, type FollowUpRole, type User} from '@havali/domain';
 import {z} from 'zod';
 import {createPersistedStore} from './createPersistedStore';
 
-interface Session {
+const sessionSchema = z.object({
   /** Stored, so that a signed-in user's screens render before Firebase restores the session. */
-  userId: string | null;
+  userId: z.string().nullable(),
   /** The last known user document; null for a guest, and until it first arrives. */
-  user: User | null;
-  isProviderMode: boolean;
-  areNotificationsEnabled: boolean;
+  user: userSchema.nullable(),
+  /** This phone's mode. The account's value is adopted at sign-in only. */
+  isProviderMode: z.boolean(),
+});
+
+export const useSessionStore = createPersistedStore('session', sessionSchema, {
+  userId: null,
+  user: null,
+  isProviderMode: false,
+});
+
+export function updateSession(session: Partial<z.output<typeof sessionSchema>>): void {
+  useSessionStore.setState(session);
 }
 
-export const useSessionStore = createPersistedStore<Session>(
-  'session',
-  {
-    userId: null,
-    user: null,
-    isProviderMode: false,
-    areNotificationsEnabled: true,
-  },
-  {
-    userId: z.string().nullable(),
-    user: z.object({id: z.string(), savedProviderIds: z.array(z.string())}).nullable(),
-    isProviderMode: z.boolean(),
-    areNotificationsEnabled: z.boolean(),
-  },
-);
+/** Applies a committed change before the listener reports it, if `userId` is still signed in. */
+export function applyUserChange(userId: string | null, fields: Partial<User>): void {
+  const {user} = useSessionStore.getState();
+  if (user?.id === userId) {
+    updateSession({user: {...user, ...fields}});
+  }
+}
 
-export function updateSession(session: Partial<Session>): void {
-  useSessionStore.setState(session);
+export function getUserId(): string | null {
+  return useSessionStore.getState().userId;
+}
+
+/** Returns the signed-in user's role. The rules let only the two parties read `followUp`. */
+export function getOwnRole(followUp: FollowUp): FollowUpRole {
+  return getUserId() === followUp.providerUserId ? 'provider' : 'customer';
 }
 
 export function useUserId(): string | null {

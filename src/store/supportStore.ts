@@ -1,26 +1,17 @@
-import type {EpochMs, SupportMessage} from '@havali/domain';
+import {supportMessageSchema, type EpochMs, type SupportMessage} from '@havali/domain';
 import {z} from 'zod';
-import {createPersistedStore, itemListSchema} from './createPersistedStore';
+import {createPersistedStore} from './createPersistedStore';
 
-export type QueuedMessage = Pick<SupportMessage, 'id' | 'text'>;
+const supportStateSchema = z.object({
+  draftText: z.string(),
+  /** Stored messages that the thread's listener has not delivered yet, oldest first. */
+  acknowledgedMessages: z.array(supportMessageSchema),
+});
 
-interface SupportState {
-  draftText: string;
-  /** Messages that the server has not acknowledged, oldest first. */
-  outbox: QueuedMessage[];
-  /** Acknowledged messages that the thread's listener has not delivered yet, oldest first. */
-  acknowledgedMessages: SupportMessage[];
-}
-
-export const useSupportStore = createPersistedStore<SupportState>(
-  'support',
-  {
-    draftText: '',
-    outbox: [],
-    acknowledgedMessages: [],
-  },
-  {draftText: z.string(), outbox: itemListSchema, acknowledgedMessages: itemListSchema},
-);
+export const useSupportStore = createPersistedStore('support', supportStateSchema, {
+  draftText: '',
+  acknowledgedMessages: [],
+});
 
 export function setDraftText(draftText: string): void {
   useSupportStore.setState({draftText});
@@ -38,20 +29,10 @@ export function prefillDraft(text: string): () => void {
   };
 }
 
-/** Clears the draft in the same write, so that a restart finds the text exactly once. */
-export function enqueueMessage(message: QueuedMessage): void {
-  useSupportStore.setState(({outbox}) => ({draftText: '', outbox: [...outbox, message]}));
-}
-
-/** Ignores a `message` that is not queued: a repeated response, or one that follows a sign-out. */
-export function acknowledgeMessage(message: SupportMessage): void {
-  const {outbox, acknowledgedMessages} = useSupportStore.getState();
-  if (outbox.at(0)?.id === message.id) {
-    useSupportStore.setState({
-      outbox: outbox.slice(1),
-      acknowledgedMessages: [...acknowledgedMessages, message],
-    });
-  }
+export function addAcknowledgedMessage(message: SupportMessage): void {
+  useSupportStore.setState(({acknowledgedMessages}) => ({
+    acknowledgedMessages: [...acknowledgedMessages.filter(({id}) => id !== message.id), message],
+  }));
 }
 
 export function removeDeliveredMessages(lastDeliveredAt: EpochMs): void {

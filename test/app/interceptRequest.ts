@@ -19,6 +19,12 @@ export function failNextRequest(urlPart: string) {
   interceptRequest(urlPart, () => Promise.reject(new TypeError('Network request failed')));
 }
 
+/** Answers in place of the server with an `AppError` that has `details`. */
+export function refuseNextRequest(urlPart: string, details: {code: string; retryAfterMs?: number}) {
+  const error = {status: 'FAILED_PRECONDITION', message: 'Refused by the test', details};
+  interceptRequest(urlPart, async () => new Response(JSON.stringify({error}), {status: 400}));
+}
+
 /** The server never receives the request, and the app never receives a response. */
 export function dropNextRequest(urlPart: string) {
   interceptRequest(urlPart, () => new Promise(() => {}));

@@ -1,5 +1,4 @@
 import {act, configure, render, screen, userEvent, waitFor} from '@testing-library/react-native';
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {signInWithCustomToken} from 'firebase/auth';
 import {DEV_MEDIA_BASE_URL} from '../../dev/connectEmulators';
 import {createFakeDeviceServices} from '../../dev/fakes/fakeDeviceServices';
@@ -10,17 +9,22 @@ import {setUndialedPhone} from '../../src/store/dialerStore';
 import {PERSISTED_STORES} from '../../src/store/persistedStores';
 import {useSessionStore} from '../../src/store/sessionStore';
 import {updateSettings, type Settings} from '../../src/store/settingsStore';
+import type {OutboxKind} from '../../src/sync/outbox/outboxItems';
+import {listItems} from '../../src/sync/outbox/outboxState';
+import {startSync, type Sync} from '../../src/sync/startSync';
+import {clearPhoneStorage} from './phoneStorage';
 import {createTestProject, deleteFirebaseApps} from './testBackend';
 
 configure({asyncUtilTimeout: 30_000});
 
-/** Returns the stores to their initial state, as a new process has them, and leaves storage as it is. */
-async function resetStoreMemory() {
-  const storage = createAsyncStorage('state');
-  const items = await storage.getMany(await storage.getAllKeys());
-  PERSISTED_STORES.forEach(store => store.setState(store.getInitialState(), true));
+let runningSync: Sync | undefined;
+
+/** Leaves storage as it is, and returns the stores to the state that a new process has. */
+async function killProcess() {
+  await runningSync?.stopSync();
+  runningSync = undefined;
+  PERSISTED_STORES.forEach(store => store.resetState());
   setUndialedPhone(null);
-  await storage.setMany(items);
 }
 
 beforeEach(async () => {
@@ -28,12 +32,14 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // The query persister defers its writes by a timer, so the previous test may still have one.
   await new Promise(resolve => setTimeout(resolve));
-  await createAsyncStorage('state').clear();
-  await createAsyncStorage('cache').clear();
-  await resetStoreMemory();
+  await killProcess();
+  await clearPhoneStorage();
 });
 
-afterEach(deleteFirebaseApps);
+afterEach(async () => {
+  await runningSync?.stopSync();
+  await deleteFirebaseApps();
+});
 
 /**
  * The whole app on a stand-in phone and an empty backend, in English with Tehran chosen. Arrange
@@ -53,7 +59,8 @@ export function createTestApp(
   updateSettings({language: 'en', cityId: 'tehran', ...settings});
 
   async function launchApp() {
-    render(<App services={services} />);
+    runningSync = startSync(services);
+    render(<App sync={runningSync} />);
     await screen.findAllByRole('button');
   }
 
@@ -78,7 +85,7 @@ export function createTestApp(
     /** Kills the app and launches it again with what it had stored. */
     async restartApp(nextDeviceState: Partial<FakeDeviceState> = {}) {
       screen.unmount();
-      await resetStoreMemory();
+      await killProcess();
       device.setState(nextDeviceState);
       await launchApp();
     },
@@ -105,4 +112,13 @@ export function expectStoredDocuments(app: TestApp, collectionName: string, docu
   return waitFor(async () =>
     expect(await app.backend.readCollection(collectionName)).toMatchObject(documents),
   );
+}
+
+/** The running app's queued and failed writes of `kind`. */
+export function listOutboxItems(kind: OutboxKind) {
+  return listItems(runningSync.outbox.store.getState(), kind);
+}
+
+export function getRunningSync() {
+  return runningSync;
 }

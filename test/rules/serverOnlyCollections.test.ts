@@ -15,6 +15,7 @@ const SERVER_ONLY_COLLECTION_IDS = [
   'shardAssignments',
   'signInCodes',
   'supportThreads',
+  'system',
   'uploads',
 ];
 

@@ -15,7 +15,10 @@ const FINGERPRINT = computeFingerprint(createProviderFixture());
 export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   requestCode: {phone: PHONE, language: 'en'},
   verifyCode: {phone: PHONE, code: '123456', displayName: 'Sara Moradi'},
+  updateDisplayName: {displayName: 'Sara Kamali'},
+  setProviderSaved: {providerId: PROVIDER_ID, isSaved: true},
   deleteAccount: {},
+  getServerStatus: {},
 
   listPendingApprovals: {},
   createDocumentUrl: {kind: 'identity', id: REJECTION.id},

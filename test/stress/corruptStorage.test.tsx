@@ -10,7 +10,7 @@ const UNREADABLE_TEXTS = ['{"state":{"dat', 'null', '[7]', '{"state":"7","versio
 /** Visits the plumbing list, rewrites its cache entry and restarts the app. */
 async function restartWithCorruptList(corruptEntry: (entry: {state: object}) => string) {
   const app = await createAppWithProvider();
-  const storage = createAsyncStorage('cache');
+  const storage = createAsyncStorage('directoryCache');
   const key = 'tanstack-query-["listingIndex","tehran_group_plumbing"]';
   await app.launchApp();
   await pressControl('Plumbing');
@@ -23,16 +23,15 @@ async function restartWithCorruptList(corruptEntry: (entry: {state: object}) => 
 function serializeWithFieldValue(store, value: unknown) {
   const fieldNames = Object.keys(store.getInitialState());
   const state = Object.fromEntries(fieldNames.map(fieldName => [fieldName, value]));
-  return JSON.stringify({state, version: store.persist.getOptions().version});
+  return JSON.stringify(state);
 }
 
 async function launchWithCorruptStores(stores, getStoredText: (store) => string) {
   const app = await createAppWithProvider();
   stores.forEach(store => store.setState(store.getInitialState()));
+  await createAsyncStorage('state').setItem('format', '2');
   await createAsyncStorage('state').setMany(
-    Object.fromEntries(
-      stores.map(store => [store.persist.getOptions().name, getStoredText(store)]),
-    ),
+    Object.fromEntries(stores.map(store => [store.storageKey, getStoredText(store)])),
   );
   await app.launchApp();
   return app;

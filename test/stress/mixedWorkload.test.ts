@@ -137,7 +137,7 @@ describe('50 concurrent users, whose providers share one listing shard', () => {
         ratingAvg: 3.5,
         reviewCount: 4,
         ratingCounts: [0, 1, 1, 1, 1],
-        doneJobCount: 4,
+        doneFollowUpCount: 4,
       }),
     );
   });

@@ -4,9 +4,8 @@ import {signInWithCustomToken} from 'firebase/auth';
 import {callFunction} from '../../src/services/api/callFunction';
 import {commitSavedListChanges} from '../../src/services/api/savedProvidersApi';
 import type {FirebaseClients} from '../../src/services/firebaseClients';
-import {useContactStore} from '../../src/store/contactStore';
 import {PROVIDER_ID} from '../app/directory';
-import {pressControl} from '../app/testApp';
+import {listOutboxItems, pressControl} from '../app/testApp';
 import {createFollowUpFixture} from '../support/followUpFixtures';
 import {FAULTS} from './faultProxy';
 import {createProxiedApp} from './proxiedApp';
@@ -78,7 +77,7 @@ describe.each(FAULTS)('fault %s', fault => {
 
     await app.functionsProxy.startForwarding();
 
-    await waitFor(() => expect(useContactStore.getState().outbox).toEqual([]));
+    await waitFor(() => expect(listOutboxItems('contactEvent')).toEqual([]));
     expect(await app.backend.readCollection('contactEvents')).toHaveLength(1);
   });
 

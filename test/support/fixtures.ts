@@ -1,10 +1,5 @@
 import {randomInt, randomUUID} from 'node:crypto';
-import {
-  DEFAULT_USER_PREFERENCES,
-  type ProviderProfile,
-  type Review,
-  type User,
-} from '@havali/domain';
+import {NEW_USER_FIELDS, type ProviderProfile, type Review, type User} from '@havali/domain';
 
 const CREATED_AT = Date.parse('2026-12-01T08:30Z');
 
@@ -14,7 +9,7 @@ export function createUniquePhone() {
 
 export function createUserFixture(overrides: Partial<User> = {}): User {
   return {
-    ...DEFAULT_USER_PREFERENCES,
+    ...NEW_USER_FIELDS,
     id: randomUUID(),
     phone: createUniquePhone(),
     displayName: 'Maryam Sadeghi',
@@ -49,7 +44,8 @@ export function createProviderFixture(overrides: Partial<ProviderProfile> = {}):
     ratingAvg: 0,
     reviewCount: 0,
     ratingCounts: [0, 0, 0, 0, 0],
-    doneJobCount: 0,
+    doneFollowUpCount: 0,
+    version: 1,
     createdAt: CREATED_AT,
     ...overrides,
   };

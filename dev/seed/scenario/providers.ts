@@ -48,7 +48,8 @@ function createProvider(
     workingHours: EXTENDED_WORKING_HOURS,
     isAway: false,
     ...summarizeRatings(ratingCounts),
-    doneJobCount: 0,
+    doneFollowUpCount: 0,
+    version: 1,
     createdAt,
     ...fields,
   };
@@ -77,7 +78,7 @@ export function createScenarioProviders(now: EpochMs): ScenarioProviders {
         {id: 'seed-license-pending', title: 'پروانهٔ کسب تعمیر لوازم گازسوز', status: 'Pending'},
       ],
       ratingCounts: [0, 0, 3, 11, 114],
-      doneJobCount: 94,
+      doneFollowUpCount: 94,
     }),
     pending: createProvider(TEST_LOGINS.pendingProvider, now - DAY_MS, {
       status: 'PendingVerification',
@@ -103,7 +104,7 @@ export function createScenarioProviders(now: EpochMs): ScenarioProviders {
       categoryIds: ['drain-unblocking', 'faucet-repair'],
       baseDistrictId: 'fatemi',
       ratingCounts: [3, 2, 1, 2, 1],
-      doneJobCount: 6,
+      doneFollowUpCount: 6,
     }),
     electrician: createProvider({userId: 'seed-electrician', phone: '09120000011'}, twoYearsAgo, {
       displayName: 'مهدی کریمی',
@@ -112,7 +113,7 @@ export function createScenarioProviders(now: EpochMs): ScenarioProviders {
       categoryIds: ['light-installation', 'electrical-fault-repair', 'socket-installation'],
       baseDistrictId: 'amirabad',
       ratingCounts: [0, 1, 2, 12, 49],
-      doneJobCount: 71,
+      doneFollowUpCount: 71,
     }),
     carpenter: createProvider({userId: 'seed-carpenter', phone: '09120000012'}, twoYearsAgo, {
       displayName: 'حسین نادری',
@@ -121,7 +122,7 @@ export function createScenarioProviders(now: EpochMs): ScenarioProviders {
       categoryIds: ['cabinet-repair', 'cabinet-making', 'wardrobe-making'],
       baseDistrictId: 'vanak',
       ratingCounts: [0, 0, 1, 6, 30],
-      doneJobCount: 58,
+      doneFollowUpCount: 58,
     }),
     cleaner: createProvider({userId: 'seed-cleaner', phone: '09120000013'}, twoYearsAgo, {
       displayName: 'لیلا رحیمی',
@@ -130,7 +131,7 @@ export function createScenarioProviders(now: EpochMs): ScenarioProviders {
       categoryIds: ['home-cleaning', 'apartment-cleaning', 'deep-cleaning'],
       baseDistrictId: 'abbasabad',
       ratingCounts: [0, 0, 0, 4, 21],
-      doneJobCount: 46,
+      doneFollowUpCount: 46,
     }),
   };
 }

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {LANGUAGES} from '../language';
-import {createTextSchema, mobileNumberSchema} from '../schemas';
+import {createTextSchema, idSchema, mobileNumberSchema} from '../schemas';
 import {DISPLAY_NAME_LENGTH} from './models';
 import {signInCodeSchema} from './signInCode';
 
@@ -18,6 +18,8 @@ export const ACCOUNT_CALLABLE_SCHEMAS = {
     /** Ignored when the account already has a name. */
     displayName: displayNameSchema.nullish(),
   }),
+  updateDisplayName: z.object({displayName: displayNameSchema}),
+  setProviderSaved: z.object({providerId: idSchema, isSaved: z.boolean()}),
 };
 
 export interface AccountCallableResults {
@@ -25,4 +27,6 @@ export interface AccountCallableResults {
   requestCode: {resendAfterMs: number; expiresAfterMs: number};
   /** A null `displayName` means that the name step comes next. */
   verifyCode: {token: string; userId: string; displayName: string | null};
+  updateDisplayName: void;
+  setProviderSaved: {savedProviderIds: string[]};
 }

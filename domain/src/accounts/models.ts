@@ -1,25 +1,38 @@
-import type {Language} from '../language';
-import type {EpochMs} from '../time/durations';
+import {z} from 'zod';
+import {LANGUAGES} from '../language';
 
 export const DISPLAY_NAME_LENGTH = {min: 2, max: 50};
 export const MAX_SAVED_PROVIDER_COUNT = 100;
 
 /** The fields of a user document that its owner may write directly. */
-export interface UserPreferences {
-  /** Null until a new user completes the name step. */
-  displayName: string | null;
-  cityId: string | null;
-  language: Language;
+export const userPreferencesSchema = z.object({
+  cityId: z.string().nullable(),
+  /** The language of the account's SMS. */
+  language: z.enum(LANGUAGES),
   /** A display preference that grants no permission. */
-  isProviderMode: boolean;
-  areNotificationsEnabled: boolean;
-  pushToken: string | null;
-  savedProviderIds: string[];
+  isProviderMode: z.boolean(),
+  areNotificationsEnabled: z.boolean(),
+  pushToken: z.string().nullable(),
   /** The server increments this; the owner may only reset it to 0. */
-  unreadSupportCount: number;
-}
+  unreadSupportCount: z.int(),
+});
 
-export const DEFAULT_USER_PREFERENCES: UserPreferences = {
+export type UserPreferences = z.output<typeof userPreferencesSchema>;
+
+export const userSchema = userPreferencesSchema.extend({
+  id: z.string(),
+  phone: z.string(),
+  /** Null until a new user completes the name step. */
+  displayName: z.string().nullable(),
+  providerId: z.string().nullable(),
+  /** Most recently saved first. */
+  savedProviderIds: z.array(z.string()),
+  createdAt: z.number(),
+});
+
+export type User = z.output<typeof userSchema>;
+
+export const NEW_USER_FIELDS: Omit<User, 'id' | 'phone' | 'providerId' | 'createdAt'> = {
   displayName: null,
   cityId: null,
   language: 'fa',
@@ -29,10 +42,3 @@ export const DEFAULT_USER_PREFERENCES: UserPreferences = {
   savedProviderIds: [],
   unreadSupportCount: 0,
 };
-
-export interface User extends UserPreferences {
-  id: string;
-  phone: string;
-  providerId: string | null;
-  createdAt: EpochMs;
-}

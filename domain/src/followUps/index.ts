@@ -1,4 +1,5 @@
 export * from './callables';
+export * from './commands';
 export * from './derivedFields';
 export * from './models';
 export * from './monthGrid';

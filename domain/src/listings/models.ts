@@ -1,25 +1,26 @@
+import {z} from 'zod';
 import type {ProviderProfile} from '../providers/models';
+import {availabilitySchema} from '../providers/schemas';
 
-/** What a provider card shows, sorts by and filters on. */
-export interface ListingEntry extends Pick<
-  ProviderProfile,
-  | 'id'
-  | 'cityId'
-  | 'displayName'
-  | 'photoKey'
-  | 'contactPhone'
-  | 'categoryIds'
-  | 'baseDistrictId'
-  | 'districts'
-  | 'lat'
-  | 'lng'
-  | 'ratingAvg'
-  | 'reviewCount'
-  | 'workingHours'
-  | 'isAway'
-> {
-  isLicensed: boolean;
-}
+/** What a provider card shows, sorts by and filters on. `ProviderProfile` documents the fields. */
+export const listingEntrySchema = z.object({
+  id: z.string(),
+  cityId: z.string(),
+  displayName: z.string(),
+  photoKey: z.string(),
+  contactPhone: z.string(),
+  categoryIds: z.array(z.string()),
+  baseDistrictId: z.string(),
+  districts: z.array(z.string()),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  ratingAvg: z.number(),
+  reviewCount: z.int(),
+  ...availabilitySchema.shape,
+  isLicensed: z.boolean(),
+});
+
+export type ListingEntry = z.output<typeof listingEntrySchema>;
 
 /** What a provider's row in the search results shows. */
 export interface NameEntry extends Pick<

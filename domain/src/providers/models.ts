@@ -58,7 +58,9 @@ export interface ProviderProfile {
   ratingAvg: number;
   reviewCount: number;
   ratingCounts: RatingCounts;
-  doneJobCount: number;
+  doneFollowUpCount: number;
+  /** Starts at 1 and increases with every change to the provider's reviews or portfolio. */
+  version: number;
   createdAt: EpochMs;
 }
 

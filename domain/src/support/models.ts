@@ -1,14 +1,17 @@
+import {z} from 'zod';
 import type {EpochMs} from '../time/durations';
 
 export const SUPPORT_MESSAGE_LENGTH = {min: 1, max: 1000};
 
-export interface SupportMessage {
-  id: string;
-  userId: string;
-  fromSupport: boolean;
-  text: string;
-  sentAt: EpochMs;
-}
+export const supportMessageSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  fromSupport: z.boolean(),
+  text: z.string(),
+  sentAt: z.number(),
+});
+
+export type SupportMessage = z.output<typeof supportMessageSchema>;
 
 /** The server-only summary of one user's messages. The document id is the user's id. */
 export interface SupportThread {

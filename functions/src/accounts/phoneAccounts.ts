@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {DEFAULT_USER_PREFERENCES, type User} from '@havali/domain';
+import {NEW_USER_FIELDS, type User} from '@havali/domain';
 import type {DocumentReference} from 'firebase-admin/firestore';
 import {getCollection} from '../core/collections';
 import {computeKeyedHash, type Context} from '../core/context';
@@ -22,7 +22,7 @@ export function getPhoneAccountReference(
 
 function buildUser(context: Context, registration: Registration): User {
   return {
-    ...DEFAULT_USER_PREFERENCES,
+    ...NEW_USER_FIELDS,
     ...registration,
     id: randomUUID(),
     providerId: null,

@@ -1,7 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {
   DAY_MS,
-  DEFAULT_USER_PREFERENCES,
+  NEW_USER_FIELDS,
   HOUR_MS,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_TTL_MS,
@@ -89,7 +89,7 @@ export const requestCode = definePublicCallable(
     let issuedCode = findRecentCode(state, context.clock.now());
     if (!issuedCode) {
       await consumeCodeLimits(context, phone, ipAddress);
-      issuedCode = await issueCode(context, phone, language ?? DEFAULT_USER_PREFERENCES.language);
+      issuedCode = await issueCode(context, phone, language ?? NEW_USER_FIELDS.language);
     }
     const elapsedMs = context.clock.now() - issuedCode.issuedAt;
     return {

@@ -9,6 +9,7 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   rateLimited: 'resource-exhausted',
   signInLocked: 'resource-exhausted',
   smsUnavailable: 'unavailable',
+  serverError: 'internal',
 };
 
 /** The client rebuilds the `AppError` from `details`. */

@@ -21,7 +21,13 @@ import {sendFallbackSms} from '../notifications/sendFallbackSms';
 import {CALLABLES} from '../registry';
 import {deleteAccount} from './deleteAccount';
 
-const PUBLIC_CALLABLE_NAMES = ['requestCode', 'verifyCode', 'logContactEvent', 'deleteAccount'];
+const PUBLIC_CALLABLE_NAMES = [
+  'requestCode',
+  'verifyCode',
+  'logContactEvent',
+  'getServerStatus',
+  'deleteAccount',
+];
 
 let context;
 let customer;

@@ -6,17 +6,17 @@ import {getBlocks} from '../moderation/blocks';
 import {getReports} from '../moderation/reports';
 import {getNotifications} from '../notifications/collection';
 import {getReviewAuthorships} from '../reviews/authorships';
+import {updateAuthorReviews} from '../reviews/updateAuthorReviews';
 import {getSupportThreads} from '../support/supportThreads';
 import {deleteDocuments, unlinkDocuments} from './pagedWrites';
 
 /** Removes the user from documents that other users and admins still need. No rating changes. */
 export async function anonymiseSharedData(context: Context, userId: string): Promise<void> {
-  const {contactEvents, reviews} = context.collections;
+  const {contactEvents} = context.collections;
   const auditLog = getAuditLog(context);
-  await unlinkDocuments(reviews.where('authorId', '==', userId), {
-    authorId: null,
-    authorName: null,
-  });
+  await context.firestore.runTransaction(transaction =>
+    updateAuthorReviews(context, transaction, userId, {authorId: null, authorName: null}),
+  );
   await unlinkDocuments(contactEvents.where('customerId', '==', userId), {customerId: null});
   await unlinkDocuments(getBlocks(context).where('customerId', '==', userId), {
     customerId: null,

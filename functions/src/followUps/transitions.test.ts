@@ -110,13 +110,15 @@ describe('markFollowUpDone', () => {
     expect(await readFollowUp(context)).toMatchObject({state: 'Done', isUpcoming: false});
   });
 
-  it('increments doneJobCount once when retried', async () => {
+  it('increments doneFollowUpCount once when retried', async () => {
     const context = await createContextWithFollowUp({state: 'Confirmed'});
     await markFollowUpDone(context, CUSTOMER, INPUT);
 
     await markFollowUpDone(context, CUSTOMER, INPUT);
 
-    expect(await readDocuments(context.collections.providers)).toMatchObject([{doneJobCount: 1}]);
+    expect(await readDocuments(context.collections.providers)).toMatchObject([
+      {doneFollowUpCount: 1},
+    ]);
   });
 
   it("sets hasDoneFollowUp only on the customer's review of this provider", async () => {

@@ -12,6 +12,7 @@ import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
 import {runQueuedTransaction} from '../core/queuedTransaction';
 import {saveProvider} from '../listings/saveProvider';
+import {raiseProviderVersion} from '../providers/raiseProviderVersion';
 import {assertActionAllowed, assertCurrentRevision, requireRole} from './guards';
 import {notifyParty} from './notifyParty';
 import {saveFollowUp} from './saveFollowUp';
@@ -47,10 +48,11 @@ async function recordDoneFollowUp(
   );
   await saveProvider(context, transaction, provider, {
     ...provider,
-    doneJobCount: provider.doneJobCount + 1,
+    doneFollowUpCount: provider.doneFollowUpCount + 1,
   });
   for (const review of customerReviews.docs) {
     transaction.update(review.ref, {hasDoneFollowUp: true});
+    raiseProviderVersion(context, transaction, provider.id);
   }
 }
 

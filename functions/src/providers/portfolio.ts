@@ -4,6 +4,7 @@ import {defineUserCallable} from '../core/callable';
 import type {Context} from '../core/context';
 import {attachUpload, releaseUpload, requirePendingUpload} from '../media/uploads';
 import {readOwnDocument, runProviderTransaction} from './ownership';
+import {raiseProviderVersion} from './raiseProviderVersion';
 
 async function readPortfolio(
   context: Context,
@@ -41,6 +42,7 @@ export const addPortfolioItem = defineUserCallable(
       const order = (items.at(-1)?.order ?? -1) + 1;
       transaction.create(reference, {id, providerId: provider.id, imageKey, caption, order});
       attachUpload(context, transaction, imageKey);
+      raiseProviderVersion(context, transaction, provider.id);
     }),
 );
 
@@ -53,6 +55,7 @@ export const updatePortfolioCaption = defineUserCallable(
         throw new AppError('notFound', `Portfolio item ${id} does not exist`);
       }
       transaction.update(reference, {caption});
+      raiseProviderVersion(context, transaction, provider.id);
     }),
 );
 
@@ -67,6 +70,7 @@ export const reorderPortfolio = defineUserCallable('reorderPortfolio', (context,
     for (const [order, id] of orderedIds.entries()) {
       transaction.update(context.collections.portfolio.doc(id), {order});
     }
+    raiseProviderVersion(context, transaction, provider.id);
   }),
 );
 
@@ -80,6 +84,7 @@ export const deletePortfolioItem = defineUserCallable(
       if (item) {
         transaction.delete(reference);
         releaseUpload(context, transaction, user.id, item.imageKey);
+        raiseProviderVersion(context, transaction, provider.id);
       }
     }),
 );

@@ -30,7 +30,8 @@ export async function createProvider(
     workingHours: null,
     isAway: false,
     ...summarizeRatings([0, 0, 0, 0, 0]),
-    doneJobCount: 0,
+    doneFollowUpCount: 0,
+    version: 1,
     createdAt: context.clock.now(),
   };
 

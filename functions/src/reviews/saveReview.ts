@@ -2,6 +2,7 @@ import {applyReviewChange, type ProviderProfile, type Review} from '@havali/doma
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
 import {saveProvider} from '../listings/saveProvider';
+import {raiseProviderVersion} from '../providers/raiseProviderVersion';
 
 /**
  * Writes a review, its provider's aggregates and the listing rows in one commit, without reading
@@ -17,4 +18,5 @@ export async function saveReview(
   const summary = applyReviewChange(provider.ratingCounts, previous, next);
   await saveProvider(context, transaction, provider, {...provider, ...summary});
   transaction.set(context.collections.reviews.doc(next.id), next);
+  raiseProviderVersion(context, transaction, provider.id);
 }

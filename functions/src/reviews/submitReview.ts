@@ -51,16 +51,15 @@ function editReview(review: Review, submission: Submission): Review {
 
 export const submitReview = defineUserCallable('submitReview', async (context, user, input) => {
   const {providerId} = input;
-  const authorName = requireDisplayName(user);
   await consumeRateLimit(context, REVIEW_RATE_LIMIT, user.phone);
   const hasContact = await hasContactedProvider(context, providerId, user.id);
 
   return runQueuedTransaction(context, async transaction => {
-    await requireUser(context, user.id, transaction);
+    const author = await requireUser(context, user.id, transaction);
     const submission: Submission = {
       ...input,
       authorId: user.id,
-      authorName,
+      authorName: requireDisplayName(author),
       hasDoneFollowUp: await hasDoneFollowUp(context, transaction, providerId, user.id),
     };
     const previous = await findReviewByPhone(context, transaction, providerId, user);

@@ -1,17 +1,18 @@
 import type {ReactElement} from 'react';
+import {usePreferenceActions} from '../../hooks/session/usePreferenceActions';
 import {useLocale} from '../../hooks/useLocale';
-import {updateSettings} from '../../store/settingsStore';
 import {Chip} from './Chip';
 
 /** Switches to the other language, which it names in that language. */
 export function LanguageButton(): ReactElement {
   const {t, language} = useLocale();
+  const {setLanguage} = usePreferenceActions();
   const otherLanguage = language === 'fa' ? 'en' : 'fa';
   return (
     <Chip
       icon="translate"
       label={t(`common.languageNames.${otherLanguage}`)}
-      onPress={() => updateSettings({language: otherLanguage})}
+      onPress={() => setLanguage(otherLanguage)}
     />
   );
 }

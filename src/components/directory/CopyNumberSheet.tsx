@@ -1,7 +1,7 @@
 import {formatPhoneNumber} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
-import {useServices} from '../../hooks/useServices';
+import {useCopyText} from '../../hooks/useSystem';
 import {useToast} from '../../hooks/useToast';
 import {setUndialedPhone, useDialerStore} from '../../store/dialerStore';
 import {Button} from '../controls/Button';
@@ -11,7 +11,7 @@ import {Text} from '../text/Text';
 /** Opens when `useDialNumber` finds no dialer. */
 export function CopyNumberSheet(): ReactElement | null {
   const {t, language} = useLocale();
-  const {system} = useServices();
+  const copyText = useCopyText();
   const {showSuccess} = useToast();
   const phone = useDialerStore(state => state.undialedPhone);
   if (phone === null) {
@@ -27,7 +27,7 @@ export function CopyNumberSheet(): ReactElement | null {
         icon="content-copy"
         label={t('directory.copyNumber')}
         onPress={() => {
-          system.copyText(phone);
+          copyText(phone);
           setUndialedPhone(null);
           showSuccess(t('directory.numberCopied'));
         }}

@@ -5,8 +5,15 @@ import {useLocale} from '../../hooks/useLocale';
 import {describeError} from '../../i18n/describeError';
 import {EmptyState} from './EmptyState';
 
+export interface QueryState<Data> extends Pick<
+  UseQueryResult<Data>,
+  'data' | 'error' | 'isFetching'
+> {
+  refetch: () => unknown;
+}
+
 interface QueryBoundaryProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching' | 'refetch'>;
+  query: QueryState<Data>;
   skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 }

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {describeAge} from '../../i18n/describeTime';
-import {useNow} from '../../store/clockStore';
+import {convertToServerTime, useNow} from '../../store/clockStore';
 import {Banner} from './Banner';
 
 interface StaleDataBannerProps {
@@ -14,7 +14,7 @@ interface StaleDataBannerProps {
 export function StaleDataBanner({query}: StaleDataBannerProps): ReactElement | null {
   const {t} = useLocale();
   const isOnline = useIsOnline();
-  const age = describeAge(t, useNow() - query.dataUpdatedAt);
+  const age = describeAge(t, useNow() - convertToServerTime(query.dataUpdatedAt));
   if (query.data === undefined) {
     return null;
   }

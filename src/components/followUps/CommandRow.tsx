@@ -1,5 +1,5 @@
+import type {FollowUpCommand} from '@havali/domain';
 import type {ReactElement} from 'react';
-import type {FollowUpCommand} from '../../hooks/followUps/followUpCommands';
 import {IconTile} from '../art/IconTile';
 import {ListRow} from '../layout/ListRow';
 import {useCommandAppearance} from './appearance';

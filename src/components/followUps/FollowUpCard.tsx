@@ -1,7 +1,7 @@
-import {getFollowUpDisplayState, getOtherParty, type FollowUp} from '@havali/domain';
+import {getFollowUpDisplayState, type FollowUp} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {getOwnRole} from '../../hooks/followUps/getOwnRole';
+import {useOtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {describeShortTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
@@ -23,10 +23,13 @@ export function FollowUpCard({followUp, hasPartyName, children}: FollowUpCardPro
   const navigation = useNavigation();
   const now = useNow();
   const time = describeShortTime(t, language, followUp.scheduledAt, now);
-  const {name} = getOtherParty(followUp, getOwnRole(followUp));
+  const {name} = useOtherParty(followUp);
   return (
     <Card tone={STATE_APPEARANCES[getFollowUpDisplayState(followUp, now)].tone}>
-      <Touchable onPress={() => navigation.navigate('FollowUpDetail', {followUpId: followUp.id})}>
+      <Touchable
+        onPress={() =>
+          navigation.navigate('FollowUpDetail', {followUpId: followUp.id, listedFollowUp: followUp})
+        }>
         <FollowUpSummary
           followUp={followUp}
           subtitle={hasPartyName ? `${time}\n${name}` : time}

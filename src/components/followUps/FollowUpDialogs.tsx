@@ -1,11 +1,10 @@
-import {getOtherParty} from '@havali/domain';
+import {getOtherParty, listCommands} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {listCommands} from '../../hooks/followUps/followUpCommands';
-import {getOwnRole} from '../../hooks/followUps/getOwnRole';
 import type {FollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useLocale} from '../../hooks/useLocale';
-import {useServices} from '../../hooks/useServices';
+import {useOpenAppSettings} from '../../hooks/useSystem';
 import {useNow} from '../../store/clockStore';
+import {getOwnRole} from '../../store/sessionStore';
 import {ConfirmDialog} from '../overlays/ConfirmDialog';
 import {Column} from '../layout/Layout';
 import {Sheet} from '../overlays/Sheet';
@@ -18,7 +17,7 @@ export function FollowUpDialogs({
   controller: FollowUpController;
 }): ReactElement | null {
   const {t} = useLocale();
-  const {system} = useServices();
+  const openAppSettings = useOpenAppSettings();
   const now = useNow();
   const {dialog, mutation, runCommand, closeDialog} = controller;
   if (!dialog) {
@@ -30,7 +29,7 @@ export function FollowUpDialogs({
     return (
       <Sheet isOpen title={followUp.title} onClose={closeDialog}>
         <Column>
-          {listCommands(followUp, now).map(command => (
+          {listCommands(followUp, getOwnRole(followUp), now).map(command => (
             <CommandRow
               key={command}
               command={command}
@@ -68,7 +67,7 @@ export function FollowUpDialogs({
           variant="primary"
           onConfirm={() => {
             closeDialog();
-            system.openAppSettings();
+            openAppSettings();
           }}
         />
       );

@@ -8,9 +8,9 @@ import {
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {getOwnRole} from '../../hooks/followUps/getOwnRole';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
+import {getOwnRole} from '../../store/sessionStore';
 import {RADIUS, SPACE, TONES, useTheme, type Tone} from '../../theme';
 import {Badge} from '../feedback/Badge';
 import {Column, Row} from '../layout/Layout';

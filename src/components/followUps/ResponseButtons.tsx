@@ -1,10 +1,10 @@
-import type {FollowUp} from '@havali/domain';
+import {findAwaitedActions, type FollowUp} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {findResponses} from '../../hooks/followUps/findResponses';
 import type {FollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
+import {getOwnRole} from '../../store/sessionStore';
 import {Button} from '../controls/Button';
 import {Column, Row} from '../layout/Layout';
 import {Text} from '../text/Text';
@@ -16,7 +16,7 @@ export interface FollowUpControlProps {
 
 export function ResponseButtons({followUp, controller}: FollowUpControlProps): ReactElement | null {
   const {t} = useLocale();
-  const responses = findResponses(followUp, useNow());
+  const responses = findAwaitedActions(followUp, getOwnRole(followUp), useNow());
   if (!responses) {
     return null;
   }

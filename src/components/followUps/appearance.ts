@@ -1,5 +1,4 @@
-import type {FollowUp, FollowUpDisplayState} from '@havali/domain';
-import type {FollowUpCommand} from '../../hooks/followUps/followUpCommands';
+import type {FollowUp, FollowUpCommand, FollowUpDisplayState} from '@havali/domain';
 import {useLocale} from '../../hooks/useLocale';
 import {useFollowUpStore} from '../../store/followUpStore';
 import type {Hue, Tone} from '../../theme';

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useImagePicker} from '../../hooks/media/useImagePicker';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
-import {useServices} from '../../hooks/useServices';
+import {useOpenAppSettings} from '../../hooks/useSystem';
 import type {LocalImage} from '../../services/device';
 import {Banner} from '../feedback/Banner';
 import {Button} from '../controls/Button';
@@ -28,7 +28,7 @@ export function ImageSourceButtons({
   onPicked,
 }: ImageSourceButtonsProps): ReactElement {
   const {t} = useLocale();
-  const {system} = useServices();
+  const openAppSettings = useOpenAppSettings();
   const isOnline = useIsOnline();
   const {status, activeSource, pickImages} = useImagePicker(maxCount, onPicked);
   return (
@@ -43,7 +43,7 @@ export function ImageSourceButtons({
           variant="outline"
           icon="cog-outline"
           label={t('common.openSettings')}
-          onPress={() => system.openAppSettings()}
+          onPress={() => openAppSettings()}
         />
       )}
       <Row wrap gap="sm">

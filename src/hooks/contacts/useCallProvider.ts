@@ -1,21 +1,17 @@
 import type {ListingEntry} from '@havali/domain';
-import {enqueueContactEvent} from '../../store/contactStore';
-import {updateSettings, useSettingsStore} from '../../store/settingsStore';
-import {useServices} from '../useServices';
+import {recordCall} from '../../sync/providers/contactEvents';
+import {useSync} from '../useSync';
+import {useToast} from '../useToast';
 import {useDialNumber} from './useDialNumber';
 
 /** Returns a function that dials first and then queues the ContactEvent, so it works offline. */
 export function useCallProvider(): (provider: ListingEntry) => Promise<void> {
-  const {system} = useServices();
+  const sync = useSync();
+  const {showError} = useToast();
   const dialNumber = useDialNumber();
   return async provider => {
     if (await dialNumber(provider.contactPhone)) {
-      const installationId = useSettingsStore.getState().installationId ?? system.createId();
-      updateSettings({installationId});
-      enqueueContactEvent(
-        {id: system.createId(), providerId: provider.id, installationId, at: Date.now()},
-        provider,
-      );
+      await recordCall(sync, provider).catch(showError);
     }
   };
 }

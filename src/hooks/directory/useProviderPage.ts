@@ -1,83 +1,84 @@
-import {MINUTE_MS, type PortfolioItem, type ProviderProfile, type Review} from '@havali/domain';
 import {
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type QueryClient,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import {
-  REVIEW_PAGE_SIZE,
-  fetchPortfolio,
-  fetchProvider,
-  fetchReviewPage,
-  type ProviderPageRequest,
-  type ReviewCursor,
-} from '../../services/api/providerPageApi';
+  createListingEntry,
+  type ListingEntry,
+  type PortfolioItem,
+  type ProviderProfile,
+  type Review,
+} from '@havali/domain';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {REVIEW_PAGE_SIZE, fetchReviews} from '../../services/api/providerPageApi';
+import {MEMORY_ONLY} from '../../services/queryCache';
+import {useProviderRecord} from '../../store/providerRecordStore';
 import {useOwnProviderId} from '../../store/sessionStore';
-import {useServices} from '../useServices';
+import {
+  applyRecordToPage,
+  getProviderPageQueryKey,
+  loadProviderPage,
+} from '../../sync/providers/providerPages';
+import {useOwnPortfolio} from '../provider/useOwnPortfolio';
+import {useOwnProvider, useOwnReviews} from '../provider/useOwnProvider';
+import {usePagination, type Pages} from '../usePagination';
+import {useRefetchOnFocus} from '../useRefetchOnFocus';
+import {useSync} from '../useSync';
 
-// Long enough that returning from a call does not download the portfolio and reviews again.
-const PAGE_STALE_TIME_MS = 10 * MINUTE_MS;
-
-function usePageRequest(providerId: string): ProviderPageRequest {
-  return {providerId, isOwner: useOwnProviderId() === providerId};
+/** Each part is undefined until it has loaded. */
+interface ProviderPageState {
+  query: UseQueryResult;
+  /** Null when the provider is not listed. */
+  provider: ProviderProfile | null | undefined;
+  /** Available before `provider` if the phone has the provider's card. */
+  entry: ListingEntry | undefined;
+  portfolio: PortfolioItem[] | undefined;
+  reviews: Pages<Review> | undefined;
 }
 
-function getStaleTime({isOwner}: ProviderPageRequest): number {
-  return isOwner ? 0 : PAGE_STALE_TIME_MS;
-}
-
-/** `data` is null when the provider is not listed. */
-export function useProvider(
-  providerId: string,
-  staleTime = 0,
-): UseQueryResult<ProviderProfile | null> {
-  const {firebase} = useServices();
-  const request = usePageRequest(providerId);
-  return useQuery({
-    queryKey: ['providerPage', providerId, 'profile', request.isOwner],
-    queryFn: () => fetchProvider(firebase, request),
-    staleTime,
+function usePublicPage(providerId: string, isEnabled: boolean): ProviderPageState {
+  const sync = useSync();
+  const query = useQuery({
+    queryKey: getProviderPageQueryKey(providerId),
+    queryFn: () => loadProviderPage(sync, providerId),
+    enabled: isEnabled,
   });
-}
+  useRefetchOnFocus(options => isEnabled && query.refetch(options));
+  const record = useProviderRecord(providerId);
+  const page = applyRecordToPage(query.data, record);
+  const content = page?.content ?? undefined;
+  const version = content && page?.provider.version;
 
-export function usePortfolio(providerId: string): UseQueryResult<PortfolioItem[]> {
-  const {firebase} = useServices();
-  const request = usePageRequest(providerId);
-  return useQuery({
-    queryKey: ['providerPage', providerId, 'portfolio'],
-    queryFn: () => fetchPortfolio(firebase, request),
-    staleTime: getStaleTime(request),
+  const {maxCount, getPages} = usePagination<Review>(REVIEW_PAGE_SIZE, version);
+  const reviewsQuery = useQuery({
+    ...MEMORY_ONLY,
+    queryKey: ['reviews', providerId, version, maxCount],
+    queryFn: () => fetchReviews(sync.services.firebase, providerId, maxCount),
+    enabled: content !== undefined,
+    initialData: maxCount === REVIEW_PAGE_SIZE ? content?.reviews : undefined,
+    // The reviews of one version never change.
+    staleTime: Infinity,
   });
+  return {
+    query,
+    provider: page && page.provider,
+    entry: page ? createListingEntry(page.provider) : (record?.entry ?? undefined),
+    portfolio: content?.portfolio,
+    reviews: content && getPages(reviewsQuery),
+  };
 }
 
-function flattenPages({pages}: InfiniteData<Review[]>): Review[] {
-  return pages.flat();
+/** The owner's page is live, and is readable in any status. */
+function useOwnPage(isEnabled: boolean): ProviderPageState {
+  const query = useOwnProvider(isEnabled);
+  return {
+    query,
+    provider: query.data,
+    entry: query.data ? createListingEntry(query.data) : undefined,
+    portfolio: useOwnPortfolio(isEnabled).data,
+    reviews: useOwnReviews(isEnabled),
+  };
 }
 
-function getNextCursor(page: Review[]): ReviewCursor | null {
-  const lastReview = page.at(REVIEW_PAGE_SIZE - 1);
-  return lastReview ? {createdAt: lastReview.createdAt, id: lastReview.id} : null;
-}
-
-export function useReviews(providerId: string): UseInfiniteQueryResult<Review[]> {
-  const {firebase} = useServices();
-  const request = usePageRequest(providerId);
-  return useInfiniteQuery({
-    queryKey: ['providerPage', providerId, 'reviews'],
-    queryFn: ({pageParam}) => fetchReviewPage(firebase, request, pageParam),
-    initialPageParam: null as ReviewCursor | null,
-    getNextPageParam: getNextCursor,
-    select: flattenPages,
-    staleTime: getStaleTime(request),
-  });
-}
-
-export function invalidateProviderPage(
-  queryClient: QueryClient,
-  providerId: string,
-): Promise<void> {
-  return queryClient.invalidateQueries({queryKey: ['providerPage', providerId]});
+export function useProviderPage(providerId: string): ProviderPageState {
+  const isOwner = useOwnProviderId() === providerId;
+  const ownPage = useOwnPage(isOwner);
+  const publicPage = usePublicPage(providerId, !isOwner);
+  return isOwner ? ownPage : publicPage;
 }

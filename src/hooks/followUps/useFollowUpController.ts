@@ -1,12 +1,13 @@
-import type {FollowUp} from '@havali/domain';
+import type {FollowUp, FollowUpCommand, ServerCommand} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useState} from 'react';
+import {sendCommand} from '../../services/api/followUpsApi';
+import {getServerTime} from '../../store/clockStore';
 import {useLocale} from '../useLocale';
 import {useServices} from '../useServices';
 import {useToast} from '../useToast';
-import {addCalendarEvent} from './calendarEvents';
-import {sendCommand, type FollowUpCommand, type ServerCommand} from './followUpCommands';
+import {addCalendarEvent} from '../../sync/calendar/calendarEvents';
 
 interface FollowUpDialog {
   kind: 'menu' | 'reviewOffer' | 'calendarDenied' | 'decline' | 'cancel' | 'block' | 'markDone';
@@ -78,7 +79,7 @@ export function useFollowUpController(): FollowUpController {
       case 'acknowledgeTimeChange':
         return mutation.mutate({command, followUp});
       case 'markDone':
-        return scheduledAt > Date.now()
+        return scheduledAt > getServerTime()
           ? requestConfirmation(command, followUp)
           : mutation.mutate({command, followUp});
       case 'decline':

@@ -5,16 +5,18 @@ import {
   type FollowUpRole,
   type FollowUpTab,
 } from '@havali/domain';
-import {useQueryClient, type UseQueryResult} from '@tanstack/react-query';
-import {useMemo} from 'react';
-import {watchFollowUp, watchFollowUps, type FollowUpFilter} from '../../services/api/followUpsApi';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {
+  FIRST_PAGE_SIZES,
+  watchFollowUp,
+  watchFollowUps,
+  type FollowUpFilter,
+} from '../../services/api/followUpsApi';
 import {useNow} from '../../store/clockStore';
-import {useOwnProviderId, useSessionStore, useUserId} from '../../store/sessionStore';
+import {useOwnProviderId, useUserId} from '../../store/sessionStore';
 import {useLiveQuery} from '../useLiveQuery';
+import {usePagination, type Pages} from '../usePagination';
 import {useServices} from '../useServices';
-
-/** The first upcoming page also supplies the alarms, so it exceeds MAX_ALARM_COUNT. */
-export const FIRST_PAGE_SIZES: Record<FollowUpTab, number> = {upcoming: 100, past: 20};
 
 export type FollowUpQuery<Data> = Pick<
   UseQueryResult<Data>,
@@ -22,7 +24,7 @@ export type FollowUpQuery<Data> = Pick<
 >;
 
 /** Returns null when the user cannot have follow-ups in `role`. */
-export function useFollowUpFilter(role: FollowUpRole, tab: FollowUpTab): FollowUpFilter | null {
+function useFollowUpFilter(role: FollowUpRole, tab: FollowUpTab): FollowUpFilter | null {
   const userId = useUserId();
   const isProvider = useOwnProviderId() !== null;
   return userId !== null && (role === 'customer' || isProvider) ? {userId, role, tab} : null;
@@ -48,37 +50,33 @@ export function useUpcomingFollowUps(role: FollowUpRole): FollowUp[] {
   return data.filter(followUp => isFollowUpUpcoming(followUp, now));
 }
 
-/** The upcoming items of both roles; undefined until all of them have loaded. */
-export function useAllUpcomingFollowUps(): FollowUp[] | undefined {
-  const isCustomerOnly = useSessionStore(({user}) => user?.providerId === null);
-  const customerItems = useFollowUps('customer', 'upcoming').data;
-  const providerItems = useFollowUps('provider', 'upcoming').data;
-  return useMemo(
-    () =>
-      isCustomerOnly
-        ? customerItems
-        : customerItems && providerItems && [...customerItems, ...providerItems],
-    [isCustomerOnly, customerItems, providerItems],
-  );
+export function useFollowUpPages(role: FollowUpRole, tab: FollowUpTab): Pages<FollowUp> {
+  const {maxCount, getPages} = usePagination<FollowUp>(FIRST_PAGE_SIZES[tab]);
+  return getPages(useFollowUps(role, tab, maxCount));
 }
 
-/** `data` is null for a missing follow-up. An item of a cached list is available offline too. */
-export function useFollowUp(followUpId: string): FollowUpQuery<FollowUp | null> {
+/**
+ * `data` is null for a missing follow-up. An upcoming one is available at once and offline, and so
+ * is `listedFollowUp`, the copy on the card that the user tapped.
+ */
+export function useFollowUp(
+  followUpId: string,
+  listedFollowUp?: FollowUp,
+): FollowUpQuery<FollowUp | null> {
   const {firebase} = useServices();
-  const queryClient = useQueryClient();
   const userId = useUserId();
   const {data, error, isFetching, refetch} = useLiveQuery(
     ['followUp', userId, followUpId],
     userId === null ? null : watchFollowUp(firebase, followUpId),
   );
-  const upcomingItems = useAllUpcomingFollowUps() ?? [];
-  const pastItems = queryClient
-    .getQueriesData<FollowUp[]>({queryKey: ['followUps', {userId, tab: 'past'}]})
-    .flatMap(([, followUps = []]) => followUps);
-  const latestVersion = listLatestVersions([
-    ...upcomingItems,
-    ...pastItems,
-    ...(data ? [data] : []),
-  ]).find(({id}) => id === followUpId);
+  const copies = [
+    ...useUpcomingFollowUps('customer'),
+    ...useUpcomingFollowUps('provider'),
+    listedFollowUp,
+    data,
+  ];
+  const [latestVersion] = listLatestVersions(
+    copies.filter((copy): copy is FollowUp => copy?.id === followUpId),
+  );
   return {data: data === null ? null : latestVersion, error, isFetching, refetch};
 }

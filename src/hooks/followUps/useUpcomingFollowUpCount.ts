@@ -1,10 +1,11 @@
-import {groupFollowUpsByTab} from '@havali/domain';
+import {isFollowUpUpcoming} from '@havali/domain';
 import {useNow} from '../../store/clockStore';
-import {useFollowUpPages} from './useFollowUpPages';
+import {useFollowUps} from './useFollowUps';
 
-/** The number of items under the provider's Upcoming tab; undefined until it has loaded. */
+/** The number of items on the first page of the provider's Upcoming tab; undefined until it has loaded. */
 export function useUpcomingFollowUpCount(): number | undefined {
   const now = useNow();
-  const {query, unloadedCount} = useFollowUpPages('provider', 'upcoming');
-  return query.data && groupFollowUpsByTab(query.data, now).upcoming.length + unloadedCount;
+  return useFollowUps('provider', 'upcoming').data?.filter(followUp =>
+    isFollowUpUpcoming(followUp, now),
+  ).length;
 }

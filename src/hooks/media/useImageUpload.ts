@@ -25,7 +25,7 @@ export function useImageUpload(
   const {mediaStore} = useServices();
   const [progress, setProgress] = useState(0);
   const {variables, data, isPending, error, mutate} = useMutation({
-    mutationFn: (image: LocalImage) => mediaStore.upload(image, kind, setProgress),
+    mutationFn: (image: LocalImage) => mediaStore.upload(image, kind, {onProgress: setProgress}),
     onSuccess: fileKey => onUploaded?.(fileKey),
   });
   return {

@@ -1,29 +1,20 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import type {PermissionStatus} from '../../services/device';
-import type {AlarmRestriction} from '../../services/notifier';
-import {MEMORY_ONLY} from '../../services/queryCache';
-import {useSessionStore} from '../../store/sessionStore';
+import {useUser} from '../../store/sessionStore';
+import {areNotificationsEnabled} from '../../sync/account/preferences';
+import {
+  getNotificationAccessQuery,
+  type NotificationAccess,
+} from '../../sync/notifications/notificationSync';
+import {useOutboxState} from '../useOutbox';
 import {useServices} from '../useServices';
-
-interface NotificationAccess {
-  permission: PermissionStatus;
-  restrictions: AlarmRestriction[];
-}
 
 /** What the system allows. It is read again whenever the app returns to the foreground. */
 export function useNotificationAccess(): UseQueryResult<NotificationAccess> {
-  const {notifier} = useServices();
-  return useQuery({
-    ...MEMORY_ONLY,
-    queryKey: ['notificationAccess'],
-    queryFn: async () => ({
-      permission: await notifier.getPermissionStatus(),
-      restrictions: await notifier.listAlarmRestrictions(),
-    }),
-  });
+  return useQuery(getNotificationAccessQuery(useServices().notifier));
 }
 
 /** The app's own toggle; false for a guest. */
 export function useAreNotificationsEnabled(): boolean {
-  return useSessionStore(session => session.userId !== null && session.areNotificationsEnabled);
+  const user = useUser();
+  return useOutboxState(outboxState => areNotificationsEnabled(user, outboxState));
 }

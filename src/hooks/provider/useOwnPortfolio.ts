@@ -4,19 +4,16 @@ import {watchOwnPortfolio} from '../../services/api/ownProviderApi';
 import {useOwnProviderId, useUserId} from '../../store/sessionStore';
 import {useLiveQuery} from '../useLiveQuery';
 import {useServices} from '../useServices';
-import {useOwnPageRefresh} from './useOwnPageRefresh';
 
 export function usePortfolioQueryKey(): QueryKey {
   return ['ownPortfolio', useUserId(), useOwnProviderId()];
 }
 
-export function useOwnPortfolio(): UseQueryResult<PortfolioItem[]> {
+export function useOwnPortfolio(isEnabled = true): UseQueryResult<PortfolioItem[]> {
   const {firebase} = useServices();
   const providerId = useOwnProviderId();
-  const query = useLiveQuery(
+  return useLiveQuery(
     usePortfolioQueryKey(),
-    providerId ? watchOwnPortfolio(firebase, providerId) : null,
+    providerId && isEnabled ? watchOwnPortfolio(firebase, providerId) : null,
   );
-  useOwnPageRefresh(query.data);
-  return query;
 }

@@ -1,25 +1,36 @@
-import type {License, ProfileChange, ProviderProfile} from '@havali/domain';
+import type {License, ProfileChange, ProviderProfile, Review} from '@havali/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {
   watchOwnLicenses,
   watchOwnProvider,
+  watchOwnReviews,
   watchProfileChange,
 } from '../../services/api/ownProviderApi';
+import {REVIEW_PAGE_SIZE} from '../../services/api/providerPageApi';
 import {useOwnProviderId, useUserId} from '../../store/sessionStore';
 import {useLiveQuery} from '../useLiveQuery';
+import {usePagination, type Pages} from '../usePagination';
 import {useServices} from '../useServices';
-import {useOwnPageRefresh} from './useOwnPageRefresh';
 
 /** The signed-in user's profile in any status. The query is disabled for an account without one. */
-export function useOwnProvider(): UseQueryResult<ProviderProfile | null> {
+export function useOwnProvider(isEnabled = true): UseQueryResult<ProviderProfile | null> {
   const {firebase} = useServices();
   const providerId = useOwnProviderId();
-  const query = useLiveQuery(
+  return useLiveQuery(
     ['ownProvider', useUserId(), providerId],
-    providerId ? watchOwnProvider(firebase, providerId) : null,
+    providerId && isEnabled ? watchOwnProvider(firebase, providerId) : null,
   );
-  useOwnPageRefresh(query.data);
-  return query;
+}
+
+export function useOwnReviews(isEnabled = true): Pages<Review> {
+  const {firebase} = useServices();
+  const providerId = useOwnProviderId();
+  const {maxCount, getPages} = usePagination<Review>(REVIEW_PAGE_SIZE);
+  const query = useLiveQuery(
+    ['ownReviews', providerId, maxCount],
+    providerId && isEnabled ? watchOwnReviews(firebase, providerId, maxCount) : null,
+  );
+  return getPages(query);
 }
 
 /** `data` is null unless an edit is Pending or was Rejected. */

@@ -1,6 +1,6 @@
 import {roundCoordinates, type Coordinates} from '@havali/domain';
 import {useMutation} from '@tanstack/react-query';
-import type {PermissionStatus} from '../../services/device';
+import type {PermissionStatus} from '../../services/deviceTypes';
 import {useServices} from '../useServices';
 
 interface PositionRequest {

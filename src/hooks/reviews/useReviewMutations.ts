@@ -1,31 +1,24 @@
-import {useQueryClient} from '@tanstack/react-query';
-import {invalidateProviderPage} from '../directory/useProviderPage';
+import {revalidateProvider} from '../../sync/providers/providerPages';
 import {useCallable, type CallableMutation} from '../useCallable';
 import {useLocale} from '../useLocale';
+import {useSync} from '../useSync';
 import {useToast} from '../useToast';
 
 export function useSubmitReview(): CallableMutation<'submitReview'> {
   const {t} = useLocale();
   const {showSuccess} = useToast();
-  const queryClient = useQueryClient();
+  const sync = useSync();
   return useCallable('submitReview', {
     onSuccess: ({providerId}) => {
-      invalidateProviderPage(queryClient, providerId);
-      queryClient.invalidateQueries({queryKey: ['listingIndex']});
+      // If this request fails, each screen still revalidates when it gains focus.
+      Promise.allSettled([revalidateProvider(sync, providerId)]);
       showSuccess(t('writeReview.saved'));
     },
   });
 }
 
-/** The mutation stays pending until the reviews of `providerId` show the reply. */
-export function useReplyToReview(providerId: string): CallableMutation<'replyToReview'> {
+export function useReplyToReview(): CallableMutation<'replyToReview'> {
   const {t} = useLocale();
   const {showSuccess} = useToast();
-  const queryClient = useQueryClient();
-  return useCallable('replyToReview', {
-    onSuccess: async () => {
-      await invalidateProviderPage(queryClient, providerId);
-      showSuccess(t('providerReviews.saved'));
-    },
-  });
+  return useCallable('replyToReview', {onSuccess: () => showSuccess(t('providerReviews.saved'))});
 }

@@ -1,11 +1,17 @@
-import {applySavedListChanges} from '@havali/domain';
-import {useMemo} from 'react';
-import {useSavedStore} from '../../store/savedStore';
-import {useSessionStore} from '../../store/sessionStore';
+import {useUser} from '../../store/sessionStore';
+import {listSavedProviderIds, setProviderSaved} from '../../sync/account/savedProviders';
+import {useOutboxState} from '../useOutbox';
+import {useSync} from '../useSync';
+import {useToast} from '../useToast';
 
 /** Most recently saved first. */
 export function useSavedProviderIds(): string[] {
-  const accountIds = useSessionStore(session => session.user?.savedProviderIds);
-  const changes = useSavedStore(state => state.changes);
-  return useMemo(() => applySavedListChanges(accountIds ?? [], changes), [accountIds, changes]);
+  const user = useUser();
+  return useOutboxState(outboxState => listSavedProviderIds(user, outboxState));
+}
+
+export function useSetProviderSaved(): (providerId: string, isSaved: boolean) => void {
+  const sync = useSync();
+  const {showError} = useToast();
+  return (providerId, isSaved) => setProviderSaved(sync, providerId, isSaved).catch(showError);
 }

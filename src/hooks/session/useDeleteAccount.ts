@@ -1,28 +1,21 @@
 import {useEffect} from 'react';
-import {signOutUser} from '../../services/api/sessionApi';
 import {useSessionStore, useUserId} from '../../store/sessionStore';
+import {endSession} from '../../sync/account/session';
 import {useCallable, type CallableMutation} from '../useCallable';
 import {useLocale} from '../useLocale';
-import {useServices} from '../useServices';
+import {useSync} from '../useSync';
 import {useToast} from '../useToast';
 
 /**
- * The session ends on the response or when `useSessionSync` finds the user document missing,
+ * The session ends on the response or when `startSessionSync` finds the user document missing,
  * whichever is first. The confirmation follows that event, so a lost response changes nothing.
  */
 export function useDeleteAccount(): CallableMutation<'deleteAccount'> {
-  const {firebase} = useServices();
+  const sync = useSync();
   const {t} = useLocale();
   const toast = useToast();
   const userId = useUserId();
-  const deletion = useCallable('deleteAccount', {
-    async onSuccess() {
-      // Another user may have signed in before a slow response.
-      if (useSessionStore.getState().userId === userId) {
-        await signOutUser(firebase);
-      }
-    },
-  });
+  const deletion = useCallable('deleteAccount', {onSuccess: () => endSession(sync, userId)});
 
   const isRequested = !deletion.isIdle;
   useEffect(

@@ -1,33 +1,33 @@
 import {displayNameSchema, type User} from '@havali/domain';
-import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import type {Control} from 'react-hook-form';
 import {z} from 'zod';
-import {updateDisplayName} from '../../services/api/sessionApi';
+import {applyUserChange} from '../../store/sessionStore';
+import {useCallable, type CallableMutation} from '../useCallable';
 import {useSchemaForm} from '../useSchemaForm';
-import {useServices} from '../useServices';
 
 const nameFormSchema = z.object({displayName: displayNameSchema});
 
 export interface NameForm {
   control: Control<z.input<typeof nameFormSchema>>;
   hasChanges: boolean;
-  mutation: UseMutationResult<void, Error, string>;
+  mutation: CallableMutation<'updateDisplayName'>;
   submitName: () => void;
 }
 
 export function useNameForm(user: User, onSuccess?: () => void): NameForm {
-  const {firebase} = useServices();
   const {control, formState, handleSubmit} = useSchemaForm(nameFormSchema, {
     displayName: user.displayName ?? '',
   });
-  const mutation = useMutation({
-    mutationFn: (displayName: string) => updateDisplayName(firebase, user.id, displayName),
-    onSuccess,
+  const mutation = useCallable('updateDisplayName', {
+    onSuccess(_result, fields) {
+      applyUserChange(user.id, fields);
+      onSuccess?.();
+    },
   });
   return {
     control,
     hasChanges: formState.isDirty && !mutation.isSuccess,
     mutation,
-    submitName: handleSubmit(({displayName}) => mutation.mutate(displayName)),
+    submitName: handleSubmit(fields => mutation.mutate(fields)),
   };
 }

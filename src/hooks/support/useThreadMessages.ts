@@ -2,14 +2,17 @@ import type {SupportMessage} from '@havali/domain';
 import {useEffect, useMemo} from 'react';
 import {useNow} from '../../store/clockStore';
 import {removeDeliveredMessages, useSupportStore} from '../../store/supportStore';
+import type {OutboxItem} from '../../sync/outbox/outboxItems';
+import {useOutboxItems} from '../useOutbox';
 
 export interface ThreadMessage extends Omit<SupportMessage, 'userId'> {
-  localStatus: 'Queued' | 'Sent';
+  /** Present while the message is Queued or has failed. */
+  outboxItem?: OutboxItem<'supportMessage'>;
 }
 
 /** Combines `deliveredMessages` (newest first) with those that only this phone has, oldest first. */
 export function useThreadMessages(deliveredMessages: SupportMessage[]): ThreadMessage[] {
-  const outbox = useSupportStore(state => state.outbox);
+  const outboxItems = useOutboxItems('supportMessage');
   const acknowledgedMessages = useSupportStore(state => state.acknowledgedMessages);
   const now = useNow();
   const lastDeliveredAt = deliveredMessages.at(0)?.sentAt ?? 0;
@@ -18,18 +21,18 @@ export function useThreadMessages(deliveredMessages: SupportMessage[]): ThreadMe
   return useMemo(() => {
     const sentMessages = [...deliveredMessages]
       .reverse()
-      .concat(acknowledgedMessages.filter(({sentAt}) => sentAt > lastDeliveredAt))
-      .map((message): ThreadMessage => ({...message, localStatus: 'Sent'}));
+      .concat(acknowledgedMessages.filter(({sentAt}) => sentAt > lastDeliveredAt));
     // The listener can deliver a message before its acknowledgement arrives.
     const sentIds = new Set(sentMessages.map(({id}) => id));
-    const queuedMessages = outbox
+    const queuedMessages = outboxItems
       .filter(({id}) => !sentIds.has(id))
-      .map((message): ThreadMessage => ({
-        ...message,
+      .map((outboxItem): ThreadMessage => ({
+        id: outboxItem.id,
+        text: outboxItem.payload.text,
         fromSupport: false,
         sentAt: now,
-        localStatus: 'Queued',
+        outboxItem,
       }));
     return [...sentMessages, ...queuedMessages];
-  }, [deliveredMessages, acknowledgedMessages, outbox, lastDeliveredAt, now]);
+  }, [deliveredMessages, acknowledgedMessages, outboxItems, lastDeliveredAt, now]);
 }

@@ -1,22 +1,20 @@
-import type {User} from '@havali/domain';
 import {useIsFocused} from '@react-navigation/native';
 import {focusManager} from '@tanstack/react-query';
-import {useSyncExternalStore} from 'react';
-import {updatePreferences} from '../../services/api/sessionApi';
-import type {Services} from '../../services/createServices';
+import {useEffect, useSyncExternalStore} from 'react';
 import {useUser} from '../../store/sessionStore';
-import {useBackgroundSync} from '../useBackgroundSync';
-
-function resetUnreadCount({firebase}: Services, user: User): Promise<void> {
-  return updatePreferences(firebase, user.id, {unreadSupportCount: 0});
-}
+import {enqueuePreference} from '../../sync/account/preferences';
+import {useSync} from '../useSync';
 
 /** Keeps the unread count at 0 while the loaded thread is on screen. */
 export function useUnreadCountReset(isThreadLoaded: boolean): void {
-  const user = useUser();
+  const sync = useSync();
+  const unreadCount = useUser()?.unreadSupportCount ?? 0;
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isThreadVisible = isThreadLoaded && isScreenFocused && isAppActive;
-  const hasUnreadMessages = user !== null && user.unreadSupportCount > 0;
-  useBackgroundSync(isThreadVisible && hasUnreadMessages ? user : undefined, resetUnreadCount);
+  useEffect(() => {
+    if (isThreadVisible && unreadCount > 0) {
+      enqueuePreference(sync, 'unreadSupportCount', 0).catch(sync.reportError);
+    }
+  }, [isThreadVisible, unreadCount, sync]);
 }

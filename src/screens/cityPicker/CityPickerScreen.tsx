@@ -15,10 +15,11 @@ import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/text/Text';
 import {TextLink} from '../../components/controls/TextLink';
 import {useCatalog} from '../../hooks/directory/useCatalog';
-import {useCatalogSync} from '../../hooks/directory/useCatalogSync';
+import {useCatalogRefresh} from '../../hooks/directory/useCatalogRefresh';
+import {usePreferenceActions} from '../../hooks/session/usePreferenceActions';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useLocale} from '../../hooks/useLocale';
-import {updateSettings, useSettingsStore} from '../../store/settingsStore';
+import {useSettingsStore} from '../../store/settingsStore';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 
 const BENEFITS = [
@@ -60,10 +61,11 @@ export function CityPickerScreen(): ReactElement {
   const isFirstLaunch = useRoute().name === 'Main';
   const {activeCities} = useCatalog();
   const paddingBottom = useBottomInset() + SPACE.xl;
-  useCatalogSync(0);
+  const {setCity} = usePreferenceActions();
+  useCatalogRefresh();
 
   function selectCity(cityId: string): void {
-    updateSettings({cityId});
+    setCity(cityId);
     if (!isFirstLaunch) {
       navigation.goBack();
     }

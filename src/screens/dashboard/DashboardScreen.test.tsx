@@ -90,7 +90,7 @@ describe('statistics', () => {
   });
 
   it.each([
-    [{doneJobCount: 94}, '94 jobs done'],
+    [{doneFollowUpCount: 94}, '94 jobs done'],
     [{ratingAvg: 5, reviewCount: 2}, '5.0 from 2 reviews'],
     [{ratingAvg: 0, reviewCount: 0}, '– no rating yet'],
   ])('shows %j as "%s"', async (provider, expectedLabel) => {

@@ -6,15 +6,15 @@ import {Text} from '../../components/text/Text';
 import {useImageUpload} from '../../hooks/media/useImageUpload';
 import {useCallable} from '../../hooks/useCallable';
 import {useLocale} from '../../hooks/useLocale';
-import {useServices} from '../../hooks/useServices';
+import {useCreateId} from '../../hooks/useSystem';
 import {useToast} from '../../hooks/useToast';
 
 /** Lets a Rejected provider send a new identity document, which restores PendingVerification. */
 export function IdentityResubmission(): ReactElement {
   const {t} = useLocale();
-  const {system} = useServices();
+  const createId = useCreateId();
   const toast = useToast();
-  const [documentId] = useState(() => system.createId());
+  const [documentId] = useState(() => createId());
   const upload = useImageUpload('identity');
   const submission = useCallable('submitIdentityDocument', {
     onSuccess: () => toast.showSuccess(t('identityDocument.sent')),

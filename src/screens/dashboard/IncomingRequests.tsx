@@ -1,14 +1,15 @@
+import {findAwaitedActions} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {FollowUpCard} from '../../components/followUps/FollowUpCard';
 import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
 import {ResponseButtons} from '../../components/followUps/ResponseButtons';
 import {TextLink} from '../../components/controls/TextLink';
-import {findResponses} from '../../hooks/followUps/findResponses';
 import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useUpcomingFollowUps} from '../../hooks/followUps/useFollowUps';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
+import {getOwnRole} from '../../store/sessionStore';
 
 const MAX_CARD_COUNT = 3;
 
@@ -19,7 +20,7 @@ export function IncomingRequests(): ReactElement {
   const now = useNow();
   const controller = useFollowUpController();
   const requests = useUpcomingFollowUps('provider').filter(followUp =>
-    findResponses(followUp, now),
+    findAwaitedActions(followUp, getOwnRole(followUp), now),
   );
   return (
     <>

@@ -22,7 +22,7 @@ export function Statistics({provider}: {provider: ProviderProfile}): ReactElemen
   const callsQuery = useCallStatistics(provider.id);
   const callSummary =
     callsQuery.data === undefined ? null : summarizeCallStatistics(callsQuery.data, now);
-  const {doneJobCount, ratingAvg, reviewCount} = provider;
+  const {doneFollowUpCount, ratingAvg, reviewCount} = provider;
   const isRated = reviewCount > 0;
   return (
     <>
@@ -45,8 +45,8 @@ export function Statistics({provider}: {provider: ProviderProfile}): ReactElemen
         <StatisticTile
           icon="check-circle"
           hue="green"
-          value={doneJobCount}
-          label={t('providerPage.followUpsDone', {count: doneJobCount})}
+          value={doneFollowUpCount}
+          label={t('providerPage.followUpsDone', {count: doneFollowUpCount})}
         />
         <StatisticTile
           icon="star"

@@ -3,16 +3,15 @@ import {useState, type ReactElement} from 'react';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {MissingFollowUp} from '../../components/followUps/MissingFollowUp';
 import {Header} from '../../components/layout/Header';
-import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {QueryBoundary, type QueryState} from '../../components/feedback/QueryBoundary';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useProviderEntry} from '../../hooks/directory/useProviderEntry';
-import {useProvider} from '../../hooks/directory/useProviderPage';
-import {useFollowUp, type FollowUpQuery} from '../../hooks/followUps/useFollowUps';
+import {useFollowUp} from '../../hooks/followUps/useFollowUps';
 import {useCallable} from '../../hooks/useCallable';
 import {useLocale} from '../../hooks/useLocale';
-import {useServices} from '../../hooks/useServices';
+import {useCreateId} from '../../hooks/useSystem';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useNow} from '../../store/clockStore';
 import {FollowUpForm} from './FollowUpForm';
@@ -24,7 +23,7 @@ const SKELETON_FIELD_HEIGHTS = [76, 104, 76, 68, 136];
 
 interface FormFallbackProps {
   title: string;
-  query: FollowUpQuery<unknown>;
+  query: QueryState<unknown>;
   /** Shown when `query` found nothing. */
   children: ReactElement;
 }
@@ -48,15 +47,19 @@ function FormFallback({title, query, children}: FormFallbackProps): ReactElement
 
 function CreateFollowUp({navigation, route}: ScreenProps): ReactElement {
   const {t} = useLocale();
-  const {system} = useServices();
+  const createId = useCreateId();
   const {getSkillNames} = useCatalogNames();
   const now = useNow();
   const {providerId} = route.params;
-  const query = useProvider(providerId, Infinity);
-  const provider = useProviderEntry(providerId, query.data);
+  const query = useProviderEntry(providerId);
+  // The form stays open, with its text, if the provider is unlisted while the user types.
+  const [provider, setProvider] = useState(query.data);
+  if (query.data && query.data !== provider) {
+    setProvider(query.data);
+  }
   const {mutateAsync: createFollowUp} = useCallable('createFollowUp');
   // One id for every attempt, so that a double tap or a retry creates one follow-up.
-  const [id] = useState(() => system.createId());
+  const [id] = useState(() => createId());
 
   if (!provider) {
     return (

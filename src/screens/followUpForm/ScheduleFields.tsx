@@ -15,7 +15,7 @@ import {TextLink} from '../../components/controls/TextLink';
 import {Touchable} from '../../components/controls/Touchable';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
-import {useServices} from '../../hooks/useServices';
+import {useTimePicker} from '../../hooks/useSystem';
 import {describeMonth} from '../../i18n/describeSchedule';
 import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
 import {DayStrip} from './DayStrip';
@@ -67,7 +67,7 @@ export function TimeField({
   onChange,
 }: ScheduleFieldProps & {errorMessage?: string}): ReactElement {
   const {t, language} = useLocale();
-  const {TimePicker} = useServices();
+  const TimePicker = useTimePicker();
   const styles = useStyles();
   const picker = useDisclosure();
   const time = formatTime(scheduledAt, language);

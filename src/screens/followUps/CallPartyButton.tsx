@@ -1,14 +1,14 @@
-import type {PartyContact} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {IconButton} from '../../components/controls/IconButton';
 import {useDialNumber} from '../../hooks/contacts/useDialNumber';
+import type {OtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 
 /** Logs no ContactEvent: a call about a follow-up is not a new contact. */
-export function CallPartyButton({party: {name, phone}}: {party: PartyContact}): ReactElement {
+export function CallPartyButton({party: {name, phone}}: {party: OtherParty}): ReactElement | null {
   const {t} = useLocale();
   const dialNumber = useDialNumber();
-  return (
+  return phone === null ? null : (
     <IconButton
       icon="phone"
       variant="surface"

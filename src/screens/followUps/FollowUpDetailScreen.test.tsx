@@ -87,7 +87,7 @@ it('shows another account’s follow-up as not available', async () => {
   const app = await createAppWithFollowUps([{customerId: 'other-customer'}]);
   await app.launchSignedIn(CUSTOMER_ID);
 
-  await app.updateDevice({pendingLinkUrl: 'havali://follow-up/job-1'});
+  await app.updateDevice({pendingLinkUrl: 'havali://follow-up/follow-up-1'});
 
   expect(await screen.findByText('This follow-up is not available')).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ it('opens offline from the cached list after a cold start', async () => {
   await app.launchSignedIn(CUSTOMER_ID);
   await screen.findByText('Fix the kitchen faucet');
 
-  await app.restartApp({isOnline: false, pendingNotificationUrl: 'havali://follow-up/job-1'});
+  await app.restartApp({isOnline: false, pendingNotificationUrl: 'havali://follow-up/follow-up-1'});
 
   expect(await screen.findByText('Third bell')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import {findAwaitedActions} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
 import {MissingFollowUp} from '../../components/followUps/MissingFollowUp';
@@ -6,13 +7,12 @@ import {Header} from '../../components/layout/Header';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
-import {findResponses} from '../../hooks/followUps/findResponses';
 import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useFollowUp} from '../../hooks/followUps/useFollowUps';
 import {useLocale} from '../../hooks/useLocale';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useNow} from '../../store/clockStore';
-import {useUserId} from '../../store/sessionStore';
+import {getOwnRole, useUserId} from '../../store/sessionStore';
 import {FollowUpDetails} from './FollowUpDetails';
 import {GuestState} from './GuestState';
 
@@ -20,14 +20,14 @@ export function FollowUpDetailScreen({route}: RootScreenProps<'FollowUpDetail'>)
   const {t} = useLocale();
   const now = useNow();
   const isGuest = useUserId() === null;
-  const query = useFollowUp(route.params.followUpId);
+  const query = useFollowUp(route.params.followUpId, route.params.listedFollowUp);
   const controller = useFollowUpController();
   return (
     <ScrollScreen
       header={<Header title={t('followUpDetail.title')} />}
       footer={
         query.data &&
-        findResponses(query.data, now) && (
+        findAwaitedActions(query.data, getOwnRole(query.data), now) && (
           <ResponseButtons followUp={query.data} controller={controller} />
         )
       }>

@@ -1,4 +1,10 @@
-import {formatPhoneNumber, getFollowUpDisplayState, getOtherParty} from '@havali/domain';
+import {
+  findAwaitedActions,
+  formatPhoneNumber,
+  getFollowUpDisplayState,
+  listCommands,
+  type FollowUpCommand,
+} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Avatar} from '../../components/media/Avatar';
 import {Card, Divider, ListCard} from '../../components/layout/Card';
@@ -13,12 +19,11 @@ import {NotificationPermissionBanner} from '../../components/notifications/Notif
 import {OfflineBanner} from '../../components/feedback/OfflineBanner';
 import {Text} from '../../components/text/Text';
 import {UserText} from '../../components/text/UserText';
-import {findResponses} from '../../hooks/followUps/findResponses';
-import {listCommands, type FollowUpCommand} from '../../hooks/followUps/followUpCommands';
-import {getOwnRole} from '../../hooks/followUps/getOwnRole';
+import {useOtherParty, useOtherPartyRevalidation} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {describeFullTime, describeShortTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
+import {getOwnRole} from '../../store/sessionStore';
 import {CallPartyButton} from './CallPartyButton';
 
 const TILE_SIZE = 36;
@@ -27,11 +32,14 @@ export function FollowUpDetails({followUp, controller}: FollowUpControlProps): R
   const {t, language} = useLocale();
   const now = useNow();
   const role = getOwnRole(followUp);
-  const party = getOtherParty(followUp, role);
+  const party = useOtherParty(followUp);
+  useOtherPartyRevalidation([followUp]);
   const state = getFollowUpDisplayState(followUp, now);
   const hasReminder = followUp.reminderDueAt !== null;
-  const footerCommands: FollowUpCommand[] = findResponses(followUp, now) ?? [];
-  const commands = listCommands(followUp, now).filter(command => !footerCommands.includes(command));
+  const footerCommands: FollowUpCommand[] = findAwaitedActions(followUp, role, now) ?? [];
+  const commands = listCommands(followUp, role, now).filter(
+    command => !footerCommands.includes(command),
+  );
   return (
     <>
       <OfflineBanner message={t('followUpDetail.offline')} />
@@ -60,7 +68,9 @@ export function FollowUpDetails({followUp, controller}: FollowUpControlProps): R
         <ListRow
           leading={<Avatar name={party.name} photoKey={party.photoKey} size={TILE_SIZE} />}
           title={party.name}
-          subtitle={formatPhoneNumber(party.phone, language)}
+          subtitle={
+            party.phone ? formatPhoneNumber(party.phone, language) : t('directory.noLongerListed')
+          }
           trailing={<CallPartyButton party={party} />}
         />
       </ListCard>

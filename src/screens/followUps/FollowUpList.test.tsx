@@ -105,7 +105,7 @@ describe('with 1,000 past items', () => {
         scheduledAt: getTehranHour(-1 - index, 10),
       })),
     );
-    await pressControl('Past (1000)', 'tab');
+    await pressControl('Past (20+)', 'tab');
     return app;
   }
 

@@ -15,7 +15,8 @@ import {SegmentedControl} from '../../components/controls/SegmentedControl';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
-import {useFollowUpPages} from '../../hooks/followUps/useFollowUpPages';
+import {useFollowUpPages} from '../../hooks/followUps/useFollowUps';
+import {useOtherPartyRevalidation} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useNow} from '../../store/clockStore';
@@ -41,13 +42,15 @@ function SignedInList({partyRole}: FollowUpListProps): ReactElement {
     useNow(),
   );
   const items = itemsByTab[selectedTab];
+  useOtherPartyRevalidation(items);
   const {query, loadNextPage} = pages[selectedTab];
   const pullToRefresh = usePullToRefresh(query.refetch);
 
   function describeTab(tab: FollowUpTab): string {
     const label = t(`followUps.tabs.${tab}`);
-    const itemCount = itemsByTab[tab].length + pages[tab].unloadedCount;
-    return itemCount > 0 ? t('followUps.tabWithCount', {label, itemCount}) : label;
+    const itemCount = itemsByTab[tab].length;
+    const key = pages[tab].hasNextPage ? 'followUps.tabWithMinimumCount' : 'followUps.tabWithCount';
+    return itemCount > 0 ? t(key, {label, itemCount}) : label;
   }
 
   return (

@@ -1,4 +1,4 @@
-import {getOtherParty} from '@havali/domain';
+import {listCommands, type FollowUpCommand} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Avatar} from '../../components/media/Avatar';
@@ -12,10 +12,10 @@ import {
 import {IconButton} from '../../components/controls/IconButton';
 import {Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
-import {listCommands, type FollowUpCommand} from '../../hooks/followUps/followUpCommands';
-import {getOwnRole} from '../../hooks/followUps/getOwnRole';
+import {useOtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
+import {getOwnRole} from '../../store/sessionStore';
 import {CallPartyButton} from './CallPartyButton';
 
 const SHORTCUT_COMMANDS: FollowUpCommand[] = ['addToCalendar', 'review'];
@@ -26,8 +26,8 @@ export function FollowUpListItem({followUp, controller}: FollowUpControlProps): 
   const {t} = useLocale();
   const getAppearance = useCommandAppearance(followUp);
   const hasLargeFont = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
-  const party = getOtherParty(followUp, getOwnRole(followUp));
-  const shortcut = listCommands(followUp, useNow()).find(command =>
+  const party = useOtherParty(followUp);
+  const shortcut = listCommands(followUp, getOwnRole(followUp), useNow()).find(command =>
     SHORTCUT_COMMANDS.includes(command),
   );
   return (

@@ -10,8 +10,8 @@ import {
   launchWithFakePush,
   returnToForeground,
 } from '../../../test/app/notifications';
-import {createTestApp, expectStoredDocuments} from '../../../test/app/testApp';
-import {updateSession} from '../../store/sessionStore';
+import {createTestApp, expectStoredDocuments, getRunningSync} from '../../../test/app/testApp';
+import {enqueuePreference} from '../../sync/account/preferences';
 
 it('sets alarms for both roles of one account', async () => {
   const app = await createAppWithFollowUps([
@@ -30,7 +30,7 @@ it('sets alarms for both roles of one account', async () => {
   await waitFor(() =>
     expect(app.device.getState().alarms).toMatchObject([
       {at: getTehranHour(1, 9), title: 'A request is waiting for your answer'},
-      {at: getTehranHour(2, 15), title: 'Job reminder', url: 'havali://follow-up/job-2'},
+      {at: getTehranHour(2, 15), title: 'Job reminder', url: 'havali://follow-up/follow-up-2'},
     ]),
   );
 });
@@ -59,7 +59,7 @@ it('removes the alarm when the other party cancels', async () => {
 it('removes the alarm when the toggle is turned off', async () => {
   const {pushService} = await launchWithFakePush([{state: 'Confirmed'}]);
 
-  await act(async () => updateSession({areNotificationsEnabled: false}));
+  await act(async () => enqueuePreference(getRunningSync(), 'areNotificationsEnabled', false));
 
   await waitFor(() => expect(pushService.alarms).toEqual([]));
 });

@@ -4,16 +4,16 @@ import {
   launchWithFakePush,
   returnToForeground,
 } from '../../../test/app/notifications';
-import {expectStoredDocuments} from '../../../test/app/testApp';
+import {expectStoredDocuments, getRunningSync} from '../../../test/app/testApp';
 import {createAccountNotificationFixture} from '../../../test/support/notificationFixtures';
-import {updateSession} from '../../store/sessionStore';
+import {enqueuePreference} from '../../sync/account/preferences';
 
 it('shows a confirmation with a link to the follow-up', async () => {
   const app = await launchAndConfirm();
 
   await waitFor(() =>
     expect(app.device.getState().notifications).toMatchObject([
-      {title: 'The specialist confirmed your job', url: 'havali://follow-up/job-1'},
+      {title: 'The specialist confirmed your job', url: 'havali://follow-up/follow-up-1'},
     ]),
   );
 });
@@ -48,7 +48,7 @@ it('shows a waiting message once permission is granted in the system settings', 
 
 it('acknowledges without an alert while the toggle is off', async () => {
   const {pushService} = await launchWithFakePush([]);
-  await act(async () => updateSession({areNotificationsEnabled: false}));
+  await act(async () => enqueuePreference(getRunningSync(), 'areNotificationsEnabled', false));
 
   await act(async () =>
     pushService.publishMessages([createAccountNotificationFixture('supportReplied')]),
@@ -60,7 +60,7 @@ it('acknowledges without an alert while the toggle is off', async () => {
 it('opens the follow-up from a tap that launches the app', async () => {
   const app = await launchAndConfirm();
 
-  await app.restartApp({pendingNotificationUrl: 'havali://follow-up/job-1'});
+  await app.restartApp({pendingNotificationUrl: 'havali://follow-up/follow-up-1'});
 
   expect(await screen.findByText('The specialist has confirmed this time.')).toBeOnTheScreen();
 });

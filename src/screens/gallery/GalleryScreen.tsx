@@ -5,7 +5,7 @@ import {IconButton} from '../../components/controls/IconButton';
 import {Row} from '../../components/layout/Layout';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/text/Text';
-import {usePortfolio} from '../../hooks/directory/useProviderPage';
+import {useProviderPage} from '../../hooks/directory/useProviderPage';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useLocale} from '../../hooks/useLocale';
 import type {RootScreenProps} from '../../navigation/routes';
@@ -15,7 +15,7 @@ import {ZoomablePhoto} from './ZoomablePhoto';
 /** A full-screen viewer for a portfolio, dark in both themes. */
 export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement {
   const {t} = useLocale();
-  const items = usePortfolio(route.params.providerId).data ?? [];
+  const items = useProviderPage(route.params.providerId).portfolio ?? [];
   const [selectedIndex, setSelectedIndex] = useState(route.params.initialIndex);
   const index = Math.min(selectedIndex, items.length - 1);
   const item = items.at(index);

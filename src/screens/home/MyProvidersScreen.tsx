@@ -1,11 +1,11 @@
-import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
+import {FailedWrites} from '../../components/feedback/FailedWrites';
 import {CardList} from '../../components/layout/CardList';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Header} from '../../components/layout/Header';
 import {Screen} from '../../components/layout/Screen';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
-import {invalidateProviderPage} from '../../hooks/directory/useProviderPage';
+import {useProviderRevalidation} from '../../hooks/directory/useProviderEntry';
 import {useStoredProviders} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
@@ -24,11 +24,9 @@ export function MyProvidersScreen({
 }: HomeScreenProps<'MyProviders'>): ReactElement {
   const {t} = useLocale();
   const {listName} = route.params;
-  const providers = useStoredProviders(listName);
-  const queryClient = useQueryClient();
-  const pullToRefresh = usePullToRefresh(() =>
-    Promise.all(providers.map(({providerId}) => invalidateProviderPage(queryClient, providerId))),
-  );
+  const {providerIds, removeProvider} = useStoredProviders(listName);
+  const revalidation = useProviderRevalidation(providerIds);
+  const pullToRefresh = usePullToRefresh(revalidation.refetch);
   return (
     <Screen
       header={
@@ -43,9 +41,16 @@ export function MyProvidersScreen({
       <CardList
         key={listName}
         {...pullToRefresh}
-        data={providers}
-        keyExtractor={provider => provider.providerId}
-        renderItem={({item}) => <StoredProviderCard {...item} />}
+        data={providerIds}
+        keyExtractor={providerId => providerId}
+        renderItem={({item}) => (
+          <StoredProviderCard
+            providerId={item}
+            revalidation={revalidation}
+            onRemove={removeProvider}
+          />
+        )}
+        header={<FailedWrites kind={listName === 'saved' ? 'savedProvider' : 'contactEvent'} />}
         ListEmptyComponent={
           <EmptyState
             {...EMPTY_STATE_ICONS[listName]}

@@ -1,7 +1,6 @@
-import {HOUR_MS, createListingEntry} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {useProvider} from '../../hooks/directory/useProviderPage';
-import type {StoredProvider} from '../../hooks/saved/useStoredProviders';
+import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
+import type {Revalidation} from '../../hooks/directory/useProviderEntry';
 import {useLocale} from '../../hooks/useLocale';
 import {ListCard} from '../../components/layout/Card';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
@@ -10,34 +9,46 @@ import {ListRow} from '../../components/layout/ListRow';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {TextLink} from '../../components/controls/TextLink';
 import {ProviderCard} from '../../components/directory/ProviderCard';
+import {useProviderRecord} from '../../store/providerRecordStore';
 
-/** A saved or recently called provider: shown from the phone at once, then checked with the server. */
+interface StoredProviderCardProps {
+  providerId: string;
+  revalidation: Revalidation;
+  onRemove: (providerId: string) => void;
+}
+
+/** A saved or recently called provider, drawn from its record. */
 export function StoredProviderCard({
   providerId,
-  storedEntry,
+  revalidation,
   onRemove,
-}: StoredProvider): ReactElement {
+}: StoredProviderCardProps): ReactElement {
   const {t} = useLocale();
-  const {data: provider, error, refetch} = useProvider(providerId, HOUR_MS);
-  if (provider !== undefined && provider?.status !== 'Verified') {
-    return (
-      <ListCard>
-        <ListRow
-          leading={<IconTile icon="account-off-outline" hue="brown" />}
-          title={storedEntry?.displayName ?? t('directory.provider')}
-          subtitle={t('directory.noLongerListed')}
-          trailing={<TextLink label={t('common.remove')} onPress={() => onRemove(providerId)} />}
-        />
-      </ListCard>
+  const {getSkillNames} = useCatalogNames();
+  const record = useProviderRecord(providerId);
+  // A provider that was saved on another phone has no record until the first answer.
+  if (!record) {
+    return revalidation.error ? (
+      <ErrorBanner error={revalidation.error} onRetry={() => revalidation.refetch()} />
+    ) : (
+      <CardListSkeleton count={1} />
     );
   }
-  const entry = provider ? createListingEntry(provider) : storedEntry;
-  if (entry) {
-    return <ProviderCard entry={entry} showsSkills />;
+  if (record.entry) {
+    return <ProviderCard entry={record.entry} showsSkills />;
   }
-  return error ? (
-    <ErrorBanner error={error} onRetry={() => refetch()} />
-  ) : (
-    <CardListSkeleton count={1} />
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon="account-off-outline" hue="brown" />}
+        title={
+          record.skillId
+            ? t('directory.providerWithSkill', {skill: getSkillNames([record.skillId])})
+            : t('directory.provider')
+        }
+        subtitle={t('directory.noLongerListed')}
+        trailing={<TextLink label={t('common.remove')} onPress={() => onRemove(providerId)} />}
+      />
+    </ListCard>
   );
 }

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {SectionHeader} from '../../components/layout/SectionHeader';
+import {useProviderRevalidation} from '../../hooks/directory/useProviderEntry';
 import {useStoredProviders} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
 import type {StoredListName} from '../../navigation/routes';
@@ -17,8 +18,10 @@ export function StoredProvidersSection({
   onShowAll,
 }: StoredProvidersSectionProps): ReactElement | null {
   const {t} = useLocale();
-  const providers = useStoredProviders(listName);
-  if (providers.length === 0) {
+  const {providerIds, removeProvider} = useStoredProviders(listName);
+  const previewIds = providerIds.slice(0, PREVIEW_CARD_COUNT);
+  const revalidation = useProviderRevalidation(previewIds);
+  if (providerIds.length === 0) {
     return null;
   }
   return (
@@ -26,13 +29,18 @@ export function StoredProvidersSection({
       <SectionHeader
         title={t(`myProviders.${listName}.title`)}
         action={
-          providers.length > PREVIEW_CARD_COUNT
+          providerIds.length > PREVIEW_CARD_COUNT
             ? {label: t('common.seeAll'), onPress: () => onShowAll(listName)}
             : undefined
         }
       />
-      {providers.slice(0, PREVIEW_CARD_COUNT).map(provider => (
-        <StoredProviderCard key={provider.providerId} {...provider} />
+      {previewIds.map(providerId => (
+        <StoredProviderCard
+          key={providerId}
+          providerId={providerId}
+          revalidation={revalidation}
+          onRemove={removeProvider}
+        />
       ))}
     </>
   );

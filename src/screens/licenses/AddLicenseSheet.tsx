@@ -10,14 +10,14 @@ import {useImageUpload} from '../../hooks/media/useImageUpload';
 import {useCallable} from '../../hooks/useCallable';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {useServices} from '../../hooks/useServices';
+import {useCreateId} from '../../hooks/useSystem';
 import {useToast} from '../../hooks/useToast';
 
 export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement {
   const {t} = useLocale();
   const toast = useToast();
-  const {system} = useServices();
-  const [licenseId] = useState(() => system.createId());
+  const createId = useCreateId();
+  const [licenseId] = useState(() => createId());
   const {control, formState, handleSubmit} = useSchemaForm(licenseFormSchema, {
     title: '',
     fileKey: '',

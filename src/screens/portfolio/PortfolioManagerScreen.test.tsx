@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {PROVIDER_ID} from '../../../test/app/directory';
 import {launchAsProvider, pressDashboardRow} from '../../../test/app/providerApp';
 import {fillField, pressControl} from '../../../test/app/testApp';
@@ -34,7 +34,7 @@ it('limits a multiple selection to the remaining count', async () => {
 
 it("shows an upload's progress", async () => {
   const {mediaStore} = await launchManager(0);
-  mediaStore.upload = (_image, _kind, onProgress) => new Promise(() => onProgress(0.4));
+  mediaStore.upload = (_image, _kind, {onProgress}) => new Promise(() => onProgress(0.4));
 
   await addFromGallery();
 
@@ -49,6 +49,30 @@ it('retries a failed upload on a tap', async () => {
   mediaStore.errorCode = null;
 
   await pressControl('Upload failed — tap to retry');
+
+  expect(await screen.findByText('1 of 30 photos')).toBeOnTheScreen();
+});
+
+it('resumes the uploads after a restart', async () => {
+  const app = await launchManager(0, {pickedImageCount: 10});
+  app.mediaStore.isStalled = true;
+  await addFromGallery();
+  await screen.findByText(/^10 photos/);
+  app.mediaStore.isStalled = false;
+
+  await app.restartApp();
+
+  await waitFor(async () => expect(await app.backend.readCollection('portfolio')).toHaveLength(10));
+});
+
+it('continues with the next photo when a stalled upload is cancelled', async () => {
+  const {mediaStore} = await launchManager(0, {pickedImageCount: 2});
+  mediaStore.isStalled = true;
+  await addFromGallery();
+  await screen.findByText(/^2 photos/);
+  mediaStore.isStalled = false;
+
+  await userEvent.press(screen.getAllByRole('button', {name: 'Cancel upload'})[0]);
 
   expect(await screen.findByText('1 of 30 photos')).toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ export function PortfolioManagerScreen(): ReactElement {
   const {t} = useLocale();
   const query = useOwnPortfolio();
   const pullToRefresh = usePullToRefresh(query.refetch);
-  const {uploads, addImages, retryUpload} = usePortfolioUploads(query.data ?? []);
+  const {uploads, addImages} = usePortfolioUploads(query.data ?? []);
   const total = MAX_PORTFOLIO_ITEM_COUNT;
   return (
     <ScrollScreen
@@ -66,7 +66,7 @@ export function PortfolioManagerScreen(): ReactElement {
       {uploads.length > 0 && (
         <ListCard>
           {uploads.map(upload => (
-            <UploadRow key={upload.id} upload={upload} onRetry={() => retryUpload(upload)} />
+            <UploadRow key={upload.id} upload={upload} />
           ))}
         </ListCard>
       )}

@@ -2,12 +2,14 @@ import type {ReactElement} from 'react';
 import {ListCard} from '../../components/layout/Card';
 import {IconTile} from '../../components/art/IconTile';
 import {SwitchRow} from '../../components/controls/SwitchRow';
+import {usePreferenceActions} from '../../hooks/session/usePreferenceActions';
 import {useLocale} from '../../hooks/useLocale';
-import {updateSession, useIsProviderMode} from '../../store/sessionStore';
+import {useIsProviderMode} from '../../store/sessionStore';
 
 export function ModeCard(): ReactElement {
   const {t} = useLocale();
   const isProviderMode = useIsProviderMode();
+  const {setProviderMode} = usePreferenceActions();
   return (
     <ListCard>
       <SwitchRow
@@ -15,7 +17,7 @@ export function ModeCard(): ReactElement {
         title={t('profile.providerMode')}
         subtitle={t(isProviderMode ? 'profile.providerModeOn' : 'profile.providerModeOff')}
         isOn={isProviderMode}
-        onChange={isOn => updateSession({isProviderMode: isOn})}
+        onChange={setProviderMode}
       />
     </ListCard>
   );

@@ -6,6 +6,7 @@ import {
   fillField,
   pressControl,
 } from '../../../test/app/testApp';
+import {setFirestoreOnline} from '../../services/api/firestoreConnection';
 
 describe('name', () => {
   it('shows the edited name', async () => {
@@ -67,6 +68,30 @@ describe('preference sync', () => {
     await app.restartApp({isOnline: true});
 
     await expectStoredDocuments(app, 'users', [{areNotificationsEnabled: false}]);
+  });
+
+  it('keeps the language of the account when a second phone signs in', async () => {
+    const app = await launchOnProfile({language: 'fa', unreadSupportCount: 1});
+
+    // Writes commit in order, so an overwrite would precede the reset of the unread count.
+    await pressControl('Support, 1 unread', 'tab');
+
+    await expectStoredDocuments(app, 'users', [{language: 'fa', unreadSupportCount: 0}]);
+  });
+
+  it('ends on after the toggle is switched off and on while Firestore is unreachable', async () => {
+    const app = await launchOnProfile({unreadSupportCount: 1});
+    await setFirestoreOnline(app.services.firebase, false);
+    await pressControl(/^Notifications/, 'switch');
+    await screen.findByRole('switch', {name: /^Notifications/, checked: false});
+    await pressControl(/^Notifications/, 'switch');
+
+    await setFirestoreOnline(app.services.firebase, true);
+
+    await pressControl('Support, 1 unread', 'tab');
+    await expectStoredDocuments(app, 'users', [
+      {areNotificationsEnabled: true, unreadSupportCount: 0},
+    ]);
   });
 
   it('adopts the mode and the toggle of the account at sign-in', async () => {

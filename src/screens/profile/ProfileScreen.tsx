@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {FailedWrites} from '../../components/feedback/FailedWrites';
 import {ListCard} from '../../components/layout/Card';
 import {SkyHeader} from '../../components/layout/Header';
 import {IconTile} from '../../components/art/IconTile';
@@ -23,6 +24,7 @@ export function ProfileScreen(): ReactElement {
     <ScrollScreen hasSky header={<SkyHeader />}>
       {isSignedIn ? <AccountSummary /> : <GuestCard />}
       {isProvider ? <ModeCard /> : <BecomeProviderCard />}
+      <FailedWrites kind="preference" />
       <SettingsCard />
       <NotificationPermissionBanner showsBatteryAdvice />
       <ListCard>

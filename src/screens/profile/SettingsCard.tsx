@@ -6,21 +6,24 @@ import {IconTile} from '../../components/art/IconTile';
 import {ListRow} from '../../components/layout/ListRow';
 import {SwitchRow} from '../../components/controls/SwitchRow';
 import {useCity} from '../../hooks/directory/useCatalog';
+import {useAreNotificationsEnabled} from '../../hooks/notifications/useNotificationAccess';
+import {usePreferenceActions} from '../../hooks/session/usePreferenceActions';
 import {useLocale} from '../../hooks/useLocale';
-import {updateSession, useSessionStore} from '../../store/sessionStore';
+import {useSessionStore} from '../../store/sessionStore';
 import {APPEARANCES, updateSettings, useSettingsStore} from '../../store/settingsStore';
 import {OptionRow} from './OptionRow';
 
 function NotificationRow(): ReactElement {
   const {t} = useLocale();
-  const areNotificationsEnabled = useSessionStore(session => session.areNotificationsEnabled);
+  const areNotificationsEnabled = useAreNotificationsEnabled();
+  const {setNotificationsEnabled} = usePreferenceActions();
   return (
     <SwitchRow
       leading={<IconTile icon="bell" hue="amber" />}
       title={t('profile.notifications')}
       subtitle={areNotificationsEnabled ? undefined : t('profile.notificationsOff')}
       isOn={areNotificationsEnabled}
-      onChange={isOn => updateSession({areNotificationsEnabled: isOn})}
+      onChange={setNotificationsEnabled}
     />
   );
 }
@@ -28,6 +31,7 @@ function NotificationRow(): ReactElement {
 export function SettingsCard(): ReactElement {
   const {t, language} = useLocale();
   const navigation = useNavigation();
+  const {setLanguage} = usePreferenceActions();
   const city = useCity();
   const appearance = useSettingsStore(settings => settings.appearance);
   const hasUser = useSessionStore(session => session.user !== null);
@@ -45,7 +49,7 @@ export function SettingsCard(): ReactElement {
         values={LANGUAGES}
         selectedValue={language}
         getLabel={value => t(`common.languageNames.${value}`)}
-        onSelect={value => updateSettings({language: value})}
+        onSelect={setLanguage}
       />
       <OptionRow
         leading={<IconTile icon="theme-light-dark" hue="violet" />}

@@ -5,18 +5,21 @@ import {ListRow} from '../../components/layout/ListRow';
 import {useSignOut} from '../../hooks/session/useSignOut';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
-import {useContactStore} from '../../store/contactStore';
-import {useSupportStore} from '../../store/supportStore';
+import {useOutboxItems} from '../../hooks/useOutbox';
 
 export function SignOutRow(): ReactElement {
   const {t} = useLocale();
   const dialog = useDisclosure();
   const signOut = useSignOut();
-  const unsentMessageCount = useSupportStore(state => state.outbox.length);
-  const unsentCallCount = useContactStore(state => state.outbox.length);
+  const unsentMessageCount = useOutboxItems('supportMessage').length;
+  const unsentCallCount = useOutboxItems('contactEvent').length;
+  const unsentPhotoCount = useOutboxItems('portfolioItem').length;
+  const unsentChanges = [...useOutboxItems('savedProvider'), ...useOutboxItems('preference')];
   const paragraphs = [
     unsentMessageCount > 0 && t('signOut.unsentMessages', {count: unsentMessageCount}),
     unsentCallCount > 0 && t('signOut.unsentCalls', {count: unsentCallCount}),
+    unsentPhotoCount > 0 && t('signOut.unsentPhotos', {count: unsentPhotoCount}),
+    unsentChanges.length > 0 && t('signOut.unsentChanges'),
     t('signOut.message'),
   ];
   return (

@@ -1,21 +1,15 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {screen, waitFor} from '@testing-library/react-native';
 import {USER_ID, launchOnProfile} from '../../../test/app/account';
 import {openProviderPage} from '../../../test/app/directory';
 import {failNextRequest} from '../../../test/app/interceptRequest';
+import {serializePhoneStorage} from '../../../test/app/phoneStorage';
 import {fillField, pressControl} from '../../../test/app/testApp';
 
 const PRIVATE_DATA_PATTERN = /customer-1|09123456789|Maryam|Private \w+/g;
 
-/** Returns the distinct private values in both AsyncStorage databases, keys included. */
+/** Returns the distinct private values in AsyncStorage, keys included. */
 async function listStoredPrivateData() {
-  const databases = await Promise.all(
-    ['state', 'cache'].map(async name => {
-      const storage = createAsyncStorage(name);
-      return storage.getMany(await storage.getAllKeys());
-    }),
-  );
-  return [...new Set(JSON.stringify(databases).match(PRIVATE_DATA_PATTERN))];
+  return [...new Set((await serializePhoneStorage()).match(PRIVATE_DATA_PATTERN))];
 }
 
 /** Leaves a cached reply, a queued message and a draft on a phone that is offline. */
@@ -61,7 +55,7 @@ it('warns about an unrecorded call', async () => {
   expect(await screen.findByText(/^1 call is not recorded yet/)).toBeOnTheScreen();
 });
 
-it('erases the data of the user from both databases', async () => {
+it('erases the data of the user from every database', async () => {
   await launchWithSupportData();
   expect(await listStoredPrivateData()).toHaveLength(6);
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Banner} from '../../components/feedback/Banner';
 import type {DevicePosition} from '../../hooks/directory/useDevicePosition';
 import {useLocale} from '../../hooks/useLocale';
-import {useServices} from '../../hooks/useServices';
+import {useOpenAppSettings} from '../../hooks/useSystem';
 
 export function LocationBanner({
   devicePosition,
@@ -10,7 +10,7 @@ export function LocationBanner({
   devicePosition: DevicePosition;
 }): ReactElement | null {
   const {t} = useLocale();
-  const {system} = useServices();
+  const openAppSettings = useOpenAppSettings();
   const {status, requestPosition} = devicePosition;
   if (status === 'pending' || status === 'located') {
     return null;
@@ -22,7 +22,7 @@ export function LocationBanner({
       message={t(`location.${status}.message`)}
       action={{
         label: t(`location.${status}.action`),
-        onPress: status === 'blocked' ? () => system.openAppSettings() : requestPosition,
+        onPress: status === 'blocked' ? () => openAppSettings() : requestPosition,
       }}
     />
   );

@@ -1,8 +1,6 @@
 import type {PortfolioItem} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
-import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {Row} from '../../components/layout/Layout';
 import {Photo} from '../../components/media/Photo';
 import {SectionHeader} from '../../components/layout/SectionHeader';
@@ -12,19 +10,15 @@ import {RADIUS, createThemedStyles} from '../../theme';
 
 interface PortfolioPreviewProps {
   providerId: string;
-  query: UseQueryResult<PortfolioItem[]>;
+  items: PortfolioItem[];
 }
 
 const THUMBNAIL_COUNT = 3;
 
-export function PortfolioPreview({providerId, query}: PortfolioPreviewProps): ReactElement | null {
+export function PortfolioPreview({providerId, items}: PortfolioPreviewProps): ReactElement | null {
   const {t} = useLocale();
   const styles = useStyles();
   const navigation = useNavigation();
-  const items = query.data;
-  if (!items) {
-    return <ErrorBanner error={query.error} onRetry={() => query.refetch()} />;
-  }
   if (items.length === 0) {
     return null;
   }

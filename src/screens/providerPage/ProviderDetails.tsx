@@ -1,5 +1,4 @@
 import type {PortfolioItem, ProviderProfile} from '@havali/domain';
-import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {Badge} from '../../components/feedback/Badge';
 import {ListCard} from '../../components/layout/Card';
@@ -18,11 +17,11 @@ import {ServiceDetailsCard} from './ServiceDetailsCard';
 
 interface ProviderDetailsProps {
   provider: ProviderProfile;
-  portfolioQuery: UseQueryResult<PortfolioItem[]>;
+  portfolio: PortfolioItem[] | undefined;
 }
 
 /** Everything between the summary card and the first review. */
-export function ProviderDetails({provider, portfolioQuery}: ProviderDetailsProps): ReactElement {
+export function ProviderDetails({provider, portfolio = []}: ProviderDetailsProps): ReactElement {
   const {t} = useLocale();
   const openSignedInRoute = useSignedInNavigation();
   const isOwner = useOwnProviderId() === provider.id;
@@ -33,7 +32,7 @@ export function ProviderDetails({provider, portfolioQuery}: ProviderDetailsProps
   return (
     <>
       <Description text={provider.description} />
-      <PortfolioPreview providerId={provider.id} query={portfolioQuery} />
+      <PortfolioPreview providerId={provider.id} items={portfolio} />
       {provider.licenses.length > 0 && (
         <ListCard>
           {provider.licenses.map(({id, title, status}) => (

@@ -3,21 +3,21 @@ import type {ReactElement} from 'react';
 import {BackButton, SkyHeader} from '../../components/layout/Header';
 import {IconButton} from '../../components/controls/IconButton';
 import {useShareProvider} from '../../hooks/directory/useShareProvider';
-import {useSavedProviderIds} from '../../hooks/saved/useSavedProviderIds';
+import {useSavedProviderIds, useSetProviderSaved} from '../../hooks/saved/useSavedProviderIds';
 import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';
 import {useLocale} from '../../hooks/useLocale';
 import {useToast} from '../../hooks/useToast';
-import {addSavedProvider, removeSavedProvider} from '../../store/savedStore';
 import {useOwnProviderId} from '../../store/sessionStore';
 
 function SaveButton({entry}: {entry: ListingEntry}): ReactElement {
   const {t} = useLocale();
   const {showWarning} = useToast();
   const savedIds = useSavedProviderIds();
+  const setProviderSaved = useSetProviderSaved();
 
   function saveProvider(): void {
     if (savedIds.length < MAX_SAVED_PROVIDER_COUNT) {
-      addSavedProvider(entry);
+      setProviderSaved(entry.id, true);
     } else {
       showWarning(t('providerPage.savedListFull', {limit: MAX_SAVED_PROVIDER_COUNT}));
     }
@@ -29,7 +29,7 @@ function SaveButton({entry}: {entry: ListingEntry}): ReactElement {
       icon="heart"
       color="danger"
       label={t('providerPage.unsave')}
-      onPress={() => removeSavedProvider(entry.id)}
+      onPress={() => setProviderSaved(entry.id, false)}
     />
   ) : (
     <IconButton

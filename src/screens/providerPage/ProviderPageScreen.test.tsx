@@ -1,8 +1,12 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {PROVIDER_ID, createAppWithProvider, openProviderPage} from '../../../test/app/directory';
-import {expectStoredDocuments, pressControl} from '../../../test/app/testApp';
+import {
+  expectStoredDocuments,
+  getRunningSync,
+  listOutboxItems,
+  pressControl,
+} from '../../../test/app/testApp';
 import {createReviewFixture} from '../../../test/support/fixtures';
-import {useContactStore} from '../../store/contactStore';
 
 async function launchOnPage({provider = {}, device = {}, reviews = [], captions = []} = {}) {
   const app = await createAppWithProvider(provider, device);
@@ -62,13 +66,15 @@ describe('calling', () => {
 
     await pressControl('Call');
 
-    expect(useContactStore.getState().outbox).toEqual([]);
+    expect(listOutboxItems('contactEvent')).toEqual([]);
   });
 
   it('stores a call that is queued behind a call to a deleted provider', async () => {
     const app = await launchOnPage();
-    useContactStore.setState({
-      outbox: [{id: 'call-1', providerId: 'deleted', installationId: 'phone-1', at: Date.now()}],
+    await getRunningSync().outbox.enqueueItem({
+      kind: 'contactEvent',
+      id: 'call-1',
+      payload: {providerId: 'deleted', installationId: 'phone-1', at: Date.now()},
     });
 
     await pressControl('Call');
@@ -80,7 +86,7 @@ describe('calling', () => {
     const app = await launchOnPage();
     await app.backend.insertUser({id: 'customer-1'});
     await pressControl('Call');
-    await waitFor(() => expect(useContactStore.getState().unclaimedEventIds).toHaveLength(1));
+    await waitFor(() => expect(listOutboxItems('contactClaim')).toHaveLength(1));
 
     await app.signInUser('customer-1');
 

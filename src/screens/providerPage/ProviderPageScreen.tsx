@@ -1,20 +1,14 @@
-import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
+import {FailedWrites} from '../../components/feedback/FailedWrites';
 import {CardList} from '../../components/layout/CardList';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {ReviewActionButton} from '../../components/reviews/ReviewActionButton';
 import {ReviewCard} from '../../components/reviews/ReviewCard';
-import {PageFooter, fetchNextPage} from '../../components/layout/PageFooter';
+import {PageFooter} from '../../components/layout/PageFooter';
 import {Screen, ScrollScreen} from '../../components/layout/Screen';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
-import {useProviderEntry} from '../../hooks/directory/useProviderEntry';
-import {
-  invalidateProviderPage,
-  usePortfolio,
-  useProvider,
-  useReviews,
-} from '../../hooks/directory/useProviderPage';
+import {useProviderPage} from '../../hooks/directory/useProviderPage';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {RootScreenProps} from '../../navigation/routes';
@@ -30,14 +24,8 @@ export function ProviderPageScreen({
 }: RootScreenProps<'ProviderPage'>): ReactElement {
   const {t} = useLocale();
   const {providerId} = route.params;
-  // The three queries start together, so the page loads in one round trip.
-  const providerQuery = useProvider(providerId);
-  const portfolioQuery = usePortfolio(providerId);
-  const reviewsQuery = useReviews(providerId);
-  const provider = providerQuery.data;
-  const entry = useProviderEntry(providerId, provider);
-  const queryClient = useQueryClient();
-  const pullToRefresh = usePullToRefresh(() => invalidateProviderPage(queryClient, providerId));
+  const {query, provider, entry, portfolio, reviews} = useProviderPage(providerId);
+  const pullToRefresh = usePullToRefresh(query.refetch);
 
   if (provider === null) {
     return (
@@ -65,36 +53,39 @@ export function ProviderPageScreen({
       footer={entry && <ProviderActions entry={entry} />}>
       <CardList
         {...pullToRefresh}
-        data={provider && reviewsQuery.data}
+        data={provider && reviews?.loadedItems}
         keyExtractor={review => review.id}
         renderItem={({item}) => (
           <ReviewCard review={item} trailing={<ReviewActionButton review={item} />} />
         )}
-        onEndReached={() => fetchNextPage(reviewsQuery)}
+        onEndReached={reviews?.loadNextPage}
         header={
           <>
-            <StaleDataBanner query={providerQuery} />
+            <StaleDataBanner query={query} />
+            <FailedWrites kind="savedProvider" />
+            <FailedWrites kind="contactEvent" />
+            <FailedWrites kind="contactClaim" />
             {provider && <StatusBanner status={provider.status} />}
             {entry && (
               <ProviderSummaryCard
                 entry={entry}
                 isVerified={isListed}
-                doneJobCount={provider?.doneJobCount}
+                doneFollowUpCount={provider?.doneFollowUpCount}
               />
             )}
             <QueryBoundary
-              query={providerQuery}
+              query={{...query, data: provider}}
               skeleton={<ProviderDetailsSkeleton hasSummary={!entry} />}>
-              {loadedProvider =>
-                loadedProvider && (
-                  <ProviderDetails provider={loadedProvider} portfolioQuery={portfolioQuery} />
-                )
-              }
+              {loadedProvider => (
+                <ProviderDetails provider={loadedProvider} portfolio={portfolio} />
+              )}
             </QueryBoundary>
           </>
         }
         ListFooterComponent={
-          provider && provider.reviewCount > 0 ? <PageFooter query={reviewsQuery} /> : null
+          provider && provider.reviewCount > 0 ? (
+            <PageFooter query={reviews?.query ?? {...query, data: undefined}} />
+          ) : null
         }
       />
     </Screen>

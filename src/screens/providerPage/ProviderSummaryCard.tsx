@@ -15,7 +15,7 @@ interface ProviderSummaryCardProps {
   entry: ListingEntry;
   isVerified: boolean;
   /** Undefined until the profile has loaded. */
-  doneJobCount: number | undefined;
+  doneFollowUpCount: number | undefined;
 }
 
 function Statistic({
@@ -45,7 +45,7 @@ function Statistic({
 export function ProviderSummaryCard({
   entry,
   isVerified,
-  doneJobCount,
+  doneFollowUpCount,
 }: ProviderSummaryCardProps): ReactElement {
   const {t, language} = useLocale();
   const {getSkillNames} = useCatalogNames();
@@ -76,8 +76,8 @@ export function ProviderSummaryCard({
           <Statistic value={t('directory.newProvider')} label={t('providerPage.notRated')} />
         )}
         <Statistic
-          value={doneJobCount === undefined ? '…' : formatNumber(doneJobCount, language)}
-          label={t('providerPage.followUpsDone', {count: doneJobCount ?? 0})}
+          value={doneFollowUpCount === undefined ? '…' : formatNumber(doneFollowUpCount, language)}
+          label={t('providerPage.followUpsDone', {count: doneFollowUpCount ?? 0})}
         />
         {distanceKm !== null && (
           <Statistic

@@ -3,11 +3,11 @@ import {useState, type ReactElement} from 'react';
 import {CardList} from '../../components/layout/CardList';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {EmptyState} from '../../components/feedback/EmptyState';
-import {PageFooter, fetchNextPage} from '../../components/layout/PageFooter';
+import {PageFooter} from '../../components/layout/PageFooter';
 import {RatingSummaryCard} from '../../components/reviews/RatingSummaryCard';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
-import {useReviews} from '../../hooks/directory/useProviderPage';
 import {useShareProvider} from '../../hooks/directory/useShareProvider';
+import {useOwnReviews} from '../../hooks/provider/useOwnProvider';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {ReceivedReviewCard} from './ReceivedReviewCard';
@@ -33,8 +33,8 @@ function EmptyReviewList({provider}: {provider: ProviderProfile}): ReactElement 
 }
 
 export function ReceivedReviewList({provider}: {provider: ProviderProfile}): ReactElement {
-  const reviewsQuery = useReviews(provider.id);
-  const pullToRefresh = usePullToRefresh(reviewsQuery.refetch);
+  const {query, loadedItems, loadNextPage} = useOwnReviews();
+  const pullToRefresh = usePullToRefresh(query.refetch);
   const [selectedReview, setSelectedReview] = useState<Review | null>(null);
   const [draftsByReviewId, setDraftsByReviewId] = useState<Partial<Record<string, string>>>({});
 
@@ -47,7 +47,7 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
     <>
       <CardList
         {...pullToRefresh}
-        data={reviewsQuery.data}
+        data={loadedItems}
         keyExtractor={review => review.id}
         renderItem={({item}) => (
           <ReceivedReviewCard
@@ -56,15 +56,15 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
             onReply={() => setSelectedReview(item)}
           />
         )}
-        onEndReached={() => fetchNextPage(reviewsQuery)}
+        onEndReached={loadNextPage}
         header={
           <>
-            <StaleDataBanner query={reviewsQuery} />
+            <StaleDataBanner query={query} />
             {provider.reviewCount > 0 && <RatingSummaryCard summary={provider} />}
           </>
         }
-        ListEmptyComponent={reviewsQuery.data && <EmptyReviewList provider={provider} />}
-        ListFooterComponent={<PageFooter query={reviewsQuery} />}
+        ListEmptyComponent={query.data && <EmptyReviewList provider={provider} />}
+        ListFooterComponent={<PageFooter query={query} />}
       />
       {selectedReview && (
         <ReplySheet
@@ -76,7 +76,7 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
           }}
         />
       )}
-      <DiscardChangesDialog hasChanges={reviewsQuery.data?.some(hasDraft) ?? false} />
+      <DiscardChangesDialog hasChanges={loadedItems.some(hasDraft)} />
     </>
   );
 }

@@ -20,7 +20,7 @@ export function ReplySheet({review, draft, onClose}: ReplySheetProps): ReactElem
   const {control, getValues, handleSubmit} = useSchemaForm(replyFormSchema, {
     reply: draft ?? review.reply ?? '',
   });
-  const submission = useReplyToReview(review.providerId);
+  const submission = useReplyToReview();
 
   return (
     <Sheet

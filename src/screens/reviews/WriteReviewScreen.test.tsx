@@ -1,8 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {PROVIDER_ID, createAppWithProvider, openProviderPage} from '../../../test/app/directory';
-import {fillField, pressControl} from '../../../test/app/testApp';
+import {fillField, getRunningSync, pressControl} from '../../../test/app/testApp';
 import {createReviewFixture} from '../../../test/support/fixtures';
-import {addUnclaimedEvent} from '../../store/contactStore';
 
 const CUSTOMER_ID = 'customer-1';
 const CONTACT_EVENT = {id: 'call-1', customerId: CUSTOMER_ID, providerId: PROVIDER_ID};
@@ -58,7 +57,11 @@ describe('without a call', () => {
   it('enables the form when a call made as a guest is claimed', async () => {
     await launchOnForm({contactEvents: [{...CONTACT_EVENT, customerId: null, isClaimable: true}]});
 
-    addUnclaimedEvent(CONTACT_EVENT.id);
+    await getRunningSync().outbox.enqueueItem({
+      kind: 'contactClaim',
+      id: CONTACT_EVENT.providerId,
+      payload: {eventId: CONTACT_EVENT.id},
+    });
 
     expect(await screen.findByRole('button', {name: 'Post review', disabled: false})).toBeEnabled();
   });

@@ -5,7 +5,6 @@ import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {useProviderEntry} from '../../hooks/directory/useProviderEntry';
-import {useProvider} from '../../hooks/directory/useProviderPage';
 import {useReviewEligibility} from '../../hooks/reviews/useReviewEligibility';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
@@ -27,7 +26,7 @@ export function WriteReviewScreen({route}: RootScreenProps<'WriteReview'>): Reac
   const {t} = useLocale();
   const {providerId} = route.params;
   const isOnline = useIsOnline();
-  const provider = useProviderEntry(providerId, useProvider(providerId).data);
+  const provider = useProviderEntry(providerId).data ?? undefined;
   const eligibilityQuery = useReviewEligibility(providerId);
 
   if (eligibilityQuery.data) {

@@ -1,5 +1,4 @@
 import {SUPPORT_MESSAGE_LENGTH, supportTextSchema} from '@havali/domain';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {FieldError} from '../../components/forms/FieldError';
@@ -7,10 +6,9 @@ import {IconButton} from '../../components/controls/IconButton';
 import {Column, Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {TextField} from '../../components/forms/TextField';
+import {useSendDraft} from '../../hooks/support/useSendDraft';
 import {useLocale} from '../../hooks/useLocale';
-import {useServices} from '../../hooks/useServices';
-import {useUserId} from '../../store/sessionStore';
-import {enqueueMessage, setDraftText, useSupportStore} from '../../store/supportStore';
+import {setDraftText, useSupportStore} from '../../store/supportStore';
 import {SIZE, SPACE} from '../../theme';
 
 const MAX_LENGTH = SUPPORT_MESSAGE_LENGTH.max;
@@ -31,18 +29,9 @@ function LengthCounter({length}: {length: number}): ReactElement {
 
 export function Composer({style}: {style: StyleProp<ViewStyle>}): ReactElement {
   const {t} = useLocale();
-  const {system} = useServices();
-  const navigation = useNavigation();
-  const isGuest = useUserId() === null;
+  const sendDraft = useSendDraft();
   const draftText = useSupportStore(state => state.draftText);
   const text = draftText.trim();
-
-  function sendDraft(): void {
-    enqueueMessage({id: system.createId(), text});
-    if (isGuest) {
-      navigation.navigate('SignIn');
-    }
-  }
 
   return (
     <Column gap="xs" style={[styles.composer, style]}>

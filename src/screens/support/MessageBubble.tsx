@@ -2,6 +2,7 @@ import {formatTime} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../../components/art/Icon';
+import {WriteFailure} from '../../components/feedback/FailedWrites';
 import {Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {UserText} from '../../components/text/UserText';
@@ -9,13 +10,21 @@ import type {ThreadMessage} from '../../hooks/support/useThreadMessages';
 import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 
-const STATUS_ICONS = {reply: 'headset', sent: 'check', queued: 'clock-outline'} as const;
+const STATUS_ICONS = {
+  reply: 'headset',
+  sent: 'check',
+  queued: 'clock-outline',
+  failed: 'alert-circle-outline',
+} as const;
 
-function getVariant({fromSupport, localStatus}: ThreadMessage): keyof typeof STATUS_ICONS {
+function getVariant({fromSupport, outboxItem}: ThreadMessage): keyof typeof STATUS_ICONS {
   if (fromSupport) {
     return 'reply';
   }
-  return localStatus === 'Queued' ? 'queued' : 'sent';
+  if (!outboxItem) {
+    return 'sent';
+  }
+  return outboxItem.failureCode ? 'failed' : 'queued';
 }
 
 export function MessageBubble({message}: {message: ThreadMessage}): ReactElement {
@@ -31,6 +40,7 @@ export function MessageBubble({message}: {message: ThreadMessage}): ReactElement
           {t(`support.statuses.${variant}`, {time: formatTime(message.sentAt, language)})}
         </Text>
       </Row>
+      {message.outboxItem && <WriteFailure item={message.outboxItem} />}
     </View>
   );
 }
@@ -52,5 +62,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   sent: {backgroundColor: colors.primaryTint},
+  failed: {backgroundColor: colors.dangerTint},
   queued: {borderStyle: 'dashed', borderColor: colors.textSecondary},
 }));

@@ -1,4 +1,4 @@
-import {getTehranDayKey} from '@havali/domain';
+import {getTehranDayKey, type SupportMessage} from '@havali/domain';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -6,12 +6,11 @@ import {KeyboardEvents} from 'react-native-keyboard-controller';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {Spinner} from '../../components/feedback/Spinner';
 import {Text} from '../../components/text/Text';
-import type {OlderPageState} from '../../hooks/support/useMessageHistory';
 import type {ThreadMessage} from '../../hooks/support/useThreadMessages';
 import {useLocale} from '../../hooks/useLocale';
+import type {Pages} from '../../hooks/usePagination';
 import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
-import {useSupportStore} from '../../store/supportStore';
 import {SPACE} from '../../theme';
 import {MessageBubble} from './MessageBubble';
 
@@ -23,7 +22,7 @@ interface MessageRowProps {
 interface MessageListProps {
   /** Oldest first. */
   messages: ThreadMessage[];
-  olderPage: OlderPageState;
+  pages: Pages<SupportMessage>;
 }
 
 const SCROLL_ANCHORING = {startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2};
@@ -45,18 +44,20 @@ function MessageRow({message, previousMessage}: MessageRowProps): ReactElement {
   );
 }
 
-function OlderPageStatus({isLoading, error, loadPage}: OlderPageState): ReactElement {
+function OlderPageStatus({query, hasNextPage}: Pages<SupportMessage>): ReactElement {
   return (
     <View style={[styles.row, styles.status]}>
-      {isLoading && <Spinner />}
-      <ErrorBanner error={error} onRetry={loadPage} />
+      {hasNextPage && query.isLoading && <Spinner />}
+      {hasNextPage && query.isLoadingError && (
+        <ErrorBanner error={query.error} onRetry={() => query.refetch()} />
+      )}
     </View>
   );
 }
 
-export function MessageList({messages, olderPage}: MessageListProps): ReactElement {
+export function MessageList({messages, pages}: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
-  const lastQueuedId = useSupportStore(state => state.outbox.at(-1)?.id);
+  const lastQueuedId = messages.at(-1)?.outboxItem?.id;
 
   // Unlike a reply, the user's own message scrolls the list from any position.
   useEffect(() => {
@@ -81,9 +82,9 @@ export function MessageList({messages, olderPage}: MessageListProps): ReactEleme
       renderItem={({item, index}) => (
         <MessageRow message={item} previousMessage={messages[index - 1]} />
       )}
-      ListHeaderComponent={<OlderPageStatus {...olderPage} />}
+      ListHeaderComponent={<OlderPageStatus {...pages} />}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={olderPage.loadPage}
+      onStartReached={pages.loadNextPage}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
     />

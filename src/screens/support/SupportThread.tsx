@@ -4,7 +4,7 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {Header} from '../../components/layout/Header';
 import {IconButton} from '../../components/controls/IconButton';
 import {Screen} from '../../components/layout/Screen';
-import {useMessageHistory} from '../../hooks/support/useMessageHistory';
+import {useSupportMessages} from '../../hooks/support/useSupportMessages';
 import {useThreadMessages} from '../../hooks/support/useThreadMessages';
 import {useUnreadCountReset} from '../../hooks/support/useUnreadCountReset';
 import {useBottomInset} from '../../hooks/useBottomInset';
@@ -20,10 +20,10 @@ export function SupportThread({backButton}: {backButton: 'back' | 'none'}): Reac
   const {t} = useLocale();
   const bottomInset = useBottomInset();
   const helpSheet = useDisclosure();
-  const {messages: deliveredMessages, newestPage, olderPage} = useMessageHistory();
-  const messages = useThreadMessages(deliveredMessages);
+  const pages = useSupportMessages();
+  const messages = useThreadMessages(pages.loadedItems);
   const hasMessages = messages.length > 0;
-  useUnreadCountReset(newestPage.isSuccess);
+  useUnreadCountReset(pages.query.isSuccess);
 
   const helpButton = (
     <IconButton icon="help-circle-outline" label={t('support.help')} onPress={helpSheet.onOpen} />
@@ -32,8 +32,8 @@ export function SupportThread({backButton}: {backButton: 'back' | 'none'}): Reac
     <Screen
       header={<Header title={t('support.title')} backButton={backButton} trailing={helpButton} />}>
       <ThreadBanner
-        hasRefreshFailed={hasMessages && newestPage.isError}
-        onRetry={() => newestPage.refetch()}
+        hasRefreshFailed={hasMessages && pages.query.isError}
+        onRetry={() => pages.query.refetch()}
       />
       {/* The keyboard covers the area that bottomInset reserves. */}
       <KeyboardAvoidingView
@@ -41,9 +41,9 @@ export function SupportThread({backButton}: {backButton: 'back' | 'none'}): Reac
         keyboardVerticalOffset={-bottomInset}
         style={styles.content}>
         {hasMessages ? (
-          <MessageList messages={messages} olderPage={olderPage} />
+          <MessageList messages={messages} pages={pages} />
         ) : (
-          <EmptyThread query={newestPage} onOpenHelp={helpSheet.onOpen} />
+          <EmptyThread query={pages.query} onOpenHelp={helpSheet.onOpen} />
         )}
         <Composer style={{marginBottom: bottomInset}} />
       </KeyboardAvoidingView>

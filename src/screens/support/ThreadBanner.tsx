@@ -1,11 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/feedback/Banner';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
-import {useUserId} from '../../store/sessionStore';
-import {useSupportStore} from '../../store/supportStore';
 import {SPACE} from '../../theme';
 
 interface ThreadBannerProps {
@@ -16,22 +13,7 @@ interface ThreadBannerProps {
 /** Explains why messages are not being sent or received. */
 export function ThreadBanner({hasRefreshFailed, onRetry}: ThreadBannerProps): ReactElement | null {
   const {t} = useLocale();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isGuest = useUserId() === null;
-  const hasQueuedMessages = useSupportStore(state => state.outbox.length > 0);
-
-  if (isGuest && hasQueuedMessages) {
-    return (
-      <Banner
-        tone="info"
-        icon="account-circle-outline"
-        message={t('support.signInRequired')}
-        action={{label: t('common.signIn'), onPress: () => navigation.navigate('SignIn')}}
-        style={styles.banner}
-      />
-    );
-  }
   if (!isOnline) {
     return (
       <Banner tone="warning" icon="wifi-off" message={t('support.offline')} style={styles.banner} />

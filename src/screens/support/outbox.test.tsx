@@ -5,9 +5,19 @@ import {
   launchWithRegisteredPhone,
   signInBySms,
 } from '../../../test/app/account';
-import {dropNextRequest, dropNextResponse} from '../../../test/app/interceptRequest';
-import {fillField, pressControl, type TestApp} from '../../../test/app/testApp';
-import {useSupportStore} from '../../store/supportStore';
+import {
+  dropNextRequest,
+  dropNextResponse,
+  refuseNextRequest,
+} from '../../../test/app/interceptRequest';
+import {failStorageCalls} from '../../../test/app/phoneStorage';
+import {
+  expectStoredDocuments,
+  fillField,
+  listOutboxItems,
+  pressControl,
+  type TestApp,
+} from '../../../test/app/testApp';
 
 async function launchOnEmptyThread() {
   const app = await createAppWithUser();
@@ -30,7 +40,7 @@ async function sendMessageAsGuest(text: string) {
 }
 
 function waitForEmptyOutbox() {
-  return waitFor(() => expect(useSupportStore.getState().outbox).toEqual([]));
+  return waitFor(() => expect(listOutboxItems('supportMessage')).toEqual([]));
 }
 
 async function readStoredTexts(app: TestApp) {
@@ -101,14 +111,103 @@ it('sends the message of a guest after sign-in', async () => {
 
   await signInBySms(app);
 
+  await screen.findByText(/^Sent ·/);
   expect(await readStoredTexts(app)).toEqual(['Hello']);
 });
 
-it('keeps the message of a guest who closes Sign-in', async () => {
-  await sendMessageAsGuest('Hello');
+describe('a guest who closes Sign-in', () => {
+  it('keeps the message as a draft', async () => {
+    await sendMessageAsGuest('Hello');
 
-  await pressControl('Close');
+    await pressControl('Close');
 
-  expect(await screen.findByText('Hello')).toBeOnTheScreen();
-  expect(screen.getByText('Your message is sent once you sign in.')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Your message')).toHaveDisplayValue('Hello');
+  });
+
+  it('does not have the message sent as the next account', async () => {
+    const app = await sendMessageAsGuest('From the guest');
+    await pressControl('Close');
+    await app.signInUser((await app.backend.insertUser()).id);
+
+    await sendMessage('From the account');
+
+    expect(await readStoredTexts(app)).toEqual(['From the account']);
+  });
+});
+
+describe('a message that the server refuses', () => {
+  async function launchWithRefusedMessage() {
+    const app = await launchOnEmptyThread();
+    refuseNextRequest('sendSupportMessage', {code: 'forbidden'});
+    await sendMessage('Refused');
+    await screen.findByText('Your account cannot do this.');
+    return app;
+  }
+
+  it('does not block the next message', async () => {
+    const app = await launchWithRefusedMessage();
+
+    await sendMessage('Next');
+
+    await expectStoredDocuments(app, 'supportMessages', [{text: 'Next'}]);
+  });
+
+  it('is reported', async () => {
+    const app = await launchWithRefusedMessage();
+
+    expect(app.device.getState().reportedErrors).toEqual([
+      expect.stringContaining('Refused by the test'),
+    ]);
+  });
+
+  it('is sent after Retry', async () => {
+    const app = await launchWithRefusedMessage();
+
+    await pressControl('Retry');
+
+    expect(await readStoredTexts(app)).toEqual(['Refused']);
+  });
+
+  it('leaves the thread after Remove', async () => {
+    await launchWithRefusedMessage();
+
+    await pressControl('Remove');
+
+    expect(await screen.findByText('How can we help?')).toBeOnTheScreen();
+  });
+});
+
+it('says why a rate-limited message is still queued', async () => {
+  await launchOnEmptyThread();
+  refuseNextRequest('sendSupportMessage', {code: 'rateLimited', retryAfterMs: 300_000});
+
+  await sendMessage('Hello');
+
+  expect(await screen.findByText('Too many requests. Try again in 5 minutes.')).toBeOnTheScreen();
+});
+
+it('keeps the text in the composer when the message cannot be stored', async () => {
+  const app = await launchOnEmptyThread();
+  await app.updateDevice({isOnline: false});
+  await fillField('Your message', 'Hello');
+  failStorageCalls(['setItem']);
+
+  await pressControl('Send');
+
+  await screen.findByText(/^This could not be saved on your phone/);
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Hello');
+});
+
+it('keeps a queued message when storage cannot be read at one launch', async () => {
+  const app = await launchOnEmptyThread();
+  await app.updateDevice({isOnline: false});
+  await sendMessage('Hello');
+  await screen.findByText('Queued · waiting to send');
+  const restoreStorage = failStorageCalls(['getItem', 'getMany']);
+  await app.restartApp();
+  restoreStorage();
+
+  await app.restartApp({isOnline: true});
+
+  await expectStoredDocuments(app, 'supportMessages', [{text: 'Hello'}]);
 });

@@ -1,21 +1,23 @@
 import {useEffect} from 'react';
+import {usePreferenceActions} from '../../hooks/session/usePreferenceActions';
 import type {RootScreenProps} from '../../navigation/routes';
-import {updateSession, useIsProviderMode, useOwnProviderId} from '../../store/sessionStore';
+import {useIsProviderMode, useOwnProviderId} from '../../store/sessionStore';
 
 /** A redirect that enters provider mode, and opens the dashboard once that mode's tabs exist. */
 export function DashboardLinkScreen({navigation}: RootScreenProps<'DashboardLink'>): null {
   const isProvider = useOwnProviderId() !== null;
   const isProviderMode = useIsProviderMode();
+  const {setProviderMode} = usePreferenceActions();
   useEffect(() => {
     if (isProviderMode) {
       // An edited form below may refuse popTo, and this empty screen must not remain above it.
       navigation.goBack();
       navigation.popTo('Main', {screen: 'DashboardTab'});
     } else if (isProvider) {
-      updateSession({isProviderMode: true});
+      setProviderMode(true);
     } else {
       navigation.goBack();
     }
-  }, [isProvider, isProviderMode, navigation]);
+  }, [isProvider, isProviderMode, navigation, setProviderMode]);
   return null;
 }

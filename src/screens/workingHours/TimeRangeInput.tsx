@@ -4,7 +4,7 @@ import {ListCard} from '../../components/layout/Card';
 import {IconTile} from '../../components/art/IconTile';
 import {ListRow} from '../../components/layout/ListRow';
 import {useLocale} from '../../hooks/useLocale';
-import {useServices} from '../../hooks/useServices';
+import {useTimePicker} from '../../hooks/useSystem';
 
 interface TimeRangeInputProps {
   hours: DailyHours;
@@ -13,7 +13,7 @@ interface TimeRangeInputProps {
 
 export function TimeRangeInput({hours, onChange}: TimeRangeInputProps): ReactElement {
   const {t, language} = useLocale();
-  const {TimePicker} = useServices();
+  const TimePicker = useTimePicker();
   const [editedField, setEditedField] = useState<keyof DailyHours | null>(null);
   const closingTime = formatMinuteOfDay(hours.closesAt, language);
 

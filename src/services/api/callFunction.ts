@@ -24,16 +24,23 @@ function convertToAppError(error: FunctionsError): AppError {
   return new AppError(ERROR_CODES.includes(code) ? code : 'unknown', error.message, details);
 }
 
-/** Calls a Cloud Function. It rejects only with an `AppError`, within CALL_TIMEOUT_MS. */
+/**
+ * Calls a Cloud Function. It rejects only with an `AppError`, within CALL_TIMEOUT_MS. `signal` can
+ * prevent the request, but cannot recall one that was sent.
+ */
 export async function callFunction<Name extends CallableName>(
   {auth, functions}: FirebaseClients,
   name: Name,
   input: CallableInput<Name>,
+  signal?: AbortSignal,
 ): Promise<CallableResult<Name>> {
   async function sendRequest(): Promise<CallableResult<Name>> {
     // The SDK omits the token when its refresh fails, which the server would read as a guest's call.
     await auth.authStateReady();
     await auth.currentUser?.getIdToken();
+    if (signal?.aborted) {
+      throw new Error(`${name} was aborted before it was sent`);
+    }
     return (await httpsCallable<CallableInput<Name>, CallableResult<Name>>(functions, name)(input))
       .data;
   }

@@ -12,7 +12,7 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import pTimeout from 'p-timeout';
-import type {Unsubscribe} from '../device';
+import type {Unsubscribe} from '../deviceTypes';
 import {resetConnection} from './firestoreConnection';
 
 // Offline, the SDK answers from its empty memory cache, which looks like "no results". Every

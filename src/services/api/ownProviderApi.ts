@@ -1,7 +1,8 @@
-import type {License, PortfolioItem, ProfileChange, ProviderProfile} from '@havali/domain';
-import {collection, doc, orderBy, query, where} from 'firebase/firestore';
+import type {License, PortfolioItem, ProfileChange, ProviderProfile, Review} from '@havali/domain';
+import {collection, doc, query, where} from 'firebase/firestore';
 import type {FirebaseClients} from '../firebaseClients';
 import {watchDocument, watchDocuments, type Subscribe} from './firestoreReads';
+import {buildPortfolioQuery, buildReviewQuery} from './providerPageApi';
 
 export function watchOwnProvider(
   {firestore}: FirebaseClients,
@@ -21,13 +22,15 @@ export function watchOwnPortfolio(
   {firestore}: FirebaseClients,
   providerId: string,
 ): Subscribe<PortfolioItem[]> {
-  return watchDocuments(
-    query(
-      collection(firestore, 'portfolio'),
-      where('providerId', '==', providerId),
-      orderBy('order'),
-    ),
-  );
+  return watchDocuments(buildPortfolioQuery(firestore, providerId));
+}
+
+export function watchOwnReviews(
+  {firestore}: FirebaseClients,
+  providerId: string,
+  maxCount: number,
+): Subscribe<Review[]> {
+  return watchDocuments(buildReviewQuery(firestore, providerId, maxCount));
 }
 
 export function watchOwnLicenses(

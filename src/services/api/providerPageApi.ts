@@ -2,76 +2,80 @@ import {getErrorCode, type PortfolioItem, type ProviderProfile, type Review} fro
 import {
   collection,
   doc,
-  documentId,
   limit,
   orderBy,
   query,
-  startAfter,
   where,
   type Firestore,
+  type Query,
 } from 'firebase/firestore';
 import type {FirebaseClients} from '../firebaseClients';
 import {fetchDocument, fetchDocuments} from './firestoreReads';
 
 export const REVIEW_PAGE_SIZE = 10;
 
-export interface ProviderPageRequest {
-  providerId: string;
-  /** The owner can also read a page that is not Verified. */
-  isOwner: boolean;
+/** The parts of a page that `ProviderProfile.version` covers. */
+export interface ProviderContent {
+  portfolio: PortfolioItem[];
+  /** The newest REVIEW_PAGE_SIZE reviews. */
+  reviews: Review[];
 }
 
-export type ReviewCursor = Pick<Review, 'createdAt' | 'id'>;
-
-function selectFirestore(firebase: FirebaseClients, {isOwner}: ProviderPageRequest): Firestore {
-  return isOwner ? firebase.firestore : firebase.publicFirestore;
+export function buildPortfolioQuery(firestore: Firestore, providerId: string): Query {
+  return query(
+    collection(firestore, 'portfolio'),
+    where('providerId', '==', providerId),
+    orderBy('order'),
+  );
 }
 
-/** Returns null for a provider that does not exist or is not listed; the rules deny both alike. */
-export async function fetchProvider(
-  firebase: FirebaseClients,
-  request: ProviderPageRequest,
-): Promise<ProviderProfile | null> {
-  try {
-    return await fetchDocument(
-      doc(selectFirestore(firebase, request), 'providers', request.providerId),
-    );
-  } catch (error) {
-    if (getErrorCode(error) === 'forbidden') {
-      return null;
-    }
+/** Selects visible reviews, newest first. */
+export function buildReviewQuery(
+  firestore: Firestore,
+  providerId: string,
+  maxCount: number,
+): Query {
+  return query(
+    collection(firestore, 'reviews'),
+    where('providerId', '==', providerId),
+    where('hidden', '==', false),
+    orderBy('createdAt', 'desc'),
+    limit(maxCount),
+  );
+}
+
+/** The rules deny a read of a provider that does not exist or is not listed. */
+function convertDenialToNull(error: unknown): null {
+  if (getErrorCode(error) !== 'forbidden') {
     throw error;
   }
+  return null;
 }
 
-export function fetchPortfolio(
-  firebase: FirebaseClients,
-  request: ProviderPageRequest,
-): Promise<PortfolioItem[]> {
-  return fetchDocuments(
-    query(
-      collection(selectFirestore(firebase, request), 'portfolio'),
-      where('providerId', '==', request.providerId),
-      orderBy('order'),
-    ),
-  );
+/** Returns null for a provider that is not listed. */
+export function fetchProvider(
+  {publicFirestore}: FirebaseClients,
+  providerId: string,
+): Promise<ProviderProfile | null> {
+  const reference = doc(publicFirestore, 'providers', providerId);
+  return fetchDocument<ProviderProfile>(reference).catch(convertDenialToNull);
 }
 
-/** Returns up to REVIEW_PAGE_SIZE visible reviews that are older than `cursor`, newest first. */
-export function fetchReviewPage(
-  firebase: FirebaseClients,
-  request: ProviderPageRequest,
-  cursor: ReviewCursor | null,
+export function fetchReviews(
+  {publicFirestore}: FirebaseClients,
+  providerId: string,
+  maxCount: number,
 ): Promise<Review[]> {
-  return fetchDocuments(
-    query(
-      collection(selectFirestore(firebase, request), 'reviews'),
-      where('providerId', '==', request.providerId),
-      where('hidden', '==', false),
-      orderBy('createdAt', 'desc'),
-      orderBy(documentId(), 'desc'),
-      ...(cursor ? [startAfter(cursor.createdAt, cursor.id)] : []),
-      limit(REVIEW_PAGE_SIZE),
-    ),
-  );
+  return fetchDocuments(buildReviewQuery(publicFirestore, providerId, maxCount));
+}
+
+/** Returns null for a provider that is not listed. */
+export function fetchProviderContent(
+  firebase: FirebaseClients,
+  providerId: string,
+): Promise<ProviderContent | null> {
+  return Promise.all([
+    fetchDocuments<PortfolioItem>(buildPortfolioQuery(firebase.publicFirestore, providerId)),
+    fetchReviews(firebase, providerId, REVIEW_PAGE_SIZE),
+  ]).then(([portfolio, reviews]) => ({portfolio, reviews}), convertDenialToNull);
 }

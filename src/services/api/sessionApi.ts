@@ -1,8 +1,8 @@
 import {AppError, type User, type UserPreferences} from '@havali/domain';
 import {onAuthStateChanged, signInWithCustomToken, signOut} from 'firebase/auth';
-import {doc, runTransaction, updateDoc} from 'firebase/firestore';
+import {doc, updateDoc} from 'firebase/firestore';
 import pTimeout from 'p-timeout';
-import type {Unsubscribe} from '../device';
+import type {Unsubscribe} from '../deviceTypes';
 import type {FirebaseClients} from '../firebaseClients';
 import {
   READ_TIMEOUT_MS,
@@ -41,16 +41,4 @@ export function updatePreferences(
   preferences: Partial<UserPreferences>,
 ): Promise<void> {
   return awaitServerResponse(firestore, updateDoc(doc(firestore, 'users', userId), preferences));
-}
-
-/** Uses a transaction, so that `watchUser` reports `displayName` only after the server stores it. */
-export function updateDisplayName(
-  {firestore}: FirebaseClients,
-  userId: string,
-  displayName: string,
-): Promise<void> {
-  const commit = runTransaction(firestore, async transaction => {
-    transaction.update(doc(firestore, 'users', userId), {displayName});
-  });
-  return awaitServerResponse(firestore, commit);
 }

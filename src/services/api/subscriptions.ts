@@ -1,6 +1,6 @@
 import {AppError, SECOND_MS} from '@havali/domain';
 import pTimeout from 'p-timeout';
-import type {Unsubscribe} from '../device';
+import type {Unsubscribe} from '../deviceTypes';
 import {READ_TIMEOUT_MS, type Subscribe} from './firestoreReads';
 
 const MIN_RESUBSCRIBE_DELAY_MS = SECOND_MS;

@@ -15,7 +15,7 @@ async function startPost() {
     serverEvents.emit('request', response),
   );
   const onProgress = jest.fn();
-  const result = postUploadForm({url, fields: {}}, {formValue: new Blob(['JPEG'])}, onProgress);
+  const result = postUploadForm({url, fields: {}}, {formValue: new Blob(['JPEG'])}, {onProgress});
   const [response] = await once(serverEvents, 'request');
   return {result, response, onProgress, upload: MultipartXmlHttpRequest.latestRequest.upload};
 }

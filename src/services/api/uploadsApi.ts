@@ -1,5 +1,6 @@
 import {AppError, SECOND_MS, getErrorCode, type UploadForm} from '@havali/domain';
 import type {FirebaseClients} from '../firebaseClients';
+import type {UploadOptions} from '../mediaStore';
 import type {UploadFile} from '../uploadFile';
 import {callFunction} from './callFunction';
 
@@ -10,8 +11,11 @@ const IDLE_TIMEOUT_MS = 60 * SECOND_MS;
 export function postUploadForm(
   {url, fields}: UploadForm,
   file: UploadFile,
-  onProgress?: (fraction: number) => void,
+  {onProgress, signal}: UploadOptions = {},
 ): Promise<void> {
+  if (signal?.aborted) {
+    return Promise.reject(new Error(`POST ${url} was aborted before it was sent`));
+  }
   const body = new FormData();
   Object.entries(fields).forEach(([name, value]) => body.append(name, value));
   // S3 ignores every field after the file. The DOM typings do not declare a `uri` part.
@@ -38,6 +42,7 @@ export function postUploadForm(
         reject(new AppError('unreachable', `POST ${url} ended with status ${request.status}`));
       }
     };
+    signal?.addEventListener('abort', () => request.abort());
     request.open('POST', url);
     request.send(body);
     restartIdleTimer();

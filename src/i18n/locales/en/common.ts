@@ -65,6 +65,12 @@ export const commonMessages = {
       'Part of it may be missing. Ask the sender for it again, or search by name.',
     goHome: 'Go to Home',
   },
+  failedWrites: {
+    contactClaim: 'An earlier call was not added to your account',
+    contactEvent: 'A call was not recorded',
+    preference: 'A setting was not saved to your account',
+    savedProvider: 'A change to your saved specialists was not stored',
+  },
   validation: {
     required: 'This is required',
     tooShort: 'Write at least {{limit, number}} characters',
@@ -102,6 +108,8 @@ export const commonMessages = {
     timeTooFarAhead: 'Choose a time within the next 90 days',
     staleRevision: 'This follow-up was just edited. Check the new details and try again.',
     contactRequired: 'You can write a review after you have called this specialist.',
+    storageUnavailable: 'This could not be saved on your phone. Free some space and try again.',
+    serverError: 'Something went wrong on our side. Try again in a moment.',
     unreachable: 'We could not reach Havali. Check your connection and try again.',
     unknown: 'Something went wrong. Please try again.',
   },

@@ -89,6 +89,7 @@ export const directoryMessages = {
   },
   directory: {
     provider: 'Specialist',
+    providerWithSkill: '{{skill}} specialist',
     findProvider: 'Find a specialist',
     identityVerified: 'Identity verified',
     newProvider: 'New',

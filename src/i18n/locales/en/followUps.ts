@@ -3,6 +3,7 @@ export const followUpsMessages = {
     titles: {customer: 'My follow-ups', provider: 'My jobs'},
     tabs: {upcoming: 'Upcoming', past: 'Past'},
     tabWithCount: '{{label}} ({{itemCount, number}})',
+    tabWithMinimumCount: '{{label}} ({{itemCount, number}}+)',
     dayAndTime: '{{day}} at {{time}}',
     tehranTime: 'Tehran time',
     leadTimes: {

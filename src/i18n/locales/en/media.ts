@@ -2,6 +2,8 @@ export const mediaMessages = {
   media: {
     camera: 'Camera',
     gallery: 'Gallery',
+    waiting: 'Waiting to upload',
+    cancelUpload: 'Cancel upload',
     uploading: 'Uploading, {{percent, number}}%',
     sendForReview: 'Send for review',
     rejectReason: 'Reason',

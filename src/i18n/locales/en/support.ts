@@ -7,12 +7,12 @@ export const supportMessages = {
     send: 'Send',
     statuses: {
       queued: 'Queued · waiting to send',
+      failed: 'Not sent',
       sent: 'Sent · {{time}}',
       reply: 'Support · {{time}}',
     },
     offline: 'Offline. Messages are sent when you reconnect.',
     refreshFailed: 'Could not check for new replies.',
-    signInRequired: 'Your message is sent once you sign in.',
     help: 'Help topics',
     readHelp: 'Read common questions',
     topics: {

@@ -55,6 +55,9 @@ export const accountMessages = {
     unsentMessages_other: '{{count, number}} پیام هنوز به پشتیبانی ارسال نشده و از بین می‌رود.',
     unsentCalls_one: '{{count, number}} تماس هنوز ثبت نشده و برای نوشتن نظر حساب نمی‌شود.',
     unsentCalls_other: '{{count, number}} تماس هنوز ثبت نشده و برای نوشتن نظر حساب نمی‌شود.',
+    unsentPhotos_one: '{{count, number}} عکس هنوز بارگذاری نشده و اضافه نمی‌شود.',
+    unsentPhotos_other: '{{count, number}} عکس هنوز بارگذاری نشده و اضافه نمی‌شود.',
+    unsentChanges: 'آخرین تنظیمات و متخصص‌های ذخیره‌شده هنوز در حسابتان ثبت نشده است.',
     confirm: 'بله، خارج می‌شوم',
   },
   deleteAccount: {

@@ -90,6 +90,7 @@ export const directoryMessages = {
   },
   directory: {
     provider: 'متخصص',
+    providerWithSkill: 'متخصص {{skill}}',
     findProvider: 'پیدا کردن متخصص',
     identityVerified: 'هویت تأیید شده',
     newProvider: 'تازه‌وارد',

@@ -3,6 +3,7 @@ export const followUpsMessages = {
     titles: {customer: 'پیگیری‌های من', provider: 'کارهای من'},
     tabs: {upcoming: 'پیش رو', past: 'گذشته'},
     tabWithCount: '{{label}} ({{itemCount, number}})',
+    tabWithMinimumCount: '{{label}} ({{itemCount, number}}+)',
     dayAndTime: '{{day}}، ساعت {{time}}',
     tehranTime: 'به وقت تهران',
     leadTimes: {minutes60: '۱ ساعت قبل', minutes180: '۳ ساعت قبل', minutes1440: '۱ روز قبل'},

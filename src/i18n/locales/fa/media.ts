@@ -2,6 +2,8 @@ export const mediaMessages = {
   media: {
     camera: 'دوربین',
     gallery: 'گالری',
+    waiting: 'در نوبت بارگذاری',
+    cancelUpload: 'لغو بارگذاری',
     uploading: 'در حال ارسال، {{percent, number}}٪',
     sendForReview: 'ارسال برای بررسی',
     rejectReason: 'دلیل رد',

@@ -7,12 +7,12 @@ export const supportMessages = {
     send: 'ارسال',
     statuses: {
       queued: 'در انتظار ارسال',
+      failed: 'ارسال نشد',
       sent: 'ارسال شد، {{time}}',
       reply: 'پشتیبانی، {{time}}',
     },
     offline: 'آفلاین هستید. پیام‌ها بعد از اتصال ارسال می‌شوند.',
     refreshFailed: 'پاسخ‌های تازه دریافت نشد.',
-    signInRequired: 'پیامتان بعد از ورود ارسال می‌شود.',
     help: 'سؤال‌های پرتکرار',
     readHelp: 'دیدن سؤال‌های پرتکرار',
     topics: {

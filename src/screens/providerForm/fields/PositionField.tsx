@@ -6,17 +6,17 @@ import {ChoiceRow} from '../../../components/controls/ChoiceRow';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {usePositionRequest} from '../../../hooks/provider/usePositionRequest';
 import {useLocale} from '../../../hooks/useLocale';
-import {useServices} from '../../../hooks/useServices';
+import {useOpenAppSettings} from '../../../hooks/useSystem';
 import {useProfileField} from './useProfileField';
 
 /** Chooses the point from which customers' distances are measured. */
 export function PositionField({baseDistrict}: {baseDistrict: District}): ReactElement {
   const {t, language} = useLocale();
-  const {system} = useServices();
+  const openAppSettings = useOpenAppSettings();
   const {field} = useProfileField('position');
   const {status, isPending, requestPosition} = usePositionRequest(field.onChange);
   const hasPosition = field.value !== null;
-  const settingsAction = {label: t('common.openSettings'), onPress: () => system.openAppSettings()};
+  const settingsAction = {label: t('common.openSettings'), onPress: () => openAppSettings()};
   return (
     <>
       <SectionHeader title={t('providerForm.fields.position')} />

@@ -1,0 +1,3 @@
+import {getServerStatus} from './getServerStatus';
+
+export const SYSTEM_CALLABLES = {getServerStatus};

@@ -1,0 +1,65 @@
+import {AppError} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useLocale} from '../../hooks/useLocale';
+import {useOutboxItemControls, useOutboxItems} from '../../hooks/useOutbox';
+import {describeError} from '../../i18n/describeError';
+import type {OutboxItem} from '../../sync/outbox/outboxItems';
+import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {TextLink} from '../controls/TextLink';
+import {Row} from '../layout/Layout';
+import {Text} from '../text/Text';
+
+/** Why `item` is not sent yet, with Remove, and with Retry once it has failed permanently. */
+export function WriteFailure({item}: {item: OutboxItem}): ReactElement | null {
+  const {t} = useLocale();
+  const {error: transientError, retryItem, removeItem} = useOutboxItemControls(item);
+  const error = item.failureCode
+    ? new AppError(item.failureCode, `Outbox item ${item.id} failed`)
+    : transientError;
+  if (!error) {
+    return null;
+  }
+  return (
+    <>
+      <Text variant="caption" color="textSecondary">
+        {describeError(t, error)}
+      </Text>
+      <Row wrap gap="lg">
+        {item.failureCode && (
+          <TextLink icon="refresh" label={t('common.retry')} onPress={retryItem} />
+        )}
+        <TextLink icon="close" color="danger" label={t('common.remove')} onPress={removeItem} />
+      </Row>
+    </>
+  );
+}
+
+/** The user's permanently failed writes of a kind that has no row of its own. The parent supplies the gaps. */
+export function FailedWrites({
+  kind,
+}: {
+  kind: 'contactEvent' | 'contactClaim' | 'preference' | 'savedProvider';
+}): ReactElement[] {
+  const {t} = useLocale();
+  const styles = useStyles();
+  return useOutboxItems(kind)
+    .filter(item => item.failureCode !== null)
+    .map(item => (
+      <View key={item.id} style={styles.banner}>
+        <Text variant="label" weight="bold" color="danger">
+          {t(`failedWrites.${kind}`)}
+        </Text>
+        <WriteFailure item={item} />
+      </View>
+    ));
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  banner: {
+    paddingTop: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.dangerTint,
+  },
+}));

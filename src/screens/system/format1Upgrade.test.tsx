@@ -1,0 +1,98 @@
+import {createProviderLink} from '@havali/domain';
+import {screen, waitFor} from '@testing-library/react-native';
+import {signInWithCustomToken} from 'firebase/auth';
+import {openWizard} from '../../../test/app/providerWizard';
+import {createTestApp, pressControl} from '../../../test/app/testApp';
+import {FORMAT_1_DEVICE_STATE, writeFormat1Storage} from '../../../test/format1/phoneFixture';
+import {capturedAt, ids} from '../../../test/format1/server.json';
+import {setClockOffset} from '../../store/clockStore';
+
+/** Launches the app for the first time on the phone and the server of the format 1 fixtures. */
+async function launchUpgradedApp({isOnline}) {
+  const app = createTestApp({...FORMAT_1_DEVICE_STATE, calendarPermission: 'granted', isOnline});
+  await app.backend.insertMigratedData();
+  await writeFormat1Storage();
+  setClockOffset(capturedAt - Date.now());
+  await signInWithCustomToken(
+    app.services.firebase.auth,
+    await app.backend.createCustomToken(ids.customerId),
+  );
+  await app.launchApp();
+  return app;
+}
+
+describe('offline', () => {
+  it('lists the recently called providers', async () => {
+    await launchUpgradedApp({isOnline: false});
+
+    expect(await screen.findByRole('button', {name: 'Call مهدی کریمی'})).toBeOnTheScreen();
+  });
+
+  it('opens a cached list', async () => {
+    await launchUpgradedApp({isOnline: false});
+
+    await pressControl('Plumbing');
+
+    expect(await screen.findByText('2 specialists in Tehran')).toBeOnTheScreen();
+  });
+
+  it('opens a cached page with its reviews', async () => {
+    const app = await launchUpgradedApp({isOnline: false});
+
+    await app.updateDevice({pendingLinkUrl: createProviderLink(ids.providerId)});
+
+    expect(await screen.findByText('Arrived on time and left everything tidy.')).toBeOnTheScreen();
+  });
+
+  it('lists the cached follow-ups', async () => {
+    await launchUpgradedApp({isOnline: false});
+    await pressControl('Follow-ups', 'tab');
+
+    await pressControl('Past (2)', 'tab');
+
+    expect(await screen.findByText('Replace the shower')).toBeOnTheScreen();
+  });
+
+  it('shows the support thread with its queued message and its draft', async () => {
+    await launchUpgradedApp({isOnline: false});
+
+    await pressControl('Support', 'tab');
+
+    expect(await screen.findByText('First answer')).toBeOnTheScreen();
+    expect(screen.getByText('Queued question')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Half a sent');
+  });
+
+  it('resumes the wizard draft', async () => {
+    await launchUpgradedApp({isOnline: false});
+
+    await openWizard();
+
+    expect(await screen.findByDisplayValue('مریم صادقی')).toBeOnTheScreen();
+  });
+});
+
+describe('online', () => {
+  it.each([
+    ['supportMessages', {userId: ids.customerId, text: 'Queued question'}],
+    ['contactEvents', {customerId: ids.customerId, providerId: ids.providerId}],
+    ['users', {id: ids.customerId, savedProviderIds: [ids.providerId]}],
+  ])('sends the queued write to %s', async (collectionName, expectedFields) => {
+    const {backend} = await launchUpgradedApp({isOnline: true});
+
+    await waitFor(async () =>
+      expect(await backend.readCollection(collectionName)).toContainEqual(
+        expect.objectContaining(expectedFields),
+      ),
+    );
+  });
+
+  it('removes the alarm and the calendar event of a cancelled follow-up', async () => {
+    const {backend, device} = await launchUpgradedApp({isOnline: true});
+
+    await backend.callAsUser(ids.providerUserId, 'cancelFollowUp', {id: 'confirmed-1'});
+
+    await waitFor(() => expect(device.getState().calendarEvents).toEqual({}));
+    await waitFor(() => expect(device.getState().alarms).toEqual([]));
+  });
+});

@@ -1,0 +1,39 @@
+import {AppError, type User, type UserPreferences} from '@havali/domain';
+import {updatePreferences} from '../../services/api/sessionApi';
+import {applyUserChange, getUserId} from '../../store/sessionStore';
+import type {OutboxItem} from '../outbox/outboxItems';
+import {listQueuedItems, type OutboxState} from '../outbox/outboxState';
+import type {SyncContext} from '../syncContext';
+
+/**
+ * Queues a preference that the user has chosen; a guest's stays on the phone. Signing in writes
+ * none, so a second phone's defaults cannot overwrite the account's values.
+ */
+export async function enqueuePreference<Name extends keyof UserPreferences>(
+  {outbox}: SyncContext,
+  name: Name,
+  value: UserPreferences[Name],
+): Promise<void> {
+  if (getUserId() !== null) {
+    await outbox.enqueueItem({kind: 'preference', id: name, payload: {[name]: value}});
+  }
+}
+
+export async function sendPreference(
+  {services}: SyncContext,
+  {id, authorId, payload}: OutboxItem<'preference'>,
+): Promise<void> {
+  if (authorId === null) {
+    throw new AppError('signInRequired', `Preference ${id} has authorId null`);
+  }
+  await updatePreferences(services.firebase, authorId, payload);
+  applyUserChange(authorId, payload);
+}
+
+/** The app's own toggle, including a queued change; false for a guest. */
+export function areNotificationsEnabled(user: User | null, outboxState: OutboxState): boolean {
+  const queuedItem = listQueuedItems(outboxState, 'preference').find(
+    ({id}) => id === 'areNotificationsEnabled',
+  );
+  return queuedItem?.payload.areNotificationsEnabled ?? user?.areNotificationsEnabled ?? false;
+}

@@ -1,0 +1,77 @@
+import type {User} from '@havali/domain';
+import {signOutUser, watchUser, watchUserId} from '../../services/api/sessionApi';
+import {subscribeWithRetry} from '../../services/api/subscriptions';
+import type {Unsubscribe} from '../../services/deviceTypes';
+import {clearQueryCache} from '../../services/queryCache';
+import {eraseUserStores} from '../../store/persistedStores';
+import {getUserId, updateSession, useSessionStore} from '../../store/sessionStore';
+import {useSettingsStore} from '../../store/settingsStore';
+import {combineSubscriptions, watchSelection} from '../subscriptions';
+import type {SyncContext} from '../syncContext';
+import {enqueuePreference} from './preferences';
+
+/**
+ * Ends the session of `userId`, if it is the current one, and discards its unsent writes. A session
+ * that Firebase Auth ends by itself keeps them until their author signs in again.
+ */
+export async function endSession(
+  {services, outbox, reportError}: SyncContext,
+  userId: string | null,
+): Promise<void> {
+  if (userId !== null && userId === getUserId()) {
+    await outbox.removeAccountItems(userId).catch(reportError);
+    await signOutUser(services.firebase);
+  }
+}
+
+function applyAuthState(
+  {services, queryClient, reportError}: SyncContext,
+  userId: string | null,
+): void {
+  const previousUserId = getUserId();
+  const hasSessionEnded = previousUserId !== null && previousUserId !== userId;
+  if (hasSessionEnded) {
+    Promise.all([eraseUserStores(), clearQueryCache(queryClient)]).catch(reportError);
+  }
+  // An alarm can outlive its session if the app is killed during sign-out.
+  if (hasSessionEnded || userId === null) {
+    services.notifier.clearAll().catch(reportError);
+  }
+  updateSession({userId});
+}
+
+function storeUser(sync: SyncContext, user: User): void {
+  const {userId, user: previousUser} = useSessionStore.getState();
+  // A snapshot can arrive between a sign-out and the removal of its listener.
+  if (user.id !== userId) {
+    return;
+  }
+  const isSignIn = previousUser === null;
+  updateSession({user, ...(isSignIn && {isProviderMode: user.isProviderMode})});
+  if (isSignIn && user.cityId === null) {
+    enqueuePreference(sync, 'cityId', useSettingsStore.getState().cityId).catch(sync.reportError);
+  }
+}
+
+function watchAccount(sync: SyncContext, userId: string | null): Unsubscribe | undefined {
+  sync.outbox.store.setState({accountId: userId});
+  if (userId === null) {
+    return undefined;
+  }
+  // A missing user document means that the account was deleted, possibly on another phone.
+  return subscribeWithRetry(watchUser(sync.services.firebase, userId), user =>
+    user ? storeUser(sync, user) : endSession(sync, userId),
+  );
+}
+
+/** Mirrors the Firebase session into the session store, and erases a user's data when it ends. */
+export function startSessionSync(sync: SyncContext): Unsubscribe {
+  return combineSubscriptions([
+    watchUserId(sync.services.firebase, userId => applyAuthState(sync, userId)),
+    watchSelection(
+      useSessionStore,
+      session => session.userId,
+      userId => watchAccount(sync, userId),
+    ),
+  ]);
+}

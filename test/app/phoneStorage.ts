@@ -1,0 +1,38 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+
+const DATABASE_NAMES = ['state', 'outbox', 'directoryCache', 'accountCache', 'cache'];
+
+export async function clearPhoneStorage() {
+  await Promise.all(DATABASE_NAMES.map(name => createAsyncStorage(name).clear()));
+}
+
+/** Returns the keys and values of every database as one string. */
+export async function serializePhoneStorage() {
+  const databases = await Promise.all(
+    DATABASE_NAMES.map(async name => {
+      const storage = createAsyncStorage(name);
+      return storage.getMany(await storage.getAllKeys());
+    }),
+  );
+  return JSON.stringify(databases);
+}
+
+let storageSpies = [];
+
+function restoreStorage() {
+  storageSpies.splice(0).forEach(spy => spy.mockRestore());
+}
+
+afterEach(restoreStorage);
+
+/** Makes the methods reject in every database, until the returned function is called. */
+export function failStorageCalls(methodNames: string[]) {
+  storageSpies = DATABASE_NAMES.flatMap(name =>
+    methodNames.map(methodName =>
+      jest
+        .spyOn(createAsyncStorage(name), methodName)
+        .mockRejectedValue(new Error('disk I/O error')),
+    ),
+  );
+  return restoreStorage;
+}
