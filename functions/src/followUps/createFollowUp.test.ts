@@ -74,6 +74,15 @@ describe('createFollowUp', () => {
     expect(await readFollowUp(context)).toMatchObject({note: 'Second floor', revision: 2});
   });
 
+  it('applies a second correction after a second lost response', async () => {
+    const context = await createContextWithFollowUp();
+    await createFollowUp(context, CUSTOMER, {...INPUT, note: 'Second floor'});
+
+    await createFollowUp(context, CUSTOMER, {...INPUT, note: 'Third floor'});
+
+    expect(await readFollowUp(context)).toMatchObject({note: 'Third floor', revision: 3});
+  });
+
   it('saves without a reminder when the reminder time has passed', async () => {
     const context = await createContextWithParties();
     const scheduledAt = TEST_START_TIME + 30 * MINUTE_MS;

@@ -11,7 +11,7 @@ import {saveFollowUp} from './saveFollowUp';
 const FIRST_REVISION = 1;
 
 /**
- * A repeated `id` is an edit of the first revision. A retry thus changes nothing, and a form that
+ * A repeated `id` is an edit of the stored revision. A retry thus changes nothing, and a form that
  * was corrected after a lost response keeps its corrections.
  */
 export const createFollowUp = defineUserCallable(
@@ -24,7 +24,7 @@ export const createFollowUp = defineUserCallable(
         await transaction.get(context.collections.followUps.doc(id))
       ).data();
       if (existingFollowUp) {
-        const edit = {customer, revision: FIRST_REVISION, values};
+        const edit = {customer, revision: existingFollowUp.revision, values};
         await applyFollowUpEdit(context, transaction, existingFollowUp, edit);
         return;
       }
