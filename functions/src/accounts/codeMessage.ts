@@ -26,7 +26,14 @@ export async function sendCodeMessage(
 ): Promise<void> {
   const text = formatCodeMessage(code)[language];
   try {
-    await context.smsSender.send({phone, text, idempotencyKey: randomUUID()});
+    await context.smsSender.send({
+      phone,
+      text,
+      templateName: 'signInCode',
+      language,
+      parameters: {code},
+      idempotencyKey: randomUUID(),
+    });
   } catch (error) {
     // The sender's error may quote the request.
     const reason = inspect(error).replace(CODE_OR_PHONE_PATTERN, '[redacted]');

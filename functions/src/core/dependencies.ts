@@ -1,15 +1,24 @@
-import type {EpochMs, NotificationContent, UploadForm} from '@havali/domain';
+import type {EpochMs, Language, NotificationContent, UploadForm} from '@havali/domain';
 import type {Auth} from 'firebase-admin/auth';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 
 export interface SmsMessage {
   phone: string;
   text: string;
-  /** The gateway delivers at most one message per key. */
+  /** With `language`, names the registered template that yields `text`, such as `signInCode`. */
+  templateName: string;
+  language: Language;
+  /** The variable parts of `text` by name, such as `{code: '482913'}`. */
+  parameters: Record<string, string>;
+  /** Equal for every attempt at one message. Most gateways ignore it and deliver each attempt. */
   idempotencyKey: string;
 }
 
 export interface SmsSender {
+  /**
+   * Rejects with `SmsRefusedError` when nothing was sent. Any other rejection, such as a timeout,
+   * leaves the outcome unknown, so the caller must bound its repeats.
+   */
   send(message: SmsMessage): Promise<void>;
 }
 

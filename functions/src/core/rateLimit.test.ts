@@ -1,5 +1,8 @@
+import * as logger from 'firebase-functions/logger';
 import {createTestContext} from '../../../test/support/testContext';
-import {consumeRateLimit} from './rateLimit';
+import {consumeBudget, consumeRateLimit, refundRateLimit} from './rateLimit';
+
+jest.mock('firebase-functions/logger');
 
 const LIMIT = {name: 'example', maxCount: 1, windowMs: 60_000};
 
@@ -41,5 +44,32 @@ describe('consumeRateLimit', () => {
     );
 
     expect(results.filter(({status}) => status === 'fulfilled')).toHaveLength(5);
+  });
+});
+
+describe('refundRateLimit', () => {
+  it('makes a consumed use available again', async () => {
+    const context = await createExhaustedContext();
+
+    await refundRateLimit(context, LIMIT, 'subject', context.clock.now());
+
+    await expect(consumeRateLimit(context, LIMIT, 'subject')).resolves.toBeUndefined();
+  });
+});
+
+describe('consumeBudget', () => {
+  const BUDGET = {...LIMIT, maxCount: 5};
+
+  it.each([
+    [3, []],
+    [4, [4]],
+    [7, [4, 5]],
+  ])('after %i uses of 5 has logged alerts at the counts %j', async (useCount, expectedCounts) => {
+    const context = createTestContext();
+    logger.error.mockClear();
+
+    await Promise.allSettled(Array.from({length: useCount}, () => consumeBudget(context, BUDGET)));
+
+    expect(logger.error.mock.calls.map(([, {count}]) => count).sort()).toEqual(expectedCounts);
   });
 });

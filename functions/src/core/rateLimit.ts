@@ -1,5 +1,6 @@
-import {AppError} from '@havali/domain';
-import {FieldValue} from 'firebase-admin/firestore';
+import {AppError, type EpochMs} from '@havali/domain';
+import {FieldValue, type DocumentReference} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import {getCollection, requireData} from './collections';
 import {computeKeyedHash, type Context} from './context';
 
@@ -15,20 +16,31 @@ interface RateCounter {
   expiresAt: Date;
 }
 
-/**
- * Counts one use by `subject` in the current fixed window, and throws `rateLimited` above
- * `maxCount`. It holds no lock, and admits exactly `maxCount` uses of a concurrent burst.
- */
-export async function consumeRateLimit(
+/** The subject under which `consumeBudget` counts. */
+export const BUDGET_SUBJECT = 'all';
+const BUDGET_ALERT_RATIO = 0.8;
+
+function getWindowEnd({windowMs}: RateLimit, time: EpochMs): EpochMs {
+  return (Math.floor(time / windowMs) + 1) * windowMs;
+}
+
+function getCounterReference(
   context: Context,
-  {name, maxCount, windowMs}: RateLimit,
+  limit: RateLimit,
   subject: string,
-): Promise<void> {
-  const now = context.clock.now();
-  const windowEnd = (Math.floor(now / windowMs) + 1) * windowMs;
-  const reference = getCollection<RateCounter>(context.firestore, 'rateLimits').doc(
-    computeKeyedHash(context, name, subject, String(windowEnd)),
+  windowEnd: EpochMs,
+): DocumentReference<RateCounter> {
+  return getCollection<RateCounter>(context.firestore, 'rateLimits').doc(
+    computeKeyedHash(context, limit.name, subject, String(windowEnd)),
   );
+}
+
+/** Returns the count that includes this use, or throws `rateLimited` above `maxCount`. */
+async function countUse(context: Context, limit: RateLimit, subject: string): Promise<number> {
+  const {name, maxCount, windowMs} = limit;
+  const now = context.clock.now();
+  const windowEnd = getWindowEnd(limit, now);
+  const reference = getCounterReference(context, limit, subject, windowEnd);
   const {writeTime} = await reference.set(
     {count: FieldValue.increment(1), expiresAt: new Date(windowEnd)},
     {merge: true},
@@ -36,14 +48,53 @@ export async function consumeRateLimit(
   // The counter as of this increment's commit excludes the uses that came after it.
   const counter = await context.firestore.runTransaction(
     transaction => transaction.get(reference),
-    {
-      readOnly: true,
-      readTime: writeTime,
-    },
+    {readOnly: true, readTime: writeTime},
   );
-  if (requireData(counter).count > maxCount) {
+  const {count} = requireData(counter);
+  if (count > maxCount) {
     throw new AppError('rateLimited', `${name} allows ${maxCount} uses per ${windowMs} ms`, {
       retryAfterMs: windowEnd - now,
     });
   }
+  return count;
+}
+
+/**
+ * Counts one use by `subject` in the current fixed window, and throws `rateLimited` above
+ * `maxCount`. It holds no lock, and admits exactly `maxCount` uses of a concurrent burst.
+ */
+export async function consumeRateLimit(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await countUse(context, limit, subject);
+}
+
+/** Consumes a limit that the whole service shares, and logs one alert at 80% and one at 100%. */
+export async function consumeBudget(context: Context, budget: RateLimit): Promise<void> {
+  const {name, maxCount} = budget;
+  const count = await countUse(context, budget, BUDGET_SUBJECT);
+  if (count === Math.ceil(maxCount * BUDGET_ALERT_RATIO) || count === maxCount) {
+    logger.error(`Budget ${name} has reached ${count} of ${maxCount} uses`, {
+      alert: 'budget',
+      budgetName: name,
+      count,
+      maxCount,
+    });
+  }
+}
+
+/** Takes back one use that `subject` consumed at `consumedAt`. */
+export async function refundRateLimit(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+  consumedAt: EpochMs,
+): Promise<void> {
+  const windowEnd = getWindowEnd(limit, consumedAt);
+  await getCounterReference(context, limit, subject, windowEnd).set(
+    {count: FieldValue.increment(-1), expiresAt: new Date(windowEnd)},
+    {merge: true},
+  );
 }

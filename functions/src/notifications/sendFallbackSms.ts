@@ -1,4 +1,11 @@
-import {DAY_MS, HOUR_MS, MINUTE_MS, type FollowUpNotificationContent} from '@havali/domain';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  formatDate,
+  formatTime,
+  type FollowUpNotificationContent,
+} from '@havali/domain';
 import type {DocumentReference} from 'firebase-admin/firestore';
 import pLimit, {type Limit} from 'p-limit';
 import type {Context} from '../core/context';
@@ -65,6 +72,12 @@ async function attemptSms(
     await context.smsSender.send({
       phone: recipient.phone,
       text: formatSmsText(notification.kind, notification.followUp.scheduledAt, recipient.language),
+      templateName: notification.kind,
+      language: recipient.language,
+      parameters: {
+        date: formatDate(notification.followUp.scheduledAt, recipient.language),
+        time: formatTime(notification.followUp.scheduledAt, recipient.language),
+      },
       idempotencyKey: `notification-${notification.id}`,
     });
   }

@@ -1,5 +1,6 @@
 import {SECOND_MS} from '@havali/domain';
 import type {SmsSender} from '../core/dependencies';
+import {SmsRefusedError} from './SmsRefusedError';
 
 export interface SmsGatewayConfig {
   url: string;
@@ -33,7 +34,7 @@ export function createHttpSmsSender(
       // The body is discarded unread: it may quote the phone number or the text, and errors are logged.
       await response.body?.cancel();
       if (!response.ok) {
-        throw new Error(`The SMS gateway responded with HTTP status ${response.status}`);
+        throw new SmsRefusedError(`The SMS gateway responded with HTTP status ${response.status}`);
       }
     },
   };
