@@ -8,7 +8,7 @@ export function createFunctionsBuildOptions(entryPoint: string, outfile: string)
     bundle: true,
     platform: 'node',
     target: 'node20',
-    external: ['firebase-admin', 'firebase-functions', 'minio'],
+    external: ['firebase-admin', 'firebase-functions', 'minio', 'sharp'],
   };
 }
 

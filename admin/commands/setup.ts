@@ -4,7 +4,7 @@ import {migrateStoredData} from '../../functions/src/migrations/migrateStoredDat
 import {CURRENT_FORMAT} from '../../functions/src/migrations/steps';
 import {setAdminClaim} from '../adminAccounts';
 import type {CommandContext} from '../commandContext';
-import {prepareBucket} from '../prepareBucket';
+import {prepareBuckets} from '../prepareBucket';
 
 /** These commands need credentials but no admin account, so that they work on a new project. */
 export function addSetupCommands(program: Command, {context, printLine}: CommandContext): void {
@@ -36,10 +36,12 @@ export function addSetupCommands(program: Command, {context, printLine}: Command
 
   program
     .command('prepare-bucket')
-    .description('create the image bucket and set its policy')
+    .description('create the two image buckets and check who can read them')
     .action(async () => {
       const config = getS3Config();
-      await prepareBucket(config);
-      printLine(`Bucket ${config.bucket} is ready.`);
+      await prepareBuckets(config);
+      printLine(
+        `Buckets ${config.bucketNames.public} and ${config.bucketNames.private} are ready.`,
+      );
     });
 }

@@ -57,6 +57,7 @@ function createFakeImagePicker(device: FakeDevice): ImagePicker {
         })),
       };
     },
+    deleteImage: async () => {},
   };
 }
 

@@ -1,5 +1,5 @@
 // Schematic documents: bars stand for text, so that no image resembles a real document.
-import {SCENE_HEIGHT, SCENE_WIDTH} from './backdrops';
+import {SCENE_HEIGHT, SCENE_WIDTH} from './surfaces';
 import {SUN_COLOR, WOOD_COLOR} from './sceneObjects';
 import {
   HIGHLIGHT,

@@ -1,5 +1,6 @@
-import {CATEGORIES} from '@havali/domain';
+import {CATEGORIES, getVariantKey, listVariantSizes} from '@havali/domain';
 import {renderAsync} from '@resvg/resvg-js';
+import {encodeVariant} from '../../functions/src/media/processImage';
 import {drawIdentityCard, drawLicense} from './drawDocuments';
 import {drawPortrait} from './drawPortrait';
 import {drawScene} from './drawScene';
@@ -12,7 +13,7 @@ const PORTFOLIO_KEY_PATTERN = /^portfolio\/sample-(\d{1,3})-(\d{1,5})$/;
 const LICENSE_KEY_PATTERN = /^license\/sample-[fm]\d{1,5}-(\d)$/;
 const FIXTURE_PHOTO_KEY = 'profile/fixture';
 
-const pngsByFileKey = new Map<string, Promise<Buffer>>();
+const imagesByObjectKey = new Map<string, Promise<Buffer | null>>();
 
 /** Returns the SVG source for `fileKey`, or null when it is not a sample key. */
 function drawSampleImage(fileKey: string): string | null {
@@ -43,15 +44,26 @@ async function rasterizeSvg(svg: string): Promise<Buffer> {
   return image.asPng();
 }
 
-/** Returns the PNG bytes for `fileKey`, or null when it is not a sample key. */
-export async function renderSampleImage(fileKey: string): Promise<Buffer | null> {
+async function renderObject(objectKey: string): Promise<Buffer | null> {
+  const [fileKey] = objectKey.split('.');
   const svg = drawSampleImage(fileKey);
   if (svg === null) {
     return null;
   }
-  const png = pngsByFileKey.get(fileKey) ?? rasterizeSvg(svg);
-  pngsByFileKey.set(fileKey, png);
-  return png;
+  if (objectKey === fileKey) {
+    return rasterizeSvg(svg);
+  }
+  const variantSize = listVariantSizes(fileKey).find(
+    size => getVariantKey(fileKey, size) === objectKey,
+  );
+  return variantSize ? encodeVariant(await rasterizeSvg(svg), variantSize) : null;
+}
+
+/** Returns a PNG for a sample key, a WebP for the key of its variant, and null for any other key. */
+export function renderSampleImage(objectKey: string): Promise<Buffer | null> {
+  const image = imagesByObjectKey.get(objectKey) ?? renderObject(objectKey);
+  imagesByObjectKey.set(objectKey, image);
+  return image;
 }
 
 /**

@@ -84,17 +84,6 @@ export function drawBottles(): string {
   );
 }
 
-export function drawToolbox(color: string): string {
-  return [
-    drawEllipse(0, 0, 40, 5, SHADOW),
-    strokePath('M-12-36V-45H12V-36', '#34435E', 4),
-    drawRectangle(-33, -36, 66, 36, color, 5),
-    drawRectangle(-33, -24, 66, 3, SHADOW),
-    drawRectangle(-21, -28, 7, 11, WHITE, 2),
-    drawRectangle(14, -28, 7, 11, WHITE, 2),
-  ].join('');
-}
-
 export function drawMug(color: string): string {
   return [
     strokePath('M-4-32Q-9-38-4-43T-4-54M5-32Q0-38 5-43', WHITE, 2),

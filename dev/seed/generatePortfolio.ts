@@ -6,13 +6,15 @@ import {getSkill, getTrade} from './skills';
 const MAX_ITEM_COUNT = 12;
 const DONE_FOLLOW_UPS_PER_ITEM = 4;
 
-/** A provider with more Done follow-ups has more pictures; the pictures cycle through its skills. */
+/** A provider with more Done follow-ups has more pictures. */
+export function getPortfolioCount({doneFollowUpCount}: ProviderProfile): number {
+  return Math.min(Math.round(doneFollowUpCount / DONE_FOLLOW_UPS_PER_ITEM), MAX_ITEM_COUNT);
+}
+
+/** The pictures cycle through the provider's skills. */
 export function generatePortfolio(random: SimpleFaker, provider: ProviderProfile): PortfolioItem[] {
-  const {categoryIds, doneFollowUpCount} = provider;
-  const itemCount = Math.min(
-    Math.round(doneFollowUpCount / DONE_FOLLOW_UPS_PER_ITEM),
-    MAX_ITEM_COUNT,
-  );
+  const {categoryIds} = provider;
+  const itemCount = getPortfolioCount(provider);
   const firstVariantNumber = random.number.int(MAX_VARIANT_NUMBER - MAX_ITEM_COUNT);
   return Array.from({length: itemCount}, (_, order) => {
     const skill = getSkill(categoryIds[order % categoryIds.length]);

@@ -101,6 +101,7 @@ function generateProvider(random: SimpleFaker, index: number, now: EpochMs): Pro
     isAway: random.datatype.boolean(0.03),
     ...ratingSummary,
     doneFollowUpCount: random.number.int({min: reviewCount, max: reviewCount * 3}),
+    portfolioCount: 0,
     version: 1,
     createdAt: now - random.number.int({min: DAY_MS, max: 30 * DAY_MS}) - reviewCount * 20 * DAY_MS,
   };

@@ -2,7 +2,7 @@ import {SimpleFaker} from '@faker-js/faker';
 import type {ProviderProfile} from '@havali/domain';
 import type {Context} from '../../functions/src/core/context';
 import {rebuildShards} from '../../functions/src/listings/rebuildShards';
-import {generatePortfolio} from './generatePortfolio';
+import {generatePortfolio, getPortfolioCount} from './generatePortfolio';
 import {generateReviews} from './generateReviews';
 import {createIdentityDocument, createLicenses} from './providerDocuments';
 import {createOwner, writeUsers} from './users';
@@ -17,8 +17,12 @@ export async function seedProviders(context: Context, providers: ProviderProfile
   const random = new SimpleFaker({seed: DETAIL_SEED});
   const portfolioItems = providers.flatMap(provider => generatePortfolio(random, provider));
   const reviews = providers.flatMap(provider => generateReviews(random, provider, now));
+  const profiles = providers.map(provider => ({
+    ...provider,
+    portfolioCount: getPortfolioCount(provider),
+  }));
   await Promise.all([
-    writeDocuments(collections.providers, providers).then(() => rebuildShards(context)),
+    writeDocuments(collections.providers, profiles).then(() => rebuildShards(context)),
     writeUsers(context, providers.map(createOwner)),
     writeDocuments(collections.identityDocuments, providers.map(createIdentityDocument)),
     writeDocuments(collections.licenses, providers.flatMap(createLicenses)),

@@ -16,7 +16,8 @@ export async function startDevServer(context: Context): Promise<void> {
     .use(cors({origin: LOOPBACK_ORIGIN_PATTERN}))
     .use('/admin', createAdminRouter(context))
     .use('/sms', createSmsRouter())
-    .use('/storage', createSampleImageRouter(), createStorageRouter())
+    .use('/storage', createSampleImageRouter())
+    .use(createStorageRouter())
     .listen(PORTS.devServer, DEV_HOST);
   await once(server, 'listening');
 }

@@ -1,4 +1,5 @@
 import express from 'express';
+import sharp from 'sharp';
 import {startLoopbackServer} from '../../test/support/loopbackServer';
 import {
   createIdentityKey,
@@ -39,7 +40,15 @@ describe('the sample image router', () => {
     }).toEqual({contentType: 'image/png', width, height});
   });
 
+  it('serves a variant of a sample image', async () => {
+    const response = await fetchImage('profile/sample-m1.180x180.webp');
+
+    const metadata = await sharp(Buffer.from(await response.arrayBuffer())).metadata();
+    expect(metadata).toMatchObject({format: 'webp', width: 180, height: 180});
+  });
+
   it.each([
+    'profile/sample-m1.1x1.webp',
     'profile/Xk3v9QpL2mN8rT5w',
     'profile/sample-x1',
     'portfolio/sample-999-1',

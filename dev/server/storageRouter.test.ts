@@ -4,23 +4,24 @@ import {defineStorageContract} from '../../test/storage/storageContract';
 import {createDevObjectStorage} from '../backend/devObjectStorage';
 import {DEV_HOST} from '../ports';
 import {createStorageRouter} from './storageRouter';
+import {BUCKET_PATHS} from './storageSignature';
 
 describe('the storage stand-in', () => {
   let server;
 
-  function getBucketUrl() {
-    return `http://${DEV_HOST}:${server.address().port}/storage`;
+  function getOrigin() {
+    return `http://${DEV_HOST}:${server.address().port}`;
   }
 
   beforeAll(async () => {
-    server = express().use('/storage', createStorageRouter()).listen(0, DEV_HOST);
+    server = express().use(createStorageRouter()).listen(0, DEV_HOST);
     await once(server, 'listening');
   });
 
   afterAll(() => once(server.close(), 'close'));
 
   defineStorageContract(it, {
-    createStorage: clock => createDevObjectStorage(getBucketUrl(), clock),
-    getBucketUrl,
+    createStorage: clock => createDevObjectStorage(getOrigin(), clock),
+    getBucketUrl: bucket => getOrigin() + BUCKET_PATHS[bucket],
   });
 });

@@ -14,6 +14,7 @@ export const ERROR_CODES = [
   'providerUnavailable',
   'invalidFileKey',
   'fileTooLarge',
+  'invalidImage',
   'uploadFailed',
   'portfolioFull',
   'licenseLimitReached',

@@ -7,6 +7,7 @@ const ENVIRONMENT = {
   S3_ENDPOINT: 'https://s3.example.com',
   S3_REGION: 'us-east-1',
   S3_BUCKET: 'images',
+  S3_PRIVATE_BUCKET: 'private-images',
   S3_ACCESS_KEY: 'access-key',
   S3_SECRET_KEY: 'secret-key',
 };
@@ -24,6 +25,12 @@ describe('validateConfig', () => {
     jest.replaceProperty(process, 'env', {...ENVIRONMENT, [name]: ''});
 
     expect(validateConfig).toThrow(`Configuration parameter ${name} is not set`);
+  });
+
+  it('rejects an S3_PRIVATE_BUCKET that equals S3_BUCKET', () => {
+    jest.replaceProperty(process, 'env', {...ENVIRONMENT, S3_PRIVATE_BUCKET: 'images'});
+
+    expect(validateConfig).toThrow('S3_PRIVATE_BUCKET must differ from S3_BUCKET');
   });
 
   it('rejects an S3_ENDPOINT without a scheme', () => {

@@ -16,7 +16,10 @@ const S3_ENDPOINT = defineString('S3_ENDPOINT', {
 const S3_REGION = defineString('S3_REGION', {
   description: "The bucket's region; us-east-1 for a server without regions",
 });
-const S3_BUCKET = defineString('S3_BUCKET', {description: 'The bucket that stores every image'});
+const S3_BUCKET = defineString('S3_BUCKET', {description: 'The bucket of published photos'});
+const S3_PRIVATE_BUCKET = defineString('S3_PRIVATE_BUCKET', {
+  description: 'The bucket of uploads, identity documents and licenses',
+});
 
 const HASH_SECRET = defineSecret('HASH_SECRET');
 const SMS_GATEWAY_API_KEY = defineSecret('SMS_GATEWAY_API_KEY');
@@ -51,10 +54,14 @@ export function getSmsGatewayConfig(): SmsGatewayConfig {
 }
 
 export function getS3Config(): S3Config {
+  const bucketNames = {public: requireValue(S3_BUCKET), private: requireValue(S3_PRIVATE_BUCKET)};
+  if (bucketNames.private === bucketNames.public) {
+    throw new Error('Configuration parameter S3_PRIVATE_BUCKET must differ from S3_BUCKET');
+  }
   return {
     endpoint: requireUrl(S3_ENDPOINT),
     region: requireValue(S3_REGION),
-    bucket: requireValue(S3_BUCKET),
+    bucketNames,
     accessKey: requireValue(S3_ACCESS_KEY),
     secretKey: requireValue(S3_SECRET_KEY),
   };

@@ -6,6 +6,7 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: async () => ({didCancel: true}),
 }));
 jest.mock('./imageEncoder', () => ({}));
+jest.mock('./imageFiles', () => ({}));
 
 describe('pickImages with camera access denied', () => {
   beforeEach(() => {

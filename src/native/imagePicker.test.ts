@@ -7,6 +7,7 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock('./imageEncoder', () => ({encodeImage: async uri => ({uri: `${uri}.encoded`})}));
+jest.mock('./imageFiles', () => ({persistImage: async image => image}));
 
 describe('pickImages', () => {
   it('returns the encoded photo from the camera', async () => {

@@ -3,6 +3,7 @@ import {type Asset, launchCamera, launchImageLibrary} from 'react-native-image-p
 import {PERMISSIONS, request} from 'react-native-permissions';
 import type {ImagePicker, LocalImage} from '../services/device';
 import {encodeImage} from './imageEncoder';
+import {deleteImage, persistImage} from './imageFiles';
 
 /**
  * The picker does not check camera access on iOS and would show a black viewfinder.
@@ -17,7 +18,7 @@ async function encodeAssets(assets: Asset[]): Promise<LocalImage[]> {
   const images: LocalImage[] = [];
   for (const {uri} of assets) {
     if (uri) {
-      images.push(await encodeImage(uri));
+      images.push(await persistImage(await encodeImage(uri)));
     }
   }
   return images;
@@ -41,4 +42,5 @@ export const imagePicker: ImagePicker = {
     // Android's document picker, the fallback for the photo picker, ignores selectionLimit.
     return {status: 'picked', images: await encodeAssets(response.assets.slice(0, maxCount))};
   },
+  deleteImage,
 };

@@ -64,6 +64,8 @@ export type ImagePickResult =
 export interface ImagePicker {
   /** Returns upright JPEGs of at most MAX_IMAGE_EDGE_PX, never enlarged and without metadata. */
   pickImages(source: ImageSource, maxCount: number): Promise<ImagePickResult>;
+  /** A picked image's file outlives restarts until this deletes it. */
+  deleteImage(image: LocalImage): Promise<void>;
 }
 
 export interface SystemService {

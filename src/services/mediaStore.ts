@@ -11,6 +11,6 @@ export interface UploadOptions {
 export interface MediaStore {
   /** Returns the file key. Retries MAX_UPLOAD_RETRY_COUNT times, then rejects with `uploadFailed`. */
   upload(file: LocalImage, kind: MediaKind, options?: UploadOptions): Promise<string>;
-  /** Returns the URL of a profile or portfolio image. */
+  /** Returns the URL of a published image, or of one of its variants. */
   urlFor(fileKey: string): string;
 }

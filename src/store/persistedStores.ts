@@ -5,6 +5,7 @@ import {useClockOffsetStore} from './clockStore';
 import {useContactStore} from './contactStore';
 import type {Persistence} from './createPersistedStore';
 import {useFollowUpStore} from './followUpStore';
+import {useFormImageStore} from './formImageStore';
 import {useProviderDraftStore} from './providerDraftStore';
 import {useProviderRecordStore} from './providerRecordStore';
 import {useSearchHistoryStore} from './searchHistoryStore';
@@ -18,6 +19,7 @@ const DEVICE_STORES: Persistence[] = [useCatalogStore, useClockOffsetStore, useS
 const USER_STORES: Persistence[] = [
   useContactStore,
   useFollowUpStore,
+  useFormImageStore,
   useProviderDraftStore,
   useProviderRecordStore,
   useSearchHistoryStore,

@@ -10,6 +10,7 @@ import {startCalendarSync} from './calendar/calendarSync';
 import {startCatalogSync} from './catalogSync';
 import {startClockSync} from './clockSync';
 import {startDeviceSync} from './deviceSync';
+import {startImageCleanup} from './media/imageCleanup';
 import {migratePhoneStorage} from './migrations/migratePhoneStorage';
 import {startNotificationSync} from './notifications/notificationSync';
 import {Outbox} from './outbox/Outbox';
@@ -47,6 +48,7 @@ export function startSync(services: Services): Sync {
   const startup = loadStoredState(sync).then(disconnectStores =>
     combineSubscriptions([
       disconnectStores,
+      startImageCleanup(sync),
       startDeviceSync(sync),
       startSessionSync(sync),
       startClockSync(sync),

@@ -96,7 +96,9 @@ test('a multiple selection uploads each photo to the storage server', async ({pa
   await expect(page.getByLabel('Photo 2: Add a caption')).toBeVisible();
   const items = await readDocumentsWhere('portfolio', 'providerId', id);
   expect(
-    await Promise.all(items.map(({imageKey}) => backend.objectStorage.hasObject(imageKey))),
+    await Promise.all(
+      items.map(({imageKey}) => backend.objectStorage.hasObject('public', imageKey)),
+    ),
   ).toEqual([true, true]);
 });
 

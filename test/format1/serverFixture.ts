@@ -1,5 +1,6 @@
 import type {Context} from '../../functions/src/core/context';
 import {migrateStoredData} from '../../functions/src/migrations/migrateStoredData';
+import {createGpsTaggedJpeg} from '../support/imageFixtures';
 import fixture from './server.json';
 
 export const FORMAT_1_IDS = fixture.ids;
@@ -16,7 +17,8 @@ export async function insertFormat1Data(context: Context) {
     batch.set(context.firestore.doc(path), JSON.parse(JSON.stringify(document), reviveTimestamp));
   }
   await batch.commit();
-  fixture.fileKeys.forEach(fileKey => context.objectStorage.fileKeys.add(fileKey));
+  const image = await createGpsTaggedJpeg();
+  fixture.fileKeys.forEach(fileKey => context.objectStorage.setObject('public', fileKey, image));
   context.clock.now = () => fixture.capturedAt;
 }
 

@@ -60,3 +60,18 @@ for (const [status, rejectReason] of [
     await captureScreen(page, `edit-provider-${status.toLowerCase()}`);
   });
 }
+
+test('unsent replacement photo', async ({page}) => {
+  await launchAsNewProvider(page, {status: 'Verified'});
+  await pressControl(page, 'Edit profile');
+  await pressControl(page, /^Profile photo/);
+  await page.route('**/private-storage', () => {}, {times: 1});
+  await pressControl(page, 'Gallery');
+  await expect(getVisibleText(page, 'Uploading, 0%')).toBeVisible();
+  await captureScreen(page, 'photo-upload-stalled');
+  await pressControl(page, 'Cancel upload');
+  await page.route('**/samples/*', route => route.fulfill({body: 'Not an image'}));
+  await pressControl(page, 'Gallery');
+  await expect(getVisibleText(page, /is not a photo/)).toBeVisible();
+  await captureScreen(page, 'photo-upload-refused');
+});

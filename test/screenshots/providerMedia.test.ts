@@ -22,7 +22,7 @@ test('portfolio uploads', async ({page}) => {
   await captureScreen(page, 'portfolio-empty');
 
   // The later route takes precedence: the first photo fails 4 times, and the second gets no answer.
-  const uploadUrl = `${DEV_SERVER_URL}/storage`;
+  const uploadUrl = `${DEV_SERVER_URL}/private-storage`;
   await page.route(uploadUrl, () => {});
   await page.route(uploadUrl, route => route.abort(), {times: 4});
   await updateDevice(page, {pickedImageCount: 3});

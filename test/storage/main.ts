@@ -9,14 +9,14 @@ function runContract(address: string) {
   const config = getS3Config();
   defineStorageContract(it, {
     createStorage: clock => createS3ObjectStorage(() => config, clock),
-    getBucketUrl: () => new URL(config.bucket, config.endpoint).href,
+    getBucketUrl: bucket => new URL(config.bucketNames[bucket], config.endpoint).href,
   });
 }
 
 program
   .name('npm run test:storage --')
   .description(
-    'Runs the storage contract against the bucket that S3_BUCKET, S3_REGION, S3_ACCESS_KEY and S3_SECRET_KEY configure.',
+    'Runs the storage contract against the buckets that S3_BUCKET, S3_PRIVATE_BUCKET, S3_REGION, S3_ACCESS_KEY and S3_SECRET_KEY configure.',
   )
   .argument('<address>', "the S3 server's origin, such as https://s3.example.com")
   .action(runContract)

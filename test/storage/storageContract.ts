@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
-import type {MediaKind, UploadForm} from '@havali/domain';
-import type {Clock, ObjectStorage} from '../../functions/src/core/dependencies';
+import {MEDIA_KINDS, listImageKeys, type MediaKind, type UploadForm} from '@havali/domain';
+import type {Clock} from '../../functions/src/core/dependencies';
 import {createFileKey} from '../../functions/src/media/createUpload';
-import {getStagingKey} from '../../functions/src/media/uploads';
+import type {Bucket, ObjectStorage} from '../../functions/src/media/objectStorage';
 
 export interface StorageTarget {
   createStorage(clock: Clock): ObjectStorage;
   /** Returns the URL to which an anonymous client appends `/<fileKey>`. */
-  getBucketUrl(): string;
+  getBucketUrl(bucket: Bucket): string;
 }
 
 type DefineTest = (title: string, runTest: () => Promise<void>) => unknown;
@@ -40,7 +40,7 @@ export function defineStorageContract(
   it: DefineTest,
   {createStorage, getBucketUrl}: StorageTarget,
 ) {
-  /** Gives the test a new file key, and deletes its object afterwards. */
+  /** Gives the test a new file key, and deletes its objects afterwards. */
   function defineObjectTest(
     title: string,
     kind: MediaKind,
@@ -49,6 +49,7 @@ export function defineStorageContract(
       fileKey: string;
       form: UploadForm;
       unsignedUrl: string;
+      publicUrl: string;
     }) => Promise<void>,
   ) {
     it(title, async () => {
@@ -56,9 +57,18 @@ export function defineStorageContract(
       const fileKey = createFileKey(kind);
       const form = await storage.createUploadForm(fileKey);
       try {
-        await runTest({storage, fileKey, form, unsignedUrl: `${getBucketUrl()}/${fileKey}`});
+        await runTest({
+          storage,
+          fileKey,
+          form,
+          unsignedUrl: `${getBucketUrl('private')}/${fileKey}`,
+          publicUrl: `${getBucketUrl('public')}/${fileKey}`,
+        });
       } finally {
-        await storage.deleteObject(fileKey);
+        for (const key of listImageKeys(fileKey)) {
+          await storage.deleteObject('private', key);
+          await storage.deleteObject('public', key);
+        }
       }
     });
   }
@@ -66,16 +76,28 @@ export function defineStorageContract(
   const expectedImageResponse = {status: 200, contentType: 'image/jpeg', body: CONTENT};
 
   for (const kind of ['profile', 'portfolio'] as const) {
-    defineObjectTest(`serves ${kind} images anonymously`, kind, async ({form, unsignedUrl}) => {
-      await submitForm(form);
+    defineObjectTest(
+      `serves published ${kind} images anonymously`,
+      kind,
+      async ({storage, fileKey, form, publicUrl}) => {
+        await submitForm(form);
 
-      assert.deepEqual(await sendRequest(unsignedUrl), expectedImageResponse);
-    });
+        await storage.publishObject(fileKey);
+
+        assert.deepEqual(await sendRequest(publicUrl), expectedImageResponse);
+      },
+    );
   }
 
-  for (const kind of ['identity', 'license'] as const) {
+  defineObjectTest('does not serve an unpublished image', 'profile', async ({form, publicUrl}) => {
+    await submitForm(form);
+
+    assert.notEqual((await sendRequest(publicUrl)).status, 200);
+  });
+
+  for (const kind of MEDIA_KINDS) {
     defineObjectTest(
-      `refuses anonymous reads of ${kind} images`,
+      `refuses anonymous reads of private ${kind} images`,
       kind,
       async ({form, unsignedUrl}) => {
         await submitForm(form);
@@ -116,20 +138,32 @@ export function defineStorageContract(
     },
   );
 
-  defineObjectTest('does not list keys anonymously', 'profile', async ({fileKey, form}) => {
-    await submitForm(form);
+  for (const bucket of ['public', 'private'] as const) {
+    defineObjectTest(
+      `does not list ${bucket} keys anonymously`,
+      'profile',
+      async ({storage, fileKey, form}) => {
+        await submitForm(form);
+        await storage.publishObject(fileKey);
 
-    assert.equal((await sendRequest(getBucketUrl())).body.includes(fileKey), false);
-  });
+        assert.equal((await sendRequest(getBucketUrl(bucket))).body.includes(fileKey), false);
+      },
+    );
+  }
 
   for (const method of ['PUT', 'DELETE']) {
-    defineObjectTest(`ignores an anonymous ${method}`, 'profile', async ({form, unsignedUrl}) => {
-      await submitForm(form);
+    defineObjectTest(
+      `ignores an anonymous ${method}`,
+      'profile',
+      async ({storage, fileKey, form, publicUrl}) => {
+        await submitForm(form);
+        await storage.publishObject(fileKey);
 
-      await sendRequest(unsignedUrl, {method});
+        await sendRequest(publicUrl, {method});
 
-      assert.deepEqual(await sendRequest(unsignedUrl), expectedImageResponse);
-    });
+        assert.deepEqual(await sendRequest(publicUrl), expectedImageResponse);
+      },
+    );
   }
 
   defineObjectTest('accepts a file of 5 MB', 'profile', async ({form}) => {
@@ -163,7 +197,7 @@ export function defineStorageContract(
     async ({storage, fileKey, form}) => {
       await submitForm(form);
 
-      assert.equal(await storage.hasObject(fileKey), true);
+      assert.equal(await storage.hasObject('private', fileKey), true);
     },
   );
 
@@ -173,25 +207,54 @@ export function defineStorageContract(
     async ({storage, fileKey, form}) => {
       await submitForm(form);
 
-      await storage.deleteObject(fileKey);
+      await storage.deleteObject('private', fileKey);
 
-      assert.equal(await storage.hasObject(fileKey), false);
+      assert.equal(await storage.hasObject('private', fileKey), false);
     },
   );
 
   defineObjectTest(
-    'publishes a copy of a staged image',
+    'publishes a variant with its content type',
     'profile',
-    async ({storage, fileKey, unsignedUrl}) => {
-      const stagingKey = getStagingKey(fileKey);
-      await submitForm(await storage.createUploadForm(stagingKey));
-      await storage.copyObject(stagingKey, fileKey);
-      await storage.deleteObject(stagingKey);
-      assert.deepEqual(await sendRequest(unsignedUrl), expectedImageResponse);
+    async ({storage, fileKey}) => {
+      const [key] = listImageKeys(fileKey);
+      await storage.writePrivateObject({
+        key,
+        content: Buffer.from(CONTENT),
+        contentType: 'image/webp',
+      });
+
+      await storage.publishObject(key);
+
+      assert.deepEqual(await sendRequest(`${getBucketUrl('public')}/${key}`), {
+        ...expectedImageResponse,
+        contentType: 'image/webp',
+      });
+    },
+  );
+
+  defineObjectTest('reads a posted object', 'license', async ({storage, fileKey, form}) => {
+    await submitForm(form);
+
+    assert.equal(String(await storage.readObject('private', fileKey)), CONTENT);
+  });
+
+  defineObjectTest(
+    'lists an object with its modification time',
+    'license',
+    async ({storage, fileKey, form}) => {
+      await submitForm(form);
+
+      const objects = [];
+      for await (const {key, modifiedAt} of storage.listObjects('private', fileKey.slice(0, -1))) {
+        objects.push({key, isRecent: modifiedAt > SIX_MINUTES_AGO.now()});
+      }
+
+      assert.deepEqual(objects, [{key: fileKey, isRecent: true}]);
     },
   );
 
   defineObjectTest('deletes a missing object without an error', 'license', ({storage, fileKey}) =>
-    assert.doesNotReject(storage.deleteObject(fileKey)),
+    assert.doesNotReject(storage.deleteObject('private', fileKey)),
   );
 }

@@ -45,6 +45,7 @@ export function createProviderFixture(overrides: Partial<ProviderProfile> = {}):
     reviewCount: 0,
     ratingCounts: [0, 0, 0, 0, 0],
     doneFollowUpCount: 0,
+    portfolioCount: 0,
     version: 1,
     createdAt: CREATED_AT,
     ...overrides,

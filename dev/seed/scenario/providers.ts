@@ -49,6 +49,7 @@ function createProvider(
     isAway: false,
     ...summarizeRatings(ratingCounts),
     doneFollowUpCount: 0,
+    portfolioCount: 0,
     version: 1,
     createdAt,
     ...fields,

@@ -1,2 +1,3 @@
 export * from './callables';
+export * from './imageVariants';
 export * from './models';

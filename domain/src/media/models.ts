@@ -7,6 +7,9 @@ export type MediaKind = (typeof MEDIA_KINDS)[number];
 /** Every other kind is readable only through a signed URL. */
 export const PUBLIC_MEDIA_KINDS: readonly MediaKind[] = ['profile', 'portfolio'];
 
+/** The portfolio photos that a provider's page loads. */
+export const PREVIEW_PHOTO_COUNT = 3;
+
 export const MAX_IMAGE_EDGE_PX = 1600;
 export const IMAGE_JPEG_QUALITY = 0.8;
 export const IMAGE_CONTENT_TYPE = 'image/jpeg';

@@ -1,6 +1,9 @@
 import type {ProviderProfile} from '../providers/models';
 
-export type Format1Provider = Omit<ProviderProfile, 'doneFollowUpCount' | 'version'> & {
+export type Format1Provider = Omit<
+  ProviderProfile,
+  'doneFollowUpCount' | 'portfolioCount' | 'version'
+> & {
   doneJobCount?: number;
 };
 
@@ -9,5 +12,5 @@ export function convertFormat1Provider({
   doneJobCount = 0,
   ...provider
 }: Format1Provider): ProviderProfile {
-  return {doneFollowUpCount: doneJobCount, version: 1, ...provider};
+  return {doneFollowUpCount: doneJobCount, portfolioCount: 0, version: 1, ...provider};
 }

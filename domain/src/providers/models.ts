@@ -59,6 +59,7 @@ export interface ProviderProfile {
   reviewCount: number;
   ratingCounts: RatingCounts;
   doneFollowUpCount: number;
+  portfolioCount: number;
   /** Starts at 1 and increases with every change to the provider's reviews or portfolio. */
   version: number;
   createdAt: EpochMs;

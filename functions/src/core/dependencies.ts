@@ -1,6 +1,7 @@
-import type {EpochMs, Language, NotificationContent, UploadForm} from '@havali/domain';
+import type {EpochMs, Language, NotificationContent} from '@havali/domain';
 import type {Auth} from 'firebase-admin/auth';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import type {ObjectStorage} from '../media/objectStorage';
 
 export interface SmsMessage {
   phone: string;
@@ -26,17 +27,6 @@ export interface SmsSender {
 export interface PushSender {
   /** Only writes, so that the notification commits together with the change that it reports. */
   send(transaction: Transaction, recipientId: string, content: NotificationContent): void;
-}
-
-export interface ObjectStorage {
-  /** Presigns a POST that accepts only a JPEG of at most MAX_IMAGE_BYTE_COUNT at `fileKey`. */
-  createUploadForm(fileKey: string): Promise<UploadForm>;
-  /** Returns a short-lived download URL. */
-  createSignedUrl(fileKey: string): Promise<string>;
-  hasObject(fileKey: string): Promise<boolean>;
-  copyObject(sourceKey: string, destinationKey: string): Promise<void>;
-  /** Succeeds when the object does not exist. */
-  deleteObject(fileKey: string): Promise<void>;
 }
 
 export interface Clock {

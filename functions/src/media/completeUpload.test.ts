@@ -1,34 +1,71 @@
+import {createGpsTaggedJpeg, createImage, postImage} from '../../../test/support/imageFixtures';
 import {insertUser} from '../../../test/support/insertFixtures';
 import {listRetainedFileKeys, setUpUser} from '../../../test/support/providerFixtures';
 import {createCaller} from '../../../test/support/testContext';
+import {deleteAccount} from '../deletion/deleteAccount';
 import {completeUpload} from './completeUpload';
-import {createUpload} from './createUpload';
 import {deleteUserUploads} from './deleteUserUploads';
 
-async function setUpPostedForm() {
+async function setUpPostedForm(content?: Buffer) {
   const {context, caller} = await setUpUser();
-  const {fileKey, form} = await createUpload(context, caller, {kind: 'profile'});
-  context.objectStorage.fileKeys.add(form.fields.key);
-  return {context, caller, fileKey, form};
+  const keys = await postImage(
+    context,
+    caller,
+    'profile',
+    content ?? (await createGpsTaggedJpeg()),
+  );
+  return {context, caller, ...keys};
 }
 
-it('moves the posted image to its file key', async () => {
+it('replaces the posted image with its processed sizes', async () => {
   const {context, caller, fileKey} = await setUpPostedForm();
 
   await completeUpload(context, caller, {fileKey});
 
-  expect([...context.objectStorage.fileKeys]).toEqual([fileKey]);
+  expect([...context.objectStorage.fileKeys]).toEqual([
+    `${fileKey}.180x180.webp`,
+    `${fileKey}.360x360.webp`,
+    fileKey,
+  ]);
+});
+
+it('publishes nothing', async () => {
+  const {context, caller, fileKey} = await setUpPostedForm();
+
+  await completeUpload(context, caller, {fileKey});
+
+  expect([...context.objectStorage.publicKeys]).toEqual([]);
+});
+
+it('rejects a file that is not an image', async () => {
+  const {context, caller, fileKey} = await setUpPostedForm(Buffer.from('<html>'));
+
+  await expect(completeUpload(context, caller, {fileKey})).rejects.toMatchObject({
+    code: 'invalidImage',
+  });
 });
 
 it('does not replace the image when its form is posted again', async () => {
-  const {context, caller, fileKey, form} = await setUpPostedForm();
+  const {context, caller, fileKey, stagingKey} = await setUpPostedForm();
   await completeUpload(context, caller, {fileKey});
-  context.objectStorage.fileKeys.add(form.fields.key);
-  const copyObject = jest.spyOn(context.objectStorage, 'copyObject');
+  const expectedContent = await context.objectStorage.readObject('private', fileKey);
+  context.objectStorage.setObject('private', stagingKey, await createImage(9, 9).jpeg().toBuffer());
 
   await completeUpload(context, caller, {fileKey});
 
-  expect(copyObject).not.toHaveBeenCalled();
+  expect(await context.objectStorage.readObject('private', fileKey)).toEqual(expectedContent);
+});
+
+it('stores nothing when the account is deleted during processing', async () => {
+  const {context, caller, fileKey} = await setUpPostedForm();
+  jest.spyOn(context.objectStorage, 'readObject').mockImplementationOnce(async () => {
+    await deleteAccount(context, caller, {});
+    return createGpsTaggedJpeg();
+  });
+
+  await Promise.allSettled([completeUpload(context, caller, {fileKey})]);
+
+  expect([...context.objectStorage.fileKeys]).toEqual([]);
 });
 
 it('rejects a key for which nothing was posted', async () => {

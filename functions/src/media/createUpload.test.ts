@@ -1,4 +1,6 @@
+import {insertUser} from '../../../test/support/insertFixtures';
 import {setUpUser} from '../../../test/support/providerFixtures';
+import {createCaller, createTestContext} from '../../../test/support/testContext';
 import {createUpload} from './createUpload';
 
 describe('createUpload', () => {
@@ -9,6 +11,19 @@ describe('createUpload', () => {
 
     expect(fileKey).toMatch(/^license\/[\w-]{16}$/);
     expect(form.fields.key).toMatch(/^staging\/license-[\w-]{16}$/);
+  });
+
+  it('keeps the quota of a phone number that registers again', async () => {
+    const context = createTestContext();
+    await insertUser(context, {id: 'first-account', phone: '09121110000'});
+    await createUpload(context, createCaller('first-account'), {kind: 'profile'});
+    const [counter] = await context.firestore.collection('rateLimits').listDocuments();
+    await counter.update({count: 200});
+    await insertUser(context, {id: 'second-account', phone: '09121110000'});
+
+    await expect(
+      createUpload(context, createCaller('second-account'), {kind: 'profile'}),
+    ).rejects.toMatchObject({code: 'rateLimited'});
   });
 
   it('rejects the 201st upload of a day', async () => {

@@ -6,7 +6,7 @@ import {consumeRateLimit, type RateLimit} from '../core/rateLimit';
 import {getStagingKey, getUploadReference} from './uploads';
 
 // Allows every image of a full profile to use all of its retries.
-const UPLOAD_RATE_LIMIT: RateLimit = {name: 'createUpload', maxCount: 200, windowMs: DAY_MS};
+export const UPLOAD_RATE_LIMIT: RateLimit = {name: 'createUpload', maxCount: 200, windowMs: DAY_MS};
 // A wizard draft keeps its file keys, so an unattached upload must outlast a pause of several days.
 const PENDING_UPLOAD_TTL_MS = 7 * DAY_MS;
 // Encodes to 16 base64url characters.
@@ -17,7 +17,8 @@ export function createFileKey(kind: MediaKind): string {
 }
 
 export const createUpload = defineUserCallable('createUpload', async (context, user, {kind}) => {
-  await consumeRateLimit(context, UPLOAD_RATE_LIMIT, user.id);
+  // Deleting the account and registering again changes the user id, but not the phone number.
+  await consumeRateLimit(context, UPLOAD_RATE_LIMIT, user.phone);
   const fileKey = createFileKey(kind);
   const form = await context.objectStorage.createUploadForm(getStagingKey(fileKey));
   await context.firestore.runTransaction(async transaction => {

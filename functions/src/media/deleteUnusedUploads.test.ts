@@ -1,4 +1,5 @@
-import {DAY_MS} from '@havali/domain';
+import {DAY_MS, MINUTE_MS} from '@havali/domain';
+import {postImage} from '../../../test/support/imageFixtures';
 import {
   listRetainedFileKeys,
   setUpPendingProvider,
@@ -22,6 +23,16 @@ describe('deleteUnusedUploads', () => {
 
     expect(context.objectStorage.fileKeys.size).toBe(expectedCount);
     expect(await readDocuments(getUploads(context))).toHaveLength(expectedCount);
+  });
+
+  it('keeps an image that was posted 59 minutes ago', async () => {
+    const {context, caller} = await setUpUser();
+    const {stagingKey} = await postImage(context, caller, 'identity', Buffer.from('image'));
+    context.clock.advanceBy(59 * MINUTE_MS);
+
+    await deleteUnusedUploads(context);
+
+    expect([...context.objectStorage.fileKeys]).toEqual([stagingKey]);
   });
 
   it('keeps attached uploads', async () => {

@@ -1,8 +1,20 @@
+import {HOUR_MS} from '@havali/domain';
 import type {Context} from '../core/context';
 import {sweepDocuments} from '../core/sweepDocuments';
-import {deleteUploadObjects, getUploads} from './uploads';
+import {STAGING_PREFIX, deleteUploadObjects, getUploads} from './uploads';
 
-/** Deletes the objects that were replaced, removed or never attached. */
+const STAGING_OBJECT_TTL_MS = HOUR_MS;
+
+/** Lists the bucket, because a form can be posted after its upload record is deleted. */
+async function deleteExpiredStagingObjects({objectStorage, clock}: Context): Promise<void> {
+  for await (const {key, modifiedAt} of objectStorage.listObjects('private', STAGING_PREFIX)) {
+    if (modifiedAt + STAGING_OBJECT_TTL_MS <= clock.now()) {
+      await objectStorage.deleteObject('private', key);
+    }
+  }
+}
+
+/** Deletes the objects that were replaced, removed, never completed or never attached. */
 export async function deleteUnusedUploads(context: Context): Promise<void> {
   const unusedUploads = getUploads(context).where('deleteAt', '<=', context.clock.now());
   await sweepDocuments(unusedUploads, async snapshot => {
@@ -11,4 +23,5 @@ export async function deleteUnusedUploads(context: Context): Promise<void> {
     await deleteUploadObjects(context, snapshot.data().fileKey);
     await snapshot.ref.delete();
   });
+  await deleteExpiredStagingObjects(context);
 }

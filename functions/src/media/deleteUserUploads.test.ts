@@ -1,7 +1,8 @@
 import {HOUR_MS} from '@havali/domain';
+import {createGpsTaggedJpeg, postImage} from '../../../test/support/imageFixtures';
 import {setUpPendingProvider, setUpUser, uploadImage} from '../../../test/support/providerFixtures';
 import {readDocuments} from '../../../test/support/testContext';
-import {createUpload} from './createUpload';
+import {completeUpload} from './completeUpload';
 import {deleteUnusedUploads} from './deleteUnusedUploads';
 import {deleteUserUploads} from './deleteUserUploads';
 import {getUploads} from './uploads';
@@ -37,11 +38,21 @@ describe('deleteUserUploads', () => {
     expect([...context.objectStorage.fileKeys]).toEqual([]);
   });
 
-  it('lets the cleanup task delete an unfinished transfer after one hour', async () => {
-    const {context, caller} = await setUpUser();
-    const {form} = await createUpload(context, caller, {kind: 'identity'});
+  it('deletes the published copies', async () => {
+    const {context, caller} = await setUpPendingProvider();
+
     await deleteUserUploads(context, caller.userId);
-    context.objectStorage.fileKeys.add(form.fields.key);
+
+    expect([...context.objectStorage.publicKeys]).toEqual([]);
+  });
+
+  it('lets the cleanup task delete a form that is posted again afterwards', async () => {
+    const {context, caller} = await setUpUser();
+    const content = await createGpsTaggedJpeg();
+    const {fileKey, stagingKey} = await postImage(context, caller, 'identity', content);
+    await completeUpload(context, caller, {fileKey});
+    await deleteUserUploads(context, caller.userId);
+    context.objectStorage.setObject('private', stagingKey, content, context.clock.now());
     context.clock.advanceBy(HOUR_MS);
 
     await deleteUnusedUploads(context);

@@ -1,19 +1,22 @@
 import {
   AppError,
-  UPLOAD_FORM_TTL_MS,
   isFileKeyOfKind,
+  isPublicFileKey,
+  listImageKeys,
   type EpochMs,
   type MediaKind,
 } from '@havali/domain';
 import type {CollectionReference, DocumentReference, Transaction} from 'firebase-admin/firestore';
 import {getCollection} from '../core/collections';
 import type {Context} from '../core/context';
+import type {StoredObject} from './objectStorage';
 
-/** The server-only ownership record of one stored object. */
+export const STAGING_PREFIX = 'staging/';
+
+/** The server-only ownership record of one stored image. */
 export interface Upload {
   fileKey: string;
-  /** Null after the account is deleted. */
-  userId: string | null;
+  userId: string;
   /** Moves only forward: Pending, then Attached to one document, then Released. */
   state: 'Pending' | 'Attached' | 'Released';
   /** When the scheduled task may delete the object; null while Attached. */
@@ -46,7 +49,7 @@ export async function requirePendingUpload(
     isFileKeyOfKind(fileKey, kind) &&
     upload?.userId === userId &&
     upload.state === 'Pending' &&
-    (await context.objectStorage.hasObject(fileKey));
+    (await context.objectStorage.hasObject('private', fileKey));
   if (!isAcceptable) {
     throw new AppError(
       'invalidFileKey',
@@ -55,12 +58,33 @@ export async function requirePendingUpload(
   }
 }
 
-/** Exempts the object from deletion. The transaction must call `requirePendingUpload` first. */
-export function attachUpload(context: Context, transaction: Transaction, fileKey: string): void {
-  transaction.update(getUploadReference(context, fileKey), {state: 'Attached', deleteAt: null});
+/** Writes in order. The full image is last, so its presence implies that of its variants. */
+export async function writeImageObjects(context: Context, objects: StoredObject[]): Promise<void> {
+  for (const object of objects) {
+    await context.objectStorage.writePrivateObject(object);
+  }
 }
 
-/** Schedules the deletion for when the upload form can no longer recreate the staging object. */
+export async function publishImage(context: Context, fileKey: string): Promise<void> {
+  await Promise.all(listImageKeys(fileKey).map(key => context.objectStorage.publishObject(key)));
+}
+
+/**
+ * Exempts the image from deletion, and publishes it if its kind is public. The transaction must call
+ * `requirePendingUpload` first, and this after every check, so that a refused call publishes nothing.
+ */
+export async function attachUpload(
+  context: Context,
+  transaction: Transaction,
+  fileKey: string,
+): Promise<void> {
+  transaction.update(getUploadReference(context, fileKey), {state: 'Attached', deleteAt: null});
+  if (isPublicFileKey(fileKey)) {
+    await publishImage(context, fileKey);
+  }
+}
+
+/** Lets the next run of `deleteUnusedUploads` delete the image. */
 export function releaseUpload(
   context: Context,
   transaction: Transaction,
@@ -71,7 +95,7 @@ export function releaseUpload(
     fileKey,
     userId,
     state: 'Released',
-    deleteAt: context.clock.now() + UPLOAD_FORM_TTL_MS,
+    deleteAt: context.clock.now(),
   });
 }
 
@@ -89,10 +113,16 @@ export async function requireOwnUpload(
 
 /** The private key that the upload form of `fileKey` writes to. */
 export function getStagingKey(fileKey: string): string {
-  return `staging/${fileKey.replace('/', '-')}`;
+  return `${STAGING_PREFIX}${fileKey.replace('/', '-')}`;
 }
 
-export async function deleteUploadObjects(context: Context, fileKey: string): Promise<void> {
-  await context.objectStorage.deleteObject(getStagingKey(fileKey));
-  await context.objectStorage.deleteObject(fileKey);
+export async function deleteUploadObjects(
+  {objectStorage}: Context,
+  fileKey: string,
+): Promise<void> {
+  await objectStorage.deleteObject('private', getStagingKey(fileKey));
+  for (const key of listImageKeys(fileKey)) {
+    await objectStorage.deleteObject('public', key);
+    await objectStorage.deleteObject('private', key);
+  }
 }

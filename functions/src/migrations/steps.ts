@@ -1,5 +1,7 @@
 import {convertFormat1Provider} from '@havali/domain';
 import {DISPLAY_NAME_STEP} from './format2/displayNames';
+import {IMAGE_STEP, STAGING_OBJECT_STEP} from './format2/images';
+import {PORTFOLIO_COUNT_STEP} from './format2/portfolioCounts';
 import {defineConversionStep, type MigrationStep} from './migrationStep';
 
 export const CURRENT_FORMAT = 2;
@@ -7,5 +9,8 @@ export const CURRENT_FORMAT = 2;
 /** In the order in which they run. */
 export const MIGRATION_STEPS: MigrationStep[] = [
   defineConversionStep('format2/providers', 'providers', convertFormat1Provider),
+  PORTFOLIO_COUNT_STEP,
+  IMAGE_STEP,
+  STAGING_OBJECT_STEP,
   DISPLAY_NAME_STEP,
 ];

@@ -10,7 +10,8 @@ describe('EDIT_RATE_LIMIT', () => {
     ['updateProviderProfile', updateProviderProfile, createProfileFields()],
   ])('applies to %s', async (_name, runCallable, input) => {
     const {context, caller} = await setUpProvider();
-    await exhaustRateLimit(context, EDIT_RATE_LIMIT, caller.userId);
+    const {phone} = (await context.collections.users.doc(caller.userId).get()).data();
+    await exhaustRateLimit(context, EDIT_RATE_LIMIT, phone);
 
     await expect(runCallable(context, caller, input)).rejects.toMatchObject({code: 'rateLimited'});
   });

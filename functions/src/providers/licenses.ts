@@ -29,7 +29,7 @@ export const addLicense = defineUserCallable('addLicense', (context, user, {id, 
       ...createPendingDocument(context, provider, {id, fileKey}),
       title,
     });
-    attachUpload(context, transaction, fileKey);
+    await attachUpload(context, transaction, fileKey);
   }),
 );
 

@@ -17,6 +17,16 @@ async function readPortfolio(
   return items.docs.map(item => item.data());
 }
 
+export function savePortfolioCount(
+  context: Context,
+  transaction: Transaction,
+  providerId: string,
+  portfolioCount: number,
+): void {
+  transaction.update(context.collections.providers.doc(providerId), {portfolioCount});
+  raiseProviderVersion(context, transaction, providerId);
+}
+
 /** Idempotent on `id`. The transaction locks the counted items, so concurrent calls serialize. */
 export const addPortfolioItem = defineUserCallable(
   'addPortfolioItem',
@@ -41,8 +51,8 @@ export const addPortfolioItem = defineUserCallable(
 
       const order = (items.at(-1)?.order ?? -1) + 1;
       transaction.create(reference, {id, providerId: provider.id, imageKey, caption, order});
-      attachUpload(context, transaction, imageKey);
-      raiseProviderVersion(context, transaction, provider.id);
+      await attachUpload(context, transaction, imageKey);
+      savePortfolioCount(context, transaction, provider.id, items.length + 1);
     }),
 );
 
@@ -82,9 +92,10 @@ export const deletePortfolioItem = defineUserCallable(
       const reference = context.collections.portfolio.doc(id);
       const item = await readOwnDocument(transaction, provider, reference);
       if (item) {
+        const items = await readPortfolio(context, transaction, provider.id);
         transaction.delete(reference);
         releaseUpload(context, transaction, user.id, item.imageKey);
-        raiseProviderVersion(context, transaction, provider.id);
+        savePortfolioCount(context, transaction, provider.id, items.length - 1);
       }
     }),
 );

@@ -31,6 +31,7 @@ export async function createProvider(
     isAway: false,
     ...summarizeRatings([0, 0, 0, 0, 0]),
     doneFollowUpCount: 0,
+    portfolioCount: 0,
     version: 1,
     createdAt: context.clock.now(),
   };
@@ -63,8 +64,8 @@ export async function createProvider(
       createPendingDocument(context, provider, {id: document.id, fileKey: identityFileKey}),
     );
     transaction.update(users.doc(userId), {providerId: id});
-    attachUpload(context, transaction, provider.photoKey);
-    attachUpload(context, transaction, identityFileKey);
+    await attachUpload(context, transaction, provider.photoKey);
+    await attachUpload(context, transaction, identityFileKey);
     return id;
   });
 }

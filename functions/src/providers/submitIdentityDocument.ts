@@ -37,6 +37,6 @@ export const submitIdentityDocument = defineUserCallable(
         identityDocuments.doc(id),
         createPendingDocument(context, provider, {id, fileKey}),
       );
-      attachUpload(context, transaction, fileKey);
+      await attachUpload(context, transaction, fileKey);
     }),
 );

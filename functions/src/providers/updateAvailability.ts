@@ -8,7 +8,7 @@ import {requireOwnProvider} from './ownership';
 export const updateAvailability = defineUserCallable(
   'updateAvailability',
   async (context, user, {workingHours, isAway}) => {
-    await consumeRateLimit(context, EDIT_RATE_LIMIT, user.id);
+    await consumeRateLimit(context, EDIT_RATE_LIMIT, user.phone);
     await runQueuedTransaction(context, async transaction => {
       const provider = await requireOwnProvider(context, transaction, user);
       await saveProvider(context, transaction, provider, {...provider, workingHours, isAway});

@@ -48,7 +48,7 @@ function createProfileChange(
 export const updateProviderProfile = defineUserCallable(
   'updateProviderProfile',
   async (context, user, fields) => {
-    await consumeRateLimit(context, EDIT_RATE_LIMIT, user.id);
+    await consumeRateLimit(context, EDIT_RATE_LIMIT, user.phone);
     const requested = await resolveProfileFields(context, fields);
 
     return runProviderTransaction(context, user, async (transaction, provider) => {
@@ -77,7 +77,7 @@ export const updateProviderProfile = defineUserCallable(
       }
 
       if (isPhotoNew) {
-        attachUpload(context, transaction, requested.photoKey);
+        await attachUpload(context, transaction, requested.photoKey);
       }
       for (const fileKey of previousPhotoKeys) {
         if (fileKey && fileKey !== live.photoKey && fileKey !== requested.photoKey) {

@@ -23,7 +23,13 @@ export function Avatar({name, photoKey, size}: AvatarProps): ReactElement {
         allowFontScaling={false}>
         {initial}
       </Text>
-      {photoKey ? <Photo fileKey={photoKey} style={StyleSheet.absoluteFill} /> : null}
+      {photoKey ? (
+        <Photo
+          fileKey={photoKey}
+          size={{width: size, height: size}}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

@@ -1,15 +1,15 @@
-import {isPublicFileKey} from '@havali/domain';
 import {Image} from 'expo-image';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ImageUpload} from '../../hooks/media/useImageUpload';
 import {useLocale} from '../../hooks/useLocale';
+import {useLocalImageUri} from '../../store/formImageStore';
 import {Badge} from '../feedback/Badge';
 import {FieldError} from '../forms/FieldError';
 import {Icon} from '../art/Icon';
 import {Column, Row} from '../layout/Layout';
 import {Photo} from './Photo';
-import {ImageFrame} from './ImageFrame';
+import {ImageFrame, PORTRAIT_SIZE} from './ImageFrame';
 import {ImageSourceButtons} from './ImageSourceButtons';
 import {PrivateImage} from './PrivateImage';
 import {UploadStatus} from './UploadStatus';
@@ -38,16 +38,19 @@ export function ImageField({
   errorMessage,
 }: ImageFieldProps): ReactElement {
   const {t} = useLocale();
-  const {image, isUploading, isUnsent, startUpload} = upload;
+  const {unsentItem, isUnsent, startUpload} = upload;
+  const uploadedUri = useLocalImageUri(fileKey);
+  const localUri = unsentItem?.payload.imageUri ?? uploadedUri;
+  const contentFit = shape === 'portrait' ? 'cover' : 'contain';
 
   function renderPreview(): ReactElement {
-    if (image && (isUnsent || upload.fileKey === fileKey)) {
+    if (localUri) {
       return (
         <Image
           accessibilityLabel={label}
-          source={image}
+          source={{uri: localUri}}
           cachePolicy="none"
-          contentFit={shape === 'portrait' ? 'cover' : 'contain'}
+          contentFit={contentFit}
           style={[StyleSheet.absoluteFill, isUnsent && styles.unsent]}
         />
       );
@@ -55,10 +58,16 @@ export function ImageField({
     if (fileKey === '') {
       return <Icon name={PLACEHOLDER_ICONS[shape]} size={64} color="info" />;
     }
-    return isPublicFileKey(fileKey) ? (
-      <Photo accessibilityLabel={label} fileKey={fileKey} style={StyleSheet.absoluteFill} />
+    // Only Edit profile starts from a published image.
+    return upload.fieldName === 'profilePhoto' ? (
+      <Photo
+        accessibilityLabel={label}
+        fileKey={fileKey}
+        size={PORTRAIT_SIZE}
+        style={StyleSheet.absoluteFill}
+      />
     ) : (
-      <PrivateImage fileKey={fileKey} label={label} />
+      <PrivateImage fileKey={fileKey} label={label} contentFit={contentFit} />
     );
   }
 
@@ -67,18 +76,14 @@ export function ImageField({
       <ImageFrame shape={shape} isEmpty={fileKey === '' && !isUnsent}>
         {renderPreview()}
       </ImageFrame>
-      <UploadStatus upload={upload} />
+      {unsentItem && <UploadStatus item={unsentItem} />}
       {!isUnsent && fileKey !== '' && (
         <Row aria-live="polite" collapsable={false} style={styles.status}>
           <Badge tone="primary" icon="check" label={t('media.uploaded')} />
         </Row>
       )}
       {!isUnsent && <FieldError message={errorMessage} />}
-      <ImageSourceButtons
-        maxCount={1}
-        disabled={isUploading}
-        onPicked={([pickedImage]) => startUpload(pickedImage)}
-      />
+      <ImageSourceButtons maxCount={1} onPicked={([pickedImage]) => startUpload(pickedImage)} />
     </Column>
   );
 }

@@ -8,6 +8,8 @@ interface ImageFrameProps {
   children: ReactNode;
 }
 
+export const PORTRAIT_SIZE = {width: 168, height: 168};
+
 export function ImageFrame({shape, isEmpty, children}: ImageFrameProps): ReactElement {
   const styles = useStyles();
   return <View style={[styles.frame, styles[shape], isEmpty && styles.empty]}>{children}</View>;
@@ -21,7 +23,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
-  portrait: {width: 168, height: 168, borderRadius: RADIUS.full},
+  portrait: {...PORTRAIT_SIZE, borderRadius: RADIUS.full},
   document: {width: '100%', aspectRatio: 1.75, borderRadius: RADIUS.compactCard},
   square: {width: '100%', aspectRatio: 1, borderRadius: RADIUS.compactCard},
   empty: {

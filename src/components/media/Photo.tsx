@@ -1,13 +1,21 @@
 import {Image, type ImageProps} from 'expo-image';
 import type {ReactElement} from 'react';
-import {useImageUrl} from '../../hooks/media/useImageUrl';
+import {useImageUrl, type DisplaySize} from '../../hooks/media/useImageUrl';
 
-/** A public image from the media store, cached on the phone. Decorative unless it has a label. */
-export function Photo({
-  fileKey,
-  ...props
-}: Omit<ImageProps, 'source'> & {fileKey: string}): ReactElement {
-  const uri = useImageUrl(fileKey);
+interface PhotoProps extends Omit<ImageProps, 'source' | 'placeholder'> {
+  fileKey: string;
+  size: DisplaySize;
+}
+
+const SMALLEST_SIZE = {width: 0, height: 0};
+
+/**
+ * A public image from the media store, cached on the phone. Decorative unless it has a label.
+ * A full image shows its smallest variant until it has arrived, and a variant its background.
+ */
+export function Photo({fileKey, size, ...props}: PhotoProps): ReactElement {
+  const uri = useImageUrl(fileKey, size);
+  const smallestUri = useImageUrl(fileKey, SMALLEST_SIZE);
   return (
     <Image
       accessibilityLabel=""
@@ -15,6 +23,8 @@ export function Photo({
       recyclingKey={fileKey}
       {...props}
       source={{uri}}
+      placeholder={size === 'full' ? {uri: smallestUri} : undefined}
+      placeholderContentFit={props.contentFit}
     />
   );
 }

@@ -7,8 +7,18 @@ import {Spinner} from '../feedback/Spinner';
 import {Text} from '../text/Text';
 import {TextLink} from '../controls/TextLink';
 
-/** The user's own identity or license image, which fills an `ImageFrame` and is never cached. */
-export function PrivateImage({fileKey, label}: {fileKey: string; label: string}): ReactElement {
+interface PrivateImageProps {
+  fileKey: string;
+  label: string;
+  contentFit?: 'cover' | 'contain';
+}
+
+/** The user's own unpublished image, which fills an `ImageFrame` and is never cached. */
+export function PrivateImage({
+  fileKey,
+  label,
+  contentFit = 'contain',
+}: PrivateImageProps): ReactElement {
   const {t} = useLocale();
   const urlQuery = useOwnImageUrl(fileKey);
   const [downloadStatus, setDownloadStatus] = useState<'pending' | 'loaded' | 'failed'>('pending');
@@ -35,7 +45,7 @@ export function PrivateImage({fileKey, label}: {fileKey: string; label: string})
           accessibilityLabel={label}
           source={{uri: url}}
           cachePolicy="none"
-          contentFit="contain"
+          contentFit={contentFit}
           onLoad={() => setDownloadStatus('loaded')}
           onError={() => setDownloadStatus('failed')}
           style={StyleSheet.absoluteFill}

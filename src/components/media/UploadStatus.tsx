@@ -1,18 +1,25 @@
-import {getErrorCode} from '@havali/domain';
+import {AppError, type ErrorCode} from '@havali/domain';
 import type {ReactElement} from 'react';
-import type {ImageUpload} from '../../hooks/media/useImageUpload';
+import {StyleSheet} from 'react-native';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
+import {useOutboxItemControls} from '../../hooks/useOutbox';
 import {describeError} from '../../i18n/describeError';
+import type {OutboxItem} from '../../sync/outbox/outboxItems';
+import {SPACE} from '../../theme';
+import {IconButton} from '../controls/IconButton';
 import {Banner} from '../feedback/Banner';
 import {ErrorBanner} from '../feedback/ErrorBanner';
-import {Column} from '../layout/Layout';
+import {Column, Row} from '../layout/Layout';
 import {ProgressBar} from '../feedback/ProgressBar';
 import {Text} from '../text/Text';
 import {Touchable} from '../controls/Touchable';
 
+/** Sending the same file again cannot succeed. */
+const FILE_ERROR_CODES: ErrorCode[] = ['fileTooLarge', 'invalidImage'];
+
 /** `progress` is the sent fraction, from 0 to 1. */
-export function UploadProgress({progress}: {progress: number}): ReactElement {
+function UploadProgress({progress}: {progress: number}): ReactElement {
   const {t} = useLocale();
   const percent = Math.round(100 * progress);
   const label = t('media.uploading', {percent});
@@ -26,10 +33,11 @@ export function UploadProgress({progress}: {progress: number}): ReactElement {
   );
 }
 
-export function UploadFailure({error, onRetry}: {error: Error; onRetry: () => void}): ReactElement {
+function UploadFailure({code, onRetry}: {code: ErrorCode; onRetry: () => void}): ReactElement {
   const {t} = useLocale();
   const isOnline = useIsOnline();
-  if (getErrorCode(error) === 'fileTooLarge') {
+  const error = new AppError(code, `The upload failed with code ${code}`);
+  if (FILE_ERROR_CODES.includes(code)) {
     return <ErrorBanner error={error} />;
   }
   const message = describeError(t, error);
@@ -40,11 +48,30 @@ export function UploadFailure({error, onRetry}: {error: Error; onRetry: () => vo
   );
 }
 
-/** Nothing is rendered before the upload starts or after it succeeds. */
-export function UploadStatus({upload}: {upload: ImageUpload}): ReactElement | null {
-  const {image, isUploading, progress, error, startUpload} = upload;
-  if (error && image) {
-    return <UploadFailure error={error} onRetry={() => startUpload(image)} />;
-  }
-  return isUploading ? <UploadProgress progress={progress} /> : null;
+/** The progress or failure of a queued image, with a button that cancels it in any state. */
+export function UploadStatus({item}: {item: OutboxItem}): ReactElement {
+  const {t} = useLocale();
+  const {failureCode} = item;
+  const {progress, error, retryItem, removeItem} = useOutboxItemControls(item);
+  return (
+    <Row gap="md">
+      <Column fill>
+        {failureCode && <UploadFailure code={failureCode} onRetry={retryItem} />}
+        {!failureCode && progress !== undefined && <UploadProgress progress={progress} />}
+        {!failureCode && progress === undefined && (
+          <Text variant="label" color="textSecondary">
+            {error ? describeError(t, error) : t('media.waiting')}
+          </Text>
+        )}
+      </Column>
+      <IconButton
+        icon="close"
+        label={t(failureCode ? 'common.remove' : 'media.cancelUpload')}
+        onPress={removeItem}
+        style={styles.removeButton}
+      />
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({removeButton: {marginHorizontal: -SPACE.md}});

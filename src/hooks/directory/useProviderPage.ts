@@ -6,7 +6,7 @@ import {
   type Review,
 } from '@havali/domain';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {REVIEW_PAGE_SIZE, fetchReviews} from '../../services/api/providerPageApi';
+import {FIRST_REVIEW_COUNT, fetchReviews} from '../../services/api/providerPageApi';
 import {MEMORY_ONLY} from '../../services/queryCache';
 import {useProviderRecord} from '../../store/providerRecordStore';
 import {useOwnProviderId} from '../../store/sessionStore';
@@ -28,6 +28,7 @@ interface ProviderPageState {
   provider: ProviderProfile | null | undefined;
   /** Available before `provider` if the phone has the provider's card. */
   entry: ListingEntry | undefined;
+  /** Only the first items, except for the owner; `usePortfolio` loads the rest. */
   portfolio: PortfolioItem[] | undefined;
   reviews: Pages<Review> | undefined;
 }
@@ -45,13 +46,13 @@ function usePublicPage(providerId: string, isEnabled: boolean): ProviderPageStat
   const content = page?.content ?? undefined;
   const version = content && page?.provider.version;
 
-  const {maxCount, getPages} = usePagination<Review>(REVIEW_PAGE_SIZE, version);
+  const {maxCount, getPages} = usePagination<Review>(FIRST_REVIEW_COUNT, version);
   const reviewsQuery = useQuery({
     ...MEMORY_ONLY,
     queryKey: ['reviews', providerId, version, maxCount],
     queryFn: () => fetchReviews(sync.services.firebase, providerId, maxCount),
     enabled: content !== undefined,
-    initialData: maxCount === REVIEW_PAGE_SIZE ? content?.reviews : undefined,
+    initialData: maxCount === FIRST_REVIEW_COUNT ? content?.reviews : undefined,
     // The reviews of one version never change.
     staleTime: Infinity,
   });

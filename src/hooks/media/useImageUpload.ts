@@ -1,40 +1,50 @@
-import type {MediaKind} from '@havali/domain';
-import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import type {LocalImage} from '../../services/device';
-import {useServices} from '../useServices';
+import {useFormImageStore, type ImageFieldName} from '../../store/formImageStore';
+import {clearFormImage, enqueueFormImage, findFormImageItem} from '../../sync/media/formImages';
+import type {OutboxItem} from '../../sync/outbox/outboxItems';
+import {useOutboxState} from '../useOutbox';
+import {useSync} from '../useSync';
+import {useToast} from '../useToast';
 
 export interface ImageUpload {
-  /** The most recently chosen image. */
-  image: LocalImage | undefined;
-  /** The key of `image`, once it is uploaded. */
-  fileKey: string | undefined;
-  isUploading: boolean;
-  /** True while `image` is uploading, and after its upload has failed. */
+  fieldName: ImageFieldName;
+  /** The chosen image while it is queued, uploading or failed. */
+  unsentItem: OutboxItem<'formImage'> | undefined;
+  /** While true the form must not be sent, because it still holds the previous image. */
   isUnsent: boolean;
-  /** The sent fraction, from 0 to 1. */
-  progress: number;
-  error: Error | null;
+  /** The key of the most recently uploaded image. */
+  fileKey: string | undefined;
   startUpload: (image: LocalImage) => void;
+  /** Must be called when the form is sent or discarded; until then the image outlives a restart. */
+  clearUpload: () => void;
 }
 
+/** `onUploaded` is also called on mounting, if the field already has an uploaded image. */
 export function useImageUpload(
-  kind: MediaKind,
+  fieldName: ImageFieldName,
   onUploaded?: (fileKey: string) => void,
 ): ImageUpload {
-  const {mediaStore} = useServices();
-  const [progress, setProgress] = useState(0);
-  const {variables, data, isPending, error, mutate} = useMutation({
-    mutationFn: (image: LocalImage) => mediaStore.upload(image, kind, {onProgress: setProgress}),
-    onSuccess: fileKey => onUploaded?.(fileKey),
-  });
+  const sync = useSync();
+  const {showError} = useToast();
+  const unsentItem = useOutboxState(state => findFormImageItem(state, fieldName));
+  const fileKey = useFormImageStore(
+    ({images}) => images.find(image => image.fieldName === fieldName)?.fileKey,
+  );
+
+  const reportUpload = useEffectEvent((uploadedKey: string) => onUploaded?.(uploadedKey));
+  useEffect(() => {
+    if (fileKey) {
+      reportUpload(fileKey);
+    }
+  }, [fileKey]);
+
   return {
-    image: variables,
-    fileKey: data,
-    isUploading: isPending,
-    isUnsent: isPending || error !== null,
-    progress,
-    error,
-    startUpload: mutate,
+    fieldName,
+    unsentItem,
+    isUnsent: unsentItem !== undefined,
+    fileKey,
+    startUpload: image => enqueueFormImage(sync, fieldName, image).catch(showError),
+    clearUpload: () => clearFormImage(sync, fieldName),
   };
 }

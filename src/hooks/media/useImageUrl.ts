@@ -1,6 +1,14 @@
+import {selectImageKey, type ImageSize} from '@havali/domain';
+import {PixelRatio} from 'react-native';
+import {useLocalImageUri} from '../../store/formImageStore';
 import {useServices} from '../useServices';
 
-/** The public URL of a profile or portfolio image. */
-export function useImageUrl(fileKey: string): string {
-  return useServices().mediaStore.urlFor(fileKey);
+/** The largest size at which an image is drawn, in dp. Only `full` is uncropped. */
+export type DisplaySize = ImageSize | 'full';
+
+/** The URL of the smallest copy of a profile or portfolio image that is sharp at `size`. */
+export function useImageUrl(fileKey: string, size: DisplaySize): string {
+  const {mediaStore} = useServices();
+  const imageKey = size === 'full' ? fileKey : selectImageKey(fileKey, size, PixelRatio.get());
+  return useLocalImageUri(fileKey) ?? mediaStore.urlFor(imageKey);
 }

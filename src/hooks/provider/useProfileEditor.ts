@@ -60,11 +60,12 @@ export function useProfileEditor(
   });
   useEffect(() => resetUneditedForm(), [provider, change]);
 
-  const photoUpload = useImageUpload('profile', fileKey =>
+  const photoUpload = useImageUpload('profilePhoto', fileKey =>
     form.setValue('photoKey', fileKey, {shouldDirty: true}),
   );
   const update = useCallable('updateProviderProfile', {
     onSuccess({hasPendingChange}) {
+      photoUpload.clearUpload();
       toast.showSuccess(t(hasPendingChange ? 'editProvider.savedForReview' : 'editProvider.saved'));
     },
   });
@@ -87,7 +88,7 @@ export function useProfileEditor(
   return {
     form,
     step,
-    hasChanges: isDirty && !update.isSuccess,
+    hasChanges: (isDirty || photoUpload.isUnsent) && !update.isSuccess,
     photoUpload,
     update,
     isWithdrawing: withdrawal.isPending,

@@ -41,8 +41,10 @@ export function useProviderWizard(): ProviderWizard {
   const step = useProviderDraftStore(draft => draft.step);
   const stepIndex = WIZARD_STEPS.indexOf(step);
   const uploads = {
-    photo: useImageUpload('profile', fileKey => form.setValue('photoKey', fileKey)),
-    identity: useImageUpload('identity', fileKey => form.setValue('identityFileKey', fileKey)),
+    photo: useImageUpload('wizardPhoto', fileKey => form.setValue('photoKey', fileKey)),
+    identity: useImageUpload('wizardIdentity', fileKey =>
+      form.setValue('identityFileKey', fileKey),
+    ),
   };
   const registration = useCallable('registerProvider', {
     onSuccess({providerId}) {
@@ -63,8 +65,12 @@ export function useProviderWizard(): ProviderWizard {
 
   /** The server deletes an unattached upload after some days, and a draft can be older. */
   async function discardExpiredUploads(): Promise<void> {
-    for (const name of ['photoKey', 'identityFileKey'] as const) {
+    for (const [name, upload] of [
+      ['photoKey', uploads.photo],
+      ['identityFileKey', uploads.identity],
+    ] as const) {
       if (await isUploadExpired(firebase, form.getValues(name))) {
+        upload.clearUpload();
         form.setValue(name, '');
         form.setError(name, {type: 'expired', message: t('providerWizard.uploadExpired')});
       }

@@ -17,7 +17,10 @@ export function IdentityResubmission(): ReactElement {
   const [documentId] = useState(() => createId());
   const upload = useImageUpload('identity');
   const submission = useCallable('submitIdentityDocument', {
-    onSuccess: () => toast.showSuccess(t('identityDocument.sent')),
+    onSuccess() {
+      upload.clearUpload();
+      toast.showSuccess(t('identityDocument.sent'));
+    },
   });
   const {fileKey = ''} = upload;
   return (

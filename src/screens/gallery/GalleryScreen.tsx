@@ -1,11 +1,13 @@
 import {useState, type ReactElement} from 'react';
-import {ScrollView, StatusBar, StyleSheet} from 'react-native';
+import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {BackButton, SkyHeader} from '../../components/layout/Header';
 import {IconButton} from '../../components/controls/IconButton';
 import {Row} from '../../components/layout/Layout';
+import {ErrorBanner} from '../../components/feedback/ErrorBanner';
+import {Spinner} from '../../components/feedback/Spinner';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/text/Text';
-import {useProviderPage} from '../../hooks/directory/useProviderPage';
+import {usePortfolio} from '../../hooks/directory/usePortfolio';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useLocale} from '../../hooks/useLocale';
 import type {RootScreenProps} from '../../navigation/routes';
@@ -15,10 +17,10 @@ import {ZoomablePhoto} from './ZoomablePhoto';
 /** A full-screen viewer for a portfolio, dark in both themes. */
 export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement {
   const {t} = useLocale();
-  const items = useProviderPage(route.params.providerId).portfolio ?? [];
+  const {query, loadedItems, totalCount} = usePortfolio(route.params.providerId);
   const [selectedIndex, setSelectedIndex] = useState(route.params.initialIndex);
-  const index = Math.min(selectedIndex, items.length - 1);
-  const item = items.at(index);
+  const index = Math.min(selectedIndex, totalCount - 1);
+  const item = loadedItems.at(index);
   const paddingBottom = useBottomInset() + SPACE.lg;
 
   function changePage(step: number): void {
@@ -33,13 +35,23 @@ export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement
           <SkyHeader
             trailing={
               <Text weight="bold">
-                {t('common.fraction', {value: index + 1, total: items.length})}
+                {t('common.fraction', {value: index + 1, total: totalCount})}
               </Text>
             }>
             <BackButton kind="close" variant="surface" />
           </SkyHeader>
         }>
-        {item && <ZoomablePhoto key={item.id} item={item} onSwipe={changePage} />}
+        {item ? (
+          <ZoomablePhoto key={item.id} item={item} onSwipe={changePage} />
+        ) : (
+          <View style={styles.status}>
+            {query.isFetching ? (
+              <Spinner />
+            ) : (
+              <ErrorBanner error={query.error} onRetry={() => query.refetch()} />
+            )}
+          </View>
+        )}
         <Row gap="md" style={[styles.controls, {paddingBottom}]}>
           <IconButton
             variant="surface"
@@ -57,7 +69,7 @@ export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement
             variant="surface"
             icon="chevron-right"
             label={t('providerPage.nextPhoto')}
-            disabled={index === items.length - 1}
+            disabled={index === totalCount - 1}
             onPress={() => changePage(1)}
           />
         </Row>
@@ -67,6 +79,7 @@ export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement
 }
 
 const styles = StyleSheet.create({
+  status: {flex: 1, justifyContent: 'center', padding: SPACE.lg},
   controls: {paddingHorizontal: SPACE.lg, paddingTop: SPACE.md},
   caption: {flex: 1, height: 120},
   captionContent: {flexGrow: 1, justifyContent: 'center'},

@@ -63,6 +63,7 @@ export function ZoomablePhoto({item, onSwipe}: ZoomablePhotoProps): ReactElement
         <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
           <Photo
             fileKey={item.imageKey}
+            size="full"
             accessibilityLabel={item.caption}
             contentFit="contain"
             style={StyleSheet.absoluteFill}

@@ -27,11 +27,17 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
   const addition = useCallable('addLicense', {
     onSuccess: () => toast.showSuccess(t('licenseManager.sent')),
   });
+
+  function closeSheet(): void {
+    upload.clearUpload();
+    onClose();
+  }
+
   return (
     <FormSheet
       title={t('licenseManager.add')}
       hasChanges={formState.isDirty || upload.isUnsent}
-      onClose={onClose}>
+      onClose={closeSheet}>
       <FormTextField
         control={control}
         name="title"
@@ -57,7 +63,7 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
         mutation={addition}
         disabled={upload.isUnsent}
         onPress={handleSubmit(fields =>
-          addition.mutate({id: licenseId, ...fields}, {onSuccess: onClose}),
+          addition.mutate({id: licenseId, ...fields}, {onSuccess: closeSheet}),
         )}
       />
     </FormSheet>

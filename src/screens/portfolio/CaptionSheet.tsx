@@ -44,7 +44,12 @@ export function CaptionSheet({
       />
       {/* Last, so that the keyboard covers the photo instead of the field. */}
       <ImageFrame shape="document">
-        <Photo fileKey={item.imageKey} contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Photo
+          fileKey={item.imageKey}
+          size="full"
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
       </ImageFrame>
     </FormSheet>
   );

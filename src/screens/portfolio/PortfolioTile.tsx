@@ -14,6 +14,8 @@ import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 import {CaptionSheet} from './CaptionSheet';
 
+const PHOTO_SIZE = {width: 180, height: 135};
+
 interface PortfolioTileProps {
   item: PortfolioItem;
   index: number;
@@ -36,7 +38,7 @@ export function PortfolioTile({item, index, isLast, onMove}: PortfolioTileProps)
         aria-label={t('portfolioManager.photoLabel', {number, caption})}
         onPress={captionSheet.onOpen}
         style={styles.content}>
-        <Photo fileKey={item.imageKey} style={styles.photo} />
+        <Photo fileKey={item.imageKey} size={PHOTO_SIZE} style={styles.photo} />
         <UserText
           variant="label"
           color={item.caption ? 'text' : 'info'}

@@ -113,3 +113,34 @@ it('asks before discarding unsaved changes', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+it('does not save the previous photo after its replacement fails', async () => {
+  const {mediaStore} = await launchEditor();
+  await editAboutField('About your work', NEW_DESCRIPTION);
+  mediaStore.errorCode = 'uploadFailed';
+  await pressControl(/^Profile photo/);
+  await pressControl('Gallery');
+  await screen.findByText('Upload failed — tap to retry');
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('button', {name: 'Save changes'})).toBeDisabled();
+});
+
+it('saves a photo that was chosen before a restart', async () => {
+  const app = await launchEditor();
+  await pressControl(/^Profile photo/);
+  app.mediaStore.isStalled = true;
+  await pressControl('Gallery');
+  await screen.findByRole('button', {name: 'Cancel upload'});
+  app.mediaStore.isStalled = false;
+  await app.restartApp();
+  await openProviderPage(app);
+  await pressControl('Edit profile');
+
+  await pressControl('Save changes');
+
+  await screen.findByText(/appears once approved/);
+  const [photoKey] = app.mediaStore.files.keys();
+  expect(await app.backend.readCollection('profileChanges')).toMatchObject([{fields: {photoKey}}]);
+});

@@ -44,7 +44,7 @@ function EditorStep({editor, step}: {editor: ProfileEditor; step: ProfileStep}):
           <StepErrorHint step={step} />
           <Button
             label={t('common.continue')}
-            disabled={step === 'photo' && editor.photoUpload.isUploading}
+            disabled={step === 'photo' && editor.photoUpload.isUnsent}
             onPress={editor.submitStep}
           />
         </>
@@ -70,12 +70,12 @@ function EditorOverview({
       header={<Header title={t('editProvider.title')} />}
       footer={
         <>
-          <UploadStatus upload={photoUpload} />
+          {photoUpload.unsentItem && <UploadStatus item={photoUpload.unsentItem} />}
           <OnlineSubmitButton
             label={t('editProvider.save')}
             mutation={update}
             offlineMessage={t('editProvider.offline')}
-            disabled={!hasChanges || photoUpload.isUploading}
+            disabled={!hasChanges || photoUpload.isUnsent}
             onPress={editor.submitStep}
           />
         </>
@@ -102,7 +102,7 @@ function EditorOverview({
         disabled={update.isPending || isWithdrawing}
         onPressStep={editor.openStep}
       />
-      <DiscardChangesDialog hasChanges={hasChanges} />
+      <DiscardChangesDialog hasChanges={hasChanges} onDiscard={photoUpload.clearUpload} />
     </ScrollScreen>
   );
 }

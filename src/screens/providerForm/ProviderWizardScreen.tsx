@@ -2,9 +2,9 @@ import {REGISTRATION_STEPS} from '@havali/domain';
 import {useEffect, type ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {ScrollScreen} from '../../components/layout/Screen';
+import {useDraftCleanup} from '../../hooks/provider/useDraftCleanup';
 import {useProviderWizard, type ProviderWizard} from '../../hooks/provider/useProviderWizard';
 import type {RootScreenProps} from '../../navigation/routes';
-import {clearProviderDraft} from '../../store/providerDraftStore';
 import {useOwnProviderId} from '../../store/sessionStore';
 import {IdentityField} from './fields/IdentityField';
 import {ProfileStepFields} from './fields/ProfileStepFields';
@@ -52,9 +52,9 @@ export function ProviderWizardScreen({
   navigation,
 }: RootScreenProps<'ProviderWizard'>): ReactElement | null {
   const hasProfile = useOwnProviderId() !== null;
+  useDraftCleanup(hasProfile);
   useEffect(() => {
     if (hasProfile) {
-      clearProviderDraft();
       navigation.replace('DashboardLink');
     }
   }, [hasProfile, navigation]);

@@ -42,16 +42,16 @@ export function WizardFooter({wizard}: {wizard: ProviderWizard}): ReactElement {
   const {form, step, uploads, registration} = wizard;
   const skillIds = useWatch({control: form.control, name: 'categoryIds'});
   const isSummary = step === 'summary';
-  const isUploading = Object.entries(uploads).some(
-    ([uploadStep, upload]) => upload.isUploading && (isSummary || uploadStep === step),
+  const hasUnsentImage = Object.entries(uploads).some(
+    ([uploadStep, upload]) => upload.isUnsent && (isSummary || uploadStep === step),
   );
   return (
     <>
       {isSummary && (
         <>
           <OfflineBanner message={t('providerWizard.offline')} />
-          <UploadStatus upload={uploads.photo} />
-          <UploadStatus upload={uploads.identity} />
+          {uploads.photo.unsentItem && <UploadStatus item={uploads.photo.unsentItem} />}
+          {uploads.identity.unsentItem && <UploadStatus item={uploads.identity.unsentItem} />}
           <ErrorBanner error={registration.error} />
         </>
       )}
@@ -70,7 +70,7 @@ export function WizardFooter({wizard}: {wizard: ProviderWizard}): ReactElement {
         <Button
           label={t(isSummary ? 'media.sendForReview' : 'common.continue')}
           isLoading={registration.isPending}
-          disabled={isUploading || (isSummary && !isOnline)}
+          disabled={hasUnsentImage || (isSummary && !isOnline)}
           onPress={wizard.submitStep}
           style={styles.primary}
         />

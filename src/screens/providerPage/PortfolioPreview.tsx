@@ -1,6 +1,7 @@
-import type {PortfolioItem} from '@havali/domain';
+import {PREVIEW_PHOTO_COUNT, type PortfolioItem} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {Row} from '../../components/layout/Layout';
 import {Photo} from '../../components/media/Photo';
 import {SectionHeader} from '../../components/layout/SectionHeader';
@@ -10,18 +11,28 @@ import {RADIUS, createThemedStyles} from '../../theme';
 
 interface PortfolioPreviewProps {
   providerId: string;
+  /** At least the first PREVIEW_PHOTO_COUNT items. */
   items: PortfolioItem[];
+  totalCount: number;
 }
 
-const THUMBNAIL_COUNT = 3;
+const THUMBNAIL_ASPECT_RATIO = 1.18;
 
-export function PortfolioPreview({providerId, items}: PortfolioPreviewProps): ReactElement | null {
+export function PortfolioPreview({
+  providerId,
+  items,
+  totalCount,
+}: PortfolioPreviewProps): ReactElement | null {
   const {t} = useLocale();
   const styles = useStyles();
   const navigation = useNavigation();
+  const window = useWindowDimensions();
   if (items.length === 0) {
     return null;
   }
+  const previewItems = items.slice(0, PREVIEW_PHOTO_COUNT);
+  const width = window.width / Math.max(previewItems.length, 2);
+  const thumbnailSize = {width, height: width / THUMBNAIL_ASPECT_RATIO};
 
   function openGallery(initialIndex: number): void {
     navigation.navigate('Gallery', {providerId, initialIndex});
@@ -32,22 +43,22 @@ export function PortfolioPreview({providerId, items}: PortfolioPreviewProps): Re
       <SectionHeader
         title={t('providerPage.portfolio')}
         action={
-          items.length > THUMBNAIL_COUNT
+          totalCount > PREVIEW_PHOTO_COUNT
             ? {
-                label: t('providerPage.allPhotos', {total: items.length}),
+                label: t('providerPage.allPhotos', {total: totalCount}),
                 onPress: () => openGallery(0),
               }
             : undefined
         }
       />
       <Row gap="sm">
-        {items.slice(0, THUMBNAIL_COUNT).map((item, index) => (
+        {previewItems.map((item, index) => (
           <Touchable
             key={item.id}
             aria-label={item.caption || t('providerPage.photoNumber', {photoNumber: index + 1})}
             onPress={() => openGallery(index)}
             style={styles.cell}>
-            <Photo fileKey={item.imageKey} style={styles.thumbnail} />
+            <Photo fileKey={item.imageKey} size={thumbnailSize} style={styles.thumbnail} />
           </Touchable>
         ))}
       </Row>
@@ -57,5 +68,9 @@ export function PortfolioPreview({providerId, items}: PortfolioPreviewProps): Re
 
 const useStyles = createThemedStyles(({colors}) => ({
   cell: {flex: 1, maxWidth: '50%'},
-  thumbnail: {aspectRatio: 1.18, borderRadius: RADIUS.control, backgroundColor: colors.border},
+  thumbnail: {
+    aspectRatio: THUMBNAIL_ASPECT_RATIO,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.border,
+  },
 }));

@@ -32,7 +32,11 @@ export function ProviderDetails({provider, portfolio = []}: ProviderDetailsProps
   return (
     <>
       <Description text={provider.description} />
-      <PortfolioPreview providerId={provider.id} items={portfolio} />
+      <PortfolioPreview
+        providerId={provider.id}
+        items={portfolio}
+        totalCount={provider.portfolioCount}
+      />
       {provider.licenses.length > 0 && (
         <ListCard>
           {provider.licenses.map(({id, title, status}) => (

@@ -9,7 +9,7 @@ import {
 import {createReviewFixture} from '../../../test/support/fixtures';
 
 async function launchOnPage({provider = {}, device = {}, reviews = [], captions = []} = {}) {
-  const app = await createAppWithProvider(provider, device);
+  const app = await createAppWithProvider({portfolioCount: captions.length, ...provider}, device);
   await app.backend.insertDocuments(
     'reviews',
     reviews.map(review => createReviewFixture({providerId: PROVIDER_ID, ...review})),
@@ -135,6 +135,15 @@ describe('content', () => {
     expect(screen.getByText('Bathroom pipes')).toBeOnTheScreen();
   });
 
+  it('loads the photos that the page omits when the gallery opens', async () => {
+    await launchOnPage({captions: ['First', 'Second', 'Third', 'Fourth']});
+
+    await pressControl('Third');
+    await pressControl('Next photo');
+
+    expect(await screen.findByText('Fourth')).toBeOnTheScreen();
+  });
+
   it('explains the verified badge', async () => {
     await launchOnPage();
 
@@ -177,7 +186,7 @@ describe('reviews', () => {
 
   it('loads the next page at the end of the list', async () => {
     await launchOnPage({
-      reviews: Array.from({length: 11}, (_, index) => ({
+      reviews: Array.from({length: 5}, (_, index) => ({
         text: `Review ${index + 1}`,
         createdAt: 1000 - index,
       })),
@@ -185,7 +194,7 @@ describe('reviews', () => {
 
     fireEvent(await screen.findByText('Review 1'), 'endReached');
 
-    expect(await screen.findByText('Review 11')).toBeOnTheScreen();
+    expect(await screen.findByText('Review 5')).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,10 @@
-import {getErrorCode, type PortfolioItem, type ProviderProfile, type Review} from '@havali/domain';
+import {
+  PREVIEW_PHOTO_COUNT,
+  getErrorCode,
+  type PortfolioItem,
+  type ProviderProfile,
+  type Review,
+} from '@havali/domain';
 import {
   collection,
   doc,
@@ -13,11 +19,14 @@ import type {FirebaseClients} from '../firebaseClients';
 import {fetchDocument, fetchDocuments} from './firestoreReads';
 
 export const REVIEW_PAGE_SIZE = 10;
+// With the photos, the provider and the rules' two lookups of the provider, a page costs 10 reads.
+export const FIRST_REVIEW_COUNT = 4;
 
 /** The parts of a page that `ProviderProfile.version` covers. */
 export interface ProviderContent {
+  /** The first PREVIEW_PHOTO_COUNT items. */
   portfolio: PortfolioItem[];
-  /** The newest REVIEW_PAGE_SIZE reviews. */
+  /** The newest FIRST_REVIEW_COUNT reviews. */
   reviews: Review[];
 }
 
@@ -61,6 +70,14 @@ export function fetchProvider(
   return fetchDocument<ProviderProfile>(reference).catch(convertDenialToNull);
 }
 
+export function fetchPortfolio(
+  {publicFirestore}: FirebaseClients,
+  providerId: string,
+  maxCount: number,
+): Promise<PortfolioItem[]> {
+  return fetchDocuments(query(buildPortfolioQuery(publicFirestore, providerId), limit(maxCount)));
+}
+
 export function fetchReviews(
   {publicFirestore}: FirebaseClients,
   providerId: string,
@@ -75,7 +92,7 @@ export function fetchProviderContent(
   providerId: string,
 ): Promise<ProviderContent | null> {
   return Promise.all([
-    fetchDocuments<PortfolioItem>(buildPortfolioQuery(firebase.publicFirestore, providerId)),
-    fetchReviews(firebase, providerId, REVIEW_PAGE_SIZE),
+    fetchPortfolio(firebase, providerId, PREVIEW_PHOTO_COUNT),
+    fetchReviews(firebase, providerId, FIRST_REVIEW_COUNT),
   ]).then(([portfolio, reviews]) => ({portfolio, reviews}), convertDenialToNull);
 }

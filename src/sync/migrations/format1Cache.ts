@@ -27,12 +27,17 @@ function convertPage(
   profile: Format1Provider | null,
   dataByQueryHash: Map<string, unknown>,
 ): unknown {
-  const portfolio = dataByQueryHash.get(hashKey(['providerPage', providerId, 'portfolio']));
+  const portfolio = dataByQueryHash.get(hashKey(['providerPage', providerId, 'portfolio'])) as
+    unknown[] | undefined;
   const reviews = dataByQueryHash.get(hashKey(['providerPage', providerId, 'reviews'])) as
     {pages?: unknown[]} | undefined;
   return (
     profile && {
-      provider: {...convertFormat1Provider(profile), version: UNKNOWN_VERSION},
+      provider: {
+        ...convertFormat1Provider(profile),
+        portfolioCount: portfolio?.length ?? 0,
+        version: UNKNOWN_VERSION,
+      },
       content: portfolio && reviews?.pages ? {portfolio, reviews: reviews.pages[0]} : null,
     }
   );

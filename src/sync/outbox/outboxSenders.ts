@@ -3,6 +3,7 @@ import {getUserId} from '../../store/sessionStore';
 import {addAcknowledgedMessage} from '../../store/supportStore';
 import {sendPreference} from '../account/preferences';
 import {sendSavedProvider} from '../account/savedProviders';
+import {sendFormImage} from '../media/formImages';
 import {sendContactEvent} from '../providers/contactEvents';
 import {sendPortfolioItem} from '../providers/portfolioUploads';
 import type {SyncContext} from '../syncContext';
@@ -21,6 +22,7 @@ const SENDERS: Senders = {
   contactClaim: ({services}, {payload}, signal) =>
     callFunction(services.firebase, 'claimContactEvents', {ids: [payload.eventId]}, signal),
   contactEvent: sendContactEvent,
+  formImage: sendFormImage,
   notificationAcknowledgement: ({services}, {payload}) =>
     services.pushService.acknowledgeMessages(payload.ids),
   portfolioItem: sendPortfolioItem,

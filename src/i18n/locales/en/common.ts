@@ -98,6 +98,7 @@ export const commonMessages = {
     providerExists: 'This account already has a specialist profile.',
     providerUnavailable: 'This specialist is no longer listed.',
     invalidFileKey: 'A photo is no longer available. Add it again.',
+    invalidImage: 'This file is damaged or is not a photo. Choose another one.',
     fileTooLarge: 'This photo is larger than 5 MB. Choose another one.',
     uploadFailed: 'Upload failed — tap to retry',
     portfolioFull: 'A portfolio holds up to 30 photos. Delete one to add another.',
