@@ -1,9 +1,16 @@
 import {z} from 'zod';
 import {normalizeContactNumber, normalizePhoneNumber} from './text/phoneNumber';
+import {
+  countLetters,
+  countVisibleCharacters,
+  normalizeDisplayName,
+  normalizeTitle,
+  normalizeUserText,
+} from './text/userText';
 
 /** Identifies a failed custom check in `issue.params.rule`; the app translates it. */
 export type ValidationRule =
-  'mobileNumber' | 'contactNumber' | 'signInCode' | 'uniqueItems' | 'distinctTimes';
+  'mobileNumber' | 'contactNumber' | 'signInCode' | 'uniqueItems' | 'distinctTimes' | 'nameLetters';
 
 export interface LengthRange {
   min: number;
@@ -11,14 +18,47 @@ export interface LengthRange {
 }
 
 const MAX_RAW_NUMBER_LENGTH = 64;
+const MIN_NAME_LETTER_COUNT = 2;
+
+/** A longer text is refused as too long without the cost of normalizing it. */
+const MAX_RAW_TEXT_LENGTH = 50_000;
 
 export function createRuleOptions(rule: ValidationRule): {params: {rule: ValidationRule}} {
   return {params: {rule}};
 }
 
-/** User text is stored as typed, apart from surrounding whitespace. */
-export function createTextSchema({min, max}: LengthRange): z.ZodString {
-  return z.string().trim().min(min).max(max);
+/** Both limits apply to the result of `normalizeText`. Only visible characters count towards `min`. */
+export function createTextSchema(
+  {min, max}: LengthRange,
+  normalizeText = normalizeUserText,
+): z.ZodString {
+  return z
+    .string()
+    .overwrite(text => (text.length > MAX_RAW_TEXT_LENGTH ? text : normalizeText(text)))
+    .max(max, {abort: true})
+    .check(({value, issues}) => {
+      if (countVisibleCharacters(value) < min) {
+        issues.push({
+          code: 'too_small',
+          origin: 'string',
+          minimum: min,
+          inclusive: true,
+          input: value,
+        });
+      }
+    });
+}
+
+/** A text of one line. */
+export function createTitleSchema(length: LengthRange): z.ZodString {
+  return createTextSchema(length, normalizeTitle);
+}
+
+export function createNameSchema(length: LengthRange): z.ZodString {
+  return createTextSchema(length, normalizeDisplayName).refine(
+    name => countLetters(name) >= MIN_NAME_LETTER_COUNT,
+    createRuleOptions('nameLetters'),
+  );
 }
 
 /** Accepts any input that `normalizeInput` recognizes, and outputs the normalized form. */

@@ -1,10 +1,10 @@
 import {z} from 'zod';
 import {LANGUAGES} from '../language';
-import {createTextSchema, idSchema, mobileNumberSchema} from '../schemas';
+import {createNameSchema, idSchema, mobileNumberSchema} from '../schemas';
 import {DISPLAY_NAME_LENGTH} from './models';
 import {signInCodeSchema} from './signInCode';
 
-export const displayNameSchema = createTextSchema(DISPLAY_NAME_LENGTH);
+export const displayNameSchema = createNameSchema(DISPLAY_NAME_LENGTH);
 
 export const ACCOUNT_CALLABLE_SCHEMAS = {
   requestCode: z.object({

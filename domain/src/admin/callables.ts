@@ -6,6 +6,7 @@ import {
   coordinatesSchema,
   createRuleOptions,
   createTextSchema,
+  createTitleSchema,
   emptyInputSchema,
   idSchema,
 } from '../schemas';
@@ -27,8 +28,8 @@ const decisionSchema = z.discriminatedUnion('status', [
 export type ApprovalDecision = z.output<typeof decisionSchema>;
 
 const catalogNameSchema = z.object({
-  fa: createTextSchema(CATALOG_NAME_LENGTH),
-  en: createTextSchema(CATALOG_NAME_LENGTH),
+  fa: createTitleSchema(CATALOG_NAME_LENGTH),
+  en: createTitleSchema(CATALOG_NAME_LENGTH),
 });
 
 const districtSchema = z.object({

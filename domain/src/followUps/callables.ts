@@ -1,10 +1,10 @@
 import {z} from 'zod';
-import {createTextSchema, epochMsSchema, idSchema} from '../schemas';
+import {createTextSchema, createTitleSchema, epochMsSchema, idSchema} from '../schemas';
 import {FOLLOW_UP_NOTE_LENGTH, FOLLOW_UP_TITLE_LENGTH, LEAD_MINUTES_OPTIONS} from './models';
 
 /** The range of `scheduledAt` depends on the clock, so `findScheduleError` checks it separately. */
 export const followUpFormSchema = z.object({
-  title: createTextSchema(FOLLOW_UP_TITLE_LENGTH),
+  title: createTitleSchema(FOLLOW_UP_TITLE_LENGTH),
   note: createTextSchema(FOLLOW_UP_NOTE_LENGTH),
   scheduledAt: epochMsSchema,
   leadMinutes: z.literal(LEAD_MINUTES_OPTIONS),

@@ -7,6 +7,7 @@ import {
   createIdListSchema,
   createRuleOptions,
   createTextSchema,
+  createTitleSchema,
   idSchema,
 } from '../schemas';
 import {WORKING_HOURS_DAY_COUNT} from './availability';
@@ -58,6 +59,6 @@ export const availabilitySchema = z.object({
 export const portfolioCaptionSchema = createTextSchema(PORTFOLIO_CAPTION_LENGTH);
 
 export const licenseFormSchema = z.object({
-  title: createTextSchema(LICENSE_TITLE_LENGTH),
+  title: createTitleSchema(LICENSE_TITLE_LENGTH),
   fileKey: fileKeySchema,
 });

@@ -1,5 +1,5 @@
 import {convertFormat1Provider} from '@havali/domain';
-import {DISPLAY_NAME_STEP} from './format2/displayNames';
+import {DISPLAY_NAME_STEPS} from './format2/displayNames';
 import {IMAGE_STEP, STAGING_OBJECT_STEP} from './format2/images';
 import {PORTFOLIO_COUNT_STEP} from './format2/portfolioCounts';
 import {defineConversionStep, type MigrationStep} from './migrationStep';
@@ -12,5 +12,5 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   PORTFOLIO_COUNT_STEP,
   IMAGE_STEP,
   STAGING_OBJECT_STEP,
-  DISPLAY_NAME_STEP,
+  ...DISPLAY_NAME_STEPS,
 ];

@@ -9,8 +9,8 @@ import {Avatar} from '../media/Avatar';
 import {Badge} from '../feedback/Badge';
 import {Card} from '../layout/Card';
 import {Column, Row} from '../layout/Layout';
+import {CollapsibleText} from '../text/CollapsibleText';
 import {Text} from '../text/Text';
-import {UserText} from '../text/UserText';
 import {Stars} from './Stars';
 
 interface ReviewCardProps {
@@ -41,7 +41,7 @@ export function ReviewCard({review, trailing, children}: ReviewCardProps): React
         </Column>
         {trailing}
       </Row>
-      <UserText>{review.text}</UserText>
+      <CollapsibleText>{review.text}</CollapsibleText>
       {review.hasDoneFollowUp && (
         <Row>
           <Badge tone="primary" icon="check" label={t('providerPage.followUpDone')} />
@@ -52,7 +52,7 @@ export function ReviewCard({review, trailing, children}: ReviewCardProps): React
           <Text variant="label" weight="bold" color="textSecondary">
             {t('providerPage.providerReply')}
           </Text>
-          <UserText>{review.reply}</UserText>
+          <CollapsibleText>{review.reply}</CollapsibleText>
         </View>
       )}
       {children}

@@ -1,3 +1,4 @@
+import {formatBidirectionalText} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import {
@@ -26,6 +27,7 @@ export function Text({
   color = 'text',
   align = 'start',
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const {colors} = useTheme();
@@ -38,7 +40,8 @@ export function Text({
         {color: colors[color], textAlign: TEXT_ALIGNMENTS[align], flexShrink: 1},
         weight && {fontFamily: FONTS[weight]},
         style,
-      ]}
-    />
+      ]}>
+      {typeof children === 'string' ? formatBidirectionalText(children) : children}
+    </NativeText>
   );
 }

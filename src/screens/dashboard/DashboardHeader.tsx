@@ -41,7 +41,7 @@ export function DashboardHeader({provider}: {provider?: ProviderProfile | null})
         <Text
           role="heading"
           variant="title"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {t('dashboard.greeting', {name: displayName})}
         </Text>

@@ -18,7 +18,7 @@ import {ListRow} from '../../components/layout/ListRow';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
 import {OfflineBanner} from '../../components/feedback/OfflineBanner';
 import {Text} from '../../components/text/Text';
-import {UserText} from '../../components/text/UserText';
+import {CollapsibleText} from '../../components/text/CollapsibleText';
 import {useOtherParty, useOtherPartyRevalidation} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {describeFullTime, describeShortTime} from '../../i18n/describeSchedule';
@@ -80,7 +80,7 @@ export function FollowUpDetails({followUp, controller}: FollowUpControlProps): R
             <Text variant="label" color="textSecondary">
               {t('followUpDetail.note')}
             </Text>
-            <UserText selectable>{followUp.note}</UserText>
+            <CollapsibleText selectable>{followUp.note}</CollapsibleText>
           </Column>
         </Card>
       ) : null}

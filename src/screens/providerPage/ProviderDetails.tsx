@@ -8,10 +8,10 @@ import {ListRow} from '../../components/layout/ListRow';
 import {RatingSummaryCard} from '../../components/reviews/RatingSummaryCard';
 import {SectionHeader} from '../../components/layout/SectionHeader';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
+import {CollapsibleText} from '../../components/text/CollapsibleText';
 import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';
 import {useLocale} from '../../hooks/useLocale';
 import {useOwnProviderId} from '../../store/sessionStore';
-import {Description} from './Description';
 import {PortfolioPreview} from './PortfolioPreview';
 import {ServiceDetailsCard} from './ServiceDetailsCard';
 
@@ -31,7 +31,7 @@ export function ProviderDetails({provider, portfolio = []}: ProviderDetailsProps
   };
   return (
     <>
-      <Description text={provider.description} />
+      <CollapsibleText collapsedLineCount={3}>{provider.description}</CollapsibleText>
       <PortfolioPreview
         providerId={provider.id}
         items={portfolio}

@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import {Icon} from '../../components/art/Icon';
 import {WriteFailure} from '../../components/feedback/FailedWrites';
 import {Row} from '../../components/layout/Layout';
+import {CollapsibleText} from '../../components/text/CollapsibleText';
 import {Text} from '../../components/text/Text';
-import {UserText} from '../../components/text/UserText';
 import type {ThreadMessage} from '../../hooks/support/useThreadMessages';
 import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
@@ -33,7 +33,9 @@ export function MessageBubble({message}: {message: ThreadMessage}): ReactElement
   const variant = getVariant(message);
   return (
     <View style={[styles.bubble, !message.fromSupport && styles.own, styles[variant]]}>
-      <UserText selectable>{message.text}</UserText>
+      <CollapsibleText selectable collapsedLineCount={12}>
+        {message.text}
+      </CollapsibleText>
       <Row gap="xs">
         <Icon name={STATUS_ICONS[variant]} size={14} color="textSecondary" />
         <Text variant="caption" color="textSecondary">
