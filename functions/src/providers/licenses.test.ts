@@ -4,6 +4,7 @@ import {
   readProvider,
   setUpProvider,
   submitLicense,
+  uploadImage,
 } from '../../../test/support/providerFixtures';
 import {createCaller, readDocuments} from '../../../test/support/testContext';
 import {addLicense, deleteLicense} from './licenses';
@@ -26,6 +27,39 @@ describe('addLicense', () => {
     await addLicense(context, caller, input);
 
     expect((await readProvider(context)).licenses).toHaveLength(1);
+  });
+
+  it('keeps a title that was corrected after a lost response', async () => {
+    const {context, caller} = await setUpProvider();
+    const input = await submitLicense(context, caller, 'l1');
+
+    await addLicense(context, caller, {...input, title: 'Gas piping'});
+
+    expect((await readProvider(context)).licenses).toEqual([
+      {id: 'l1', title: 'Gas piping', status: 'Pending'},
+    ]);
+  });
+
+  it('returns a decided license to Pending when its title is corrected', async () => {
+    const {context, caller} = await setUpProvider();
+    const input = await submitLicense(context, caller, 'l1');
+    await context.collections.licenses.doc('l1').update({status: 'Verified'});
+
+    await addLicense(context, caller, {...input, title: 'Gas piping'});
+
+    expect(await readDocuments(context.collections.licenses)).toMatchObject([
+      {title: 'Gas piping', status: 'Pending'},
+    ]);
+  });
+
+  it('retains only the image that was chosen after a lost response', async () => {
+    const {context, caller} = await setUpProvider();
+    const input = await submitLicense(context, caller);
+    const fileKey = await uploadImage(context, caller, 'license');
+
+    await addLicense(context, caller, {...input, fileKey});
+
+    expect(await listRetainedFileKeys(context)).toEqual(['profile/fixture', fileKey]);
   });
 
   it('exempts the image from the cleanup task', async () => {

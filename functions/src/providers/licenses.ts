@@ -5,27 +5,38 @@ import {attachUpload, releaseUpload, requirePendingUpload} from '../media/upload
 import {readOwnDocument, runProviderTransaction} from './ownership';
 import {createPendingDocument} from './pendingDocument';
 
-/** Idempotent on `id`. A Rejected license counts towards the limit until it is deleted. */
+/**
+ * A repeated `id` with other values is a form that was corrected after a lost response: it replaces
+ * the license, which is then Pending. A Rejected license counts towards the limit until it is deleted.
+ */
 export const addLicense = defineUserCallable('addLicense', (context, user, {id, title, fileKey}) =>
   runProviderTransaction(context, user, async (transaction, provider) => {
     const {licenses} = context.collections;
-    if (await readOwnDocument(transaction, provider, licenses.doc(id))) {
+    const replacedLicense = await readOwnDocument(transaction, provider, licenses.doc(id));
+    const hasSameImage = replacedLicense?.fileKey === fileKey;
+    if (hasSameImage && replacedLicense.title === title) {
       return;
     }
     const storedLicenses = await transaction.get(licenses.where('providerId', '==', provider.id));
-    if (storedLicenses.size >= MAX_LICENSE_COUNT) {
+    if (!replacedLicense && storedLicenses.size >= MAX_LICENSE_COUNT) {
       throw new AppError(
         'licenseLimitReached',
         `A provider has at most ${MAX_LICENSE_COUNT} licenses`,
       );
     }
-    await requirePendingUpload(context, transaction, {userId: user.id, kind: 'license', fileKey});
+    if (!hasSameImage) {
+      await requirePendingUpload(context, transaction, {userId: user.id, kind: 'license', fileKey});
+    }
 
+    const otherLicenses = provider.licenses.filter(summary => summary.id !== id);
     await saveProvider(context, transaction, provider, {
       ...provider,
-      licenses: [...provider.licenses, {id, title, status: 'Pending'}],
+      licenses: [...otherLicenses, {id, title, status: 'Pending'}],
     });
-    transaction.create(licenses.doc(id), {
+    if (replacedLicense && !hasSameImage) {
+      releaseUpload(context, transaction, user.id, replacedLicense.fileKey);
+    }
+    transaction.set(licenses.doc(id), {
       ...createPendingDocument(context, provider, {id, fileKey}),
       title,
     });

@@ -153,4 +153,12 @@ describe('registerProvider', () => {
       code: 'providerExists',
     });
   });
+
+  it('does not report success for a repeated registration with another name', async () => {
+    const {context, caller, input} = await setUpPendingProvider();
+
+    const registration = registerProvider(context, caller, {...input, displayName: 'Reza Amini'});
+
+    await expect(registration).rejects.toMatchObject({code: 'providerExists'});
+  });
 });

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
 import {
   AppError,
   summarizeRatings,
@@ -20,10 +21,11 @@ export async function createProvider(
   {identityFileKey, ...fields}: ProviderRegistration,
 ): Promise<string> {
   const {identityDocuments, providers, users} = context.collections;
+  const profileFields = await resolveProfileFields(context, fields);
   const provider: ProviderProfile = {
     id,
     userId,
-    ...(await resolveProfileFields(context, fields)),
+    ...profileFields,
     status: 'PendingVerification',
     statusReason: null,
     licenses: [],
@@ -40,8 +42,8 @@ export async function createProvider(
     const {providerId} = await requireUser(context, userId, transaction);
     if (providerId !== null) {
       const existingProvider = (await transaction.get(providers.doc(providerId))).data();
-      // An upload attaches only once, so an equal photoKey identifies a retry.
-      if (existingProvider?.photoKey === provider.photoKey) {
+      // With other values, a success would claim that they were stored.
+      if (isDeepStrictEqual(existingProvider, {...existingProvider, ...profileFields})) {
         return providerId;
       }
       throw new AppError('providerExists', `The caller already owns provider ${providerId}`);

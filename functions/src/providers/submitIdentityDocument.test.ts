@@ -14,7 +14,7 @@ async function setUpSubmission(status = 'Rejected') {
     .update({status, statusReason: 'The image is blurred'});
   const fileKey = await uploadImage(context, caller, 'identity');
   const submitDocument = () => submitIdentityDocument(context, caller, {id: 'd2', fileKey});
-  return {context, photoKey: input.photoKey, fileKey, submitDocument};
+  return {context, caller, photoKey: input.photoKey, fileKey, submitDocument};
 }
 
 describe('submitIdentityDocument', () => {
@@ -35,6 +35,16 @@ describe('submitIdentityDocument', () => {
     await submitDocument();
 
     expect(await listRetainedFileKeys(context)).toEqual([photoKey, fileKey]);
+  });
+
+  it('does not report success for another image under the same id', async () => {
+    const {context, caller, submitDocument} = await setUpSubmission();
+    await submitDocument();
+    const fileKey = await uploadImage(context, caller, 'identity');
+
+    const submission = submitIdentityDocument(context, caller, {id: 'd2', fileKey});
+
+    await expect(submission).rejects.toMatchObject({code: 'invalidState'});
   });
 
   it('leaves only the new document when the same id is sent twice', async () => {

@@ -11,7 +11,8 @@ export const submitIdentityDocument = defineUserCallable(
   (context, user, {id, fileKey}) =>
     runProviderTransaction(context, user, async (transaction, provider) => {
       const {identityDocuments} = context.collections;
-      if (await readOwnDocument(transaction, provider, identityDocuments.doc(id))) {
+      const sentDocument = await readOwnDocument(transaction, provider, identityDocuments.doc(id));
+      if (sentDocument?.fileKey === fileKey) {
         return;
       }
       assertProviderStatus(provider, ['Rejected']);
