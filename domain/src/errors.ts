@@ -27,6 +27,7 @@ export const ERROR_CODES = [
   'storageUnavailable',
   'serverError',
   'unreachable',
+  'outcomeUnknown',
   'unknown',
 ] as const;
 

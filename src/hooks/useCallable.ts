@@ -1,7 +1,8 @@
 import type {AppError, CallableInput, CallableName, CallableResult} from '@havali/domain';
-import {useMutation, type UseMutationOptions, type UseMutationResult} from '@tanstack/react-query';
+import type {UseMutationOptions, UseMutationResult} from '@tanstack/react-query';
 import {callFunction} from '../services/api/callFunction';
 import {useServices} from './useServices';
+import {useSubmission} from './useSubmission';
 
 export type CallableMutation<Name extends CallableName> = UseMutationResult<
   CallableResult<Name>,
@@ -9,11 +10,17 @@ export type CallableMutation<Name extends CallableName> = UseMutationResult<
   CallableInput<Name>
 >;
 
-/** Returns a mutation that calls the Cloud Function `name`. */
+/**
+ * Returns a submission to the Cloud Function `name`, which must be idempotent. Calls of one function
+ * run serially, so that a repeated request cannot overwrite a later one.
+ */
 export function useCallable<Name extends CallableName>(
   name: Name,
   options?: UseMutationOptions<CallableResult<Name>, AppError, CallableInput<Name>>,
 ): CallableMutation<Name> {
   const {firebase} = useServices();
-  return useMutation({...options, mutationFn: input => callFunction(firebase, name, input)});
+  return useSubmission(input => callFunction(firebase, name, input), {
+    scope: {id: name},
+    ...options,
+  });
 }

@@ -11,6 +11,7 @@ import {useProviderRecordStore} from './providerRecordStore';
 import {useSearchHistoryStore} from './searchHistoryStore';
 import {useSessionStore} from './sessionStore';
 import {useSettingsStore} from './settingsStore';
+import {useSubmissionStore} from './submissionStore';
 import {useSupportStore} from './supportStore';
 
 const DEVICE_STORES: Persistence[] = [useCatalogStore, useClockOffsetStore, useSettingsStore];
@@ -24,6 +25,7 @@ const USER_STORES: Persistence[] = [
   useProviderRecordStore,
   useSearchHistoryStore,
   useSessionStore,
+  useSubmissionStore,
   useSupportStore,
 ];
 

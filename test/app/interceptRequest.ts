@@ -45,3 +45,19 @@ export function deferNextRequest(urlPart: string) {
   interceptRequest(urlPart, (url, options) => resumption.then(() => sendRequest(url, options)));
   return resumeRequest;
 }
+
+/** Fails every request whose URL contains `urlPart`, until the returned function is called. */
+export function failRequests(urlPart: string, {isHandledByServer = false} = {}) {
+  globalThis.fetch = async (url, options) => {
+    if (!String(url).includes(urlPart)) {
+      return sendRequest(url, options);
+    }
+    if (isHandledByServer) {
+      await sendRequest(url, options);
+    }
+    throw new TypeError('Network request failed');
+  };
+  return () => {
+    globalThis.fetch = sendRequest;
+  };
+}

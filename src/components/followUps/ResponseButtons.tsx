@@ -31,6 +31,7 @@ export function ResponseButtons({followUp, controller}: FollowUpControlProps): R
           isCompact
           icon="check"
           label={t(`followUps.responses.${primaryAction}`)}
+          disabled={controller.isListShifting}
           isLoading={isBusy && variables.command === primaryAction}
           onPress={() => controller.runCommand(primaryAction, followUp)}
           style={styles.button}
@@ -39,7 +40,7 @@ export function ResponseButtons({followUp, controller}: FollowUpControlProps): R
           isCompact
           variant="outline"
           label={t(`followUps.responses.${secondaryAction}`)}
-          disabled={isBusy}
+          disabled={controller.isListShifting}
           onPress={() => controller.runCommand(secondaryAction, followUp)}
           style={styles.button}
         />

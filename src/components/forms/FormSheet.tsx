@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {DiscardChangesDialog} from './DiscardChangesDialog';
 import {DiscardConfirmation} from './DiscardConfirmation';
 import {Sheet} from '../overlays/Sheet';
 
@@ -10,7 +11,7 @@ interface FormSheetProps {
   children: ReactNode;
 }
 
-/** A sheet that is open while mounted, and asks before it closes with unsaved input. */
+/** A sheet that is open while mounted, and asks before it or its screen closes with unsaved input. */
 export function FormSheet({title, hasChanges, onClose, children}: FormSheetProps): ReactElement {
   const confirmation = useDisclosure();
   return (
@@ -24,6 +25,7 @@ export function FormSheet({title, hasChanges, onClose, children}: FormSheetProps
         {children}
       </Sheet>
       <DiscardConfirmation {...confirmation} onConfirm={onClose} />
+      <DiscardChangesDialog hasChanges={hasChanges} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import {getErrorCode} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {Button, type ButtonProps} from '../controls/Button';
@@ -18,9 +19,10 @@ export function OnlineSubmitButton({
   ...props
 }: OnlineSubmitButtonProps): ReactElement {
   const isOnline = useIsOnline();
+  const isErrorShown = isOnline || getErrorCode(mutation.error) === 'outcomeUnknown';
   return (
     <>
-      {isOnline && <ErrorBanner error={mutation.error} />}
+      {isErrorShown && <ErrorBanner error={mutation.error} />}
       {offlineMessage !== undefined && <OfflineBanner message={offlineMessage} />}
       <Button {...props} disabled={disabled || !isOnline} isLoading={mutation.isPending} />
     </>

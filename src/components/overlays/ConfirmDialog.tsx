@@ -7,7 +7,7 @@ import {Text} from '../text/Text';
 
 interface ConfirmDialogProps extends SheetState {
   title: string;
-  /** Names the consequence. */
+  /** States what `onConfirm` will change. */
   message: string;
   confirmLabel: string;
   dismissLabel?: string;

@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {Keyboard, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
@@ -111,9 +112,13 @@ function PresentedSheet({
   );
 }
 
-/** A bottom sheet. Its children render in a portal at the root, outside the screen's own contexts. */
+/**
+ * A bottom sheet. Its children render in a portal at the root, outside the screen's own contexts.
+ * They unmount while a link covers the screen with another, so the caller must hold their state.
+ */
 export function Sheet(props: SheetProps): ReactElement | null {
-  return props.isOpen ? <PresentedSheet {...props} /> : null;
+  const isFocused = useIsFocused();
+  return props.isOpen && isFocused ? <PresentedSheet {...props} /> : null;
 }
 
 const useStyles = createThemedStyles(({colors}) => ({

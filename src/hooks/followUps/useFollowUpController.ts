@@ -4,8 +4,10 @@ import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useState} from 'react';
 import {sendCommand} from '../../services/api/followUpsApi';
 import {getServerTime} from '../../store/clockStore';
+import {useIsListShifting} from '../useIsListShifting';
 import {useLocale} from '../useLocale';
 import {useServices} from '../useServices';
+import {useSubmission} from '../useSubmission';
 import {useToast} from '../useToast';
 import {addCalendarEvent} from '../../sync/calendar/calendarEvents';
 
@@ -22,6 +24,8 @@ interface CommandRequest {
 export interface FollowUpController {
   dialog: FollowUpDialog | null;
   mutation: UseMutationResult<void, Error, CommandRequest>;
+  /** Disables the response buttons of every card; see `useIsListShifting`. */
+  isListShifting: boolean;
   /** Opens a confirmation first where `command` needs one. */
   runCommand(command: FollowUpCommand, followUp: FollowUp): void;
   openMenu(followUp: FollowUp): void;
@@ -39,8 +43,11 @@ export function useFollowUpController(): FollowUpController {
   const toast = useToast();
   const [dialog, setDialog] = useState<FollowUpDialog | null>(null);
 
-  const mutation = useMutation({
-    mutationFn: ({command, followUp}: CommandRequest) => sendCommand(firebase, command, followUp),
+  function sendRequest({command, followUp}: CommandRequest): Promise<void> {
+    return sendCommand(firebase, command, followUp);
+  }
+
+  const mutation = useSubmission(sendRequest, {
     onSuccess(_result, {command, followUp}) {
       if (command === 'markDone') {
         setDialog({kind: 'reviewOffer', followUp});
@@ -56,6 +63,8 @@ export function useFollowUpController(): FollowUpController {
       }
     },
   });
+
+  const isListShifting = useIsListShifting(mutation);
 
   const calendarMutation = useMutation({
     mutationFn: (followUp: FollowUp) => addCalendarEvent(calendar, followUp),
@@ -100,6 +109,7 @@ export function useFollowUpController(): FollowUpController {
   return {
     dialog,
     mutation,
+    isListShifting,
     runCommand,
     openMenu: followUp => setDialog({kind: 'menu', followUp}),
     closeDialog: () => setDialog(null),

@@ -22,8 +22,6 @@ export function usePortfolioOrder(items: PortfolioItem[]): PortfolioOrder {
   const queryClient = useQueryClient();
   const queryKey = usePortfolioQueryKey();
   const reorder = useCallable('reorderPortfolio', {
-    // Mutations that share a scope run in sequence, so the last move is the one that persists.
-    scope: {id: 'reorderPortfolio'},
     onSuccess: (_result, {ids}) =>
       queryClient.setQueryData<PortfolioItem[]>(queryKey, data => data && sortByIds(data, ids)),
     onError: useToast().showError,

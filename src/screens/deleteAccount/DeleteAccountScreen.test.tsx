@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {screen} from '@testing-library/react-native';
 import {launchOnProfile} from '../../../test/app/account';
-import {dropNextResponse, failNextRequest} from '../../../test/app/interceptRequest';
+import {dropNextResponse, failRequests} from '../../../test/app/interceptRequest';
 import {pressControl} from '../../../test/app/testApp';
 
 async function launchOnDeleteAccount(overrides = {}) {
@@ -34,13 +34,13 @@ it('confirms the deletion when the response is lost', async () => {
   expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
 });
 
-it('shows the failure when the server is unreachable', async () => {
+it('says that the outcome is unknown when the server is unreachable', async () => {
   await launchOnDeleteAccount();
-  failNextRequest('deleteAccount');
+  failRequests('deleteAccount');
 
   await confirmDeletion();
 
-  expect(await screen.findByText(/^We could not reach Havali/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^We could not confirm/)).toBeOnTheScreen();
 });
 
 it('is disabled offline', async () => {

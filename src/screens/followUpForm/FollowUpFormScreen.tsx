@@ -1,4 +1,4 @@
-import {HOUR_MS, getOtherParty, getTehranDayStart} from '@havali/domain';
+import {HOUR_MS, getOtherParty, getTehranDayStart, type FollowUp} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {MissingFollowUp} from '../../components/followUps/MissingFollowUp';
@@ -10,10 +10,11 @@ import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useProviderEntry} from '../../hooks/directory/useProviderEntry';
 import {useFollowUp} from '../../hooks/followUps/useFollowUps';
 import {useCallable} from '../../hooks/useCallable';
+import {useDocumentCreation} from '../../hooks/useDocumentCreation';
 import {useLocale} from '../../hooks/useLocale';
-import {useCreateId} from '../../hooks/useSystem';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useNow} from '../../store/clockStore';
+import {EarlierFollowUp} from './EarlierFollowUp';
 import {FollowUpForm} from './FollowUpForm';
 
 type ScreenProps = RootScreenProps<'FollowUpForm'>;
@@ -25,7 +26,7 @@ interface FormFallbackProps {
   title: string;
   query: QueryState<unknown>;
   /** Shown when `query` found nothing. */
-  children: ReactElement;
+  children?: ReactElement;
 }
 
 function FormFallback({title, query, children}: FormFallbackProps): ReactElement {
@@ -47,7 +48,6 @@ function FormFallback({title, query, children}: FormFallbackProps): ReactElement
 
 function CreateFollowUp({navigation, route}: ScreenProps): ReactElement {
   const {t} = useLocale();
-  const createId = useCreateId();
   const {getSkillNames} = useCatalogNames();
   const now = useNow();
   const {providerId} = route.params;
@@ -58,9 +58,30 @@ function CreateFollowUp({navigation, route}: ScreenProps): ReactElement {
     setProvider(query.data);
   }
   const {mutateAsync: createFollowUp} = useCallable('createFollowUp');
-  // One id for every attempt, so that a double tap or a retry creates one follow-up.
-  const [id] = useState(() => createId());
+  const {id, earlierDocumentQuery, createDocument, replaceId} = useDocumentCreation<FollowUp>(
+    'followUps',
+    `followUp/${providerId}`,
+  );
 
+  function openFollowUp(): void {
+    navigation.replace('FollowUpDetail', {followUpId: id});
+  }
+
+  if (earlierDocumentQuery.data === undefined) {
+    return <FormFallback title={t('followUpForm.create.title')} query={earlierDocumentQuery} />;
+  }
+  if (earlierDocumentQuery.data) {
+    return (
+      <EarlierFollowUp
+        followUp={earlierDocumentQuery.data}
+        onOpen={() => {
+          openFollowUp();
+          replaceId();
+        }}
+        onCreateAnother={replaceId}
+      />
+    );
+  }
   if (!provider) {
     return (
       <FormFallback title={t('followUpForm.create.title')} query={query}>
@@ -78,8 +99,8 @@ function CreateFollowUp({navigation, route}: ScreenProps): ReactElement {
         scheduledAt: getTehranDayStart(now, 1) + DEFAULT_TIME_OF_DAY_MS,
         leadMinutes: 60,
       }}
-      saveValues={values => createFollowUp({...values, id, providerId})}
-      onSaved={() => navigation.replace('FollowUpDetail', {followUpId: id})}
+      saveValues={values => createDocument(() => createFollowUp({...values, id, providerId}))}
+      onSaved={openFollowUp}
     />
   );
 }

@@ -47,3 +47,12 @@ it('disables Unblock offline', async () => {
 
   expect(screen.getByRole('button', {name: 'Unblock Sara'})).toBeDisabled();
 });
+
+it('disables the row that moves into the place of an unblocked customer', async () => {
+  await launchWithBlocks(['Sara', 'Nima']);
+
+  await pressControl('Unblock Nima');
+  await screen.findByText('Nima is no longer blocked');
+
+  expect(screen.getByRole('button', {name: 'Unblock Sara'})).toBeDisabled();
+});

@@ -13,7 +13,8 @@ import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {Text} from '../../components/text/Text';
 import {useBlocks} from '../../hooks/moderation/useBlocks';
-import {useCallable} from '../../hooks/useCallable';
+import {useCallable, type CallableMutation} from '../../hooks/useCallable';
+import {useIsListShifting} from '../../hooks/useIsListShifting';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
@@ -22,16 +23,25 @@ import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
 import {SPACE} from '../../theme';
 
-function BlockRow({block}: {block: Block}): ReactElement {
+interface BlockRowProps {
+  block: Block;
+  unblocking: CallableMutation<'unblockCustomer'>;
+}
+
+function BlockRow({block, unblocking}: BlockRowProps): ReactElement {
   const {t, language} = useLocale();
   const {showSuccess, showError} = useToast();
   const isOnline = useIsOnline();
   const name = block.customerName ?? t('providerPage.formerUser');
   const day = describeDay(t, language, block.createdAt, useNow());
-  const unblocking = useCallable('unblockCustomer', {
-    onSuccess: () => showSuccess(t('blockedCustomers.unblocked', {name})),
-    onError: showError,
-  });
+  const isListShifting = useIsListShifting(unblocking);
+
+  function unblockCustomer(): void {
+    unblocking
+      .mutateAsync({blockId: block.id})
+      .then(() => showSuccess(t('blockedCustomers.unblocked', {name})), showError);
+  }
+
   return (
     <Row wrap gap="sm" style={styles.row}>
       <Row gap="md" style={styles.customer}>
@@ -48,9 +58,9 @@ function BlockRow({block}: {block: Block}): ReactElement {
         variant="outline"
         label={t('blockedCustomers.unblock')}
         aria-label={t('blockedCustomers.unblockCustomer', {name})}
-        disabled={!isOnline}
-        isLoading={unblocking.isPending}
-        onPress={() => unblocking.mutate({blockId: block.id})}
+        disabled={!isOnline || isListShifting}
+        isLoading={unblocking.isPending && unblocking.variables.blockId === block.id}
+        onPress={unblockCustomer}
       />
     </Row>
   );
@@ -58,6 +68,7 @@ function BlockRow({block}: {block: Block}): ReactElement {
 
 function BlockList({blocks}: {blocks: Block[]}): ReactElement {
   const {t} = useLocale();
+  const unblocking = useCallable('unblockCustomer');
   if (blocks.length === 0) {
     return (
       <EmptyState
@@ -75,7 +86,7 @@ function BlockList({blocks}: {blocks: Block[]}): ReactElement {
       </Text>
       <ListCard>
         {blocks.map(block => (
-          <BlockRow key={block.id} block={block} />
+          <BlockRow key={block.id} block={block} unblocking={unblocking} />
         ))}
       </ListCard>
     </>

@@ -81,3 +81,26 @@ it('asks before leaving with a draft', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+describe('a link that opens while a reply is typed', () => {
+  it('asks before it leaves for the dashboard', async () => {
+    const app = await launchOnReviews();
+    await typeReply('Thank you');
+    await app.updateDevice({pendingLinkUrl: 'havali://dashboard'});
+
+    await pressControl('Keep editing');
+
+    expect(await screen.findByLabelText('Your reply')).toHaveDisplayValue('Thank you');
+  });
+
+  it('shows its screen, and the reply again after Back', async () => {
+    const app = await launchOnReviews();
+    await typeReply('Thank you');
+    await app.updateDevice({pendingLinkUrl: 'havali://support'});
+    await screen.findByLabelText('Your message');
+
+    await pressControl('Back');
+
+    expect(await screen.findByLabelText('Your reply')).toHaveDisplayValue('Thank you');
+  });
+});

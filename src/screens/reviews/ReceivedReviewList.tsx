@@ -37,6 +37,7 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
   const pullToRefresh = usePullToRefresh(query.refetch);
   const [selectedReview, setSelectedReview] = useState<Review | null>(null);
   const [draftsByReviewId, setDraftsByReviewId] = useState<Partial<Record<string, string>>>({});
+  const [isReplyDirty, setIsReplyDirty] = useState(false);
 
   function hasDraft({id, reply}: Review): boolean {
     const draft = draftsByReviewId[id];
@@ -70,13 +71,14 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
         <ReplySheet
           review={selectedReview}
           draft={draftsByReviewId[selectedReview.id]}
+          onDirtyChange={setIsReplyDirty}
           onClose={draft => {
             setDraftsByReviewId({...draftsByReviewId, [selectedReview.id]: draft});
             setSelectedReview(null);
           }}
         />
       )}
-      <DiscardChangesDialog hasChanges={loadedItems.some(hasDraft)} />
+      <DiscardChangesDialog hasChanges={isReplyDirty || loadedItems.some(hasDraft)} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import {REVIEW_REPLY_LENGTH, replyFormSchema, type Review} from '@havali/domain';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {ReviewCard} from '../../components/reviews/ReviewCard';
@@ -11,16 +11,24 @@ import {useSchemaForm} from '../../hooks/useSchemaForm';
 interface ReplySheetProps {
   review: Review;
   draft: string | undefined;
+  /** Reports whether the field differs from its initial text. */
+  onDirtyChange: (isDirty: boolean) => void;
   /** Receives the field's text, if any, because a swipe dismisses a sheet without confirmation. */
   onClose: (draft?: string) => void;
 }
 
-export function ReplySheet({review, draft, onClose}: ReplySheetProps): ReactElement {
+export function ReplySheet({review, draft, onDirtyChange, onClose}: ReplySheetProps): ReactElement {
   const {t} = useLocale();
-  const {control, getValues, handleSubmit} = useSchemaForm(replyFormSchema, {
+  const {control, formState, getValues, handleSubmit} = useSchemaForm(replyFormSchema, {
     reply: draft ?? review.reply ?? '',
   });
   const submission = useReplyToReview();
+
+  const {isDirty} = formState;
+  useEffect(() => {
+    onDirtyChange(isDirty);
+    return () => onDirtyChange(false);
+  }, [isDirty, onDirtyChange]);
 
   return (
     <Sheet

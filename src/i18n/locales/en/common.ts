@@ -26,9 +26,6 @@ export const commonMessages = {
       'This page is not saved on your phone yet. Connect to the internet and try again.',
     offlineCache: 'Offline. Last updated {{age}}.',
     staleCache: 'Could not refresh. Last updated {{age}}.',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'What you entered here has not been saved.',
-    discard: 'Discard',
     keepEditing: 'Keep editing',
     fraction: '{{value, number}} of {{total, number}}',
     stepProgress: 'Step {{value, number}} of {{total, number}}',
@@ -65,6 +62,26 @@ export const commonMessages = {
       'Part of it may be missing. Ask the sender for it again, or search by name.',
     goHome: 'Go to Home',
   },
+  discardDialog: {
+    unsaved: {
+      title: 'Discard your changes?',
+      message: 'What you entered here has not been saved.',
+      confirm: 'Discard',
+    },
+    unconfirmed: {
+      title: 'Close without a confirmation?',
+      message:
+        'Havali has not answered yet, so what you sent may have been saved. Check before you enter it again.',
+      confirm: 'Close anyway',
+    },
+  },
+  earlierFollowUp: {
+    title: 'Your follow-up was saved',
+    message:
+      'The connection dropped last time, but your request reached Havali. You do not need to register it again.',
+    open: 'View follow-up',
+    createAnother: 'Register another',
+  },
   failedWrites: {
     contactClaim: 'An earlier call was not added to your account',
     contactEvent: 'A call was not recorded',
@@ -77,6 +94,7 @@ export const commonMessages = {
     tooLong: 'Use at most {{limit, number}} characters',
     tooFew: 'Choose at least {{limit, number}}',
     tooMany: 'Choose at most {{limit, number}}',
+    nameLetters: 'Write a name with at least two letters',
     mobileNumber: 'Enter an 11-digit mobile number in the form 09XXXXXXXXX',
     contactNumber: 'Enter a mobile number, or a landline with its area code',
     signInCode: 'Enter the 6-digit code',
@@ -112,6 +130,8 @@ export const commonMessages = {
     storageUnavailable: 'This could not be saved on your phone. Free some space and try again.',
     serverError: 'Something went wrong on our side. Try again in a moment.',
     unreachable: 'We could not reach Havali. Check your connection and try again.',
+    outcomeUnknown:
+      'We could not confirm whether this went through. Check your connection and try again. It will not be done twice.',
     unknown: 'Something went wrong. Please try again.',
   },
 };

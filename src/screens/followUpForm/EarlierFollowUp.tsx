@@ -1,0 +1,45 @@
+import type {FollowUp} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {Button} from '../../components/controls/Button';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {FollowUpCard} from '../../components/followUps/FollowUpCard';
+import {Header} from '../../components/layout/Header';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {useLocale} from '../../hooks/useLocale';
+
+interface EarlierFollowUpProps {
+  followUp: FollowUp;
+  onOpen: () => void;
+  onCreateAnother: () => void;
+}
+
+/** Replaces the form when its last submission was stored although no response arrived. */
+export function EarlierFollowUp({
+  followUp,
+  onOpen,
+  onCreateAnother,
+}: EarlierFollowUpProps): ReactElement {
+  const {t} = useLocale();
+  return (
+    <ScrollScreen
+      header={<Header backButton="close" title={t('followUpForm.create.title')} />}
+      footer={
+        <>
+          <Button label={t('earlierFollowUp.open')} onPress={onOpen} />
+          <Button
+            variant="outline"
+            label={t('earlierFollowUp.createAnother')}
+            onPress={onCreateAnother}
+          />
+        </>
+      }>
+      <FollowUpCard hasPartyName followUp={followUp} />
+      <EmptyState
+        icon="calendar-check"
+        hue="green"
+        title={t('earlierFollowUp.title')}
+        message={t('earlierFollowUp.message')}
+      />
+    </ScrollScreen>
+  );
+}

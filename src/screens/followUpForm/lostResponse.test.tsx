@@ -1,0 +1,48 @@
+import {screen} from '@testing-library/react-native';
+import {openProviderPage} from '../../../test/app/directory';
+import {CUSTOMER_ID, createAppWithFollowUps} from '../../../test/app/followUps';
+import {failRequests} from '../../../test/app/interceptRequest';
+import {expectStoredDocuments, pressControl} from '../../../test/app/testApp';
+
+async function openForm(app) {
+  await openProviderPage(app);
+  await pressControl('Register follow-up');
+}
+
+/** Saves a follow-up without receiving a response, restarts the app and opens the form again. */
+async function reopenFormAfterFailure({isHandledByServer}) {
+  const app = await createAppWithFollowUps([]);
+  await app.launchSignedIn(CUSTOMER_ID);
+  await openForm(app);
+  const restoreNetwork = failRequests('createFollowUp', {isHandledByServer});
+  await pressControl('Save follow-up');
+  await screen.findByText(/Check your connection/);
+  restoreNetwork();
+  await app.restartApp();
+  await openForm(app);
+  return app;
+}
+
+it('shows the follow-up that was saved instead of an empty form', async () => {
+  await reopenFormAfterFailure({isHandledByServer: true});
+
+  expect(await screen.findByText('Your follow-up was saved')).toBeOnTheScreen();
+  expect(screen.queryByText('Save follow-up')).toBeNull();
+});
+
+it('stores a second follow-up when the user asks for another', async () => {
+  const app = await reopenFormAfterFailure({isHandledByServer: true});
+
+  await pressControl('Register another');
+  await pressControl('Save follow-up');
+
+  await expectStoredDocuments(app, 'followUps', [{revision: 1}, {revision: 1}]);
+});
+
+it('stores one follow-up when the first request never arrived', async () => {
+  const app = await reopenFormAfterFailure({isHandledByServer: false});
+
+  await pressControl('Save follow-up');
+
+  await expectStoredDocuments(app, 'followUps', [{revision: 1}]);
+});
