@@ -5,7 +5,7 @@ import {
   type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {sendSubmission} from '../sync/submissions/sendSubmission';
 
 const SUBMISSION_KEY = ['submission'];
@@ -15,10 +15,21 @@ export function useSubmission<Result, Input>(
   sendRequest: (input: Input) => Promise<Result>,
   options?: UseMutationOptions<Result, AppError, Input>,
 ): UseMutationResult<Result, AppError, Input> {
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
   return useMutation({
     ...options,
     mutationKey: SUBMISSION_KEY,
-    mutationFn: input => sendSubmission(() => sendRequest(input)),
+    mutationFn: input =>
+      sendSubmission(
+        () => sendRequest(input),
+        () => isMountedRef.current,
+      ),
   });
 }
 

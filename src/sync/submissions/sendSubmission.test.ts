@@ -10,8 +10,8 @@ function createRequest(errorCodes) {
   return sendRequest;
 }
 
-async function getOutcome(sendRequest) {
-  const outcome = sendSubmission(sendRequest).catch(error => error.code);
+async function getOutcome(sendRequest, isAwaited = true) {
+  const outcome = sendSubmission(sendRequest, () => isAwaited).catch(error => error.code);
   await jest.runAllTimersAsync();
   return outcome;
 }
@@ -40,6 +40,10 @@ it('sends nothing offline', async () => {
 
   expect(await getOutcome(sendRequest)).toBe('unreachable');
   expect(sendRequest).not.toHaveBeenCalled();
+});
+
+it('does not repeat the request of a closed form', async () => {
+  expect(await getOutcome(createRequest(['unreachable']), false)).toBe('outcomeUnknown');
 });
 
 it('does not repeat a request as another account', async () => {

@@ -11,10 +11,13 @@ const INCONCLUSIVE_CODES: ErrorCode[] = ['unreachable', 'rateLimited', 'serverEr
 
 /**
  * Sends the write of a form or command. `sendRequest` must be idempotent: without a response it is
- * repeated, and the server's answer is then the outcome of both requests. Rejects with
- * `outcomeUnknown` if there is no such answer, and with `unreachable` only if nothing was sent.
+ * repeated while `isAwaited`, and the server's answer is then the outcome of both requests. Rejects
+ * with `outcomeUnknown` if there is no such answer, and with `unreachable` only if nothing was sent.
  */
-export async function sendSubmission<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+export async function sendSubmission<Result>(
+  sendRequest: () => Promise<Result>,
+  isAwaited: () => boolean,
+): Promise<Result> {
   if (!onlineManager.isOnline()) {
     throw new AppError('unreachable', 'The request was not sent, because the phone is offline');
   }
@@ -26,7 +29,7 @@ export async function sendSubmission<Result>(sendRequest: () => Promise<Result>)
       shouldRetry(error) {
         const isUnanswered = getErrorCode(error) === 'unreachable';
         hasUnansweredRequest ||= isUnanswered;
-        return isUnanswered && getUserId() === authorId;
+        return isUnanswered && isAwaited() && getUserId() === authorId;
       },
     });
   } catch (error) {
