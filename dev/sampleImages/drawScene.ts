@@ -7,6 +7,7 @@ import {
   drawMusicRoom,
   drawPartyRoom,
   drawPetRoom,
+  drawRadiatorRoom,
   drawSalon,
   drawSewingRoom,
   drawStudy,
@@ -25,6 +26,7 @@ import {
   drawHeatingRoom,
   drawKitchen,
   drawLaundry,
+  drawWaterHeater,
 } from './utilityScenes';
 
 const PALETTES: Palette[] = [
@@ -51,7 +53,7 @@ const SCENES_BY_GROUP_ID = new Map<Category['parentId'], SceneRenderer[]>([
   ['electrical', [drawLitRoom, drawEntrance]],
   ['events', [drawPartyRoom]],
   ['gardening', [drawGarden]],
-  ['heating', [drawHeatingRoom]],
+  ['heating', [drawHeatingRoom, drawWaterHeater, drawRadiatorRoom]],
   ['moving', [drawMovingTruck, drawLivingRoom]],
   ['music', [drawMusicRoom]],
   ['pest-control', [drawKitchen, drawGarden]],

@@ -87,6 +87,15 @@ export function drawCooledRoom(palette: Palette): string[] {
   ];
 }
 
+export function drawRadiatorRoom(palette: Palette): string[] {
+  return [
+    ...drawRoom(palette),
+    strokePath('M156 232V154H172M372 232V210H356', METAL_COLOR, 5),
+    drawRepeated(12, index => drawPanel(170 + index * 16, 140, 14, 80, WHITE, 6)),
+    translateElement(264, 104, drawShelf(drawBooks(1))),
+  ];
+}
+
 export function drawLitRoom(palette: Palette): string[] {
   return [
     ...drawLivingRoom(palette),

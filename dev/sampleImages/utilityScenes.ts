@@ -109,6 +109,24 @@ export function drawHeatingRoom({wall, floor, accent}: Palette): string[] {
   ];
 }
 
+export function drawWaterHeater({wall, floor, furniture}: Palette): string[] {
+  return [
+    drawTiledWall(wall),
+    drawFloor(floor),
+    drawRectangle(266, 0, 28, 40, STEEL_COLOR),
+    strokePath('M260 146V186', '#DC4A2D', 5),
+    strokePath('M300 146V186', '#4A7FD6', 5),
+    drawPanel(236, 36, 88, 114, WHITE, 7),
+    drawCircle(280, 90, 13, DARK_COLOR),
+    fillPath('M280 81Q292 98 280 98T280 81Z', SKY_COLOR),
+    drawRepeated(2, index => drawCircle(262 + index * 36, 128, 8, STEEL_COLOR)),
+    translateElement(20, 34, drawCabinets(3, 70, furniture)),
+    translateElement(20, 194, drawCabinets(6, 72, furniture)),
+    translateElement(120, 182, drawFaucet()),
+    drawPanel(14, 184, 372, 10, WHITE),
+  ];
+}
+
 export function drawLaundry({wall, floor, furniture}: Palette): string[] {
   return [
     drawTiledWall(wall),
