@@ -1,4 +1,5 @@
 import express from 'express';
+import {parseGatewayConfig} from '../../functions/src/sms/gatewayConfig';
 import {createHttpSmsSender} from '../../functions/src/sms/httpSmsSender';
 import {startLoopbackServer} from '../../test/support/loopbackServer';
 import {createSmsRouter} from './smsRouter';
@@ -9,9 +10,9 @@ const SECOND_MESSAGE = {phone: '09120000002', text: 'Second message', idempotenc
 /** Starts an inbox, sends `messages` to it in order and returns its URL. */
 async function createInbox(messages) {
   const url = await startLoopbackServer(express().use(createSmsRouter()));
-  const sender = createHttpSmsSender(() => ({url, apiKey: 'api-key'}));
+  const sender = createHttpSmsSender(() => parseGatewayConfig(url, 'api-key'));
   for (const message of messages) {
-    await sender.send(message);
+    await sender.send({...message, parameters: {}});
   }
   return url;
 }

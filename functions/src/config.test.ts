@@ -33,6 +33,12 @@ describe('validateConfig', () => {
     expect(validateConfig).toThrow('S3_PRIVATE_BUCKET must differ from S3_BUCKET');
   });
 
+  it.each(['{form', '{"method": "SEND"}'])('rejects the SMS_GATEWAY_REQUEST %s', value => {
+    jest.replaceProperty(process, 'env', {...ENVIRONMENT, SMS_GATEWAY_REQUEST: value});
+
+    expect(validateConfig).toThrow('Invalid SMS_GATEWAY_* configuration');
+  });
+
   it('rejects an S3_ENDPOINT without a scheme', () => {
     jest.replaceProperty(process, 'env', {...ENVIRONMENT, S3_ENDPOINT: 's3.example.com:9000'});
 

@@ -1,6 +1,6 @@
 import {defineSecret, defineString} from 'firebase-functions/params';
 import type {S3Config} from './media/s3ObjectStorage';
-import type {SmsGatewayConfig} from './sms/httpSmsSender';
+import {parseGatewayConfig, type SmsGatewayConfig} from './sms/gatewayConfig';
 
 interface Parameter {
   name: string;
@@ -8,7 +8,11 @@ interface Parameter {
 }
 
 const SMS_GATEWAY_URL = defineString('SMS_GATEWAY_URL', {
-  description: 'The URL that receives one POST per SMS',
+  description: 'The URL that receives one request per SMS',
+});
+const SMS_GATEWAY_REQUEST = defineString('SMS_GATEWAY_REQUEST', {
+  description: 'The request template as JSON (docs/sms-gateway.md); {} selects the default',
+  default: '{}',
 });
 const S3_ENDPOINT = defineString('S3_ENDPOINT', {
   description: "The S3 server's origin, such as https://s3.example.com",
@@ -50,7 +54,13 @@ export function getHashSecret(): string {
 }
 
 export function getSmsGatewayConfig(): SmsGatewayConfig {
-  return {url: requireUrl(SMS_GATEWAY_URL), apiKey: requireValue(SMS_GATEWAY_API_KEY)};
+  const url = requireUrl(SMS_GATEWAY_URL);
+  const apiKey = requireValue(SMS_GATEWAY_API_KEY);
+  try {
+    return parseGatewayConfig(url, apiKey, JSON.parse(SMS_GATEWAY_REQUEST.value() || '{}'));
+  } catch (error) {
+    throw new Error(`Invalid SMS_GATEWAY_* configuration: ${(error as Error).message}`, {cause: error});
+  }
 }
 
 export function getS3Config(): S3Config {

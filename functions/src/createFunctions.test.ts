@@ -1,7 +1,7 @@
 import {insertUser} from '../../test/support/insertFixtures';
 import {exhaustRateLimit} from '../../test/support/rateLimits';
 import {createTestContext} from '../../test/support/testContext';
-import {CODE_RATE_LIMITS} from './accounts/requestCode';
+import {CODE_RATE_LIMITS} from './accounts/codeLimits';
 import {createFunctions} from './createFunctions';
 
 /** Runs a Cloud Function on a request whose ID token, if any, is already verified. */

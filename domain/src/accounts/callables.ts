@@ -17,14 +17,22 @@ export const ACCOUNT_CALLABLE_SCHEMAS = {
     code: signInCodeSchema,
     /** Ignored when the account already has a name. */
     displayName: displayNameSchema.nullish(),
+    /** A random id. Repeating a successful call with the same id succeeds again for 5 minutes. */
+    attemptId: idSchema.nullish(),
   }),
   updateDisplayName: z.object({displayName: displayNameSchema}),
   setProviderSaved: z.object({providerId: idSchema, isSaved: z.boolean()}),
 };
 
+/**
+ * Why a code may not arrive: the gateway did not respond, or today's budget for numbers without an
+ * account is exhausted.
+ */
+export type CodeWarning = 'deliveryUnconfirmed' | 'registrationPaused';
+
 export interface AccountCallableResults {
   /** Durations instead of times, because the phone's clock may be wrong. */
-  requestCode: {resendAfterMs: number; expiresAfterMs: number};
+  requestCode: {resendAfterMs: number; expiresAfterMs: number; warning?: CodeWarning};
   /** A null `displayName` means that the name step comes next. */
   verifyCode: {token: string; userId: string; displayName: string | null};
   updateDisplayName: void;

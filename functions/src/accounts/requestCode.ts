@@ -1,8 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {
-  DAY_MS,
+  AppError,
   NEW_USER_FIELDS,
-  HOUR_MS,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_TTL_MS,
   SIGN_IN_RESEND_DELAY_MS,
@@ -11,8 +10,8 @@ import {
 } from '@havali/domain';
 import {definePublicCallable} from '../core/callable';
 import type {Context} from '../core/context';
-import {consumeRateLimit} from '../core/rateLimit';
-import {sendCodeMessage} from './codeMessage';
+import {consumeCodeLimits} from './codeLimits';
+import {createCodeMessage, sendCodeMessage} from './codeMessage';
 import {
   assertNotLocked,
   computeCodeHash,
@@ -21,26 +20,6 @@ import {
   type IssuedCode,
   type SignInState,
 } from './signInState';
-
-export const CODE_RATE_LIMITS = {
-  // Mobile carriers put many subscribers behind one address.
-  ipAddress: {name: 'codesPerIpAddress', maxCount: 200, windowMs: HOUR_MS},
-  phoneHourly: {name: 'hourlyCodesPerPhone', maxCount: 6, windowMs: HOUR_MS},
-  phoneDaily: {name: 'dailyCodesPerPhone', maxCount: 20, windowMs: DAY_MS},
-  dailyBudget: {name: 'dailyCodeBudget', maxCount: 20_000, windowMs: DAY_MS},
-};
-
-/** The shared budget comes last, so that a request refused by another limit does not consume it. */
-async function consumeCodeLimits(
-  context: Context,
-  phone: string,
-  ipAddress: string,
-): Promise<void> {
-  await consumeRateLimit(context, CODE_RATE_LIMITS.ipAddress, ipAddress);
-  await consumeRateLimit(context, CODE_RATE_LIMITS.phoneHourly, phone);
-  await consumeRateLimit(context, CODE_RATE_LIMITS.phoneDaily, phone);
-  await consumeRateLimit(context, CODE_RATE_LIMITS.dailyBudget, 'all');
-}
 
 function generateCode(): string {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -51,30 +30,65 @@ function findRecentCode({issuedCode}: SignInState, now: EpochMs): IssuedCode | n
   return issuedCode && now < issuedCode.issuedAt + SIGN_IN_RESEND_DELAY_MS ? issuedCode : null;
 }
 
-/** Stores the code before sending it, so that only one of several concurrent requests sends. */
-async function issueCode(context: Context, phone: string, language: Language): Promise<IssuedCode> {
+/** Applies `changes` unless `issuedCode` has been used or replaced since it was stored. */
+async function amendIssuedCode(
+  context: Context,
+  phone: string,
+  issuedCode: IssuedCode,
+  changes: Partial<SignInState>,
+): Promise<void> {
+  await updateSignInState(context, phone, state => ({
+    nextState: state.issuedCode?.hash === issuedCode.hash ? {...state, ...changes} : state,
+  }));
+}
+
+/**
+ * Stores the code before sending it, so that only one of several concurrent requests sends. A code
+ * that the budget withholds is stored too, so that `verifyCode` does not reveal who has an account.
+ */
+async function issueCode(
+  context: Context,
+  phone: string,
+  language: Language,
+  ipAddress: string,
+): Promise<IssuedCode> {
+  const allowance = await consumeCodeLimits(context, phone, ipAddress);
   const now = context.clock.now();
   const code = generateCode();
-  const newCode = {hash: computeCodeHash(context, phone, code), language, issuedAt: now};
-  const {nextState, previousCode} = await updateSignInState(context, phone, state => {
+  const newCode: IssuedCode = {
+    hash: computeCodeHash(context, phone, code),
+    language,
+    issuedAt: now,
+    ...(allowance.isRegistrationPaused && {warning: 'registrationPaused'}),
+  };
+  const {nextState, previousState} = await updateSignInState(context, phone, state => {
     assertNotLocked(state, now);
-    const issuedCode = findRecentCode(state, now) ?? newCode;
-    return {nextState: {...state, issuedCode}, previousCode: state.issuedCode};
+    const recentCode = findRecentCode(state, now);
+    const codes = recentCode ? {issuedCode: recentCode} : {issuedCode: newCode, previousCode: null};
+    return {nextState: {...state, ...codes}, previousState: state};
   });
-  if (nextState.issuedCode !== newCode) {
+  if (nextState.issuedCode !== newCode || !allowance.canSend) {
     return nextState.issuedCode;
   }
-  try {
-    await sendCodeMessage(context, phone, code, language);
-  } catch (error) {
-    // An unsent code must neither start the resend delay nor replace a code that was sent.
-    await updateSignInState(context, phone, state => ({
-      nextState:
-        state.issuedCode?.hash === newCode.hash ? {...state, issuedCode: previousCode} : state,
-    }));
-    throw error;
+
+  const {issuedCode, previousCode = null} = previousState;
+  switch (await sendCodeMessage(context, createCodeMessage(phone, code, language))) {
+    case 'accepted':
+      return newCode;
+    case 'unknown': {
+      const unconfirmedCode: IssuedCode = {warning: 'deliveryUnconfirmed', ...newCode};
+      await amendIssuedCode(context, phone, newCode, {
+        issuedCode: unconfirmedCode,
+        previousCode: issuedCode,
+      });
+      return unconfirmedCode;
+    }
+    case 'refused':
+      // An unsent code must neither start the resend delay nor replace a code that was sent.
+      await amendIssuedCode(context, phone, newCode, {issuedCode, previousCode});
+      await allowance.refundLimits();
+      throw new AppError('smsUnavailable', 'The SMS gateway did not accept the message');
   }
-  return newCode;
 }
 
 /**
@@ -86,15 +100,14 @@ export const requestCode = definePublicCallable(
   async (context, {ipAddress}, {phone, language}) => {
     const state = await readSignInState(context, phone);
     assertNotLocked(state, context.clock.now());
-    let issuedCode = findRecentCode(state, context.clock.now());
-    if (!issuedCode) {
-      await consumeCodeLimits(context, phone, ipAddress);
-      issuedCode = await issueCode(context, phone, language ?? NEW_USER_FIELDS.language);
-    }
-    const elapsedMs = context.clock.now() - issuedCode.issuedAt;
+    const {issuedAt, warning} =
+      findRecentCode(state, context.clock.now()) ??
+      (await issueCode(context, phone, language ?? NEW_USER_FIELDS.language, ipAddress));
+    const elapsedMs = context.clock.now() - issuedAt;
     return {
       resendAfterMs: SIGN_IN_RESEND_DELAY_MS - elapsedMs,
       expiresAfterMs: SIGN_IN_CODE_TTL_MS - elapsedMs,
+      ...(warning && {warning}),
     };
   },
 );

@@ -1,4 +1,4 @@
-import {AppError, DAY_MS, type EpochMs, type Language} from '@havali/domain';
+import {AppError, DAY_MS, type CodeWarning, type EpochMs, type Language} from '@havali/domain';
 import {GrpcStatus, type DocumentReference} from 'firebase-admin/firestore';
 import pRetry from 'p-retry';
 import {getCollection} from '../core/collections';
@@ -8,12 +8,24 @@ export interface IssuedCode {
   hash: string;
   language: Language;
   issuedAt: EpochMs;
+  warning?: CodeWarning;
+}
+
+/** A successful `verifyCode` call, which its sender may repeat if the response was lost. */
+interface Verification {
+  /** Covers the phone number, the code and `attemptId`. */
+  requestHash: string;
+  language: Language;
+  verifiedAt: EpochMs;
 }
 
 /** The sign-in progress of one phone number, whether or not it has an account. */
 export interface SignInState {
   /** Null after a successful sign-in or a lock. */
   issuedCode: IssuedCode | null;
+  /** The code before `issuedCode`, which stays valid if the delivery of `issuedCode` is unconfirmed. */
+  previousCode?: IssuedCode | null;
+  lastVerification?: Verification;
   /** Wrong codes since the last successful sign-in or lock. */
   failedAttemptCount: number;
   lockedUntil: EpochMs;

@@ -71,6 +71,29 @@ describe('verifyCode', () => {
   });
 });
 
+describe('verifyCode after a lost response', () => {
+  const ATTEMPT = {attemptId: 'attempt-1'};
+
+  it('signs the same attempt in again, even after the code has expired', async () => {
+    const {context, code} = await createContextWithCode();
+    const {userId} = await callVerifyCode(context, code, ATTEMPT);
+    context.clock.advanceBy(299_999);
+
+    await expect(callVerifyCode(context, code, ATTEMPT)).resolves.toMatchObject({userId});
+  });
+
+  it.each([
+    ['attempt-2', 0],
+    ['attempt-1', 300_000],
+  ])('rejects %s after %i ms', async (attemptId, elapsedMs) => {
+    const {context, code} = await createContextWithCode();
+    await callVerifyCode(context, code, ATTEMPT);
+    context.clock.advanceBy(elapsedMs);
+
+    await expect(callVerifyCode(context, code, {attemptId})).rejects.toMatchObject({code: 'codeExpired'});
+  });
+});
+
 describe('the attempt count', () => {
   it.each([
     [4, 0],

@@ -1,27 +1,36 @@
-import {timingSafeEqual} from 'node:crypto';
+import {randomUUID, timingSafeEqual} from 'node:crypto';
 import {
   AppError,
   MAX_SIGN_IN_ATTEMPT_COUNT,
+  MINUTE_MS,
   SIGN_IN_CODE_TTL_MS,
   SIGN_IN_LOCK_DURATION_MS,
   type EpochMs,
+  type Language,
+ type ParsedInput,
 } from '@havali/domain';
 import {definePublicCallable} from '../core/callable';
-import type {Context} from '../core/context';
+import {computeKeyedHash, type Context} from '../core/context';
 import {findOrCreateUser} from './phoneAccounts';
 import {
   INITIAL_SIGN_IN_STATE,
   assertNotLocked,
   computeCodeHash,
   updateSignInState,
-  type IssuedCode,
   type SignInState,
 } from './signInState';
 
+const RETRY_WINDOW_MS = 5 * MINUTE_MS;
+
+interface Attempt {
+  codeHash: string;
+  requestHash: string;
+}
+
 interface AttemptResult {
   nextState: SignInState;
-  /** Null when the submitted code is wrong. */
-  matchedCode: IssuedCode | null;
+  /** The language of the matching code; null when the submitted code is wrong. */
+  language: Language | null;
 }
 
 function addFailedAttempt(state: SignInState, now: EpochMs): SignInState {
@@ -31,38 +40,54 @@ function addFailedAttempt(state: SignInState, now: EpochMs): SignInState {
     : {...INITIAL_SIGN_IN_STATE, lockedUntil: now + SIGN_IN_LOCK_DURATION_MS};
 }
 
-function evaluateAttempt(state: SignInState, codeHash: string, now: EpochMs): AttemptResult {
+function evaluateAttempt(state: SignInState, {codeHash, requestHash}: Attempt, now: EpochMs): AttemptResult {
   assertNotLocked(state, now);
-  const {issuedCode} = state;
-  if (!issuedCode || now >= issuedCode.issuedAt + SIGN_IN_CODE_TTL_MS) {
+  const {issuedCode, previousCode = null, lastVerification} = state;
+  if (lastVerification?.requestHash === requestHash && now < lastVerification.verifiedAt + RETRY_WINDOW_MS) {
+    return {nextState: state, language: lastVerification.language};
+  }
+  const validCodes = [issuedCode, previousCode]
+    .filter(code => code !== null)
+    .filter(({issuedAt}) => now < issuedAt + SIGN_IN_CODE_TTL_MS);
+  if (validCodes.length === 0) {
     throw new AppError('codeExpired', 'phone has no unused, unexpired code');
   }
-  return timingSafeEqual(Buffer.from(codeHash), Buffer.from(issuedCode.hash))
-    ? {nextState: INITIAL_SIGN_IN_STATE, matchedCode: issuedCode}
-    : {nextState: addFailedAttempt(state, now), matchedCode: null};
+  const matchedCode = validCodes.find(({hash}) => timingSafeEqual(Buffer.from(codeHash), Buffer.from(hash)));
+  if (!matchedCode) {
+    return {nextState: addFailedAttempt(state, now), language: null};
+  }
+  const {language} = matchedCode;
+  return {
+    nextState: {...INITIAL_SIGN_IN_STATE, lastVerification: {requestHash, language, verifiedAt: now}},
+    language,
+  };
 }
 
-/** Invalidates the issued code if `code` matches it; otherwise counts the attempt and throws. */
-async function consumeCode(context: Context, phone: string, code: string): Promise<IssuedCode> {
+/** Invalidates a matching code and returns its language; otherwise counts the attempt and throws. */
+async function consumeCode(context: Context, {phone, code, attemptId}: ParsedInput<'verifyCode'>): Promise<Language> {
   const now = context.clock.now();
-  const codeHash = computeCodeHash(context, phone, code);
-  const {nextState, matchedCode} = await updateSignInState(context, phone, state =>
-    evaluateAttempt(state, codeHash, now),
+  const attempt = {
+    codeHash: computeCodeHash(context, phone, code),
+    requestHash: computeKeyedHash(context, 'verification', phone, code, attemptId ?? randomUUID()),
+  };
+  const {nextState, language} = await updateSignInState(context, phone, state =>
+    evaluateAttempt(state, attempt, now),
   );
   assertNotLocked(nextState, now);
-  if (!matchedCode) {
+  if (!language) {
     throw new AppError('wrongCode', 'code does not match the issued code', {
       remainingAttemptCount: MAX_SIGN_IN_ATTEMPT_COUNT - nextState.failedAttemptCount,
     });
   }
-  return matchedCode;
+  return language;
 }
 
 /** Firebase Auth creates its user from the token, so that user holds nothing but the id. */
 export const verifyCode = definePublicCallable(
   'verifyCode',
-  async (context, _caller, {phone, code, displayName = null}) => {
-    const {language} = await consumeCode(context, phone, code);
+  async (context, _caller, input) => {
+    const {phone, displayName = null} = input;
+    const language = await consumeCode(context, input);
     const user = await findOrCreateUser(context, {phone, displayName, language});
     const token = await context.auth.createCustomToken(user.id);
     return {token, userId: user.id, displayName: user.displayName};

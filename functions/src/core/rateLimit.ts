@@ -98,3 +98,10 @@ export async function refundRateLimit(
     {merge: true},
   );
 }
+
+/** Returns whether the next use by `subject` would exceed `limit`, without counting one. */
+export async function isRateLimitExhausted(context: Context, limit: RateLimit, subject: string): Promise<boolean> {
+  const windowEnd = getWindowEnd(limit, context.clock.now());
+  const counter = await getCounterReference(context, limit, subject, windowEnd).get();
+  return (counter.data()?.count ?? 0) >= limit.maxCount;
+}

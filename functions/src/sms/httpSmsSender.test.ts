@@ -1,12 +1,15 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
 import {json} from 'node:stream/consumers';
 import {startLoopbackServer} from '../../../test/support/loopbackServer';
+import {parseGatewayConfig} from './gatewayConfig';
 import {createHttpSmsSender} from './httpSmsSender';
 
-const MESSAGE = {phone: '09123456789', text: 'کد ورود\nCode: 123456', idempotencyKey: 'key-1'};
+const MESSAGE = {phone: '09123456789', text: 'کد ورود\nCode: 123456', parameters: {}, idempotencyKey: 'key-1'};
 
 async function createSender(handleRequest, timeoutMs?) {
   const baseUrl = await startLoopbackServer(handleRequest);
-  return createHttpSmsSender(() => ({url: `${baseUrl}/send`, apiKey: 'api-key'}), timeoutMs);
+  return createHttpSmsSender(() => parseGatewayConfig(`${baseUrl}/send`, 'api-key'), timeoutMs);
 }
 
 describe('createHttpSmsSender', () => {
@@ -46,6 +49,24 @@ describe('createHttpSmsSender', () => {
       );
     },
   );
+
+  it.each([
+    [503, 'SmsRefusedError'],
+    [504, 'Error'],
+  ])('reports status %i as %s', async (status, name) => {
+    const sender = await createSender((_, response) => response.writeHead(status).end());
+
+    await expect(sender.send(MESSAGE)).rejects.toMatchObject({name});
+  });
+
+  it('reports a stopped gateway as a refusal', async () => {
+    const server = createServer().listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    const config = parseGatewayConfig(`http://127.0.0.1:${server.address().port}`, 'api-key');
+    await once(server.close(), 'close');
+
+    await expect(createHttpSmsSender(() => config).send(MESSAGE)).rejects.toMatchObject({name: 'SmsRefusedError'});
+  });
 
   it('does not follow a redirect', async () => {
     const sender = await createSender((_, response) =>

@@ -1,41 +1,44 @@
 import {SECOND_MS} from '@havali/domain';
 import type {SmsSender} from '../core/dependencies';
+import {assertAccepted} from './assertAccepted';
+import {buildGatewayRequest} from './buildGatewayRequest';
+import type {SmsGatewayConfig} from './gatewayConfig';
+import {createPlaceholderValues} from './placeholders';
 import {SmsRefusedError} from './SmsRefusedError';
-
-export interface SmsGatewayConfig {
-  url: string;
-  apiKey: string;
-}
 
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
 
+/** Matches the codes of DNS, TCP and certificate errors that occur before a request is written. */
+const CONNECT_ERROR_PATTERN = /^(ENOTFOUND|EAI_AGAIN|ECONNREFUSED|E(HOST|NET)UNREACH)$|CERT/;
+
+async function sendRequest(request: Request, timeoutMs: number): Promise<Response> {
+  try {
+    return await fetch(request, {signal: AbortSignal.timeout(timeoutMs)});
+  } catch (error) {
+    const code = (error as {cause?: {code?: string}}).cause?.code ?? '';
+    throw CONNECT_ERROR_PATTERN.test(code)
+      ? new SmsRefusedError(`Connecting to the SMS gateway failed with ${code}`)
+      : error;
+  }
+}
+
 /**
- * Implements the contract in docs/sms-gateway.md. `getConfig` is called on each send, because Cloud
- * Functions resolves secrets at run time only.
+ * Sends the requests that docs/sms-gateway.md describes. `getConfig` is called on each send, because
+ * Cloud Functions resolves secrets at run time only.
  */
 export function createHttpSmsSender(
   getConfig: () => SmsGatewayConfig,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 ): SmsSender {
   return {
-    async send({phone, text, idempotencyKey}) {
-      const {url, apiKey} = getConfig();
-      const response = await fetch(url, {
-        method: 'POST',
-        headers: {
-          Authorization: `Bearer ${apiKey}`,
-          'Content-Type': 'application/json',
-          'Idempotency-Key': idempotencyKey,
-        },
-        body: JSON.stringify({phone, text}),
-        redirect: 'manual',
-        signal: AbortSignal.timeout(timeoutMs),
-      });
-      // The body is discarded unread: it may quote the phone number or the text, and errors are logged.
-      await response.body?.cancel();
-      if (!response.ok) {
-        throw new SmsRefusedError(`The SMS gateway responded with HTTP status ${response.status}`);
-      }
+    async send(message) {
+      const {apiKey, defaultRequest, requestsByTemplate} = getConfig();
+      const template =
+        requestsByTemplate[`${message.templateName}.${message.language}`] ??
+        requestsByTemplate[message.templateName] ??
+        defaultRequest;
+      const request = buildGatewayRequest(template, createPlaceholderValues(message, apiKey));
+      await assertAccepted(await sendRequest(request, timeoutMs), template.success);
     },
   };
 }

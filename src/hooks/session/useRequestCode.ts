@@ -1,4 +1,4 @@
-import type {EpochMs} from '@havali/domain';
+import type {CodeWarning, EpochMs} from '@havali/domain';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {callFunction} from '../../services/api/callFunction';
 import {useLocale} from '../useLocale';
@@ -8,6 +8,7 @@ export interface CodeRequest {
   phone: string;
   /** By this phone's clock. */
   resendAt: EpochMs;
+  warning?: CodeWarning;
 }
 
 /** Returns a mutation that sends a sign-in code to a phone number. */
@@ -18,8 +19,8 @@ export function useRequestCode(
   const {language} = useLocale();
   return useMutation({
     async mutationFn(phone: string) {
-      const {resendAfterMs} = await callFunction(firebase, 'requestCode', {phone, language});
-      return {phone, resendAt: Date.now() + resendAfterMs};
+      const {resendAfterMs, warning} = await callFunction(firebase, 'requestCode', {phone, language});
+      return {phone, resendAt: Date.now() + resendAfterMs, warning};
     },
     onSuccess: request => onSuccess(request),
   });

@@ -3,6 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {TextLink} from '../../components/controls/TextLink';
+import {Banner} from '../../components/feedback/Banner';
 import {useCodeSignIn} from '../../hooks/session/useCodeSignIn';
 import {useRequestCode, type CodeRequest} from '../../hooks/session/useRequestCode';
 import {useBackPress} from '../../hooks/useBackPress';
@@ -17,7 +18,7 @@ interface CodeStepProps extends CodeRequest {
   onEditPhone: () => void;
 }
 
-export function CodeStep({phone, resendAt, onCodeSent, onEditPhone}: CodeStepProps): ReactElement {
+export function CodeStep({phone, resendAt, warning, onCodeSent, onEditPhone}: CodeStepProps): ReactElement {
   const {t, language} = useLocale();
   const [code, setCode] = useState('');
   const signIn = useCodeSignIn(phone);
@@ -65,6 +66,7 @@ export function CodeStep({phone, resendAt, onCodeSent, onEditPhone}: CodeStepPro
           onPress={onEditPhone}
         />
       }>
+      {warning && <Banner tone="warning" icon="clock-outline" message={t(`codeWarnings.${warning}`)} />}
       <CodeInput code={code} isInvalid={signIn.isError && code === ''} onChange={changeCode} />
       <SignInError error={signIn.error} onRetry={() => submitCode(code)} />
       <SignInError error={resend.error} onRetry={resendCode} />

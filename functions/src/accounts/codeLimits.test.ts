@@ -1,0 +1,85 @@
+import {HOUR_MS, MINUTE_MS} from '@havali/domain';
+import {exhaustRateLimit} from '../../../test/support/rateLimits';
+import {
+  PHONE,
+  callRequestCode,
+  callVerifyCode,
+  signInWithCode,
+} from '../../../test/support/signInCodes';
+import {GUEST_CALLER, createTestContext} from '../../../test/support/testContext';
+import {BUDGET_SUBJECT} from '../core/rateLimit';
+import {CODE_RATE_LIMITS} from './codeLimits';
+import {findOrCreateUser} from './phoneAccounts';
+import {requestCode} from './requestCode';
+
+const NEW_PHONE = '09350000000';
+const OTHER_CALLER = {...GUEST_CALLER, ipAddress: '192.0.2.1'};
+
+async function createContextWithExhaustedBudget(budget = CODE_RATE_LIMITS.registrationBudget) {
+  const context = createTestContext();
+  await findOrCreateUser(context, {phone: PHONE, displayName: null, language: 'fa'});
+  await exhaustRateLimit(context, budget, BUDGET_SUBJECT);
+  return context;
+}
+
+async function requestCodesAsOtherCaller(context, requestCount, intervalMs) {
+  for (let index = 0; index < requestCount; index++) {
+    await Promise.allSettled([requestCode(context, OTHER_CALLER, {phone: PHONE})]);
+    context.clock.advanceBy(intervalMs);
+  }
+}
+
+describe("requests for someone else's number", () => {
+  it.each([MINUTE_MS, 10 * MINUTE_MS])('let the owner in after 24 at %i ms intervals', async intervalMs => {
+    const context = createTestContext();
+
+    await requestCodesAsOtherCaller(context, 24, intervalMs);
+
+    await expect(signInWithCode(context)).resolves.toHaveProperty('token');
+  });
+
+  it('send 2 codes an hour once the number has had 20 that day', async () => {
+    const context = createTestContext();
+    await exhaustRateLimit(context, CODE_RATE_LIMITS.phoneDaily, PHONE);
+    context.clock.advanceBy(HOUR_MS);
+
+    await requestCodesAsOtherCaller(context, 4, MINUTE_MS);
+
+    expect(context.smsSender.messages).toHaveLength(2);
+  });
+});
+
+describe('an exhausted budget', () => {
+  it.each(['registrationBudget', 'accountBudget'])('lets an account in above %s', async name => {
+    const context = await createContextWithExhaustedBudget(CODE_RATE_LIMITS[name]);
+
+    await expect(signInWithCode(context)).resolves.toHaveProperty('token');
+  });
+
+  it('sends nothing to a number without an account', async () => {
+    const context = await createContextWithExhaustedBudget();
+
+    await callRequestCode(context, {phone: NEW_PHONE});
+
+    expect(context.smsSender.messages).toEqual([]);
+  });
+
+  it.each([PHONE, NEW_PHONE])('does not reveal in requestCode whether %s has an account', async phone => {
+    const context = await createContextWithExhaustedBudget();
+
+    expect(await callRequestCode(context, {phone})).toEqual({
+      resendAfterMs: 60_000,
+      expiresAfterMs: 120_000,
+      warning: 'registrationPaused',
+    });
+  });
+
+  it('does not reveal in verifyCode that no code was sent', async () => {
+    const context = await createContextWithExhaustedBudget();
+    await callRequestCode(context, {phone: NEW_PHONE});
+
+    const result = callVerifyCode(context, '000000', {phone: NEW_PHONE});
+
+    await expect(result).rejects.toMatchObject({code: 'wrongCode'});
+  });
+});

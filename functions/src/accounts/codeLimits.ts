@@ -1,0 +1,80 @@
+import {DAY_MS, HOUR_MS, getErrorCode} from '@havali/domain';
+import type {Context} from '../core/context';
+import {
+  BUDGET_SUBJECT,
+  consumeBudget,
+  consumeRateLimit,
+  isRateLimitExhausted,
+  refundRateLimit,
+  type RateLimit,
+} from '../core/rateLimit';
+import {getPhoneAccountReference} from './phoneAccounts';
+
+/** A requester is one IP address asking for one number, so strangers cannot use up the owner's codes. */
+export const CODE_RATE_LIMITS = {
+  // Mobile carriers put many subscribers behind one address.
+  ipAddress: {name: 'codesPerIpAddress', maxCount: 200, windowMs: HOUR_MS},
+  requester: {name: 'codesPerRequester', maxCount: 6, windowMs: HOUR_MS},
+  /** Refuses nothing: above it, `throttledRequester` applies. */
+  phoneDaily: {name: 'dailyCodesPerPhone', maxCount: 20, windowMs: DAY_MS},
+  throttledRequester: {name: 'codesPerThrottledRequester', maxCount: 2, windowMs: HOUR_MS},
+  registrationBudget: {name: 'registrationCodeBudget', maxCount: 20_000, windowMs: DAY_MS},
+  /** Refuses nothing: it only raises the budget alerts. */
+  accountBudget: {name: 'accountCodeBudget', maxCount: 20_000, windowMs: DAY_MS},
+};
+
+interface CodeAllowance {
+  /** The registration budget is exhausted. Equal for numbers with and without an account. */
+  isRegistrationPaused: boolean;
+  canSend: boolean;
+  refundLimits(): Promise<void>;
+}
+
+async function tryConsumeBudget(context: Context, budget: RateLimit): Promise<boolean> {
+  try {
+    await consumeBudget(context, budget);
+    return true;
+  } catch (error) {
+    if (getErrorCode(error) !== 'rateLimited') {
+      throw error;
+    }
+    return false;
+  }
+}
+
+/** Throws `rateLimited` only for requests that came from `ipAddress` itself. */
+export async function consumeCodeLimits(
+  context: Context,
+  phone: string,
+  ipAddress: string,
+): Promise<CodeAllowance> {
+  const limits = CODE_RATE_LIMITS;
+  const [account, isThrottled, isRegistrationPaused] = await Promise.all([
+    getPhoneAccountReference(context, phone).get(),
+    isRateLimitExhausted(context, limits.phoneDaily, phone),
+    isRateLimitExhausted(context, limits.registrationBudget, BUDGET_SUBJECT),
+  ]);
+  const consumedAt = context.clock.now();
+  const requester = `${phone} ${ipAddress}`;
+  const counters: [limit: RateLimit, subject: string][] = [
+    [limits.ipAddress, ipAddress],
+    [limits.requester, requester],
+    isThrottled ? [limits.throttledRequester, requester] : [limits.phoneDaily, phone],
+  ];
+  for (const [limit, subject] of counters) {
+    await consumeRateLimit(context, limit, subject);
+  }
+  // The budget comes last, so that a request refused by another limit does not consume it.
+  const budget = account.exists ? limits.accountBudget : limits.registrationBudget;
+  const canSend = (await tryConsumeBudget(context, budget)) || account.exists;
+  return {
+    isRegistrationPaused: isRegistrationPaused || !canSend,
+    canSend,
+    async refundLimits() {
+      await Promise.all([
+        ...counters.map(([limit, subject]) => refundRateLimit(context, limit, subject, consumedAt)),
+        refundRateLimit(context, budget, BUDGET_SUBJECT, consumedAt),
+      ]);
+    },
+  };
+}
