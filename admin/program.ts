@@ -3,6 +3,7 @@ import type {Context} from '../functions/src/core/context';
 import {CALLABLES} from '../functions/src/registry';
 import {resolveCaller} from './adminAccounts';
 import type {CommandContext} from './commandContext';
+import {addAppBuildCommands} from './commands/appBuilds';
 import {addApprovalCommands} from './commands/approvals';
 import {addCatalogCommands} from './commands/catalog';
 import {addModerationCommands} from './commands/moderation';
@@ -34,5 +35,6 @@ export function createProgram(context: Context, printLine: CommandContext['print
   addSupportCommands(program.commandsGroup('Support:'), commandContext);
   addCatalogCommands(program.commandsGroup('Catalogue:'), commandContext);
   addSetupCommands(program.commandsGroup('Setup:'), commandContext);
+  addAppBuildCommands(program.commandsGroup('App builds:'), commandContext);
   return program;
 }

@@ -113,6 +113,7 @@ export function createFakeDeviceServices(device: FakeDevice): DeviceServices {
       copyText: clipboardText => device.setState({clipboardText}),
       shareText: async text =>
         device.setState(({sharedTexts}) => ({sharedTexts: [...sharedTexts, text]})),
+      openUrl: async url => device.setState(({openedUrls}) => ({openedUrls: [...openedUrls, url]})),
       openAppSettings: async () =>
         device.setState(({settingsOpenCount}) => ({settingsOpenCount: settingsOpenCount + 1})),
     },

@@ -32,6 +32,7 @@ export interface FakeDeviceState extends Record<PermissionName, FakePermission> 
 
   dialedNumbers: string[];
   clipboardText: string;
+  openedUrls: string[];
   sharedTexts: string[];
   settingsOpenCount: number;
   calendarEvents: Record<string, CalendarEvent>;
@@ -57,6 +58,7 @@ const DEFAULT_STATE: FakeDeviceState = {
   pendingNotificationUrl: null,
   dialedNumbers: [],
   clipboardText: '',
+  openedUrls: [],
   sharedTexts: [],
   settingsOpenCount: 0,
   calendarEvents: {},

@@ -15,7 +15,7 @@ import {REVIEW_CALLABLE_SCHEMAS, type ReviewCallableResults} from './reviews/cal
 import {SUPPORT_CALLABLE_SCHEMAS, type SupportCallableResults} from './support/callables';
 import {SYSTEM_CALLABLE_SCHEMAS, type SystemCallableResults} from './system/callables';
 
-/** The input schema of every callable function, by its deployed name. */
+/** The input schema of every callable, by name. */
 export const CALLABLE_SCHEMAS = {
   ...ACCOUNT_CALLABLE_SCHEMAS,
   ...ADMIN_CALLABLE_SCHEMAS,
@@ -53,5 +53,3 @@ export type CallableInput<Name extends CallableName> = z.input<(typeof CALLABLE_
 export type ParsedInput<Name extends CallableName> = z.output<(typeof CALLABLE_SCHEMAS)[Name]>;
 
 export type CallableResult<Name extends CallableName> = CallableResults[Name];
-
-export const FUNCTIONS_REGION = 'europe-west3';

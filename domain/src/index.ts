@@ -4,6 +4,7 @@ export * from './callables';
 export * from './catalog';
 export * from './contacts';
 export * from './deletion';
+export * from './deployedFunctions';
 export * from './errors';
 export * from './followUps';
 export * from './geo/distance';

@@ -59,7 +59,9 @@ export function getSmsGatewayConfig(): SmsGatewayConfig {
   try {
     return parseGatewayConfig(url, apiKey, JSON.parse(SMS_GATEWAY_REQUEST.value() || '{}'));
   } catch (error) {
-    throw new Error(`Invalid SMS_GATEWAY_* configuration: ${(error as Error).message}`, {cause: error});
+    throw new Error(`Invalid SMS_GATEWAY_* configuration: ${(error as Error).message}`, {
+      cause: error,
+    });
   }
 }
 

@@ -1,3 +1,5 @@
+import {getCallableHostName} from '@havali/domain';
+import firebaseConfig from '../../firebase.json';
 import {insertUser} from '../../test/support/insertFixtures';
 import {exhaustRateLimit} from '../../test/support/rateLimits';
 import {createTestContext} from '../../test/support/testContext';
@@ -6,11 +8,40 @@ import {createFunctions} from './createFunctions';
 
 /** Runs a Cloud Function on a request whose ID token, if any, is already verified. */
 function runFunction(context, name, {auth = undefined, headers = {}, data = {}}) {
-  const rawRequest = {get: headerName => headers[headerName]};
-  return createFunctions(context)[name].run({auth, rawRequest, data});
+  const rawRequest = {path: `/${name}`, get: headerName => headers[headerName]};
+  return createFunctions(context)[getCallableHostName(name)].run({auth, rawRequest, data});
 }
 
+/** Returns what the Firebase CLI reads to deploy each function. */
+function listEndpoints() {
+  return Object.values(createFunctions(createTestContext())).map(({__endpoint}) => __endpoint);
+}
+
+describe('the deployed functions', () => {
+  it('number at most 10', () => {
+    expect(listEndpoints().length).toBeLessThanOrEqual(10);
+  });
+
+  it('have at most 20 instances together', () => {
+    expect(
+      listEndpoints().reduce((sum, {maxInstances}) => sum + maxInstances, 0),
+    ).toBeLessThanOrEqual(20);
+  });
+
+  it('run in the location of the database', () => {
+    expect(new Set(listEndpoints().flatMap(({region}) => region))).toEqual(
+      new Set([firebaseConfig.firestore.location]),
+    );
+  });
+});
+
 describe('createFunctions', () => {
+  it.each(['/', '/constructor', '/completeUpload'])('refuses the path %s of api', async path => {
+    const result = createFunctions(createTestContext()).api.run({rawRequest: {path}, data: {}});
+
+    await expect(result).rejects.toThrow('The request path names no callable of api');
+  });
+
   it('treats a token with the admin claim as an admin', async () => {
     const context = createTestContext();
     const {id: uid} = await insertUser(context);

@@ -9,6 +9,10 @@ export function useCopyText(): SystemService['copyText'] {
   return useServices().system.copyText;
 }
 
+export function useOpenUrl(): SystemService['openUrl'] {
+  return useServices().system.openUrl;
+}
+
 export function useOpenAppSettings(): SystemService['openAppSettings'] {
   return useServices().system.openAppSettings;
 }

@@ -9,5 +9,6 @@ export const system: SystemService = {
   async shareText(text) {
     await Share.share({message: text});
   },
+  openUrl: url => Linking.openURL(url),
   openAppSettings: () => Linking.openSettings(),
 };

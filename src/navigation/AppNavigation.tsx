@@ -4,6 +4,8 @@ import {useMemo, type ReactElement} from 'react';
 import {CopyNumberSheet} from '../components/directory/CopyNumberSheet';
 import {Column} from '../components/layout/Layout';
 import {useIsRtl} from '../hooks/useLocale';
+import {useRequiredUpdate} from '../hooks/useRequiredUpdate';
+import {UpdateRequiredScreen} from '../screens/system/UpdateRequiredScreen';
 import {useHasOpenSheet} from '../store/sheetStore';
 import {useTheme} from '../theme';
 import {RootNavigator} from './RootNavigator';
@@ -19,6 +21,7 @@ function SheetUnderlay({children}: {children: ReactElement}): ReactElement {
 
 export function AppNavigation(): ReactElement {
   const {colors, scheme} = useTheme();
+  const requiredUpdate = useRequiredUpdate();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -31,7 +34,11 @@ export function AppNavigation(): ReactElement {
     <NavigationContainer direction={useIsRtl() ? 'rtl' : 'ltr'} theme={theme}>
       <BottomSheetModalProvider>
         <SheetUnderlay>
-          <RootNavigator />
+          {requiredUpdate ? (
+            <UpdateRequiredScreen updateUrl={requiredUpdate.updateUrl} />
+          ) : (
+            <RootNavigator />
+          )}
         </SheetUnderlay>
         <CopyNumberSheet />
       </BottomSheetModalProvider>

@@ -74,6 +74,8 @@ export interface SystemService {
   copyText(text: string): void;
   /** Opens the system share sheet. */
   shareText(text: string): Promise<void>;
+  /** Opens an https:// URL in the browser, or in the app that handles it. */
+  openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
 }
 

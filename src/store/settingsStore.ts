@@ -1,4 +1,4 @@
-import {LANGUAGES, idSchema} from '@havali/domain';
+import {LANGUAGES, idSchema, minimumBuildsSchema} from '@havali/domain';
 import {z} from 'zod';
 import {createPersistedStore} from './createPersistedStore';
 
@@ -10,6 +10,8 @@ const settingsSchema = z.object({
   appearance: z.enum(APPEARANCES),
   /** Created with the first call; distinguishes guests in a provider's call statistics. */
   installationId: idSchema.nullable(),
+  /** The operator's setting, as last received from the server. */
+  minimumBuilds: minimumBuildsSchema,
 });
 
 export type Settings = z.output<typeof settingsSchema>;
@@ -19,6 +21,7 @@ export const useSettingsStore = createPersistedStore('settings', settingsSchema,
   language: 'fa',
   appearance: 'system',
   installationId: null,
+  minimumBuilds: {},
 });
 
 export function updateSettings(settings: Partial<Settings>): void {

@@ -2,6 +2,7 @@ import {SECOND_MS, getErrorCode} from '@havali/domain';
 import {callFunction} from '../services/api/callFunction';
 import type {Unsubscribe} from '../services/deviceTypes';
 import {setClockOffset, updateClock} from '../store/clockStore';
+import {updateSettings} from '../store/settingsStore';
 import {onActivation} from './deviceSync';
 import {combineSubscriptions} from './subscriptions';
 import type {SyncContext} from './syncContext';
@@ -11,11 +12,16 @@ const CLOCK_INTERVAL_MS = 30 * SECOND_MS;
 /** A longer request was suspended with the app, so its `serverTime` is outdated. */
 const MAX_REQUEST_DURATION_MS = 30 * SECOND_MS;
 
-/** Keeps the last known offset when the server is unreachable. */
+/** Also stores the minimum builds. Keeps the last known values when the server is unreachable. */
 export async function measureClockOffset({services, reportError}: SyncContext): Promise<void> {
   const requestedAt = Date.now();
   try {
-    const {serverTime} = await callFunction(services.firebase, 'getServerStatus', {});
+    const {serverTime, minimumBuilds} = await callFunction(
+      services.firebase,
+      'getServerStatus',
+      {},
+    );
+    updateSettings({minimumBuilds});
     if (Date.now() - requestedAt < MAX_REQUEST_DURATION_MS) {
       // A cold start delays the request and not the response, so `serverTime` is close to now.
       setClockOffset(serverTime - Date.now());

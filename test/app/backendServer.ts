@@ -50,8 +50,10 @@ export async function startBackendServer() {
       );
       response.json({result});
     })
-    .post('/:projectId/:region/:name', (request, response) =>
-      getProject(request.params.projectId).functions[request.params.name](request, response),
+    .post(
+      ['/:projectId/:region/:name', '/:projectId/:region/:name/:callableName'],
+      (request, response) =>
+        getProject(request.params.projectId).functions[request.params.name](request, response),
     )
     .listen(0, DEV_HOST);
   // A Jest worker that is busy compiling would reuse a connection that the server has since closed.

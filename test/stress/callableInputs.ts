@@ -14,7 +14,7 @@ const FINGERPRINT = computeFingerprint(createProviderFixture());
 /** One valid input per callable, with every optional field present. */
 export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   requestCode: {phone: PHONE, language: 'en'},
-  verifyCode: {phone: PHONE, code: '123456', displayName: 'Sara Moradi'},
+  verifyCode: {phone: PHONE, code: '123456', displayName: 'Sara Moradi', attemptId: 'attempt-1'},
   updateDisplayName: {displayName: 'Sara Kamali'},
   setProviderSaved: {providerId: PROVIDER_ID, isSaved: true},
   deleteAccount: {},

@@ -8,7 +8,7 @@ function renderNewestFirst(label: string, texts: string[]): ReactElement[] {
 }
 
 export function ActivitySection({device}: {device: FakeDevice}): ReactElement {
-  const {dialedNumbers, clipboardText, sharedTexts, calendarEvents, reportedErrors} =
+  const {dialedNumbers, clipboardText, sharedTexts, openedUrls, calendarEvents, reportedErrors} =
     useStore(device);
   return (
     <Section title="Activity">
@@ -16,6 +16,7 @@ export function ActivitySection({device}: {device: FakeDevice}): ReactElement {
         {renderNewestFirst('Dialled', dialedNumbers)}
         {clipboardText !== '' && <Entry label="Copied" text={clipboardText} />}
         {renderNewestFirst('Shared', sharedTexts)}
+        {renderNewestFirst('Opened', openedUrls)}
         {Object.entries(calendarEvents).map(([id, {title, startsAt}]) => (
           <Entry key={id} label="Calendar event" time={startsAt} text={title} />
         ))}

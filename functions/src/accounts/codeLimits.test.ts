@@ -30,13 +30,16 @@ async function requestCodesAsOtherCaller(context, requestCount, intervalMs) {
 }
 
 describe("requests for someone else's number", () => {
-  it.each([MINUTE_MS, 10 * MINUTE_MS])('let the owner in after 24 at %i ms intervals', async intervalMs => {
-    const context = createTestContext();
+  it.each([MINUTE_MS, 10 * MINUTE_MS])(
+    'let the owner in after 24 at %i ms intervals',
+    async intervalMs => {
+      const context = createTestContext();
 
-    await requestCodesAsOtherCaller(context, 24, intervalMs);
+      await requestCodesAsOtherCaller(context, 24, intervalMs);
 
-    await expect(signInWithCode(context)).resolves.toHaveProperty('token');
-  });
+      await expect(signInWithCode(context)).resolves.toHaveProperty('token');
+    },
+  );
 
   it('send 2 codes an hour once the number has had 20 that day', async () => {
     const context = createTestContext();
@@ -64,15 +67,18 @@ describe('an exhausted budget', () => {
     expect(context.smsSender.messages).toEqual([]);
   });
 
-  it.each([PHONE, NEW_PHONE])('does not reveal in requestCode whether %s has an account', async phone => {
-    const context = await createContextWithExhaustedBudget();
+  it.each([PHONE, NEW_PHONE])(
+    'does not reveal in requestCode whether %s has an account',
+    async phone => {
+      const context = await createContextWithExhaustedBudget();
 
-    expect(await callRequestCode(context, {phone})).toEqual({
-      resendAfterMs: 60_000,
-      expiresAfterMs: 120_000,
-      warning: 'registrationPaused',
-    });
-  });
+      expect(await callRequestCode(context, {phone})).toEqual({
+        resendAfterMs: 60_000,
+        expiresAfterMs: 120_000,
+        warning: 'registrationPaused',
+      });
+    },
+  );
 
   it('does not reveal in verifyCode that no code was sent', async () => {
     const context = await createContextWithExhaustedBudget();

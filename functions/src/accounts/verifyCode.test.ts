@@ -90,7 +90,9 @@ describe('verifyCode after a lost response', () => {
     await callVerifyCode(context, code, ATTEMPT);
     context.clock.advanceBy(elapsedMs);
 
-    await expect(callVerifyCode(context, code, {attemptId})).rejects.toMatchObject({code: 'codeExpired'});
+    await expect(callVerifyCode(context, code, {attemptId})).rejects.toMatchObject({
+      code: 'codeExpired',
+    });
   });
 });
 

@@ -7,7 +7,7 @@ import {
   SIGN_IN_LOCK_DURATION_MS,
   type EpochMs,
   type Language,
- type ParsedInput,
+  type ParsedInput,
 } from '@havali/domain';
 import {definePublicCallable} from '../core/callable';
 import {computeKeyedHash, type Context} from '../core/context';
@@ -40,10 +40,17 @@ function addFailedAttempt(state: SignInState, now: EpochMs): SignInState {
     : {...INITIAL_SIGN_IN_STATE, lockedUntil: now + SIGN_IN_LOCK_DURATION_MS};
 }
 
-function evaluateAttempt(state: SignInState, {codeHash, requestHash}: Attempt, now: EpochMs): AttemptResult {
+function evaluateAttempt(
+  state: SignInState,
+  {codeHash, requestHash}: Attempt,
+  now: EpochMs,
+): AttemptResult {
   assertNotLocked(state, now);
   const {issuedCode, previousCode = null, lastVerification} = state;
-  if (lastVerification?.requestHash === requestHash && now < lastVerification.verifiedAt + RETRY_WINDOW_MS) {
+  if (
+    lastVerification?.requestHash === requestHash &&
+    now < lastVerification.verifiedAt + RETRY_WINDOW_MS
+  ) {
     return {nextState: state, language: lastVerification.language};
   }
   const validCodes = [issuedCode, previousCode]
@@ -52,19 +59,27 @@ function evaluateAttempt(state: SignInState, {codeHash, requestHash}: Attempt, n
   if (validCodes.length === 0) {
     throw new AppError('codeExpired', 'phone has no unused, unexpired code');
   }
-  const matchedCode = validCodes.find(({hash}) => timingSafeEqual(Buffer.from(codeHash), Buffer.from(hash)));
+  const matchedCode = validCodes.find(({hash}) =>
+    timingSafeEqual(Buffer.from(codeHash), Buffer.from(hash)),
+  );
   if (!matchedCode) {
     return {nextState: addFailedAttempt(state, now), language: null};
   }
   const {language} = matchedCode;
   return {
-    nextState: {...INITIAL_SIGN_IN_STATE, lastVerification: {requestHash, language, verifiedAt: now}},
+    nextState: {
+      ...INITIAL_SIGN_IN_STATE,
+      lastVerification: {requestHash, language, verifiedAt: now},
+    },
     language,
   };
 }
 
 /** Invalidates a matching code and returns its language; otherwise counts the attempt and throws. */
-async function consumeCode(context: Context, {phone, code, attemptId}: ParsedInput<'verifyCode'>): Promise<Language> {
+async function consumeCode(
+  context: Context,
+  {phone, code, attemptId}: ParsedInput<'verifyCode'>,
+): Promise<Language> {
   const now = context.clock.now();
   const attempt = {
     codeHash: computeCodeHash(context, phone, code),
@@ -83,13 +98,10 @@ async function consumeCode(context: Context, {phone, code, attemptId}: ParsedInp
 }
 
 /** Firebase Auth creates its user from the token, so that user holds nothing but the id. */
-export const verifyCode = definePublicCallable(
-  'verifyCode',
-  async (context, _caller, input) => {
-    const {phone, displayName = null} = input;
-    const language = await consumeCode(context, input);
-    const user = await findOrCreateUser(context, {phone, displayName, language});
-    const token = await context.auth.createCustomToken(user.id);
-    return {token, userId: user.id, displayName: user.displayName};
-  },
-);
+export const verifyCode = definePublicCallable('verifyCode', async (context, _caller, input) => {
+  const {phone, displayName = null} = input;
+  const language = await consumeCode(context, input);
+  const user = await findOrCreateUser(context, {phone, displayName, language});
+  const token = await context.auth.createCustomToken(user.id);
+  return {token, userId: user.id, displayName: user.displayName};
+});

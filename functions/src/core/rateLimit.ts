@@ -100,7 +100,11 @@ export async function refundRateLimit(
 }
 
 /** Returns whether the next use by `subject` would exceed `limit`, without counting one. */
-export async function isRateLimitExhausted(context: Context, limit: RateLimit, subject: string): Promise<boolean> {
+export async function isRateLimitExhausted(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<boolean> {
   const windowEnd = getWindowEnd(limit, context.clock.now());
   const counter = await getCounterReference(context, limit, subject, windowEnd).get();
   return (counter.data()?.count ?? 0) >= limit.maxCount;

@@ -84,7 +84,10 @@ export function parseGatewayConfig(
     throw new Error('apiKey must be printable ASCII');
   }
   const {templates, ...requestFields} = settingsSchema.parse(settings);
-  const fields = {url, ...(Object.keys(requestFields).length > 0 ? requestFields : DEFAULT_REQUEST)};
+  const fields = {
+    url,
+    ...(Object.keys(requestFields).length > 0 ? requestFields : DEFAULT_REQUEST),
+  };
   return {
     apiKey,
     defaultRequest: parseRequest(fields, 'request', []),

@@ -5,7 +5,12 @@ import {startLoopbackServer} from '../../../test/support/loopbackServer';
 import {parseGatewayConfig} from './gatewayConfig';
 import {createHttpSmsSender} from './httpSmsSender';
 
-const MESSAGE = {phone: '09123456789', text: 'کد ورود\nCode: 123456', parameters: {}, idempotencyKey: 'key-1'};
+const MESSAGE = {
+  phone: '09123456789',
+  text: 'کد ورود\nCode: 123456',
+  parameters: {},
+  idempotencyKey: 'key-1',
+};
 
 async function createSender(handleRequest, timeoutMs?) {
   const baseUrl = await startLoopbackServer(handleRequest);
@@ -65,7 +70,9 @@ describe('createHttpSmsSender', () => {
     const config = parseGatewayConfig(`http://127.0.0.1:${server.address().port}`, 'api-key');
     await once(server.close(), 'close');
 
-    await expect(createHttpSmsSender(() => config).send(MESSAGE)).rejects.toMatchObject({name: 'SmsRefusedError'});
+    await expect(createHttpSmsSender(() => config).send(MESSAGE)).rejects.toMatchObject({
+      name: 'SmsRefusedError',
+    });
   });
 
   it('does not follow a redirect', async () => {

@@ -19,7 +19,10 @@ export function useRequestCode(
   const {language} = useLocale();
   return useMutation({
     async mutationFn(phone: string) {
-      const {resendAfterMs, warning} = await callFunction(firebase, 'requestCode', {phone, language});
+      const {resendAfterMs, warning} = await callFunction(firebase, 'requestCode', {
+        phone,
+        language,
+      });
       return {phone, resendAt: Date.now() + resendAfterMs, warning};
     },
     onSuccess: request => onSuccess(request),

@@ -18,7 +18,13 @@ interface CodeStepProps extends CodeRequest {
   onEditPhone: () => void;
 }
 
-export function CodeStep({phone, resendAt, warning, onCodeSent, onEditPhone}: CodeStepProps): ReactElement {
+export function CodeStep({
+  phone,
+  resendAt,
+  warning,
+  onCodeSent,
+  onEditPhone,
+}: CodeStepProps): ReactElement {
   const {t, language} = useLocale();
   const [code, setCode] = useState('');
   const signIn = useCodeSignIn(phone);
@@ -66,7 +72,9 @@ export function CodeStep({phone, resendAt, warning, onCodeSent, onEditPhone}: Co
           onPress={onEditPhone}
         />
       }>
-      {warning && <Banner tone="warning" icon="clock-outline" message={t(`codeWarnings.${warning}`)} />}
+      {warning && (
+        <Banner tone="warning" icon="clock-outline" message={t(`codeWarnings.${warning}`)} />
+      )}
       <CodeInput code={code} isInvalid={signIn.isError && code === ''} onChange={changeCode} />
       <SignInError error={signIn.error} onRetry={() => submitCode(code)} />
       <SignInError error={resend.error} onRetry={resendCode} />

@@ -2,6 +2,7 @@ import {
   AppError,
   ERROR_CODES,
   SECOND_MS,
+  getCallablePath,
   type CallableInput,
   type CallableName,
   type CallableResult,
@@ -41,8 +42,11 @@ export async function callFunction<Name extends CallableName>(
     if (signal?.aborted) {
       throw new Error(`${name} was aborted before it was sent`);
     }
-    return (await httpsCallable<CallableInput<Name>, CallableResult<Name>>(functions, name)(input))
-      .data;
+    const sendInput = httpsCallable<CallableInput<Name>, CallableResult<Name>>(
+      functions,
+      getCallablePath(name),
+    );
+    return (await sendInput(input)).data;
   }
 
   try {

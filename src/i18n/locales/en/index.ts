@@ -8,6 +8,7 @@ import {notificationsMessages} from './notifications';
 import {providerFormMessages} from './providerForm';
 import {providerPageMessages} from './providerPage';
 import {reviewsMessages} from './reviews';
+import {serviceMessages} from './service';
 import {supportMessages} from './support';
 
 export const en = {
@@ -21,5 +22,6 @@ export const en = {
   ...providerFormMessages,
   ...providerPageMessages,
   ...reviewsMessages,
+  ...serviceMessages,
   ...supportMessages,
 };

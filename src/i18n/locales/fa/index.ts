@@ -9,6 +9,7 @@ import {notificationsMessages} from './notifications';
 import {providerFormMessages} from './providerForm';
 import {providerPageMessages} from './providerPage';
 import {reviewsMessages} from './reviews';
+import {serviceMessages} from './service';
 import {supportMessages} from './support';
 
 export const fa: typeof en = {
@@ -22,5 +23,6 @@ export const fa: typeof en = {
   ...providerFormMessages,
   ...providerPageMessages,
   ...reviewsMessages,
+  ...serviceMessages,
   ...supportMessages,
 };
