@@ -8,7 +8,7 @@ import {
   signInBySms,
   submitPhone,
 } from '../../../test/app/account';
-import {failNextRequest} from '../../../test/app/interceptRequest';
+import {failNextRequest, failRequests} from '../../../test/app/interceptRequest';
 import {fillField, pressControl} from '../../../test/app/testApp';
 
 async function launchOnSignIn() {
@@ -129,6 +129,18 @@ describe('code step', () => {
     await screen.findByText(/^Resend in/);
 
     await fillField('Verification code', await readLatestCode(app));
+
+    expect(await findProfileHeading()).toBeOnTheScreen();
+  });
+
+  it('signs in on Retry after the response of verifyCode is lost', async () => {
+    const app = await launchOnSignIn();
+    const restoreNetwork = failRequests('verifyCode', {isHandledByServer: true});
+    await signInBySms(app);
+    await screen.findByText('Retry');
+    restoreNetwork();
+
+    await pressControl('Retry');
 
     expect(await findProfileHeading()).toBeOnTheScreen();
   });
