@@ -63,7 +63,9 @@ export function CodeStep({
     <StepCard
       step="code"
       title={t('signIn.codeTitle')}
-      message={t('signIn.codeMessage', {phone: formatPhoneNumber(phone, language)})}
+      message={t(warning ? 'codeWarnings.recipient' : 'signIn.codeMessage', {
+        phone: formatPhoneNumber(phone, language),
+      })}
       link={
         <TextLink
           variant="body"

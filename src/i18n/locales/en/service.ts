@@ -8,8 +8,9 @@ export const serviceMessages = {
     contactsTitle: 'You can still call',
   },
   codeWarnings: {
+    recipient: 'For {{phone}}',
     deliveryUnconfirmed: 'The text may be late. If it does not arrive, request a new code.',
     registrationPaused:
-      'Sign-ups are paused for today, so only numbers that already have an account get a code. If you are new, try tomorrow. You can still find and call specialists.',
+      'Sign-ups are paused today. If this number has no account, no code will come; try tomorrow.',
   },
 };
