@@ -17,6 +17,9 @@ export type FakePermission = PermissionStatus | 'prompt';
 
 /** How the stand-in phone behaves, followed by a record of what the app did with it. */
 export interface FakeDeviceState extends Record<PermissionName, FakePermission> {
+  platform: 'android' | 'ios';
+  /** `FakeAppProcess` ends the app's process when this is cleared. */
+  isAppOpen: boolean;
   isOnline: boolean;
   isInForeground: boolean;
   hasDialer: boolean;
@@ -47,6 +50,8 @@ const DEFAULT_STATE: FakeDeviceState = {
   locationPermission: 'granted',
   calendarPermission: 'prompt',
   notificationPermission: 'granted',
+  platform: 'android',
+  isAppOpen: true,
   isOnline: true,
   isInForeground: true,
   hasDialer: true,

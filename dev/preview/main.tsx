@@ -1,10 +1,11 @@
 // The browser preview's entry point: the emulators, and stand-ins for the phone.
+import {SECOND_MS} from '@havali/domain';
 import {browserLocalPersistence} from 'firebase/auth';
 import {createRoot} from 'react-dom/client';
 import {createServices} from '../../src/services/createServices';
 import {createFirebaseClients} from '../../src/services/firebaseClients';
-import {startSync} from '../../src/sync/startSync';
 import {DEV_FIREBASE_OPTIONS, DEV_MEDIA_BASE_URL, connectEmulators} from '../connectEmulators';
+import {FakeAppProcess} from '../fakes/FakeAppProcess';
 import {createFakeDeviceServices} from '../fakes/fakeDeviceServices';
 import {DevPanel} from './panel/DevPanel';
 import {PhoneFrame} from './PhoneFrame';
@@ -25,12 +26,13 @@ const services = createServices({
   mediaBaseUrl: DEV_MEDIA_BASE_URL,
   readUploadFile: readBrowserFile,
 });
-const sync = startSync(services);
+const appProcess = new FakeAppProcess(device, services);
+setInterval(() => appProcess.fireDueAlarms(Date.now()), SECOND_MS);
 exposePreviewControls(device, firebase);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <>
-    <PhoneFrame sync={sync} />
+    <PhoneFrame device={device} appProcess={appProcess} />
     <DevPanel device={device} firebase={firebase} />
   </>,
 );

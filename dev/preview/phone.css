@@ -76,3 +76,12 @@ body {
       0 24px 60px rgb(30 60 90 / 30%);
   }
 }
+
+.launcher {
+  flex: 1;
+  border: 0;
+  background: #1c2430;
+  color: #fff;
+  font: 18px 'Vazirmatn-Medium';
+  cursor: pointer;
+}

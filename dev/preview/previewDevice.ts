@@ -1,6 +1,4 @@
-import {SECOND_MS} from '@havali/domain';
 import {createFakeDevice, type FakeDevice} from '../fakes/fakeDeviceState';
-import {fireDueAlarms} from '../fakes/fakeNotifier';
 
 const DEVICE_STORAGE_KEY = 'fakeDevice';
 
@@ -10,6 +8,5 @@ export function createPreviewDevice(): FakeDevice {
   device.subscribe(state => localStorage.setItem(DEVICE_STORAGE_KEY, JSON.stringify(state)));
   window.addEventListener('online', () => device.setState({isOnline: true}));
   window.addEventListener('offline', () => device.setState({isOnline: false}));
-  setInterval(() => fireDueAlarms(device, Date.now()), SECOND_MS);
   return device;
 }

@@ -20,6 +20,8 @@ export const ERROR_CODES = [
   'licenseLimitReached',
   'ownProfile',
   'blockedByProvider',
+  'requestLimitReached',
+  'providerRequestLimitReached',
   'timeInPast',
   'timeTooFarAhead',
   'staleRevision',

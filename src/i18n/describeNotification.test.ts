@@ -11,5 +11,34 @@ it.each([
   const followUp = createFollowUpFixture({title: 'Boiler', scheduledAt: Date.parse(instant)});
   const content = createFollowUpNotification('followUpReminder', 'customer', followUp);
 
-  expect(describeNotification(content, language).text).toBe(`${expectedTime}\nBoiler`);
+  expect(describeNotification(content, language).body).toBe(`${expectedTime}\nBoiler`);
+});
+
+it('names both times of a move', () => {
+  const content = {
+    ...createFollowUpNotification(
+      'followUpMoved',
+      'provider',
+      createFollowUpFixture({title: 'Boiler'}),
+    ),
+    previous: createFollowUpFixture({scheduledAt: Date.parse('2027-01-12T16:00+03:30')}),
+  };
+
+  expect(describeNotification(content, 'en').body).toBe(
+    'Now: Sunday 10 Jan at 10:00\nWas: Tuesday 12 Jan at 16:00\nBoiler',
+  );
+});
+
+it.each([
+  ['customer', 'The customer cancelled a job'],
+  ['provider', 'The specialist cancelled your job'],
+  ['system', 'Havali support cancelled your job'],
+])('names the actor %s of a cancellation', (actor, expectedTitle) => {
+  const content = createFollowUpNotification(
+    'followUpCancelled',
+    'provider',
+    createFollowUpFixture(),
+  );
+
+  expect(describeNotification({...content, actor}, 'en').title).toBe(expectedTitle);
 });

@@ -1,23 +1,43 @@
 import type {Language, NotificationContent} from '@havali/domain';
-import type {MessageBody} from '../services/pushService';
+import type {NotificationText} from '../services/notifier';
 import {i18n} from '.';
 import {describeFullTime} from './describeSchedule';
 
 export function describeNotification(
   content: NotificationContent,
   language: Language,
-): MessageBody {
+): NotificationText {
   const t = i18n.getFixedT(language);
   if (!('followUp' in content)) {
     return {
       title: t(`notifications.account.${content.kind}.title`),
-      text: t(`notifications.account.${content.kind}.text`),
+      body: t(`notifications.account.${content.kind}.text`),
     };
   }
-  const {title, scheduledAt} = content.followUp;
+  const {kind, actor, followUp, previous} = content;
+  const time = describeFullTime(t, language, followUp.scheduledAt);
+  const schedule =
+    kind === 'followUpMoved' && previous
+      ? t('notifications.movedTime', {
+          time,
+          previousTime: describeFullTime(t, language, previous.scheduledAt),
+        })
+      : time;
   return {
-    title: t(`notifications.followUpTitles.${content.kind}`),
+    title:
+      kind === 'followUpCancelled'
+        ? t(`notifications.cancellationTitles.${actor}`)
+        : t(`notifications.followUpTitles.${kind}`),
     // Separate paragraphs, so that a title in another script cannot reorder the time.
-    text: `${describeFullTime(t, language, scheduledAt)}\n${title}`,
+    body: `${schedule}\n${followUp.title}`,
+  };
+}
+
+/** Returns the text of an alarm's check with the server. */
+export function describeCheck(status: 'running' | 'failed', language: Language): NotificationText {
+  const t = i18n.getFixedT(language);
+  return {
+    title: t(`notifications.check.${status}.title`),
+    body: t(`notifications.check.${status}.text`),
   };
 }

@@ -1,44 +1,44 @@
-// Notifee is unmaintained. Import it only here, so that replacing it changes one file.
+// Notifee is unmaintained. Only this file and notificationChannels.ts import it.
+import {MINUTE_MS} from '@havali/domain';
 import notifee, {
   AlarmType,
-  AndroidImportance,
   AndroidNotificationSetting,
   AndroidStyle,
   type Event,
   EventType,
   type Notification,
+  type NotificationAndroid,
   TriggerType,
 } from '@notifee/react-native';
-import {I18nManager, Platform} from 'react-native';
+import {Platform} from 'react-native';
 import {
   checkNotifications,
   type NotificationsResponse,
   requestNotifications,
 } from 'react-native-permissions';
 import type {PermissionStatus} from '../services/deviceTypes';
-import type {Alarm, AlarmRestriction, LocalNotification, Notifier} from '../services/notifier';
+import type {
+  Alarm,
+  AlarmHandler,
+  AlarmRestriction,
+  LocalNotification,
+  Notifier,
+} from '../services/notifier';
 import {createLinkDispatcher} from './linkDispatcher';
+import {createChannel, type ChannelId} from './notificationChannels';
 import {convertPermissionStatus} from './permissions';
 
-const CHANNEL_ID = 'updates';
+const ALERT_CHANNEL_ID: ChannelId = 'updates';
+const ALARM_CHANNEL_ID: ChannelId = 'checks';
+
+/** The time that Notifee allows a headless handler. */
+const HEADLESS_TASK_TIMEOUT_MS = MINUTE_MS;
 
 const IOS_ALERT: Notification['ios'] = {sound: 'default'};
 const IOS_SILENT_UPDATE: Notification['ios'] = {
   interruptionLevel: 'passive',
   foregroundPresentationOptions: {alert: false, banner: false, sound: false, list: true},
 };
-
-/** Idempotent. Android fixes a channel's importance and sound when it is first created. */
-async function createChannel(): Promise<void> {
-  // The name appears in the system settings, so it follows the system language.
-  const isPersian = I18nManager.getConstants().localeIdentifier?.startsWith('fa');
-  await notifee.createChannel({
-    id: CHANNEL_ID,
-    name: isPersian ? 'یادآوری‌ها و پیام‌ها' : 'Reminders and messages',
-    importance: AndroidImportance.HIGH,
-    sound: 'default',
-  });
-}
 
 /** On Android, Notifee renders titles and bodies as HTML, and they contain text that users wrote. */
 function escapeText(text: string): string {
@@ -47,7 +47,7 @@ function escapeText(text: string): string {
     : text;
 }
 
-function buildNotification(alarm: Alarm): Notification {
+function buildNotification(alarm: Alarm, androidOptions: NotificationAndroid): Notification {
   const body = escapeText(alarm.body);
   return {
     id: alarm.id,
@@ -55,16 +55,12 @@ function buildNotification(alarm: Alarm): Notification {
     body,
     data: {alarm: JSON.stringify(alarm)},
     android: {
-      channelId: CHANNEL_ID,
+      ...androidOptions,
       smallIcon: 'ic_notification',
       pressAction: {id: 'default'},
       onlyAlertOnce: true,
       style: {type: AndroidStyle.BIGTEXT, text: body},
-      // Android 7 has no channels and reads these two values instead.
-      importance: AndroidImportance.HIGH,
-      sound: 'default',
     },
-    ios: IOS_ALERT,
   };
 }
 
@@ -73,18 +69,19 @@ function readAlarm(notification: Notification): Alarm {
 }
 
 async function resolvePermissionStatus({status}: NotificationsResponse): Promise<PermissionStatus> {
-  return (await notifee.isChannelBlocked(CHANNEL_ID)) ? 'blocked' : convertPermissionStatus(status);
+  return (await notifee.isChannelBlocked(ALERT_CHANNEL_ID))
+    ? 'blocked'
+    : convertPermissionStatus(status);
 }
 
 async function showNotification(notification: LocalNotification): Promise<void> {
-  await createChannel();
-  await notifee.cancelTriggerNotification(notification.id);
+  const channel = await createChannel(notification.isSilent ? 'status' : ALERT_CHANNEL_ID);
   const displayedNotifications = await notifee.getDisplayedNotifications();
   const isDisplayed = displayedNotifications.some(({id}) => id === notification.id);
   await notifee.displayNotification({
-    ...buildNotification({...notification, at: Date.now()}),
+    ...buildNotification({...notification, at: Date.now()}, channel),
     // iOS has no onlyAlertOnce.
-    ios: isDisplayed ? IOS_SILENT_UPDATE : IOS_ALERT,
+    ios: isDisplayed || notification.isSilent ? IOS_SILENT_UPDATE : IOS_ALERT,
   });
 }
 
@@ -94,12 +91,19 @@ async function canScheduleExactAlarms(): Promise<boolean> {
 }
 
 async function scheduleAlarm(alarm: Alarm): Promise<void> {
-  await createChannel();
+  if (Platform.OS === 'ios') {
+    return;
+  }
+  const notification = buildNotification(alarm, {
+    ...(await createChannel(ALARM_CHANNEL_ID)),
+    // The system removes the notification if the process ends before the handler does.
+    timeoutAfter: HEADLESS_TASK_TIMEOUT_MS,
+  });
   // Notifee drops an exact alarm without an error when the permission is missing.
   const alarmType = (await canScheduleExactAlarms())
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-  await notifee.createTriggerNotification(buildNotification(alarm), {
+  await notifee.createTriggerNotification(notification, {
     type: TriggerType.TIMESTAMP,
     timestamp: alarm.at,
     alarmManager: {type: alarmType},
@@ -133,6 +137,7 @@ export function createNotifier(): Notifier {
   const {dispatchLink, addListener} = createLinkDispatcher();
   // The press that launches the app arrives both as an event and as the initial notification.
   const handledPressIds = new Set<string>();
+  let alarmHandler: AlarmHandler | undefined;
 
   function handlePress(notification: Notification | undefined): void {
     if (!notification) {
@@ -146,9 +151,16 @@ export function createNotifier(): Notifier {
     }
   }
 
-  async function handleEvent({type, detail}: Event): Promise<void> {
+  async function handleEvent({type, detail: {notification}}: Event): Promise<void> {
     if (type === EventType.PRESS) {
-      handlePress(detail.notification);
+      handlePress(notification);
+    }
+    // Notifee reports DELIVERED for every displayed notification, not only for a trigger.
+    if (type === EventType.DELIVERED && notification?.android?.channelId === ALARM_CHANNEL_ID) {
+      const alarm = readAlarm(notification);
+      await alarmHandler?.(alarm);
+      // cancelNotification would also remove a new trigger that the handler has set under this id.
+      await notifee.cancelDisplayedNotification(alarm.id);
     }
   }
 
@@ -159,9 +171,16 @@ export function createNotifier(): Notifier {
     getPermissionStatus: () => checkNotifications().then(resolvePermissionStatus),
     requestPermission: () => requestNotifications(['alert', 'sound']).then(resolvePermissionStatus),
     showNotification,
+    removeNotification: id => notifee.cancelDisplayedNotification(id),
     scheduleAlarm,
     listAlarms,
     cancelAlarm: id => notifee.cancelTriggerNotification(id),
+    onAlarm(handler) {
+      alarmHandler = handler;
+      return () => {
+        alarmHandler = undefined;
+      };
+    },
     clearAll: () => notifee.cancelAllNotifications(),
     onPress(listener) {
       notifee.getInitialNotification().then(initial => handlePress(initial?.notification));

@@ -1,8 +1,7 @@
 import {
   createFollowUpLink,
-  getAlarmId,
   type EpochMs,
-  type ReportedAlarm,
+  type NotificationCheck,
   type StoredNotification,
 } from '@havali/domain';
 import {callFunction} from './api/callFunction';
@@ -11,36 +10,29 @@ import {subscribeWithRetry} from './api/subscriptions';
 import type {DeviceServices} from './device';
 import type {Unsubscribe} from './deviceTypes';
 import type {FirebaseClients} from './firebaseClients';
+import type {NotificationText} from './notifier';
 
-export interface MessageBody {
-  title: string;
-  text: string;
-}
-
-export interface PendingAlarm {
-  id: string;
-  at: EpochMs;
-}
-
-/** The phone's half of push: messages from the server, and local alarms for reminders. */
+/** The phone's half of push: notifications from the server, and the alarms that start a check. */
 export interface PushService {
   /**
    * Binds `onMessage` to the signed-in user. Returns the address that the server sends to, which
    * without a vendor is the user id, or null for a guest.
    */
   registerToken(): Promise<string | null>;
-  /** Reports all unacknowledged messages, oldest first, on every change. Requires a token. */
-  onMessage(callback: (messages: StoredNotification[]) => void): Unsubscribe;
-  /** Sets or replaces the alarm `getAlarmId(followUpId, at)`. `at` must be in the future. */
-  schedule(followUpId: string, at: EpochMs, body: MessageBody): Promise<void>;
-  /** Returns the alarms that have not fired. */
-  listAlarms(): Promise<PendingAlarm[]>;
+  /** Reports all unacknowledged notifications, oldest first, on every change. Requires a token. */
+  onMessage(callback: (notifications: StoredNotification[]) => void): Unsubscribe;
+  /**
+   * Sets or replaces the silent alarm whose id is `followUpId`. `at` is a future time on the phone's
+   * clock, and `body` is visible only while the check runs.
+   */
+  schedule(followUpId: string, at: EpochMs, body: NotificationText): Promise<void>;
+  /** Returns the ids of the alarms that have not fired. */
+  listAlarmIds(): Promise<string[]>;
   cancelAlarm(alarmId: string): Promise<void>;
-  /** Replaces the list of reminders for which the server sends no SMS. */
-  reportAlarms(alarms: ReportedAlarm[]): Promise<void>;
-  showMessage(id: string, body: MessageBody, url: string): Promise<void>;
-  /** Removes the messages from `onMessage` and cancels their SMS. */
-  acknowledgeMessages(ids: string[]): Promise<void>;
+  /** Asks the server what is due. */
+  checkNotifications(linkedFollowUpIds: string[]): Promise<NotificationCheck>;
+  /** Removes the notifications from `onMessage` and cancels their SMS. */
+  acknowledgeNotifications(ids: string[], signal: AbortSignal): Promise<void>;
 }
 
 export function createPushService(
@@ -60,19 +52,13 @@ export function createPushService(
       }
       return subscribeWithRetry(watchUnacknowledgedNotifications(firebase, token), callback);
     },
-    schedule: (followUpId, at, {title, text}) =>
-      notifier.scheduleAlarm({
-        id: getAlarmId(followUpId, at),
-        at,
-        title,
-        body: text,
-        url: createFollowUpLink(followUpId),
-      }),
-    listAlarms: () => notifier.listAlarms(),
+    schedule: (followUpId, at, body) =>
+      notifier.scheduleAlarm({...body, id: followUpId, at, url: createFollowUpLink(followUpId)}),
+    listAlarmIds: async () => (await notifier.listAlarms()).map(({id}) => id),
     cancelAlarm: alarmId => notifier.cancelAlarm(alarmId),
-    reportAlarms: alarms => callFunction(firebase, 'reportAlarms', {alarms}),
-    showMessage: (id, {title, text}, url) =>
-      notifier.showNotification({id, title, body: text, url}),
-    acknowledgeMessages: ids => callFunction(firebase, 'acknowledgeNotifications', {ids}),
+    checkNotifications: linkedFollowUpIds =>
+      callFunction(firebase, 'checkNotifications', {linkedFollowUpIds}),
+    acknowledgeNotifications: (ids, signal) =>
+      callFunction(firebase, 'acknowledgeNotifications', {ids}, signal),
   };
 }

@@ -19,6 +19,10 @@ export function convertToServerTime(deviceTime: EpochMs): EpochMs {
   return deviceTime + useClockOffsetStore.getState().offsetMs;
 }
 
+export function convertToDeviceTime(serverTime: EpochMs): EpochMs {
+  return serverTime - useClockOffsetStore.getState().offsetMs;
+}
+
 /** Use this instead of `Date.now` for any time that is compared with the server's or sent to it. */
 export function getServerTime(): EpochMs {
   return convertToServerTime(Date.now());

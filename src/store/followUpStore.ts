@@ -1,4 +1,3 @@
-import type {ReportedAlarm} from '@havali/domain';
 import {z} from 'zod';
 import {createPersistedStore} from './createPersistedStore';
 
@@ -15,20 +14,13 @@ type CalendarLink = z.output<typeof calendarLinkSchema>;
 const followUpStateSchema = z.object({
   /** By follow-up id. An event id is valid on one phone only, so the server does not store it. */
   calendarLinks: z.record(z.string(), calendarLinkSchema),
-  /** Alarms that were set and not cancelled. One that the system no longer lists has fired. */
-  scheduledAlarmIds: z.array(z.string()),
   shownNotificationIds: z.array(z.string()),
-  /** The last queued report; null when there is none. */
-  reportedAlarms: z.array(z.object({followUpId: z.string(), revision: z.int()})).nullable(),
 });
 
-type IdListName = 'scheduledAlarmIds' | 'shownNotificationIds';
-
+/** Holds random ids only, and outlives sign-out: a link is needed until its event is removed. */
 export const useFollowUpStore = createPersistedStore('followUps', followUpStateSchema, {
   calendarLinks: {},
-  scheduledAlarmIds: [],
   shownNotificationIds: [],
-  reportedAlarms: null,
 });
 
 export function getCalendarLink(followUpId: string): CalendarLink | undefined {
@@ -46,27 +38,8 @@ export function removeCalendarLink(followUpId: string): void {
   useFollowUpStore.setState({calendarLinks});
 }
 
-function appendId(listName: IdListName, id: string): void {
-  const ids = useFollowUpStore.getState()[listName];
-  if (!ids.includes(id)) {
-    useFollowUpStore.setState({[listName]: [...ids, id].slice(-MAX_RECORDED_ID_COUNT)});
-  }
-}
-
 export function addShownNotificationId(notificationId: string): void {
-  appendId('shownNotificationIds', notificationId);
-}
-
-export function addScheduledAlarmId(alarmId: string): void {
-  appendId('scheduledAlarmIds', alarmId);
-}
-
-export function removeScheduledAlarmId(alarmId: string): void {
-  useFollowUpStore.setState(({scheduledAlarmIds}) => ({
-    scheduledAlarmIds: scheduledAlarmIds.filter(id => id !== alarmId),
+  useFollowUpStore.setState(({shownNotificationIds}) => ({
+    shownNotificationIds: [...shownNotificationIds, notificationId].slice(-MAX_RECORDED_ID_COUNT),
   }));
-}
-
-export function setReportedAlarms(reportedAlarms: ReportedAlarm[] | null): void {
-  useFollowUpStore.setState({reportedAlarms});
 }

@@ -6,5 +6,10 @@ it('keeps only the device stores in storage after eraseUserStores', async () => 
 
   await eraseUserStores();
 
-  expect((await stateStorage.getAllKeys()).sort()).toEqual(['catalog', 'clock', 'settings']);
+  expect((await stateStorage.getAllKeys()).sort()).toEqual([
+    'catalog',
+    'clock',
+    'followUps',
+    'settings',
+  ]);
 });

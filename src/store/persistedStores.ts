@@ -14,12 +14,16 @@ import {useSettingsStore} from './settingsStore';
 import {useSubmissionStore} from './submissionStore';
 import {useSupportStore} from './supportStore';
 
-const DEVICE_STORES: Persistence[] = [useCatalogStore, useClockOffsetStore, useSettingsStore];
+const DEVICE_STORES: Persistence[] = [
+  useCatalogStore,
+  useClockOffsetStore,
+  useFollowUpStore,
+  useSettingsStore,
+];
 
 /** A guest's data carries over into the account at sign-in; sign-out erases it. */
 const USER_STORES: Persistence[] = [
   useContactStore,
-  useFollowUpStore,
   useFormImageStore,
   useProviderDraftStore,
   useProviderRecordStore,

@@ -1,4 +1,4 @@
-import {SECOND_MS, getErrorCode} from '@havali/domain';
+import {SECOND_MS, getErrorCode, type EpochMs} from '@havali/domain';
 import {callFunction} from '../services/api/callFunction';
 import type {Unsubscribe} from '../services/deviceTypes';
 import {setClockOffset, updateClock} from '../store/clockStore';
@@ -12,6 +12,14 @@ const CLOCK_INTERVAL_MS = 30 * SECOND_MS;
 /** A longer request was suspended with the app, so its `serverTime` is outdated. */
 const MAX_REQUEST_DURATION_MS = 30 * SECOND_MS;
 
+/** Call it when a response with `serverTime` arrives. `requestedAt` is on the phone's clock. */
+export function recordServerTime(serverTime: EpochMs, requestedAt: EpochMs): void {
+  if (Date.now() - requestedAt < MAX_REQUEST_DURATION_MS) {
+    // A cold start delays the request and not the response, so `serverTime` is close to now.
+    setClockOffset(serverTime - Date.now());
+  }
+}
+
 /** Also stores the minimum builds. Keeps the last known values when the server is unreachable. */
 export async function measureClockOffset({services, reportError}: SyncContext): Promise<void> {
   const requestedAt = Date.now();
@@ -22,10 +30,7 @@ export async function measureClockOffset({services, reportError}: SyncContext): 
       {},
     );
     updateSettings({minimumBuilds});
-    if (Date.now() - requestedAt < MAX_REQUEST_DURATION_MS) {
-      // A cold start delays the request and not the response, so `serverTime` is close to now.
-      setClockOffset(serverTime - Date.now());
-    }
+    recordServerTime(serverTime, requestedAt);
   } catch (error) {
     if (getErrorCode(error) !== 'unreachable') {
       reportError(error);

@@ -11,7 +11,9 @@ import {startCatalogSync} from './catalogSync';
 import {startClockSync} from './clockSync';
 import {startDeviceSync} from './deviceSync';
 import {startImageCleanup} from './media/imageCleanup';
+import {migrateFormat1Alarms} from './migrations/format1Alarms';
 import {migratePhoneStorage} from './migrations/migratePhoneStorage';
+import {handleAlarm} from './notifications/handleAlarm';
 import {startNotificationSync} from './notifications/notificationSync';
 import {Outbox} from './outbox/Outbox';
 import {startOutboxDelivery} from './outbox/outboxDelivery';
@@ -25,7 +27,8 @@ export interface Sync extends SyncContext {
   stopSync(): Promise<void>;
 }
 
-async function loadStoredState({outbox, reportError}: SyncContext): Promise<Unsubscribe> {
+async function loadStoredState(sync: SyncContext): Promise<Unsubscribe> {
+  const {outbox, reportError} = sync;
   try {
     await pRetry(migratePhoneStorage, STORAGE_RETRY_OPTIONS);
   } catch (error) {
@@ -37,6 +40,7 @@ async function loadStoredState({outbox, reportError}: SyncContext): Promise<Unsu
     connectStores(reportError),
     outbox.loadItems().catch(reportError),
   ]);
+  migrateFormat1Alarms(sync).catch(reportError);
   return disconnectStores;
 }
 
@@ -62,5 +66,16 @@ export function startSync(services: Services): Sync {
       ),
     ]),
   );
-  return {...sync, startup, stopSync: () => startup.then(unsubscribe => unsubscribe())};
+  // The alarm that starts a closed app arrives before the stored state is loaded.
+  const removeAlarmHandler = services.notifier.onAlarm(alarm =>
+    startup.then(() => handleAlarm(sync, alarm)).catch(reportError),
+  );
+
+  async function stopSync(): Promise<void> {
+    const unsubscribe = await startup;
+    unsubscribe();
+    removeAlarmHandler();
+  }
+
+  return {...sync, startup, stopSync};
 }

@@ -8,7 +8,7 @@ export async function launchWithFakePush(followUps, deviceState = {}) {
   const pushService = new FakePushService();
   app.services.pushService = pushService;
   await app.launchSignedIn(CUSTOMER_ID);
-  await waitFor(() => expect(pushService.alarmReports).toHaveLength(1));
+  await waitFor(() => expect(pushService.alarms).toHaveLength(followUps.length));
   return {...app, pushService};
 }
 

@@ -3,11 +3,11 @@ import {describeServerOnlyWrites, testReads} from './accessPolicies';
 import {ACTORS, setUpRulesEnvironment} from './rulesEnvironment';
 
 const SERVER_ONLY_COLLECTION_IDS = [
-  'alarmReports',
   'auditLog',
   'callerMarkers',
   'contactEvents',
   'pendingDeletions',
+  'pendingSuspensions',
   'phoneAccounts',
   'rateLimits',
   'reports',

@@ -45,6 +45,7 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   },
   claimContactEvents: {ids: ['call-1']},
 
+  checkFollowUpEligibility: {providerId: PROVIDER_ID},
   createFollowUp: {...FORM_VALUES, id: 'follow-up-2', providerId: PROVIDER_ID},
   editFollowUp: {...FORM_VALUES, id: FOLLOW_UP_ID, revision: 1},
   confirmFollowUp: {id: FOLLOW_UP_ID, revision: 1},
@@ -53,7 +54,7 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   markFollowUpDone: {id: FOLLOW_UP_ID},
   acknowledgeTimeChange: {id: FOLLOW_UP_ID, revision: 1},
   acknowledgeNotifications: {ids: ['notification-1']},
-  reportAlarms: {alarms: [{followUpId: FOLLOW_UP_ID, revision: 1}]},
+  checkNotifications: {linkedFollowUpIds: [FOLLOW_UP_ID]},
 
   createUpload: {kind: 'portfolio'},
   completeUpload: {fileKey: 'license/new'},

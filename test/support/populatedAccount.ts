@@ -78,7 +78,6 @@ async function createInteractions(context: TestContext, customer, owner, provide
   await logCall(context, customer, {providerId});
   const followUpId = await requestFollowUp(context, customer, providerId);
   await CALLABLES.confirmFollowUp(context, owner, {id: followUpId, revision: 1});
-  await CALLABLES.reportAlarms(context, customer, {alarms: [{followUpId, revision: 1}]});
   await CALLABLES.declineFollowUp(context, owner, {
     id: await requestFollowUp(context, customer, providerId),
   });

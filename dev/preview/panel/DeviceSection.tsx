@@ -53,6 +53,16 @@ export function DeviceSection({device}: {device: FakeDevice}): ReactElement {
   return (
     <Section title="Device">
       <SwitchField
+        label="App open"
+        isOn={state.isAppOpen}
+        onChange={isAppOpen => device.setState({isAppOpen})}
+      />
+      <SwitchField
+        label="iPhone (no alarms)"
+        isOn={state.platform === 'ios'}
+        onChange={isIos => device.setState({platform: isIos ? 'ios' : 'android', alarms: []})}
+      />
+      <SwitchField
         label="Online"
         isOn={state.isOnline}
         onChange={isOnline => device.setState({isOnline})}

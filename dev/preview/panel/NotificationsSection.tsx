@@ -11,6 +11,7 @@ export function NotificationsSection({device}: {device: FakeDevice}): ReactEleme
     device.setState({
       notifications: notifications.filter(notification => notification.id !== id),
       pendingNotificationUrl: url,
+      isAppOpen: true,
     });
   }
 
@@ -27,8 +28,8 @@ export function NotificationsSection({device}: {device: FakeDevice}): ReactEleme
             </button>
           </li>
         ))}
-        {alarms.map(({id, at, title, body}) => (
-          <Entry key={id} label="Alarm" time={at} text={`${title}\n${body}`} />
+        {alarms.map(({id, at, url}) => (
+          <Entry key={id} label="Silent check" time={at} text={url} />
         ))}
       </EntryList>
     </Section>

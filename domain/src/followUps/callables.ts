@@ -12,7 +12,7 @@ export const followUpFormSchema = z.object({
 
 export type FollowUpFormValues = z.output<typeof followUpFormSchema>;
 
-export const revisionSchema = z.int().positive();
+const revisionSchema = z.int().positive();
 
 const followUpIdSchema = z.object({id: idSchema});
 
@@ -20,6 +20,7 @@ const followUpIdSchema = z.object({id: idSchema});
 const followUpRevisionSchema = followUpIdSchema.extend({revision: revisionSchema});
 
 export const FOLLOW_UP_CALLABLE_SCHEMAS = {
+  checkFollowUpEligibility: z.object({providerId: idSchema}),
   createFollowUp: followUpFormSchema.extend({id: idSchema, providerId: idSchema}),
   editFollowUp: followUpFormSchema.extend(followUpRevisionSchema.shape),
   confirmFollowUp: followUpRevisionSchema,

@@ -4,6 +4,7 @@ export * from './derivedFields';
 export * from './models';
 export * from './monthGrid';
 export * from './parties';
+export * from './reminderTime';
 export * from './schedule';
 export * from './stateTable';
 export * from './tabs';

@@ -3,40 +3,57 @@ import {
   createAccountNotificationFixture,
   createFollowUpNotificationFixture,
 } from '../../../test/support/notificationFixtures';
-import {HOUR_MS} from '../time/durations';
-import {listCurrentNotifications} from './backlog';
+import {DAY_MS} from '../time/durations';
+import {getObsoleteTime, listCurrentNotifications} from './backlog';
 
-const NOW = Date.parse('2027-01-09T08:30Z');
+const FOLLOW_UP = createFollowUpFixture();
 
-it('keeps the latest notification of each follow-up', () => {
-  const followUp = createFollowUpFixture();
-  const backlog = [
-    createFollowUpNotificationFixture('followUpConfirmed', followUp),
-    createFollowUpNotificationFixture('followUpCancelled', followUp),
-    createFollowUpNotificationFixture('followUpCancelled', createFollowUpFixture()),
-  ];
+describe('listCurrentNotifications', () => {
+  it.each([
+    [['supportReplied', 'supportReplied'], ['supportReplied']],
+    [['providerSuspended', 'providerReinstated'], ['providerReinstated']],
+    [
+      ['identityRejected', 'supportReplied', 'identityApproved'],
+      ['supportReplied', 'identityApproved'],
+    ],
+    [
+      ['licenseRejected', 'licenseApproved'],
+      ['licenseRejected', 'licenseApproved'],
+    ],
+  ])('reduces %j to %j', (kinds, expectedKinds) => {
+    const backlog = kinds.map(kind => createAccountNotificationFixture(kind));
 
-  expect(listCurrentNotifications(backlog, NOW)).toEqual(backlog.slice(1));
+    expect(listCurrentNotifications(backlog).map(({kind}) => kind)).toEqual(expectedKinds);
+  });
+
+  it('keeps the reminders of two follow-ups', () => {
+    const backlog = [FOLLOW_UP, createFollowUpFixture()].map(followUp =>
+      createFollowUpNotificationFixture('followUpReminder', followUp),
+    );
+
+    expect(listCurrentNotifications(backlog)).toEqual(backlog);
+  });
 });
 
-it('keeps the latest notification of each account kind', () => {
-  const backlog = ['supportReplied', 'supportReplied', 'reviewReceived'].map(kind =>
-    createAccountNotificationFixture(kind),
-  );
+describe('getObsoleteTime', () => {
+  it.each([
+    ['followUpReminder', 0],
+    ['followUpNudge', 0],
+    ['followUpRequested', 0],
+    ['followUpCancelled', DAY_MS],
+  ])('is for %s %i ms after scheduledAt', (kind, expectedDelayMs) => {
+    const notification = createFollowUpNotificationFixture(kind, FOLLOW_UP);
 
-  expect(listCurrentNotifications(backlog, NOW)).toEqual(backlog.slice(1));
-});
+    expect(getObsoleteTime(notification)).toBe(FOLLOW_UP.scheduledAt + expectedDelayMs);
+  });
 
-it.each([
-  ['followUpReminder', 1, 1],
-  ['followUpReminder', 0, 0],
-  ['followUpNudge', 0, 0],
-  ['followUpRequested', 0, 0],
-  ['followUpCancelled', -23, 1],
-  ['followUpCancelled', -24, 0],
-])('reduces one %s for a follow-up in %i hours to %i', (kind, hourOffset, expectedCount) => {
-  const followUp = createFollowUpFixture({scheduledAt: NOW + hourOffset * HOUR_MS});
-  const backlog = [createFollowUpNotificationFixture(kind, followUp)];
+  it('follows the previous time of a follow-up that was moved forward', () => {
+    const previous = {...FOLLOW_UP, scheduledAt: FOLLOW_UP.scheduledAt + 5 * DAY_MS};
+    const notification = {
+      ...createFollowUpNotificationFixture('followUpMoved', FOLLOW_UP),
+      previous,
+    };
 
-  expect(listCurrentNotifications(backlog, NOW)).toHaveLength(expectedCount);
+    expect(getObsoleteTime(notification)).toBe(previous.scheduledAt + DAY_MS);
+  });
 });

@@ -1,31 +1,44 @@
 import {MISSED_DELAY_MS} from '../followUps/schedule';
-import type {EpochMs} from '../time/durations';
-import {isAlarmKind} from './alarms';
-import type {StoredNotification} from './models';
+import {DAY_MS, type EpochMs} from '../time/durations';
+import {isReminderKind} from './content';
+import type {NotificationKind, StoredNotification} from './models';
 
-function getSubject(notification: StoredNotification): string {
-  return 'followUp' in notification ? notification.followUp.id : notification.kind;
+export const NOTIFICATION_TTL_MS = 30 * DAY_MS;
+
+/** Account kinds that report opposite outcomes for one subject. */
+const OPPOSITE_KINDS: NotificationKind[][] = [
+  ['identityApproved', 'identityRejected'],
+  ['profileChangeApproved', 'profileChangeRejected'],
+  ['providerSuspended', 'providerReinstated'],
+];
+
+/** Returns the kinds of which a newer notification supersedes an account notification of `kind`. */
+export function listSupersedingKinds(kind: NotificationKind): NotificationKind[] {
+  return OPPOSITE_KINDS.find(kinds => kinds.includes(kind)) ?? [kind];
 }
 
-function isExpired(notification: StoredNotification, now: EpochMs): boolean {
+/** Returns the time from which `notification` is no longer worth delivering. */
+export function getObsoleteTime(notification: StoredNotification): EpochMs {
   if (!('followUp' in notification)) {
-    return false;
+    return notification.createdAt + NOTIFICATION_TTL_MS;
   }
-  const {kind, followUp} = notification;
-  const expiresWithFollowUp = isAlarmKind(kind) || kind === 'followUpRequested';
-  return now >= followUp.scheduledAt + (expiresWithFollowUp ? 0 : MISSED_DELAY_MS);
+  const {kind, followUp, previous} = notification;
+  if (isReminderKind(kind) || kind === 'followUpRequested') {
+    return followUp.scheduledAt;
+  }
+  return Math.max(followUp.scheduledAt, (previous ?? followUp).scheduledAt) + MISSED_DELAY_MS;
 }
 
 /**
- * Reduces `backlog`, which is oldest first, to the notifications still worth showing: the latest
- * for each follow-up whose time has not passed, and the latest of each account kind.
+ * Removes the superseded account notifications from `backlog`, which is oldest first. The server
+ * replaces follow-up notifications itself.
  */
-export function listCurrentNotifications(
-  backlog: StoredNotification[],
-  now: EpochMs,
-): StoredNotification[] {
-  const latestBySubject = new Map(
-    backlog.map(notification => [getSubject(notification), notification]),
+export function listCurrentNotifications(backlog: StoredNotification[]): StoredNotification[] {
+  return backlog.filter(
+    (notification, index) =>
+      'followUp' in notification ||
+      !backlog
+        .slice(index + 1)
+        .some(({kind}) => listSupersedingKinds(notification.kind).includes(kind)),
   );
-  return [...latestBySubject.values()].filter(notification => !isExpired(notification, now));
 }

@@ -1,23 +1,35 @@
 import {z} from 'zod';
-import {revisionSchema} from '../followUps/callables';
-import {createIdListSchema, idSchema} from '../schemas';
-import {MAX_ALARM_COUNT} from './alarms';
+import type {FollowUp} from '../followUps/models';
+import {createIdListSchema} from '../schemas';
+import type {EpochMs} from '../time/durations';
+import type {StoredNotification} from './models';
 
 export const MAX_ACKNOWLEDGED_ID_COUNT = 100;
+export const MAX_LINKED_FOLLOW_UP_COUNT = 100;
 
-const reportedAlarmSchema = z.object({followUpId: idSchema, revision: revisionSchema});
-
-export type ReportedAlarm = z.output<typeof reportedAlarmSchema>;
+/** Everything that a closed app needs when an alarm starts it. */
+export interface NotificationCheck {
+  /** Every reminder that was due by this time has been dispatched. */
+  serverTime: EpochMs;
+  areNotificationsEnabled: boolean;
+  /** The unacknowledged notifications, oldest first. */
+  notifications: StoredNotification[];
+  upcomingFollowUps: FollowUp[];
+  /** Omits the ids that are deleted or belong to other users. */
+  linkedFollowUps: FollowUp[];
+}
 
 export const NOTIFICATION_CALLABLE_SCHEMAS = {
   acknowledgeNotifications: z.object({
     ids: createIdListSchema({min: 1, max: MAX_ACKNOWLEDGED_ID_COUNT}),
   }),
-  /** `alarms` is every alarm that the phone holds; it replaces the caller's previous report. */
-  reportAlarms: z.object({alarms: z.array(reportedAlarmSchema).max(MAX_ALARM_COUNT)}),
+  /** `linkedFollowUpIds` are the follow-ups that have an event in the phone's calendar. */
+  checkNotifications: z.object({
+    linkedFollowUpIds: createIdListSchema({min: 0, max: MAX_LINKED_FOLLOW_UP_COUNT}),
+  }),
 };
 
 export interface NotificationCallableResults {
   acknowledgeNotifications: void;
-  reportAlarms: void;
+  checkNotifications: NotificationCheck;
 }

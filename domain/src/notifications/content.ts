@@ -1,15 +1,42 @@
 import {FOLLOW_UP_ROLES, type FollowUp, type FollowUpRole} from '../followUps/models';
-import type {FollowUpNotificationContent, FollowUpNotificationKind} from './models';
+import type {EpochMs} from '../time/durations';
+import type {
+  FollowUpNotificationContent,
+  FollowUpNotificationKind,
+  FollowUpSnapshot,
+  NotificationKind,
+} from './models';
 
+/** Returns whether the reminder time causes notifications of `kind`, rather than a change. */
+export function isReminderKind(kind: NotificationKind): boolean {
+  return kind === 'followUpReminder' || kind === 'followUpNudge';
+}
+
+export function createFollowUpSnapshot({
+  id,
+  title,
+  scheduledAt,
+  state,
+}: FollowUpSnapshot): FollowUpSnapshot {
+  return {id, title, scheduledAt, state};
+}
+
+/** Returns a notification that reports no change and that neither party caused. */
 export function createFollowUpNotification(
   kind: FollowUpNotificationKind,
   recipientRole: FollowUpRole,
-  {id, title, scheduledAt, leadMinutes, revision}: FollowUp,
+  followUp: FollowUp,
 ): FollowUpNotificationContent {
-  return {kind, recipientRole, followUp: {id, title, scheduledAt, leadMinutes, revision}};
+  return {
+    kind,
+    recipientRole,
+    actor: 'system',
+    followUp: createFollowUpSnapshot(followUp),
+    previous: null,
+  };
 }
 
-/** Returns what is due at the reminder time, for both the server's dispatch and the local alarms. */
+/** Returns what is due at the reminder time. */
 export function listReminderNotifications(followUp: FollowUp): FollowUpNotificationContent[] {
   switch (followUp.state) {
     case 'Confirmed':
@@ -20,5 +47,41 @@ export function listReminderNotifications(followUp: FollowUp): FollowUpNotificat
       return [createFollowUpNotification('followUpNudge', 'provider', followUp)];
     default:
       return [];
+  }
+}
+
+/** Describes the change from `previous` to `followUp`. Returns null when the recipient need not know. */
+export function createChangeNotification(
+  change: Omit<FollowUpNotificationContent, 'kind'>,
+  now: EpochMs,
+): FollowUpNotificationContent | null {
+  const {recipientRole, followUp, previous} = change;
+  const isExpiredRequest =
+    recipientRole === 'provider' && previous?.state === 'Pending' && previous.scheduledAt <= now;
+  if (previous === null || isExpiredRequest) {
+    return followUp.state === 'Pending'
+      ? {...change, kind: 'followUpRequested', previous: null}
+      : null;
+  }
+  // The recipient recognizes a closed follow-up by the title and time that they know.
+  const closure = {...change, followUp: {...previous, state: followUp.state}};
+  switch (followUp.state) {
+    case 'Cancelled':
+      return {...closure, kind: 'followUpCancelled'};
+    case 'Declined':
+      return {...closure, kind: 'followUpDeclined'};
+    case 'Done':
+      return previous.scheduledAt > now ? {...closure, kind: 'followUpDone'} : null;
+    case 'Missed':
+      return null;
+    case 'Pending':
+    case 'Confirmed':
+      if (recipientRole === 'customer') {
+        return {...change, kind: 'followUpConfirmed'};
+      }
+      return {
+        ...change,
+        kind: followUp.scheduledAt === previous.scheduledAt ? 'followUpEdited' : 'followUpMoved',
+      };
   }
 }

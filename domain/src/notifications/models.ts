@@ -6,7 +6,9 @@ export type FollowUpNotificationKind =
   | 'followUpConfirmed'
   | 'followUpDeclined'
   | 'followUpEdited'
+  | 'followUpMoved'
   | 'followUpCancelled'
+  | 'followUpDone'
   | 'followUpReminder'
   | 'followUpNudge';
 
@@ -22,10 +24,20 @@ export type AccountNotificationKind =
   | 'providerSuspended'
   | 'providerReinstated';
 
+export type NotificationKind = FollowUpNotificationKind | AccountNotificationKind;
+
+/** `system` is an admin's action or the reminder time. */
+export type FollowUpActor = FollowUpRole | 'system';
+
+export type FollowUpSnapshot = Pick<FollowUp, 'id' | 'title' | 'scheduledAt' | 'state'>;
+
 export interface FollowUpNotificationContent {
   kind: FollowUpNotificationKind;
   recipientRole: FollowUpRole;
-  followUp: Pick<FollowUp, 'id' | 'title' | 'scheduledAt' | 'leadMinutes' | 'revision'>;
+  actor: FollowUpActor;
+  followUp: FollowUpSnapshot;
+  /** What the recipient last learned; null for a request, a reminder and a nudge. */
+  previous: FollowUpSnapshot | null;
 }
 
 /** Holds data instead of text, so that the recipient's phone renders it in its own language. */
@@ -35,6 +47,7 @@ export type NotificationContent = {kind: AccountNotificationKind} | FollowUpNoti
 export type StoredNotification = NotificationContent & {
   id: string;
   recipientId: string;
+  /** True once a phone has shown it, its SMS is sent, or it is obsolete. No phone shows it then. */
   isAcknowledged: boolean;
   createdAt: EpochMs;
 };

@@ -1,9 +1,33 @@
+import type {EpochMs} from '@havali/domain';
+import type {CollectionReference} from 'firebase-admin/firestore';
 import {defineAdminCallable} from '../core/callable';
+import {getCollection} from '../core/collections';
+import type {Context} from '../core/context';
+import {sweepDocuments} from '../core/sweepDocuments';
 import {cancelOpenFollowUps} from '../followUps/cancelOpenFollowUps';
 import {saveProvider} from '../listings/saveProvider';
 import {assertProviderStatus} from '../providers/assertProviderStatus';
 import {recordProviderAction} from './recordProviderAction';
 import {requireProvider} from './requireProvider';
+
+/** Exists, under the provider's id, from the suspension's commit until no follow-up is open. */
+interface PendingSuspension {
+  suspendedAt: EpochMs;
+}
+
+function getPendingSuspensions(context: Context): CollectionReference<PendingSuspension> {
+  return getCollection(context.firestore, 'pendingSuspensions');
+}
+
+/** Idempotent, so `resumeSuspensions` may overlap a running `suspendProvider`. */
+async function finishSuspension(context: Context, providerId: string): Promise<void> {
+  await cancelOpenFollowUps(context, {providerId}, 'system');
+  await getPendingSuspensions(context).doc(providerId).delete();
+}
+
+export async function resumeSuspensions(context: Context): Promise<void> {
+  await sweepDocuments(getPendingSuspensions(context), ({id}) => finishSuspension(context, id));
+}
 
 /** A repeated call replaces the reason and cancels any follow-up that the first call left open. */
 export const suspendProvider = defineAdminCallable(
@@ -18,6 +42,9 @@ export const suspendProvider = defineAdminCallable(
         status: 'Suspended',
         statusReason: reason,
       });
+      transaction.set(getPendingSuspensions(context).doc(providerId), {
+        suspendedAt: context.clock.now(),
+      });
       await recordProviderAction(context, transaction, {
         admin,
         provider,
@@ -25,7 +52,7 @@ export const suspendProvider = defineAdminCallable(
         notificationKind: 'providerSuspended',
       });
     });
-    await cancelOpenFollowUps(context, {providerId});
+    await finishSuspension(context, providerId);
   },
 );
 
@@ -40,6 +67,7 @@ export const reinstateProvider = defineAdminCallable(
         status: 'Verified',
         statusReason: null,
       });
+      transaction.delete(getPendingSuspensions(context).doc(providerId));
       await recordProviderAction(context, transaction, {
         admin,
         provider,

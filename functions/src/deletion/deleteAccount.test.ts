@@ -11,6 +11,7 @@ import {
   readRatingSummary,
 } from '../../../test/support/reviews';
 import {signInWithCode} from '../../../test/support/signInCodes';
+import {runSmsSweeps} from '../../../test/support/smsSweeps';
 import {
   GUEST_CALLER,
   createCaller,
@@ -99,6 +100,7 @@ describe('deleteAccount', () => {
 
   it("notifies the provider that a deleted customer's follow-up is cancelled", async () => {
     await requestFollowUp(context, customer);
+    await runSmsSweeps(context);
 
     await deleteAccount(context, customer, {});
 

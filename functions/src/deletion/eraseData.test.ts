@@ -30,14 +30,14 @@ async function findCollectionsContaining(context, values) {
 
 describe('deleting an account that has used every feature', () => {
   // Fails for a new collection until createPopulatedAccount writes to it, so that the scans cover it.
-  it('starts with a document in every collection except pendingDeletions and system', async () => {
+  it('starts with a document in every collection except pending work and system', async () => {
     const context = await createReviewContext();
 
     await createPopulatedAccount(context);
 
     const populatedIds = (await context.firestore.listCollections()).map(({id}) => id);
     const emptyIds = listSourceCollectionIds().filter(id => !populatedIds.includes(id));
-    expect(emptyIds).toEqual(['pendingDeletions', 'system']);
+    expect(emptyIds.sort()).toEqual(['pendingDeletions', 'pendingSuspensions', 'system']);
   });
 
   it('leaves its user id, phone numbers and names in no collection, and no stored object', async () => {

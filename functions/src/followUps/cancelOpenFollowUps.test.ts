@@ -53,9 +53,9 @@ describe('cancelOpenFollowUps', () => {
   it('notifies each party once when repeated', async () => {
     const context = createTestContext();
     await insertFollowUp(context);
-    await cancelOpenFollowUps(context, {providerId: PROVIDER_ID});
+    await cancelOpenFollowUps(context, {providerId: PROVIDER_ID}, 'system');
 
-    await cancelOpenFollowUps(context, {providerId: PROVIDER_ID});
+    await cancelOpenFollowUps(context, {providerId: PROVIDER_ID}, 'system');
 
     expect(await readNotificationKinds(context, CUSTOMER.userId)).toEqual(['followUpCancelled']);
     expect(await readNotificationKinds(context, PROVIDER.userId)).toEqual(['followUpCancelled']);

@@ -148,7 +148,7 @@ describe('createFollowUp', () => {
   it("rejects a customer's 21st change in an hour", async () => {
     const context = await createContextWithParties();
     for (let index = 0; index < 20; index++) {
-      await createFollowUp(context, CUSTOMER, {...INPUT, id: `previous-${index}`});
+      await createFollowUp(context, CUSTOMER, {...INPUT, note: `Correction ${index}`});
     }
 
     const result = createFollowUp(context, CUSTOMER, INPUT);

@@ -1,11 +1,11 @@
-import {getProviderContactFields} from '@havali/domain';
+import {getProviderContactFields, type FollowUpSource} from '@havali/domain';
 import {defineUserCallable} from '../core/callable';
 import {requireDisplayName, requireUser} from '../core/caller';
 import {consumeRateLimit} from '../core/rateLimit';
 import {FOLLOW_UP_CHANGE_LIMIT} from './changeRateLimit';
 import {applyFollowUpEdit} from './editFollowUp';
 import {assertValidSchedule, requireAvailableProvider} from './guards';
-import {notifyParty} from './notifyParty';
+import {assertBelowRequestLimits} from './requestLimits';
 import {saveFollowUp} from './saveFollowUp';
 
 const FIRST_REVISION = 1;
@@ -32,7 +32,8 @@ export const createFollowUp = defineUserCallable(
       const now = context.clock.now();
       assertValidSchedule(values.scheduledAt, now);
       const provider = await requireAvailableProvider(context, transaction, providerId, customer);
-      const followUp = saveFollowUp(context, transaction, {
+      await assertBelowRequestLimits(context, transaction, customer.id, providerId);
+      const source: FollowUpSource = {
         ...values,
         id,
         customerId: customer.id,
@@ -46,8 +47,8 @@ export const createFollowUp = defineUserCallable(
         isTimeChanged: false,
         createdAt: now,
         updatedAt: now,
-      });
-      notifyParty(context, transaction, followUp, 'provider', 'followUpRequested');
+      };
+      await saveFollowUp(context, transaction, {source, actor: 'customer'});
     });
   },
 );

@@ -1,16 +1,19 @@
 import {getPartyUserId, listReminderNotifications, type FollowUp} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
-import {sweepFollowUps} from './sweepFollowUps';
+import {runFollowUpTransaction, sweepFollowUps} from './sweepFollowUps';
+
+function isReminderDue(context: Context, {reminderDueAt}: FollowUp): boolean {
+  return reminderDueAt !== null && reminderDueAt <= context.clock.now();
+}
 
 function dispatchReminder(context: Context, transaction: Transaction, followUp: FollowUp): void {
-  const now = context.clock.now();
-  if (followUp.reminderDueAt === null || followUp.reminderDueAt > now) {
+  if (!isReminderDue(context, followUp)) {
     return;
   }
   transaction.update(context.collections.followUps.doc(followUp.id), {reminderDueAt: null});
   // After an outage longer than leadMinutes, the reminder would announce a time that has passed.
-  if (followUp.scheduledAt <= now) {
+  if (followUp.scheduledAt <= context.clock.now()) {
     return;
   }
   for (const content of listReminderNotifications(followUp)) {
@@ -18,10 +21,26 @@ function dispatchReminder(context: Context, transaction: Transaction, followUp: 
   }
 }
 
+/** Returns `followUp` with the `reminderDueAt` that remains. */
+export async function dispatchReminderIfDue(
+  context: Context,
+  followUp: FollowUp,
+): Promise<FollowUp> {
+  if (!isReminderDue(context, followUp)) {
+    return followUp;
+  }
+  await runFollowUpTransaction(context, followUp.id, (transaction, storedFollowUp) =>
+    dispatchReminder(context, transaction, storedFollowUp),
+  );
+  return {...followUp, reminderDueAt: null};
+}
+
 /** Sends each due reminder and nudge once: the notifications commit with clearing `reminderDueAt`. */
 export async function dispatchReminders(context: Context): Promise<void> {
   const dueFollowUps = context.collections.followUps
     .where('reminderDueAt', '<=', context.clock.now())
     .orderBy('reminderDueAt');
-  await sweepFollowUps(context, dueFollowUps, dispatchReminder);
+  await sweepFollowUps(context, dueFollowUps, (transaction, followUp) =>
+    dispatchReminder(context, transaction, followUp),
+  );
 }

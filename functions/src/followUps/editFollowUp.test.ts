@@ -63,7 +63,7 @@ describe('editFollowUp', () => {
 
     await editFollowUp(context, CUSTOMER, MOVED_INPUT);
 
-    expect(await readNotificationKinds(context, PROVIDER.userId)).toEqual(['followUpEdited']);
+    expect(await readNotificationKinds(context, PROVIDER.userId)).toEqual(['followUpMoved']);
   });
 
   it('rejects a delayed retry that would undo a newer edit', async () => {
@@ -89,7 +89,7 @@ describe('editFollowUp', () => {
   });
 
   it('rejects a customer whom the provider has blocked', async () => {
-    const context = await createContextWithFollowUp();
+    const context = await createContextWithFollowUp({state: 'Confirmed'});
     await blockCustomer(context, PROVIDER, {followUpId: FOLLOW_UP_ID});
 
     const result = editFollowUp(context, CUSTOMER, MOVED_INPUT);

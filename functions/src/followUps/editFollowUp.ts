@@ -1,5 +1,10 @@
 import {isDeepStrictEqual} from 'node:util';
-import type {FollowUp, FollowUpFormValues, User} from '@havali/domain';
+import {
+  getFollowUpDisplayState,
+  type FollowUp,
+  type FollowUpFormValues,
+  type User,
+} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import {requireUser} from '../core/caller';
@@ -14,7 +19,7 @@ import {
   requireAvailableProvider,
   requireRole,
 } from './guards';
-import {notifyParty} from './notifyParty';
+import {assertBelowRequestLimits} from './requestLimits';
 import {saveFollowUp} from './saveFollowUp';
 
 interface FollowUpEdit {
@@ -40,16 +45,19 @@ export async function applyFollowUpEdit(
   assertActionAllowed(followUp, role, 'edit', now);
   assertValidSchedule(values.scheduledAt, now);
   await requireAvailableProvider(context, transaction, followUp.providerId, customer);
+  if (getFollowUpDisplayState(followUp, now) === 'NotAnswered') {
+    await assertBelowRequestLimits(context, transaction, customer.id, followUp.providerId);
+  }
 
   const isConfirmedTimeMoved =
     followUp.state === 'Confirmed' && values.scheduledAt !== followUp.scheduledAt;
-  const editedFollowUp = saveFollowUp(context, transaction, {
+  const source = {
     ...followUp,
     ...values,
     revision: revision + 1,
     isTimeChanged: followUp.isTimeChanged || isConfirmedTimeMoved,
-  });
-  notifyParty(context, transaction, editedFollowUp, 'provider', 'followUpEdited');
+  };
+  await saveFollowUp(context, transaction, {previous: followUp, source, actor: role});
 }
 
 export const editFollowUp = defineUserCallable(

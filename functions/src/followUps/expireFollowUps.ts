@@ -1,12 +1,20 @@
-import {MISSED_DELAY_MS, getFollowUpDisplayState, type FollowUp} from '@havali/domain';
+import {
+  MISSED_DELAY_MS,
+  deriveFollowUpFields,
+  getFollowUpDisplayState,
+  type FollowUp,
+} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
-import {saveFollowUp} from './saveFollowUp';
 import {sweepFollowUps} from './sweepFollowUps';
 
 function expireFollowUp(context: Context, transaction: Transaction, followUp: FollowUp): void {
-  const isMissed = getFollowUpDisplayState(followUp, context.clock.now()) === 'Missed';
-  saveFollowUp(context, transaction, {...followUp, state: isMissed ? 'Missed' : followUp.state});
+  const now = context.clock.now();
+  const state = getFollowUpDisplayState(followUp, now) === 'Missed' ? 'Missed' : followUp.state;
+  transaction.set(
+    context.collections.followUps.doc(followUp.id),
+    deriveFollowUpFields({...followUp, state, updatedAt: now}, now, followUp),
+  );
 }
 
 /** Stores Missed on overdue Confirmed items, and moves unanswered Pending items to the Past tab. */
@@ -20,6 +28,9 @@ export async function expireFollowUps(context: Context): Promise<void> {
     .where('state', '==', 'Pending')
     .where('isUpcoming', '==', true)
     .where('scheduledAt', '<=', now);
-  await sweepFollowUps(context, missedFollowUps, expireFollowUp);
-  await sweepFollowUps(context, unansweredFollowUps, expireFollowUp);
+  for (const query of [missedFollowUps, unansweredFollowUps]) {
+    await sweepFollowUps(context, query, (transaction, followUp) =>
+      expireFollowUp(context, transaction, followUp),
+    );
+  }
 }

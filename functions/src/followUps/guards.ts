@@ -60,6 +60,18 @@ export function assertValidSchedule(scheduledAt: EpochMs, now: EpochMs): void {
   }
 }
 
+export async function requireVerifiedProvider(
+  context: Context,
+  transaction: Transaction,
+  providerId: string,
+): Promise<ProviderProfile> {
+  const provider = (await transaction.get(context.collections.providers.doc(providerId))).data();
+  if (provider?.status !== 'Verified') {
+    throw new AppError('providerUnavailable', `Provider ${providerId} is not Verified`);
+  }
+  return provider;
+}
+
 /** Returns the provider, or throws unless `customer` may request a time from them. */
 export async function requireAvailableProvider(
   context: Context,
@@ -67,10 +79,7 @@ export async function requireAvailableProvider(
   providerId: string,
   customer: User,
 ): Promise<ProviderProfile> {
-  const provider = (await transaction.get(context.collections.providers.doc(providerId))).data();
-  if (provider?.status !== 'Verified') {
-    throw new AppError('providerUnavailable', `Provider ${providerId} is not Verified`);
-  }
+  const provider = await requireVerifiedProvider(context, transaction, providerId);
   if (provider.userId === customer.id) {
     throw new AppError('ownProfile', `Provider ${providerId} belongs to the caller`);
   }

@@ -1,3 +1,5 @@
+import {resumeSuspensions} from '../admin/suspension';
+import {checkFollowUpEligibility} from './checkFollowUpEligibility';
 import {createFollowUp} from './createFollowUp';
 import {dispatchReminders} from './dispatchReminders';
 import {editFollowUp} from './editFollowUp';
@@ -11,6 +13,7 @@ import {
 } from './transitions';
 
 export const FOLLOW_UP_CALLABLES = {
+  checkFollowUpEligibility,
   createFollowUp,
   editFollowUp,
   confirmFollowUp,
@@ -23,4 +26,5 @@ export const FOLLOW_UP_CALLABLES = {
 export const FOLLOW_UP_TASKS = {
   dispatchReminders: {schedule: 'every 1 minutes', run: dispatchReminders},
   expireFollowUps: {schedule: 'every 1 minutes', run: expireFollowUps},
+  resumeSuspensions: {schedule: 'every 1 minutes', run: resumeSuspensions},
 };

@@ -1,15 +1,28 @@
-import {deriveFollowUpFields, type FollowUp, type FollowUpSource} from '@havali/domain';
+import {
+  deriveFollowUpFields,
+  type FollowUp,
+  type FollowUpActor,
+  type FollowUpSource,
+} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
+import {notifyParties} from './notifyParties';
 
-/** Writes a follow-up with current derived fields and `updatedAt`, and returns the document. */
-export function saveFollowUp(
+interface FollowUpWrite {
+  /** As read in `transaction`; absent for a new follow-up. */
+  previous?: FollowUp;
+  source: FollowUpSource;
+  actor: FollowUpActor;
+}
+
+/** Writes `source` with current derived fields and `updatedAt`, and notifies the parties. */
+export async function saveFollowUp(
   context: Context,
   transaction: Transaction,
-  source: FollowUpSource,
-): FollowUp {
+  {previous, source, actor}: FollowUpWrite,
+): Promise<void> {
   const now = context.clock.now();
-  const followUp = deriveFollowUpFields({...source, updatedAt: now}, now);
+  const followUp = deriveFollowUpFields({...source, updatedAt: now}, now, previous);
   transaction.set(context.collections.followUps.doc(followUp.id), followUp);
-  return followUp;
+  await notifyParties(context, transaction, {previous, followUp, actor});
 }

@@ -1,11 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import {
-  getOtherRole,
-  type FollowUp,
-  type FollowUpAction,
-  type FollowUpNotificationKind,
-  type User,
-} from '@havali/domain';
+import type {FollowUp, FollowUpAction, User} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import {requireData} from '../core/collections';
@@ -13,27 +7,22 @@ import type {Context} from '../core/context';
 import {runQueuedTransaction} from '../core/queuedTransaction';
 import {saveProvider} from '../listings/saveProvider';
 import {raiseProviderVersion} from '../providers/raiseProviderVersion';
-import {assertActionAllowed, assertCurrentRevision, requireRole} from './guards';
-import {notifyParty} from './notifyParty';
+import {
+  assertActionAllowed,
+  assertCurrentRevision,
+  requireRole,
+  requireVerifiedProvider,
+} from './guards';
 import {saveFollowUp} from './saveFollowUp';
 
 type TransitionAction = Exclude<FollowUpAction, 'edit'>;
 
-interface Transition {
-  changes: Partial<FollowUp>;
-  /** Sent to the other party. */
-  notificationKind?: FollowUpNotificationKind;
-}
-
-const TRANSITIONS: Record<TransitionAction, Transition> = {
-  confirm: {changes: {state: 'Confirmed'}, notificationKind: 'followUpConfirmed'},
-  decline: {changes: {state: 'Declined'}, notificationKind: 'followUpDeclined'},
-  cancel: {changes: {state: 'Cancelled'}, notificationKind: 'followUpCancelled'},
-  markDone: {changes: {state: 'Done'}},
-  acknowledgeTimeChange: {
-    changes: {state: 'Confirmed', isTimeChanged: false},
-    notificationKind: 'followUpConfirmed',
-  },
+const CHANGES_BY_ACTION: Record<TransitionAction, Partial<FollowUp>> = {
+  confirm: {state: 'Confirmed'},
+  decline: {state: 'Declined'},
+  cancel: {state: 'Cancelled'},
+  markDone: {state: 'Done'},
+  acknowledgeTimeChange: {state: 'Confirmed', isTimeChanged: false},
 };
 
 async function recordDoneFollowUp(
@@ -63,27 +52,30 @@ async function applyTransition(
   action: TransitionAction,
   {id, revision}: {id: string; revision?: number},
 ): Promise<void> {
-  const {changes, notificationKind} = TRANSITIONS[action];
-
   async function writeTransition(transaction: Transaction): Promise<void> {
     const followUp = requireData(await transaction.get(context.collections.followUps.doc(id)));
     const role = requireRole(followUp, user, action);
     if (revision !== undefined) {
       assertCurrentRevision(followUp, revision);
     }
-    const changedFollowUp = {...followUp, ...changes};
+    const changedFollowUp = {...followUp, ...CHANGES_BY_ACTION[action]};
     if (isDeepStrictEqual(followUp, changedFollowUp)) {
       return;
     }
     assertActionAllowed(followUp, role, action, context.clock.now());
 
+    if (changedFollowUp.state === 'Confirmed') {
+      // A suspension commits before its cancellations do.
+      await requireVerifiedProvider(context, transaction, followUp.providerId);
+    }
     if (action === 'markDone') {
       await recordDoneFollowUp(context, transaction, followUp);
     }
-    saveFollowUp(context, transaction, changedFollowUp);
-    if (notificationKind) {
-      notifyParty(context, transaction, followUp, getOtherRole(role), notificationKind);
-    }
+    await saveFollowUp(context, transaction, {
+      previous: followUp,
+      source: changedFollowUp,
+      actor: role,
+    });
   }
 
   // Only markDone changes the provider.

@@ -2,6 +2,8 @@ import {convertFormat1Provider} from '@havali/domain';
 import {DISPLAY_NAME_STEPS} from './format2/displayNames';
 import {IMAGE_STEP, STAGING_OBJECT_STEP} from './format2/images';
 import {PORTFOLIO_COUNT_STEP} from './format2/portfolioCounts';
+import {NOTIFICATION_STEPS} from './format2/notifications';
+import {OPEN_FOLLOW_UP_STEPS} from './format2/openFollowUps';
 import {defineConversionStep, type MigrationStep} from './migrationStep';
 
 export const CURRENT_FORMAT = 2;
@@ -13,4 +15,6 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   IMAGE_STEP,
   STAGING_OBJECT_STEP,
   ...DISPLAY_NAME_STEPS,
+  ...NOTIFICATION_STEPS,
+  ...OPEN_FOLLOW_UP_STEPS,
 ];

@@ -4,6 +4,7 @@ import {defineUserCallable} from '../core/callable';
 import {requireUser} from '../core/caller';
 import {getCollection, requireData} from '../core/collections';
 import {computeKeyedHash, type Context} from '../core/context';
+import {declineRequests} from '../followUps/declineRequests';
 
 export function getBlocks(context: Context): CollectionReference<Block> {
   return getCollection(context.firestore, 'blocks');
@@ -27,7 +28,7 @@ export async function isCustomerBlocked(
   return (await transaction.get(getBlockReference(context, providerId, customer))).exists;
 }
 
-/** Blocks the follow-up's customer from registering more. Existing follow-ups are unchanged. */
+/** Blocks the follow-up's customer and declines their requests. Confirmed follow-ups stay. */
 export const blockCustomer = defineUserCallable('blockCustomer', (context, user, {followUpId}) =>
   context.firestore.runTransaction(async transaction => {
     const {followUps, users} = context.collections;
@@ -38,6 +39,7 @@ export const blockCustomer = defineUserCallable('blockCustomer', (context, user,
     }
     const customer = requireData(await transaction.get(users.doc(followUp.customerId)));
     const reference = getBlockReference(context, followUp.providerId, customer);
+    await declineRequests(context, transaction, customer.id, followUp.providerId);
     transaction.set(reference, {
       id: reference.id,
       providerUserId: user.id,

@@ -1,8 +1,8 @@
 import {AppError} from '@havali/domain';
 import {defineUserCallable} from '../core/callable';
-import {getNotifications} from './collection';
+import {ACKNOWLEDGED_FIELDS, getNotifications} from './collection';
 
-/** Records delivery to a phone, which cancels the SMS fallback. An expired id is ignored. */
+/** Records delivery to a phone, which cancels the SMS fallback. An expired or replaced id is ignored. */
 export const acknowledgeNotifications = defineUserCallable(
   'acknowledgeNotifications',
   async ({firestore}, user, {ids}) => {
@@ -13,7 +13,7 @@ export const acknowledgeNotifications = defineUserCallable(
         if (snapshot.get('recipientId') !== user.id) {
           throw new AppError('forbidden', `Notification ${snapshot.id} has another recipient`);
         }
-        transaction.update(snapshot.ref, {isAcknowledged: true, smsDueAt: null});
+        transaction.update(snapshot.ref, ACKNOWLEDGED_FIELDS);
       }
     });
   },

@@ -30,9 +30,10 @@ describe('createFirestorePushSender', () => {
         id: 'follow-up-1',
         title: 'Fix the kitchen faucet',
         scheduledAt: Date.parse('2027-01-10T06:30Z'),
-        leadMinutes: 60,
-        revision: 1,
+        state: 'Pending',
       },
+      previous: null,
+      actor: 'system',
       isAcknowledged: false,
       createdAt: Date.parse('2027-01-09T08:30Z'),
       smsDueAt: Date.parse('2027-01-09T08:35Z'),
@@ -42,8 +43,8 @@ describe('createFirestorePushSender', () => {
     });
   });
 
-  it('schedules no SMS for an account notification', async () => {
-    const notification = await sendAndReadNotification({kind: 'supportReplied'});
+  it('schedules no SMS for a new review', async () => {
+    const notification = await sendAndReadNotification({kind: 'reviewReceived'});
 
     expect(notification.smsDueAt).toBeNull();
   });

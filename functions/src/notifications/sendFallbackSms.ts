@@ -1,101 +1,165 @@
 import {
-  DAY_MS,
-  HOUR_MS,
+  AppError,
   MINUTE_MS,
-  formatDate,
-  formatTime,
-  type FollowUpNotificationContent,
+  getObsoleteTime,
+  listSupersedingKinds,
+  type EpochMs,
+  type User,
 } from '@havali/domain';
-import type {DocumentReference} from 'firebase-admin/firestore';
 import pLimit, {type Limit} from 'p-limit';
 import type {Context} from '../core/context';
-import {consumeRateLimit, type RateLimit} from '../core/rateLimit';
 import {sweepDocuments} from '../core/sweepDocuments';
-import {getNotifications, type NotificationDocument} from './collection';
-import {isSmsRequired} from './isSmsRequired';
-import {formatSmsText} from './smsText';
+import {SmsRefusedError} from '../sms/SmsRefusedError';
+import {ACKNOWLEDGED_FIELDS, getNotifications, type NotificationDocument} from './collection';
+import {chargeSms} from './smsLimits';
+import {getRepeatTime, getRetryTime, postponeToDaytime} from './smsSchedule';
+import {createSmsContent} from './smsTemplates';
 
-const RETRY_DELAY_MS = 5 * MINUTE_MS;
-// The attempts span more than an hour, so the hourly cap delays an SMS instead of dropping it.
-const MAX_ATTEMPT_COUNT = 15;
-
-const HOURLY_RECIPIENT_LIMIT: RateLimit = {name: 'noticeSmsHourly', maxCount: 6, windowMs: HOUR_MS};
-const DAILY_RECIPIENT_LIMIT: RateLimit = {name: 'noticeSmsDaily', maxCount: 20, windowMs: DAY_MS};
-export const DAILY_NOTICE_BUDGET: RateLimit = {
-  name: 'noticeSmsBudget',
-  maxCount: 20_000,
-  windowMs: DAY_MS,
-};
+const LEASE_DURATION_MS = MINUTE_MS;
 
 /**
- * Leases a due SMS by moving `smsDueAt` to the retry time: an overlapping run skips it, and a failed
- * or interrupted attempt is repeated. Returns null when there is nothing to attempt.
+ * Leases a due SMS by moving `smsDueAt`: an overlapping run skips it, and an interrupted attempt is
+ * repeated. Returns null when there is nothing to attempt.
  */
-function claimSmsAttempt(
-  context: Context,
-  reference: DocumentReference<NotificationDocument>,
-): Promise<(NotificationDocument & FollowUpNotificationContent) | null> {
+function claimNotification(context: Context, id: string): Promise<NotificationDocument | null> {
+  const reference = getNotifications(context.firestore).doc(id);
   return context.firestore.runTransaction(async transaction => {
     const notification = (await transaction.get(reference)).data();
     const now = context.clock.now();
-    if (!notification?.smsDueAt || notification.smsDueAt > now || !('followUp' in notification)) {
+    if (!notification?.smsDueAt || notification.smsDueAt > now) {
       return null;
     }
-    const smsAttemptCount = notification.smsAttemptCount + 1;
-    const smsDueAt = smsAttemptCount < MAX_ATTEMPT_COUNT ? now + RETRY_DELAY_MS : null;
-    transaction.update(reference, {smsAttemptCount, smsDueAt});
+    transaction.update(reference, {smsDueAt: now + LEASE_DURATION_MS});
     return notification;
   });
 }
 
-/** The recipient's caps come first, so that refused messages do not consume the shared budget. */
-async function consumeSmsLimits(context: Context, phone: string): Promise<void> {
-  await consumeRateLimit(context, HOURLY_RECIPIENT_LIMIT, phone);
-  await consumeRateLimit(context, DAILY_RECIPIENT_LIMIT, phone);
-  await consumeRateLimit(context, DAILY_NOTICE_BUDGET, 'all');
+/** Returns false, and writes nothing, when the notification has been acknowledged or replaced. */
+function updateIfUndelivered(
+  {firestore}: Context,
+  id: string,
+  fields: Partial<NotificationDocument>,
+): Promise<boolean> {
+  const reference = getNotifications(firestore).doc(id);
+  return firestore.runTransaction(async transaction => {
+    const isUndelivered = (await transaction.get(reference)).data()?.isAcknowledged === false;
+    if (isUndelivered) {
+      transaction.update(reference, fields);
+    }
+    return isUndelivered;
+  });
 }
 
-async function attemptSms(
+/** The next attempt is never after the obsolete time, so that it also withdraws the notification. */
+function scheduleAttempt(
   context: Context,
-  reference: DocumentReference<NotificationDocument>,
+  notification: NotificationDocument,
+  time: EpochMs,
+  fields: Partial<NotificationDocument> = {},
+): Promise<boolean> {
+  const smsDueAt = Math.min(time, getObsoleteTime(notification));
+  return updateIfUndelivered(context, notification.id, {...fields, smsDueAt});
+}
+
+async function isObsolete(context: Context, notification: NotificationDocument): Promise<boolean> {
+  if (context.clock.now() >= getObsoleteTime(notification)) {
+    return true;
+  }
+  if ('followUp' in notification) {
+    return false;
+  }
+  const newerNotifications = await getNotifications(context.firestore)
+    .where('recipientId', '==', notification.recipientId)
+    .where('kind', 'in', listSupersedingKinds(notification.kind))
+    .where('createdAt', '>', notification.createdAt)
+    .limit(1)
+    .get();
+  return !newerNotifications.empty;
+}
+
+/** Charges the SMS and returns null if it may be sent now; otherwise returns when to try again. */
+async function acquireSendPermit(
+  context: Context,
+  notification: NotificationDocument,
+): Promise<EpochMs | null> {
+  const now = context.clock.now();
+  if (!('followUp' in notification) && postponeToDaytime(now) > now) {
+    return postponeToDaytime(now);
+  }
+  if (notification.isSmsCounted) {
+    return null;
+  }
+  try {
+    await chargeSms(context, notification);
+    return null;
+  } catch (error) {
+    if (error instanceof AppError && error.details.retryAfterMs !== undefined) {
+      return postponeToDaytime(now + error.details.retryAfterMs);
+    }
+    throw error;
+  }
+}
+
+async function sendSms(
+  context: Context,
+  notification: NotificationDocument,
+  {phone, language}: User,
 ): Promise<void> {
-  const notification = await claimSmsAttempt(context, reference);
+  const {id, createdAt, smsAttemptCount} = notification;
+  const now = context.clock.now();
+  // The attempt is counted before the request, because a crash also leaves its outcome unknown.
+  const isUndelivered = await scheduleAttempt(
+    context,
+    notification,
+    getRepeatTime(smsAttemptCount, now),
+    {
+      isSmsCounted: true,
+      smsAttemptCount: smsAttemptCount + 1,
+    },
+  );
+  if (!isUndelivered) {
+    return;
+  }
+  try {
+    const content = createSmsContent(notification, language);
+    await context.smsSender.send({...content, phone, idempotencyKey: `notification-${id}`});
+  } catch (error) {
+    if (error instanceof SmsRefusedError) {
+      await scheduleAttempt(context, notification, getRetryTime(createdAt, now), {smsAttemptCount});
+    }
+    throw error;
+  }
+  await updateIfUndelivered(context, id, ACKNOWLEDGED_FIELDS);
+}
+
+async function processNotification(context: Context, id: string): Promise<void> {
+  const notification = await claimNotification(context, id);
   if (!notification) {
     return;
   }
   const recipient = (await context.collections.users.doc(notification.recipientId).get()).data();
-  if (recipient && (await isSmsRequired(context, recipient, notification))) {
-    if (!notification.isSmsCounted) {
-      await consumeSmsLimits(context, recipient.phone);
-      await reference.update({isSmsCounted: true});
-    }
-    await context.smsSender.send({
-      phone: recipient.phone,
-      text: formatSmsText(notification.kind, notification.followUp.scheduledAt, recipient.language),
-      templateName: notification.kind,
-      language: recipient.language,
-      parameters: {
-        date: formatDate(notification.followUp.scheduledAt, recipient.language),
-        time: formatTime(notification.followUp.scheduledAt, recipient.language),
-      },
-      idempotencyKey: `notification-${notification.id}`,
-    });
+  if (!recipient?.areNotificationsEnabled || (await isObsolete(context, notification))) {
+    await updateIfUndelivered(context, id, ACKNOWLEDGED_FIELDS);
+    return;
   }
-  await reference.update({smsDueAt: null});
+  const postponedTime = await acquireSendPermit(context, notification);
+  await (postponedTime === null
+    ? sendSms(context, notification, recipient)
+    : scheduleAttempt(context, notification, postponedTime));
 }
 
-/** Sends by SMS each follow-up notification that no phone has acknowledged by `smsDueAt`. */
+/** Sends by SMS each notification that no phone has acknowledged by `smsDueAt`. */
 export async function sendFallbackSms(context: Context): Promise<void> {
   const dueNotifications = getNotifications(context.firestore)
     .where('smsDueAt', '<=', context.clock.now())
     .orderBy('smsDueAt');
 
-  // One recipient's attempts run in sequence, so that their messages are sent in order.
+  // One recipient's attempts run in sequence, so that their notifications are sent in order.
   const queuesByRecipient = new Map<string, Limit>();
   await sweepDocuments(dueNotifications, snapshot => {
     const {recipientId} = snapshot.data();
     const runSerially = queuesByRecipient.get(recipientId) ?? pLimit(1);
     queuesByRecipient.set(recipientId, runSerially);
-    return runSerially(() => attemptSms(context, snapshot.ref));
+    return runSerially(() => processNotification(context, snapshot.id));
   });
 }

@@ -4,7 +4,7 @@ import {areNotificationsEnabled} from '../../sync/account/preferences';
 import {
   getNotificationAccessQuery,
   type NotificationAccess,
-} from '../../sync/notifications/notificationSync';
+} from '../../sync/notifications/notificationAccess';
 import {useOutboxState} from '../useOutbox';
 import {useServices} from '../useServices';
 

@@ -2,7 +2,7 @@ import {
   FOLLOW_UP_NOTE_LENGTH,
   findScheduleError,
   followUpFormSchema,
-  getReminderTime,
+  type FollowUp,
   type FollowUpFormValues,
   type PartyContact,
 } from '@havali/domain';
@@ -30,7 +30,7 @@ interface FollowUpFormProps {
   mode: 'create' | 'edit';
   provider: Pick<PartyContact, 'name' | 'photoKey'>;
   defaultValues: FollowUpFormValues;
-  isConfirmed?: boolean;
+  storedFollowUp?: FollowUp;
   saveValues: (values: FollowUpFormValues) => Promise<void>;
   /** Leaves the screen; the default goes back. */
   onSaved?: () => void;
@@ -40,7 +40,7 @@ export function FollowUpForm({
   mode,
   provider,
   defaultValues,
-  isConfirmed = false,
+  storedFollowUp,
   saveValues,
   onSaved,
 }: FollowUpFormProps): ReactElement {
@@ -99,10 +99,7 @@ export function FollowUpForm({
       />
       <LeadTimeField leadMinutes={leadMinutes} onChange={setLeadMinutes} />
       {!scheduleError && (
-        <ReminderHint
-          reminderTime={getReminderTime({scheduledAt, leadMinutes})}
-          isConfirmed={isConfirmed}
-        />
+        <ReminderHint schedule={{scheduledAt, leadMinutes}} storedFollowUp={storedFollowUp} />
       )}
       <FormTextField
         multiline

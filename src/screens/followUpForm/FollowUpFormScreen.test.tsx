@@ -142,7 +142,7 @@ describe('reminder line', () => {
 
     await pressControl('3 hours before', 'radio');
 
-    expect(screen.getByText(/^Once the specialist confirms.* at 7:00\.$/)).toBeOnTheScreen();
+    expect(screen.getByText(/at 7:00, if the specialist has confirmed/)).toBeOnTheScreen();
   });
 
   it('says when the reminder time has already passed', async () => {

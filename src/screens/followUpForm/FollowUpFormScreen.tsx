@@ -8,6 +8,7 @@ import {ScrollScreen} from '../../components/layout/Screen';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useProviderEntry} from '../../hooks/directory/useProviderEntry';
+import {useFollowUpRefusal} from '../../hooks/followUps/useFollowUpRefusal';
 import {useFollowUp} from '../../hooks/followUps/useFollowUps';
 import {useCallable} from '../../hooks/useCallable';
 import {useDocumentCreation} from '../../hooks/useDocumentCreation';
@@ -117,19 +118,44 @@ function EditFollowUp({followUpId}: {followUpId: string}): ReactElement {
       </FormFallback>
     );
   }
-  const {id, revision, state, title, note, scheduledAt, leadMinutes} = query.data;
+  const {id, revision, title, note, scheduledAt, leadMinutes} = query.data;
   return (
     <FollowUpForm
       mode="edit"
       provider={getOtherParty(query.data, 'customer')}
       defaultValues={{title, note, scheduledAt, leadMinutes}}
-      isConfirmed={state === 'Confirmed'}
+      storedFollowUp={query.data}
       saveValues={values => editFollowUp({...values, id, revision})}
     />
   );
 }
 
+/** Replaces the form with the reason when the server would refuse any new request. */
+function CreateFollowUpIfEligible(props: ScreenProps): ReactElement {
+  const {t} = useLocale();
+  const refusalQuery = useFollowUpRefusal(props.route.params.providerId);
+
+  if (refusalQuery.data === null) {
+    return <CreateFollowUp {...props} />;
+  }
+  return (
+    <FormFallback title={t('followUpForm.create.title')} query={refusalQuery}>
+      <EmptyState
+        icon="calendar-remove-outline"
+        hue="brown"
+        title={t('followUpForm.refusalTitle')}
+        message={refusalQuery.data && t(`errors.${refusalQuery.data}`)}
+        action={{label: t('followUpForm.refusalAction'), onPress: () => props.navigation.goBack()}}
+      />
+    </FormFallback>
+  );
+}
+
 export function FollowUpFormScreen(props: ScreenProps): ReactElement {
   const {followUpId} = props.route.params;
-  return followUpId ? <EditFollowUp followUpId={followUpId} /> : <CreateFollowUp {...props} />;
+  return followUpId ? (
+    <EditFollowUp followUpId={followUpId} />
+  ) : (
+    <CreateFollowUpIfEligible {...props} />
+  );
 }

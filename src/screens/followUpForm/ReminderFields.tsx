@@ -1,4 +1,11 @@
-import {LEAD_MINUTES_OPTIONS, type EpochMs, type LeadMinutes} from '@havali/domain';
+import {
+  LEAD_MINUTES_OPTIONS,
+  getReminderTime,
+  predictReminderTime,
+  type FollowUp,
+  type LeadMinutes,
+  type Schedule,
+} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/feedback/Banner';
@@ -38,24 +45,35 @@ export function LeadTimeField({leadMinutes, onChange}: LeadTimeFieldProps): Reac
 }
 
 interface ReminderHintProps {
-  reminderTime: EpochMs;
-  isConfirmed: boolean;
+  schedule: Schedule;
+  /** The follow-up that is being edited. */
+  storedFollowUp?: FollowUp;
 }
 
-export function ReminderHint({reminderTime, isConfirmed}: ReminderHintProps): ReactElement {
+export function ReminderHint({schedule, storedFollowUp}: ReminderHintProps): ReactElement {
   const {t, language} = useLocale();
-  if (reminderTime <= useNow()) {
+  const reminderTime = predictReminderTime(schedule, useNow(), storedFollowUp);
+  if (reminderTime === null) {
     return (
       <Banner tone="warning" icon="bell-off-outline" message={t('followUpForm.reminderPassed')} />
     );
   }
-  const messageKey = isConfirmed ? 'reminderScheduled' : 'reminderAfterConfirmation';
-  const time = describeFullTime(t, language, reminderTime);
+  const textKey =
+    storedFollowUp?.state === 'Confirmed' ? 'reminderScheduled' : 'reminderAfterConfirmation';
+  const reminderText = t(`followUpForm.${textKey}`, {
+    time: describeFullTime(t, language, reminderTime),
+  });
+  const leadTime = t(`followUps.leadTimes.minutes${schedule.leadMinutes}`);
+  const isLeadShortened = reminderTime !== getReminderTime(schedule);
   return (
     <Banner
       tone="info"
       icon="bell-ring-outline"
-      message={t(`followUpForm.${messageKey}`, {time})}
+      message={
+        isLeadShortened
+          ? `${t('followUpForm.leadShortened', {leadTime})} ${reminderText}`
+          : reminderText
+      }
     />
   );
 }

@@ -1,5 +1,6 @@
 import {
   findAwaitedActions,
+  findNextLeadMinutes,
   formatPhoneNumber,
   getFollowUpDisplayState,
   listCommands,
@@ -35,7 +36,13 @@ export function FollowUpDetails({followUp, controller}: FollowUpControlProps): R
   const party = useOtherParty(followUp);
   useOtherPartyRevalidation([followUp]);
   const state = getFollowUpDisplayState(followUp, now);
-  const hasReminder = followUp.reminderDueAt !== null;
+  const leadMinutes = findNextLeadMinutes(followUp, now);
+  const hasReminder = leadMinutes !== undefined;
+  const isTooLateForReminder = !hasReminder && followUp.isUpcoming && followUp.scheduledAt > now;
+  const explanation =
+    isTooLateForReminder && state === 'Pending' && role === 'provider'
+      ? t('followUpDetail.confirmWithoutReminder')
+      : t(`followUpDetail.explanations.${state}.${role}`);
   const footerCommands: FollowUpCommand[] = findAwaitedActions(followUp, role, now) ?? [];
   const commands = listCommands(followUp, role, now).filter(
     command => !footerCommands.includes(command),
@@ -49,7 +56,7 @@ export function FollowUpDetails({followUp, controller}: FollowUpControlProps): R
           subtitle={describeShortTime(t, language, followUp.scheduledAt, now)}
         />
         <Divider />
-        <Text variant="label">{t(`followUpDetail.explanations.${state}.${role}`)}</Text>
+        <Text variant="label">{explanation}</Text>
       </Card>
       {hasReminder && <NotificationPermissionBanner />}
       <ListCard>
@@ -61,8 +68,19 @@ export function FollowUpDetails({followUp, controller}: FollowUpControlProps): R
         {hasReminder && (
           <ListRow
             leading={<IconTile icon="bell-ring-outline" hue="amber" size={TILE_SIZE} />}
-            title={t(`followUps.leadTimes.minutes${followUp.leadMinutes}`)}
-            subtitle={t('followUpDetail.reminder')}
+            title={t(`followUps.leadTimes.minutes${leadMinutes}`)}
+            subtitle={t(
+              state === 'Pending'
+                ? 'followUpDetail.reminderIfConfirmed'
+                : 'followUpDetail.reminder',
+            )}
+          />
+        )}
+        {isTooLateForReminder && (
+          <ListRow
+            leading={<IconTile icon="bell-off-outline" hue="brown" size={TILE_SIZE} />}
+            title={t('followUpDetail.noReminder')}
+            subtitle={t('followUpDetail.noReminderReason')}
           />
         )}
         <ListRow

@@ -18,43 +18,45 @@ it('shows a confirmation with a link to the follow-up', async () => {
   );
 });
 
-it('acknowledges a shown message, which cancels its SMS', async () => {
+it('acknowledges a shown notification, which cancels its SMS', async () => {
   const app = await launchAndConfirm();
 
   await expectStoredDocuments(app, 'notifications', [{isAcknowledged: true, smsDueAt: null}]);
 });
 
-it('leaves a message unacknowledged while permission is denied', async () => {
+it('leaves a notification unacknowledged while permission is denied', async () => {
   const {pushService} = await launchWithFakePush([], {notificationPermission: 'denied'});
 
   await act(async () =>
-    pushService.publishMessages([createAccountNotificationFixture('supportReplied')]),
+    pushService.publishNotifications([createAccountNotificationFixture('supportReplied')]),
   );
 
-  expect(pushService.unacknowledgedMessages).toHaveLength(1);
+  expect(pushService.unacknowledgedNotifications).toHaveLength(1);
 });
 
-it('shows a waiting message once permission is granted in the system settings', async () => {
-  const {pushService, updateDevice} = await launchWithFakePush([], {
+it('shows a waiting notification once permission is granted in the system settings', async () => {
+  const {device, pushService, updateDevice} = await launchWithFakePush([], {
     notificationPermission: 'blocked',
   });
-  pushService.publishMessages([createAccountNotificationFixture('supportReplied')]);
+  pushService.publishNotifications([createAccountNotificationFixture('supportReplied')]);
   await updateDevice({notificationPermission: 'granted'});
 
   await returnToForeground();
 
-  await waitFor(() => expect(pushService.alerts).toMatchObject([{title: 'Support replied'}]));
+  await waitFor(() =>
+    expect(device.getState().notifications).toMatchObject([{title: 'Support replied'}]),
+  );
 });
 
-it('acknowledges without an alert while the toggle is off', async () => {
-  const {pushService} = await launchWithFakePush([]);
+it('shows nothing while the toggle is off', async () => {
+  const {device, pushService} = await launchWithFakePush([]);
   await act(async () => enqueuePreference(getRunningSync(), 'areNotificationsEnabled', false));
 
   await act(async () =>
-    pushService.publishMessages([createAccountNotificationFixture('supportReplied')]),
+    pushService.publishNotifications([createAccountNotificationFixture('supportReplied')]),
   );
 
-  expect(pushService).toMatchObject({alerts: [], unacknowledgedMessages: []});
+  expect(device.getState().notifications).toEqual([]);
 });
 
 it('opens the follow-up from a tap that launches the app', async () => {

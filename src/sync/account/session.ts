@@ -6,6 +6,7 @@ import {clearQueryCache} from '../../services/queryCache';
 import {eraseUserStores} from '../../store/persistedStores';
 import {getUserId, updateSession, useSessionStore} from '../../store/sessionStore';
 import {useSettingsStore} from '../../store/settingsStore';
+import {clearNotifier} from '../notifications/notifierQueue';
 import {combineSubscriptions, watchSelection} from '../subscriptions';
 import type {SyncContext} from '../syncContext';
 import {enqueuePreference} from './preferences';
@@ -24,10 +25,8 @@ export async function endSession(
   }
 }
 
-function applyAuthState(
-  {services, queryClient, reportError}: SyncContext,
-  userId: string | null,
-): void {
+function applyAuthState(sync: SyncContext, userId: string | null): void {
+  const {queryClient, reportError} = sync;
   const previousUserId = getUserId();
   const hasSessionEnded = previousUserId !== null && previousUserId !== userId;
   if (hasSessionEnded) {
@@ -35,7 +34,7 @@ function applyAuthState(
   }
   // An alarm can outlive its session if the app is killed during sign-out.
   if (hasSessionEnded || userId === null) {
-    services.notifier.clearAll().catch(reportError);
+    clearNotifier(sync).catch(reportError);
   }
   updateSession({userId});
 }

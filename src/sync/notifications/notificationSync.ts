@@ -1,125 +1,97 @@
-import type {FollowUp, FollowUpRole, StoredNotification} from '@havali/domain';
-import {QueryObserver, type UseQueryOptions} from '@tanstack/react-query';
-import pLimit from 'p-limit';
+import type {FollowUp, FollowUpRole} from '@havali/domain';
+import {QueryObserver} from '@tanstack/react-query';
 import {watchFollowUps} from '../../services/api/followUpsApi';
 import {subscribeWithRetry} from '../../services/api/subscriptions';
-import type {PermissionStatus, Unsubscribe} from '../../services/deviceTypes';
-import type {AlarmRestriction, Notifier} from '../../services/notifier';
-import {MEMORY_ONLY} from '../../services/queryCache';
-import {setReportedAlarms, useFollowUpStore} from '../../store/followUpStore';
-import {getUserId, useSessionStore} from '../../store/sessionStore';
+import type {Unsubscribe} from '../../services/deviceTypes';
+import {getServerTime, useClockOffsetStore} from '../../store/clockStore';
+import {useSessionStore} from '../../store/sessionStore';
 import {useSettingsStore} from '../../store/settingsStore';
-import {areNotificationsEnabled} from '../account/preferences';
 import {combineSubscriptions, watchSelection} from '../subscriptions';
 import type {SyncContext} from '../syncContext';
+import {deliverNotifications} from './deliverNotifications';
+import {getNotificationAccessQuery, isToggleOn} from './notificationAccess';
 import {reconcileAlarms} from './reconcileAlarms';
-import {showMessages} from './showMessages';
 
-export interface NotificationAccess {
-  permission: PermissionStatus;
-  restrictions: AlarmRestriction[];
-}
-
-/** Delivery and reconciliation each read the pending alarms and then change them. */
-const runSerially = pLimit(1);
-
-export function getNotificationAccessQuery(
-  notifier: Notifier,
-): UseQueryOptions<NotificationAccess> {
-  return {
-    ...MEMORY_ONLY,
-    queryKey: ['notificationAccess'],
-    queryFn: async () => ({
-      permission: await notifier.getPermissionStatus(),
-      restrictions: await notifier.listAlarmRestrictions(),
-    }),
-  };
-}
-
-function watchNotifications(sync: SyncContext, userId: string, roles: FollowUpRole[]): Unsubscribe {
-  const {services, outbox, queryClient, reportError} = sync;
-  const {firebase, notifier, pushService} = services;
-  const followUpsByRole = new Map<FollowUpRole, FollowUp[]>();
-  let notifications: StoredNotification[] = [];
-  let isStopped = false;
-
-  function isToggleOn(): boolean {
-    return areNotificationsEnabled(useSessionStore.getState().user, outbox.store.getState());
-  }
-
-  async function applyChanges(): Promise<void> {
-    const {language} = useSettingsStore.getState();
-    const canShow = isToggleOn() && (await notifier.getPermissionStatus()) === 'granted';
-    if (followUpsByRole.size === roles.length || !canShow) {
-      const user = {id: userId, language, areNotificationsEnabled: canShow};
-      const alarms = await reconcileAlarms(
-        pushService,
-        [...followUpsByRole.values()].flat(),
-        user,
-        Date.now(),
-      );
-      if (
-        !isStopped &&
-        JSON.stringify(alarms) !== JSON.stringify(useFollowUpStore.getState().reportedAlarms)
-      ) {
-        await outbox.enqueueItem({kind: 'alarmReport', id: 'all', payload: {alarms}});
-        setReportedAlarms(alarms);
-      }
-    }
-    // A notification that the system would hide stays unacknowledged, so that its SMS is sent.
-    if (notifications.length > 0 && (canShow || !isToggleOn())) {
-      const batch = notifications;
-      notifications = [];
-      await showMessages(pushService, canShow ? batch : [], language, Date.now());
-      await outbox.enqueueItem({
-        kind: 'notificationAcknowledgement',
-        id: 'all',
-        payload: {ids: batch.map(({id}) => id)},
-      });
-    }
-  }
-
-  function scheduleChanges(): void {
-    runSerially(() => isStopped || applyChanges().then(() => true)).catch(reportError);
-  }
-
-  const listener = pushService.registerToken().then(token =>
-    token === null
-      ? undefined
-      : pushService.onMessage(unacknowledgedNotifications => {
-          notifications = unacknowledgedNotifications;
-          scheduleChanges();
-        }),
-  );
+/** Calls `listener` when the toggle changes, and after each reading of the system's settings. */
+function watchAccess(sync: SyncContext, listener: () => void): Unsubscribe {
+  const query = getNotificationAccessQuery(sync.services.notifier);
   return combineSubscriptions([
-    ...roles.map(role =>
-      subscribeWithRetry(watchFollowUps(firebase, {userId, role, tab: 'upcoming'}), followUps => {
-        followUpsByRole.set(role, followUps);
-        scheduleChanges();
-      }),
-    ),
-    watchSelection(useSettingsStore, settings => settings.language, scheduleChanges),
-    watchSelection(useSessionStore, isToggleOn, scheduleChanges),
-    watchSelection(outbox.store, isToggleOn, scheduleChanges),
-    new QueryObserver(queryClient, getNotificationAccessQuery(notifier)).subscribe(scheduleChanges),
-    () => {
-      isStopped = true;
-      listener.then(unsubscribe => unsubscribe?.());
-      if (getUserId() !== userId) {
-        runSerially(() => notifier.clearAll()).catch(reportError);
+    watchSelection(useSessionStore, () => isToggleOn(sync), listener),
+    watchSelection(sync.outbox.store, () => isToggleOn(sync), listener),
+    new QueryObserver(sync.queryClient, query).subscribe(({isFetching}) => {
+      if (!isFetching) {
+        listener();
       }
-    },
+    }),
   ]);
 }
 
-/** Keeps the signed-in user's alarms current, and shows and acknowledges their notifications. */
+function watchNotifications(sync: SyncContext, userId: string): Unsubscribe {
+  let hasUnshownNotifications = false;
+
+  function addListener(): Unsubscribe {
+    return sync.services.pushService.onMessage(backlog =>
+      deliverNotifications(sync, userId, backlog).then(isShown => {
+        hasUnshownNotifications = !isShown && backlog.length > 0;
+      }, sync.reportError),
+    );
+  }
+
+  let removeListener = addListener();
+  const unsubscribeFromAccess = watchAccess(sync, () => {
+    // The backlog is requested again instead of kept, because it may no longer be true.
+    if (hasUnshownNotifications) {
+      hasUnshownNotifications = false;
+      removeListener();
+      removeListener = addListener();
+    }
+  });
+  return combineSubscriptions([unsubscribeFromAccess, () => removeListener()]);
+}
+
+function watchAlarms(sync: SyncContext, userId: string, roles: FollowUpRole[]): Unsubscribe {
+  const followUpsByRole = new Map<FollowUpRole, FollowUp[]>();
+
+  function updateAlarms(): void {
+    // Until the server has answered for every role, the alarms of the previous run stay.
+    if (followUpsByRole.size === roles.length || !isToggleOn(sync)) {
+      const followUps = [...followUpsByRole.values()].flat();
+      reconcileAlarms(sync, userId, followUps, getServerTime()).catch(sync.reportError);
+    }
+  }
+
+  return combineSubscriptions([
+    ...roles.map(role =>
+      subscribeWithRetry(
+        watchFollowUps(sync.services.firebase, {userId, role, tab: 'upcoming'}),
+        followUps => {
+          followUpsByRole.set(role, followUps);
+          updateAlarms();
+        },
+      ),
+    ),
+    watchSelection(useSettingsStore, settings => settings.language, updateAlarms),
+    watchSelection(useClockOffsetStore, clock => clock.offsetMs, updateAlarms),
+    watchAccess(sync, updateAlarms),
+  ]);
+}
+
+function watchAccount(sync: SyncContext, userId: string, isProvider: boolean): Unsubscribe {
+  const registration = sync.services.pushService
+    .registerToken()
+    .then(token => (token === null ? undefined : watchNotifications(sync, userId)));
+  return combineSubscriptions([
+    watchAlarms(sync, userId, isProvider ? ['customer', 'provider'] : ['customer']),
+    () => registration.then(unsubscribe => unsubscribe?.()),
+  ]);
+}
+
+/** While the app runs, shows the signed-in user's notifications and keeps their alarms current. */
 export function startNotificationSync(sync: SyncContext): Unsubscribe {
   return watchSelection(
     useSessionStore,
-    ({user}) => ({userId: user?.id, providerId: user?.providerId}),
-    ({userId, providerId}) =>
-      userId === undefined
-        ? undefined
-        : watchNotifications(sync, userId, providerId ? ['customer', 'provider'] : ['customer']),
+    ({user}) => ({userId: user?.id, isProvider: Boolean(user?.providerId)}),
+    ({userId, isProvider}) =>
+      userId === undefined ? undefined : watchAccount(sync, userId, isProvider),
   );
 }

@@ -1,50 +1,45 @@
-import {
-  listExpectedAlarms,
-  type EpochMs,
-  type FollowUp,
-  type ReportedAlarm,
-  type User,
-} from '@havali/domain';
-import {describeNotification} from '../../i18n/describeNotification';
-import type {PushService} from '../../services/pushService';
-import {
-  addScheduledAlarmId,
-  removeScheduledAlarmId,
-  useFollowUpStore,
-} from '../../store/followUpStore';
+import {SECOND_MS, listExpectedAlarms, type EpochMs, type FollowUp} from '@havali/domain';
+import {describeCheck} from '../../i18n/describeNotification';
+import {convertToDeviceTime} from '../../store/clockStore';
+import {useSettingsStore} from '../../store/settingsStore';
+import type {SyncContext} from '../syncContext';
+import {canNotifyUser} from './notificationAccess';
+import {runInNotifierQueue} from './notifierQueue';
 
-/** Makes the phone hold the alarms that `followUps` require, and returns them as a report. */
-export async function reconcileAlarms(
-  pushService: PushService,
-  followUps: FollowUp[],
-  user: Pick<User, 'id' | 'areNotificationsEnabled' | 'language'>,
-  now: EpochMs,
-): Promise<ReportedAlarm[]> {
-  for (const {id, at} of await pushService.listAlarms()) {
-    // Android can delay an alarm. One that is overdue but still valid must be left to fire.
-    const validAlarms = listExpectedAlarms(followUps, user, Math.min(now, at - 1));
-    if (!validAlarms.some(alarm => alarm.id === id)) {
-      removeScheduledAlarmId(id);
-      await pushService.cancelAlarm(id);
-    }
-  }
+/** Notifee rejects a time that has passed when it validates the trigger. */
+const MIN_ALARM_DELAY_MS = 2 * SECOND_MS;
 
-  // On a phone whose clock is behind, the server's reminder is shown before the alarm is due.
-  const {shownNotificationIds} = useFollowUpStore.getState();
-  const alarms = listExpectedAlarms(followUps, user, now).filter(
-    ({id}) => !shownNotificationIds.includes(id),
+export function scheduleAlarm(
+  {services}: SyncContext,
+  followUpId: string,
+  serverTime: EpochMs,
+): Promise<void> {
+  return services.pushService.schedule(
+    followUpId,
+    Math.max(convertToDeviceTime(serverTime), Date.now() + MIN_ALARM_DELAY_MS),
+    describeCheck('running', useSettingsStore.getState().language),
   );
-  // Pending alarms are set again, which applies a new text, language or exact-alarm permission.
-  for (const {id, at, content} of alarms) {
-    await pushService.schedule(
-      content.followUp.id,
-      at,
-      describeNotification(content, user.language),
-    );
-    addScheduledAlarmId(id);
-  }
-  return alarms.map(({content: {followUp}}) => ({
-    followUpId: followUp.id,
-    revision: followUp.revision,
-  }));
+}
+
+/** Makes the phone hold exactly the alarms that `followUps` require at the server time `now`. */
+export function reconcileAlarms(
+  sync: SyncContext,
+  userId: string,
+  followUps: FollowUp[],
+  now: EpochMs,
+): Promise<void> {
+  const {pushService} = sync.services;
+  return runInNotifierQueue(async () => {
+    const alarms = (await canNotifyUser(sync, userId)) ? listExpectedAlarms(followUps, now) : [];
+    for (const alarmId of await pushService.listAlarmIds()) {
+      if (!alarms.some(({followUpId}) => followUpId === alarmId)) {
+        await pushService.cancelAlarm(alarmId);
+      }
+    }
+    // An overdue alarm is left to fire. The others are set again, which applies a new clock offset,
+    // language or exact-alarm permission, and restores one that the system dropped.
+    for (const {followUpId, at} of alarms.filter(alarm => alarm.at > now)) {
+      await scheduleAlarm(sync, followUpId, at);
+    }
+  });
 }

@@ -4,7 +4,6 @@ import {imageFieldNameSchema} from '../../store/formImageStore';
 
 // These check shapes only. The server checks limits, so that a refused payload is shown as failed.
 const PAYLOAD_SCHEMAS = {
-  alarmReport: z.object({alarms: z.array(z.object({followUpId: z.string(), revision: z.int()}))}),
   contactClaim: z.object({eventId: z.string()}),
   contactEvent: z.object({providerId: z.string(), installationId: z.string(), at: z.number()}),
   formImage: z.object({fieldName: imageFieldNameSchema, imageUri: z.string()}),

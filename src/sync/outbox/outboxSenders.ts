@@ -18,13 +18,12 @@ type Senders = {
 };
 
 const SENDERS: Senders = {
-  alarmReport: ({services}, {payload}) => services.pushService.reportAlarms(payload.alarms),
   contactClaim: ({services}, {payload}, signal) =>
     callFunction(services.firebase, 'claimContactEvents', {ids: [payload.eventId]}, signal),
   contactEvent: sendContactEvent,
   formImage: sendFormImage,
-  notificationAcknowledgement: ({services}, {payload}) =>
-    services.pushService.acknowledgeMessages(payload.ids),
+  notificationAcknowledgement: ({services}, {payload}, signal) =>
+    services.pushService.acknowledgeNotifications(payload.ids, signal),
   portfolioItem: sendPortfolioItem,
   preference: sendPreference,
   savedProvider: sendSavedProvider,

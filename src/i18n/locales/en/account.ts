@@ -50,7 +50,8 @@ export const accountMessages = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out of Havali?',
-    message: 'Your drafts and reminders are removed from this phone. Your account stays as it is.',
+    message:
+      'Your drafts and the upcoming jobs in your calendar are removed from this phone. Your account stays as it is.',
     unsentMessages_one: '{{count, number}} support message is not sent yet and will be lost.',
     unsentMessages_other: '{{count, number}} support messages are not sent yet and will be lost.',
     unsentCalls_one:

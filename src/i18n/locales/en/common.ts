@@ -123,6 +123,10 @@ export const commonMessages = {
     licenseLimitReached: 'You can have up to 10 licenses. Delete one to add another.',
     ownProfile: 'You cannot do this on your own page.',
     blockedByProvider: 'This specialist does not accept follow-ups from you.',
+    requestLimitReached:
+      'Too many of your requests are waiting for an answer. Wait for one, or cancel one.',
+    providerRequestLimitReached:
+      'This specialist has not answered your earlier requests yet. Call them, or cancel one first.',
     timeInPast: 'Choose a future time',
     timeTooFarAhead: 'Choose a time within the next 90 days',
     staleRevision: 'This follow-up was just edited. Check the new details and try again.',

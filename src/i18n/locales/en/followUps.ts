@@ -90,7 +90,7 @@ export const followUpsMessages = {
       block: {
         title: 'Block this customer?',
         message:
-          'You will get no more follow-ups from {{name}}. Existing jobs stay as they are. You can undo this from your dashboard.',
+          'You will get no more follow-ups from {{name}}. Their waiting requests are declined, and confirmed jobs stay. You can unblock them from your dashboard.',
         confirm: 'Yes, block',
         dismiss: 'Not now',
       },
@@ -119,6 +119,11 @@ export const followUpsMessages = {
   followUpDetail: {
     title: 'Job details',
     reminder: 'Reminder',
+    reminderIfConfirmed: 'Reminder, if confirmed by then',
+    noReminder: 'No reminder to come',
+    noReminderReason: 'The time for it has passed',
+    confirmWithoutReminder:
+      'The customer is waiting for your answer. It is too late for a reminder.',
     note: 'Note',
     offline: 'Offline. These details may have changed.',
     missingTitle: 'This follow-up is not available',
@@ -176,10 +181,14 @@ export const followUpsMessages = {
     reminder: 'Reminder',
     note: 'Note (optional)',
     notePlaceholder: 'Address, doorbell, or what to bring',
-    reminderAfterConfirmation: 'Once the specialist confirms, we will remind you both on {{time}}.',
+    reminderAfterConfirmation:
+      'We will remind you both on {{time}}, if the specialist has confirmed by then.',
     reminderScheduled: 'We will remind you both on {{time}}.',
+    leadShortened: 'It is too late for “{{leadTime}}”.',
     reminderPassed:
       'The reminder time has already passed, so there will be no reminder. We will still tell the specialist now.',
+    refusalTitle: 'You cannot register a follow-up',
+    refusalAction: 'Go back',
     privacyNote: 'The specialist will see your name and mobile number.',
     offline: 'Offline. Connect to the internet to save.',
   },

@@ -24,7 +24,7 @@ const PRIVACY_SECTIONS = [
   {
     title: 'Services we rely on',
     paragraphs: [
-      'Accounts and data are kept on Google’s Firebase, and photos on a storage server. An SMS service receives your number to deliver sign-in codes and follow-up notices. Crash reports go to Bugsnag, with phone numbers and codes removed. Havali shows no advertising.',
+      'Accounts and data are kept on Google’s Firebase, and photos on a storage server. An SMS service receives your number to deliver sign-in codes and notifications about follow-ups, verification and support. Crash reports go to Bugsnag, with phone numbers and codes removed. Havali shows no advertising.',
     ],
   },
   {

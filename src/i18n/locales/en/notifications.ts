@@ -8,11 +8,12 @@ export const notificationsMessages = {
         action: 'Open settings',
       },
       exactAlarms: {
-        message: 'Reminders may be late until you allow “Alarms & reminders” for Havali.',
+        message:
+          'Reminders may come by text message until you allow “Alarms & reminders” for Havali.',
         action: 'Open settings',
       },
       batteryOptimization: {
-        message: 'Battery saving can hold back reminders. Turn it off for Havali.',
+        message: 'With battery saving on for Havali, reminders may come by text message.',
         action: 'Open settings',
       },
     },
@@ -20,10 +21,24 @@ export const notificationsMessages = {
       followUpRequested: 'New job request',
       followUpConfirmed: 'The specialist confirmed your job',
       followUpDeclined: 'The specialist declined your request',
-      followUpEdited: 'The customer changed a job',
-      followUpCancelled: 'A job was cancelled',
+      followUpEdited: 'The customer changed a job’s details',
+      followUpMoved: 'The customer moved a job',
+      followUpDone: 'The customer marked a job done early',
       followUpReminder: 'Job reminder',
       followUpNudge: 'A request is waiting for your answer',
+    },
+    cancellationTitles: {
+      customer: 'The customer cancelled a job',
+      provider: 'The specialist cancelled your job',
+      system: 'Havali support cancelled your job',
+    },
+    movedTime: 'Now: {{time}}\nWas: {{previousTime}}',
+    check: {
+      running: {title: 'Checking your jobs', text: 'This takes a moment.'},
+      failed: {
+        title: 'We could not check your jobs',
+        text: 'Havali could not connect. Tap to see the saved details, which may have changed.',
+      },
     },
     account: {
       supportReplied: {title: 'Support replied', text: 'Tap to read the message.'},

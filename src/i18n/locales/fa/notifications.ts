@@ -10,11 +10,12 @@ export const notificationsMessages = {
         action: 'تنظیمات',
       },
       exactAlarms: {
-        message: 'تا اجازهٔ «زنگ‌ها و یادآوری‌ها» را به حوالی ندهید، شاید یادآوری‌ها دیر برسند.',
+        message:
+          'تا اجازهٔ «زنگ‌ها و یادآوری‌ها» را به حوالی ندهید، شاید یادآوری‌ها با پیامک برسند.',
         action: 'تنظیمات',
       },
       batteryOptimization: {
-        message: 'بهینه‌سازی باتری ممکن است جلوی یادآوری‌ها را بگیرد. برای حوالی خاموشش کنید.',
+        message: 'تا بهینه‌سازی باتری برای حوالی روشن است، شاید یادآوری‌ها با پیامک برسند.',
         action: 'تنظیمات',
       },
     },
@@ -22,10 +23,24 @@ export const notificationsMessages = {
       followUpRequested: 'درخواست کار تازه',
       followUpConfirmed: 'متخصص قرارتان را تأیید کرد',
       followUpDeclined: 'متخصص درخواستتان را نپذیرفت',
-      followUpEdited: 'مشتری قرار را تغییر داد',
-      followUpCancelled: 'قرارتان لغو شد',
+      followUpEdited: 'مشتری جزئیات قرار را تغییر داد',
+      followUpMoved: 'مشتری قرار را جابه‌جا کرد',
+      followUpDone: 'مشتری زودتر از قرار، انجام کار را ثبت کرد',
       followUpReminder: 'یادآوری قرار',
       followUpNudge: 'یک درخواست منتظر جواب شماست',
+    },
+    cancellationTitles: {
+      customer: 'مشتری قرار را لغو کرد',
+      provider: 'متخصص قرارتان را لغو کرد',
+      system: 'پشتیبانی حوالی قرارتان را لغو کرد',
+    },
+    movedTime: 'زمان تازه: {{time}}\nزمان قبلی: {{previousTime}}',
+    check: {
+      running: {title: 'در حال بررسی قرارها', text: 'چند لحظه بیشتر طول نمی‌کشد.'},
+      failed: {
+        title: 'نتوانستیم قرارهایتان را بررسی کنیم',
+        text: 'اتصال برقرار نشد. برای دیدن اطلاعات ذخیره‌شده بزنید؛ شاید تغییر کرده باشد.',
+      },
     },
     account: {
       supportReplied: {title: 'پشتیبانی جواب داد', text: 'برای خواندن پیام بزنید.'},

@@ -1,0 +1,16 @@
+import {defineUserCallable} from '../core/callable';
+import {requireAvailableProvider} from './guards';
+import {assertBelowRequestLimits} from './requestLimits';
+
+/** Rejects as `createFollowUp` would for any form values, so that the app can say so before the form. */
+export const checkFollowUpEligibility = defineUserCallable(
+  'checkFollowUpEligibility',
+  (context, user, {providerId}) =>
+    context.firestore.runTransaction(
+      async transaction => {
+        await requireAvailableProvider(context, transaction, providerId, user);
+        await assertBelowRequestLimits(context, transaction, user.id, providerId);
+      },
+      {readOnly: true},
+    ),
+);

@@ -1,0 +1,120 @@
+import {DAY_MS} from '@havali/domain';
+import {
+  CUSTOMER,
+  FOLLOW_UP_ID,
+  FORM_VALUES,
+  PROVIDER,
+  PROVIDER_ID,
+  REMINDER_TIME,
+  createContextWithFollowUp,
+  createContextWithParties,
+  readFollowUp,
+} from '../../../test/support/followUpContext';
+import {listSmsTexts, runSmsSweeps} from '../../../test/support/smsSweeps';
+import {readNotificationKinds} from '../../../test/support/testContext';
+import {createFollowUp} from './createFollowUp';
+import {dispatchReminders} from './dispatchReminders';
+import {editFollowUp} from './editFollowUp';
+import {cancelFollowUp, confirmFollowUp, markFollowUpDone} from './transitions';
+
+const INPUT = {...FORM_VALUES, id: FOLLOW_UP_ID, providerId: PROVIDER_ID};
+
+async function applyEdit(context, changes: object) {
+  await editFollowUp(context, CUSTOMER, {...(await readFollowUp(context)), ...changes});
+}
+
+const STEPS = {
+  request: context => createFollowUp(context, CUSTOMER, INPUT),
+  confirm: async context => confirmFollowUp(context, PROVIDER, await readFollowUp(context)),
+  editNote: context => applyEdit(context, {note: 'Third bell'}),
+  moveTo12Jan: context => applyEdit(context, {scheduledAt: INPUT.scheduledAt + 2 * DAY_MS}),
+  moveTo14Jan: context => applyEdit(context, {scheduledAt: INPUT.scheduledAt + 4 * DAY_MS}),
+  cancel: context => cancelFollowUp(context, CUSTOMER, INPUT),
+  cancelAsProvider: context => cancelFollowUp(context, PROVIDER, INPUT),
+  markDone: context => markFollowUpDone(context, CUSTOMER, INPUT),
+  sendSms: runSmsSweeps,
+  reachScheduledTime: context => context.clock.setTime(INPUT.scheduledAt),
+  dispatchReminder(context) {
+    context.clock.setTime(REMINDER_TIME);
+    return dispatchReminders(context);
+  },
+};
+
+async function applySteps(context, stepNames: string[]) {
+  for (const name of stepNames) {
+    await STEPS[name](context);
+  }
+}
+
+describe('a Confirmed follow-up', () => {
+  it.each([
+    [
+      ['moveTo12Jan', 'cancel'],
+      ['Havali: The job on 10 Jan at 10:00 was cancelled by the customer.'],
+    ],
+    [['cancelAsProvider'], ['Havali: The job on 10 Jan at 10:00 was cancelled by the specialist.']],
+    [
+      ['moveTo12Jan', 'moveTo14Jan', 'editNote'],
+      ['Havali: The customer moved the job on 10 Jan at 10:00 to 14 Jan at 10:00.'],
+    ],
+    [
+      ['moveTo12Jan', 'sendSms', 'cancel'],
+      [
+        'Havali: The customer moved the job on 10 Jan at 10:00 to 12 Jan at 10:00.',
+        'Havali: The job on 12 Jan at 10:00 was cancelled by the customer.',
+      ],
+    ],
+    [['markDone'], ['Havali: The job on 10 Jan at 10:00 was marked done by the customer.']],
+    [['reachScheduledTime', 'markDone'], []],
+  ])('after %j sends %j', async (stepNames, expectedTexts) => {
+    const context = await createContextWithFollowUp({state: 'Confirmed'});
+
+    await applySteps(context, [...stepNames, 'sendSms']);
+
+    expect(listSmsTexts(context)).toEqual(expectedTexts);
+  });
+
+  it.each([
+    ['editNote', ['followUpReminder']],
+    ['moveTo12Jan', []],
+    ['cancel', []],
+  ])(
+    'with an undelivered reminder and then %s leaves the customer %j',
+    async (name, expectedKinds) => {
+      const context = await createContextWithFollowUp({state: 'Confirmed'});
+
+      await applySteps(context, ['dispatchReminder', name]);
+
+      expect(await readNotificationKinds(context, CUSTOMER.userId)).toEqual(expectedKinds);
+    },
+  );
+});
+
+describe('a new request', () => {
+  it.each([
+    [['moveTo12Jan'], ['Havali: New job request for 12 Jan at 10:00. Answer in the app.']],
+    [['cancel'], []],
+    [['confirm'], ['Havali: The job on 10 Jan at 10:00 was confirmed by the specialist.']],
+    [
+      ['sendSms', 'reachScheduledTime', 'moveTo12Jan'],
+      [
+        'Havali: New job request for 10 Jan at 10:00. Answer in the app.',
+        'Havali: New job request for 12 Jan at 10:00. Answer in the app.',
+      ],
+    ],
+  ])('after %j sends %j', async (stepNames, expectedTexts) => {
+    const context = await createContextWithParties();
+
+    await applySteps(context, ['request', ...stepNames, 'sendSms']);
+
+    expect(listSmsTexts(context)).toEqual(expectedTexts);
+  });
+
+  it("leaves the provider's backlog with its nudge once it is answered", async () => {
+    const context = await createContextWithParties();
+
+    await applySteps(context, ['request', 'dispatchReminder', 'confirm']);
+
+    expect(await readNotificationKinds(context, PROVIDER.userId)).toEqual([]);
+  });
+});

@@ -1,0 +1,23 @@
+import {createFakeDevice} from '../../../dev/fakes/fakeDeviceState';
+import {createFakeNotifier} from '../../../dev/fakes/fakeNotifier';
+import {FORMAT_1_DEVICE_STATE} from '../../../test/format1/phoneFixture';
+import {capturedAt} from '../../../test/format1/server.json';
+import {createPushService} from '../../services/pushService';
+import {migrateFormat1Alarms} from './format1Alarms';
+
+afterEach(() => jest.restoreAllMocks());
+
+it.each([
+  ['android', [{id: 'confirmed-1', at: 1799731800000, title: 'در حال بررسی قرارها'}]],
+  ['ios', []],
+])('replaces a ringing alarm on %s with %j', async (platform, expectedAlarms) => {
+  jest.spyOn(Date, 'now').mockReturnValue(capturedAt);
+  const device = createFakeDevice({...FORMAT_1_DEVICE_STATE, platform});
+  const notifier = createFakeNotifier(device);
+
+  await migrateFormat1Alarms({
+    services: {notifier, pushService: createPushService({}, {notifier})},
+  });
+
+  expect(device.getState().alarms).toMatchObject(expectedAlarms);
+});

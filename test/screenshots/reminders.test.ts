@@ -1,0 +1,38 @@
+import {DAY_MS, HOUR_MS, createFollowUpLink} from '@havali/domain';
+import {expect, test} from '@playwright/test';
+import {getVisibleText, launchApp, openLink, pressControl} from '../browser/app';
+import {insertFollowUp, insertParties, openFollowUpForm} from '../browser/followUps';
+import {captureScreen} from './captureScreen';
+
+test('request that is too late for a reminder', async ({page}) => {
+  const parties = await insertParties();
+  const {id} = await insertFollowUp({...parties, scheduledAt: Date.now() + HOUR_MS / 2});
+  await launchApp(page, {userId: parties.providerUserId});
+  await openLink(page, createFollowUpLink(id));
+  await expect(getVisibleText(page, 'No reminder to come')).toBeVisible();
+  await captureScreen(page, 'reminder-none');
+});
+
+test('form with a shortened lead', async ({page}) => {
+  const parties = await insertParties();
+  const {id} = await insertFollowUp({
+    ...parties,
+    scheduledAt: Date.now() + 5 * HOUR_MS,
+    leadMinutes: 1440,
+  });
+  await launchApp(page, {userId: parties.customerId});
+  await openLink(page, createFollowUpLink(id));
+  await pressControl(page, 'Edit');
+  await captureScreen(page, 'reminder-shortened');
+});
+
+test('request limit', async ({page}) => {
+  const parties = await insertParties();
+  for (const dayCount of [1, 2, 3]) {
+    await insertFollowUp({...parties, scheduledAt: Date.now() + dayCount * DAY_MS});
+  }
+  await launchApp(page, {userId: parties.customerId});
+  await openFollowUpForm(page, parties.providerId);
+  await expect(getVisibleText(page, 'You cannot register a follow-up')).toBeVisible();
+  await captureScreen(page, 'follow-up-refused');
+});
