@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {createCodeMessage} from '../../functions/src/accounts/codeMessage';
+import {createSmsContent} from '../../functions/src/notifications/smsTemplates';
 import {parseGatewayConfig} from '../../functions/src/sms/gatewayConfig';
 import {createHttpSmsSender} from '../../functions/src/sms/httpSmsSender';
 import {KANNEL_PORTS, startKannel, stopKannel} from './kannel';
@@ -29,11 +30,12 @@ it('delivers a Persian sign-in code', async () => {
 });
 
 it('delivers a Persian reminder', async () => {
-  const text = 'یادآوری حوالی: سه‌شنبه ۲۲ دی ساعت ۱۰:۰۰ قرار دارید.';
+  const followUp = {scheduledAt: Date.parse('2027-01-12T06:30Z')};
+  const content = createSmsContent({kind: 'followUpReminder', followUp}, 'fa');
 
-  await createSender().send({phone: '09120000002', text, parameters: {}});
+  await createSender().send({...content, phone: '09120000002', idempotencyKey: 'key-1'});
 
-  expect(await kannel.receiveText('09120000002')).toBe(text);
+  expect(await kannel.receiveText('09120000002')).toBe(content.text);
 });
 
 it('reports a wrong password as a refusal', async () => {

@@ -15,6 +15,11 @@ describe('parseGatewayConfig', () => {
     [{form: {...form, code: '{parameters.code}'}}, 'request cannot use {parameters.code}'],
     [{form: {message: '{text}'}}, 'request must use {phone}'],
     [{form, templates: {signInCode: {method: 'GET'}}}, 'templates.signInCode: GET takes no body'],
+    [{templates: {signinCode: {}}}, 'templates.signinCode names no message'],
+    [
+      {templates: {signInCode: {query: {token: '{parameters.token}'}}}},
+      'templates.signInCode cannot use {parameters.token}',
+    ],
   ])('rejects %j with "%s"', (settings, expectedMessage) => {
     expect(() => parseGatewayConfig(GATEWAY_URL, 'api-key', settings)).toThrow(expectedMessage);
   });

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MESSAGE_TEMPLATES} from './messageTemplates';
 import {ASCII_PLACEHOLDER_NAMES, PARAMETER_PREFIX, listPlaceholderNames} from './placeholders';
 
 const DEFAULT_REQUEST = {
@@ -68,10 +69,13 @@ function parseRequest(fields: object, label: string, parameterNames: string[]): 
   return request;
 }
 
-function listParameterNames(overrides: object): string[] {
-  return listPlaceholderNames(JSON.stringify(overrides)).filter(name =>
-    name.startsWith(PARAMETER_PREFIX),
-  );
+function listParameterNames(templateKey: string): string[] {
+  const texts = MESSAGE_TEMPLATES.get(templateKey.replace(/\.(fa|en)$/, ''));
+  if (!texts) {
+    const templateNames = [...MESSAGE_TEMPLATES.keys()].join(', ');
+    throw new Error(`templates.${templateKey} names no message; expected one of ${templateNames}`);
+  }
+  return listPlaceholderNames(texts.fa).map(name => PARAMETER_PREFIX + name);
 }
 
 /** Validates `settings`, whose format is in docs/sms-gateway.md. No error quotes `apiKey`. */
@@ -94,7 +98,7 @@ export function parseGatewayConfig(
     requestsByTemplate: Object.fromEntries(
       Object.entries(templates).map(([key, overrides]) => [
         key,
-        parseRequest({...fields, ...overrides}, `templates.${key}`, listParameterNames(overrides)),
+        parseRequest({...fields, ...overrides}, `templates.${key}`, listParameterNames(key)),
       ]),
     ),
   };
