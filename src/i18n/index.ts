@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, and i18next would apply English rules to Persian without it.
 import 'intl-pluralrules';
-import {formatNumber, type Language} from '@havali/domain';
+import {formatNumber, isolateOppositeText, type Language} from '@havali/domain';
 import {createInstance} from 'i18next';
 import {en} from './locales/en';
 import {fa} from './locales/fa';
@@ -28,4 +28,9 @@ i18n.services.formatter?.add('number', (value, language) =>
 );
 i18n.services.formatter?.add('decimal', (value, language) =>
   formatNumber(value, language as Language, 1),
+);
+
+// A text's first letter sets its direction, so a message that starts with a user's text isolates it.
+i18n.services.formatter?.add('isolate', (value, language) =>
+  isolateOppositeText(value, language === 'fa' ? 'rtl' : 'ltr'),
 );

@@ -13,8 +13,7 @@ import {getFunctions} from 'firebase/functions';
 import pRetry from 'p-retry';
 import {callFunction} from '../../src/services/api/callFunction';
 import {fetchIndexReplica} from '../../src/services/api/listingsApi';
-import {fetchProvider, fetchReviewPage} from '../../src/services/api/providerPageApi';
-import {commitSavedListChanges} from '../../src/services/api/savedProvidersApi';
+import {fetchProvider, fetchProviderContent} from '../../src/services/api/providerPageApi';
 import type {FirebaseClients} from '../../src/services/firebaseClients';
 import {connectTestBackend, createTestProject, deleteFirebaseApps} from '../app/testBackend';
 import {FORM_VALUES} from '../support/followUpContext';
@@ -73,11 +72,9 @@ async function runTask(customer: FirebaseClients, owner: FirebaseClients, provid
   const id = customer.auth.currentUser.uid;
   const scheduledAt = Date.now() + DAY_MS;
   await retryWhileUnreachable(() => fetchListingEntries(customer));
-  await retryWhileUnreachable(() => fetchProvider(customer, {providerId, isOwner: false}));
-  await retryWhileUnreachable(() => fetchReviewPage(customer, {providerId, isOwner: false}, null));
-  await retryWhileUnreachable(() =>
-    commitSavedListChanges(customer, id, [{providerId, isSaved: true}]),
-  );
+  await retryWhileUnreachable(() => fetchProvider(customer, providerId));
+  await retryWhileUnreachable(() => fetchProviderContent(customer, providerId));
+  await callWithRetry(customer, 'setProviderSaved', {providerId, isSaved: true});
   await callWithRetry(customer, 'logContactEvent', {
     id,
     providerId,

@@ -46,7 +46,7 @@ export function FailedWrites({
   return useOutboxItems(kind)
     .filter(item => item.failureCode !== null)
     .map(item => (
-      <View key={item.id} style={styles.banner}>
+      <View key={item.sequenceNumber} style={styles.banner}>
         <Text variant="label" weight="bold" color="danger">
           {t(`failedWrites.${kind}`)}
         </Text>

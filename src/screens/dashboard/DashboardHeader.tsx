@@ -11,6 +11,9 @@ import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useLocale} from '../../hooks/useLocale';
 import {STATUS_APPEARANCES} from './statusAppearances';
 
+// A longer name wraps in smaller type. An ellipsis would hide the start of a Persian name in English.
+const MAX_TITLE_NAME_LENGTH = 16;
+
 export function DashboardHeader({provider}: {provider?: ProviderProfile | null}): ReactElement {
   const {t, language} = useLocale();
   const navigation = useNavigation();
@@ -40,8 +43,7 @@ export function DashboardHeader({provider}: {provider?: ProviderProfile | null})
       <Column fill>
         <Text
           role="heading"
-          variant="title"
-          numberOfLines={2}
+          variant={displayName.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {t('dashboard.greeting', {name: displayName})}
         </Text>

@@ -1,7 +1,7 @@
 import type {FollowUp} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
-import {EmptyState} from '../../components/feedback/EmptyState';
+import {CalloutCard} from '../../components/feedback/CalloutCard';
 import {FollowUpCard} from '../../components/followUps/FollowUpCard';
 import {Header} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
@@ -33,13 +33,14 @@ export function EarlierFollowUp({
           />
         </>
       }>
-      <FollowUpCard hasPartyName followUp={followUp} />
-      <EmptyState
+      <CalloutCard
+        tone="primary"
         icon="calendar-check"
         hue="green"
         title={t('earlierFollowUp.title')}
         message={t('earlierFollowUp.message')}
       />
+      <FollowUpCard hasPartyName followUp={followUp} />
     </ScrollScreen>
   );
 }

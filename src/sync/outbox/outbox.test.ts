@@ -122,3 +122,14 @@ describe('getRetryDelayMs', () => {
     expect(getRetryDelayMs([new AppError('rateLimited', '', {retryAfterMs: 90_000})])).toBe(90_000);
   });
 });
+
+it('keeps an item when another account enqueues the same id', async () => {
+  simulation.updateConnection({isOnline: false});
+  await simulation.enqueueItem('item-1');
+  simulation.updateConnection({accountId: 'user-2'});
+
+  await simulation.enqueueItem('item-1');
+
+  simulation.updateConnection({accountId: 'user-1'});
+  expect(simulation.listItems()).toMatchObject([{id: 'item-1', authorId: 'user-1'}]);
+});

@@ -25,7 +25,7 @@ export const OUTBOX_KINDS = Object.keys(PAYLOAD_SCHEMAS) as OutboxKind[];
 
 const envelopeSchema = z.object({
   kind: z.enum(OUTBOX_KINDS),
-  /** Unique within `kind`. Enqueuing an id again replaces the earlier item. */
+  /** Unique within `kind` and `authorId`. Enqueuing an id again replaces the earlier item. */
   id: z.string(),
   /** Null for a guest's item, which carries over into the account at sign-in. */
   authorId: z.string().nullable(),
@@ -54,8 +54,8 @@ export function parseOutboxItem(json: string): OutboxItem {
 }
 
 /** Each item has a storage key of its own, so that a write cannot overwrite another item. */
-export function getItemKey({kind, id}: Pick<OutboxItem, 'kind' | 'id'>): string {
-  return `${kind}/${id}`;
+export function getItemKey({authorId, kind, id}: OutboxItem): string {
+  return `${authorId ?? 'guest'}/${kind}/${id}`;
 }
 
 /** Another account's item is neither shown nor sent until that account signs in again. */

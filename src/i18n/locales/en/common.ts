@@ -134,8 +134,7 @@ export const commonMessages = {
     storageUnavailable: 'This could not be saved on your phone. Free some space and try again.',
     serverError: 'Something went wrong on our side. Try again in a moment.',
     unreachable: 'We could not reach Havali. Check your connection and try again.',
-    outcomeUnknown:
-      'We could not confirm whether this went through. Check your connection and try again. It will not be done twice.',
+    outcomeUnknown: 'We could not confirm this. Check your connection; it is safe to try again.',
     unknown: 'Something went wrong. Please try again.',
   },
 };

@@ -62,7 +62,8 @@ export const mediaMessages = {
     viewImage: 'View image',
     deleteLabel: 'Delete {{title}}',
     deleteTitle: 'Delete this license?',
-    deleteMessage: '“{{title}}” is removed for good. If you add it again, it needs a new review.',
+    deleteMessage:
+      '“{{title, isolate}}” is removed for good. If you add it again, it needs a new review.',
     deleteConfirm: 'Delete license',
   },
 };

@@ -52,6 +52,6 @@ export const reviewsMessages = {
     blockedOn: 'Blocked: {{day}}',
     unblock: 'Unblock',
     unblockCustomer: 'Unblock {{name}}',
-    unblocked: '{{name}} is no longer blocked',
+    unblocked: '{{name, isolate}} is no longer blocked',
   },
 };

@@ -63,7 +63,7 @@ export const mediaMessages = {
     deleteLabel: 'حذف {{title}}',
     deleteTitle: 'این مجوز حذف شود؟',
     deleteMessage:
-      '«{{title}}» برای همیشه پاک می‌شود. اگر دوباره اضافه‌اش کنید، باید از نو بررسی شود.',
+      '«{{title, isolate}}» برای همیشه پاک می‌شود. اگر دوباره اضافه‌اش کنید، باید از نو بررسی شود.',
     deleteConfirm: 'حذف مجوز',
   },
 };

@@ -52,6 +52,6 @@ export const reviewsMessages = {
     blockedOn: 'مسدود از {{day}}',
     unblock: 'رفع مسدودی',
     unblockCustomer: 'رفع مسدودی {{name}}',
-    unblocked: '{{name}} دیگر مسدود نیست',
+    unblocked: '{{name, isolate}} دیگر مسدود نیست',
   },
 };
