@@ -1,36 +1,7 @@
 import type {WorkingHours} from '../providers/models';
-import type {ListingEntry, NameEntry} from './models';
+import {COLUMNS, type ListingRow} from './listingRow';
+import type {ListingEntry} from './models';
 import {parseShardRows} from './shardJson';
-
-// A shard stores rows as JSON arrays, which omit the repeated property names. Released apps read
-// columns by index: append a new column, and never reorder or remove one.
-
-export type ListingRow = [
-  id: string,
-  displayName: string,
-  photoId: string,
-  contactPhoneWithoutZero: number,
-  categoryIds: string[],
-  baseDistrictId: string,
-  districts: string[],
-  lat: number | null,
-  lng: number | null,
-  ratingAvg: number,
-  reviewCount: number,
-  isLicensed: number,
-  isAway: number,
-  workingHours: number[][] | null,
-];
-
-export type NameRow = [
-  id: string,
-  displayName: string,
-  photoId: string,
-  ratingAvg: number,
-  primaryCategoryId: string,
-];
-
-export type IndexRow = ListingRow | NameRow;
 
 const PHOTO_KEY_PREFIX = 'profile/';
 
@@ -61,42 +32,27 @@ export function encodeListingEntry(entry: ListingEntry): ListingRow {
   ];
 }
 
-export function decodeListingShard(rowsJson: string, cityId: string): ListingEntry[] {
-  return parseShardRows<ListingRow>(rowsJson).map(row => ({
-    id: row[0],
+export function decodeListingRow(row: ListingRow, cityId: string): ListingEntry {
+  const workingHours = row[COLUMNS.workingHours];
+  return {
+    id: row[COLUMNS.id],
     cityId,
-    displayName: row[1],
-    photoKey: PHOTO_KEY_PREFIX + row[2],
-    contactPhone: `0${row[3]}`,
-    categoryIds: row[4],
-    baseDistrictId: row[5],
-    districts: row[6],
-    lat: row[7],
-    lng: row[8],
-    ratingAvg: row[9],
-    reviewCount: row[10],
-    isLicensed: row[11] === 1,
-    isAway: row[12] === 1,
-    workingHours: row[13] && decodeWorkingHours(row[13]),
-  }));
+    displayName: row[COLUMNS.displayName],
+    photoKey: PHOTO_KEY_PREFIX + row[COLUMNS.photoId],
+    contactPhone: `0${row[COLUMNS.contactPhoneWithoutZero]}`,
+    categoryIds: row[COLUMNS.categoryIds],
+    baseDistrictId: row[COLUMNS.baseDistrictId],
+    districts: row[COLUMNS.districts],
+    lat: row[COLUMNS.lat],
+    lng: row[COLUMNS.lng],
+    ratingAvg: row[COLUMNS.ratingAvg],
+    reviewCount: row[COLUMNS.reviewCount],
+    isLicensed: row[COLUMNS.isLicensed] === 1,
+    isAway: row[COLUMNS.isAway] === 1,
+    workingHours: workingHours && decodeWorkingHours(workingHours),
+  };
 }
 
-export function encodeNameEntry(entry: NameEntry): NameRow {
-  return [
-    entry.id,
-    entry.displayName,
-    entry.photoKey.slice(PHOTO_KEY_PREFIX.length),
-    entry.ratingAvg,
-    entry.primaryCategoryId,
-  ];
-}
-
-export function decodeNameShard(rowsJson: string): NameEntry[] {
-  return parseShardRows<NameRow>(rowsJson).map(row => ({
-    id: row[0],
-    displayName: row[1],
-    photoKey: PHOTO_KEY_PREFIX + row[2],
-    ratingAvg: row[3],
-    primaryCategoryId: row[4],
-  }));
+export function decodeListingShard(rowsJson: string, cityId: string): ListingEntry[] {
+  return parseShardRows(rowsJson).map(row => decodeListingRow(row, cityId));
 }

@@ -22,14 +22,6 @@ export const listingEntrySchema = z.object({
 
 export type ListingEntry = z.output<typeof listingEntrySchema>;
 
-/** What a provider's row in the search results shows. */
-export interface NameEntry extends Pick<
-  ProviderProfile,
-  'id' | 'displayName' | 'photoKey' | 'ratingAvg'
-> {
-  primaryCategoryId: string;
-}
-
 export function createListingEntry(provider: ProviderProfile): ListingEntry {
   return {
     id: provider.id,
@@ -50,15 +42,6 @@ export function createListingEntry(provider: ProviderProfile): ListingEntry {
   };
 }
 
-export function createNameEntry(provider: ProviderProfile): NameEntry {
-  const {id, displayName, photoKey, ratingAvg, categoryIds} = provider;
-  return {id, displayName, photoKey, ratingAvg, primaryCategoryId: categoryIds[0]};
-}
-
 export function getGroupIndexKey(cityId: string, groupId: string): string {
   return `${cityId}_group_${groupId}`;
-}
-
-export function getNameIndexKey(cityId: string): string {
-  return `${cityId}_names`;
 }

@@ -1,3 +1,5 @@
+import {COLUMNS, type ListingRow} from './listingRow';
+
 /** The content of a shard's `rowsJson`. */
 interface ShardJson {
   /** Each distinct value of LIST_COLUMNS and VALUE_COLUMNS, once. */
@@ -6,16 +8,15 @@ interface ShardJson {
 }
 
 // These values repeat across rows, so a cell stores their dictionary indexes instead.
-/** The category ids and the service area ids: one index per item. */
-const LIST_COLUMNS = new Set([4, 6]);
-/** The base district id and the week's working hours: one index per cell. */
-const VALUE_COLUMNS = new Set([5, 13]);
+/** One index per item. */
+const LIST_COLUMNS = new Set<number>([COLUMNS.categoryIds, COLUMNS.districts]);
+/** One index per cell. */
+const VALUE_COLUMNS = new Set<number>([COLUMNS.baseDistrictId, COLUMNS.workingHours]);
 
 function mapDictionaryCells(row: unknown[], mapValue: (value: unknown) => unknown): unknown[] {
   return row.map((cell, column) => {
     if (LIST_COLUMNS.has(column)) {
-      // A name row has a single category id in column 4.
-      return Array.isArray(cell) ? cell.map(mapValue) : mapValue(cell);
+      return (cell as unknown[]).map(mapValue);
     }
     return VALUE_COLUMNS.has(column) ? mapValue(cell) : cell;
   });
@@ -37,7 +38,7 @@ export function stringifyShardRows(rows: unknown[][]): string {
   return JSON.stringify({dictionary, rows: indexedRows} satisfies ShardJson);
 }
 
-export function parseShardRows<Row extends unknown[]>(rowsJson: string): Row[] {
+export function parseShardRows(rowsJson: string): ListingRow[] {
   const {dictionary, rows} = JSON.parse(rowsJson) as ShardJson;
-  return rows.map(row => mapDictionaryCells(row, index => dictionary[index as number]) as Row);
+  return rows.map(row => mapDictionaryCells(row, index => dictionary[index as number]) as ListingRow);
 }

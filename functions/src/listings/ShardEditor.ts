@@ -1,4 +1,4 @@
-import type {IndexRow} from '@havali/domain';
+import {getRowProviderId, type ListingRow} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
 import {
@@ -13,12 +13,13 @@ import {
 
 interface ShardDraft {
   indexKey: string;
-  rowsByProviderId: Map<string, IndexRow>;
+  rowsByProviderId: Map<string, ListingRow>;
   byteCount: number;
+  isOnlyShard: boolean;
 }
 
-function appendRow(draft: ShardDraft, row: IndexRow): void {
-  draft.rowsByProviderId.set(row[0], row);
+function appendRow(draft: ShardDraft, row: ListingRow): void {
+  draft.rowsByProviderId.set(getRowProviderId(row), row);
   draft.byteCount += measureRowByteCount(row);
 }
 
@@ -42,7 +43,7 @@ export class ShardEditor {
   }
 
   /** Adds `row` to `preferredShardId` if it fits, or else to an open shard. Returns the shard id. */
-  async addRow(indexKey: string, row: IndexRow, preferredShardId?: string): Promise<string> {
+  async addRow(indexKey: string, row: ListingRow, preferredShardId?: string): Promise<string> {
     const shardId =
       preferredShardId && (await this.hasCapacity(preferredShardId, row))
         ? preferredShardId
@@ -51,6 +52,7 @@ export class ShardEditor {
       indexKey,
       rowsByProviderId: new Map(),
       byteCount: 0,
+      isOnlyShard: shardId === createShardId(indexKey, 0) && (await this.readStoredByteCounts(indexKey)).size === 0,
     };
     appendRow(draft, row);
     this.draftsByShardId.set(shardId, draft);
@@ -58,8 +60,8 @@ export class ShardEditor {
   }
 
   writeShards(): void {
-    for (const [shardId, {indexKey, rowsByProviderId}] of this.draftsByShardId) {
-      const shard = createShard(indexKey, [...rowsByProviderId.values()]);
+    for (const [shardId, {indexKey, rowsByProviderId, isOnlyShard}] of this.draftsByShardId) {
+      const shard = createShard(indexKey, [...rowsByProviderId.values()], isOnlyShard);
       this.transaction.set(getShards(this.context).doc(shardId), shard);
     }
   }
@@ -70,15 +72,16 @@ export class ShardEditor {
       if (shard) {
         this.draftsByShardId.set(shardId, {
           indexKey: shard.indexKey,
-          rowsByProviderId: new Map(parseRows(shard).map(row => [row[0], row])),
+          rowsByProviderId: new Map(parseRows(shard).map(row => [getRowProviderId(row), row])),
           byteCount: shard.byteCount,
+ isOnlyShard: shard.isOnlyShard,
         });
       }
     }
     return this.draftsByShardId.get(shardId);
   }
 
-  private async hasCapacity(shardId: string, row: IndexRow): Promise<boolean> {
+  private async hasCapacity(shardId: string, row: ListingRow): Promise<boolean> {
     const byteCount = (await this.readDraft(shardId))?.byteCount ?? 0;
     return byteCount + measureRowByteCount(row) <= MAX_SHARD_BYTE_COUNT;
   }

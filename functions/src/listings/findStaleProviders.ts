@@ -1,7 +1,8 @@
 import {isDeepStrictEqual} from 'node:util';
-import type {IndexRow} from '@havali/domain';
+import {getRowProviderId, type ListingRow, type NameListing} from '@havali/domain';
 import type {Query, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
+import {getExpectedNameListing, getNameListings} from './nameListings';
 import {
   createIndexRows,
   getShardAssignments,
@@ -10,7 +11,7 @@ import {
   type ShardAssignment,
 } from './shards';
 
-/** A provider id whose rows or shard assignment disagree with its document, or that has none. */
+/** A provider id whose rows, name listing or shard assignment disagree with its document, or that has none. */
 export interface StaleProvider {
   providerId: string;
   /** The shards in which the scan found a row with this id. */
@@ -22,6 +23,7 @@ export interface StaleProvider {
 interface StoredListing {
   rows: {shardId: string; indexKey: string; rowJson: string}[];
   assignedShardIds: ShardAssignment['shardIds'];
+  nameListing: NameListing | null;
 }
 
 function streamDocuments<Data>(query: Query<Data>): AsyncIterable<QueryDocumentSnapshot<Data>> {
@@ -29,7 +31,7 @@ function streamDocuments<Data>(query: Query<Data>): AsyncIterable<QueryDocumentS
 }
 
 function createEmptyListing(): StoredListing {
-  return {rows: [], assignedShardIds: {}};
+  return {rows: [], assignedShardIds: {}, nameListing: null};
 }
 
 async function readStoredListings(context: Context): Promise<Map<string, StoredListing>> {
@@ -37,22 +39,26 @@ async function readStoredListings(context: Context): Promise<Map<string, StoredL
   for await (const snapshot of streamDocuments(getShards(context))) {
     const shard = snapshot.data();
     for (const row of parseRows(shard)) {
-      const listing = listings.get(row[0]) ?? createEmptyListing();
+      const listing = listings.get(getRowProviderId(row)) ?? createEmptyListing();
       const rowJson = JSON.stringify(row);
       listing.rows.push({shardId: snapshot.id, indexKey: shard.indexKey, rowJson});
-      listings.set(row[0], listing);
+      listings.set(getRowProviderId(row), listing);
     }
   }
   for await (const snapshot of streamDocuments(getShardAssignments(context))) {
-    const {rows} = listings.get(snapshot.id) ?? createEmptyListing();
-    listings.set(snapshot.id, {rows, assignedShardIds: snapshot.data().shardIds});
+    const listing = listings.get(snapshot.id) ?? createEmptyListing();
+    listings.set(snapshot.id, {...listing, assignedShardIds: snapshot.data().shardIds});
+  }
+  for await (const snapshot of streamDocuments(getNameListings(context))) {
+    const listing = listings.get(snapshot.id) ?? createEmptyListing();
+    listings.set(snapshot.id, {...listing, nameListing: snapshot.data()});
   }
   return listings;
 }
 
 function isListingCurrent(
   {rows, assignedShardIds}: StoredListing,
-  expectedRows: Map<string, IndexRow>,
+  expectedRows: Map<string, ListingRow>,
 ): boolean {
   const actualShardIds = Object.fromEntries(rows.map(row => [row.indexKey, row.shardId]));
   return (
@@ -71,7 +77,7 @@ export async function findStaleProviders(context: Context): Promise<StaleProvide
     const listing = listings.get(snapshot.id) ?? createEmptyListing();
     listings.delete(snapshot.id);
     const expectedRows = createIndexRows(snapshot.data());
-    if (!isListingCurrent(listing, expectedRows)) {
+    if (!isListingCurrent(listing, expectedRows) || !isDeepStrictEqual(listing.nameListing, getExpectedNameListing(snapshot.data()))) {
       staleProviders.push({
         providerId: snapshot.id,
         shardIds: listing.rows.map(row => row.shardId),

@@ -1,6 +1,7 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
 import {findStaleProviders, type StaleProvider} from './findStaleProviders';
+import {writeNameListing} from './nameListings';
 import {ShardEditor} from './ShardEditor';
 import {
   createIndexRows,
@@ -72,6 +73,9 @@ async function repairBatch(
   }
 
   editor.writeShards();
+  for (const provider of providers) {
+    writeNameListing(context, transaction, provider.id, provider.data() ?? null);
+  }
   for (const [providerId, shardIds] of shardIdsByProviderId) {
     writeShardAssignment(context, transaction, providerId, shardIds);
   }

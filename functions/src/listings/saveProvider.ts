@@ -1,17 +1,20 @@
 import {isDeepStrictEqual} from 'node:util';
-import type {IndexRow, ProviderProfile} from '@havali/domain';
+import type {ProviderProfile} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
+import {writeNameListing} from './nameListings';
 import {ShardEditor} from './ShardEditor';
 import {createIndexRows, getShardAssignments, writeShardAssignment} from './shards';
 
-async function updateIndexRows(
+async function updateListings(
   context: Context,
   transaction: Transaction,
   providerId: string,
-  previousRows: Map<string, IndexRow>,
-  nextRows: Map<string, IndexRow>,
+  previous: ProviderProfile | null,
+  next: ProviderProfile | null,
 ): Promise<void> {
+  const previousRows = createIndexRows(previous);
+  const nextRows = createIndexRows(next);
   const changedKeys = [...new Set([...previousRows.keys(), ...nextRows.keys()])]
     .filter(indexKey => !isDeepStrictEqual(previousRows.get(indexKey), nextRows.get(indexKey)))
     // A fixed lock order keeps concurrent transactions from deadlocking across shards.
@@ -36,10 +39,11 @@ async function updateIndexRows(
   }
   editor.writeShards();
   writeShardAssignment(context, transaction, providerId, shardIds);
+  writeNameListing(context, transaction, providerId, next);
 }
 
 /**
- * Writes a provider document and its listing index rows in one commit; every change to a provider
+ * Writes a provider document and its listings in one commit; every change to a provider
  * goes through it. `previous` is the document as `transaction` read it, or null for a new provider.
  * It reads and then writes, so call it after the transaction's other reads and before its writes.
  */
@@ -49,17 +53,16 @@ export async function saveProvider(
   previous: ProviderProfile | null,
   next: ProviderProfile,
 ): Promise<void> {
-  const previousRows = createIndexRows(previous);
-  await updateIndexRows(context, transaction, next.id, previousRows, createIndexRows(next));
+  await updateListings(context, transaction, next.id, previous, next);
   transaction.set(context.collections.providers.doc(next.id), next);
 }
 
-/** Deletes a provider document and its index rows. It reads and then writes, like `saveProvider`. */
+/** Deletes a provider document and its listings. It reads and then writes, like `saveProvider`. */
 export async function deleteProvider(
   context: Context,
   transaction: Transaction,
   provider: ProviderProfile,
 ): Promise<void> {
-  await updateIndexRows(context, transaction, provider.id, createIndexRows(provider), new Map());
+  await updateListings(context, transaction, provider.id, provider, null);
   transaction.delete(context.collections.providers.doc(provider.id));
 }

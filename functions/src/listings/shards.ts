@@ -1,13 +1,10 @@
 import {
   createListingEntry,
-  createNameEntry,
   encodeListingEntry,
-  encodeNameEntry,
   getGroupIndexKey,
-  getNameIndexKey,
   parseShardRows,
   stringifyShardRows,
-  type IndexRow,
+  type ListingRow,
   type ProviderProfile,
 } from '@havali/domain';
 import {
@@ -33,6 +30,8 @@ export interface Shard {
   rowsJson: string;
   /** The size of the rows as plain JSON, to which each row adds independently of the others. */
   byteCount: number;
+  /** True until the first shard of an index fills. It spares the app a request for a further shard. */
+  isOnlyShard: boolean;
   /** The commit time, which orders changes without depending on any instance's clock. */
   updatedAt: Timestamp;
 }
@@ -68,29 +67,30 @@ export function createShardId(indexKey: string, shardNumber: number): string {
   return `${indexKey}_${shardNumber}`;
 }
 
-export function createShard(indexKey: string, rows: IndexRow[]): WithFieldValue<Shard> {
+export function createShard(indexKey: string, rows: ListingRow[], wasOnlyShard = false): WithFieldValue<Shard> {
+  const byteCount = Buffer.byteLength(JSON.stringify(rows));
   return {
     indexKey,
     rowsJson: stringifyShardRows(rows),
-    byteCount: Buffer.byteLength(JSON.stringify(rows)),
+    byteCount,
+    isOnlyShard: wasOnlyShard && byteCount < SHARD_FILL_BYTE_COUNT,
     updatedAt: FieldValue.serverTimestamp(),
   };
 }
 
-export function parseRows({rowsJson}: Shard): IndexRow[] {
+export function parseRows({rowsJson}: Shard): ListingRow[] {
   return parseShardRows(rowsJson);
 }
 
 /** Includes the comma that separates the row from the next one. */
-export function measureRowByteCount(row: IndexRow): number {
+export function measureRowByteCount(row: ListingRow): number {
   return Buffer.byteLength(`${JSON.stringify(row)},`);
 }
 
 /** Returns the provider's row for each index that must list it, by index key. */
-export function createIndexRows(provider: ProviderProfile | null): Map<string, IndexRow> {
-  const rows = new Map<string, IndexRow>();
+export function createIndexRows(provider: ProviderProfile | null): Map<string, ListingRow> {
+  const rows = new Map<string, ListingRow>();
   if (provider?.status === 'Verified') {
-    rows.set(getNameIndexKey(provider.cityId), encodeNameEntry(createNameEntry(provider)));
     const listingRow = encodeListingEntry(createListingEntry(provider));
     for (const groupId of provider.groupIds) {
       rows.set(getGroupIndexKey(provider.cityId, groupId), listingRow);

@@ -1,0 +1,41 @@
+// A shard stores rows as JSON arrays, which omit the repeated property names. Released apps read
+// columns by index: append a new column, and never reorder or remove one.
+
+export type ListingRow = [
+  id: string,
+  displayName: string,
+  photoId: string,
+  contactPhoneWithoutZero: number,
+  categoryIds: string[],
+  baseDistrictId: string,
+  districts: string[],
+  lat: number | null,
+  lng: number | null,
+  ratingAvg: number,
+  reviewCount: number,
+  isLicensed: number,
+  isAway: number,
+  workingHours: number[][] | null,
+];
+
+/** The index of each column of a `ListingRow`. */
+export const COLUMNS = {
+  id: 0,
+  displayName: 1,
+  photoId: 2,
+  contactPhoneWithoutZero: 3,
+  categoryIds: 4,
+  baseDistrictId: 5,
+  districts: 6,
+  lat: 7,
+  lng: 8,
+  ratingAvg: 9,
+  reviewCount: 10,
+  isLicensed: 11,
+  isAway: 12,
+  workingHours: 13,
+} as const;
+
+export function getRowProviderId(row: ListingRow): string {
+  return row[COLUMNS.id];
+}
