@@ -55,6 +55,10 @@ service cloud.firestore {
       allow read: if true;
     }
 
+    match /nameListings/{providerId} {
+      allow read: if true;
+    }
+
     match /providers/{providerId} {
       allow read: if canReadProvider(resource.data);
     }

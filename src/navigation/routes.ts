@@ -1,4 +1,4 @@
-import type {FollowUp} from '@havali/domain';
+import type {FollowUp, SearchPreferences} from '@havali/domain';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
@@ -8,7 +8,7 @@ export type HomeStackParams = {
   Home: undefined;
   AllCategories: undefined;
   Search: undefined;
-  ProviderList: {categoryId: string};
+  ProviderList: {categoryId: string} & Partial<SearchPreferences>;
   MyProviders: {listName: StoredListName};
 };
 

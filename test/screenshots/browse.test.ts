@@ -36,12 +36,20 @@ test('search', async ({page}) => {
   await pressControl(page, 'Search');
   await captureScreen(page, 'search-suggestions');
   await page.getByRole('textbox').fill('اب گرمکن');
-  await expect(page.getByRole('progressbar')).toBeHidden();
+  await expect(page.getByTestId('provider-name').first()).toBeVisible();
   await captureScreen(page, 'search-categories');
   await page.getByRole('textbox').fill('احمدی');
+  await expect(getVisibleText(page, 'Specialists with this name')).toBeVisible();
   await captureScreen(page, 'search-providers');
   await page.getByRole('textbox').fill('zzzz');
   await captureScreen(page, 'search-no-match');
+});
+
+test('safety card', async ({page}) => {
+  await launchApp(page);
+  await pressControl(page, 'Search');
+  await page.getByRole('textbox').fill('بوی گاز میاد ونک فوری');
+  await captureScreen(page, 'search-safety');
 });
 
 test('provider list', async ({page}) => {

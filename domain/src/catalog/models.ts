@@ -13,6 +13,9 @@ export interface Category {
   iconKey: string;
 }
 
+/** The services that people most often need at once. */
+export const URGENT_CATEGORY_IDS = ['plumbing', 'electrical', 'locksmith', 'heating'];
+
 export interface District {
   id: string;
   name: LocalizedText;
@@ -35,4 +38,4 @@ export type Published<Item> = Item & {updatedAt: EpochMs};
  * The `updatedAt` of the shipped categories and cities. The app downloads only documents with a
  * later value, so set this to the current time whenever the shipped catalogue changes.
  */
-export const CATALOG_UPDATED_AT: EpochMs = Date.UTC(2026, 0, 1);
+export const CATALOG_UPDATED_AT: EpochMs = Date.UTC(2027, 0, 9);

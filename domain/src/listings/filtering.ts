@@ -1,6 +1,7 @@
-import type {City} from '../catalog/models';
+import type {Category, City} from '../catalog/models';
 import {WHOLE_CITY_AREA_ID, getContainingAreaIds} from '../catalog/serviceAreas';
 import {getAvailability} from '../providers/availability';
+import type {SearchPreferences} from '../search/interpretQuery';
 import type {TehranTime} from '../time/tehranTime';
 import type {ListingEntry} from './models';
 
@@ -18,6 +19,19 @@ export const NO_LISTING_FILTERS: ListingFilters = {
   isOpenNow: false,
   isLicensed: false,
 };
+
+/** Returns the filters that the list of `category` opens with. */
+export function createListingFilters(
+  category: Category,
+  {areaId, isUrgent = false}: Partial<SearchPreferences>,
+): ListingFilters {
+  return {
+    ...NO_LISTING_FILTERS,
+    skillId: category.parentId === null ? null : category.id,
+    areaId: areaId ?? WHOLE_CITY_AREA_ID,
+    isOpenNow: isUrgent,
+  };
+}
 
 /** Returns the ids of the service areas that share a district with `areaId`. */
 function getOverlappingAreaIds(city: City, areaId: string): Set<string> {

@@ -21,7 +21,9 @@ describe('stringifyShardRows', () => {
 describe('parseShardRows', () => {
   it('restores any stringified rows', () => {
     const value = fc.constantFrom(null, 0, 1, '1', 'null', '', 'ونک', [], [0, 600]);
-    const row = fc.array(fc.oneof(value, fc.array(value)), {maxLength: 16, size: 'max'});
+    const list = fc.array(value);
+    const cell = fc.oneof(value, list);
+    const row = fc.tuple(cell, cell, cell, cell, list, cell, list, ...Array(9).fill(cell));
 
     fc.assert(
       fc.property(fc.array(row), rows => {

@@ -40,5 +40,7 @@ export function stringifyShardRows(rows: unknown[][]): string {
 
 export function parseShardRows(rowsJson: string): ListingRow[] {
   const {dictionary, rows} = JSON.parse(rowsJson) as ShardJson;
-  return rows.map(row => mapDictionaryCells(row, index => dictionary[index as number]) as ListingRow);
+  return rows.map(
+    row => mapDictionaryCells(row, index => dictionary[index as number]) as ListingRow,
+  );
 }

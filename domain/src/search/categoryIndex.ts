@@ -1,15 +1,18 @@
 import {CITIES} from '../catalog/cities';
 import type {Category} from '../catalog/models';
+import {getAreaIdsByKey} from './areaNames';
 import {getTerm, getTermWeight, isStopWord, listLexiconWords} from './lexicon';
+import {GIVEN_NAMES} from './lexicon/personNames';
 import {createMultimap} from './multimap';
 import {normalizeCompound, splitWords} from './normalization';
+import {createPhoneticIndex, type PhoneticIndex} from './transliteration';
 import {createVocabulary, type Vocabulary} from './vocabulary';
 
 const HALF_SPACES = /\u200c/g;
 
 /** One name or synonym of a category. */
 export interface Phrase {
-  categoryPosition: number;
+  categoryIndex: number;
   isName: boolean;
   terms: string[];
   totalTermWeight: number;
@@ -19,34 +22,38 @@ export interface CategoryIndex {
   categories: Category[];
   phrasesByTerm: Map<string, Phrase[]>;
   vocabulary: Vocabulary;
-  /** City and district names, each as one normalized word. */
+  phoneticIndex: PhoneticIndex;
+  /** The `createAreaKey` of each city, zone and district name. */
   locationNames: Set<string>;
 }
 
-function createPhrase(text: string, categoryPosition: number, isName: boolean): Phrase {
+function createPhrase(text: string, categoryIndex: number, isName: boolean): Phrase {
   // A half-space in the catalogue marks a compound, which is indexed as one term.
   const words = splitWords(text.replace(HALF_SPACES, ''));
   const terms = [...new Set(words.filter(word => !isStopWord(word)).map(getTerm))];
   const totalTermWeight = terms.reduce((sum, term) => sum + getTermWeight(term), 0);
-  return {categoryPosition, isName, terms, totalTermWeight};
+  return {categoryIndex, isName, terms, totalTermWeight};
 }
 
 function listLocationNames(): string[] {
-  return CITIES.flatMap(city => [city, ...city.districts])
-    .flatMap(location => Object.values(location.name))
-    .map(normalizeCompound);
+  return CITIES.flatMap(city => [
+    ...Object.values(city.name).map(normalizeCompound),
+    ...getAreaIdsByKey(city).keys(),
+  ]);
 }
 
 export function createCategoryIndex(categories: Category[]): CategoryIndex {
-  const phrases = categories.flatMap(({name, synonyms}, position) => [
-    ...Object.values(name).map(text => createPhrase(text, position, true)),
-    ...synonyms.map(text => createPhrase(text, position, false)),
+  const phrases = categories.flatMap(({name, synonyms}, index) => [
+    ...Object.values(name).map(text => createPhrase(text, index, true)),
+    ...synonyms.map(text => createPhrase(text, index, false)),
   ]);
   const phrasesByTerm = createMultimap(phrases, phrase => phrase.terms);
+  const vocabulary = createVocabulary([...phrasesByTerm.keys(), ...listLexiconWords()]);
   return {
     categories,
     phrasesByTerm,
-    vocabulary: createVocabulary([...phrasesByTerm.keys(), ...listLexiconWords()]),
+    vocabulary,
+    phoneticIndex: createPhoneticIndex([...vocabulary.words, ...GIVEN_NAMES]),
     locationNames: new Set(listLocationNames()),
   };
 }

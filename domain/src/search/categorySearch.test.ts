@@ -56,6 +56,11 @@ describe('searchCategories', () => {
     ['an equivalent word', 'نصاب پکیج', 'combi-boiler-installation'],
     ['a short word that starts longer ones', 'تار', 'tar-lessons'],
     ['a Persian sentence', 'شیر آب چکه می‌کند', 'faucet-repair'],
+    ['two correct words that spell a third', 'تعمیر اتو بخار', 'iron-repair'],
+    ['a word that is also a suffix', 'رنگ مو', 'hair-coloring'],
+    ['a figurative symptom', 'آب حمام یخه', 'wall-water-heater-repair'],
+    ['a symptom that decides between two meanings', 'ظرفشویی گرفته', 'drain-unblocking'],
+    ['a sentence of generic words', 'water is not going down', 'drain-unblocking'],
     ['an English sentence', 'my tap is dripping', 'faucet-repair'],
   ])('resolves %s', (_description, query, expectedId) => {
     expect(findIds(query)[0]).toBe(expectedId);
@@ -86,6 +91,28 @@ describe('searchCategories', () => {
 
   it('omits categories that match only a generic word', () => {
     expect(findIds('تعمیر مایکروویو')).toEqual(['microwave-repair']);
+  });
+
+  it.each([
+    ['نگهداری موتورخانه', 'boiler-room-service'],
+    ['بوی گاز', 'gas-piping'],
+  ])('omits trades that only share a word with %s', (query, expectedId) => {
+    expect(findIds(query)).toEqual([expectedId]);
+  });
+
+  it.each(['عباس کاظمی', 'آقای کریمی', 'karimi', 'fvr;hv'])('guesses no category for %s', query => {
+    expect(findIds(query)).toEqual([]);
+  });
+
+  it.each([
+    ['lebasshooyi', 'لباسشویی'],
+    ['ghalishooyi', 'قالیشویی'],
+    ['ghali shuyi', 'قالیشویی'],
+    ['nasbe parde', 'نصب پرده'],
+    ['asansor', 'آسانسور'],
+    ['najjari', 'نجاری'],
+  ])('finds for %s what %s finds', (latinQuery, persianQuery) => {
+    expect(findIds(latinQuery)).toEqual(findIds(persianQuery));
   });
 
   it('returns at most 8 categories', () => {

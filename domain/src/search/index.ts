@@ -1,6 +1,9 @@
 export {type CategoryIndex, createCategoryIndex} from './categoryIndex';
 export {searchCategories} from './categorySearch';
-export {listNameKeys, listNameQueryKeys, matchesNameKeys, matchesNameSpelling} from './nameKeys';
+export * from './interpretQuery';
+export {listNameKeys, listNameQueryKeys, matchesNameKeys} from './nameKeys';
+export {rankNameMatches} from './nameRanking';
 export {createNameIndex, type NameIndex, searchNames} from './nameSearch';
 export {normalizeSearchText} from './normalization';
 export {SEARCH_QUERY_LENGTH} from './queryParser';
+export {EMERGENCY_NUMBERS, type SafetyTopic} from './safetyTopics';

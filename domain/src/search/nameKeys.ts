@@ -1,8 +1,8 @@
+import {TITLES} from './lexicon/personNames';
 import {splitWords} from './normalization';
 import {getPhoneticKey} from './phoneticKey';
 
 const NAME_KEY_LENGTH = {min: 2, max: 16};
-const TITLES = new Set(splitWords('آقای آقا خانم جناب مهندس دکتر استاد اوستا حاج mr mrs ms dr aghaye khanom'));
 
 function createNameKey(words: string[]): string {
   return getPhoneticKey(words).slice(0, NAME_KEY_LENGTH.max);
@@ -39,10 +39,4 @@ export function listNameQueryKeys(query: string): string[] {
 
 export function matchesNameKeys(nameKeys: string[], queryKeys: string[]): boolean {
   return nameKeys.some(nameKey => queryKeys.some(queryKey => nameKey.startsWith(queryKey)));
-}
-
-/** Distinguishes a name that has the typed words from one that only sounds like them. */
-export function matchesNameSpelling(name: string, query: string): boolean {
-  const compound = splitWords(name).join('');
-  return splitWords(query).every(word => TITLES.has(word) || compound.includes(word));
 }

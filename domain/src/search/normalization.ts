@@ -7,6 +7,7 @@ const IGNORED_CHARACTERS = /['\u2019\u0621\u0640\u200e\u200f\u202a-\u202e\u2066-
 const YEH_VARIANTS = /[\u0649\u064a\u06d2]/g;
 const KAF_VARIANTS = /[\u0643\u06aa]/g;
 const HEH_VARIANTS = /[\u0629\u06be\u06c1\u06d5]/g;
+const ELONGATED_LETTERS = /(.)\1{2,}/g;
 const SEPARATORS = /[^a-z0-9\u0627-\u064a\u0671-\u06d3]+/g;
 
 /**
@@ -29,6 +30,11 @@ export function normalizeSearchText(text: string): string {
 export function splitWords(text: string): string[] {
   const normalizedText = normalizeSearchText(text);
   return normalizedText === '' ? [] : normalizedText.split(' ');
+}
+
+/** Like `splitWords`, and also shortens a letter that is repeated for emphasis. */
+export function splitQueryWords(query: string): string[] {
+  return splitWords(query.replace(ELONGATED_LETTERS, '$1'));
 }
 
 /** Normalizes `text` to a single word, so that every spacing of a compound has one spelling. */

@@ -1,5 +1,5 @@
 const LETTERS_BY_SOUND = {
-  a: 'ا ع a e o u',
+  a: 'ا ع',
   b: 'ب',
   C: 'چ ch',
   d: 'د',
@@ -12,6 +12,7 @@ const LETTERS_BY_SOUND = {
   l: 'ل',
   m: 'م',
   n: 'ن',
+  o: 'u',
   p: 'پ',
   q: 'ق غ gh',
   r: 'ر',
@@ -35,6 +36,7 @@ const FINAL_YEH_AS_ALEF = /^(مصطف|مرتض|مجتب|موس|عیس|یحی|ک�
 const REPEATED_SOUNDS = /(.)\1+/g;
 // Persian script omits short vowels, writes "o", "u" and "v" alike, and has a silent final heh.
 const AMBIGUOUS_SOUNDS = /[av]|h$/g;
+const VOWELS = /[eo]/g;
 const AMBIGUOUS_INITIAL_SOUND = /^[av]/;
 
 /** Returns one symbol per letter of a normalized word. Letters that sound alike share a symbol. */
@@ -50,7 +52,7 @@ export function transcribeWord(word: string): string {
  * "krimi" for Karimi. Name listings store these keys, so a change here needs a migration.
  */
 export function getPhoneticKey(words: string[]): string {
-  const transcriptions = words.map(transcribeWord);
+  const transcriptions = words.map(word => transcribeWord(word).replace(VOWELS, 'a'));
   const initialSound = AMBIGUOUS_INITIAL_SOUND.exec(transcriptions[0] ?? '')?.[0] ?? '';
   return initialSound + transcriptions.map(sounds => sounds.replace(AMBIGUOUS_SOUNDS, '')).join('');
 }

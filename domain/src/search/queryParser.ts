@@ -1,8 +1,11 @@
+import {createAreaKey} from './areaNames';
 import type {CategoryIndex} from './categoryIndex';
 import {isStopWord} from './lexicon';
 import {PERSIAN_OBJECT_MARKER} from './lexicon/persian';
-import {splitWords} from './normalization';
+import {GIVEN_NAMES, precedesSurname} from './lexicon/personNames';
+import {splitQueryWords} from './normalization';
 import {findCorrections} from './spelling';
+import {findHomophones, transliterateWords} from './transliteration';
 import {
   findBaseWord,
   findCompletions,
@@ -13,21 +16,35 @@ import {
 
 export const SEARCH_QUERY_LENGTH = {min: 2, max: 60};
 
-const ELONGATED_LETTERS = /(.)\1{2,}/g;
 const MAX_COMPOUND_PART_COUNT = 4;
 const MIN_PART_LENGTH = 3;
 const MIN_MISSPELLED_COMPOUND_LENGTH = 6;
 
 /** Returns the words of `query` that describe the service, spaced as the catalogue spaces them. */
 export function parseQuery(index: CategoryIndex, query: string): string[] {
-  const {vocabulary, locationNames} = index;
-  const text = query.slice(0, SEARCH_QUERY_LENGTH.max).replace(ELONGATED_LETTERS, '$1');
-  const words = joinCompounds(index, splitWords(text))
+  const {vocabulary, phoneticIndex, locationNames} = index;
+  const typedWords = splitQueryWords(query.slice(0, SEARCH_QUERY_LENGTH.max));
+  const persianWords = transliterateWords(vocabulary, phoneticIndex, typedWords);
+  const words = joinCompounds(index, persianWords)
+    .filter(
+      (word, wordIndex, allWords) =>
+        vocabulary.words.has(word) ||
+        !(
+          locationNames.has(createAreaKey(word)) ||
+          precedesSurname(word) ||
+          precedesSurname(allWords[wordIndex - 1])
+        ),
+    )
     .filter(word => word.length >= MIN_WORD_LENGTH)
-    .filter(word => vocabulary.words.has(word) || !locationNames.has(word))
+    .map(word => correctHomophone(index, word))
     .flatMap(word => splitUnknownWord(vocabulary, word));
   // A single stop word may be the start of another word: "to", "toilet".
   return words.length === 1 ? words : words.filter(word => !isStopWord(word));
+}
+
+function correctHomophone({vocabulary, phoneticIndex}: CategoryIndex, word: string): string {
+  const hasReading = isKnownWord(vocabulary, word) || findCompletions(vocabulary, word).length > 0;
+  return hasReading ? word : (findHomophones(phoneticIndex, word)[0] ?? word);
 }
 
 function joinCompounds(index: CategoryIndex, words: string[]): string[] {
@@ -46,11 +63,15 @@ function countCompoundParts({vocabulary, locationNames}: CategoryIndex, words: s
   }
   for (let count = Math.min(words.length, MAX_COMPOUND_PART_COUNT); count > 1; count--) {
     const compound = words.slice(0, count).join('');
+    // A correct word is not a suffix: "rang mu" (hair dye) is not "rangamo" (my paint).
+    const endsWithWord = vocabulary.words.has(words[count - 1]);
     const isKnown =
-      findInflections(vocabulary, compound).length > 0 ||
-      locationNames.has(compound) ||
+      (endsWithWord
+        ? vocabulary.wordsByStem.has(compound)
+        : findInflections(vocabulary, compound).length > 0) ||
+      locationNames.has(createAreaKey(compound)) ||
       isStopWord(compound);
-    const isUnfinished = count === words.length && !vocabulary.words.has(words[count - 1]);
+    const isUnfinished = count === words.length && !endsWithWord;
     if (isKnown || (isUnfinished && findCompletions(vocabulary, compound).length > 0)) {
       return count;
     }
@@ -63,7 +84,7 @@ function isMisspelledCompound(vocabulary: Vocabulary, parts: string[]): boolean 
   return (
     parts.length > 1 &&
     compound.length >= MIN_MISSPELLED_COMPOUND_LENGTH &&
-    !parts.some(isStopWord) &&
+    !parts.some(part => isStopWord(part) || GIVEN_NAMES.has(part)) &&
     !parts.every(part => isKnownWord(vocabulary, part)) &&
     findCorrections(vocabulary, compound).length > 0
   );

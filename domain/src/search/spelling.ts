@@ -6,6 +6,38 @@ const MIN_CORRECTABLE_LENGTH = 4;
 // The threshold is edits per letter: one edit from 4 letters, and two from 8.
 const FUSE_OPTIONS = {threshold: 0.25, ignoreLocation: true, isCaseSensitive: true};
 
+// A shorter word is often a person's name that happens to be one edit from a known word.
+const MIN_FREELY_CORRECTABLE_LENGTH = 7;
+/** Keyboard rows, then letters that look or sound similar. */
+const ADJACENT_LETTERS =
+  'ضصثقفغعهخحجچ شسیبلاتنمکگ ظطژزرذدپو qwertyuiop asdfghjkl zxcvbnm بپ تد قغ حچ aeiy ao sck';
+
+/** In a short word, accepts an omitted letter, and a wrong or extra one that is adjacent to the intended. */
+function isPlausibleTypo(word: string, candidate: string): boolean {
+  if (word.length >= MIN_FREELY_CORRECTABLE_LENGTH) {
+    return true;
+  }
+  const index = Array.from(word).findIndex(
+    (letter, letterIndex) => letter !== candidate[letterIndex],
+  );
+  if (candidate.length > word.length) {
+    return candidate.endsWith(word.slice(index));
+  }
+  const intendedLetters =
+    candidate.length === word.length ? [candidate[index]] : [word[index - 1], word[index + 1]];
+  const isExtraFirstLetter = word.slice(1) === candidate;
+  const isDoubledLetter = word[index] === word[index - 1];
+  return (
+    isExtraFirstLetter ||
+    isDoubledLetter ||
+    intendedLetters.some(letter => areAdjacent(letter, word[index]))
+  );
+}
+
+function areAdjacent(first: string, second: string): boolean {
+  return ADJACENT_LETTERS.includes(first + second) || ADJACENT_LETTERS.includes(second + first);
+}
+
 /** Returns the known words of which `word` is a probable misspelling. */
 export function findCorrections(vocabulary: Vocabulary, word: string): string[] {
   if (word.length < MIN_CORRECTABLE_LENGTH) {
@@ -13,7 +45,10 @@ export function findCorrections(vocabulary: Vocabulary, word: string): string[] 
   }
   const fuse = new Fuse(selectCandidates(vocabulary, word), FUSE_OPTIONS);
   return [
-    ...fuse.search(word).map(result => result.item),
+    ...fuse
+      .search(word)
+      .map(result => result.item)
+      .filter(candidate => isPlausibleTypo(word, candidate)),
     // Fuse counts a transposition as two edits.
     ...listTranspositions(word).filter(variant => vocabulary.words.has(variant)),
   ];

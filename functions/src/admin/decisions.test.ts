@@ -109,7 +109,7 @@ describe('decideIdentityDocument', () => {
     await submitDecision(APPROVAL);
 
     expect(await readProvider(context)).toMatchObject({status: 'Verified'});
-    expect(await readListedNames(context, 'tehran_names')).toEqual(['Reza Ahmadi']);
+    expect(await readListedNames(context)).toEqual(['Reza Ahmadi']);
   });
 
   it('stores the reason of a rejection on the provider and the document', async () => {
@@ -177,7 +177,17 @@ describe('decideProfileChange', () => {
     expect(await readListedNames(context)).toEqual([expectedName]);
   });
 
-  it.each(['Confirmed', 'Done'])('copies the approved values to a %s follow-up', async state => {
+  it('leaves a Done follow-up unchanged', async () => {
+    const {context, submitDecision} = await setUpProfileChangeDecision();
+    await insertFollowUp(context, {providerId: 'p1', state: 'Done'});
+    const expectedFollowUp = await readFollowUp(context);
+
+    await submitDecision(APPROVAL);
+
+    expect(await readFollowUp(context)).toEqual(expectedFollowUp);
+  });
+
+  it.each(['Pending', 'Confirmed'])('copies the approved values to a %s follow-up', async state => {
     const {context, photoKey, submitDecision} = await setUpProfileChangeDecision();
     await insertFollowUp(context, {providerId: 'p1', state});
 

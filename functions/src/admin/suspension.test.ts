@@ -22,10 +22,7 @@ describe('suspendProvider', () => {
     const {updateTime} = await context.collections.providers.doc('p1').get();
     const shards = await getShards(context).get();
     expect(shards.docs.map(shard => [shard.id, parseRows(shard.data()), shard.updateTime])).toEqual(
-      [
-        ['tehran_group_plumbing_0', [], updateTime],
-        ['tehran_names_0', [], updateTime],
-      ],
+      [['tehran_group_plumbing_0', [], updateTime]],
     );
   });
 

@@ -25,10 +25,11 @@ function runInQueues<Result>(indexKeys: string[], runTask: () => Promise<Result>
  */
 export async function runQueuedTransaction<Result>(
   context: Context,
-  providerId: string,
+  providerId: string | null,
   applyChange: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const provider = (await context.collections.providers.doc(providerId).get()).data();
+  const {providers} = context.collections;
+  const provider = providerId ? (await providers.doc(providerId).get()).data() : undefined;
   const indexKeys = provider?.groupIds.map(id => getGroupIndexKey(provider.cityId, id)) ?? [];
   // A fixed order keeps two transactions from each holding a queue that the other waits for.
   return runInQueues(indexKeys.sort(), () =>

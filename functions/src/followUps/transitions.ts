@@ -79,9 +79,12 @@ async function applyTransition(
   }
 
   // Only markDone changes the provider.
-  await (action === 'markDone'
-    ? runQueuedTransaction(context, writeTransition)
-    : context.firestore.runTransaction(writeTransition));
+  if (action === 'markDone') {
+    const {providerId} = requireData(await context.collections.followUps.doc(id).get());
+    await runQueuedTransaction(context, providerId, writeTransition);
+  } else {
+    await context.firestore.runTransaction(writeTransition);
+  }
 }
 
 export const confirmFollowUp = defineUserCallable('confirmFollowUp', (context, user, input) =>

@@ -52,7 +52,9 @@ export class ShardEditor {
       indexKey,
       rowsByProviderId: new Map(),
       byteCount: 0,
-      isOnlyShard: shardId === createShardId(indexKey, 0) && (await this.readStoredByteCounts(indexKey)).size === 0,
+      isOnlyShard:
+        shardId === createShardId(indexKey, 0) &&
+        (await this.readStoredByteCounts(indexKey)).size === 0,
     };
     appendRow(draft, row);
     this.draftsByShardId.set(shardId, draft);
@@ -74,7 +76,7 @@ export class ShardEditor {
           indexKey: shard.indexKey,
           rowsByProviderId: new Map(parseRows(shard).map(row => [getRowProviderId(row), row])),
           byteCount: shard.byteCount,
- isOnlyShard: shard.isOnlyShard,
+          isOnlyShard: shard.isOnlyShard,
         });
       }
     }

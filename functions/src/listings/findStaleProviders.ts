@@ -77,7 +77,10 @@ export async function findStaleProviders(context: Context): Promise<StaleProvide
     const listing = listings.get(snapshot.id) ?? createEmptyListing();
     listings.delete(snapshot.id);
     const expectedRows = createIndexRows(snapshot.data());
-    if (!isListingCurrent(listing, expectedRows) || !isDeepStrictEqual(listing.nameListing, getExpectedNameListing(snapshot.data()))) {
+    if (
+      !isListingCurrent(listing, expectedRows) ||
+      !isDeepStrictEqual(listing.nameListing, getExpectedNameListing(snapshot.data()))
+    ) {
       staleProviders.push({
         providerId: snapshot.id,
         shardIds: listing.rows.map(row => row.shardId),

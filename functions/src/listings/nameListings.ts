@@ -1,4 +1,9 @@
-import {createListingEntry, createNameListing, type NameListing, type ProviderProfile} from '@havali/domain';
+import {
+  createListingEntry,
+  createNameListing,
+  type NameListing,
+  type ProviderProfile,
+} from '@havali/domain';
 import type {CollectionReference, Transaction} from 'firebase-admin/firestore';
 import {getCollection} from '../core/collections';
 import type {Context} from '../core/context';

@@ -6,6 +6,7 @@ import {
   readShardContents,
 } from '../../../test/support/listingIndex';
 import {createTestContext, readDocuments} from '../../../test/support/testContext';
+import {getNameListings} from './nameListings';
 import {rebuildShards} from './rebuildShards';
 import {getShardAssignments, getShards} from './shards';
 
@@ -37,7 +38,6 @@ describe('rebuildShards', () => {
 
     expect(await readShardContents(context)).toEqual({
       tehran_group_plumbing_0: ['p1', 'p2'],
-      tehran_names_0: ['p1', 'p2'],
     });
   });
 
@@ -48,8 +48,8 @@ describe('rebuildShards', () => {
     await rebuildShards(context);
 
     expect(await readShardContents(context)).toMatchObject({
-      tehran_names_0: ['p1', 'p2'],
-      tehran_names_1: ['p3'],
+      tehran_group_plumbing_0: ['p1', 'p2'],
+      tehran_group_plumbing_1: ['p3'],
     });
   });
 
@@ -85,14 +85,14 @@ describe('rebuildShards', () => {
   it('empties a surplus shard instead of deleting it', async () => {
     const context = createTestContext();
     await insertProvider(context, {id: 'p1'});
-    const shard = (await getShards(context).doc('tehran_names_0').get()).data();
-    await getShards(context).doc('tehran_names_1').set(shard);
+    const shard = (await getShards(context).doc('tehran_group_plumbing_0').get()).data();
+    await getShards(context).doc('tehran_group_plumbing_1').set(shard);
 
     await rebuildShards(context);
 
     expect(await readShardContents(context)).toMatchObject({
-      tehran_names_0: ['p1'],
-      tehran_names_1: [],
+      tehran_group_plumbing_0: ['p1'],
+      tehran_group_plumbing_1: [],
     });
   });
 
@@ -106,6 +106,27 @@ describe('rebuildShards', () => {
     expect(await readListedNames(context)).toEqual([]);
   });
 
+  it('restores a missing name listing', async () => {
+    const context = createTestContext();
+    const {id} = await insertProvider(context, {displayName: 'Ali'});
+    await getNameListings(context).doc(id).delete();
+
+    await rebuildShards(context);
+
+    expect(await readDocuments(getNameListings(context))).toMatchObject([
+      {nameKeys: ['al', 'ali']},
+    ]);
+  });
+
+  it('deletes a name listing that has no provider', async () => {
+    const context = createTestContext();
+    await getNameListings(context).doc('p1').set({cityId: 'tehran'});
+
+    await rebuildShards(context);
+
+    expect(await readDocuments(getNameListings(context))).toEqual([]);
+  });
+
   it('restores a missing shard assignment', async () => {
     const context = createTestContext();
     const {id} = await insertProvider(context);
@@ -117,7 +138,6 @@ describe('rebuildShards', () => {
       {
         shardIds: {
           tehran_group_plumbing: 'tehran_group_plumbing_0',
-          tehran_names: 'tehran_names_0',
         },
       },
     ]);

@@ -5,20 +5,24 @@ import {
   readShardContents,
 } from '../../../test/support/listingIndex';
 import {createTestContext, readDocuments} from '../../../test/support/testContext';
+import {getNameListings} from './nameListings';
 import {deleteProvider} from './saveProvider';
 import {createShard, getShardAssignments, getShards, parseRows} from './shards';
 
-async function padNameShard(context, byteCount) {
-  const reference = getShards(context).doc('tehran_names_0');
+async function padShard(context, byteCount) {
+  const reference = getShards(context).doc('tehran_group_plumbing_0');
   const shard = (await reference.get()).data();
   const paddingLength = byteCount - shard.byteCount - ',["padding",""]'.length;
   await reference.set(
-    createShard('tehran_names', [...parseRows(shard), ['padding', 'x'.repeat(paddingLength)]]),
+    createShard('tehran_group_plumbing', [
+      ...parseRows(shard),
+      ['padding', 'x'.repeat(paddingLength)],
+    ]),
   );
 }
 
 describe('saveProvider', () => {
-  it('lists a Verified provider by name and in each of its groups', async () => {
+  it('lists a Verified provider in each of its groups', async () => {
     const context = createTestContext();
 
     await insertProvider(context, {id: 'p1', groupIds: ['plumbing', 'heating']});
@@ -26,7 +30,6 @@ describe('saveProvider', () => {
     expect(await readShardContents(context)).toEqual({
       tehran_group_heating_0: ['p1'],
       tehran_group_plumbing_0: ['p1'],
-      tehran_names_0: ['p1'],
     });
   });
 
@@ -58,9 +61,7 @@ describe('saveProvider', () => {
 
     expect(await readShardContents(context)).toEqual({
       karaj_group_plumbing_0: ['p1'],
-      karaj_names_0: ['p1'],
       tehran_group_plumbing_0: [],
-      tehran_names_0: [],
     });
   });
 
@@ -74,45 +75,75 @@ describe('saveProvider', () => {
     expect(await readDocuments(getShards(context))).toEqual(previousShards);
   });
 
+  it.each([
+    [{displayName: 'Ali'}, [{cityId: 'tehran', nameKeys: ['al', 'ali']}]],
+    [{cityId: 'karaj'}, [{cityId: 'karaj'}]],
+    [{ratingAvg: 4.5}, [{ratingAvg: 4.5}]],
+    [{status: 'Suspended'}, []],
+  ])('applies %j to the name listing', async (changes, expectedListings) => {
+    const context = createTestContext();
+    const provider = await insertProvider(context);
+
+    await changeProvider(context, provider, changes);
+
+    expect(await readDocuments(getNameListings(context))).toMatchObject(expectedListings);
+  });
+
+  it.each([
+    [1, [true]],
+    [3, [false, false]],
+  ])('sets isOnlyShard after %i rows of 90 KB to %j', async (rowCount, expectedValues) => {
+    const context = createTestContext();
+
+    for (let index = 0; index < rowCount; index++) {
+      await insertProvider(context, {displayName: 'x'.repeat(90_000)});
+    }
+
+    const shards = await readDocuments(getShards(context));
+    expect(shards.map(shard => shard.isOnlyShard)).toEqual(expectedValues);
+  });
+
   it('opens a new shard when the existing one is filled', async () => {
     const context = createTestContext();
     await insertProvider(context, {id: 'p1'});
-    await padNameShard(context, 160_000);
+    await padShard(context, 160_000);
 
     await insertProvider(context, {id: 'p2'});
 
     expect(await readShardContents(context)).toMatchObject({
-      tehran_names_0: ['p1', 'padding'],
-      tehran_names_1: ['p2'],
+      tehran_group_plumbing_0: ['p1', 'padding'],
+      tehran_group_plumbing_1: ['p2'],
     });
   });
 
   it('keeps an edited row in a filled shard that is below the maximum size', async () => {
     const context = createTestContext();
     const provider = await insertProvider(context, {id: 'p1', displayName: 'Ali'});
-    await padNameShard(context, 319_999);
+    await padShard(context, 319_999);
 
     await changeProvider(context, provider, {displayName: 'Reza'});
 
-    expect(await readShardContents(context)).toMatchObject({tehran_names_0: ['padding', 'p1']});
+    expect(await readShardContents(context)).toMatchObject({
+      tehran_group_plumbing_0: ['padding', 'p1'],
+    });
   });
 
   it('moves an edited row out of a shard that it would overflow', async () => {
     const context = createTestContext();
     const provider = await insertProvider(context, {id: 'p1', displayName: 'Ali'});
-    await padNameShard(context, 320_000);
+    await padShard(context, 320_000);
 
     await changeProvider(context, provider, {displayName: 'Reza'});
 
     expect(await readShardContents(context)).toMatchObject({
-      tehran_names_0: ['padding'],
-      tehran_names_1: ['p1'],
+      tehran_group_plumbing_0: ['padding'],
+      tehran_group_plumbing_1: ['p1'],
     });
   });
 });
 
 describe('deleteProvider', () => {
-  it('removes the rows and the shard assignment', async () => {
+  it('removes the rows, the shard assignment and the name listing', async () => {
     const context = createTestContext();
     const provider = await insertProvider(context);
 
@@ -122,8 +153,8 @@ describe('deleteProvider', () => {
 
     expect(await readShardContents(context)).toEqual({
       tehran_group_plumbing_0: [],
-      tehran_names_0: [],
     });
     expect(await readDocuments(getShardAssignments(context))).toEqual([]);
+    expect(await readDocuments(getNameListings(context))).toEqual([]);
   });
 });

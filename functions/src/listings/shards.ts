@@ -67,7 +67,11 @@ export function createShardId(indexKey: string, shardNumber: number): string {
   return `${indexKey}_${shardNumber}`;
 }
 
-export function createShard(indexKey: string, rows: ListingRow[], wasOnlyShard = false): WithFieldValue<Shard> {
+export function createShard(
+  indexKey: string,
+  rows: ListingRow[],
+  wasOnlyShard = false,
+): WithFieldValue<Shard> {
   const byteCount = Buffer.byteLength(JSON.stringify(rows));
   return {
     indexKey,

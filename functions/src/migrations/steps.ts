@@ -1,6 +1,7 @@
 import {convertFormat1Provider} from '@havali/domain';
 import {DISPLAY_NAME_STEPS} from './format2/displayNames';
 import {IMAGE_STEP, STAGING_OBJECT_STEP} from './format2/images';
+import {NAME_LISTING_STEP, SHARD_STEP} from './format2/listings';
 import {PORTFOLIO_COUNT_STEP} from './format2/portfolioCounts';
 import {NOTIFICATION_STEPS} from './format2/notifications';
 import {OPEN_FOLLOW_UP_STEPS} from './format2/openFollowUps';
@@ -11,6 +12,8 @@ export const CURRENT_FORMAT = 2;
 /** In the order in which they run. */
 export const MIGRATION_STEPS: MigrationStep[] = [
   defineConversionStep('format2/providers', 'providers', convertFormat1Provider),
+  NAME_LISTING_STEP,
+  SHARD_STEP,
   PORTFOLIO_COUNT_STEP,
   IMAGE_STEP,
   STAGING_OBJECT_STEP,

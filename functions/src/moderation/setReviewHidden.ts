@@ -8,7 +8,8 @@ export const setReviewHidden = defineAdminCallable(
   'setReviewHidden',
   async (context, admin, {reviewId, hidden}) => {
     const {providers, reviews} = context.collections;
-    await runQueuedTransaction(context, async transaction => {
+    const {providerId} = requireData(await reviews.doc(reviewId).get());
+    await runQueuedTransaction(context, providerId, async transaction => {
       const review = requireData(await transaction.get(reviews.doc(reviewId)));
       const provider = requireData(await transaction.get(providers.doc(review.providerId)));
       await saveReview(context, transaction, provider, review, {...review, hidden});

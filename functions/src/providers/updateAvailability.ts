@@ -9,7 +9,7 @@ export const updateAvailability = defineUserCallable(
   'updateAvailability',
   async (context, user, {workingHours, isAway}) => {
     await consumeRateLimit(context, EDIT_RATE_LIMIT, user.phone);
-    await runQueuedTransaction(context, async transaction => {
+    await runQueuedTransaction(context, user.providerId, async transaction => {
       const provider = await requireOwnProvider(context, transaction, user);
       await saveProvider(context, transaction, provider, {...provider, workingHours, isAway});
     });

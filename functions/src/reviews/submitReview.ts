@@ -54,7 +54,7 @@ export const submitReview = defineUserCallable('submitReview', async (context, u
   await consumeRateLimit(context, REVIEW_RATE_LIMIT, user.phone);
   const hasContact = await hasContactedProvider(context, providerId, user.id);
 
-  return runQueuedTransaction(context, async transaction => {
+  return runQueuedTransaction(context, providerId, async transaction => {
     const author = await requireUser(context, user.id, transaction);
     const submission: Submission = {
       ...input,

@@ -10,6 +10,7 @@ const VARIANTS = {
   secondary: {foreground: 'primary', background: 'primaryTint', border: 'primaryTint'},
   outline: {foreground: 'text', background: 'surface', border: 'border'},
   danger: {foreground: 'danger', background: 'dangerTint', border: 'dangerTint'},
+  emergency: {foreground: 'surface', background: 'danger', border: 'danger'},
 } satisfies Record<string, Record<string, ColorName>>;
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {

@@ -23,12 +23,15 @@ interface ProviderCardProps {
   distanceKm?: number | null;
   /** For a list that mixes skills. */
   showsSkills?: boolean;
+  /** Called when the user opens the provider's page. */
+  onOpen?: () => void;
 }
 
 export const ProviderCard = memo(function ProviderCard({
   entry,
   distanceKm = null,
   showsSkills,
+  onOpen,
 }: ProviderCardProps): ReactElement {
   const {t} = useLocale();
   const {getAreaName, getSkillNames} = useCatalogNames();
@@ -36,7 +39,12 @@ export const ProviderCard = memo(function ProviderCard({
   const callProvider = useCallProvider();
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => openProviderPage(entry)} style={styles.summary}>
+      <Touchable
+        onPress={() => {
+          onOpen?.();
+          openProviderPage(entry);
+        }}
+        style={styles.summary}>
         <Avatar name={entry.displayName} photoKey={entry.photoKey} size={60} />
         <Column fill style={styles.details}>
           <VerifiedName name={entry.displayName} variant="heading" />

@@ -1,14 +1,45 @@
 import {
-  createNameIndex,
+  createListingFilters,
+  filterListings,
+  interpretQuery,
   searchCategories,
-  searchNames,
+  sortListings,
   type Category,
-  type NameEntry,
+  type RankedListing,
+  type SafetyTopic,
+  type SearchPreferences,
 } from '@havali/domain';
-import {useEffect, useMemo} from 'react';
-import {useCatalog} from './useCatalog';
+import {useEffect, useMemo, useState} from 'react';
+import {useTehranTime} from '../../store/clockStore';
+import {useCatalog, useCity} from './useCatalog';
+import {useDevicePosition} from './useDevicePosition';
+import {useListingEntries, type ListingQuery} from './useListingIndex';
 
-const MAX_PROVIDER_RESULT_COUNT = 20;
+interface EditableInterpretation {
+  safetyTopic: SafetyTopic | null;
+  preferences: SearchPreferences;
+  removePreference: (name: keyof SearchPreferences) => void;
+}
+
+/** A removed preference stays removed until the query stops stating it. */
+export function useQueryInterpretation(query: string): EditableInterpretation {
+  const city = useCity();
+  const interpretation = useMemo(() => interpretQuery(query, city), [query, city]);
+  const [removals, setRemovals] = useState<{name: keyof SearchPreferences; value: unknown}[]>([]);
+  const currentRemovals = removals.filter(({name, value}) => interpretation[name] === value);
+  if (currentRemovals.length < removals.length) {
+    setRemovals(currentRemovals);
+  }
+  const removedNames = currentRemovals.map(({name}) => name);
+  const areaId = removedNames.includes('areaId') ? null : interpretation.areaId;
+  const isUrgent = !removedNames.includes('isUrgent') && interpretation.isUrgent;
+  const gender = removedNames.includes('gender') ? null : interpretation.gender;
+  return {
+    safetyTopic: interpretation.safetyTopic,
+    preferences: useMemo(() => ({areaId, isUrgent, gender}), [areaId, isUrgent, gender]),
+    removePreference: name => setRemovals([...removals, {name, value: interpretation[name]}]),
+  };
+}
 
 export function useCategorySearch(query: string): Category[] {
   const {getSearchIndex} = useCatalog();
@@ -22,13 +53,26 @@ export function useCategorySearch(query: string): Category[] {
   );
 }
 
-/** Among equal matches, the higher rating comes first. */
-export function useProviderSearch(entries: NameEntry[] | undefined, query: string): NameEntry[] {
-  const index = useMemo(() => {
-    const entriesByRating = [...(entries ?? [])].sort(
-      (first, second) => second.ratingAvg - first.ratingAvg,
-    );
-    return createNameIndex(entriesByRating, entry => entry.displayName);
-  }, [entries]);
-  return useMemo(() => searchNames(index, query, MAX_PROVIDER_RESULT_COUNT), [index, query]);
+/** `listings` is what the category's list opens with, and undefined until all of it is at hand. */
+export function useCategoryListings(
+  category: Category,
+  preferences: SearchPreferences,
+  isEnabled: boolean,
+): {listings: RankedListing[] | undefined; query: ListingQuery} {
+  const city = useCity();
+  const {position} = useDevicePosition();
+  const tehranTime = useTehranTime();
+  const query = useListingEntries(city.id, category.parentId ?? category.id, isEnabled);
+  const entries = query.isPartial ? undefined : query.data;
+  const listings = useMemo(
+    () =>
+      entries &&
+      sortListings(
+        filterListings(entries, createListingFilters(category, preferences), city, tehranTime),
+        position ? 'nearest' : 'highestRated',
+        position,
+      ),
+    [entries, category, preferences, city, tehranTime, position],
+  );
+  return {listings, query};
 }

@@ -1,10 +1,4 @@
-import {
-  NO_LISTING_FILTERS,
-  filterListings,
-  sortListings,
-  type ListingFilters,
-  type SortOrder,
-} from '@havali/domain';
+import {createListingFilters, filterListings, sortListings, type SortOrder} from '@havali/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {CardList} from '../../components/layout/CardList';
 import {ProviderCard} from '../../components/directory/ProviderCard';
@@ -24,16 +18,14 @@ import {useTehranTime} from '../../store/clockStore';
 import {EmptyProviderList} from './EmptyProviderList';
 import {FilterBar} from './FilterBar';
 import {LocationBanner} from './LocationBanner';
+import {PartialListBanner} from './PartialListBanner';
 
 function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): ReactElement {
   const {t, language} = useLocale();
   const city = useCity();
   const openedCategory = useCategory(route.params.categoryId);
   const groupId = openedCategory.parentId ?? openedCategory.id;
-  const [filters, setFilters] = useState<ListingFilters>({
-    ...NO_LISTING_FILTERS,
-    skillId: openedCategory.parentId === null ? null : openedCategory.id,
-  });
+  const [filters, setFilters] = useState(() => createListingFilters(openedCategory, route.params));
   const category = useCategory(filters.skillId ?? groupId);
 
   const devicePosition = useDevicePosition();
@@ -101,19 +93,25 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
         renderItem={({item}) => <ProviderCard {...item} showsSkills={filters.skillId === null} />}
         header={
           <>
-            <StaleDataBanner query={query} />
+            {query.isPartial ? (
+              <PartialListBanner query={query} count={listings.length} />
+            ) : (
+              <StaleDataBanner query={query} />
+            )}
             <LocationBanner devicePosition={devicePosition} />
           </>
         }
         ListEmptyComponent={
           <QueryBoundary query={query} skeleton={<CardListSkeleton />}>
-            {() => (
-              <EmptyProviderList
-                category={category}
-                filters={filters}
-                onChangeFilters={setFilters}
-              />
-            )}
+            {() =>
+              !query.isPartial && (
+                <EmptyProviderList
+                  category={category}
+                  filters={filters}
+                  onChangeFilters={setFilters}
+                />
+              )
+            }
           </QueryBoundary>
         }
       />
@@ -121,7 +119,13 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
   );
 }
 
-export function ProviderListScreen(props: HomeScreenProps<'ProviderList'>): ReactElement {
-  // The key resets the filters, because a district belongs to one city.
-  return <ProviderList key={useCity().id} {...props} />;
+export function ProviderListScreen({
+  navigation,
+  route,
+}: HomeScreenProps<'ProviderList'>): ReactElement {
+  const cityId = useCity().id;
+  const [openedCityId] = useState(cityId);
+  // A district belongs to one city, so another city drops it, and the key resets the filters.
+  const params = cityId === openedCityId ? route.params : {...route.params, areaId: null};
+  return <ProviderList key={cityId} navigation={navigation} route={{...route, params}} />;
 }

@@ -1,105 +1,73 @@
-import {SEARCH_QUERY_LENGTH} from '@havali/domain';
+import {
+  URGENT_CATEGORY_IDS,
+  rankNameMatches,
+  type Category,
+  type SearchPreferences,
+} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
-import {memo, type ReactElement} from 'react';
-import {Banner} from '../../components/feedback/Banner';
-import {ListCard} from '../../components/layout/Card';
-import {CategoryIcon} from '../../components/directory/CategoryIcon';
+import {memo, useCallback, type ReactElement} from 'react';
 import {EmptyState} from '../../components/feedback/EmptyState';
-import {ListRow} from '../../components/layout/ListRow';
-import {SectionHeader} from '../../components/layout/SectionHeader';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
-import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
-import {Touchable} from '../../components/controls/Touchable';
-import {useCity} from '../../hooks/directory/useCatalog';
-import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
-import {useNameEntries} from '../../hooks/directory/useListingIndex';
-import {useCategorySearch, useProviderSearch} from '../../hooks/directory/useSearch';
+import {useCatalog} from '../../hooks/directory/useCatalog';
+import {useNameSearch} from '../../hooks/directory/useNameSearch';
 import {useLocale} from '../../hooks/useLocale';
 import type {HomeScreenProps} from '../../navigation/routes';
 import {addRecentQuery} from '../../store/searchHistoryStore';
-import {ProviderResult} from './ProviderResult';
-import {SearchSuggestions} from './SearchSuggestions';
+import {CategoryResults} from './CategoryResults';
+import {NameResults} from './NameResults';
 
 interface SearchResultsProps {
   query: string;
-  onSelectSuggestion: (query: string) => void;
+  matchedCategories: Category[];
+  preferences: SearchPreferences;
+  isTypingPaused: boolean;
 }
 
 export const SearchResults = memo(function SearchResults({
   query,
-  onSelectSuggestion,
+  matchedCategories,
+  preferences,
+  isTypingPaused,
 }: SearchResultsProps): ReactElement {
-  const {t, language} = useLocale();
+  const {t} = useLocale();
   const navigation = useNavigation<HomeScreenProps<'Search'>['navigation']>();
-  const {getSkillNames} = useCatalogNames();
-  const isSearchable =
-    query.length >= SEARCH_QUERY_LENGTH.min && query.length <= SEARCH_QUERY_LENGTH.max;
-  const namesQuery = useNameEntries(useCity().id);
-  const categories = useCategorySearch(isSearchable ? query : '');
-  const providers = useProviderSearch(namesQuery.data, isSearchable ? query : '');
-
-  if (!isSearchable) {
-    return <SearchSuggestions onSelect={onSelectSuggestion} />;
-  }
-
-  function openCategory(categoryId: string): void {
-    addRecentQuery(query);
-    navigation.navigate('ProviderList', {categoryId});
-  }
-
-  function openProvider(providerId: string): void {
-    addRecentQuery(query);
-    navigation.navigate('ProviderPage', {providerId});
-  }
+  const {categoriesById} = useCatalog();
+  const categories =
+    matchedCategories.length === 0 && preferences.isUrgent
+      ? URGENT_CATEGORY_IDS.flatMap(id => categoriesById.get(id) ?? [])
+      : matchedCategories;
+  const hasCategories = categories.length > 0;
+  const nameSearch = useNameSearch(query, isTypingPaused);
+  const {entries, hasFullNameMatch} = rankNameMatches(
+    nameSearch.pages.loadedItems,
+    query,
+    hasCategories,
+  );
+  const rememberQuery = useCallback(() => addRecentQuery(query), [query]);
+  const isEmpty = !hasCategories && entries.length === 0;
+  const nameResults = (
+    <NameResults entries={entries} pages={nameSearch.pages} onSelectResult={rememberQuery} />
+  );
 
   return (
     <>
-      <StaleDataBanner query={namesQuery} />
-      {namesQuery.isLoadingError && (
-        <Banner
-          tone="warning"
-          icon="wifi-off"
-          message={t('search.namesUnavailable')}
-          action={{label: t('common.retry'), onPress: () => namesQuery.refetch()}}
+      {hasFullNameMatch && nameResults}
+      {hasCategories && (
+        <CategoryResults
+          categories={categories}
+          preferences={preferences}
+          isTypingPaused={isTypingPaused}
+          onSelectResult={rememberQuery}
         />
       )}
-      {categories.length > 0 && (
-        <>
-          <SectionHeader title={t('search.categories')} />
-          <ListCard>
-            {categories.map(category => (
-              <ListRow
-                key={category.id}
-                leading={<CategoryIcon category={category} size={44} />}
-                title={category.name[language]}
-                subtitle={
-                  category.parentId === null
-                    ? t('providerList.allServices')
-                    : getSkillNames([category.parentId])
-                }
-                onPress={() => openCategory(category.id)}
-              />
-            ))}
-          </ListCard>
-        </>
-      )}
-      {providers.length > 0 && (
-        <>
-          <SectionHeader title={t('search.providers')} />
-          <ListCard>
-            {providers.map(entry => (
-              <Touchable key={entry.id} onPress={() => openProvider(entry.id)}>
-                <ProviderResult entry={entry} />
-              </Touchable>
-            ))}
-          </ListCard>
-        </>
-      )}
-      {namesQuery.isPending && <CardListSkeleton count={1} />}
-      {!namesQuery.isPending && categories.length + providers.length === 0 && (
+      {!hasFullNameMatch && nameResults}
+      {isEmpty && nameSearch.isAwaitingServer && <CardListSkeleton count={1} />}
+      {isEmpty && !nameSearch.isAwaitingServer && (
         <EmptyState
           icon="text-search"
-          title={t('search.noMatch')}
+          title={t(
+            preferences.areaId || preferences.gender ? 'search.addService' : 'search.noMatch',
+          )}
           action={{
             label: t('search.browseCategories'),
             icon: 'view-grid-outline',

@@ -1,5 +1,5 @@
-import {screen} from '@testing-library/react-native';
-import {createAppWithProvider} from '../../../test/app/directory';
+import {screen, waitFor} from '@testing-library/react-native';
+import {createAppWithProvider, getListedNames} from '../../../test/app/directory';
 import {fillField, pressControl} from '../../../test/app/testApp';
 
 async function enterQuery(query: string) {
@@ -28,14 +28,51 @@ it('opens a provider found by name', async () => {
   expect(await screen.findByRole('heading', {name: 'Reza Ahmadi'})).toBeOnTheScreen();
 });
 
-it('finds providers offline after a restart', async () => {
-  const app = await launchAndSearch('ahmadi');
+it('calls a provider of a cached list offline after a restart', async () => {
+  const app = await launchAndSearch('plumbing');
   await screen.findByText('Reza Ahmadi');
   await app.restartApp({isOnline: false});
-
   await enterQuery('reza');
 
-  expect(await screen.findByText('Reza Ahmadi')).toBeOnTheScreen();
+  await pressControl('Call Reza Ahmadi');
+
+  await waitFor(() => expect(app.device.getState().dialedNumbers).toEqual(['09123456789']));
+});
+
+it('shows the providers after the first page of a name', async () => {
+  const app = await createAppWithProvider();
+  for (let index = 0; index < 11; index++) {
+    await app.backend.insertProvider({displayName: 'Ali Ahmadi'});
+  }
+  await app.launchApp();
+  await enterQuery('احمدی');
+
+  await pressControl('Show more');
+
+  await waitFor(() => expect(getListedNames()).toHaveLength(12));
+});
+
+it('dials the gas emergency number from the safety card offline', async () => {
+  const app = await launchAndSearch('I smell gas', {isOnline: false});
+
+  await pressControl('Gas emergency 194');
+
+  expect(app.device.getState().dialedNumbers).toEqual(['194']);
+});
+
+it('counts the providers again when a chip is removed', async () => {
+  await launchAndSearch('plumber urgent');
+  await screen.findByText('Nobody matches these filters');
+
+  await pressControl('Remove “Open now”');
+
+  expect(await screen.findByText(/^1 specialist, nearest/)).toBeOnTheScreen();
+});
+
+it('offers the urgent services for a query that states only urgency', async () => {
+  await launchAndSearch('شبانه روزی');
+
+  expect(await screen.findByRole('button', {name: /^Locksmith/})).toBeOnTheScreen();
 });
 
 it('leads from no match to all categories', async () => {

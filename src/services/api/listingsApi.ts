@@ -1,13 +1,30 @@
-import {Timestamp, collection, getDocsFromServer, query, where} from 'firebase/firestore';
+import {decodeNameListing, type ListingEntry, type NameListing} from '@havali/domain';
+import {
+  Timestamp,
+  collection,
+  documentId,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+  type Firestore,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore';
 import {z} from 'zod';
 import type {FirebaseClients} from '../firebaseClients';
-import {awaitServerResponse} from './firestoreReads';
+import {awaitServerResponse, fetchDocuments} from './firestoreReads';
+
+export const NAME_PAGE_SIZE = 10;
 
 /** The phone's copy of one listing index. */
 export const indexReplicaSchema = z.object({
   rowsJsonByShardId: z.record(z.string(), z.string()),
   /** The commit time of the most recently changed shard. */
   updatedAt: z.object({seconds: z.int(), nanoseconds: z.int()}),
+  /** The last shard that arrived, while the download is unfinished. Shards can share `updatedAt`. */
+  cursorShardId: z.string().optional(),
 });
 
 export type IndexReplica = z.output<typeof indexReplicaSchema>;
@@ -17,34 +34,68 @@ const EMPTY_REPLICA: IndexReplica = {
   updatedAt: {seconds: 0, nanoseconds: 0},
 };
 
-/** Downloads, in one round trip, only the shards that changed since `replica` was fetched. */
+async function fetchNextShard(
+  firestore: Firestore,
+  indexKey: string,
+  {updatedAt, cursorShardId}: IndexReplica,
+): Promise<QueryDocumentSnapshot | undefined> {
+  const cursorTime = new Timestamp(updatedAt.seconds, updatedAt.nanoseconds);
+  const nextShard = query(
+    collection(firestore, 'listingShards'),
+    where('indexKey', '==', indexKey),
+    orderBy('updatedAt'),
+    orderBy(documentId()),
+    cursorShardId ? startAfter(cursorTime, cursorShardId) : startAfter(cursorTime),
+    limit(1),
+  );
+  return (await awaitServerResponse(firestore, getDocsFromServer(nextShard))).docs[0];
+}
+
+/**
+ * Downloads the shards that changed since `cachedReplica` was fetched. Each has a request and a
+ * timeout of its own, and a replica that `onProgress` received resumes the download after a failure.
+ */
 export async function fetchIndexReplica(
   {publicFirestore}: FirebaseClients,
   indexKey: string,
-  replica = EMPTY_REPLICA,
-  timeoutMs?: number,
+  cachedReplica = EMPTY_REPLICA,
+  onProgress?: (partialReplica: IndexReplica) => Promise<void>,
 ): Promise<IndexReplica> {
-  const changedShards = query(
-    collection(publicFirestore, 'listingShards'),
-    where('indexKey', '==', indexKey),
-    where(
-      'updatedAt',
-      '>',
-      new Timestamp(replica.updatedAt.seconds, replica.updatedAt.nanoseconds),
+  let replica = cachedReplica;
+  let shard = await fetchNextShard(publicFirestore, indexKey, replica);
+  while (shard) {
+    const {rowsJson, updatedAt, isOnlyShard} = shard.data();
+    replica = {
+      rowsJsonByShardId: {...replica.rowsJsonByShardId, [shard.id]: rowsJson},
+      updatedAt: {seconds: updatedAt.seconds, nanoseconds: updatedAt.nanoseconds},
+      cursorShardId: shard.id,
+    };
+    if (isOnlyShard) {
+      break;
+    }
+    [shard] = await Promise.all([
+      fetchNextShard(publicFirestore, indexKey, replica),
+      onProgress?.(replica),
+    ]);
+  }
+  return {rowsJsonByShardId: replica.rowsJsonByShardId, updatedAt: replica.updatedAt};
+}
+
+/** Returns the city's providers whose name matches one of `nameKeys`, the highest rated first. */
+export async function fetchProvidersByName(
+  {publicFirestore}: FirebaseClients,
+  cityId: string,
+  nameKeys: string[],
+  maxCount: number,
+): Promise<ListingEntry[]> {
+  const listings = await fetchDocuments<NameListing>(
+    query(
+      collection(publicFirestore, 'nameListings'),
+      where('cityId', '==', cityId),
+      where('nameKeys', 'array-contains-any', nameKeys),
+      orderBy('ratingAvg', 'desc'),
+      limit(maxCount),
     ),
   );
-  const {docs} = await awaitServerResponse(
-    publicFirestore,
-    getDocsFromServer(changedShards),
-    timeoutMs,
-  );
-  // The inequality filter orders the results by updatedAt.
-  const {seconds, nanoseconds} = docs.at(-1)?.get('updatedAt') ?? replica.updatedAt;
-  return {
-    rowsJsonByShardId: {
-      ...replica.rowsJsonByShardId,
-      ...Object.fromEntries(docs.map(shard => [shard.id, shard.get('rowsJson')])),
-    },
-    updatedAt: {seconds, nanoseconds},
-  };
+  return listings.map(decodeNameListing);
 }

@@ -50,7 +50,10 @@ function convertEntry(
   const data = dataByQueryHash.get(hashKey(queryKey));
   switch (queryKey[0]) {
     case 'listingIndex':
-      return {cache: directoryCache, queryKey, data};
+      // Format 2 has no name index.
+      return String(queryKey[1]).endsWith('_names')
+        ? null
+        : {cache: directoryCache, queryKey, data};
     case 'providerPage': {
       const [, providerId, partName] = queryKey as string[];
       return partName === 'profile'

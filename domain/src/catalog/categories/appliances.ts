@@ -38,7 +38,7 @@ export const APPLIANCES: GroupDefinition = {
       name: {fa: 'تعمیر یخچال صنعتی', en: 'Commercial fridge repair'},
       iconKey: 'fridge-industrial',
       synonyms: `
-        یخچال ویترینی مغازه، سردخانه
+        یخچال ویترینی مغازه، سردخانه، سردخونه
         display fridge, cold room`,
     },
     'washing-machine-repair': {

@@ -19,7 +19,7 @@ export const BEAUTY: GroupDefinition = {
       name: {fa: 'آرایشگر مردانه', en: 'Barber'},
       iconKey: 'mustache',
       synonyms: `
-        سلمانی، اصلاح مو و ریش، پیرایش، گریم داماد
+        سلمانی، اصلاح مو و ریش، پیرایش، گریم داماد، اصلاح سر و صورت آقایان
         men's haircut, beard trim, shave`,
     },
     'hair-coloring': {
@@ -82,7 +82,7 @@ export const BEAUTY: GroupDefinition = {
       name: {fa: 'مربی خصوصی ورزش', en: 'Personal training'},
       iconKey: 'dumbbell',
       synonyms: `
-        بدنسازی، فیتنس، تناسب اندام، لاغری، کاهش وزن، ورزش در منزل
+        بدنسازی، فیتنس، تناسب اندام، لاغری، کاهش وزن، ورزش در منزل، برنامه ورزشی و تغذیه
         personal trainer, fitness coach, workout, lose weight, gym`,
     },
     yoga: {

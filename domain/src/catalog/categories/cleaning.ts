@@ -31,7 +31,7 @@ export const CLEANING: GroupDefinition = {
       iconKey: 'stairs',
       synonyms: `
         نظافت راه‌پله، نظافت ساختمان، شستشوی پارکینگ، نظافت لابی، شستشوی حیاط، پله‌شویی، راهرو
-        نظافت پله، نظافت پشت‌بام و انباری، پاگرد، راه‌پله کثیف
+        نظافت پله، نظافت پشت‌بام و انباری، پاگرد، راه‌پله کثیف، نظافت راپله
         stairwell cleaning, staircase, stairs, building cleaning, lobby, car park cleaning
         communal hallway cleaning, yard washing`,
     },

@@ -101,6 +101,7 @@ export const COMPUTERS: GroupDefinition = {
       iconKey: 'printer',
       synonyms: `
         چاپگر، دستگاه کپی، اسکنر، تونر، گیر کردن کاغذ، جوهر، اچ‌پی و کانن، اپسون، پرینت
+        ماشین اداری
         toner refill, copier, scanner, paper jam, ink cartridge, Canon, Epson`,
     },
     'console-repair': {

@@ -35,7 +35,7 @@ export const CONSTRUCTION: GroupDefinition = {
       iconKey: 'view-grid',
       synonyms: `
         کاشی‌کار، نصب سرامیک کف، سرامیک‌کار، کاشی لق و شکسته، کاشی حمام، موزاییک، بین‌کابینتی
-        بلند شدن سرامیک، افتادن کاشی، تعویض کاشی، پرسلان
+        بلند شدن سرامیک، افتادن کاشی، تعویض کاشی، پرسلان، ریختن کاشی
         tiler, ceramic floor tiles, bathroom tiles, backsplash, loose tiles, cracked tile
         porcelain`,
     },
@@ -116,7 +116,7 @@ export const CONSTRUCTION: GroupDefinition = {
       name: {fa: 'اجرا و ترمیم نما', en: 'Facade work'},
       iconKey: 'office-building-outline',
       synonyms: `
-        نماکاری، نمای کامپوزیت، نمای رومی، آجر نما
+        نماکاری، نمای کامپوزیت، نمای رومی، آجر نما، ریختن نمای ساختمان
         cladding, facade repair`,
     },
     'rope-access': {

@@ -71,7 +71,7 @@ export const DECORATION: GroupDefinition = {
       iconKey: 'view-dashboard',
       synonyms: `
         کناف‌کار، سقف کشسان، تایل سقف، آسمان مجازی، باکس نور، رابیتس، سقف پی‌وی‌سی حمام
-        Knauf, plasterboard, suspended ceiling, gypsum board`,
+        Knauf, plasterboard, suspended ceiling, gypsum board, drop ceiling`,
     },
     'wall-panels': {
       name: {fa: 'نصب دیوارپوش', en: 'Wall panelling'},

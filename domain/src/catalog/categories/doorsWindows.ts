@@ -78,6 +78,7 @@ export const DOORS_WINDOWS: GroupDefinition = {
       iconKey: 'gate',
       synonyms: `
         در پارکینگ باز نمی‌شود، ریموت پارکینگ، درب برقی، راهبند، جک در حیاط، در ریموتی
+        درب اتوماتیک، درب برقی
         gate opener, parking door, garage door remote, barrier, electric gate`,
     },
     'roller-shutter': {
@@ -128,7 +129,7 @@ export const DOORS_WINDOWS: GroupDefinition = {
       iconKey: 'door-open',
       synonyms: `
         جک آرام‌بند در، کوبیده شدن در
-        slamming door`,
+        slamming door, door slams`,
     },
   },
 };

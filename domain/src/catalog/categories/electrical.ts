@@ -119,7 +119,7 @@ export const ELECTRICAL: GroupDefinition = {
       name: {fa: 'برق اضطراری و ژنراتور', en: 'Backup power and generators'},
       iconKey: 'generator-portable',
       synonyms: `
-        موتور برق، یو‌پی‌اس، اینورتر، دیزل، باتری پشتیبان، برق هنگام خاموشی
+        موتور برق، یو‌پی‌اس، اینورتر، دیزل، باتری پشتیبان، برق هنگام خاموشی، برق اضطراری آسانسور
         UPS battery, inverter, emergency power`,
     },
     'voltage-protection': {

@@ -13,7 +13,7 @@ export const GARDENING: GroupDefinition = {
       iconKey: 'shovel',
       synonyms: `
         بیل زدن باغچه، وجین علف هرز، نگهداری باغ، باغچه حیاط، باغچه، علف حیاط، جمع کردن برگ
-        weeding, weeds, yard work, overgrown backyard, rake leaves`,
+        weeding, weeds, yard work, overgrown backyard, rake leaves, weed flower beds`,
     },
     'tree-pruning': {
       name: {fa: 'هرس درخت', en: 'Tree pruning'},

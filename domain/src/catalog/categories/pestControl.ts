@@ -27,7 +27,7 @@ export const PEST_CONTROL: GroupDefinition = {
       iconKey: 'bed-empty',
       synonyms: `
         ساس تخت و تشک، کک، گزیدگی، نیش حشره، خارش و جای نیش
-        bed bugs, fleas, ticks, bites, itchy bites`,
+        bed bugs, fleas, ticks, bites, itchy bites, mattress bugs`,
     },
     'rodent-control': {
       name: {fa: 'دفع موش', en: 'Rodent control'},

@@ -36,7 +36,7 @@ export const PETS: GroupDefinition = {
       iconKey: 'dog-service',
       synonyms: `
         مربی سگ، آموزش توله، پارس کردن، گاز گرفتن سگ
-        puppy trainer, obedience, barking`,
+        puppy trainer, obedience, barking, puppy bites`,
     },
     'aquarium-service': {
       name: {fa: 'ساخت و سرویس آکواریوم', en: 'Aquarium service'},

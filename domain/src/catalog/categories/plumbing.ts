@@ -33,9 +33,10 @@ export const PLUMBING: GroupDefinition = {
         گرفتگی لوله، گرفتگی چاه توالت، گرفتگی سینک، گرفتگی دستشویی، چاه‌بازکن، فنر زدن
         بالا زدن فاضلاب، راه‌آب حمام، کف‌شور، آب پایین نمی‌رود، فنرزن، جمع شدن آب در حمام
         افتادن وسیله در چاه، تراکم هوا، گرفتگی فاضلاب آشپزخانه، گرفتگی ناودان، برگشت آب
-        گرفتگی توالت فرنگی
+        گرفتگی توالت فرنگی، گرفتگی ظرفشویی
         clogged drain, blocked toilet, blocked sink, unclog, sewer backup, shower not draining
-        slow drain, toilet overflowing, drain snake, blocked pipe, standing water`,
+        slow drain, toilet overflowing, drain snake, blocked pipe, standing water
+        water not going down`,
     },
     'pipe-descaling': {
       name: {fa: 'رسوب‌زدایی لوله', en: 'Pipe descaling'},

@@ -23,7 +23,7 @@ export const VEHICLES: GroupDefinition = {
       iconKey: 'tow-truck',
       synonyms: `
         خودروبر، بکسل، حمل ماشین، ماشین در راه مانده، خاموش شدن ماشین در اتوبان و جاده
-        جرثقیل خودرو
+        جرثقیل خودرو، سوخت‌رسانی
         tow truck, car breakdown, car broke down, stranded on highway`,
     },
     'car-battery': {
@@ -107,7 +107,7 @@ export const VEHICLES: GroupDefinition = {
       name: {fa: 'تعمیر کولر و بخاری خودرو', en: 'Car AC service'},
       iconKey: 'car-defrost-front',
       synonyms: `
-        کولر ماشین، بخاری ماشین
+        کولر ماشین، بخاری ماشین، شارژ گاز کولر خودرو
         car air conditioning, car heater`,
     },
     'car-inspection': {

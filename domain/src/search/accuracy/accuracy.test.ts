@@ -13,10 +13,29 @@ function readPhrases(fileName) {
   });
 }
 
+function findIds(query) {
+  const ids = searchCategories(index, query).map(category => category.id);
+  return ids.length > 0 ? ids : ['none'];
+}
+
 function isInTopThree({query, expectedIds}) {
-  return searchCategories(index, query)
+  return findIds(query)
     .slice(0, 3)
-    .some(category => expectedIds.includes(category.id));
+    .some(id => expectedIds.includes(id));
+}
+
+function getGroupId(categoryId) {
+  return CATEGORIES.find(category => category.id === categoryId)?.parentId ?? categoryId;
+}
+
+/** Returns the share of `phrases` whose first `resultCount` results are all in an expected group. */
+function calculateCleanShare(phrases, resultCount) {
+  const cleanPhrases = phrases.filter(({query, expectedIds}) =>
+    findIds(query)
+      .slice(0, resultCount)
+      .every(id => expectedIds.map(getGroupId).includes(getGroupId(id))),
+  );
+  return cleanPhrases.length / phrases.length;
 }
 
 describe('category search accuracy', () => {
@@ -30,5 +49,13 @@ describe('category search accuracy', () => {
     const phrases = readPhrases('heldOutPhrases.tsv');
 
     expect(phrases.filter(isInTopThree).length / phrases.length).toBeGreaterThanOrEqual(0.95);
+  });
+
+  it('ranks an expected group first for 95% of held-out phrases', () => {
+    expect(calculateCleanShare(readPhrases('heldOutPhrases.tsv'), 1)).toBeGreaterThanOrEqual(0.95);
+  });
+
+  it('ranks no other group in the top three for 85% of held-out phrases', () => {
+    expect(calculateCleanShare(readPhrases('heldOutPhrases.tsv'), 3)).toBeGreaterThanOrEqual(0.85);
   });
 });

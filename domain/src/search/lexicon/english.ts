@@ -9,15 +9,15 @@ export const ENGLISH: Lexicon = {
     very too who what how when where near nearby nearest around best good cheap urgent urgently
     asap now today tomorrow price cost professional specialist expert come coming goes makes
     anymore son daughter comes use just only still really again every lot like something put
-    inside`,
+    inside over tonight immediately`,
   genericWords: `
     repair installation replacement service making work home system machine private new old up
     down out off under low bad small big open close closing room kitchen removal control help
-    hire water bedroom hallway unit`,
+    hire water bedroom hallway unit female male`,
   symptomsByAction: {
     repair: `
       broken leak noisy error stuck jammed cracked burnt dead loose torn stopped working turn
-      turning start`,
+      turning start sparks`,
     cleaning: 'dirty stain greasy dusty',
     installation: 'new replacement add extra',
   },

@@ -1,5 +1,10 @@
 import {writeNameListing} from '../../listings/nameListings';
-import {SHARD_FILL_BYTE_COUNT, getShardAssignments, getShards, writeShardAssignment} from '../../listings/shards';
+import {
+  SHARD_FILL_BYTE_COUNT,
+  getShardAssignments,
+  getShards,
+  writeShardAssignment,
+} from '../../listings/shards';
 import type {MigrationStep} from '../migrationStep';
 
 function isNameIndexKey(indexKey: string): boolean {
@@ -37,6 +42,8 @@ export const SHARD_STEP: MigrationStep = {
       const {size} = await transaction.get(
         getShards(context).where('indexKey', '==', shard.indexKey).select(),
       );
-      transaction.update(reference, {isOnlyShard: size === 1 && shard.byteCount < SHARD_FILL_BYTE_COUNT});
+      transaction.update(reference, {
+        isOnlyShard: size === 1 && shard.byteCount < SHARD_FILL_BYTE_COUNT,
+      });
     }),
 };

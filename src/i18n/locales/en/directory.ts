@@ -39,7 +39,17 @@ export const directoryMessages = {
     providers: 'Providers',
     noMatch: 'No match — try another word',
     browseCategories: 'Browse categories',
-    namesUnavailable: 'Specialists’ names did not load, so only categories are searched.',
+    namesUnavailable: 'Could not connect, so only the names on this phone were searched.',
+    nameMatches: 'Specialists with this name',
+    moreCategories: 'More categories',
+    seeAll: 'See all',
+    showMore: 'Show more',
+    addService: 'Add the service that you need',
+    providerCount_one: '{{count, number}} specialist',
+    providerCount_other: '{{count, number}} specialists',
+    countWithNearest: '{{providerCount}}, nearest {{distanceKm, decimal}} km',
+    removePreference: 'Remove “{{label}}”',
+    genders: {female: 'Female specialist', male: 'Male specialist'},
     recentQueries: 'Recent searches',
     clearHistory: 'Clear history',
     examplesTitle: 'Say it your way',
@@ -52,6 +62,29 @@ export const directoryMessages = {
       'Cooler service',
       'Setar lessons',
     ],
+  },
+  safety: {
+    title: 'Safety first',
+    gas: {
+      advice:
+        'Do not touch a switch or light a flame. If it is quick, shut the gas valve and open a window. Get everyone into fresh air and call from outside. If anyone feels unwell, call 115.',
+      call: 'Gas emergency {{phone, number}}',
+    },
+    fire: {
+      advice:
+        'Get everyone out and close the doors behind you. Keep low under smoke and take the stairs, not the lift. Call from outside, and do not go back in.',
+      call: 'Fire service {{phone, number}}',
+    },
+    electricShock: {
+      advice:
+        'Do not touch the person or the appliance until the power is off at the main switch. Call an ambulance even if they seem well. If they are not breathing, start CPR.',
+      call: 'Ambulance {{phone, number}}',
+    },
+    flooding: {
+      advice:
+        'Shut the main water valve. Turn off the power only if you can reach the main switch from a dry place, and touch no wet appliance. If the water keeps rising, get out and call.',
+      call: 'Fire service {{phone, number}}',
+    },
   },
   areas: {
     search: 'Search districts',
@@ -84,6 +117,8 @@ export const directoryMessages = {
     emptyTitle: 'No specialists here yet',
     emptyMessage: 'Tell us what you need and we will look for someone in {{city}}.',
     supportDraft: 'Hello, I am looking for a specialist in “{{category}}” in {{city}}.',
+    downloading: 'Loading the rest of the list: {{count, number}} so far',
+    incomplete: 'Only part of this list has loaded.',
     noFilterMatch: 'Nobody matches these filters',
     clearFilters: 'Clear filters',
   },

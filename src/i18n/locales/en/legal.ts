@@ -3,6 +3,7 @@ const PRIVACY_SECTIONS = [
     title: 'What we store',
     paragraphs: [
       'You can browse and call without an account. When you tap Call, we record the specialist, the time and, if you are signed in, your account. A random identifier of this installation lets us count each caller once. We never hear your calls.',
+      'To find specialists by name, the app sends our server a simplified spelling of what you search for, without your account or location. We do not store it.',
       'An account holds your number, name and settings, and your saved specialists, follow-ups, reviews, reports and support messages. For a specialist it also holds the page, its photos, licenses and identity documents.',
       'To limit abuse, we count requests per number, account and network address. These counters hold only unreadable codes, and expire by themselves.',
     ],

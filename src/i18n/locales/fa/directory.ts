@@ -39,7 +39,17 @@ export const directoryMessages = {
     providers: 'متخصص‌ها',
     noMatch: 'پیدا نشد؛ جور دیگری بنویسید',
     browseCategories: 'دیدن همهٔ دسته‌ها',
-    namesUnavailable: 'نام متخصص‌ها دریافت نشد؛ فعلاً فقط در دسته‌ها می‌گردیم.',
+    namesUnavailable: 'ارتباط برقرار نشد؛ فقط بین نام‌هایی که در گوشی‌تان هست گشتیم.',
+    nameMatches: 'متخصص‌هایی با این نام',
+    moreCategories: 'دسته‌های دیگر',
+    seeAll: 'همه',
+    showMore: 'نمایش بیشتر',
+    addService: 'بنویسید چه کاری دارید',
+    providerCount_one: '{{count, number}} متخصص',
+    providerCount_other: '{{count, number}} متخصص',
+    countWithNearest: '{{providerCount}}، نزدیک‌ترین {{distanceKm, decimal}} کیلومتر',
+    removePreference: 'برداشتن «{{label}}»',
+    genders: {female: 'متخصص خانم', male: 'متخصص آقا'},
     recentQueries: 'جست‌وجوهای اخیر',
     clearHistory: 'پاک کردن سابقه',
     examplesTitle: 'به زبان خودتان بنویسید',
@@ -52,6 +62,29 @@ export const directoryMessages = {
       'سرویس کولر',
       'آموزش سه‌تار',
     ],
+  },
+  safety: {
+    title: 'اول ایمنی',
+    gas: {
+      advice:
+        'به کلید برق دست نزنید و شعله روشن نکنید. اگر دم دست است، شیر گاز را ببندید و پنجره را باز کنید. همه به هوای آزاد بروید و از بیرون تماس بگیرید. اگر حال کسی بد است، به ۱۱۵ زنگ بزنید.',
+      call: 'امداد گاز {{phone, number}}',
+    },
+    fire: {
+      advice:
+        'همه بیرون بروید و درها را پشت سرتان ببندید. در دود خمیده حرکت کنید و از پله بروید، نه آسانسور. از بیرون تماس بگیرید و به داخل برنگردید.',
+      call: 'آتش‌نشانی {{phone, number}}',
+    },
+    electricShock: {
+      advice:
+        'تا برق را از فیوز اصلی قطع نکرده‌اید، به فرد یا دستگاه دست نزنید. حتی اگر حالش خوب به نظر می‌رسد، با اورژانس تماس بگیرید. اگر نفس نمی‌کشد، احیای قلبی را شروع کنید.',
+      call: 'اورژانس {{phone, number}}',
+    },
+    flooding: {
+      advice:
+        'فلکهٔ اصلی آب را ببندید. اگر از جای خشک به فیوز اصلی می‌رسید، برق را قطع کنید و به وسیلهٔ برقیِ خیس دست نزنید. اگر آب بالا می‌آید، بیرون بروید و تماس بگیرید.',
+      call: 'آتش‌نشانی {{phone, number}}',
+    },
   },
   areas: {
     search: 'جست‌وجوی محله',
@@ -85,6 +118,8 @@ export const directoryMessages = {
     emptyTitle: 'هنوز اینجا متخصصی نداریم',
     emptyMessage: 'بگویید چه کاری دارید تا در {{city}} دنبال متخصصش بگردیم.',
     supportDraft: 'سلام، در {{city}} دنبال متخصص «{{category}}» هستم.',
+    downloading: 'بقیهٔ فهرست در راه است؛ تا اینجا {{count, number}} متخصص',
+    incomplete: 'فقط بخشی از این فهرست دریافت شده است.',
     noFilterMatch: 'با این فیلترها کسی پیدا نشد',
     clearFilters: 'برداشتن فیلترها',
   },

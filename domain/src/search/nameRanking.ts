@@ -1,0 +1,41 @@
+import {TITLES} from './lexicon/personNames';
+import {listNameKeys, listNameQueryKeys} from './nameKeys';
+import {normalizeCompound, splitWords} from './normalization';
+
+interface RankedNames<Entry> {
+  entries: Entry[];
+  /** The query is the whole name of one of `entries`. */
+  hasFullNameMatch: boolean;
+}
+
+/**
+ * Orders the providers that the keys of `query` found: those spelled as typed first, then those
+ * that only sound alike. When `isServiceQuery`, a name that sounds alike only in part is omitted.
+ */
+export function rankNameMatches<Entry extends {displayName: string}>(
+  entries: Entry[],
+  query: string,
+  isServiceQuery: boolean,
+): RankedNames<Entry> {
+  const queryKeys = listNameQueryKeys(query);
+  const queryWords = splitWords(query).filter(word => !TITLES.has(word));
+  const matches = entries
+    .map(entry => {
+      const compound = normalizeCompound(entry.displayName);
+      return {
+        entry,
+        isSpelledAsTyped: queryWords.every(word => compound.includes(word)),
+        isFullName: queryWords.length > 1 && queryKeys.includes(listNameKeys(entry.displayName)[0]),
+      };
+    })
+    .filter(match => !isServiceQuery || match.isSpelledAsTyped || match.isFullName)
+    .sort(
+      (first, second) =>
+        Number(second.isSpelledAsTyped) - Number(first.isSpelledAsTyped) ||
+        Number(second.isFullName) - Number(first.isFullName),
+    );
+  return {
+    entries: matches.map(match => match.entry),
+    hasFullNameMatch: matches.some(match => match.isFullName),
+  };
+}

@@ -1,0 +1,109 @@
+import type {Category, RankedListing, SearchPreferences} from '@havali/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {CategoryIcon} from '../../components/directory/CategoryIcon';
+import {ProviderCard} from '../../components/directory/ProviderCard';
+import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
+import {ListCard} from '../../components/layout/Card';
+import {ListRow} from '../../components/layout/ListRow';
+import {SectionHeader} from '../../components/layout/SectionHeader';
+import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
+import {useCategoryListings} from '../../hooks/directory/useSearch';
+import {useLocale} from '../../hooks/useLocale';
+import type {HomeScreenProps} from '../../navigation/routes';
+
+const PREVIEW_PROVIDER_COUNT = 3;
+/** The categories after these follow the providers, which would otherwise start below the screen. */
+const LEADING_CATEGORY_COUNT = 3;
+
+interface CategoryResultsProps {
+  /** Not empty. */
+  categories: Category[];
+  preferences: SearchPreferences;
+  isTypingPaused: boolean;
+  onSelectResult: () => void;
+}
+
+export function CategoryResults({
+  categories,
+  preferences,
+  isTypingPaused,
+  onSelectResult,
+}: CategoryResultsProps): ReactElement {
+  const {t, language} = useLocale();
+  const navigation = useNavigation<HomeScreenProps<'Search'>['navigation']>();
+  const {getSkillNames} = useCatalogNames();
+  const [topCategory] = categories;
+  const {listings, query} = useCategoryListings(topCategory, preferences, isTypingPaused);
+
+  function openCategory(categoryId: string): void {
+    onSelectResult();
+    navigation.navigate('ProviderList', {categoryId, ...preferences});
+  }
+
+  function describeListings([nearest, ...others]: RankedListing[]): string {
+    if (!nearest) {
+      return t(
+        preferences.areaId || preferences.isUrgent
+          ? 'providerList.noFilterMatch'
+          : 'providerList.emptyTitle',
+      );
+    }
+    const providerCount = t('search.providerCount', {count: others.length + 1});
+    const {distanceKm} = nearest;
+    return distanceKm === null
+      ? providerCount
+      : t('search.countWithNearest', {providerCount, distanceKm});
+  }
+
+  function describeCategory(category: Category): string {
+    if (category === topCategory && listings) {
+      return describeListings(listings);
+    }
+    return category.parentId === null
+      ? t('providerList.allServices')
+      : getSkillNames([category.parentId]);
+  }
+
+  function renderCategory(category: Category): ReactElement {
+    return (
+      <ListRow
+        key={category.id}
+        leading={<CategoryIcon category={category} size={44} />}
+        title={category.name[language]}
+        subtitle={describeCategory(category)}
+        onPress={() => openCategory(category.id)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('search.categories')} />
+      <ListCard>{categories.slice(0, LEADING_CATEGORY_COUNT).map(renderCategory)}</ListCard>
+      {listings && listings.length > 0 && (
+        <>
+          <SectionHeader
+            title={t('search.providers')}
+            action={{label: t('search.seeAll'), onPress: () => openCategory(topCategory.id)}}
+          />
+          <StaleDataBanner query={query} />
+          {listings.slice(0, PREVIEW_PROVIDER_COUNT).map(listing => (
+            <ProviderCard
+              key={listing.entry.id}
+              {...listing}
+              showsSkills={topCategory.parentId === null}
+              onOpen={onSelectResult}
+            />
+          ))}
+        </>
+      )}
+      {categories.length > LEADING_CATEGORY_COUNT && (
+        <>
+          <SectionHeader title={t('search.moreCategories')} />
+          <ListCard>{categories.slice(LEADING_CATEGORY_COUNT).map(renderCategory)}</ListCard>
+        </>
+      )}
+    </>
+  );
+}
