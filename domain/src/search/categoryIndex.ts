@@ -53,7 +53,7 @@ export function createCategoryIndex(categories: Category[]): CategoryIndex {
     categories,
     phrasesByTerm,
     vocabulary,
-    phoneticIndex: createPhoneticIndex([...vocabulary.words, ...GIVEN_NAMES]),
+    phoneticIndex: createPhoneticIndex([...GIVEN_NAMES, ...vocabulary.words]),
     locationNames: new Set(listLocationNames()),
   };
 }

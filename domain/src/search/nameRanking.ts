@@ -1,6 +1,6 @@
 import {TITLES} from './lexicon/personNames';
 import {listNameKeys, listNameQueryKeys} from './nameKeys';
-import {normalizeCompound, splitWords} from './normalization';
+import {splitWords} from './normalization';
 
 interface RankedNames<Entry> {
   entries: Entry[];
@@ -21,10 +21,10 @@ export function rankNameMatches<Entry extends {displayName: string}>(
   const queryWords = splitWords(query).filter(word => !TITLES.has(word));
   const matches = entries
     .map(entry => {
-      const compound = normalizeCompound(entry.displayName);
+      const nameWords = splitWords(entry.displayName);
       return {
         entry,
-        isSpelledAsTyped: queryWords.every(word => compound.includes(word)),
+        isSpelledAsTyped: queryWords.every(word => nameWords.some(nameWord => nameWord.startsWith(word))),
         isFullName: queryWords.length > 1 && queryKeys.includes(listNameKeys(entry.displayName)[0]),
       };
     })

@@ -37,7 +37,8 @@ const REPEATED_SOUNDS = /(.)\1+/g;
 // Persian script omits short vowels, writes "o", "u" and "v" alike, and has a silent final heh.
 const AMBIGUOUS_SOUNDS = /[av]|h$/g;
 const VOWELS = /[eo]/g;
-const AMBIGUOUS_INITIAL_SOUND = /^[av]/;
+// At the start of a name both scripts write these, except for the alef that only carries a yeh.
+const INITIAL_SOUND = /^(a(?!i)|v)/;
 
 /** Returns one symbol per letter of a normalized word. Letters that sound alike share a symbol. */
 export function transcribeWord(word: string): string {
@@ -53,6 +54,6 @@ export function transcribeWord(word: string): string {
  */
 export function getPhoneticKey(words: string[]): string {
   const transcriptions = words.map(word => transcribeWord(word).replace(VOWELS, 'a'));
-  const initialSound = AMBIGUOUS_INITIAL_SOUND.exec(transcriptions[0] ?? '')?.[0] ?? '';
+  const initialSound = INITIAL_SOUND.exec(transcriptions[0] ?? '')?.[0] ?? '';
   return initialSound + transcriptions.map(sounds => sounds.replace(AMBIGUOUS_SOUNDS, '')).join('');
 }

@@ -6,9 +6,11 @@ import {findBaseWord, findCompletions, type Vocabulary} from './vocabulary';
 const MAX_COMPOUND_PART_COUNT = 3;
 const LATIN_WORD = /^[a-z]*[aeiouy][a-z]*$/;
 const PERSIAN_WORD = /^[ا-ی]/;
+const LATIN_SUFFIX = /(am|esh|ha|em[ou]+n)$/;
 const SHORT_VOWEL = '[aeo]?';
 const LATIN_PATTERNS_BY_SOUND: Record<string, string> = {
-  a: '(a|^[eo]?)',
+  // Tehran speech turns "an" into "un".
+  a: '(a|^[eo]?|o(?=n))',
   v: '([vo]|(?<=x))',
   h: '([he]|a$)',
 };
@@ -49,7 +51,7 @@ function findPersianWord(phoneticIndex: PhoneticIndex, latinWords: string[]): st
   // The longest candidate accounts for the most vowels.
   return (phoneticIndex.get(getIndexKey(latinWords)) ?? [])
     .filter(candidate => hasSameVowels(candidate, latinSounds))
-    .sort((first, second) => second.length - first.length)[0];
+    .sort((first, second) => transcribeWord(second).length - transcribeWord(first).length)[0];
 }
 
 /** Replaces each Persian word that `words` spells in Latin letters with its Persian spelling. */
@@ -72,7 +74,7 @@ export function transliterateWords(
       const persianWord =
         parts.every(part => LATIN_WORD.test(part)) &&
         isEnglishByIndex.slice(startIndex, endIndex).includes(false) &&
-        findPersianWord(phoneticIndex, parts);
+        (findPersianWord(phoneticIndex, parts) ?? findPersianWord(phoneticIndex, parts.map(part => part.replace(LATIN_SUFFIX, ''))));
       if (persianWord) {
         return [persianWord, ...transliterateFrom(endIndex)];
       }

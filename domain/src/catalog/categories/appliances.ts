@@ -17,7 +17,7 @@ export const APPLIANCES: GroupDefinition = {
         یخ زدن یخچال، ترموستات و برد یخچال، یخچال گرم، اتومات نکردن یخچال، الکترواستیل
         یخچال اسنوا و دوو
         fridge, fridge not cooling, fridge not cold, fridge leak, noisy fridge, compressor
-        yakhchal, warm fridge, fridge door seal, food spoiling`,
+        warm fridge, fridge door seal, food spoiling`,
     },
     'side-by-side-repair': {
       name: {fa: 'نصب و تعمیر ساید‌بای‌ساید', en: 'Side-by-side fridge service'},
@@ -50,7 +50,7 @@ export const APPLIANCES: GroupDefinition = {
         قفل در لباسشویی، بلبرینگ، دیگ و تسمه لباسشویی، آبگیری، جاپودری، ارور لباسشویی
         لباس خیس می‌ماند
         washer, washer not spinning, washing machine leak, washer not draining, LG, Samsung, Bosch
-        lebasshui, laundry machine, washer drum, washer door, shaking, spin cycle
+        laundry machine, washer drum, washer door, shaking, spin cycle
         clothes stay wet`,
     },
     'washing-machine-installation': {

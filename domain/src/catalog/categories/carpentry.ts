@@ -6,7 +6,7 @@ export const CARPENTRY: GroupDefinition = {
   iconKey: 'hand-saw',
   synonyms: `
     نجار، کار چوب، درودگری، ام‌دی‌اف‌کار
-    carpenter, woodwork, joiner, najari`,
+    carpenter, woodwork, joiner`,
   skills: {
     'cabinet-repair': {
       name: {fa: 'تعمیر کابینت', en: 'Cabinet repair'},

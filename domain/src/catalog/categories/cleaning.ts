@@ -6,7 +6,7 @@ export const CLEANING: GroupDefinition = {
   iconKey: 'broom',
   synonyms: `
     نظافتچی، تمیزکاری، خدمات نظافتی، شرکت نظافتی، شستشو
-    cleaner, cleaning company, nezafat`,
+    cleaner, cleaning company`,
   skills: {
     'home-cleaning': {
       name: {fa: 'نظافت منزل', en: 'Home cleaning'},
@@ -72,7 +72,7 @@ export const CLEANING: GroupDefinition = {
       synonyms: `
         شستشوی فرش، فرش‌شویی، لکه فرش، فرش کثیف، قالیچه، گلیم، قالی‌شور، بوی فرش
         ریختن چای روی فرش، شستشوی فرش دستباف و ماشینی
-        rug washing, carpet stain, Persian rug cleaning, ghalishui, spill on carpet, dirty carpet`,
+        rug washing, carpet stain, Persian rug cleaning, spill on carpet, dirty carpet`,
     },
     'fitted-carpet-cleaning': {
       name: {fa: 'موکت‌شویی', en: 'Fitted carpet cleaning'},

@@ -6,7 +6,7 @@ export const COOLING: GroupDefinition = {
   iconKey: 'air-conditioner',
   synonyms: `
     کولرساز، سرمایش، تهویه مطبوع، سرویس‌کار کولر
-    cooling, HVAC, kooler`,
+    cooling, HVAC`,
   skills: {
     'evaporative-cooler-service': {
       name: {fa: 'سرویس کولر آبی', en: 'Evaporative cooler service'},

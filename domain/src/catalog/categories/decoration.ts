@@ -15,7 +15,7 @@ export const DECORATION: GroupDefinition = {
         نقاش، رنگ دیوار، رنگ زدن خانه، رنگ‌آمیزی اتاق، رنگ سقف، رنگ روغنی و پلاستیک، رنگ‌کار
         نقاشی خانه، نقاشی آپارتمان و واحد، پوسته شدن رنگ، اکریلیک
         painter, paint walls, repaint room, paint ceiling, paint apartment, paint bedroom
-        naghashi, peeling paint, interior painting`,
+        peeling paint, interior painting`,
     },
     'decorative-painting': {
       name: {fa: 'پتینه و میکروسمنت', en: 'Decorative wall finishes'},

@@ -6,7 +6,7 @@ export const ELECTRICAL: GroupDefinition = {
   iconKey: 'lightbulb-on',
   synonyms: `
     برق‌کار، برق ساختمان، الکتریکی، برقی
-    electrician, electrics, electricity, bargh, barghkar`,
+    electrician, electrics, electricity`,
   skills: {
     'electrical-fault-repair': {
       name: {fa: 'رفع اتصالی و خرابی برق', en: 'Electrical fault repair'},

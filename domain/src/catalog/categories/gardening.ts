@@ -6,7 +6,7 @@ export const GARDENING: GroupDefinition = {
   iconKey: 'sprout',
   synonyms: `
     باغبان، فضای سبز، گل و گیاه
-    gardener, garden, baghbani`,
+    gardener, garden`,
   skills: {
     'garden-maintenance': {
       name: {fa: 'رسیدگی به باغچه', en: 'Garden maintenance'},

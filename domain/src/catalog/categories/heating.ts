@@ -15,7 +15,7 @@ export const HEATING: GroupDefinition = {
         آبگرمکن، سرویس آبگرمکن بوتان، چکه آبگرمکن، آبگرمکن روشن نمی‌شود، شمعک آبگرمکن
         آب گرم نمی‌شود، آب حمام سرد، سرد و گرم شدن آب، جرقه و فندک آبگرمکن، دیافراگم، شعله آبگرمکن
         خاموش شدن آبگرمکن
-        water heater, tankless, no hot water, water heater leak, geyser, cold shower, abgarmkon
+        water heater, tankless, no hot water, water heater leak, geyser, cold shower
         water heater pilot, lukewarm water`,
     },
     'water-heater-installation': {
@@ -45,7 +45,7 @@ export const HEATING: GroupDefinition = {
       synonyms: `
         پکیج، ارور پکیج، افت فشار پکیج، چکه پکیج، پکیج روشن نمی‌شود، آب گرم پکیج، برد پکیج
         ایران رادیاتور، بوتان، بار پکیج، صدای پکیج، پمپ و فن پکیج، لورچ، ایساتیس، تاچی
-        boiler, package boiler, boiler error, boiler pressure, boiler leak, pakij, boiler noise
+        boiler, package boiler, boiler error, boiler pressure, boiler leak, boiler noise
         Butane`,
     },
     'combi-boiler-service': {

@@ -14,7 +14,7 @@ export const MOVING: GroupDefinition = {
       synonyms: `
         اثاث‌کشی، حمل اثاثیه، جابه‌جایی خانه، خاور، کامیون باربری، حمل جهیزیه، ماشین اسباب‌کشی
         نقل مکان، تعویض خانه
-        movers, removals, moving truck, move apartment, relocation, asbabkeshi, moving company`,
+        movers, removals, moving truck, move apartment, relocation, moving company`,
     },
     'office-moving': {
       name: {fa: 'جابه‌جایی شرکت و اداره', en: 'Office moving'},

@@ -6,7 +6,7 @@ export const PLUMBING: GroupDefinition = {
   iconKey: 'pipe-wrench',
   synonyms: `
     لوله‌کش، تأسیسات، تأسیساتی
-    plumber, pipes, pipework, lule keshi, loole keshi`,
+    plumber, pipes, pipework`,
   skills: {
     'faucet-installation': {
       name: {fa: 'نصب شیرآلات', en: 'Faucet installation'},
