@@ -24,7 +24,9 @@ export function rankNameMatches<Entry extends {displayName: string}>(
       const nameWords = splitWords(entry.displayName);
       return {
         entry,
-        isSpelledAsTyped: queryWords.every(word => nameWords.some(nameWord => nameWord.startsWith(word))),
+        isSpelledAsTyped: queryWords.every(word =>
+          nameWords.some(nameWord => nameWord.startsWith(word)),
+        ),
         isFullName: queryWords.length > 1 && queryKeys.includes(listNameKeys(entry.displayName)[0]),
       };
     })

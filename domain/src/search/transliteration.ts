@@ -74,7 +74,11 @@ export function transliterateWords(
       const persianWord =
         parts.every(part => LATIN_WORD.test(part)) &&
         isEnglishByIndex.slice(startIndex, endIndex).includes(false) &&
-        (findPersianWord(phoneticIndex, parts) ?? findPersianWord(phoneticIndex, parts.map(part => part.replace(LATIN_SUFFIX, ''))));
+        (findPersianWord(phoneticIndex, parts) ??
+          findPersianWord(
+            phoneticIndex,
+            parts.map(part => part.replace(LATIN_SUFFIX, '')),
+          ));
       if (persianWord) {
         return [persianWord, ...transliterateFrom(endIndex)];
       }

@@ -35,10 +35,10 @@ function useStoredPages(
   });
   const matches = useMemo(
     () =>
-      (storedNames ?? [])
+      (isEnabled && storedNames ? storedNames : [])
         .filter(({nameKeys}) => matchesNameKeys(nameKeys, queryKeys))
         .map(({entry}) => entry),
-    [storedNames, queryKeys],
+    [storedNames, queryKeys, isEnabled],
   );
   const [request, setRequest] = useState({queryKeys, maxCount: NAME_PAGE_SIZE});
   const maxCount = request.queryKeys === queryKeys ? request.maxCount : NAME_PAGE_SIZE;
@@ -49,7 +49,7 @@ function useStoredPages(
   };
 }
 
-/** Sends no request until `isTypingPaused`. */
+/** Searches nothing until `isTypingPaused`. */
 export function useNameSearch(query: string, isTypingPaused: boolean): NameSearch {
   const sync = useSync();
   const cityId = useCity().id;
