@@ -15,6 +15,7 @@ async function launchOnForm() {
   await app.launchSignedIn(CUSTOMER_ID);
   await openProviderPage(app);
   await pressControl('Register follow-up');
+  await screen.findByLabelText('Job title');
   return app;
 }
 
@@ -151,7 +152,8 @@ describe('reminder line', () => {
 
     await pressControl('1 day before', 'radio');
 
-    expect(screen.getByText(/already passed/)).toBeOnTheScreen();
+    // In the last hour of the day, no shorter lead fits either.
+    expect(screen.getByText(/too late for “1 day before”|already passed/)).toBeOnTheScreen();
   });
 });
 
