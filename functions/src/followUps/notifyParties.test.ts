@@ -5,6 +5,7 @@ import {
   FORM_VALUES,
   PROVIDER,
   PROVIDER_ID,
+  PROVIDER_USER_PHONE,
   REMINDER_TIME,
   createContextWithFollowUp,
   createContextWithParties,
@@ -16,6 +17,8 @@ import {createFollowUp} from './createFollowUp';
 import {dispatchReminders} from './dispatchReminders';
 import {editFollowUp} from './editFollowUp';
 import {cancelFollowUp, confirmFollowUp, markFollowUpDone} from './transitions';
+
+jest.mock('firebase-functions/logger');
 
 const INPUT = {...FORM_VALUES, id: FOLLOW_UP_ID, providerId: PROVIDER_ID};
 
@@ -33,6 +36,10 @@ const STEPS = {
   cancelAsProvider: context => cancelFollowUp(context, PROVIDER, INPUT),
   markDone: context => markFollowUpDone(context, CUSTOMER, INPUT),
   sendSms: runSmsSweeps,
+  sendSmsWithTimeout(context) {
+    context.smsSender.timeoutPhones.add(PROVIDER_USER_PHONE);
+    return runSmsSweeps(context);
+  },
   reachScheduledTime: context => context.clock.setTime(INPUT.scheduledAt),
   dispatchReminder(context) {
     context.clock.setTime(REMINDER_TIME);
@@ -88,6 +95,17 @@ describe('a Confirmed follow-up', () => {
       expect(await readNotificationKinds(context, CUSTOMER.userId)).toEqual(expectedKinds);
     },
   );
+});
+
+it('cancels both times after the SMS of a move has timed out', async () => {
+  const context = await createContextWithFollowUp({state: 'Confirmed'});
+
+  await applySteps(context, ['moveTo12Jan', 'sendSmsWithTimeout', 'cancel', 'sendSms']);
+
+  expect(listSmsTexts(context).slice(1).sort()).toEqual([
+    'Havali: The job on 10 Jan at 10:00 was cancelled by the customer.',
+    'Havali: The job on 12 Jan at 10:00 was cancelled by the customer.',
+  ]);
 });
 
 describe('a new request', () => {

@@ -6,10 +6,15 @@ import {
   isReminderKind,
   type FollowUp,
   type FollowUpActor,
+  type FollowUpSnapshot,
 } from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
-import {getFollowUpNotifications, getNotifications} from '../notifications/collection';
+import {
+  getFollowUpNotifications,
+  getNotifications,
+  type FollowUpNotificationDocument,
+} from '../notifications/collection';
 
 interface FollowUpChange {
   previous?: FollowUp;
@@ -27,8 +32,27 @@ function isReminderValid({previous, followUp}: FollowUpChange): boolean {
 }
 
 /**
- * Replaces the follow-up's undelivered notifications. Each party but `actor` gets at most one, which
- * describes the change from what that party last learned.
+ * Returns what a party last learned; null is nothing. An SMS that timed out may have arrived, so a
+ * follow-up that closes after it is announced under both times that the party may know.
+ */
+function listKnownVersions(
+  {previous, followUp}: FollowUpChange,
+  undeliveredChange?: FollowUpNotificationDocument,
+): (FollowUpSnapshot | null)[] {
+  if (!undeliveredChange) {
+    return [previous ? createFollowUpSnapshot(previous) : null];
+  }
+  const {previous: deliveredVersion, followUp: sentVersion, smsAttemptCount} = undeliveredChange;
+  const mayKnowOtherTime =
+    smsAttemptCount > 0 && sentVersion.scheduledAt !== deliveredVersion?.scheduledAt;
+  return mayKnowOtherTime && !followUp.isUpcoming
+    ? [deliveredVersion, sentVersion]
+    : [deliveredVersion];
+}
+
+/**
+ * Replaces the follow-up's undelivered notifications. Each party but `actor` is told the change from
+ * what that party last learned.
  */
 export async function notifyParties(
   context: Context,
@@ -36,7 +60,7 @@ export async function notifyParties(
   change: FollowUpChange,
 ): Promise<void> {
   const {firestore, clock, pushSender} = context;
-  const {previous, followUp, actor} = change;
+  const {followUp, actor} = change;
   // This query needs no lock: whoever creates one of its results holds the follow-up's lock.
   const {docs} = await getFollowUpNotifications(firestore, followUp.id)
     .where('isAcknowledged', '==', false)
@@ -52,18 +76,19 @@ export async function notifyParties(
     const undeliveredChange = replacedNotifications.find(
       ({kind, recipientRole}) => recipientRole === role && !isReminderKind(kind),
     );
-    const knownFollowUp = undeliveredChange ? undeliveredChange.previous : previous;
-    const content = createChangeNotification(
-      {
-        recipientRole: role,
-        actor,
-        followUp: createFollowUpSnapshot(followUp),
-        previous: knownFollowUp ? createFollowUpSnapshot(knownFollowUp) : null,
-      },
-      clock.now(),
-    );
-    if (content) {
-      pushSender.send(transaction, getPartyUserId(followUp, role), content);
+    for (const knownVersion of listKnownVersions(change, undeliveredChange)) {
+      const content = createChangeNotification(
+        {
+          recipientRole: role,
+          actor,
+          followUp: createFollowUpSnapshot(followUp),
+          previous: knownVersion,
+        },
+        clock.now(),
+      );
+      if (content) {
+        pushSender.send(transaction, getPartyUserId(followUp, role), content);
+      }
     }
   }
 }
