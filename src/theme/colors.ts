@@ -1,4 +1,14 @@
+/** Drawn on a lead block or a photo, which is dark in both schemes. */
+const OVERLAY_COLORS = {
+  onLead: '#FFFFFF',
+  leadControl: 'rgba(255, 255, 255, 0.1)',
+  leadAction: '#12773A',
+  scrim: 'rgba(11, 18, 32, 0.72)',
+  transparent: 'transparent',
+};
+
 const LIGHT_COLORS = {
+  ...OVERLAY_COLORS,
   background: '#F5F7FA',
   surface: '#FFFFFF',
   surfaceMuted: '#EEF2F7',
@@ -25,6 +35,7 @@ export type ColorName = keyof Colors;
 export type ColorScheme = 'light' | 'dark';
 
 const DARK_COLORS: Colors = {
+  ...OVERLAY_COLORS,
   background: '#0B1220',
   surface: '#151E2E',
   surfaceMuted: '#1E2A3F',
@@ -58,6 +69,18 @@ export const TONES = {
 } as const satisfies Record<string, {foreground: ColorName; background: ColorName}>;
 
 export type Tone = keyof typeof TONES;
+
+export type LeadTone = Tone | 'urgent';
+
+/** The stops of a lead block. `onLead` has a contrast ratio of at least 4.5 on each. */
+export const LEAD_GRADIENTS: Record<LeadTone, [start: string, end: string]> = {
+  primary: ['#12773A', '#0A5A48'],
+  info: ['#1560BD', '#123F82'],
+  warning: ['#A14A07', '#74300A'],
+  danger: ['#B92525', '#7F1A2B'],
+  neutral: ['#55637A', '#364156'],
+  urgent: ['#16305A', '#0F1D36'],
+};
 
 /** Decorative icon colours. */
 export const HUES = {

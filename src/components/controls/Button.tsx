@@ -11,6 +11,8 @@ const VARIANTS = {
   outline: {foreground: 'text', background: 'surface', border: 'border'},
   danger: {foreground: 'danger', background: 'dangerTint', border: 'dangerTint'},
   emergency: {foreground: 'surface', background: 'danger', border: 'danger'},
+  lead: {foreground: 'leadAction', background: 'onLead', border: 'onLead'},
+  leadSecondary: {foreground: 'onLead', background: 'leadControl', border: 'transparent'},
 } satisfies Record<string, Record<string, ColorName>>;
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {

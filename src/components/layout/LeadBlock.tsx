@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View, type ViewProps} from 'react-native';
+import {LEAD_GRADIENTS, RADIUS, SPACE, type LeadTone} from '../../theme';
+import {GradientFill} from '../art/GradientFill';
+
+interface LeadBlockProps extends ViewProps {
+  tone: LeadTone;
+}
+
+/**
+ * The one block of a screen that is filled with a gradient. Its text and icons take the colour
+ * `onLead`, and its buttons the variants `lead` and `leadSecondary`.
+ */
+export function LeadBlock({tone, style, children, ...props}: LeadBlockProps): ReactElement {
+  return (
+    <View {...props} style={[styles.block, style]}>
+      <GradientFill isDiagonal colors={LEAD_GRADIENTS[tone]} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {gap: SPACE.md, padding: SPACE.lg, borderRadius: RADIUS.card, overflow: 'hidden'},
+});
