@@ -1,4 +1,5 @@
 import firebaseConfig from '../firebase.dev.json';
+import productionConfig from '../firebase.json';
 
 export const DEV_PROJECT_ID = 'demo-havali';
 export const DEV_HOST = '127.0.0.1';
@@ -15,6 +16,7 @@ export const PORTS = {
 };
 
 export const DEV_SERVER_URL = `http://${DEV_HOST}:${PORTS.devServer}`;
+export const DEV_PAGES_URL = `http://${DEV_HOST}:${PORTS.functions}/${DEV_PROJECT_ID}/${productionConfig.firestore.location}/pages`;
 export const PREVIEW_URL = `http://${DEV_HOST}:${PORTS.preview}`;
 
 /** Points firebase-admin at the emulators, and keeps it and the Firebase CLI off the network. */

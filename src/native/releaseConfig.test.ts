@@ -3,6 +3,7 @@ import {parseReleaseConfig} from './releaseConfig';
 const CONFIG = {
   firebase: {apiKey: 'api-key', appId: 'app-id', projectId: 'project-id'},
   mediaBaseUrl: 'https://media.example.test/havali',
+  pagesUrl: 'https://example.test',
   reachabilityUrl: 'https://example.test/ping',
   bugsnagApiKey: '',
 };
@@ -19,6 +20,7 @@ describe('parseReleaseConfig', () => {
   });
 
   it.each([
+    [{pagesUrl: ''}, 'pagesUrl must be an https:// URL'],
     [{mediaBaseUrl: ''}, 'mediaBaseUrl must be an https:// URL'],
     [{reachabilityUrl: 'http://example.test'}, 'reachabilityUrl must be an https:// URL'],
     [{bugsnagApiKey: 'abc'}, 'bugsnagApiKey must be empty or 32 hexadecimal digits'],

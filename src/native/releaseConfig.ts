@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 const requiredTextSchema = z.string('must be set').trim().min(1, 'must be set');
 const httpsUrlSchema = z.url({protocol: /^https$/, error: 'must be an https:// URL'});
+const baseUrlSchema = httpsUrlSchema.transform(url => url.replace(/\/+$/, ''));
 
 const releaseConfigSchema = z.object({
   firebase: z.object({
@@ -9,7 +10,8 @@ const releaseConfigSchema = z.object({
     appId: requiredTextSchema,
     projectId: requiredTextSchema,
   }),
-  mediaBaseUrl: httpsUrlSchema.transform(url => url.replace(/\/+$/, '')),
+  mediaBaseUrl: baseUrlSchema,
+  pagesUrl: baseUrlSchema,
   reachabilityUrl: httpsUrlSchema,
   bugsnagApiKey: z.string().regex(/^([\da-f]{32})?$/i, 'must be empty or 32 hexadecimal digits'),
 });

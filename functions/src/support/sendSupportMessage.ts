@@ -13,7 +13,7 @@ export const SUPPORT_MESSAGE_RATE_LIMIT = {
 /** Idempotent on `id`: the app resends a queued message until it is acknowledged. */
 export const sendSupportMessage = defineUserCallable(
   'sendSupportMessage',
-  async (context, user, {id, text}) => {
+  async (context, user, {id, text, requestedCity}) => {
     const draft = {id, userId: user.id, fromSupport: false, text};
     // A resend is exempt from the limit, or a stored message would appear to have failed.
     if (!(await findStoredMessage(context, draft))) {
@@ -22,7 +22,7 @@ export const sendSupportMessage = defineUserCallable(
     return context.firestore.runTransaction(async transaction => {
       await requireUser(context, user.id, transaction);
       const storedMessage = await findStoredMessage(context, draft, transaction);
-      return storedMessage ?? appendMessage(context, draft, transaction);
+      return storedMessage ?? appendMessage(context, draft, transaction, requestedCity);
     });
   },
 );

@@ -3,6 +3,8 @@ import type {CollectionReference, Transaction} from 'firebase-admin/firestore';
 import {getCollection} from '../core/collections';
 import type {Context} from '../core/context';
 
+const MAX_REQUESTED_CITY_COUNT = 5;
+
 type MessageDraft = Omit<SupportMessage, 'sentAt'>;
 
 export function getSupportThreads(context: Context): CollectionReference<SupportThread> {
@@ -23,14 +25,23 @@ export async function findStoredMessage(
   return message;
 }
 
+function addRequestedCity(requestedCities: string[], cityName: string): string[] {
+  return [...new Set([...requestedCities, cityName])].slice(-MAX_REQUESTED_CITY_COUNT);
+}
+
 /** `sentAt` strictly increases within a thread, so it both orders messages and serves as a cursor. */
 export async function appendMessage(
   context: Context,
   draft: MessageDraft,
   transaction: Transaction,
+  requestedCity?: string | null,
 ): Promise<SupportMessage> {
   const threadReference = getSupportThreads(context).doc(draft.userId);
-  const lastSentAt = (await transaction.get(threadReference)).data()?.lastSentAt ?? 0;
+  const thread = (await transaction.get(threadReference)).data();
+  const lastSentAt = thread?.lastSentAt ?? 0;
+  const requestedCities = requestedCity
+    ? addRequestedCity(thread?.requestedCities ?? [], requestedCity)
+    : thread?.requestedCities;
   const message = {...draft, sentAt: Math.max(context.clock.now(), lastSentAt + 1)};
   transaction.create(context.collections.supportMessages.doc(message.id), message);
   transaction.set(threadReference, {
@@ -38,6 +49,7 @@ export async function appendMessage(
     lastText: message.text,
     lastSentAt: message.sentAt,
     isAwaitingReply: !message.fromSupport,
+    ...(requestedCities && {requestedCities}),
   });
   return message;
 }

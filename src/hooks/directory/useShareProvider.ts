@@ -1,4 +1,4 @@
-import {createProviderLink, type ListingEntry} from '@havali/domain';
+import {createProviderPageUrl, type ListingEntry} from '@havali/domain';
 import {useLocale} from '../useLocale';
 import {useServices} from '../useServices';
 import {useToast} from '../useToast';
@@ -6,9 +6,13 @@ import {useCatalog} from './useCatalog';
 
 type SharedProvider = Pick<ListingEntry, 'id' | 'displayName' | 'categoryIds' | 'contactPhone'>;
 
+export function useProviderPageUrl(providerId: string): string {
+  return createProviderPageUrl(useServices().pagesUrl, providerId);
+}
+
 export function useShareProvider(): (provider: SharedProvider) => Promise<void> {
   const {t, language} = useLocale();
-  const {system} = useServices();
+  const {pagesUrl, system} = useServices();
   const {categoriesById} = useCatalog();
   const {showError} = useToast();
   return provider => {
@@ -17,7 +21,7 @@ export function useShareProvider(): (provider: SharedProvider) => Promise<void> 
       skill: categoriesById.get(provider.categoryIds[0])?.name[language] ?? '',
       // Ungrouped ASCII digits, which messaging apps turn into a call link.
       phone: provider.contactPhone,
-      link: createProviderLink(provider.id),
+      link: createProviderPageUrl(pagesUrl, provider.id),
     });
     return system.shareText(text).catch(showError);
   };

@@ -1,20 +1,14 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef} from 'react';
-import {getUserId} from '../../store/sessionStore';
+import {useRef} from 'react';
 import {setDraftText, useSupportStore} from '../../store/supportStore';
+import {useSignedInAction} from '../session/useSignedInAction';
 import {useSync} from '../useSync';
 import {useToast} from '../useToast';
 
-/**
- * Returns a function that queues the draft. A guest signs in first; if they close Sign-in, the text
- * stays a draft, so that it is never sent as someone else.
- */
+/** Returns a function that queues the draft. A guest signs in first. */
 export function useSendDraft(): () => void {
   const {services, outbox} = useSync();
   const {showError} = useToast();
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const isAwaitingSignInRef = useRef(false);
+  const runSignedIn = useSignedInAction();
   const isEnqueuingRef = useRef(false);
 
   async function enqueueDraft(): Promise<void> {
@@ -34,24 +28,5 @@ export function useSendDraft(): () => void {
     isEnqueuingRef.current = false;
   }
 
-  const resumeAfterSignIn = useEffectEvent(() => {
-    if (isAwaitingSignInRef.current && getUserId() !== null) {
-      enqueueDraft();
-    }
-    isAwaitingSignInRef.current = false;
-  });
-  useEffect(() => {
-    if (isFocused) {
-      resumeAfterSignIn();
-    }
-  }, [isFocused]);
-
-  return () => {
-    if (getUserId() === null) {
-      isAwaitingSignInRef.current = true;
-      navigation.navigate('SignIn');
-    } else {
-      enqueueDraft();
-    }
-  };
+  return () => runSignedIn(enqueueDraft);
 }

@@ -13,7 +13,6 @@ import {Row} from '../../components/layout/Layout';
 import {ListRow} from '../../components/layout/ListRow';
 import {Screen} from '../../components/layout/Screen';
 import {Text} from '../../components/text/Text';
-import {TextLink} from '../../components/controls/TextLink';
 import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useCatalogRefresh} from '../../hooks/directory/useCatalogRefresh';
 import {usePreferenceActions} from '../../hooks/session/usePreferenceActions';
@@ -21,6 +20,7 @@ import {useBottomInset} from '../../hooks/useBottomInset';
 import {useLocale} from '../../hooks/useLocale';
 import {useSettingsStore} from '../../store/settingsStore';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {CityRequestLink} from './CityRequestLink';
 
 const BENEFITS = [
   {name: 'verified', icon: 'check-decagram'},
@@ -95,13 +95,7 @@ export function CityPickerScreen(): ReactElement {
           {activeCities.map(city => (
             <CityCard key={city.id} city={city} onPress={() => selectCity(city.id)} />
           ))}
-          <TextLink
-            variant="body"
-            label={t('cityPicker.requestCity')}
-            onPress={() =>
-              navigation.navigate('SupportChat', {draftText: t('cityPicker.requestCityDraft')})
-            }
-          />
+          <CityRequestLink onSelectCity={selectCity} />
           <Row wrap gap="md" style={styles.benefits}>
             {BENEFITS.map(({name, icon}) => (
               <Row key={name} gap="xs">
