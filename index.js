@@ -18,6 +18,7 @@ const firebase = createFirebaseClients({
   firebaseOptions: config.firebase,
   persistence: getReactNativePersistence(createAsyncStorage('auth')),
 });
-const sync = startSync(createServices({device, firebase, mediaBaseUrl: config.mediaBaseUrl}));
+const {mediaBaseUrl, pagesUrl} = config;
+const sync = startSync(createServices({device, firebase, mediaBaseUrl, pagesUrl}));
 
 AppRegistry.registerComponent(appName, () => () => <App sync={sync} />);

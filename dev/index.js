@@ -11,7 +11,7 @@ import {createServices} from '../src/services/createServices';
 import {createFirebaseClients} from '../src/services/firebaseClients';
 import {startSync} from '../src/sync/startSync';
 import {connectEmulators, DEV_FIREBASE_OPTIONS, DEV_MEDIA_BASE_URL} from './connectEmulators';
-import {DEV_SERVER_URL} from './ports';
+import {DEV_PAGES_URL, DEV_SERVER_URL} from './ports';
 
 const device = createDeviceServices({bugsnagApiKey: '', reachabilityUrl: DEV_SERVER_URL});
 const firebase = createFirebaseClients({
@@ -19,6 +19,6 @@ const firebase = createFirebaseClients({
   persistence: getReactNativePersistence(createAsyncStorage('auth')),
 });
 connectEmulators(firebase);
-const sync = startSync(createServices({device, firebase, mediaBaseUrl: DEV_MEDIA_BASE_URL}));
+const sync = startSync(createServices({device, firebase, mediaBaseUrl: DEV_MEDIA_BASE_URL, pagesUrl: DEV_PAGES_URL}));
 
 AppRegistry.registerComponent(appName, () => () => <App sync={sync} />);

@@ -7,6 +7,7 @@ import {createFirebaseClients} from '../../src/services/firebaseClients';
 import {DEV_FIREBASE_OPTIONS, DEV_MEDIA_BASE_URL, connectEmulators} from '../connectEmulators';
 import {FakeAppProcess} from '../fakes/FakeAppProcess';
 import {createFakeDeviceServices} from '../fakes/fakeDeviceServices';
+import {DEV_PAGES_URL} from '../ports';
 import {DevPanel} from './panel/DevPanel';
 import {PhoneFrame} from './PhoneFrame';
 import {exposePreviewControls} from './previewControls';
@@ -24,6 +25,7 @@ const services = createServices({
   firebase,
   device: createFakeDeviceServices(device),
   mediaBaseUrl: DEV_MEDIA_BASE_URL,
+    pagesUrl: DEV_PAGES_URL,
   readUploadFile: readBrowserFile,
 });
 const appProcess = new FakeAppProcess(device, services);

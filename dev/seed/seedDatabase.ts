@@ -1,5 +1,8 @@
+import pageSettings from '../../admin/pages.example.json';
 import {writeCatalog} from '../../functions/src/admin/writeCatalog';
 import type {Context} from '../../functions/src/core/context';
+import {getPageSettingsReference} from '../../functions/src/pages/pageSettings';
+import {DEV_PAGES_URL} from '../ports';
 import {generateProviders} from './generateProviders';
 import {createScenarioProviders} from './scenario/providers';
 import {seedScenario} from './scenario/seedScenario';
@@ -12,6 +15,7 @@ export async function seedDatabase(context: Context): Promise<void> {
   const now = context.clock.now();
   const scenarioProviders = createScenarioProviders(now);
   await writeCatalog(context);
+  await getPageSettingsReference(context).set({...pageSettings, url: DEV_PAGES_URL});
   await seedProviders(context, [
     ...Object.values(scenarioProviders),
     ...generateProviders({...DIRECTORY_OPTIONS, now}),

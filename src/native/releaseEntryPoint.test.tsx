@@ -8,6 +8,7 @@ import {AppRegistry} from 'react-native';
 jest.mock('../../release.config.json', () => ({
   firebase: {apiKey: 'api-key', appId: 'app-id', projectId: 'demo-release'},
   mediaBaseUrl: 'https://media.example.test',
+  pagesUrl: 'https://example.test',
   reachabilityUrl: 'https://example.test',
   bugsnagApiKey: '0123456789abcdef0123456789abcdef',
 }));

@@ -11,6 +11,7 @@ export interface Services extends DeviceServices {
   firebase: FirebaseClients;
   mediaStore: MediaStore;
   pushService: PushService;
+  pagesUrl: string;
 }
 
 interface ServiceOptions {
@@ -18,6 +19,8 @@ interface ServiceOptions {
   device: DeviceServices;
   /** The public URL of the storage bucket, without a trailing slash. */
   mediaBaseUrl: string;
+  /** The URL of the `pages` function, without a trailing slash. */
+  pagesUrl: string;
   /** Reads what `device.imagePicker` returns; the default reads a file URI. */
   readUploadFile?: UploadFileReader;
 }
@@ -26,11 +29,13 @@ export function createServices({
   firebase,
   device,
   mediaBaseUrl,
+  pagesUrl,
   readUploadFile = readLocalFile,
 }: ServiceOptions): Services {
   return {
     ...device,
     firebase,
+    pagesUrl,
     mediaStore: createHttpMediaStore({
       createUpload: kind => callFunction(firebase, 'createUpload', {kind}),
       completeUpload: fileKey => callFunction(firebase, 'completeUpload', {fileKey}),

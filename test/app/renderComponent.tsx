@@ -11,6 +11,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {DEV_MEDIA_BASE_URL} from '../../dev/connectEmulators';
 import {createFakeDeviceServices} from '../../dev/fakes/fakeDeviceServices';
 import {createFakeDevice, type FakeDeviceState} from '../../dev/fakes/fakeDeviceState';
+import {DEV_PAGES_URL} from '../../dev/ports';
 import {ToastHost} from '../../src/components/overlays/ToastHost';
 import {CatalogContext, useMergedCatalog} from '../../src/hooks/directory/useCatalog';
 import {SyncProvider} from '../../src/hooks/useSync';
@@ -88,6 +89,7 @@ export function renderComponent(
     firebase,
     device: createFakeDeviceServices(device),
     mediaBaseUrl: DEV_MEDIA_BASE_URL,
+    pagesUrl: DEV_PAGES_URL,
   });
   services.network.subscribe(isOnline => onlineManager.setOnline(isOnline));
   const {reportError} = services.crashReporter;

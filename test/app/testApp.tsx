@@ -3,6 +3,7 @@ import {signInWithCustomToken} from 'firebase/auth';
 import {DEV_MEDIA_BASE_URL} from '../../dev/connectEmulators';
 import {createFakeDeviceServices} from '../../dev/fakes/fakeDeviceServices';
 import {createFakeDevice, type FakeDeviceState} from '../../dev/fakes/fakeDeviceState';
+import {DEV_PAGES_URL} from '../../dev/ports';
 import {App} from '../../src/App';
 import {createServices} from '../../src/services/createServices';
 import {setUndialedPhone} from '../../src/store/dialerStore';
@@ -55,6 +56,7 @@ export function createTestApp(
     firebase,
     device: createFakeDeviceServices(device),
     mediaBaseUrl: DEV_MEDIA_BASE_URL,
+    pagesUrl: DEV_PAGES_URL,
   });
   updateSettings({language: 'en', cityId: 'tehran', ...settings});
 

@@ -1,10 +1,9 @@
 import type {ProviderProfile} from '@havali/domain';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Avatar} from '../../components/media/Avatar';
 import {MAX_HEADER_FONT_SCALE, SkyHeader} from '../../components/layout/Header';
 import {Icon} from '../../components/art/Icon';
-import {IconButton} from '../../components/controls/IconButton';
+import {ShareQrButton} from '../../components/provider/ShareQrButton';
 import {Column, Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {useCatalog} from '../../hooks/directory/useCatalog';
@@ -16,7 +15,6 @@ const MAX_TITLE_NAME_LENGTH = 16;
 
 export function DashboardHeader({provider}: {provider?: ProviderProfile | null}): ReactElement {
   const {t, language} = useLocale();
-  const navigation = useNavigation();
   const {citiesById} = useCatalog();
   if (!provider) {
     return (
@@ -30,15 +28,7 @@ export function DashboardHeader({provider}: {provider?: ProviderProfile | null})
   const {displayName, photoKey, status, cityId} = provider;
   const {icon, tone} = STATUS_APPEARANCES[status];
   return (
-    <SkyHeader
-      trailing={
-        <IconButton
-          icon="pencil-outline"
-          variant="surface"
-          label={t('providerPage.editProfile')}
-          onPress={() => navigation.navigate('EditProvider')}
-        />
-      }>
+    <SkyHeader trailing={<ShareQrButton provider={provider} />}>
       <Avatar name={displayName} photoKey={photoKey} size={52} />
       <Column fill>
         <Text

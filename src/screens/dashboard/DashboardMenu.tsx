@@ -16,6 +16,11 @@ export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactEle
   return (
     <ListCard>
       <ListRow
+        leading={<IconTile icon="pencil" hue="green" />}
+        title={t('providerPage.editProfile')}
+        onPress={() => navigation.navigate('EditProvider')}
+      />
+      <ListRow
         leading={<IconTile icon="image-multiple" hue="teal" />}
         title={t('providerPage.portfolio')}
         subtitle={

@@ -179,7 +179,7 @@ describe('own page', () => {
     await pressControl('Share my page');
 
     expect(app.device.getState().sharedTexts).toEqual([
-      expect.stringContaining('havali://provider/provider-1'),
+      expect.stringContaining('/pages/provider/provider-1'),
     ]);
   });
 

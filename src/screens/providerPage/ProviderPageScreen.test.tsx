@@ -158,7 +158,7 @@ describe('content', () => {
     await pressControl('Share');
 
     expect(app.device.getState().sharedTexts).toEqual([
-      'Reza Ahmadi\nFaucet installation\n09123456789\nSee their reviews on Havali:\nhavali://provider/provider-1',
+      'Reza Ahmadi\nFaucet installation\n09123456789\nSee their reviews on Havali:\nhttp://127.0.0.1:5001/demo-havali/europe-west3/pages/provider/provider-1',
     ]);
   });
 

@@ -15,7 +15,7 @@ const PAYLOAD_SCHEMAS = {
   }),
   preference: userPreferencesSchema.partial(),
   savedProvider: z.object({providerId: z.string(), isSaved: z.boolean()}),
-  supportMessage: z.object({text: z.string()}),
+  supportMessage: z.object({text: z.string(), requestedCity: z.string().optional()}),
 };
 
 export type OutboxKind = keyof typeof PAYLOAD_SCHEMAS;

@@ -27,8 +27,9 @@ const SENDERS: Senders = {
   portfolioItem: sendPortfolioItem,
   preference: sendPreference,
   savedProvider: sendSavedProvider,
-  async supportMessage({services}, {id, payload: {text}}, signal) {
-    const message = await callFunction(services.firebase, 'sendSupportMessage', {id, text}, signal);
+  async supportMessage({services}, {id, payload}, signal) {
+    const input = {id, ...payload};
+    const message = await callFunction(services.firebase, 'sendSupportMessage', input, signal);
     if (message.userId === getUserId()) {
       addAcknowledgedMessage(message);
     }

@@ -58,6 +58,12 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="havali" />
             </intent-filter>
+            <intent-filter android:autoVerify="true">
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="https" android:host="${pagesHost}" android:pathPrefix="${providerPathPrefix}" />
+            </intent-filter>
         </activity>
     </application>
 </manifest>

@@ -3,8 +3,6 @@ export const directoryMessages = {
     title: 'Which city are you in?',
     allZones: 'All {{zoneCount, number}} zones',
     allDistricts: 'All districts',
-    requestCity: 'Request my city',
-    requestCityDraft: 'Hello, please bring Havali to my city: ',
     verified: 'Verified identity',
     freeCalls: 'Free calls',
     noMiddleman: 'No middleman',

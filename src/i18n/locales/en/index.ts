@@ -1,4 +1,5 @@
 import {accountMessages} from './account';
+import {cityRequestMessages} from './cityRequest';
 import {commonMessages} from './common';
 import {dashboardMessages} from './dashboard';
 import {directoryMessages} from './directory';
@@ -9,10 +10,12 @@ import {providerFormMessages} from './providerForm';
 import {providerPageMessages} from './providerPage';
 import {reviewsMessages} from './reviews';
 import {serviceMessages} from './service';
+import {shareQrMessages} from './shareQr';
 import {supportMessages} from './support';
 
 export const en = {
   ...accountMessages,
+  ...cityRequestMessages,
   ...commonMessages,
   ...dashboardMessages,
   ...directoryMessages,
@@ -23,5 +26,6 @@ export const en = {
   ...providerPageMessages,
   ...reviewsMessages,
   ...serviceMessages,
+  ...shareQrMessages,
   ...supportMessages,
 };

@@ -3,8 +3,6 @@ export const directoryMessages = {
     title: 'در کدام شهر هستید؟',
     allZones: 'همهٔ {{zoneCount, number}} منطقه',
     allDistricts: 'همهٔ محله‌ها',
-    requestCity: 'شهر من را هم اضافه کنید',
-    requestCityDraft: 'سلام، لطفاً شهر من را هم به حوالی اضافه کنید: ',
     verified: 'هویت تأییدشده',
     freeCalls: 'تماس رایگان',
     noMiddleman: 'بدون واسطه',

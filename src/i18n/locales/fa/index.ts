@@ -1,5 +1,6 @@
 import type {en} from '../en';
 import {accountMessages} from './account';
+import {cityRequestMessages} from './cityRequest';
 import {commonMessages} from './common';
 import {dashboardMessages} from './dashboard';
 import {directoryMessages} from './directory';
@@ -10,10 +11,12 @@ import {providerFormMessages} from './providerForm';
 import {providerPageMessages} from './providerPage';
 import {reviewsMessages} from './reviews';
 import {serviceMessages} from './service';
+import {shareQrMessages} from './shareQr';
 import {supportMessages} from './support';
 
 export const fa: typeof en = {
   ...accountMessages,
+  ...cityRequestMessages,
   ...commonMessages,
   ...dashboardMessages,
   ...directoryMessages,
@@ -24,5 +27,6 @@ export const fa: typeof en = {
   ...providerPageMessages,
   ...reviewsMessages,
   ...serviceMessages,
+  ...shareQrMessages,
   ...supportMessages,
 };

@@ -1,0 +1,9 @@
+export interface LegalSection {
+  title: string;
+  paragraphs: string[];
+}
+
+export interface LegalDocument {
+  title: string;
+  sections: LegalSection[];
+}
