@@ -19,6 +19,8 @@ const firebase = createFirebaseClients({
   persistence: getReactNativePersistence(createAsyncStorage('auth')),
 });
 connectEmulators(firebase);
-const sync = startSync(createServices({device, firebase, mediaBaseUrl: DEV_MEDIA_BASE_URL, pagesUrl: DEV_PAGES_URL}));
+const sync = startSync(
+  createServices({device, firebase, mediaBaseUrl: DEV_MEDIA_BASE_URL, pagesUrl: DEV_PAGES_URL}),
+);
 
 AppRegistry.registerComponent(appName, () => () => <App sync={sync} />);

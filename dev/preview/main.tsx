@@ -25,7 +25,7 @@ const services = createServices({
   firebase,
   device: createFakeDeviceServices(device),
   mediaBaseUrl: DEV_MEDIA_BASE_URL,
-    pagesUrl: DEV_PAGES_URL,
+  pagesUrl: DEV_PAGES_URL,
   readUploadFile: readBrowserFile,
 });
 const appProcess = new FakeAppProcess(device, services);

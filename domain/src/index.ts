@@ -15,6 +15,7 @@ export * from './media';
 export * from './migrations/format1Provider';
 export * from './moderation';
 export * from './notifications';
+export * from './privacy';
 export * from './providers';
 export * from './reviews';
 export * from './savedList';

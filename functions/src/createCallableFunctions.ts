@@ -25,7 +25,7 @@ const HOST_OPTIONS: Record<CallableHostName, CallableOptions> = {
   verifyCode: {maxInstances: 1, memory: '512MiB', timeoutSeconds: 60},
   api: {maxInstances: 6, memory: '512MiB', timeoutSeconds: 540},
   // A request holds a decoded image or the whole listing index in memory.
-  processing: {maxInstances: 4, memory: '2GiB', timeoutSeconds: 540, concurrency: 4},
+  processing: {maxInstances: 3, memory: '2GiB', timeoutSeconds: 540, concurrency: 4},
 };
 
 function getCaller({auth, rawRequest}: CallableRequest): Caller {

@@ -10,7 +10,10 @@ export function useLinkNavigation(): void {
   const {links, notifier, pagesUrl} = useServices();
   const [route, setRoute] = useState<LinkedRoute | null>(null);
 
-  useEffect(() => links.onOpen(url => setRoute(parseLink(convertToAppLink(url, pagesUrl)))), [links, pagesUrl]);
+  useEffect(
+    () => links.onOpen(url => setRoute(parseLink(convertToAppLink(url, pagesUrl)))),
+    [links, pagesUrl],
+  );
   useEffect(() => notifier.onPress(url => setRoute(parseLink(url))), [notifier]);
 
   // A link that launched the app can arrive before the navigator has mounted.

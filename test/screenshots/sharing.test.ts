@@ -40,7 +40,10 @@ for (const [name, path] of Object.entries(PAGE_PATHS)) {
       await page.setViewportSize({width, height: 760});
       await page.emulateMedia({colorScheme});
       await page.goto(`${DEV_PAGES_URL}/${path}?lang=${language}`, {waitUntil: 'networkidle'});
-      await page.screenshot({path: `screenshots/page-${name}/${language}-${colorScheme}-${width}.png`, fullPage: true});
+      await page.screenshot({
+        path: `screenshots/page-${name}/${language}-${colorScheme}-${width}.png`,
+        fullPage: true,
+      });
     }
     expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
   });

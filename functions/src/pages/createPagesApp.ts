@@ -6,7 +6,12 @@ import type {Context} from '../core/context';
 import {createAppleAssociation, createAssetLinks} from './appAssociations';
 import {renderLogo} from './artwork';
 import {FONT_FACES, readFontFile} from './fonts';
-import {renderDeletionPage, renderHomePage, renderNotFoundPage, renderPrivacyPage} from './informationPages';
+import {
+  renderDeletionPage,
+  renderHomePage,
+  renderNotFoundPage,
+  renderPrivacyPage,
+} from './informationPages';
 import type {PageContext} from './layout';
 import {readPageSettings} from './pageSettings';
 import {PAGE_TEXT} from './pageText';
@@ -32,7 +37,11 @@ const CONTENT_SECURITY_POLICY = {
   styleSrc: ["'self'"],
 };
 
-function createFileResponse(content: Buffer | string, contentType: string, maxAgeSeconds = ASSET_MAX_AGE_SECONDS): Response {
+function createFileResponse(
+  content: Buffer | string,
+  contentType: string,
+  maxAgeSeconds = ASSET_MAX_AGE_SECONDS,
+): Response {
   return new Response(Buffer.from(content), {
     headers: {'Content-Type': contentType, 'Cache-Control': `public, max-age=${maxAgeSeconds}`},
   });
@@ -53,7 +62,12 @@ async function createPageContext(context: Context, request: HonoRequest): Promis
 /** The public pages. They hold no script, and load nothing from another origin. */
 export function createPagesApp(context: Context): Hono {
   const app = new Hono({strict: false});
-  app.use(secureHeaders({contentSecurityPolicy: CONTENT_SECURITY_POLICY, crossOriginResourcePolicy: false}));
+  app.use(
+    secureHeaders({
+      contentSecurityPolicy: CONTENT_SECURITY_POLICY,
+      crossOriginResourcePolicy: false,
+    }),
+  );
 
   for (const [path, renderPage] of Object.entries(RENDERERS_BY_PATH)) {
     app.get(path, async ({req, html}) => html(renderPage(await createPageContext(context, req))));
@@ -63,7 +77,10 @@ export function createPagesApp(context: Context): Hono {
     if (!provider) {
       return notFound();
     }
-    const [page, names] = await Promise.all([createPageContext(context, req), readCatalogNames(context, provider)]);
+    const [page, names] = await Promise.all([
+      createPageContext(context, req),
+      readCatalogNames(context, provider),
+    ]);
     return html(renderProviderPage(page, provider, names));
   });
   app.get('/provider/:id/photo.jpg', async ({req, notFound}) => {
@@ -74,15 +91,23 @@ export function createPagesApp(context: Context): Hono {
     const photo = await readPhotoAsJpeg(context, provider.photoKey);
     return createFileResponse(photo, IMAGE_CONTENT_TYPE, PHOTO_MAX_AGE_SECONDS);
   });
-  app.notFound(async ({req, html}) => html(renderNotFoundPage(await createPageContext(context, req)), 404));
+  app.notFound(async ({req, html}) =>
+    html(renderNotFoundPage(await createPageContext(context, req)), 404),
+  );
 
   app.get('/assets/pages.css', () => createFileResponse(STYLESHEET, 'text/css'));
   app.get('/assets/logo.svg', () => createFileResponse(String(renderLogo(96)), 'image/svg+xml'));
   for (const {fileName} of FONT_FACES) {
-    app.get(`/assets/fonts/${fileName}`, async () => createFileResponse(await readFontFile(fileName), 'font/woff2'));
+    app.get(`/assets/fonts/${fileName}`, async () =>
+      createFileResponse(await readFontFile(fileName), 'font/woff2'),
+    );
   }
 
-  app.get('/.well-known/assetlinks.json', async ({json}) => json(createAssetLinks(await readPageSettings(context))));
-  app.get('/.well-known/apple-app-site-association', async ({json}) => json(createAppleAssociation(await readPageSettings(context))));
+  app.get('/.well-known/assetlinks.json', async ({json}) =>
+    json(createAssetLinks(await readPageSettings(context))),
+  );
+  app.get('/.well-known/apple-app-site-association', async ({json}) =>
+    json(createAppleAssociation(await readPageSettings(context))),
+  );
   return app;
 }

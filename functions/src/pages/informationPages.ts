@@ -4,12 +4,19 @@ import {renderLogo, type Markup} from './artwork';
 import {renderLayout, renderStoreLinks, type PageContext} from './layout';
 
 function renderSection({title, paragraphs}: LegalSection): Markup {
-  return html`<section><h2>${title}</h2>${paragraphs.map(paragraph => html`<p>${paragraph}</p>`)}</section>`;
+  return html`<section>
+    <h2>${title}</h2>
+    ${paragraphs.map(paragraph => html`<p>${paragraph}</p>`)}
+  </section>`;
 }
 
 function renderMessagePage(page: PageContext, title: string, message: string): Markup {
   const content = html`
-    <section class="summary">${renderLogo(76)}<h1>${title}</h1><p>${message}</p></section>
+    <section class="summary">
+      ${renderLogo(76)}
+      <h1>${title}</h1>
+      <p>${message}</p>
+    </section>
     ${renderStoreLinks(page)}
   `;
   return renderLayout(page, {title, description: message, content});
@@ -25,7 +32,8 @@ export function renderNotFoundPage(page: PageContext): Markup {
 
 export function renderPrivacyPage(page: PageContext): Markup {
   const {title, sections} = PRIVACY_POLICY[page.language];
-  const content = html`<h1>${title}</h1>${sections.map(renderSection)}`;
+  const content = html`<h1>${title}</h1>
+    ${sections.map(renderSection)}`;
   return renderLayout(page, {title, description: page.text.introduction, content});
 }
 
@@ -44,7 +52,12 @@ export function renderDeletionPage(page: PageContext): Markup {
   const {title, stepsTitle, steps} = page.text.deletion;
   const content = html`
     <h1>${title}</h1>
-    <section><h2>${stepsTitle}</h2><ol>${steps.map(step => html`<li>${step}</li>`)}</ol></section>
+    <section>
+      <h2>${stepsTitle}</h2>
+      <ol>
+        ${steps.map(step => html`<li>${step}</li>`)}
+      </ol>
+    </section>
     ${renderEmailRequest(page)} ${renderSection(DELETION_SECTION[page.language])}
   `;
   return renderLayout(page, {title, description: page.text.introduction, content});

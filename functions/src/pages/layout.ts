@@ -24,7 +24,9 @@ export function renderStoreLinks({language, text, settings}: PageContext): Marku
   if (settings.stores.length === 0) {
     return null;
   }
-  const links = settings.stores.map(({name, url}) => html`<a class="button" href="${url}">${name[language]}</a>`);
+  const links = settings.stores.map(
+    ({name, url}) => html`<a class="button" href="${url}">${name[language]}</a>`,
+  );
   return html`<section>
     <h2>${text.storesTitle}</h2>
     <p>${text.storesMessage}</p>
@@ -57,7 +59,9 @@ export function renderLayout(
       <body>
         <header>
           <a class="brand" href="${settings.url}/${query}">${renderLogo(40)} ${text.appName}</a>
-          <a class="language" lang="${otherLanguage}" href="?lang=${otherLanguage}"> ${PAGE_TEXT[otherLanguage].languageName} </a>
+          <a class="language" lang="${otherLanguage}" href="?lang=${otherLanguage}">
+            ${PAGE_TEXT[otherLanguage].languageName}
+          </a>
         </header>
         <main>${content}</main>
         <footer>

@@ -21,7 +21,11 @@ export const pageSettingsSchema = z.strictObject({
     .default([]),
   /** SHA-256 fingerprints of the certificates that sign the Android app. */
   androidCertificates: z.array(z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/)).default([]),
-  appleTeamId: z.string().regex(/^[\dA-Z]{10}$/).nullable().default(null),
+  appleTeamId: z
+    .string()
+    .regex(/^[\dA-Z]{10}$/)
+    .nullable()
+    .default(null),
 });
 
 export type PageSettings = z.output<typeof pageSettingsSchema>;

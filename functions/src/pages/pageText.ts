@@ -5,7 +5,8 @@ const ENGLISH_TEXT = {
   tagline: 'Skilled help, close by',
   languageName: 'English',
   listSeparator: ', ',
-  introduction: 'Find a verified home-service specialist nearby and call for free, with no middleman.',
+  introduction:
+    'Find a verified home-service specialist nearby and call for free, with no middleman.',
   storesTitle: 'Get Havali',
   storesMessage: 'Read reviews, see photos of past work and get a reminder of the agreed time.',
   provider: {
@@ -22,7 +23,8 @@ const ENGLISH_TEXT = {
   },
   notFound: {
     title: 'This page is not available',
-    message: 'The link may be incomplete, or the specialist is no longer listed. You can find others in the app.',
+    message:
+      'The link may be incomplete, or the specialist is no longer listed. You can find others in the app.',
   },
   deletion: {
     title: 'Delete your account',
@@ -33,7 +35,8 @@ const ENGLISH_TEXT = {
       'Confirm. Your account is closed at once, and this cannot be undone.',
     ],
     emailTitle: 'Without the app',
-    emailMessage: 'Email us the mobile number of your account. We call that number to confirm, and then delete the account.',
+    emailMessage:
+      'Email us the mobile number of your account. We call that number to confirm, and then delete the account.',
   },
 };
 
@@ -42,7 +45,8 @@ const PERSIAN_TEXT: PageText = {
   tagline: 'متخصصِ کار شما، همین حوالی',
   languageName: 'فارسی',
   listSeparator: '، ',
-  introduction: 'متخصص تأییدشدهٔ خدمات خانه را نزدیک خودتان پیدا کنید و رایگان و بی‌واسطه تماس بگیرید.',
+  introduction:
+    'متخصص تأییدشدهٔ خدمات خانه را نزدیک خودتان پیدا کنید و رایگان و بی‌واسطه تماس بگیرید.',
   storesTitle: 'حوالی را نصب کنید',
   storesMessage: 'نظرها را بخوانید، نمونه‌کارها را ببینید و یادآوریِ قرارتان را بگیرید.',
   provider: {
@@ -59,7 +63,8 @@ const PERSIAN_TEXT: PageText = {
   },
   notFound: {
     title: 'این صفحه در دسترس نیست',
-    message: 'شاید لینک ناقص باشد یا این متخصص دیگر در فهرست نباشد. متخصص‌های دیگر را در برنامه پیدا کنید.',
+    message:
+      'شاید لینک ناقص باشد یا این متخصص دیگر در فهرست نباشد. متخصص‌های دیگر را در برنامه پیدا کنید.',
   },
   deletion: {
     title: 'حذف حساب',
@@ -70,7 +75,8 @@ const PERSIAN_TEXT: PageText = {
       'تأیید کنید. حسابتان همان لحظه بسته می‌شود و برگشت‌پذیر نیست.',
     ],
     emailTitle: 'بدون برنامه',
-    emailMessage: 'شمارهٔ موبایل حسابتان را برای ما ایمیل کنید. برای تأیید با همان شماره تماس می‌گیریم و بعد حساب را حذف می‌کنیم.',
+    emailMessage:
+      'شمارهٔ موبایل حسابتان را برای ما ایمیل کنید. برای تأیید با همان شماره تماس می‌گیریم و بعد حساب را حذف می‌کنیم.',
   },
 };
 

@@ -18,7 +18,10 @@ interface CatalogNames {
 }
 
 /** Returns null alike for an unknown id and for a provider that is not Verified. */
-export async function findPublicProvider(context: Context, providerId: string): Promise<ProviderProfile | null> {
+export async function findPublicProvider(
+  context: Context,
+  providerId: string,
+): Promise<ProviderProfile | null> {
   if (!idSchema.safeParse(providerId).success) {
     return null;
   }
@@ -50,11 +53,21 @@ function renderStatistics({language, text}: PageContext, provider: ProviderProfi
     [text.provider.rating, rating],
     [text.provider.reviews, formatNumber(provider.reviewCount, language)],
     [text.provider.jobsDone, formatNumber(provider.doneFollowUpCount, language)],
-  ].map(([label, value]) => html`<div><dt>${label}</dt><dd>${value}</dd></div>`);
+  ].map(
+    ([label, value]) =>
+      html`<div>
+        <dt>${label}</dt>
+        <dd>${value}</dd>
+      </div>`,
+  );
   return html`<dl>${entries}</dl>`;
 }
 
-export function renderProviderPage(page: PageContext, provider: ProviderProfile, names: CatalogNames): Markup {
+export function renderProviderPage(
+  page: PageContext,
+  provider: ProviderProfile,
+  names: CatalogNames,
+): Markup {
   const {language, text} = page;
   const {id, displayName, contactPhone, description, isAway} = provider;
   const skills = names.skills.map(name => name[language]);

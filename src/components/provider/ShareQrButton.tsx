@@ -44,7 +44,12 @@ export function ShareQrButton({provider}: {provider: ProviderProfile}): ReactEle
   }
   return (
     <>
-      <IconButton icon="qrcode" variant="surface" label={t('shareQr.title')} onPress={sheet.onOpen} />
+      <IconButton
+        icon="qrcode"
+        variant="surface"
+        label={t('shareQr.title')}
+        onPress={sheet.onOpen}
+      />
       <Sheet title={t('shareQr.title')} {...sheet}>
         <View style={styles.card}>
           <QrCode text={pageUrl} label={t('shareQr.codeLabel')} size={232} />

@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {launchWithRegisteredPhone, signInBySms} from '../../../test/app/account';
-import {createTestApp, expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
+import {
+  createTestApp,
+  expectStoredDocuments,
+  fillField,
+  pressControl,
+} from '../../../test/app/testApp';
 
 async function launchWithTypedCity(cityName: string) {
   await createTestApp({}, {cityId: null, language: 'en'}).launchApp();
