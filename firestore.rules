@@ -4,11 +4,18 @@ rules_version = '2';
 // document; every other write goes through a callable function.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // A change of number revokes the other sessions. Keep equal to functions/src/core/caller.ts.
+    function isSessionValid(user) {
+      return !('revocation' in user)
+        || request.auth.token.get('sessionVersion', 0) == user.revocation.sessionVersion
+        || request.auth.token.auth_time == user.revocation.exemptAuthTime;
+    }
+
     // An ID token outlives its deleted account by up to an hour, so the user document must exist.
     function isOwner(userId) {
       return request.auth != null
         && request.auth.uid == userId
-        && exists(/databases/$(database)/documents/users/$(request.auth.uid));
+        && isSessionValid(get(/databases/$(database)/documents/users/$(request.auth.uid)).data);
     }
 
     function getProvider(providerId) {
@@ -38,8 +45,10 @@ service cloud.firestore {
 
     // Not isOwner: a deleted account may observe that its document is missing, and so sign out.
     match /users/{userId} {
-      allow get: if request.auth != null && request.auth.uid == userId;
+      allow get: if request.auth != null && request.auth.uid == userId
+        && (resource == null || isSessionValid(resource.data));
       allow update: if request.auth != null && request.auth.uid == userId
+        && isSessionValid(resource.data)
         && isValidUserUpdate(request.resource.data, request.resource.data.diff(resource.data).affectedKeys());
     }
 

@@ -8,6 +8,8 @@ export const ERROR_CODES = [
   'wrongCode',
   'codeExpired',
   'signInLocked',
+  'sessionRevoked',
+  'phoneInUse',
   'smsUnavailable',
   'displayNameRequired',
   'providerExists',

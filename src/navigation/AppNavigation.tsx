@@ -5,6 +5,7 @@ import {CopyNumberSheet} from '../components/directory/CopyNumberSheet';
 import {Column} from '../components/layout/Layout';
 import {useIsRtl} from '../hooks/useLocale';
 import {useRequiredUpdate} from '../hooks/useRequiredUpdate';
+import {SignedOutSheet} from '../screens/system/SignedOutSheet';
 import {UpdateRequiredScreen} from '../screens/system/UpdateRequiredScreen';
 import {useHasOpenSheet} from '../store/sheetStore';
 import {useTheme} from '../theme';
@@ -41,6 +42,7 @@ export function AppNavigation(): ReactElement {
           )}
         </SheetUnderlay>
         <CopyNumberSheet />
+        <SignedOutSheet />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

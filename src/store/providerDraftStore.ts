@@ -2,14 +2,21 @@ import {REGISTRATION_STEPS, coordinatesSchema} from '@havali/domain';
 import {z} from 'zod';
 import {createPersistedStore} from './createPersistedStore';
 
+/** The values that are valid in one city only. */
+const cityValuesSchema = z.object({
+  baseDistrictId: z.string(),
+  districts: z.array(z.string()),
+  position: coordinatesSchema.nullable(),
+});
+
+export type CityValues = z.output<typeof cityValuesSchema>;
+
 /** The form's values as entered, valid or not. */
 const draftValuesSchema = z
   .object({
     categoryIds: z.array(z.string()),
     cityId: z.string(),
-    baseDistrictId: z.string(),
-    districts: z.array(z.string()),
-    position: coordinatesSchema.nullable(),
+    ...cityValuesSchema.shape,
     displayName: z.string(),
     description: z.string(),
     photoKey: z.string(),
@@ -22,6 +29,8 @@ const providerDraftSchema = z.object({
   step: z.enum([...REGISTRATION_STEPS, 'summary']),
   /** Null until the first change. */
   values: draftValuesSchema.nullable(),
+  /** What the wizard or Edit profile held for a city when another was selected. */
+  valuesByCityId: z.record(z.string(), cityValuesSchema),
 });
 
 type ProviderDraft = z.output<typeof providerDraftSchema>;
@@ -31,10 +40,22 @@ export type WizardStep = ProviderDraft['step'];
 export const useProviderDraftStore = createPersistedStore('providerDraft', providerDraftSchema, {
   step: 'skills',
   values: null,
+  valuesByCityId: {},
 });
 
 export function updateProviderDraft(draft: Partial<ProviderDraft>): void {
   useProviderDraftStore.setState(draft);
+}
+
+export function storeCityValues(cityId: string, values: CityValues): void {
+  useProviderDraftStore.setState(({valuesByCityId}) => ({
+    valuesByCityId: {...valuesByCityId, [cityId]: values},
+  }));
+}
+
+export function getCityValues(cityId: string): CityValues {
+  const {valuesByCityId} = useProviderDraftStore.getState();
+  return valuesByCityId[cityId] ?? {baseDistrictId: '', districts: [], position: null};
 }
 
 export function clearProviderDraft(): void {

@@ -4,6 +4,16 @@ import {createPersistedStore} from './createPersistedStore';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
+/** `credentialRejected` means that Firebase Auth ended the session by itself. */
+const SIGN_OUT_REASONS = [
+  'requested',
+  'accountDeleted',
+  'phoneChanged',
+  'credentialRejected',
+] as const;
+
+export type SignOutReason = (typeof SIGN_OUT_REASONS)[number];
+
 const settingsSchema = z.object({
   cityId: z.string().nullable(),
   language: z.enum(LANGUAGES),
@@ -12,6 +22,8 @@ const settingsSchema = z.object({
   installationId: idSchema.nullable(),
   /** The operator's setting, as last received from the server. */
   minimumBuilds: minimumBuildsSchema,
+  /** Why the last session ended; null once the user has read it or has signed in again. */
+  signOutReason: z.enum(SIGN_OUT_REASONS).nullable(),
 });
 
 export type Settings = z.output<typeof settingsSchema>;
@@ -22,6 +34,7 @@ export const useSettingsStore = createPersistedStore('settings', settingsSchema,
   appearance: 'system',
   installationId: null,
   minimumBuilds: {},
+  signOutReason: null,
 });
 
 export function updateSettings(settings: Partial<Settings>): void {

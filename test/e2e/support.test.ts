@@ -1,7 +1,8 @@
 import {MINUTE_MS} from '@havali/domain';
 import {expect, test} from '@playwright/test';
 import {insertSupportThread, launchAsNewUser, sendSupportMessage} from '../browser/account';
-import {getVisibleText, pressControl, updateDevice} from '../browser/app';
+import {getVisibleText, pressControl, updateDevice, updateSettings} from '../browser/app';
+import {insertSupportReply, launchOnScrolledThread} from '../browser/support';
 
 test('acceptance 1: Electrical in Karaj has no providers and links to support', async ({page}) => {
   await page.goto('/');
@@ -45,4 +46,28 @@ test('a long thread opens at its newest message and scrolls back to its first', 
     await page.mouse.wheel(0, -3000);
     await expect(getVisibleText(page, 'Message 1')).toBeInViewport({timeout: 500});
   }).toPass();
+});
+
+test('a reply below a thread that was left scrolled up stays unread until it is shown', async ({
+  page,
+}) => {
+  const user = await launchOnScrolledThread(page);
+  await pressControl(page, 'Home', 'tab');
+  await insertSupportReply(user.id, 'We have added it');
+  await pressControl(page, /^Support/, 'tab');
+
+  await pressControl(page, 'New reply');
+
+  await expect(getVisibleText(page, 'We have added it')).toBeInViewport();
+  await expect(page.getByRole('tab', {name: 'Support', exact: true})).toBeVisible();
+});
+
+test('a reply is announced on the city picker', async ({page}) => {
+  const user = await launchAsNewUser(page);
+  await updateSettings(page, {cityId: null});
+  await insertSupportReply(user.id, 'Shiraz is next');
+
+  await pressControl(page, 'Read it');
+
+  await expect(getVisibleText(page, 'Shiraz is next')).toBeVisible();
 });

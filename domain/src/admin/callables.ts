@@ -61,6 +61,7 @@ export const ADMIN_CALLABLE_SCHEMAS = {
       .boolean()
       .nullish()
       .transform(active => active ?? true),
+    center: coordinatesSchema.nullable().default(null),
     districts: z
       .array(districtSchema)
       .min(CITY_DISTRICT_COUNT.min)

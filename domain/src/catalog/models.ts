@@ -28,6 +28,8 @@ export interface City {
   id: string;
   name: LocalizedText;
   active: boolean;
+  /** Limits the positions of providers whose district has no centre. */
+  center?: Coordinates | null;
   districts: District[];
 }
 

@@ -12,7 +12,12 @@ import {
 
 export const PROVIDER_CALLABLE_SCHEMAS = {
   registerProvider: providerRegistrationSchema,
-  updateProviderProfile: providerProfileSchema,
+  /** An omitted reviewed field keeps its Pending value, or else its live one. */
+  updateProviderProfile: providerProfileSchema.extend({
+    displayName: providerProfileSchema.shape.displayName.nullish(),
+    photoKey: providerProfileSchema.shape.photoKey.nullish(),
+    contactPhone: providerProfileSchema.shape.contactPhone.nullish(),
+  }),
   submitIdentityDocument: z.object({id: idSchema, fileKey: fileKeySchema}),
   updateAvailability: availabilitySchema,
   addPortfolioItem: z.object({

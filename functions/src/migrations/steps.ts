@@ -5,6 +5,7 @@ import {NAME_LISTING_STEP, SHARD_STEP} from './format2/listings';
 import {PORTFOLIO_COUNT_STEP} from './format2/portfolioCounts';
 import {NOTIFICATION_STEPS} from './format2/notifications';
 import {OPEN_FOLLOW_UP_STEPS} from './format2/openFollowUps';
+import {POSITION_STEPS} from './format2/positions';
 import {defineConversionStep, type MigrationStep} from './migrationStep';
 
 export const CURRENT_FORMAT = 2;
@@ -18,6 +19,7 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   IMAGE_STEP,
   STAGING_OBJECT_STEP,
   ...DISPLAY_NAME_STEPS,
+  ...POSITION_STEPS,
   ...NOTIFICATION_STEPS,
   ...OPEN_FOLLOW_UP_STEPS,
 ];

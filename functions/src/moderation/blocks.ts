@@ -11,7 +11,7 @@ export function getBlocks(context: Context): CollectionReference<Block> {
 }
 
 /** The id derives from `phone`, so that deleting the account and registering again keeps the block. */
-function getBlockReference(
+export function getBlockReference(
   context: Context,
   providerId: string,
   {phone}: User,

@@ -1,14 +1,18 @@
 import {
   AppError,
   getContainingAreaIds,
+  isPositionPlausible,
   roundCoordinates,
   type District,
   type ProviderProfile,
   type ProviderProfileFields,
+  type ReviewedFields,
 } from '@havali/domain';
 import type {Context} from '../core/context';
 
-type ResolvedProfileFields = Omit<ProviderProfileFields, 'position'> &
+type UnreviewedFields = Omit<ProviderProfileFields, keyof ReviewedFields>;
+
+type ResolvedProfileFields<Fields> = Omit<Fields, 'position'> &
   Pick<ProviderProfile, 'groupIds' | 'lat' | 'lng'>;
 
 async function resolveGroupIds(context: Context, categoryIds: string[]): Promise<string[]> {
@@ -27,7 +31,7 @@ async function resolveGroupIds(context: Context, categoryIds: string[]): Promise
 
 async function resolveBaseDistrict(
   context: Context,
-  {cityId, baseDistrictId, districts}: ProviderProfileFields,
+  {cityId, baseDistrictId, districts, position}: UnreviewedFields,
 ): Promise<District> {
   const city = (await context.collections.cities.doc(cityId).get()).data();
   if (!city?.active) {
@@ -45,14 +49,17 @@ async function resolveBaseDistrict(
       `baseDistrictId: ${baseDistrictId} is not a district of ${cityId}`,
     );
   }
+  if (position && !isPositionPlausible(city, baseDistrictId, roundCoordinates(position))) {
+    throw new AppError('invalidInput', `position: too far from ${baseDistrictId} in ${cityId}`);
+  }
   return baseDistrict;
 }
 
 /** Validates `fields` against the published catalogue, and derives the groups and coordinates. */
-export async function resolveProfileFields(
+export async function resolveProfileFields<Fields extends UnreviewedFields>(
   context: Context,
-  fields: ProviderProfileFields,
-): Promise<ResolvedProfileFields> {
+  fields: Fields,
+): Promise<ResolvedProfileFields<Fields>> {
   const {position, ...storedFields} = fields;
   const [groupIds, baseDistrict] = await Promise.all([
     resolveGroupIds(context, fields.categoryIds),

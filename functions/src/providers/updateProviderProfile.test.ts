@@ -9,6 +9,8 @@ import {
 import {TEST_START_TIME, createCaller, readDocuments} from '../../../test/support/testContext';
 import {updateProviderProfile} from './updateProviderProfile';
 
+const OMITTED_FIELDS = {displayName: undefined, photoKey: undefined, contactPhone: undefined};
+
 async function setUpEditor(status = 'Verified') {
   const {context, caller} = await setUpProvider({status});
   const editProfile = fields => updateProviderProfile(context, caller, createProfileFields(fields));
@@ -102,6 +104,33 @@ describe('updateProviderProfile', () => {
     expect(await readDocuments(context.collections.profileChanges)).toMatchObject([
       {status: 'Pending'},
     ]);
+  });
+
+  it.each([
+    ['Pending', true],
+    ['Rejected', false],
+  ])('keeps a %s change when the reviewed fields are omitted', async (status, hasPendingChange) => {
+    const {context, editProfile} = await setUpEditor();
+    await editProfile({displayName: 'Ali Karimi'});
+    await context.collections.profileChanges.doc('p1').update({status});
+
+    const result = await editProfile(OMITTED_FIELDS);
+
+    expect(result).toEqual({hasPendingChange});
+    expect(await readDocuments(context.collections.profileChanges)).toMatchObject([
+      {status, fields: {displayName: 'Ali Karimi'}},
+    ]);
+  });
+
+  it('leaves an omitted, rejected name out of a new change', async () => {
+    const {context, editProfile} = await setUpEditor();
+    await editProfile({displayName: 'Ali Karimi'});
+    await context.collections.profileChanges.doc('p1').update({status: 'Rejected'});
+
+    await editProfile({...OMITTED_FIELDS, contactPhone: '09350001122'});
+
+    const [{fields}] = await readDocuments(context.collections.profileChanges);
+    expect(fields).toEqual({contactPhone: '09350001122'});
   });
 
   it('releases a replaced live photo', async () => {

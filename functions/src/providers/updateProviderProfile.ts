@@ -42,18 +42,28 @@ function createProfileChange(
 }
 
 /**
- * Takes the complete requested profile. Where approval is required, the reviewed fields that differ
+ * Takes the requested profile. Where approval is required, the reviewed fields that differ
  * from the live ones replace the profile change, so sending the live values withdraws it.
  */
 export const updateProviderProfile = defineUserCallable(
   'updateProviderProfile',
   async (context, user, fields) => {
     await consumeRateLimit(context, EDIT_RATE_LIMIT, user.phone);
-    const requested = await resolveProfileFields(context, fields);
+    const resolved = await resolveProfileFields(context, fields);
 
     return runProviderTransaction(context, user, async (transaction, provider) => {
       const changeReference = context.collections.profileChanges.doc(provider.id);
       const previousChange = (await transaction.get(changeReference)).data();
+      const saved = {
+        ...provider,
+        ...(previousChange?.status === 'Pending' && previousChange.fields),
+      };
+      const requested = {
+        ...resolved,
+        displayName: fields.displayName ?? saved.displayName,
+        photoKey: fields.photoKey ?? saved.photoKey,
+        contactPhone: fields.contactPhone ?? saved.contactPhone,
+      };
       const previousPhotoKeys = [provider.photoKey, previousChange?.fields.photoKey];
       const isPhotoNew = !previousPhotoKeys.includes(requested.photoKey);
       if (isPhotoNew) {
@@ -69,6 +79,10 @@ export const updateProviderProfile = defineUserCallable(
       );
       const live = {...provider, ...requested, ...reviewedFields};
       await saveProvider(context, transaction, provider, live);
+      // A Rejected change stays, because the provider may not have seen its reason yet.
+      if (REVIEWED_FIELD_NAMES.every(name => !fields[name])) {
+        return {hasPendingChange: previousChange?.status === 'Pending'};
+      }
       const change = createProfileChange(context, live, requested, previousChange);
       if (change) {
         transaction.set(changeReference, change);

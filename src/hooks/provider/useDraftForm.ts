@@ -1,4 +1,5 @@
 import {
+  isPositionPlausible,
   localizeDigits,
   providerRegistrationSchema,
   type ProviderRegistration,
@@ -7,7 +8,7 @@ import {useEffect} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {updateProviderDraft, useProviderDraftStore} from '../../store/providerDraftStore';
 import {useUser} from '../../store/sessionStore';
-import {useCity} from '../directory/useCatalog';
+import {useCatalog, useCity} from '../directory/useCatalog';
 import {useLocale} from '../useLocale';
 import {useSchemaForm} from '../useSchemaForm';
 import {useRevalidation} from './useRevalidation';
@@ -16,7 +17,7 @@ import {useRevalidation} from './useRevalidation';
 export function useDraftForm(): UseFormReturn<ProviderRegistration> {
   const {language} = useLocale();
   const user = useUser();
-  const form = useSchemaForm(providerRegistrationSchema, {
+  const {position, ...initialValues}: ProviderRegistration = {
     categoryIds: [],
     cityId: useCity().id,
     baseDistrictId: '',
@@ -28,6 +29,13 @@ export function useDraftForm(): UseFormReturn<ProviderRegistration> {
     contactPhone: localizeDigits(user?.phone ?? '', language),
     identityFileKey: '',
     ...useProviderDraftStore.getState().values,
+  };
+  const city = useCatalog().citiesById.get(initialValues.cityId);
+  // The server would refuse a stored position that the current catalogue rules out.
+  const hasPosition = position && isPositionPlausible(city, initialValues.baseDistrictId, position);
+  const form = useSchemaForm(providerRegistrationSchema, {
+    ...initialValues,
+    position: hasPosition ? position : null,
   });
   useRevalidation(form);
 

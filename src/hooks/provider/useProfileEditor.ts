@@ -10,7 +10,7 @@ import {
   type ProviderProfile,
   type ProviderProfileFields,
 } from '@havali/domain';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {useCatalog} from '../directory/useCatalog';
 import {useImageUpload, type ImageUpload} from '../media/useImageUpload';
@@ -48,17 +48,10 @@ export function useProfileEditor(
     ...savedFields,
     contactPhone: localizeDigits(savedFields.contactPhone, language),
   };
-  const form = useSchemaForm(providerProfileSchema, defaultValues);
+  // The first values may come from the cache, and an admin may decide while the form is open.
+  const form = useSchemaForm(providerProfileSchema, defaultValues, defaultValues);
   const {isDirty} = form.formState;
   useRevalidation(form);
-
-  // The first values may come from the cache, and an admin may decide while the form is open.
-  const resetUneditedForm = useEffectEvent(() => {
-    if (!isDirty) {
-      form.reset(defaultValues);
-    }
-  });
-  useEffect(() => resetUneditedForm(), [provider, change]);
 
   const photoUpload = useImageUpload('profilePhoto', fileKey =>
     form.setValue('photoKey', fileKey, {shouldDirty: true}),
@@ -77,9 +70,24 @@ export function useProfileEditor(
     openStep(findInvalidStep(PROFILE_STEPS, form.getValues()));
   }
 
+  /** Omits the unedited reviewed fields, which an admin may reject before this phone learns of it. */
+  function saveProfile({
+    displayName,
+    photoKey,
+    contactPhone,
+    ...fields
+  }: ProviderProfileFields): void {
+    update.mutate({
+      ...fields,
+      ...(displayName !== savedFields.displayName && {displayName}),
+      ...(photoKey !== savedFields.photoKey && {photoKey}),
+      ...(contactPhone !== savedFields.contactPhone && {contactPhone}),
+    });
+  }
+
   async function submitStep(): Promise<void> {
     if (step === undefined) {
-      await form.handleSubmit(fields => update.mutate(fields), openInvalidStep)();
+      await form.handleSubmit(saveProfile, openInvalidStep)();
     } else if (await form.trigger(STEP_FIELD_NAMES[step], {shouldFocus: true})) {
       openInvalidStep();
     }

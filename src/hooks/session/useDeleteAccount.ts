@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {useSessionStore, useUserId} from '../../store/sessionStore';
+import {updateSettings} from '../../store/settingsStore';
 import {endSession} from '../../sync/account/session';
 import {useCallable, type CallableMutation} from '../useCallable';
 import {useLocale} from '../useLocale';
@@ -22,6 +23,7 @@ export function useDeleteAccount(): CallableMutation<'deleteAccount'> {
     () =>
       useSessionStore.subscribe((session, previousSession) => {
         if (isRequested && session.userId !== previousSession.userId) {
+          updateSettings({signOutReason: 'requested'});
           toast.showSuccess(t('deleteAccount.deleted'));
         }
       }),

@@ -5,13 +5,13 @@ import {useUser} from '../../store/sessionStore';
 import {enqueuePreference} from '../../sync/account/preferences';
 import {useSync} from '../useSync';
 
-/** Keeps the unread count at 0 while the loaded thread is on screen. */
-export function useUnreadCountReset(isThreadLoaded: boolean): void {
+/** Keeps the unread count at 0 while the end of the loaded thread is on screen. */
+export function useUnreadCountReset(isAtThreadEnd: boolean): void {
   const sync = useSync();
   const unreadCount = useUser()?.unreadSupportCount ?? 0;
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isThreadVisible = isThreadLoaded && isScreenFocused && isAppActive;
+  const isThreadVisible = isAtThreadEnd && isScreenFocused && isAppActive;
   useEffect(() => {
     if (isThreadVisible && unreadCount > 0) {
       enqueuePreference(sync, 'unreadSupportCount', 0).catch(sync.reportError);

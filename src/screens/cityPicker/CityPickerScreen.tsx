@@ -21,6 +21,7 @@ import {useLocale} from '../../hooks/useLocale';
 import {useSettingsStore} from '../../store/settingsStore';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 import {CityRequestLink} from './CityRequestLink';
+import {UnreadReplyBanner} from '../support/UnreadReplyBanner';
 
 const BENEFITS = [
   {name: 'verified', icon: 'check-decagram'},
@@ -89,6 +90,7 @@ export function CityPickerScreen(): ReactElement {
         </View>
         <Skyline />
         <View style={[styles.panel, {paddingBottom}]}>
+          <UnreadReplyBanner />
           <Text role="heading" variant="title">
             {t('cityPicker.title')}
           </Text>

@@ -1,7 +1,6 @@
 import {findAwaitedActions} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
-import {MissingFollowUp} from '../../components/followUps/MissingFollowUp';
 import {ResponseButtons} from '../../components/followUps/ResponseButtons';
 import {Header} from '../../components/layout/Header';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
@@ -13,6 +12,7 @@ import {useLocale} from '../../hooks/useLocale';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole, useUserId} from '../../store/sessionStore';
+import {DeletedFollowUp} from '../system/DeletedFollowUp';
 import {FollowUpDetails} from './FollowUpDetails';
 import {GuestState} from './GuestState';
 
@@ -39,7 +39,7 @@ export function FollowUpDetailScreen({route}: RootScreenProps<'FollowUpDetail'>)
             followUp ? (
               <FollowUpDetails followUp={followUp} controller={controller} />
             ) : (
-              <MissingFollowUp />
+              <DeletedFollowUp followUpId={route.params.followUpId} />
             )
           }
         </QueryBoundary>

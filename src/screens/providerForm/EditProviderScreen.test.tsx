@@ -85,6 +85,19 @@ it("shows an admin's rejection with its reason at once", async () => {
   expect(await screen.findByText('The name does not match your document.')).toBeOnTheScreen();
 });
 
+it('does not resubmit a name that was rejected during an edit of the description', async () => {
+  const {backend} = await launchEditorWithPendingName();
+  await editAboutField('About your work', NEW_DESCRIPTION);
+  await backend.mergeDocument(`profileChanges/${PROVIDER_ID}`, {status: 'Rejected'});
+  await screen.findByText('Your change was not approved');
+
+  await pressControl('Save changes');
+
+  await screen.findByText(/^(Your changes are saved|Saved\.)/);
+  expect(await backend.readCollection('profileChanges')).toMatchObject([{status: 'Rejected'}]);
+  expect(await backend.readCollection('providers')).toMatchObject([{description: NEW_DESCRIPTION}]);
+});
+
 it('asks for new districts after the city changes', async () => {
   await launchEditor();
   await pressControl(/^City/);

@@ -6,6 +6,7 @@ import {useDraftCleanup} from '../../hooks/provider/useDraftCleanup';
 import {useProviderWizard, type ProviderWizard} from '../../hooks/provider/useProviderWizard';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useOwnProviderId} from '../../store/sessionStore';
+import {ContactVisibilityBanner} from './fields/ContactVisibilityBanner';
 import {IdentityField} from './fields/IdentityField';
 import {ProfileStepFields} from './fields/ProfileStepFields';
 import {ProfileSummary} from './ProfileSummary';
@@ -18,11 +19,14 @@ function StepContent({wizard}: {wizard: ProviderWizard}): ReactElement {
   switch (step) {
     case 'summary':
       return (
-        <ProfileSummary
-          steps={REGISTRATION_STEPS}
-          disabled={registration.isPending}
-          onPressStep={openStep}
-        />
+        <>
+          <ContactVisibilityBanner />
+          <ProfileSummary
+            steps={REGISTRATION_STEPS}
+            disabled={registration.isPending}
+            onPressStep={openStep}
+          />
+        </>
       );
     case 'identity':
       return <IdentityField upload={uploads.identity} />;

@@ -12,20 +12,19 @@ import {useProviderPage} from '../../hooks/directory/useProviderPage';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {RootScreenProps} from '../../navigation/routes';
+import {useOpenHome} from '../../navigation/useOpenHome';
 import {ProviderActions} from './ProviderActions';
 import {ProviderDetails, ProviderDetailsSkeleton} from './ProviderDetails';
 import {ProviderPageHeader} from './ProviderPageHeader';
 import {ProviderSummaryCard} from './ProviderSummaryCard';
 import {StatusBanner} from './StatusBanner';
 
-export function ProviderPageScreen({
-  navigation,
-  route,
-}: RootScreenProps<'ProviderPage'>): ReactElement {
+export function ProviderPageScreen({route}: RootScreenProps<'ProviderPage'>): ReactElement {
   const {t} = useLocale();
   const {providerId} = route.params;
   const {query, provider, entry, portfolio, reviews} = useProviderPage(providerId);
   const pullToRefresh = usePullToRefresh(query.refetch);
+  const openHome = useOpenHome({keepsHomeStack: true});
 
   if (provider === null) {
     return (
@@ -38,7 +37,7 @@ export function ProviderPageScreen({
           action={{
             label: t('providerPage.findAnother'),
             icon: 'magnify',
-            onPress: () => navigation.popToTop(),
+            onPress: openHome,
           }}
         />
       </ScrollScreen>

@@ -1,17 +1,22 @@
 import {getTehranDayKey, type SupportMessage} from '@havali/domain';
+import {useIsFocused} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, useEffectEvent, useRef, useState, type ReactElement} from 'react';
+import {StyleSheet, View, type NativeScrollEvent} from 'react-native';
 import {KeyboardEvents} from 'react-native-keyboard-controller';
+import {Button} from '../../components/controls/Button';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {Spinner} from '../../components/feedback/Spinner';
+import {Column} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import type {ThreadMessage} from '../../hooks/support/useThreadMessages';
+import {useUnreadCountReset} from '../../hooks/support/useUnreadCountReset';
 import {useLocale} from '../../hooks/useLocale';
 import type {Pages} from '../../hooks/usePagination';
 import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
-import {SPACE} from '../../theme';
+import {useUser} from '../../store/sessionStore';
+import {SIZE, SPACE} from '../../theme';
 import {MessageBubble} from './MessageBubble';
 
 interface MessageRowProps {
@@ -26,6 +31,14 @@ interface MessageListProps {
 }
 
 const SCROLL_ANCHORING = {startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2};
+
+function getDistanceFromEnd({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): number {
+  return contentSize.height - layoutMeasurement.height - contentOffset.y;
+}
 
 function MessageRow({message, previousMessage}: MessageRowProps): ReactElement {
   const {t, language} = useLocale();
@@ -56,8 +69,22 @@ function OlderPageStatus({query, hasNextPage}: Pages<SupportMessage>): ReactElem
 }
 
 export function MessageList({messages, pages}: MessageListProps): ReactElement {
+  const {t} = useLocale();
   const listRef = useRef<FlashListRef<ThreadMessage>>(null);
   const lastQueuedId = messages.at(-1)?.outboxItem?.id;
+  const lastMessageId = messages.at(-1)?.id;
+  const isFocused = useIsFocused();
+  const hasUnreadReply = Boolean(useUser()?.unreadSupportCount);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  useUnreadCountReset(pages.query.isSuccess && !isScrolledUp);
+
+  // FlashList's own autoscroll misses a reply that arrives while another screen covers the list.
+  const followLastMessage = useEffectEvent(() => {
+    if (isFocused && !isScrolledUp) {
+      listRef.current?.scrollToEnd({animated: false});
+    }
+  });
+  useEffect(() => followLastMessage(), [isFocused, lastMessageId]);
 
   // Unlike a reply, the user's own message scrolls the list from any position.
   useEffect(() => {
@@ -75,23 +102,38 @@ export function MessageList({messages, pages}: MessageListProps): ReactElement {
   }, []);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={messages}
-      keyExtractor={({id}) => id}
-      renderItem={({item, index}) => (
-        <MessageRow message={item} previousMessage={messages[index - 1]} />
+    <Column fill>
+      <FlashList
+        ref={listRef}
+        data={messages}
+        keyExtractor={({id}) => id}
+        renderItem={({item, index}) => (
+          <MessageRow message={item} previousMessage={messages[index - 1]} />
+        )}
+        ListHeaderComponent={<OlderPageStatus {...pages} />}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={pages.loadNextPage}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        onScroll={({nativeEvent}) =>
+          setIsScrolledUp(getDistanceFromEnd(nativeEvent) > SIZE.touchTarget)
+        }
+      />
+      {isScrolledUp && hasUnreadReply && (
+        <Button
+          isCompact
+          icon="arrow-down"
+          label={t('support.newReply')}
+          style={styles.newReplyButton}
+          onPress={() => listRef.current?.scrollToEnd()}
+        />
       )}
-      ListHeaderComponent={<OlderPageStatus {...pages} />}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={pages.loadNextPage}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-    />
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   row: {gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs},
+  newReplyButton: {position: 'absolute', bottom: SPACE.sm, alignSelf: 'center'},
   status: {minHeight: SPACE.xxl},
 });

@@ -6,7 +6,6 @@ import {IconButton} from '../../components/controls/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {useSupportMessages} from '../../hooks/support/useSupportMessages';
 import {useThreadMessages} from '../../hooks/support/useThreadMessages';
-import {useUnreadCountReset} from '../../hooks/support/useUnreadCountReset';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
@@ -23,7 +22,6 @@ export function SupportThread({backButton}: {backButton: 'back' | 'none'}): Reac
   const pages = useSupportMessages();
   const messages = useThreadMessages(pages.loadedItems);
   const hasMessages = messages.length > 0;
-  useUnreadCountReset(pages.query.isSuccess);
 
   const helpButton = (
     <IconButton icon="help-circle-outline" label={t('support.help')} onPress={helpSheet.onOpen} />

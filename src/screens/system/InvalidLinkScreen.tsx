@@ -3,10 +3,11 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {BackButton, SkyHeader} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {useLocale} from '../../hooks/useLocale';
-import type {RootScreenProps} from '../../navigation/routes';
+import {useOpenHome} from '../../navigation/useOpenHome';
 
-export function InvalidLinkScreen({navigation}: RootScreenProps<'InvalidLink'>): ReactElement {
+export function InvalidLinkScreen(): ReactElement {
   const {t} = useLocale();
+  const openHome = useOpenHome();
   return (
     <ScrollScreen
       header={
@@ -19,7 +20,7 @@ export function InvalidLinkScreen({navigation}: RootScreenProps<'InvalidLink'>):
         hue="amber"
         title={t('system.invalidLinkTitle')}
         message={t('system.invalidLinkMessage')}
-        action={{label: t('system.goHome'), onPress: () => navigation.popToTop()}}
+        action={{label: t('system.goHome'), onPress: openHome}}
       />
     </ScrollScreen>
   );

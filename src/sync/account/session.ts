@@ -1,11 +1,12 @@
-import type {User} from '@havali/domain';
+import {getErrorCode, type User} from '@havali/domain';
+import {callFunction} from '../../services/api/callFunction';
 import {signOutUser, watchUser, watchUserId} from '../../services/api/sessionApi';
 import {subscribeWithRetry} from '../../services/api/subscriptions';
 import type {Unsubscribe} from '../../services/deviceTypes';
 import {clearQueryCache} from '../../services/queryCache';
 import {eraseUserStores} from '../../store/persistedStores';
 import {getUserId, updateSession, useSessionStore} from '../../store/sessionStore';
-import {useSettingsStore} from '../../store/settingsStore';
+import {updateSettings, useSettingsStore, type SignOutReason} from '../../store/settingsStore';
 import {clearNotifier} from '../notifications/notifierQueue';
 import {combineSubscriptions, watchSelection} from '../subscriptions';
 import type {SyncContext} from '../syncContext';
@@ -18,9 +19,20 @@ import {enqueuePreference} from './preferences';
 export async function endSession(
   {services, outbox, reportError}: SyncContext,
   userId: string | null,
+  signOutReason: SignOutReason = 'requested',
 ): Promise<void> {
   if (userId !== null && userId === getUserId()) {
+    updateSettings({signOutReason});
     await outbox.removeAccountItems(userId).catch(reportError);
+    await signOutUser(services.firebase);
+  }
+}
+
+/** Asks the server, because a fault in the deployed rules also denies reads. Unsent writes stay. */
+async function signOutIfRevoked({services}: SyncContext, userId: string): Promise<void> {
+  const outcome = await callFunction(services.firebase, 'getServerStatus', {}).catch(getErrorCode);
+  if (outcome === 'sessionRevoked' && userId === getUserId()) {
+    updateSettings({signOutReason: 'phoneChanged'});
     await signOutUser(services.firebase);
   }
 }
@@ -35,6 +47,10 @@ function applyAuthState(sync: SyncContext, userId: string | null): void {
   // An alarm can outlive its session if the app is killed during sign-out.
   if (hasSessionEnded || userId === null) {
     clearNotifier(sync).catch(reportError);
+  }
+  if (userId !== previousUserId) {
+    const reason = useSettingsStore.getState().signOutReason ?? 'credentialRejected';
+    updateSettings({signOutReason: userId === null ? reason : null});
   }
   updateSession({userId});
 }
@@ -58,8 +74,10 @@ function watchAccount(sync: SyncContext, userId: string | null): Unsubscribe | u
     return undefined;
   }
   // A missing user document means that the account was deleted, possibly on another phone.
-  return subscribeWithRetry(watchUser(sync.services.firebase, userId), user =>
-    user ? storeUser(sync, user) : endSession(sync, userId),
+  return subscribeWithRetry(
+    watchUser(sync.services.firebase, userId),
+    user => (user ? storeUser(sync, user) : endSession(sync, userId, 'accountDeleted')),
+    ({code}) => code === 'forbidden' && signOutIfRevoked(sync, userId).catch(sync.reportError),
   );
 }
 

@@ -25,6 +25,7 @@ export const CITIES: City[] = [
     id: 'karaj',
     name: {fa: 'کرج', en: 'Karaj'},
     active: true,
+    center: {lat: 35.833, lng: 50.992},
     districts: (karajDistricts as DistrictRow[]).map(parseDistrict),
   },
 ];

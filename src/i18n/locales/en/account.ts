@@ -1,7 +1,9 @@
 import {legalMessages} from './legal';
+import {sessionMessages} from './session';
 
 export const accountMessages = {
   ...legalMessages,
+  ...sessionMessages,
   signIn: {
     steps: {phone: 'Number', code: 'Code', name: 'Name'},
     phoneTitle: 'Sign in or register',

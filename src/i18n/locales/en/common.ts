@@ -111,6 +111,9 @@ export const commonMessages = {
     wrongCode: 'Wrong code. {{attempts}} left.',
     codeExpired: 'This code has expired. Request a new one.',
     signInLocked: 'Sign-in is locked after too many wrong codes. Try again in {{duration}}.',
+    sessionRevoked: 'This account’s number was changed. Sign in with the new number.',
+    phoneInUse:
+      'This number already has a Havali account. Use another number, or sign in with it and delete that account first.',
     smsUnavailable: 'We could not send the text message. Try again in a moment.',
     displayNameRequired: 'Add your name in Profile first.',
     providerExists: 'This account already has a specialist profile.',

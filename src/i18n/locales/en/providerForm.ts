@@ -67,6 +67,8 @@ export const providerFormMessages = {
       denied: 'Havali needs your permission to read the location. Try again and allow it.',
       blocked: 'Location access is off. Allow it in your phone’s settings.',
       unavailable: 'We could not find you. Turn on your phone’s location and try again.',
+      tooFar:
+        'You are far from {{district}} now. Try again when you are there, or change your district.',
       sortsLast: 'Without a location, you come last when customers sort by Nearest.',
     },
     descriptionPlaceholder: 'For example: 12 years of plumbing. You hear the price before I start.',
@@ -74,7 +76,8 @@ export const providerFormMessages = {
       'In {{limit, number}} characters or more, tell customers about your experience, the jobs you take and any guarantee.',
     photoTip:
       'Face the camera in good light, without sunglasses. We compare this photo with your identity document.',
-    contactVisibility: 'This number is shown on your page, and customers call it directly.',
+    contactVisibility:
+      'Your contact number will be public. Anyone can see and call it, in the app and on the web, without signing in.',
   },
   providerWizard: {
     title: 'Become a specialist',

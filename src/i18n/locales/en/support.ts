@@ -5,6 +5,9 @@ export const supportMessages = {
     emptyMessage: 'Send us a question, a problem or a suggestion. We will answer right here.',
     messageLabel: 'Your message',
     send: 'Send',
+    newReply: 'New reply',
+    unreadReply: 'Support has replied to your message.',
+    readReply: 'Read it',
     statuses: {
       queued: 'Queued · waiting to send',
       failed: 'Not sent',

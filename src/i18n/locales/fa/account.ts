@@ -1,7 +1,9 @@
 import {legalMessages} from './legal';
+import {sessionMessages} from './session';
 
 export const accountMessages = {
   ...legalMessages,
+  ...sessionMessages,
   signIn: {
     steps: {phone: 'شماره', code: 'کد تأیید', name: 'نام'},
     phoneTitle: 'ورود یا ثبت‌نام',

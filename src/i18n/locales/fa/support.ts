@@ -5,6 +5,9 @@ export const supportMessages = {
     emptyMessage: 'سؤال، مشکل یا پیشنهادتان را بنویسید. همین‌جا جواب می‌دهیم.',
     messageLabel: 'پیام یا پیشنهاد شما',
     send: 'ارسال',
+    newReply: 'پاسخ تازه',
+    unreadReply: 'پشتیبانی به پیامتان پاسخ داده است.',
+    readReply: 'دیدن پاسخ',
     statuses: {
       queued: 'در انتظار ارسال',
       failed: 'ارسال نشد',

@@ -6,21 +6,23 @@ import {ChoiceRow} from '../../../components/controls/ChoiceRow';
 import {IconTile} from '../../../components/art/IconTile';
 import {useCatalog} from '../../../hooks/directory/useCatalog';
 import {useLocale} from '../../../hooks/useLocale';
+import {getCityValues, storeCityValues} from '../../../store/providerDraftStore';
 import {useProfileField} from './useProfileField';
 
 export function CityField(): ReactElement {
   const {language} = useLocale();
   const {activeCities} = useCatalog();
-  const {setValue} = useFormContext<ProviderProfileFields>();
+  const {getValues, setValue} = useFormContext<ProviderProfileFields>();
   const {field} = useProfileField('cityId');
 
   function selectCity(cityId: string): void {
-    if (cityId !== field.value) {
-      field.onChange(cityId);
-      setValue('baseDistrictId', '');
-      setValue('districts', []);
-      setValue('position', null);
-    }
+    const {baseDistrictId, districts, position} = getValues();
+    storeCityValues(field.value, {baseDistrictId, districts, position});
+    const values = getCityValues(cityId);
+    setValue('baseDistrictId', values.baseDistrictId, {shouldDirty: true});
+    setValue('districts', values.districts, {shouldDirty: true});
+    setValue('position', values.position, {shouldDirty: true});
+    field.onChange(cityId);
   }
 
   return (

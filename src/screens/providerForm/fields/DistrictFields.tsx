@@ -1,5 +1,11 @@
-import {toggleServiceArea, type City} from '@havali/domain';
-import type {ReactElement} from 'react';
+import {
+  toggleServiceArea,
+  type City,
+  type Coordinates,
+  type ProviderProfileFields,
+} from '@havali/domain';
+import {useRef, type ReactElement} from 'react';
+import {useFormContext} from 'react-hook-form';
 import {ListCard} from '../../../components/layout/Card';
 import {AreaPicker} from '../../../components/directory/AreaPicker';
 import {FieldError} from '../../../components/forms/FieldError';
@@ -21,6 +27,17 @@ function BaseDistrictField({city}: {city: City}): ReactElement {
   const {field, fieldState} = useProfileField('baseDistrictId');
   const sheet = useDisclosure();
   const baseDistrict = city.districts.find(({id}) => id === field.value);
+  const {getValues, setValue} = useFormContext<ProviderProfileFields>();
+  const positionsRef = useRef(new Map<string, Coordinates | null>());
+
+  /** A position belongs to the district that it was taken for. */
+  function selectDistrict(districtId: string): void {
+    positionsRef.current.set(getValues('baseDistrictId'), getValues('position'));
+    setValue('position', positionsRef.current.get(districtId) ?? null, {shouldDirty: true});
+    field.onChange(districtId);
+    sheet.onClose();
+  }
+
   return (
     <>
       <ListCard>
@@ -32,17 +49,16 @@ function BaseDistrictField({city}: {city: City}): ReactElement {
         />
       </ListCard>
       <FieldError message={fieldState.error?.message} />
-      {baseDistrict && <PositionField baseDistrict={baseDistrict} />}
+      {baseDistrict && (
+        <PositionField key={baseDistrict.id} city={city} baseDistrict={baseDistrict} />
+      )}
       <Sheet {...sheet} isFullHeight title={t('providerForm.fields.baseDistrictId')}>
         <AreaPicker
           isDistrictOnly
           city={city}
           role="radio"
           selectedIds={[field.value]}
-          onPressArea={districtId => {
-            field.onChange(districtId);
-            sheet.onClose();
-          }}
+          onPressArea={selectDistrict}
         />
       </Sheet>
     </>

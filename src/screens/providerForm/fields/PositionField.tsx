@@ -1,4 +1,4 @@
-import type {District} from '@havali/domain';
+import type {City, District} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Banner} from '../../../components/feedback/Banner';
 import {ListCard} from '../../../components/layout/Card';
@@ -10,11 +10,21 @@ import {useOpenAppSettings} from '../../../hooks/useSystem';
 import {useProfileField} from './useProfileField';
 
 /** Chooses the point from which customers' distances are measured. */
-export function PositionField({baseDistrict}: {baseDistrict: District}): ReactElement {
+export function PositionField({
+  city,
+  baseDistrict,
+}: {
+  city: City;
+  baseDistrict: District;
+}): ReactElement {
   const {t, language} = useLocale();
   const openAppSettings = useOpenAppSettings();
   const {field} = useProfileField('position');
-  const {status, isPending, requestPosition} = usePositionRequest(field.onChange);
+  const {status, isPending, requestPosition} = usePositionRequest(
+    city,
+    baseDistrict.id,
+    field.onChange,
+  );
   const hasPosition = field.value !== null;
   const settingsAction = {label: t('common.openSettings'), onPress: () => openAppSettings()};
   return (
@@ -47,7 +57,7 @@ export function PositionField({baseDistrict}: {baseDistrict: District}): ReactEl
         <Banner
           tone="danger"
           icon="crosshairs-off"
-          message={t(`providerForm.position.${status}`)}
+          message={t(`providerForm.position.${status}`, {district: baseDistrict.name[language]})}
           action={status === 'blocked' ? settingsAction : undefined}
         />
       )}

@@ -10,6 +10,7 @@ import {FormTextField} from '../../../components/forms/FormTextField';
 import type {ImageUpload} from '../../../hooks/media/useImageUpload';
 import {useLocale} from '../../../hooks/useLocale';
 import {CityField} from './CityField';
+import {ContactVisibilityBanner} from './ContactVisibilityBanner';
 import {DistrictFields} from './DistrictFields';
 import {PhotoField} from './PhotoField';
 import {SkillsField} from './SkillsField';
@@ -58,7 +59,7 @@ function ContactField(): ReactElement {
         inputMode="tel"
         autoComplete="tel"
       />
-      <Banner tone="info" icon="eye-outline" message={t('providerForm.contactVisibility')} />
+      <ContactVisibilityBanner />
     </>
   );
 }

@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {Button} from '../../components/controls/Button';
+import {Sheet} from '../../components/overlays/Sheet';
+import {Text} from '../../components/text/Text';
+import {useLocale} from '../../hooks/useLocale';
+import {useUserId} from '../../store/sessionStore';
+import {updateSettings, useSettingsStore} from '../../store/settingsStore';
+
+function clearReason(): void {
+  updateSettings({signOutReason: null});
+}
+
+/** Explains a sign-out that the user did not request on this phone. */
+export function SignedOutSheet(): ReactElement | null {
+  const {t} = useLocale();
+  const isSignedIn = useUserId() !== null;
+  const reason = useSettingsStore(settings => settings.signOutReason);
+  if (isSignedIn || reason === null || reason === 'requested') {
+    return null;
+  }
+  return (
+    <Sheet isOpen title={t(`signedOut.${reason}.title`)} onClose={clearReason}>
+      <Text color="textSecondary">{t(`signedOut.${reason}.message`)}</Text>
+      <Button label={t('common.understood')} onPress={clearReason} />
+    </Sheet>
+  );
+}
