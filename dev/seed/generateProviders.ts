@@ -2,6 +2,7 @@ import {SimpleFaker} from '@faker-js/faker';
 import {
   CITIES,
   DAY_MS,
+  OPTIONAL_PROFILE_DEFAULTS,
   summarizeRatings,
   type City,
   type EpochMs,
@@ -80,6 +81,7 @@ function generateProvider(random: SimpleFaker, index: number, now: EpochMs): Pro
   );
   const {reviewCount} = ratingSummary;
   return {
+    ...OPTIONAL_PROFILE_DEFAULTS,
     id: random.string.uuid(),
     userId: random.string.uuid(),
     cityId: city.id,

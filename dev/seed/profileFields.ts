@@ -13,7 +13,7 @@ import {
 } from '@havali/domain';
 import type {Gender} from '../sampleImages/sampleKeys';
 import {BRAND_NAMES, FIRST_NAMES, LAST_NAMES} from './content/names';
-import {GENERAL_LICENSE_TITLES, listDescriptionEndings, listIntroductions} from './content/phrases';
+import {GENERAL_LICENSES, listDescriptionEndings, listIntroductions} from './content/phrases';
 import {getTrade, type Skill} from './skills';
 
 /** Karaj's districts have no centres, so its providers' positions scatter around the city's. */
@@ -127,10 +127,14 @@ export function generateLicenses(random: SimpleFaker, skill: Skill): LicenseSumm
   if (random.datatype.boolean(0.7)) {
     return [];
   }
-  const titles = [getTrade(skill).licenseTitle, ...GENERAL_LICENSE_TITLES];
-  return random.helpers.arrayElements(titles, {min: 1, max: 2}).map(title => ({
+  const title = getTrade(skill).licenseTitle;
+  const licenses: Pick<LicenseSummary, 'type' | 'title'>[] = [
+    {type: title.startsWith('پروانه') ? 'trade' : 'other', title},
+    ...GENERAL_LICENSES,
+  ];
+  return random.helpers.arrayElements(licenses, {min: 1, max: 2}).map(license => ({
     id: random.string.uuid(),
-    title,
+    ...license,
     status: random.datatype.boolean(0.97) ? 'Approved' : 'Pending',
   }));
 }

@@ -10,7 +10,15 @@ import {
 
 /** Identifies a failed custom check in `issue.params.rule`; the app translates it. */
 export type ValidationRule =
-  'mobileNumber' | 'contactNumber' | 'signInCode' | 'uniqueItems' | 'distinctTimes' | 'nameLetters';
+  | 'mobileNumber'
+  | 'contactNumber'
+  | 'signInCode'
+  | 'uniqueItems'
+  | 'distinctTimes'
+  | 'nameLetters'
+  | 'tomanAmount'
+  | 'minTomanAmount'
+  | 'maxTomanAmount';
 
 export interface LengthRange {
   min: number;

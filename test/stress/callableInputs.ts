@@ -73,6 +73,14 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   },
   updateProviderProfile: createProfileFields({position: POSITION}),
   submitIdentityDocument: {id: 'document-2', fileKey: 'identity/new'},
+  updateStatedDetails: {
+    prices: [
+      {skillId: 'faucet-installation', amountToman: 300_000, unit: 'visit', isRenewed: false},
+    ],
+    experienceYearCount: 12,
+    warrantyMonthCount: 6,
+    gender: 'male',
+  },
   updateAvailability: {
     workingHours: [{opensAt: 480, closesAt: 1080}, ...Array(6).fill(null)],
     isAway: false,

@@ -23,6 +23,7 @@ const PROVIDER_CALLABLE_NAMES: CallableName[] = [
   'confirmFollowUp',
   'replyToReview',
   'updateAvailability',
+  'updateStatedDetails',
   'updatePortfolioCaption',
   'updateProviderProfile',
 ];

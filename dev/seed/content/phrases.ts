@@ -71,7 +71,10 @@ export const APOLOGY_REPLIES = [
   'ممنون که گفتید. سعی می‌کنم دیگر تکرار نشود.',
 ];
 
-export const GENERAL_LICENSE_TITLES = ['گواهی فنی و حرفه‌ای', 'گواهی عدم سوءپیشینه'];
+export const GENERAL_LICENSES = [
+  {type: 'vocational', title: 'گواهی فنی و حرفه‌ای'},
+  {type: 'criminalRecord', title: 'گواهی عدم سوءپیشینه'},
+] as const;
 
 export const STATUS_REASONS: Record<ProviderStatus, string | null> = {
   Verified: null,

@@ -2,6 +2,7 @@
 import {
   CITIES,
   DAY_MS,
+  OPTIONAL_PROFILE_DEFAULTS,
   getZoneAreaId,
   summarizeRatings,
   type EpochMs,
@@ -34,6 +35,7 @@ function createProvider(
   const {status = 'Verified', ratingCounts = [0, 0, 0, 0, 0]} = fields;
   const center = TEHRAN.districts.find(({id}) => id === fields.baseDistrictId)?.center;
   return {
+    ...OPTIONAL_PROFILE_DEFAULTS,
     id: getTestProviderId(login),
     userId: login.userId,
     contactPhone: login.phone,
@@ -75,8 +77,18 @@ export function createScenarioProviders(now: EpochMs): ScenarioProviders {
       ],
       baseDistrictId: 'yusefabad',
       licenses: [
-        {id: 'seed-license-approved', title: 'گواهی فنی و حرفه‌ای', status: 'Approved'},
-        {id: 'seed-license-pending', title: 'پروانهٔ کسب تعمیر لوازم گازسوز', status: 'Pending'},
+        {
+          id: 'seed-license-approved',
+          type: 'vocational',
+          title: 'گواهی فنی و حرفه‌ای',
+          status: 'Approved',
+        },
+        {
+          id: 'seed-license-pending',
+          type: 'trade',
+          title: 'پروانهٔ کسب تعمیر لوازم گازسوز',
+          status: 'Pending',
+        },
       ],
       ratingCounts: [0, 0, 3, 11, 114],
       doneFollowUpCount: 94,

@@ -1,13 +1,14 @@
 import {z} from 'zod';
 import {fileKeySchema} from '../media/models';
 import {createIdListSchema, idSchema} from '../schemas';
-import {MAX_PORTFOLIO_ITEM_COUNT} from './models';
+import {LICENSE_TYPES, MAX_PORTFOLIO_ITEM_COUNT} from './models';
 import {
   availabilitySchema,
   licenseFormSchema,
   portfolioCaptionSchema,
   providerProfileSchema,
   providerRegistrationSchema,
+  statedDetailsSchema,
 } from './schemas';
 
 export const PROVIDER_CALLABLE_SCHEMAS = {
@@ -20,6 +21,7 @@ export const PROVIDER_CALLABLE_SCHEMAS = {
   }),
   submitIdentityDocument: z.object({id: idSchema, fileKey: fileKeySchema}),
   updateAvailability: availabilitySchema,
+  updateStatedDetails: statedDetailsSchema,
   addPortfolioItem: z.object({
     id: idSchema,
     imageKey: fileKeySchema,
@@ -28,7 +30,10 @@ export const PROVIDER_CALLABLE_SCHEMAS = {
   updatePortfolioCaption: z.object({id: idSchema, caption: portfolioCaptionSchema}),
   reorderPortfolio: z.object({ids: createIdListSchema({min: 1, max: MAX_PORTFOLIO_ITEM_COUNT})}),
   deletePortfolioItem: z.object({id: idSchema}),
-  addLicense: licenseFormSchema.extend({id: idSchema}),
+  addLicense: licenseFormSchema.extend({
+    id: idSchema,
+    type: z.enum(LICENSE_TYPES).default('other'),
+  }),
   deleteLicense: z.object({id: idSchema}),
 };
 
@@ -37,6 +42,7 @@ export interface ProviderCallableResults {
   updateProviderProfile: {hasPendingChange: boolean};
   submitIdentityDocument: void;
   updateAvailability: void;
+  updateStatedDetails: void;
   addPortfolioItem: void;
   updatePortfolioCaption: void;
   reorderPortfolio: void;

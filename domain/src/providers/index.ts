@@ -2,6 +2,7 @@ export * from './availability';
 export * from './callables';
 export * from './models';
 export * from './position';
+export * from './prices';
 export * from './profileFields';
 export * from './schemas';
 export * from './serviceAreaSelection';

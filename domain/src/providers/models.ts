@@ -1,4 +1,5 @@
 import type {EpochMs} from '../time/durations';
+import type {StartingPrice} from './prices';
 
 export const PROVIDER_SKILL_COUNT = {min: 1, max: 5};
 // The maximum allows a whole city except one district, also where districts have no zones.
@@ -8,7 +9,15 @@ export const PORTFOLIO_CAPTION_LENGTH = {min: 0, max: 200};
 export const LICENSE_TITLE_LENGTH = {min: 3, max: 80};
 export const MAX_PORTFOLIO_ITEM_COUNT = 30;
 export const MAX_LICENSE_COUNT = 10;
+export const EXPERIENCE_YEAR_COUNT = {min: 1, max: 70};
+export const WARRANTY_MONTH_COUNTS = [1, 3, 6, 12, 24] as const;
 
+/** Listing rows store the index of a license type or gender: append a new one, and never reorder. */
+export const LICENSE_TYPES = ['trade', 'vocational', 'criminalRecord', 'other'] as const;
+export const PROVIDER_GENDERS = ['female', 'male'] as const;
+
+export type LicenseType = (typeof LICENSE_TYPES)[number];
+export type ProviderGender = (typeof PROVIDER_GENDERS)[number];
 export type ProviderStatus = 'PendingVerification' | 'Verified' | 'Rejected' | 'Suspended';
 export type ApprovalStatus = 'Pending' | 'Approved' | 'Rejected';
 
@@ -27,12 +36,22 @@ export type RatingCounts = [number, number, number, number, number];
 /** The public part of a license that is not Rejected. */
 export interface LicenseSummary {
   id: string;
+  type: LicenseType;
   title: string;
   status: Exclude<ApprovalStatus, 'Rejected'>;
 }
 
+/** Optional statements by the provider, which nobody verifies. */
+export interface StatedDetails {
+  /** At most one per skill in `categoryIds`. */
+  prices: StartingPrice[];
+  experienceYearCount: number | null;
+  warrantyMonthCount: number | null;
+  gender: ProviderGender | null;
+}
+
 /** Public while `status` is Verified; otherwise only its owner can read it. */
-export interface ProviderProfile {
+export interface ProviderProfile extends StatedDetails {
   id: string;
   userId: string;
   cityId: string;
@@ -55,15 +74,29 @@ export interface ProviderProfile {
   licenses: LicenseSummary[];
   workingHours: WorkingHours | null;
   isAway: boolean;
+  /** Counts as open outside the working hours. */
+  acceptsNightCalls: boolean;
   ratingAvg: number;
   reviewCount: number;
   ratingCounts: RatingCounts;
   doneFollowUpCount: number;
   portfolioCount: number;
+  /** The image keys of the first PREVIEW_PHOTO_COUNT portfolio items. */
+  previewImageKeys: string[];
   /** Starts at 1 and increases with every change to the provider's reviews or portfolio. */
   version: number;
   createdAt: EpochMs;
 }
+
+/** The values of the optional fields that registration does not ask for. */
+export const OPTIONAL_PROFILE_DEFAULTS = {
+  prices: [],
+  experienceYearCount: null,
+  warrantyMonthCount: null,
+  gender: null,
+  acceptsNightCalls: false,
+  previewImageKeys: [],
+} satisfies Partial<ProviderProfile>;
 
 export interface IdentityDocument {
   id: string;
@@ -76,6 +109,7 @@ export interface IdentityDocument {
 }
 
 export interface License extends IdentityDocument {
+  type: LicenseType;
   title: string;
 }
 

@@ -12,12 +12,16 @@ import {
 } from '../schemas';
 import {WORKING_HOURS_DAY_COUNT} from './availability';
 import {
+  EXPERIENCE_YEAR_COUNT,
   LICENSE_TITLE_LENGTH,
   PORTFOLIO_CAPTION_LENGTH,
   PROVIDER_DESCRIPTION_LENGTH,
+  PROVIDER_GENDERS,
   PROVIDER_SKILL_COUNT,
   SERVICE_AREA_COUNT,
+  WARRANTY_MONTH_COUNTS,
 } from './models';
+import {PRICE_UNITS, tomanAmountSchema} from './prices';
 
 /** The `closesAt` of a day that ends at midnight. */
 export const END_OF_DAY_MINUTE = 1440;
@@ -54,6 +58,33 @@ export const dailyHoursSchema = z
 export const availabilitySchema = z.object({
   workingHours: z.array(dailyHoursSchema.nullable()).length(WORKING_HOURS_DAY_COUNT).nullable(),
   isAway: z.boolean(),
+});
+
+const priceInputSchema = z.object({
+  skillId: idSchema,
+  amountToman: tomanAmountSchema,
+  unit: z.enum(PRICE_UNITS),
+  /** Dates an unchanged price today. A new or changed price always is. */
+  isRenewed: z.boolean(),
+});
+
+export type PriceInput = z.output<typeof priceInputSchema>;
+
+export const statedDetailsSchema = z.object({
+  prices: z
+    .array(priceInputSchema)
+    .max(PROVIDER_SKILL_COUNT.max)
+    .refine(
+      prices => new Set(prices.map(({skillId}) => skillId)).size === prices.length,
+      createRuleOptions('uniqueItems'),
+    ),
+  experienceYearCount: z
+    .int()
+    .min(EXPERIENCE_YEAR_COUNT.min)
+    .max(EXPERIENCE_YEAR_COUNT.max)
+    .nullable(),
+  warrantyMonthCount: z.literal(WARRANTY_MONTH_COUNTS).nullable(),
+  gender: z.enum(PROVIDER_GENDERS).nullable(),
 });
 
 export const portfolioCaptionSchema = createTextSchema(PORTFOLIO_CAPTION_LENGTH);

@@ -9,6 +9,7 @@ import {registerProvider} from './registerProvider';
 import {submitIdentityDocument} from './submitIdentityDocument';
 import {updateAvailability} from './updateAvailability';
 import {updateProviderProfile} from './updateProviderProfile';
+import {updateStatedDetails} from './updateStatedDetails';
 
 export const PROVIDER_CALLABLES = {
   addLicense,
@@ -21,4 +22,5 @@ export const PROVIDER_CALLABLES = {
   updateAvailability,
   updatePortfolioCaption,
   updateProviderProfile,
+  updateStatedDetails,
 };

@@ -16,7 +16,7 @@ describe('addLicense', () => {
     await submitLicense(context, caller, 'l1');
 
     expect((await readProvider(context)).licenses).toEqual([
-      {id: 'l1', title: 'Gas fitting', status: 'Pending'},
+      {id: 'l1', type: 'other', title: 'Gas fitting', status: 'Pending'},
     ]);
   });
 
@@ -36,7 +36,7 @@ describe('addLicense', () => {
     await addLicense(context, caller, {...input, title: 'Gas piping'});
 
     expect((await readProvider(context)).licenses).toEqual([
-      {id: 'l1', title: 'Gas piping', status: 'Pending'},
+      {id: 'l1', type: 'other', title: 'Gas piping', status: 'Pending'},
     ]);
   });
 

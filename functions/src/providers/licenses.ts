@@ -9,39 +9,46 @@ import {createPendingDocument} from './pendingDocument';
  * A repeated `id` with other values is a form that was corrected after a lost response: it replaces
  * the license, which is then Pending. A Rejected license counts towards the limit until it is deleted.
  */
-export const addLicense = defineUserCallable('addLicense', (context, user, {id, title, fileKey}) =>
-  runProviderTransaction(context, user, async (transaction, provider) => {
-    const {licenses} = context.collections;
-    const replacedLicense = await readOwnDocument(transaction, provider, licenses.doc(id));
-    const hasSameImage = replacedLicense?.fileKey === fileKey;
-    if (hasSameImage && replacedLicense.title === title) {
-      return;
-    }
-    const storedLicenses = await transaction.get(licenses.where('providerId', '==', provider.id));
-    if (!replacedLicense && storedLicenses.size >= MAX_LICENSE_COUNT) {
-      throw new AppError(
-        'licenseLimitReached',
-        `A provider has at most ${MAX_LICENSE_COUNT} licenses`,
-      );
-    }
-    if (!hasSameImage) {
-      await requirePendingUpload(context, transaction, {userId: user.id, kind: 'license', fileKey});
-    }
+export const addLicense = defineUserCallable(
+  'addLicense',
+  (context, user, {id, type, title, fileKey}) =>
+    runProviderTransaction(context, user, async (transaction, provider) => {
+      const {licenses} = context.collections;
+      const replacedLicense = await readOwnDocument(transaction, provider, licenses.doc(id));
+      const hasSameImage = replacedLicense?.fileKey === fileKey;
+      if (hasSameImage && replacedLicense.type === type && replacedLicense.title === title) {
+        return;
+      }
+      const storedLicenses = await transaction.get(licenses.where('providerId', '==', provider.id));
+      if (!replacedLicense && storedLicenses.size >= MAX_LICENSE_COUNT) {
+        throw new AppError(
+          'licenseLimitReached',
+          `A provider has at most ${MAX_LICENSE_COUNT} licenses`,
+        );
+      }
+      if (!hasSameImage) {
+        await requirePendingUpload(context, transaction, {
+          userId: user.id,
+          kind: 'license',
+          fileKey,
+        });
+      }
 
-    const otherLicenses = provider.licenses.filter(summary => summary.id !== id);
-    await saveProvider(context, transaction, provider, {
-      ...provider,
-      licenses: [...otherLicenses, {id, title, status: 'Pending'}],
-    });
-    if (replacedLicense && !hasSameImage) {
-      releaseUpload(context, transaction, user.id, replacedLicense.fileKey);
-    }
-    transaction.set(licenses.doc(id), {
-      ...createPendingDocument(context, provider, {id, fileKey}),
-      title,
-    });
-    await attachUpload(context, transaction, fileKey);
-  }),
+      const otherLicenses = provider.licenses.filter(summary => summary.id !== id);
+      await saveProvider(context, transaction, provider, {
+        ...provider,
+        licenses: [...otherLicenses, {id, type, title, status: 'Pending'}],
+      });
+      if (replacedLicense && !hasSameImage) {
+        releaseUpload(context, transaction, user.id, replacedLicense.fileKey);
+      }
+      transaction.set(licenses.doc(id), {
+        ...createPendingDocument(context, provider, {id, fileKey}),
+        type,
+        title,
+      });
+      await attachUpload(context, transaction, fileKey);
+    }),
 );
 
 /** Succeeds when the license does not exist. */

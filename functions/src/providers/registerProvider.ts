@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import {
   AppError,
+  OPTIONAL_PROFILE_DEFAULTS,
   summarizeRatings,
   type ProviderProfile,
   type ProviderRegistration,
@@ -25,6 +26,7 @@ export async function createProvider(
   const provider: ProviderProfile = {
     id,
     userId,
+    ...OPTIONAL_PROFILE_DEFAULTS,
     ...profileFields,
     status: 'PendingVerification',
     statusReason: null,

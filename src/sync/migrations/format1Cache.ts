@@ -1,4 +1,4 @@
-import {convertFormat1Provider, type Format1Provider} from '@havali/domain';
+import {convertFormat1License, convertFormat1Provider, type Format1Provider} from '@havali/domain';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {QueryClient, hashKey, type QueryKey} from '@tanstack/react-query';
 import {z} from 'zod';
@@ -70,6 +70,8 @@ function convertEntry(
         queryKey,
         data: data && convertFormat1Provider(data as Format1Provider),
       };
+    case 'ownLicenses':
+      return {cache: accountCache, queryKey, data: (data as object[]).map(convertFormat1License)};
     case 'supportMessages':
       return {cache: accountCache, queryKey: [...queryKey, SUPPORT_PAGE_SIZE], data};
     default:

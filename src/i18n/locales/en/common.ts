@@ -99,6 +99,9 @@ export const commonMessages = {
     contactNumber: 'Enter a mobile number, or a landline with its area code',
     signInCode: 'Enter the 6-digit code',
     uniqueItems: 'Choose each item only once',
+    tomanAmount: 'Write one amount in toman, such as 300,000 or 1.5 million',
+    minTomanAmount: 'Write the whole amount, such as 300,000 rather than 300',
+    maxTomanAmount: 'Write an amount of at most 10 billion toman',
     distinctTimes: 'Opening and closing times must differ',
   },
   errors: {

@@ -1,4 +1,25 @@
 export const directoryMessages = {
+  prices: {
+    toman: '{{amount}} toman',
+    from: 'From',
+    suffix: 'toman {{unit}}',
+    placeholder: 'Such as 300,000',
+    units: {
+      visit: 'per visit',
+      hour: 'per hour',
+      session: 'per session',
+      metre: 'per metre',
+      squareMetre: 'per m²',
+      item: 'per item',
+    },
+  },
+  licenseTypes: {
+    trade: 'Trade license',
+    vocational: 'Vocational certificate',
+    criminalRecord: 'Criminal-record certificate',
+    other: 'Other license',
+  },
+  genders: {female: 'Woman', male: 'Man'},
   cityPicker: {
     title: 'Which city are you in?',
     allZones: 'All {{zoneCount, number}} zones',

@@ -99,6 +99,9 @@ export const commonMessages = {
     contactNumber: 'شمارهٔ موبایل یا تلفن ثابت را با پیش‌شماره وارد کنید',
     signInCode: 'کد ۶ رقمی را وارد کنید',
     uniqueItems: 'هر مورد را فقط یک بار انتخاب کنید',
+    tomanAmount: 'یک مبلغ به تومان بنویسید؛ مثل ۳۰۰ هزار یا ۱٫۵ میلیون',
+    minTomanAmount: 'مبلغ را کامل بنویسید؛ مثلاً ۳۰۰ هزار، نه ۳۰۰',
+    maxTomanAmount: 'مبلغ حداکثر ۱۰ میلیارد تومان است',
     distinctTimes: 'ساعت شروع و پایان نباید یکی باشد',
   },
   errors: {

@@ -1,4 +1,25 @@
 export const directoryMessages = {
+  prices: {
+    toman: '{{amount}} تومان',
+    from: 'از',
+    suffix: 'تومان، {{unit}}',
+    placeholder: 'مثلاً ۳۰۰ هزار',
+    units: {
+      visit: 'هر بازدید',
+      hour: 'هر ساعت',
+      session: 'هر جلسه',
+      metre: 'هر متر',
+      squareMetre: 'هر مترمربع',
+      item: 'هر عدد',
+    },
+  },
+  licenseTypes: {
+    trade: 'پروانهٔ کسب',
+    vocational: 'مدرک فنی‌وحرفه‌ای',
+    criminalRecord: 'عدم سوءپیشینه',
+    other: 'مجوز دیگر',
+  },
+  genders: {female: 'خانم', male: 'آقا'},
   cityPicker: {
     title: 'در کدام شهر هستید؟',
     allZones: 'همهٔ {{zoneCount, number}} منطقه',

@@ -1,0 +1,4 @@
+export * from './amountFormatting';
+export * from './models';
+export * from './parseTomanAmount';
+export * from './schemas';

@@ -1,0 +1,41 @@
+import {
+  AppError,
+  type EpochMs,
+  type PriceInput,
+  type ProviderProfile,
+  type StartingPrice,
+} from '@havali/domain';
+import {defineUserCallable} from '../core/callable';
+import {runQueuedTransaction} from '../core/queuedTransaction';
+import {consumeRateLimit} from '../core/rateLimit';
+import {saveProvider} from '../listings/saveProvider';
+import {EDIT_RATE_LIMIT} from './editRateLimit';
+import {requireOwnProvider} from './ownership';
+
+function resolvePrice(
+  provider: ProviderProfile,
+  {skillId, amountToman, unit, isRenewed}: PriceInput,
+  now: EpochMs,
+): StartingPrice {
+  if (!provider.categoryIds.includes(skillId)) {
+    throw new AppError('invalidInput', `skillId ${skillId} is not in the provider's categoryIds`);
+  }
+  const equalPrice = provider.prices.find(
+    price => price.skillId === skillId && price.amountToman === amountToman && price.unit === unit,
+  );
+  return equalPrice && !isRenewed ? equalPrice : {skillId, amountToman, unit, statedAt: now};
+}
+
+export const updateStatedDetails = defineUserCallable(
+  'updateStatedDetails',
+  async (context, user, details) => {
+    await consumeRateLimit(context, EDIT_RATE_LIMIT, user.phone);
+    await runQueuedTransaction(context, user.providerId, async transaction => {
+      const provider = await requireOwnProvider(context, transaction, user);
+      const prices = details.prices.map(price =>
+        resolvePrice(provider, price, context.clock.now()),
+      );
+      await saveProvider(context, transaction, provider, {...provider, ...details, prices});
+    });
+  },
+);
