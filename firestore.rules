@@ -105,6 +105,15 @@ service cloud.firestore {
       allow read: if isOwner(resource.data.customerId) || isOwner(resource.data.providerUserId);
     }
 
+    // The server sets readerId to the provider's user id only while the follow-up is Confirmed.
+    match /followUpAddresses/{followUpId} {
+      allow read: if isOwner(resource.data.customerId) || isOwner(resource.data.readerId);
+    }
+
+    match /agendaEntries/{entryId} {
+      allow read: if isOwner(resource.data.userId);
+    }
+
     match /notifications/{notificationId} {
       allow read: if isOwner(resource.data.recipientId);
     }

@@ -40,6 +40,7 @@ export class FakePushService implements PushService {
       areNotificationsEnabled: true,
       notifications: this.unacknowledgedNotifications,
       upcomingFollowUps: [],
+      upcomingAgendaEntries: [],
       linkedFollowUps: [],
     };
   }

@@ -1,6 +1,7 @@
 import type {z} from 'zod';
 import {ACCOUNT_CALLABLE_SCHEMAS, type AccountCallableResults} from './accounts/callables';
 import {ADMIN_CALLABLE_SCHEMAS, type AdminCallableResults} from './admin/callables';
+import {AGENDA_CALLABLE_SCHEMAS, type AgendaCallableResults} from './agenda/callables';
 import {CONTACT_CALLABLE_SCHEMAS, type ContactCallableResults} from './contacts/callables';
 import {DELETION_CALLABLE_SCHEMAS, type DeletionCallableResults} from './deletion/callables';
 import {FOLLOW_UP_CALLABLE_SCHEMAS, type FollowUpCallableResults} from './followUps/callables';
@@ -19,6 +20,7 @@ import {SYSTEM_CALLABLE_SCHEMAS, type SystemCallableResults} from './system/call
 export const CALLABLE_SCHEMAS = {
   ...ACCOUNT_CALLABLE_SCHEMAS,
   ...ADMIN_CALLABLE_SCHEMAS,
+  ...AGENDA_CALLABLE_SCHEMAS,
   ...CONTACT_CALLABLE_SCHEMAS,
   ...DELETION_CALLABLE_SCHEMAS,
   ...FOLLOW_UP_CALLABLE_SCHEMAS,
@@ -33,6 +35,7 @@ export const CALLABLE_SCHEMAS = {
 
 type CallableResults = AccountCallableResults &
   AdminCallableResults &
+  AgendaCallableResults &
   ContactCallableResults &
   DeletionCallableResults &
   FollowUpCallableResults &

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './admin';
+export * from './agenda';
 export * from './callables';
 export * from './catalog';
 export * from './contacts';

@@ -1,6 +1,7 @@
 import type {CallableName} from '@havali/domain';
 import {ACCOUNT_CALLABLES} from './accounts';
 import {ADMIN_CALLABLES} from './admin';
+import {AGENDA_CALLABLES, AGENDA_TASKS} from './agenda';
 import {CONTACT_CALLABLES} from './contacts';
 import type {Callable} from './core/callable';
 import type {ScheduledTask} from './core/scheduledTask';
@@ -17,6 +18,7 @@ import {SYSTEM_CALLABLES} from './system';
 export const CALLABLES: {[Name in CallableName]: Callable<Name>} = {
   ...ACCOUNT_CALLABLES,
   ...ADMIN_CALLABLES,
+  ...AGENDA_CALLABLES,
   ...CONTACT_CALLABLES,
   ...DELETION_CALLABLES,
   ...FOLLOW_UP_CALLABLES,
@@ -30,6 +32,7 @@ export const CALLABLES: {[Name in CallableName]: Callable<Name>} = {
 };
 
 export const SCHEDULED_TASKS: Record<string, ScheduledTask> = {
+  ...AGENDA_TASKS,
   ...DELETION_TASKS,
   ...FOLLOW_UP_TASKS,
   ...MEDIA_TASKS,

@@ -8,6 +8,13 @@ export function describeNotification(
   language: Language,
 ): NotificationText {
   const t = i18n.getFixedT(language);
+  if ('agendaEntry' in content) {
+    const {scheduledAt, title} = content.agendaEntry;
+    return {
+      title: t('notifications.followUpTitles.followUpReminder'),
+      body: `${describeFullTime(t, language, scheduledAt)}\n${title}`,
+    };
+  }
   if (!('followUp' in content)) {
     return {
       title: t(`notifications.account.${content.kind}.title`),
@@ -15,7 +22,8 @@ export function describeNotification(
     };
   }
   const {kind, actor, followUp, previous} = content;
-  const time = describeFullTime(t, language, followUp.scheduledAt);
+  const proposedTime = kind === 'followUpProposed' ? followUp.proposedTime : undefined;
+  const time = describeFullTime(t, language, proposedTime ?? followUp.scheduledAt);
   const schedule =
     kind === 'followUpMoved' && previous
       ? t('notifications.movedTime', {

@@ -23,9 +23,9 @@ export interface PushService {
   onMessage(callback: (notifications: StoredNotification[]) => void): Unsubscribe;
   /**
    * Sets or replaces the silent alarm whose id is `followUpId`. `at` is a future time on the phone's
-   * clock, and `body` is visible only while the check runs.
+   * clock, and `body` is visible only while the check runs. `url` defaults to the follow-up's link.
    */
-  schedule(followUpId: string, at: EpochMs, body: NotificationText): Promise<void>;
+  schedule(followUpId: string, at: EpochMs, body: NotificationText, url?: string): Promise<void>;
   /** Returns the ids of the alarms that have not fired. */
   listAlarmIds(): Promise<string[]>;
   cancelAlarm(alarmId: string): Promise<void>;
@@ -52,8 +52,8 @@ export function createPushService(
       }
       return subscribeWithRetry(watchUnacknowledgedNotifications(firebase, token), callback);
     },
-    schedule: (followUpId, at, body) =>
-      notifier.scheduleAlarm({...body, id: followUpId, at, url: createFollowUpLink(followUpId)}),
+    schedule: (followUpId, at, body, url = createFollowUpLink(followUpId)) =>
+      notifier.scheduleAlarm({...body, id: followUpId, at, url}),
     listAlarmIds: async () => (await notifier.listAlarms()).map(({id}) => id),
     cancelAlarm: alarmId => notifier.cancelAlarm(alarmId),
     checkNotifications: linkedFollowUpIds =>

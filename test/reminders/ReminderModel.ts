@@ -14,6 +14,7 @@ export interface ModelItem {
   /** Who is reminded; empty while the item is Pending. */
   recipientIds: string[];
   dueAt: number | null;
+  isAgendaEntry?: boolean;
 }
 
 interface Delivery {

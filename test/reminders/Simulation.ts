@@ -1,5 +1,6 @@
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {MINUTE_MS, type CallableName} from '@havali/domain';
+import {AGENDA_TASKS} from '../../functions/src/agenda';
 import {FOLLOW_UP_TASKS} from '../../functions/src/followUps';
 import {NOTIFICATION_TASKS} from '../../functions/src/notifications';
 import {CALLABLES} from '../../functions/src/registry';
@@ -78,7 +79,7 @@ export class Simulation {
     for (const phone of this.phones) {
       await phone.fireDueAlarms();
     }
-    for (const tasks of [FOLLOW_UP_TASKS, NOTIFICATION_TASKS]) {
+    for (const tasks of [{...FOLLOW_UP_TASKS, ...AGENDA_TASKS}, NOTIFICATION_TASKS]) {
       await Promise.all(Object.values(tasks).map(task => task.run(this.context)));
     }
     await this.waitUntilIdle();

@@ -1,7 +1,8 @@
 import type {CallableInput, CallableName} from '@havali/domain';
 import {computeFingerprint} from '../../functions/src/admin/fingerprint';
 import {createProviderFixture} from '../support/fixtures';
-import {CUSTOMER, FOLLOW_UP_ID, FORM_VALUES, PROVIDER_ID} from '../support/followUpContext';
+import {AGENDA_ENTRY_VALUES, CUSTOMER, FOLLOW_UP_ID, FORM_VALUES, PROVIDER_ID} from '../support/followUpContext';
+import {ADDRESS_VALUES} from '../support/followUpFixtures';
 import {createProfileFields} from '../support/providerFixtures';
 import {PHONE} from '../support/signInCodes';
 import {TEST_START_TIME} from '../support/testContext';
@@ -46,13 +47,17 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   claimContactEvents: {ids: ['call-1']},
 
   checkFollowUpEligibility: {providerId: PROVIDER_ID},
-  createFollowUp: {...FORM_VALUES, id: 'follow-up-2', providerId: PROVIDER_ID},
+  createFollowUp: {...FORM_VALUES, id: 'follow-up-2', providerId: PROVIDER_ID, categoryId: 'plumbing', address: ADDRESS_VALUES, amountToman: 1_200_000, recurrence: {intervalDayCount: 7, visitCount: 4}},
   editFollowUp: {...FORM_VALUES, id: FOLLOW_UP_ID, revision: 1},
   confirmFollowUp: {id: FOLLOW_UP_ID, revision: 1},
-  declineFollowUp: {id: FOLLOW_UP_ID},
-  cancelFollowUp: {id: FOLLOW_UP_ID},
+  declineFollowUp: {id: FOLLOW_UP_ID, reason: 'fullyBooked'},
+  cancelFollowUp: {id: FOLLOW_UP_ID, reason: 'foundAnother', isSeriesEnd: true},
   markFollowUpDone: {id: FOLLOW_UP_ID},
   acknowledgeTimeChange: {id: FOLLOW_UP_ID, revision: 1},
+  proposeFollowUpTime: {id: FOLLOW_UP_ID, revision: 1, proposedTime: FORM_VALUES.scheduledAt + 1},
+  acceptProposedTime: {id: FOLLOW_UP_ID, proposedTime: FORM_VALUES.scheduledAt + 1},
+  saveAgendaEntry: AGENDA_ENTRY_VALUES,
+  deleteAgendaEntry: {id: AGENDA_ENTRY_VALUES.id},
   acknowledgeNotifications: {ids: ['notification-1']},
   checkNotifications: {linkedFollowUpIds: [FOLLOW_UP_ID]},
 

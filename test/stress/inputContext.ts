@@ -3,7 +3,13 @@ import {computeCodeHash, updateSignInState} from '../../functions/src/accounts/s
 import {getUploadReference} from '../../functions/src/media/uploads';
 import {CALLABLES} from '../../functions/src/registry';
 import {createReviewFixture} from '../support/fixtures';
-import {CUSTOMER, PROVIDER, PROVIDER_ID, insertFollowUp} from '../support/followUpContext';
+import {
+  CUSTOMER,
+  FORM_VALUES,
+  PROVIDER,
+  PROVIDER_ID,
+  insertFollowUp,
+} from '../support/followUpContext';
 import {insertProvider, insertUser} from '../support/insertFixtures';
 import {createCatalogContext} from '../support/providerFixtures';
 import {TEST_START_TIME, type TestContext} from '../support/testContext';
@@ -21,6 +27,9 @@ const PROVIDER_CALLABLE_NAMES: CallableName[] = [
   'addLicense',
   'addPortfolioItem',
   'confirmFollowUp',
+  'proposeFollowUpTime',
+  'saveAgendaEntry',
+  'deleteAgendaEntry',
   'replyToReview',
   'updateAvailability',
   'updateStatedDetails',
@@ -42,7 +51,7 @@ export async function createInputContext() {
   const [provider] = await Promise.all([
     insertProvider(context, {id: PROVIDER_ID, userId: PROVIDER.userId}),
     insertUser(context, {id: CUSTOMER.userId}),
-    insertFollowUp(context),
+    insertFollowUp(context, {proposedTime: FORM_VALUES.scheduledAt + 1}),
     issueSignInCode(context),
   ]);
 

@@ -18,6 +18,15 @@ export const FORM_VALUES = {
   scheduledAt: Date.parse('2027-01-10T10:00+03:30'),
   leadMinutes: 60,
 };
+export const AGENDA_ENTRY_VALUES = {
+  id: 'agenda-entry-1',
+  title: 'Install a radiator',
+  customerName: 'Mr Rostami',
+  customerPhone: '09121234567',
+  addressText: '',
+  scheduledAt: FORM_VALUES.scheduledAt,
+  leadMinutes: 60,
+};
 export const REMINDER_TIME = Date.parse('2027-01-10T09:00+03:30');
 
 /** Returns a test context that holds CUSTOMER and the Verified PROVIDER. */

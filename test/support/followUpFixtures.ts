@@ -9,6 +9,12 @@ import {
 /** Saturday 9 January 2027, 12:00 in Tehran. */
 const CREATED_AT = Date.parse('2027-01-09T08:30Z');
 
+export const ADDRESS_VALUES = {
+  district: {cityId: 'tehran', id: 'vanak'},
+  text: '13th Street, No. 8',
+  position: {lat: 35.7575, lng: 51.41},
+};
+
 /** Overrides that give the fixture each display state at its default creation time. */
 export const FOLLOW_UP_FIELDS_BY_DISPLAY_STATE: Record<FollowUpDisplayState, Partial<FollowUp>> = {
   Pending: {state: 'Pending'},

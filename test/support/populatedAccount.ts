@@ -3,6 +3,7 @@ import {DAY_MS} from '@havali/domain';
 import type {Query} from 'firebase-admin/firestore';
 import {CALLABLES} from '../../functions/src/registry';
 import {logCall} from './contactEvents';
+import {AGENDA_ENTRY_VALUES} from './followUpContext';
 import {insertAdminCaller, insertUser} from './insertFixtures';
 import {uploadImage} from './providerFixtures';
 import {OWNER_CALLER, PROVIDER_ID, callSubmitReview} from './reviews';
@@ -66,6 +67,7 @@ export async function requestFollowUp(context: TestContext, customer, providerId
     providerId,
     title: 'Fix the kitchen faucet',
     note: '',
+    address: {district: null, text: PERSONAL_TEXT, position: null},
     scheduledAt: context.clock.now() + DAY_MS,
     leadMinutes: 60,
   });
@@ -119,6 +121,7 @@ export async function createPopulatedAccount(context: TestContext) {
   await uploadImage(context, caller, 'identity');
   await createInteractions(context, caller, OWNER_CALLER, PROVIDER_ID);
   await createInteractions(context, otherCustomer, caller, providerId);
+  await CALLABLES.saveAgendaEntry(context, caller, {...AGENDA_ENTRY_VALUES, addressText: PERSONAL_TEXT});
   await CALLABLES.sendSupportMessage(context, caller, {id: randomUUID(), text: PERSONAL_TEXT});
   await CALLABLES.replyToSupportThread(context, admin, {
     id: randomUUID(),

@@ -1,6 +1,7 @@
 import type {EpochMs} from '../time/durations';
 import type {FollowUp} from './models';
 import {isSameSchedule, predictReminderTime} from './reminderTime';
+import {deriveSeries} from './series';
 import {isFollowUpUpcoming} from './stateTable';
 
 /** A follow-up whose derived fields are absent or outdated. */
@@ -21,5 +22,10 @@ export function deriveFollowUpFields(
   const dueAt = isNudgeUnchanged
     ? previous.reminderDueAt
     : predictReminderTime(source, now, previous);
-  return {...source, isUpcoming, reminderDueAt: isUpcoming ? dueAt : null};
+  return {
+    ...source,
+    ...(source.series && {series: deriveSeries(source.series, source, previous)}),
+    isUpcoming,
+    reminderDueAt: isUpcoming ? dueAt : null,
+  };
 }

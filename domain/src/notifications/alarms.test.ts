@@ -26,8 +26,6 @@ describe('listExpectedAlarms', () => {
 
     const alarms = listExpectedAlarms(followUps.toReversed(), NOW);
 
-    expect(alarms.map(({followUpId}) => followUpId)).toEqual(
-      followUps.slice(0, 50).map(({id}) => id),
-    );
+    expect(alarms.map(({itemId}) => itemId)).toEqual(followUps.slice(0, 50).map(({id}) => id));
   });
 });

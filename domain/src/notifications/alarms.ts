@@ -1,4 +1,4 @@
-import type {FollowUp} from '../followUps/models';
+import {isAgendaEntry, type AgendaItem} from '../agenda/models';
 import {findNextReminderTime} from '../followUps/reminderTime';
 import type {EpochMs} from '../time/durations';
 
@@ -6,7 +6,8 @@ import type {EpochMs} from '../time/durations';
 export const MAX_ALARM_COUNT = 50;
 
 export interface ExpectedAlarm {
-  followUpId: string;
+  /** The id of a follow-up or an agenda entry. */
+  itemId: string;
   /** In server time. It is in the past while the server has yet to dispatch a due reminder. */
   at: EpochMs;
 }
@@ -15,11 +16,11 @@ export interface ExpectedAlarm {
  * Returns the times at which a closed app must ask the server what is due, earliest first. A Pending
  * item has one too, because it can be confirmed while the app is closed.
  */
-export function listExpectedAlarms(followUps: FollowUp[], now: EpochMs): ExpectedAlarm[] {
-  return followUps
-    .flatMap(followUp => {
-      const at = findNextReminderTime(followUp, now);
-      return at === null ? [] : {followUpId: followUp.id, at};
+export function listExpectedAlarms(items: AgendaItem[], now: EpochMs): ExpectedAlarm[] {
+  return items
+    .flatMap(item => {
+      const at = isAgendaEntry(item) ? item.reminderDueAt : findNextReminderTime(item, now);
+      return at === null ? [] : {itemId: item.id, at};
     })
     .sort((first, second) => first.at - second.at)
     .slice(0, MAX_ALARM_COUNT);

@@ -1,6 +1,6 @@
 import {MISSED_DELAY_MS} from '../followUps/schedule';
 import {DAY_MS, type EpochMs} from '../time/durations';
-import {isReminderKind} from './content';
+import {isAccountNotification, isReminderKind} from './content';
 import type {NotificationKind, StoredNotification} from './models';
 
 export const NOTIFICATION_TTL_MS = 30 * DAY_MS;
@@ -19,10 +19,16 @@ export function listSupersedingKinds(kind: NotificationKind): NotificationKind[]
 
 /** Returns the time from which `notification` is no longer worth delivering. */
 export function getObsoleteTime(notification: StoredNotification): EpochMs {
+  if ('agendaEntry' in notification) {
+    return notification.agendaEntry.scheduledAt;
+  }
   if (!('followUp' in notification)) {
     return notification.createdAt + NOTIFICATION_TTL_MS;
   }
   const {kind, followUp, previous} = notification;
+  if (kind === 'followUpProposed' && followUp.proposedTime) {
+    return followUp.proposedTime;
+  }
   if (isReminderKind(kind) || kind === 'followUpRequested') {
     return followUp.scheduledAt;
   }
@@ -36,7 +42,7 @@ export function getObsoleteTime(notification: StoredNotification): EpochMs {
 export function listCurrentNotifications(backlog: StoredNotification[]): StoredNotification[] {
   return backlog.filter(
     (notification, index) =>
-      'followUp' in notification ||
+      !isAccountNotification(notification) ||
       !backlog
         .slice(index + 1)
         .some(({kind}) => listSupersedingKinds(notification.kind).includes(kind)),

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {AgendaEntry} from '../agenda/models';
 import type {FollowUp} from '../followUps/models';
 import {createIdListSchema} from '../schemas';
 import type {EpochMs} from '../time/durations';
@@ -15,6 +16,7 @@ export interface NotificationCheck {
   /** The unacknowledged notifications, oldest first. */
   notifications: StoredNotification[];
   upcomingFollowUps: FollowUp[];
+  upcomingAgendaEntries: AgendaEntry[];
   /** Omits the ids that are deleted or belong to other users. */
   linkedFollowUps: FollowUp[];
 }

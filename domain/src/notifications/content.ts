@@ -4,12 +4,17 @@ import type {
   FollowUpNotificationContent,
   FollowUpNotificationKind,
   FollowUpSnapshot,
+  NotificationContent,
   NotificationKind,
 } from './models';
 
 /** Returns whether the reminder time causes notifications of `kind`, rather than a change. */
 export function isReminderKind(kind: NotificationKind): boolean {
-  return kind === 'followUpReminder' || kind === 'followUpNudge';
+  return kind === 'followUpReminder' || kind === 'followUpNudge' || kind === 'agendaReminder';
+}
+
+export function isAccountNotification(content: NotificationContent): boolean {
+  return !('followUp' in content || 'agendaEntry' in content);
 }
 
 export function createFollowUpSnapshot({
@@ -17,8 +22,17 @@ export function createFollowUpSnapshot({
   title,
   scheduledAt,
   state,
-}: FollowUpSnapshot): FollowUpSnapshot {
-  return {id, title, scheduledAt, state};
+  proposedTime,
+  closure,
+}: FollowUpSnapshot & Pick<FollowUp, 'closure'>): FollowUpSnapshot {
+  return {
+    id,
+    title,
+    scheduledAt,
+    state,
+    ...(proposedTime && {proposedTime}),
+    ...(closure?.isSeriesEnd && {isSeriesEnd: true}),
+  };
 }
 
 /** Returns a notification that reports no change and that neither party caused. */
@@ -44,7 +58,10 @@ export function listReminderNotifications(followUp: FollowUp): FollowUpNotificat
         createFollowUpNotification('followUpReminder', role, followUp),
       );
     case 'Pending':
-      return [createFollowUpNotification('followUpNudge', 'provider', followUp)];
+      // A proposal is the provider's answer.
+      return followUp.proposedTime
+        ? []
+        : [createFollowUpNotification('followUpNudge', 'provider', followUp)];
     default:
       return [];
   }
@@ -56,6 +73,13 @@ export function createChangeNotification(
   now: EpochMs,
 ): FollowUpNotificationContent | null {
   const {recipientRole, followUp, previous} = change;
+  if (
+    recipientRole === 'provider' &&
+    followUp.state === 'Confirmed' &&
+    followUp.scheduledAt === previous?.proposedTime
+  ) {
+    return {...change, kind: 'followUpProposalAccepted'};
+  }
   const isExpiredRequest =
     recipientRole === 'provider' && previous?.state === 'Pending' && previous.scheduledAt <= now;
   if (previous === null || isExpiredRequest) {
@@ -67,7 +91,7 @@ export function createChangeNotification(
   const closure = {...change, followUp: {...previous, state: followUp.state}};
   switch (followUp.state) {
     case 'Cancelled':
-      return {...closure, kind: 'followUpCancelled'};
+      return {...closure, kind: followUp.isSeriesEnd ? 'followUpSeriesEnded' : 'followUpCancelled'};
     case 'Declined':
       return {...closure, kind: 'followUpDeclined'};
     case 'Done':
@@ -77,7 +101,7 @@ export function createChangeNotification(
     case 'Pending':
     case 'Confirmed':
       if (recipientRole === 'customer') {
-        return {...change, kind: 'followUpConfirmed'};
+        return {...change, kind: followUp.proposedTime ? 'followUpProposed' : 'followUpConfirmed'};
       }
       return {
         ...change,

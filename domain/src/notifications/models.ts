@@ -1,4 +1,5 @@
-import type {FollowUp, FollowUpRole} from '../followUps/models';
+import type {AgendaEntry} from '../agenda/models';
+import type {FollowUp, FollowUpActor, FollowUpRole} from '../followUps/models';
 import type {EpochMs} from '../time/durations';
 
 export type FollowUpNotificationKind =
@@ -8,6 +9,9 @@ export type FollowUpNotificationKind =
   | 'followUpEdited'
   | 'followUpMoved'
   | 'followUpCancelled'
+  | 'followUpSeriesEnded'
+  | 'followUpProposed'
+  | 'followUpProposalAccepted'
   | 'followUpDone'
   | 'followUpReminder'
   | 'followUpNudge';
@@ -24,12 +28,13 @@ export type AccountNotificationKind =
   | 'providerSuspended'
   | 'providerReinstated';
 
-export type NotificationKind = FollowUpNotificationKind | AccountNotificationKind;
+export type NotificationKind =
+  FollowUpNotificationKind | AccountNotificationKind | 'agendaReminder';
 
-/** `system` is an admin's action or the reminder time. */
-export type FollowUpActor = FollowUpRole | 'system';
-
-export type FollowUpSnapshot = Pick<FollowUp, 'id' | 'title' | 'scheduledAt' | 'state'>;
+export type FollowUpSnapshot = Pick<
+  FollowUp,
+  'id' | 'title' | 'scheduledAt' | 'state' | 'proposedTime'
+> & {isSeriesEnd?: true};
 
 export interface FollowUpNotificationContent {
   kind: FollowUpNotificationKind;
@@ -40,8 +45,14 @@ export interface FollowUpNotificationContent {
   previous: FollowUpSnapshot | null;
 }
 
+export interface AgendaNotificationContent {
+  kind: 'agendaReminder';
+  agendaEntry: Pick<AgendaEntry, 'id' | 'title' | 'scheduledAt'>;
+}
+
 /** Holds data instead of text, so that the recipient's phone renders it in its own language. */
-export type NotificationContent = {kind: AccountNotificationKind} | FollowUpNotificationContent;
+export type NotificationContent =
+  {kind: AccountNotificationKind} | FollowUpNotificationContent | AgendaNotificationContent;
 
 /** A document of the `notifications` collection, without the fields that only the server uses. */
 export type StoredNotification = NotificationContent & {

@@ -1,6 +1,8 @@
 import {FieldValue} from 'firebase-admin/firestore';
+import {getAgendaEntries} from '../agenda/collection';
 import {getAuditLog} from '../core/auditLog';
 import type {Context} from '../core/context';
+import {getFollowUpAddresses} from '../followUps/addresses';
 import {cancelOpenFollowUps} from '../followUps/cancelOpenFollowUps';
 import {getBlocks} from '../moderation/blocks';
 import {getReports} from '../moderation/reports';
@@ -36,6 +38,7 @@ export async function eraseProviderData(context: Context, providerId: string): P
   await cancelOpenFollowUps(context, {providerId});
   const dependentCollections = [
     collections.followUps,
+    getFollowUpAddresses(context),
     collections.identityDocuments,
     collections.licenses,
     collections.portfolio,
@@ -59,6 +62,8 @@ export async function eraseUserData(context: Context, userId: string): Promise<v
   const {followUps, supportMessages} = context.collections;
   await cancelOpenFollowUps(context, {customerId: userId});
   await deleteDocuments(followUps.where('customerId', '==', userId));
+  await deleteDocuments(getFollowUpAddresses(context).where('customerId', '==', userId));
+  await deleteDocuments(getAgendaEntries(context).where('userId', '==', userId));
   await deleteDocuments(getNotifications(context.firestore).where('recipientId', '==', userId));
   await deleteDocuments(getBlocks(context).where('providerUserId', '==', userId));
   await deleteDocuments(supportMessages.where('userId', '==', userId));

@@ -21,7 +21,11 @@ export async function cancelOpenFollowUps(
     if (listAllowedActions(previous, 'customer', context.clock.now()).includes('cancel')) {
       await saveFollowUp(context, transaction, {
         previous,
-        source: {...previous, state: 'Cancelled'},
+        source: {
+          ...previous,
+          state: 'Cancelled',
+          closure: {actor, reason: null, isSeriesEnd: previous.series !== undefined},
+        },
         actor,
       });
     }

@@ -1,4 +1,9 @@
-import {getProviderContactFields, type FollowUpSource} from '@havali/domain';
+import {
+  FIRST_REVISION,
+  createSeries,
+  getProviderContactFields,
+  type FollowUpSource,
+} from '@havali/domain';
 import {defineUserCallable} from '../core/callable';
 import {requireDisplayName, requireUser} from '../core/caller';
 import {consumeRateLimit} from '../core/rateLimit';
@@ -8,15 +13,13 @@ import {assertValidSchedule, requireAvailableProvider} from './guards';
 import {assertBelowRequestLimits} from './requestLimits';
 import {saveFollowUp} from './saveFollowUp';
 
-const FIRST_REVISION = 1;
-
 /**
  * A repeated `id` is an edit of the stored revision. A retry thus changes nothing, and a form that
  * was corrected after a lost response keeps its corrections.
  */
 export const createFollowUp = defineUserCallable(
   'createFollowUp',
-  async (context, user, {id, providerId, ...values}) => {
+  async (context, user, {id, providerId, categoryId, recurrence, ...values}) => {
     await consumeRateLimit(context, FOLLOW_UP_CHANGE_LIMIT, user.phone);
     await context.firestore.runTransaction(async transaction => {
       const customer = await requireUser(context, user.id, transaction);
@@ -24,7 +27,7 @@ export const createFollowUp = defineUserCallable(
         await transaction.get(context.collections.followUps.doc(id))
       ).data();
       if (existingFollowUp) {
-        const edit = {customer, revision: existingFollowUp.revision, values};
+        const edit = {customer, revision: existingFollowUp.revision, values, recurrence};
         await applyFollowUpEdit(context, transaction, existingFollowUp, edit);
         return;
       }
@@ -33,8 +36,11 @@ export const createFollowUp = defineUserCallable(
       assertValidSchedule(values.scheduledAt, now);
       const provider = await requireAvailableProvider(context, transaction, providerId, customer);
       await assertBelowRequestLimits(context, transaction, customer.id, providerId);
+      const {address, ...fields} = values;
       const source: FollowUpSource = {
-        ...values,
+        ...fields,
+        ...(categoryId && {categoryId}),
+        ...(recurrence && {series: createSeries(id, recurrence)}),
         id,
         customerId: customer.id,
         customerName: requireDisplayName(customer),
@@ -48,7 +54,7 @@ export const createFollowUp = defineUserCallable(
         createdAt: now,
         updatedAt: now,
       };
-      await saveFollowUp(context, transaction, {source, actor: 'customer'});
+      await saveFollowUp(context, transaction, {source, actor: 'customer', address});
     });
   },
 );

@@ -1,8 +1,13 @@
+import {OPEN_FOLLOW_UP_STATES} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
 import {saveFollowUp} from './saveFollowUp';
+import {truncateSeries} from './series';
 
-/** Declines the customer's Pending requests to the provider. It reads, so call it before any write. */
+/**
+ * Declines the customer's Pending requests to the provider, and ends their series. It reads, so call
+ * it before any write.
+ */
 export async function declineRequests(
   context: Context,
   transaction: Transaction,
@@ -13,12 +18,14 @@ export async function declineRequests(
     context.collections.followUps
       .where('customerId', '==', customerId)
       .where('providerId', '==', providerId)
-      .where('state', '==', 'Pending'),
+      .where('state', 'in', OPEN_FOLLOW_UP_STATES),
   );
+  const followUps = docs.map(snapshot => snapshot.data());
+  followUps.forEach(followUp => truncateSeries(context, transaction, followUp));
   // A request whose time has passed stays "Not answered".
-  const requests = docs
-    .map(snapshot => snapshot.data())
-    .filter(({scheduledAt}) => scheduledAt > context.clock.now());
+  const requests = followUps.filter(
+    ({state, scheduledAt}) => state === 'Pending' && scheduledAt > context.clock.now(),
+  );
   await Promise.all(
     requests.map(previous =>
       saveFollowUp(context, transaction, {

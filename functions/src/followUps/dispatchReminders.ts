@@ -1,9 +1,14 @@
-import {getPartyUserId, listReminderNotifications, type FollowUp} from '@havali/domain';
+import {
+  getPartyUserId,
+  listReminderNotifications,
+  type AgendaItem,
+  type FollowUp,
+} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
 import {runFollowUpTransaction, sweepFollowUps} from './sweepFollowUps';
 
-function isReminderDue(context: Context, {reminderDueAt}: FollowUp): boolean {
+export function isReminderDue(context: Context, {reminderDueAt}: AgendaItem): boolean {
   return reminderDueAt !== null && reminderDueAt <= context.clock.now();
 }
 

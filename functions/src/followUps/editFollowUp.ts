@@ -1,8 +1,11 @@
 import {isDeepStrictEqual} from 'node:util';
 import {
   getFollowUpDisplayState,
+  removeProposal,
+  replaceRecurrence,
   type FollowUp,
   type FollowUpFormValues,
+  type Recurrence,
   type User,
 } from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
@@ -11,6 +14,7 @@ import {requireUser} from '../core/caller';
 import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
 import {consumeRateLimit} from '../core/rateLimit';
+import {readAddressValues} from './addresses';
 import {FOLLOW_UP_CHANGE_LIMIT} from './changeRateLimit';
 import {
   assertActionAllowed,
@@ -27,6 +31,7 @@ interface FollowUpEdit {
   /** The revision that `values` were entered against. */
   revision: number;
   values: FollowUpFormValues;
+  recurrence?: Recurrence | null;
 }
 
 /** Does nothing when `followUp` already has `values`, which makes a retry harmless. */
@@ -34,10 +39,14 @@ export async function applyFollowUpEdit(
   context: Context,
   transaction: Transaction,
   followUp: FollowUp,
-  {customer, revision, values}: FollowUpEdit,
+  {customer, revision, values: {address, ...values}, recurrence}: FollowUpEdit,
 ): Promise<void> {
   const role = requireRole(followUp, customer, 'edit');
-  if (isDeepStrictEqual(followUp, {...followUp, ...values})) {
+  const editedFollowUp = {...replaceRecurrence(followUp, recurrence), ...values};
+  const isUnchanged =
+    isDeepStrictEqual({amountToman: null, ...followUp}, {amountToman: null, ...editedFollowUp}) &&
+    (!address || isDeepStrictEqual(address, await readAddressValues(context, followUp)));
+  if (isUnchanged) {
     return;
   }
   const now = context.clock.now();
@@ -52,12 +61,11 @@ export async function applyFollowUpEdit(
   const isConfirmedTimeMoved =
     followUp.state === 'Confirmed' && values.scheduledAt !== followUp.scheduledAt;
   const source = {
-    ...followUp,
-    ...values,
+    ...removeProposal(editedFollowUp),
     revision: revision + 1,
     isTimeChanged: followUp.isTimeChanged || isConfirmedTimeMoved,
   };
-  await saveFollowUp(context, transaction, {previous: followUp, source, actor: role});
+  await saveFollowUp(context, transaction, {previous: followUp, source, actor: role, address});
 }
 
 export const editFollowUp = defineUserCallable(

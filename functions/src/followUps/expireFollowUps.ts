@@ -6,15 +6,15 @@ import {
 } from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
+import {writeAddress} from './addresses';
 import {sweepFollowUps} from './sweepFollowUps';
 
 function expireFollowUp(context: Context, transaction: Transaction, followUp: FollowUp): void {
   const now = context.clock.now();
   const state = getFollowUpDisplayState(followUp, now) === 'Missed' ? 'Missed' : followUp.state;
-  transaction.set(
-    context.collections.followUps.doc(followUp.id),
-    deriveFollowUpFields({...followUp, state, updatedAt: now}, now, followUp),
-  );
+  const expiredFollowUp = deriveFollowUpFields({...followUp, state, updatedAt: now}, now, followUp);
+  transaction.set(context.collections.followUps.doc(followUp.id), expiredFollowUp);
+  writeAddress(context, transaction, expiredFollowUp);
 }
 
 /** Stores Missed on overdue Confirmed items, and moves unanswered Pending items to the Past tab. */

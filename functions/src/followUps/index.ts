@@ -4,6 +4,8 @@ import {createFollowUp} from './createFollowUp';
 import {dispatchReminders} from './dispatchReminders';
 import {editFollowUp} from './editFollowUp';
 import {expireFollowUps} from './expireFollowUps';
+import {acceptProposedTime, proposeFollowUpTime} from './proposals';
+import {continueSeries} from './series';
 import {
   acknowledgeTimeChange,
   cancelFollowUp,
@@ -21,9 +23,12 @@ export const FOLLOW_UP_CALLABLES = {
   cancelFollowUp,
   markFollowUpDone,
   acknowledgeTimeChange,
+  proposeFollowUpTime,
+  acceptProposedTime,
 };
 
 export const FOLLOW_UP_TASKS = {
+  continueSeries: {schedule: 'every 1 minutes', run: continueSeries},
   dispatchReminders: {schedule: 'every 1 minutes', run: dispatchReminders},
   expireFollowUps: {schedule: 'every 1 minutes', run: expireFollowUps},
   resumeSuspensions: {schedule: 'every 1 minutes', run: resumeSuspensions},

@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import type {FollowUp, FollowUpAction, User} from '@havali/domain';
+import {AppError, CLOSURE_REASONS, findNextVisitTime, hasPlannedVisits, removeProposal, type ClosureReason, type EpochMs, type FollowUp, type FollowUpAction, type FollowUpClosure, type FollowUpRole, type User} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import {requireData} from '../core/collections';
@@ -7,15 +7,18 @@ import type {Context} from '../core/context';
 import {runQueuedTransaction} from '../core/queuedTransaction';
 import {saveProvider} from '../listings/saveProvider';
 import {raiseProviderVersion} from '../providers/raiseProviderVersion';
-import {
-  assertActionAllowed,
-  assertCurrentRevision,
-  requireRole,
-  requireVerifiedProvider,
-} from './guards';
+import {assertActionAllowed, assertCurrentRevision, requireRole, requireVerifiedProvider} from './guards';
 import {saveFollowUp} from './saveFollowUp';
+import {cancelLaterVisits, createNextVisit} from './series';
 
 type TransitionAction = Exclude<FollowUpAction, 'edit'>;
+
+interface TransitionInput {
+  id: string;
+  revision?: number;
+  reason?: ClosureReason | null;
+  isSeriesEnd?: boolean;
+}
 
 const CHANGES_BY_ACTION: Record<TransitionAction, Partial<FollowUp>> = {
   confirm: {state: 'Confirmed'},
@@ -45,18 +48,35 @@ async function recordDoneFollowUp(
   }
 }
 
+function createClosure(followUp: FollowUp, actor: FollowUpRole, input: TransitionInput, now: EpochMs): FollowUpClosure {
+  const {reason = null} = input;
+  if (reason !== null && !CLOSURE_REASONS[actor].some(preset => preset === reason)) {
+    throw new AppError('invalidInput', `A ${actor} cannot give the reason ${reason}`);
+  }
+  const isEndRequested = Boolean(followUp.series && input.isSeriesEnd);
+  const isEndImplied = hasPlannedVisits(followUp) && findNextVisitTime(followUp, now) === null;
+  return {actor, reason, isSeriesEnd: isEndRequested || isEndImplied};
+}
+
 /** Does nothing when the follow-up already has the result of `action`, which makes a retry harmless. */
 async function applyTransition(
   context: Context,
   user: User,
   action: TransitionAction,
-  {id, revision}: {id: string; revision?: number},
+  input: TransitionInput,
 ): Promise<void> {
+  const {id, revision} = input;
+
   async function writeTransition(transaction: Transaction): Promise<void> {
     const followUp = requireData(await transaction.get(context.collections.followUps.doc(id)));
     const role = requireRole(followUp, user, action);
     if (revision !== undefined) {
       assertCurrentRevision(followUp, revision);
+    }
+    const isClosing = action === 'decline' || action === 'cancel';
+    const closure = isClosing ? createClosure(followUp, role, input, context.clock.now()) : null;
+    if (followUp.series && closure?.isSeriesEnd) {
+      await cancelLaterVisits(context, transaction, followUp.series, closure);
     }
     const changedFollowUp = {...followUp, ...CHANGES_BY_ACTION[action]};
     if (isDeepStrictEqual(followUp, changedFollowUp)) {
@@ -71,9 +91,12 @@ async function applyTransition(
     if (action === 'markDone') {
       await recordDoneFollowUp(context, transaction, followUp);
     }
+if (changedFollowUp.state !== 'Confirmed') {
+      await createNextVisit(context, transaction, followUp);
+    }
     await saveFollowUp(context, transaction, {
       previous: followUp,
-      source: changedFollowUp,
+      source: {...removeProposal(changedFollowUp), ...(closure && {closure})},
       actor: role,
     });
   }

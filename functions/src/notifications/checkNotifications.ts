@@ -6,6 +6,7 @@ import {
   findFollowUpRole,
   type FollowUp,
 } from '@havali/domain';
+import {checkAgendaEntries} from '../agenda/reminders';
 import {defineUserCallable} from '../core/callable';
 import type {Context} from '../core/context';
 import {dispatchReminderIfDue} from '../followUps/dispatchReminders';
@@ -42,9 +43,10 @@ export const checkNotifications = defineUserCallable(
   'checkNotifications',
   async (context, user, {linkedFollowUpIds}) => {
     const serverTime = context.clock.now();
-    const [storedFollowUps, linkedFollowUps] = await Promise.all([
+    const [storedFollowUps, linkedFollowUps, upcomingAgendaEntries] = await Promise.all([
       readUpcomingFollowUps(context, user.id),
       readOwnFollowUps(context, user.id, linkedFollowUpIds),
+      user.providerId === null ? [] : checkAgendaEntries(context, user.id),
     ]);
     const upcomingFollowUps = await Promise.all(
       storedFollowUps.map(followUp => dispatchReminderIfDue(context, followUp)),
@@ -60,6 +62,7 @@ export const checkNotifications = defineUserCallable(
       areNotificationsEnabled: user.areNotificationsEnabled,
       notifications: docs.map(snapshot => snapshot.data()),
       upcomingFollowUps,
+      upcomingAgendaEntries,
       linkedFollowUps,
     };
   },

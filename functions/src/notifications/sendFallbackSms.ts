@@ -2,6 +2,7 @@ import {
   AppError,
   MINUTE_MS,
   getObsoleteTime,
+  isAccountNotification,
   listSupersedingKinds,
   type EpochMs,
   type User,
@@ -65,7 +66,7 @@ async function isObsolete(context: Context, notification: NotificationDocument):
   if (context.clock.now() >= getObsoleteTime(notification)) {
     return true;
   }
-  if ('followUp' in notification) {
+  if (!isAccountNotification(notification)) {
     return false;
   }
   const newerNotifications = await getNotifications(context.firestore)
@@ -83,7 +84,7 @@ async function acquireSendPermit(
   notification: NotificationDocument,
 ): Promise<EpochMs | null> {
   const now = context.clock.now();
-  if (!('followUp' in notification) && postponeToDaytime(now) > now) {
+  if (isAccountNotification(notification) && postponeToDaytime(now) > now) {
     return postponeToDaytime(now);
   }
   if (notification.isSmsCounted) {

@@ -1,4 +1,6 @@
 import {DAY_MS, type FollowUpNotificationContent, type NotificationContent} from '@havali/domain';
+import {getAgendaEntries} from '../agenda/collection';
+import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
 import {consumeBudget, consumeRateLimit, type RateLimit} from '../core/rateLimit';
 
@@ -6,6 +8,7 @@ import {consumeBudget, consumeRateLimit, type RateLimit} from '../core/rateLimit
 const PAIR_LIMIT: RateLimit = {name: 'pairSms', maxCount: 6, windowMs: DAY_MS};
 const CUSTOMER_LIMIT: RateLimit = {name: 'customerSms', maxCount: 20, windowMs: DAY_MS};
 const RESERVED_PAIR_LIMIT: RateLimit = {name: 'reservedPairSms', maxCount: 12, windowMs: DAY_MS};
+const AGENDA_LIMIT: RateLimit = {name: 'agendaSms', maxCount: 12, windowMs: DAY_MS};
 
 export const NOTIFICATION_SMS_BUDGET: RateLimit = {
   name: 'notificationSmsBudget',
@@ -44,10 +47,19 @@ async function chargeActor(context: Context, content: FollowUpNotificationConten
   }
 }
 
+async function chargeAgendaOwner(context: Context, entryId: string): Promise<void> {
+  const {userId} = requireData(await getAgendaEntries(context).doc(entryId).get());
+  const {phone} = requireData(await context.collections.users.doc(userId).get());
+  await consumeRateLimit(context, AGENDA_LIMIT, phone);
+}
+
 /** Throws `rateLimited`. The budgets come last, so that a refused SMS does not consume them. */
 export async function chargeSms(context: Context, content: NotificationContent): Promise<void> {
   if ('followUp' in content) {
     await chargeActor(context, content);
+  }
+  if ('agendaEntry' in content) {
+    await chargeAgendaOwner(context, content.agendaEntry.id);
   }
   if (!('followUp' in content && isReserved(content))) {
     await consumeBudget(context, UNRESERVED_SMS_BUDGET);

@@ -2,6 +2,7 @@ import {
   formatDate,
   formatTime,
   type AccountNotificationKind,
+  type EpochMs,
   type FollowUpActor,
   type FollowUpNotificationContent,
   type Language,
@@ -29,6 +30,14 @@ export const SMS_TEMPLATES = {
     fa: 'حوالی: قرار {previousDate} ساعت {previousTime} به {date} ساعت {time} افتاد.',
     en: 'Havali: The customer moved the job on {previousDate} at {previousTime} to {date} at {time}.',
   },
+  followUpProposed: {
+    fa: 'حوالی: متخصص {date} ساعت {time} را پیشنهاد داد. برنامه را ببینید.',
+    en: 'Havali: The specialist proposes {date} at {time} instead. Answer in the app.',
+  },
+  followUpSeriesEnded: {
+    fa: 'حوالی: قرار {date} ساعت {time} و تکرارهای بعدی آن لغو شد.',
+    en: 'Havali: The job on {date} at {time} and its later visits were cancelled.',
+  },
   followUpUpdated: {
     fa: 'حوالی: {actor} قرار {date} ساعت {time} را {action} کرد.',
     en: 'Havali: The job on {date} at {time} was {action} by the {actor}.',
@@ -51,6 +60,7 @@ const ACTORS: Record<FollowUpActor, Translations> = {
 
 const ACTIONS = {
   followUpConfirmed: {fa: 'تأیید', en: 'confirmed'},
+  followUpProposalAccepted: {fa: 'تأیید', en: 'confirmed'},
   followUpDeclined: {fa: 'رد', en: 'declined'},
   followUpEdited: {fa: 'ویرایش', en: 'edited'},
   followUpCancelled: {fa: 'لغو', en: 'cancelled'},
@@ -82,17 +92,26 @@ interface TemplateUse {
   parameters: SmsMessage['parameters'];
 }
 
+function formatTimeParameters(instant: EpochMs, language: Language): {date: string; time: string} {
+  return {date: formatDate(instant, language), time: formatTime(instant, language)};
+}
+
 function selectFollowUpTemplate(
   {kind, actor, followUp, previous}: FollowUpNotificationContent,
   language: Language,
 ): TemplateUse {
-  const date = formatDate(followUp.scheduledAt, language);
-  const time = formatTime(followUp.scheduledAt, language);
+  const {date, time} = formatTimeParameters(followUp.scheduledAt, language);
   switch (kind) {
     case 'followUpRequested':
     case 'followUpNudge':
     case 'followUpReminder':
+    case 'followUpSeriesEnded':
       return {templateName: kind, parameters: {date, time}};
+    case 'followUpProposed':
+      return {
+        templateName: kind,
+        parameters: formatTimeParameters(followUp.proposedTime ?? followUp.scheduledAt, language),
+      };
     case 'followUpMoved': {
       const {scheduledAt} = previous ?? followUp;
       const previousDate = formatDate(scheduledAt, language);
@@ -121,15 +140,24 @@ function selectAccountTemplate(kind: AccountNotificationKind, language: Language
   };
 }
 
+function selectTemplate(content: NotificationContent, language: Language): TemplateUse {
+  if ('agendaEntry' in content) {
+    return {
+      templateName: 'followUpReminder',
+      parameters: formatTimeParameters(content.agendaEntry.scheduledAt, language),
+    };
+  }
+  return 'followUp' in content
+    ? selectFollowUpTemplate(content, language)
+    : selectAccountTemplate(content.kind, language);
+}
+
 /** Uses no user text, so that nobody can send their own words from the operator's number. */
 export function createSmsContent(
   content: NotificationContent,
   language: Language,
 ): Omit<SmsMessage, 'phone' | 'idempotencyKey'> {
-  const {templateName, parameters} =
-    'followUp' in content
-      ? selectFollowUpTemplate(content, language)
-      : selectAccountTemplate(content.kind, language);
+  const {templateName, parameters} = selectTemplate(content, language);
   const text = SMS_TEMPLATES[templateName][language].replace(
     /\{(\w+)\}/g,
     (_placeholder, name: string) => parameters[name],

@@ -1,9 +1,4 @@
-import {
-  MAX_LINKED_FOLLOW_UP_COUNT,
-  SECOND_MS,
-  getErrorCode,
-  type NotificationCheck,
-} from '@havali/domain';
+import {MAX_LINKED_FOLLOW_UP_COUNT, SECOND_MS, getErrorCode, type NotificationCheck} from '@havali/domain';
 import pTimeout from 'p-timeout';
 import {describeCheck} from '../../i18n/describeNotification';
 import type {Unsubscribe} from '../../services/deviceTypes';
@@ -89,7 +84,12 @@ export async function handleAlarm(sync: SyncContext, alarm: Alarm): Promise<void
   await deliverNotifications(sync, userId, check.notifications);
   const tasks = [
     waitForAcknowledgements(sync),
-    reconcileAlarms(sync, userId, check.upcomingFollowUps, check.serverTime),
+    reconcileAlarms(
+      sync,
+      userId,
+      [...check.upcomingFollowUps, ...check.upcomingAgendaEntries],
+      check.serverTime,
+    ),
     ...linkedIds.map(id => {
       const followUp = check.linkedFollowUps.find(linkedFollowUp => linkedFollowUp.id === id);
       return syncCalendarEvent(sync.services.calendar, id, followUp ?? null);

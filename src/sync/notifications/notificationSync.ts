@@ -1,5 +1,7 @@
-import type {FollowUp, FollowUpRole} from '@havali/domain';
+import type {AgendaItem} from '@havali/domain';
 import {QueryObserver} from '@tanstack/react-query';
+import {watchAgendaEntries} from '../../services/api/agendaApi';
+import type {Subscribe} from '../../services/api/firestoreReads';
 import {watchFollowUps} from '../../services/api/followUpsApi';
 import {subscribeWithRetry} from '../../services/api/subscriptions';
 import type {Unsubscribe} from '../../services/deviceTypes';
@@ -49,26 +51,40 @@ function watchNotifications(sync: SyncContext, userId: string): Unsubscribe {
   return combineSubscriptions([unsubscribeFromAccess, () => removeListener()]);
 }
 
-function watchAlarms(sync: SyncContext, userId: string, roles: FollowUpRole[]): Unsubscribe {
-  const followUpsByRole = new Map<FollowUpRole, FollowUp[]>();
+function listAlarmSources(
+  {services: {firebase}}: SyncContext,
+  userId: string,
+  isProvider: boolean,
+): Subscribe<AgendaItem[]>[] {
+  const filter = {userId, tab: 'upcoming'} as const;
+  const customerSource = watchFollowUps(firebase, {...filter, role: 'customer'});
+  return isProvider
+    ? [
+        customerSource,
+        watchFollowUps(firebase, {...filter, role: 'provider'}),
+        watchAgendaEntries(firebase, filter, getServerTime()),
+      ]
+    : [customerSource];
+}
+
+function watchAlarms(sync: SyncContext, userId: string, isProvider: boolean): Unsubscribe {
+  const sources = listAlarmSources(sync, userId, isProvider);
+  const itemsBySource = new Map<Subscribe<AgendaItem[]>, AgendaItem[]>();
 
   function updateAlarms(): void {
-    // Until the server has answered for every role, the alarms of the previous run stay.
-    if (followUpsByRole.size === roles.length || !isToggleOn(sync)) {
-      const followUps = [...followUpsByRole.values()].flat();
-      reconcileAlarms(sync, userId, followUps, getServerTime()).catch(sync.reportError);
+    // Until the server has answered for every source, the alarms of the previous run stay.
+    if (itemsBySource.size === sources.length || !isToggleOn(sync)) {
+      const items = [...itemsBySource.values()].flat();
+      reconcileAlarms(sync, userId, items, getServerTime()).catch(sync.reportError);
     }
   }
 
   return combineSubscriptions([
-    ...roles.map(role =>
-      subscribeWithRetry(
-        watchFollowUps(sync.services.firebase, {userId, role, tab: 'upcoming'}),
-        followUps => {
-          followUpsByRole.set(role, followUps);
-          updateAlarms();
-        },
-      ),
+    ...sources.map(source =>
+      subscribeWithRetry(source, items => {
+        itemsBySource.set(source, items);
+        updateAlarms();
+      }),
     ),
     watchSelection(useSettingsStore, settings => settings.language, updateAlarms),
     watchSelection(useClockOffsetStore, clock => clock.offsetMs, updateAlarms),
@@ -81,7 +97,7 @@ function watchAccount(sync: SyncContext, userId: string, isProvider: boolean): U
     .registerToken()
     .then(token => (token === null ? undefined : watchNotifications(sync, userId)));
   return combineSubscriptions([
-    watchAlarms(sync, userId, isProvider ? ['customer', 'provider'] : ['customer']),
+    watchAlarms(sync, userId, isProvider),
     () => registration.then(unsubscribe => unsubscribe?.()),
   ]);
 }

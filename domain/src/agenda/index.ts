@@ -1,0 +1,3 @@
+export * from './callables';
+export * from './conflicts';
+export * from './models';

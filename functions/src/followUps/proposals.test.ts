@@ -1,0 +1,93 @@
+import {HOUR_MS} from '@havali/domain';
+import {CUSTOMER, CUSTOMER_PHONE, FOLLOW_UP_ID, FORM_VALUES, PROVIDER, REMINDER_TIME, createContextWithFollowUp, readFollowUp} from '../../../test/support/followUpContext';
+import {runSmsSweeps} from '../../../test/support/smsSweeps';
+import {readNotificationKinds} from '../../../test/support/testContext';
+import {dispatchReminders} from './dispatchReminders';
+import {editFollowUp} from './editFollowUp';
+import {acceptProposedTime, proposeFollowUpTime} from './proposals';
+import {cancelFollowUp, confirmFollowUp} from './transitions';
+
+const PROPOSAL = {id: FOLLOW_UP_ID, revision: 1, proposedTime: Date.parse('2027-01-12T16:00+03:30')};
+
+async function createContextWithProposal(overrides = {}) {
+  const context = await createContextWithFollowUp(overrides);
+  await proposeFollowUpTime(context, PROVIDER, PROPOSAL);
+  return context;
+}
+
+describe.each(['Pending', 'Confirmed'])('on a %s follow-up', state => {
+  it('keeps the time, state and reminder until the customer accepts', async () => {
+    const context = await createContextWithProposal({state});
+
+    expect(await readFollowUp(context)).toMatchObject({state, scheduledAt: FORM_VALUES.scheduledAt, reminderDueAt: REMINDER_TIME});
+  });
+
+  it('moves and confirms it once when the customer accepts twice', async () => {
+    const context = await createContextWithProposal({state});
+
+    await acceptProposedTime(context, CUSTOMER, PROPOSAL);
+    await acceptProposedTime(context, CUSTOMER, PROPOSAL);
+
+    expect(await readFollowUp(context)).toMatchObject({
+      state: 'Confirmed',
+      isTimeChanged: false,
+      revision: 2,
+      scheduledAt: PROPOSAL.proposedTime,
+      reminderDueAt: Date.parse('2027-01-12T15:00+03:30'),
+    });
+  });
+});
+
+it('sends the customer one SMS with the proposed time for a repeated call', async () => {
+  const context = await createContextWithProposal();
+  await runSmsSweeps(context);
+
+  await proposeFollowUpTime(context, PROVIDER, PROPOSAL);
+  await runSmsSweeps(context);
+
+  expect(context.smsSender.messages).toMatchObject([{phone: CUSTOMER_PHONE, templateName: 'followUpProposed', parameters: {date: '12 Jan', time: '16:00'}}]);
+});
+
+it('tells the provider of an acceptance that follows the requested time', async () => {
+  const context = await createContextWithProposal();
+  context.clock.setTime(FORM_VALUES.scheduledAt + HOUR_MS);
+
+  await acceptProposedTime(context, CUSTOMER, PROPOSAL);
+
+  expect(await readNotificationKinds(context, PROVIDER.userId)).toEqual(['followUpProposalAccepted']);
+});
+
+it('does not nudge a provider who has proposed a time', async () => {
+  const context = await createContextWithProposal();
+  context.clock.setTime(REMINDER_TIME);
+
+  await dispatchReminders(context);
+
+  expect(await readNotificationKinds(context, PROVIDER.userId)).toEqual([]);
+});
+
+it.each([
+  ['an edit', 'staleRevision', context => editFollowUp(context, CUSTOMER, {...FORM_VALUES, ...PROPOSAL, note: 'Bell'})],
+  ['a confirmation', 'staleRevision', context => confirmFollowUp(context, PROVIDER, PROPOSAL)],
+  ['a newer proposal', 'staleRevision', context => proposeFollowUpTime(context, PROVIDER, {...PROPOSAL, proposedTime: PROPOSAL.proposedTime + HOUR_MS})],
+  ['a cancellation', 'invalidState', context => cancelFollowUp(context, PROVIDER, PROPOSAL)],
+  ['the proposed time', 'timeInPast', context => context.clock.setTime(PROPOSAL.proposedTime)],
+])('refuses an acceptance after %s with %s', async (_title, code, endProposal) => {
+  const context = await createContextWithProposal();
+  await endProposal(context);
+
+  await expect(acceptProposedTime(context, CUSTOMER, PROPOSAL)).rejects.toMatchObject({code});
+});
+
+it.each([
+  ['an acceptance by the provider', acceptProposedTime, PROVIDER],
+  ['a proposal by the customer', proposeFollowUpTime, CUSTOMER],
+])('forbids %s', async (_title, callHandler, caller) => {
+  const context = await createContextWithProposal();
+
+  await expect(callHandler(context, caller, PROPOSAL)).rejects.toMatchObject({code: 'forbidden'});
+});
+
+it('refuses a proposal for a closed follow-up', async () => {
+  await expect(createContextWithProposal({state: 'Done'})).rejects.toMatchObject({code: 'invalidState'});
+});

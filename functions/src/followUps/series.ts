@@ -1,0 +1,100 @@
+import {
+  FIRST_REVISION,
+  findNextVisitTime,
+  removeProposal,
+  type FollowUp,
+  type FollowUpClosure,
+  type FollowUpSeries,
+} from '@havali/domain';
+import type {Transaction} from 'firebase-admin/firestore';
+import {randomUUID} from 'node:crypto';
+import type {Context} from '../core/context';
+import {readAddressValues} from './addresses';
+import {saveFollowUp} from './saveFollowUp';
+import {sweepFollowUps} from './sweepFollowUps';
+
+/** Writes the visit that follows `visit`, if one is due. The caller clears `nextVisitDueAt`. */
+export async function createNextVisit(
+  context: Context,
+  transaction: Transaction,
+  visit: FollowUp,
+): Promise<void> {
+  const {series} = visit;
+  const scheduledAt = findNextVisitTime(visit, context.clock.now());
+  if (!series || scheduledAt === null) {
+    return;
+  }
+  // A suspension or deletion commits before its cancellations do.
+  const [provider, customer] = await Promise.all([
+    context.collections.providers.doc(visit.providerId).get(),
+    context.collections.users.doc(visit.customerId).get(),
+  ]);
+  if (provider.data()?.status !== 'Verified' || !customer.exists) {
+    return;
+  }
+  await saveFollowUp(context, transaction, {
+    source: {
+      ...removeProposal(visit),
+      id: randomUUID(),
+      scheduledAt,
+      series: {...series, visitNumber: series.visitNumber + 1},
+      state: 'Confirmed',
+      revision: FIRST_REVISION,
+      isTimeChanged: false,
+      createdAt: context.clock.now(),
+    },
+    address: await readAddressValues(context, visit),
+    actor: 'system',
+  });
+}
+
+/** Creates the next visit of each series whose current visit has passed. */
+export async function continueSeries(context: Context): Promise<void> {
+  const now = context.clock.now();
+  const {followUps} = context.collections;
+  const passedVisits = followUps
+    .where('series.nextVisitDueAt', '<=', now)
+    .orderBy('series.nextVisitDueAt');
+  await sweepFollowUps(context, passedVisits, async (transaction, visit) => {
+    await createNextVisit(context, transaction, visit);
+    transaction.update(followUps.doc(visit.id), {'series.nextVisitDueAt': null, updatedAt: now});
+  });
+}
+
+/** Makes `visit` the last one of its series, and leaves it Confirmed. */
+export function truncateSeries(
+  context: Context,
+  transaction: Transaction,
+  {id, series}: FollowUp,
+): void {
+  if (series?.nextVisitDueAt) {
+    transaction.update(context.collections.followUps.doc(id), {
+      series: {...series, visitCount: series.visitNumber, nextVisitDueAt: null},
+      updatedAt: context.clock.now(),
+    });
+  }
+}
+
+/** Cancels the visits that were created before the end of the series reached the server. */
+export async function cancelLaterVisits(
+  context: Context,
+  transaction: Transaction,
+  series: FollowUpSeries,
+  closure: FollowUpClosure,
+): Promise<void> {
+  const {docs} = await transaction.get(
+    context.collections.followUps.where('series.id', '==', series.id),
+  );
+  const laterVisits = docs
+    .map(snapshot => snapshot.data())
+    .filter(
+      visit => visit.state === 'Confirmed' && (visit.series?.visitNumber ?? 0) > series.visitNumber,
+    );
+  for (const previous of laterVisits) {
+    await saveFollowUp(context, transaction, {
+      previous,
+      source: {...previous, state: 'Cancelled', closure},
+      actor: closure.actor,
+    });
+  }
+}
