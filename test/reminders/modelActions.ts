@@ -1,7 +1,13 @@
 // To cover a new feature, add an action that calls it and tells the model what it means for reminders.
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@havali/domain';
 import fc from 'fast-check';
-import {AGENDA_ENTRY_VALUES, CUSTOMER, FORM_VALUES, PROVIDER, PROVIDER_ID} from '../support/followUpContext';
+import {
+  AGENDA_ENTRY_VALUES,
+  CUSTOMER,
+  FORM_VALUES,
+  PROVIDER,
+  PROVIDER_ID,
+} from '../support/followUpContext';
 import type {ModelItem, ReminderModel} from './ReminderModel';
 
 const MAX_ITEM_COUNT = 3;
@@ -37,8 +43,8 @@ async function editItem(model: ReminderModel, item: ModelItem, changes: Partial<
     model.scheduleReminder(Object.assign(item, changes));
   }
   if (item.isAgendaEntry) {
- return saveAgendaItem(model, item);
-}
+    return saveAgendaItem(model, item);
+  }
   const note = `Edit of revision ${item.revision}`;
   await model.simulation.callFunction(CUSTOMER, 'editFollowUp', {...FORM_VALUES, ...item, note});
   item.revision += 1;
@@ -110,7 +116,9 @@ async function proposeTime(model: ReminderModel, item: ModelItem, step) {
 /** The action does nothing while no eligible item's time is ahead. */
 function defineItemAction(weight: number, applyToItem, isEligible = (_item: ModelItem) => true) {
   async function applyAction(model: ReminderModel, step) {
-    const items = model.items.filter(({scheduledAt}) => scheduledAt > model.simulation.now).filter(isEligible);
+    const items = model.items
+      .filter(({scheduledAt}) => scheduledAt > model.simulation.now)
+      .filter(isEligible);
     if (items.length > 0) {
       await applyToItem(model, items[step.index % items.length], step);
     }
@@ -119,7 +127,7 @@ function defineItemAction(weight: number, applyToItem, isEligible = (_item: Mode
 }
 
 function defineFollowUpAction(weight: number, applyToItem) {
- return defineItemAction(weight, applyToItem, item => !item.isAgendaEntry);
+  return defineItemAction(weight, applyToItem, item => !item.isAgendaEntry);
 }
 
 function definePhoneAction(weight: number, applyToPhone) {
@@ -144,7 +152,12 @@ export const ITEM_ACTIONS = {
     weight: 3,
     async applyAction(model: ReminderModel, step) {
       await enforceItemLimit(model, step);
-      const item = {...createSchedule(model, step), id: step.id, recipientIds: [PROVIDER.userId], isAgendaEntry: true};
+      const item = {
+        ...createSchedule(model, step),
+        id: step.id,
+        recipientIds: [PROVIDER.userId],
+        isAgendaEntry: true,
+      };
       model.items.push(item);
       model.scheduleReminder(item);
       await saveAgendaItem(model, item);
@@ -160,7 +173,7 @@ export const ITEM_ACTIONS = {
     editItem(model, item, {leadMinutes}),
   ),
   editNote: defineItemAction(2, (model, item) => editItem(model, item, {})),
-  cancel: defineItemAction(2, cancelItem  ),
+  cancel: defineItemAction(2, cancelItem),
   markDone: defineFollowUpAction(1, async (model, item) => {
     await confirmItem(model, item);
     await closeItem(model, item, CUSTOMER, 'markFollowUpDone');

@@ -1,7 +1,13 @@
 import type {CallableInput, CallableName} from '@havali/domain';
 import {computeFingerprint} from '../../functions/src/admin/fingerprint';
 import {createProviderFixture} from '../support/fixtures';
-import {AGENDA_ENTRY_VALUES, CUSTOMER, FOLLOW_UP_ID, FORM_VALUES, PROVIDER_ID} from '../support/followUpContext';
+import {
+  AGENDA_ENTRY_VALUES,
+  CUSTOMER,
+  FOLLOW_UP_ID,
+  FORM_VALUES,
+  PROVIDER_ID,
+} from '../support/followUpContext';
 import {ADDRESS_VALUES} from '../support/followUpFixtures';
 import {createProfileFields} from '../support/providerFixtures';
 import {PHONE} from '../support/signInCodes';
@@ -47,7 +53,15 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   claimContactEvents: {ids: ['call-1']},
 
   checkFollowUpEligibility: {providerId: PROVIDER_ID},
-  createFollowUp: {...FORM_VALUES, id: 'follow-up-2', providerId: PROVIDER_ID, categoryId: 'plumbing', address: ADDRESS_VALUES, amountToman: 1_200_000, recurrence: {intervalDayCount: 7, visitCount: 4}},
+  createFollowUp: {
+    ...FORM_VALUES,
+    id: 'follow-up-2',
+    providerId: PROVIDER_ID,
+    categoryId: 'plumbing',
+    address: ADDRESS_VALUES,
+    amountToman: 1_200_000,
+    recurrence: {intervalDayCount: 7, visitCount: 4},
+  },
   editFollowUp: {...FORM_VALUES, id: FOLLOW_UP_ID, revision: 1},
   confirmFollowUp: {id: FOLLOW_UP_ID, revision: 1},
   declineFollowUp: {id: FOLLOW_UP_ID, reason: 'fullyBooked'},

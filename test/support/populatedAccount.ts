@@ -121,7 +121,10 @@ export async function createPopulatedAccount(context: TestContext) {
   await uploadImage(context, caller, 'identity');
   await createInteractions(context, caller, OWNER_CALLER, PROVIDER_ID);
   await createInteractions(context, otherCustomer, caller, providerId);
-  await CALLABLES.saveAgendaEntry(context, caller, {...AGENDA_ENTRY_VALUES, addressText: PERSONAL_TEXT});
+  await CALLABLES.saveAgendaEntry(context, caller, {
+    ...AGENDA_ENTRY_VALUES,
+    addressText: PERSONAL_TEXT,
+  });
   await CALLABLES.sendSupportMessage(context, caller, {id: randomUUID(), text: PERSONAL_TEXT});
   await CALLABLES.replyToSupportThread(context, admin, {
     id: randomUUID(),

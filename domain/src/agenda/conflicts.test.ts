@@ -12,13 +12,19 @@ it.each([
   ['Pending', 0, false],
   ['Cancelled', 0, false],
 ])('a %s follow-up %i minutes away conflicts: %s', (state, minuteOffset, isExpected) => {
-  const item = createFollowUpFixture({state, scheduledAt: VISIT.scheduledAt + minuteOffset * MINUTE_MS});
+  const item = createFollowUpFixture({
+    state,
+    scheduledAt: VISIT.scheduledAt + minuteOffset * MINUTE_MS,
+  });
 
   expect(findConflictingItem(VISIT, [item]) === item).toBe(isExpected);
 });
 
 it('returns the nearest agenda entry', () => {
-  const entries = [45, -15].map(offset => ({id: `entry${offset}`, scheduledAt: VISIT.scheduledAt + offset * MINUTE_MS}));
+  const entries = [45, -15].map(offset => ({
+    id: `entry${offset}`,
+    scheduledAt: VISIT.scheduledAt + offset * MINUTE_MS,
+  }));
 
   expect(findConflictingItem(VISIT, entries).id).toBe('entry-15');
 });

@@ -1,5 +1,12 @@
 import {DAY_MS} from '@havali/domain';
-import {AGENDA_ENTRY_VALUES, CUSTOMER, PROVIDER, PROVIDER_USER_PHONE, REMINDER_TIME, createContextWithParties} from '../../../test/support/followUpContext';
+import {
+  AGENDA_ENTRY_VALUES,
+  CUSTOMER,
+  PROVIDER,
+  PROVIDER_USER_PHONE,
+  REMINDER_TIME,
+  createContextWithParties,
+} from '../../../test/support/followUpContext';
 import {insertProvider} from '../../../test/support/insertFixtures';
 import {runSmsSweeps} from '../../../test/support/smsSweeps';
 import {createCaller, readNotificationKinds} from '../../../test/support/testContext';
@@ -24,16 +31,20 @@ function dispatchAtReminderTime(context) {
   return dispatchAgendaReminders(context);
 }
 
-it.each([['۰۹۱۲ ۱۲۳ ۴۵۶۷', '09121234567'], ['021-2233 4455', '02122334455'], [' ', '']])(
-  'stores the number "%s" as "%s"',
-  async (customerPhone, expectedPhone) => {
-    const context = await createContextWithEntry({customerPhone});
+it.each([
+  ['۰۹۱۲ ۱۲۳ ۴۵۶۷', '09121234567'],
+  ['021-2233 4455', '02122334455'],
+  [' ', ''],
+])('stores the number "%s" as "%s"', async (customerPhone, expectedPhone) => {
+  const context = await createContextWithEntry({customerPhone});
 
-    expect(await readEntries(context)).toMatchObject([{customerPhone: expectedPhone}]);
-  },
-);
+  expect(await readEntries(context)).toMatchObject([{customerPhone: expectedPhone}]);
+});
 
-it.each([[{customerPhone: '0912'}, 'invalidInput'], [{scheduledAt: 1}, 'timeInPast']])('refuses %j with %s', async (overrides, code) => {
+it.each([
+  [{customerPhone: '0912'}, 'invalidInput'],
+  [{scheduledAt: 1}, 'timeInPast'],
+])('refuses %j with %s', async (overrides, code) => {
   await expect(createContextWithEntry(overrides)).rejects.toMatchObject({code});
 });
 
@@ -45,14 +56,22 @@ it('reminds the provider once, and sends nothing to the number in the entry', as
   await dispatchAtReminderTime(context);
   await runSmsSweeps(context);
 
-  expect(context.smsSender.messages).toMatchObject([{phone: PROVIDER_USER_PHONE, templateName: 'followUpReminder'}]);
+  expect(context.smsSender.messages).toMatchObject([
+    {phone: PROVIDER_USER_PHONE, templateName: 'followUpReminder'},
+  ]);
 });
 
-it.each([['moved', saveAgendaEntry], ['deleted', deleteAgendaEntry]])('withdraws the undelivered reminder of a %s entry', async (_title, callHandler) => {
+it.each([
+  ['moved', saveAgendaEntry],
+  ['deleted', deleteAgendaEntry],
+])('withdraws the undelivered reminder of a %s entry', async (_title, callHandler) => {
   const context = await createContextWithEntry();
   await dispatchAtReminderTime(context);
 
-  await callHandler(context, PROVIDER, {...AGENDA_ENTRY_VALUES, scheduledAt: REMINDER_TIME + DAY_MS});
+  await callHandler(context, PROVIDER, {
+    ...AGENDA_ENTRY_VALUES,
+    scheduledAt: REMINDER_TIME + DAY_MS,
+  });
 
   expect(await readNotificationKinds(context, PROVIDER.userId)).toEqual([]);
 });
@@ -72,12 +91,19 @@ it('sends one provider at most 12 agenda SMS a day', async () => {
 it('forbids an entry by a user without a provider profile', async () => {
   const context = await createContextWithParties();
 
-  await expect(saveAgendaEntry(context, CUSTOMER, AGENDA_ENTRY_VALUES)).rejects.toMatchObject({code: 'forbidden'});
+  await expect(saveAgendaEntry(context, CUSTOMER, AGENDA_ENTRY_VALUES)).rejects.toMatchObject({
+    code: 'forbidden',
+  });
 });
 
-it.each([['replace', saveAgendaEntry], ['delete', deleteAgendaEntry]])('forbids another provider to %s the entry', async (_title, callHandler) => {
+it.each([
+  ['replace', saveAgendaEntry],
+  ['delete', deleteAgendaEntry],
+])('forbids another provider to %s the entry', async (_title, callHandler) => {
   const context = await createContextWithEntry();
   const {userId} = await insertProvider(context);
 
-  await expect(callHandler(context, createCaller(userId), AGENDA_ENTRY_VALUES)).rejects.toMatchObject({code: 'forbidden'});
+  await expect(
+    callHandler(context, createCaller(userId), AGENDA_ENTRY_VALUES),
+  ).rejects.toMatchObject({code: 'forbidden'});
 });

@@ -1,5 +1,14 @@
 import {DAY_MS, EMPTY_ADDRESS} from '@havali/domain';
-import {CUSTOMER, FOLLOW_UP_ID, FORM_VALUES, PROVIDER, PROVIDER_ID, createContextWithParties, insertFollowUp, readFollowUp} from '../../../test/support/followUpContext';
+import {
+  CUSTOMER,
+  FOLLOW_UP_ID,
+  FORM_VALUES,
+  PROVIDER,
+  PROVIDER_ID,
+  createContextWithParties,
+  insertFollowUp,
+  readFollowUp,
+} from '../../../test/support/followUpContext';
 import {ADDRESS_VALUES} from '../../../test/support/followUpFixtures';
 import {readNotificationKinds} from '../../../test/support/testContext';
 import {getFollowUpAddresses} from './addresses';
@@ -39,16 +48,22 @@ it('shows only the district in a request', async () => {
 it('lets the provider read the address after confirming', async () => {
   const context = await createContextWithConfirmation();
 
-  expect(await readAddress(context)).toMatchObject({readerId: 'provider-user-1', text: '13th Street, No. 8'});
+  expect(await readAddress(context)).toMatchObject({
+    readerId: 'provider-user-1',
+    text: '13th Street, No. 8',
+  });
 });
 
 it.each([
   ['Done', context => markFollowUpDone(context, CUSTOMER, INPUT)],
   ['Cancelled', context => cancelFollowUp(context, PROVIDER, INPUT)],
-  ['Missed', context => {
-    context.clock.setTime(INPUT.scheduledAt + DAY_MS);
-    return expireFollowUps(context);
-  }],
+  [
+    'Missed',
+    context => {
+      context.clock.setTime(INPUT.scheduledAt + DAY_MS);
+      return expireFollowUps(context);
+    },
+  ],
 ])('revokes the access of the provider when the follow-up is %s', async (_state, closeFollowUp) => {
   const context = await createContextWithConfirmation();
 

@@ -1,4 +1,10 @@
-import {CUSTOMER, FOLLOW_UP_ID, PROVIDER, createContextWithFollowUp, readFollowUp} from '../../../test/support/followUpContext';
+import {
+  CUSTOMER,
+  FOLLOW_UP_ID,
+  PROVIDER,
+  createContextWithFollowUp,
+  readFollowUp,
+} from '../../../test/support/followUpContext';
 import {cancelFollowUp, declineFollowUp} from './transitions';
 
 it.each([
@@ -16,5 +22,7 @@ it.each([
 it("refuses the other role's reason", async () => {
   const context = await createContextWithFollowUp();
 
-  await expect(cancelFollowUp(context, CUSTOMER, {id: FOLLOW_UP_ID, reason: 'fullyBooked'})).rejects.toMatchObject({code: 'invalidInput'});
+  await expect(
+    cancelFollowUp(context, CUSTOMER, {id: FOLLOW_UP_ID, reason: 'fullyBooked'}),
+  ).rejects.toMatchObject({code: 'invalidInput'});
 });

@@ -1,5 +1,14 @@
 import {HOUR_MS} from '@havali/domain';
-import {CUSTOMER, CUSTOMER_PHONE, FOLLOW_UP_ID, FORM_VALUES, PROVIDER, REMINDER_TIME, createContextWithFollowUp, readFollowUp} from '../../../test/support/followUpContext';
+import {
+  CUSTOMER,
+  CUSTOMER_PHONE,
+  FOLLOW_UP_ID,
+  FORM_VALUES,
+  PROVIDER,
+  REMINDER_TIME,
+  createContextWithFollowUp,
+  readFollowUp,
+} from '../../../test/support/followUpContext';
 import {runSmsSweeps} from '../../../test/support/smsSweeps';
 import {readNotificationKinds} from '../../../test/support/testContext';
 import {dispatchReminders} from './dispatchReminders';
@@ -7,7 +16,11 @@ import {editFollowUp} from './editFollowUp';
 import {acceptProposedTime, proposeFollowUpTime} from './proposals';
 import {cancelFollowUp, confirmFollowUp} from './transitions';
 
-const PROPOSAL = {id: FOLLOW_UP_ID, revision: 1, proposedTime: Date.parse('2027-01-12T16:00+03:30')};
+const PROPOSAL = {
+  id: FOLLOW_UP_ID,
+  revision: 1,
+  proposedTime: Date.parse('2027-01-12T16:00+03:30'),
+};
 
 async function createContextWithProposal(overrides = {}) {
   const context = await createContextWithFollowUp(overrides);
@@ -19,7 +32,11 @@ describe.each(['Pending', 'Confirmed'])('on a %s follow-up', state => {
   it('keeps the time, state and reminder until the customer accepts', async () => {
     const context = await createContextWithProposal({state});
 
-    expect(await readFollowUp(context)).toMatchObject({state, scheduledAt: FORM_VALUES.scheduledAt, reminderDueAt: REMINDER_TIME});
+    expect(await readFollowUp(context)).toMatchObject({
+      state,
+      scheduledAt: FORM_VALUES.scheduledAt,
+      reminderDueAt: REMINDER_TIME,
+    });
   });
 
   it('moves and confirms it once when the customer accepts twice', async () => {
@@ -45,7 +62,13 @@ it('sends the customer one SMS with the proposed time for a repeated call', asyn
   await proposeFollowUpTime(context, PROVIDER, PROPOSAL);
   await runSmsSweeps(context);
 
-  expect(context.smsSender.messages).toMatchObject([{phone: CUSTOMER_PHONE, templateName: 'followUpProposed', parameters: {date: '12 Jan', time: '16:00'}}]);
+  expect(context.smsSender.messages).toMatchObject([
+    {
+      phone: CUSTOMER_PHONE,
+      templateName: 'followUpProposed',
+      parameters: {date: '12 Jan', time: '16:00'},
+    },
+  ]);
 });
 
 it('tells the provider of an acceptance that follows the requested time', async () => {
@@ -54,7 +77,9 @@ it('tells the provider of an acceptance that follows the requested time', async 
 
   await acceptProposedTime(context, CUSTOMER, PROPOSAL);
 
-  expect(await readNotificationKinds(context, PROVIDER.userId)).toEqual(['followUpProposalAccepted']);
+  expect(await readNotificationKinds(context, PROVIDER.userId)).toEqual([
+    'followUpProposalAccepted',
+  ]);
 });
 
 it('does not nudge a provider who has proposed a time', async () => {
@@ -67,9 +92,21 @@ it('does not nudge a provider who has proposed a time', async () => {
 });
 
 it.each([
-  ['an edit', 'staleRevision', context => editFollowUp(context, CUSTOMER, {...FORM_VALUES, ...PROPOSAL, note: 'Bell'})],
+  [
+    'an edit',
+    'staleRevision',
+    context => editFollowUp(context, CUSTOMER, {...FORM_VALUES, ...PROPOSAL, note: 'Bell'}),
+  ],
   ['a confirmation', 'staleRevision', context => confirmFollowUp(context, PROVIDER, PROPOSAL)],
-  ['a newer proposal', 'staleRevision', context => proposeFollowUpTime(context, PROVIDER, {...PROPOSAL, proposedTime: PROPOSAL.proposedTime + HOUR_MS})],
+  [
+    'a newer proposal',
+    'staleRevision',
+    context =>
+      proposeFollowUpTime(context, PROVIDER, {
+        ...PROPOSAL,
+        proposedTime: PROPOSAL.proposedTime + HOUR_MS,
+      }),
+  ],
   ['a cancellation', 'invalidState', context => cancelFollowUp(context, PROVIDER, PROPOSAL)],
   ['the proposed time', 'timeInPast', context => context.clock.setTime(PROPOSAL.proposedTime)],
 ])('refuses an acceptance after %s with %s', async (_title, code, endProposal) => {
@@ -89,5 +126,7 @@ it.each([
 });
 
 it('refuses a proposal for a closed follow-up', async () => {
-  await expect(createContextWithProposal({state: 'Done'})).rejects.toMatchObject({code: 'invalidState'});
+  await expect(createContextWithProposal({state: 'Done'})).rejects.toMatchObject({
+    code: 'invalidState',
+  });
 });

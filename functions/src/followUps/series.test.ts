@@ -1,5 +1,14 @@
 import {DAY_MS} from '@havali/domain';
-import {CUSTOMER, FOLLOW_UP_ID, FORM_VALUES, PROVIDER, PROVIDER_ID, REMINDER_TIME, createContextWithParties, readFollowUp} from '../../../test/support/followUpContext';
+import {
+  CUSTOMER,
+  FOLLOW_UP_ID,
+  FORM_VALUES,
+  PROVIDER,
+  PROVIDER_ID,
+  REMINDER_TIME,
+  createContextWithParties,
+  readFollowUp,
+} from '../../../test/support/followUpContext';
 import {ADDRESS_VALUES} from '../../../test/support/followUpFixtures';
 import {readNotificationKinds} from '../../../test/support/testContext';
 import {blockCustomer} from '../moderation/blocks';
@@ -33,7 +42,9 @@ async function readVisits(context) {
 
 /** Returns each visit as its state and its distance in days from FIRST_TIME. */
 async function describeVisits(context) {
-  return (await readVisits(context)).map(({state, scheduledAt}) => `${state} +${(scheduledAt - FIRST_TIME) / DAY_MS}`);
+  return (await readVisits(context)).map(
+    ({state, scheduledAt}) => `${state} +${(scheduledAt - FIRST_TIME) / DAY_MS}`,
+  );
 }
 
 function continueSeriesAt(context, time: number) {
@@ -66,7 +77,10 @@ it('gives the next visit its own reminder and address', async () => {
 
   const [, {id, reminderDueAt}] = await readVisits(context);
   expect(reminderDueAt).toBe(REMINDER_TIME + WEEK_MS);
-  expect((await getFollowUpAddresses(context).doc(id).get()).data()).toMatchObject({text: '13th Street, No. 8', readerId: 'provider-user-1'});
+  expect((await getFollowUpAddresses(context).doc(id).get()).data()).toMatchObject({
+    text: '13th Street, No. 8',
+    readerId: 'provider-user-1',
+  });
 });
 
 it('does not continue a series that was never confirmed', async () => {
@@ -102,7 +116,10 @@ it('continues at once after a visit is marked done early', async () => {
   expect(await describeVisits(context)).toEqual(['Done +0', 'Confirmed +7']);
 });
 
-describe.each([[CUSTOMER, PROVIDER], [PROVIDER, CUSTOMER]])('as %j', (caller, otherParty) => {
+describe.each([
+  [CUSTOMER, PROVIDER],
+  [PROVIDER, CUSTOMER],
+])('as %j', (caller, otherParty) => {
   it('skips one visit for a repeated cancellation', async () => {
     const context = await createContextWithSeries();
 
@@ -120,7 +137,9 @@ describe.each([[CUSTOMER, PROVIDER], [PROVIDER, CUSTOMER]])('as %j', (caller, ot
     await continueSeriesAt(context, FIRST_TIME);
 
     expect(await describeVisits(context)).toEqual(['Cancelled +0']);
-    expect(await readNotificationKinds(context, otherParty.userId)).toEqual(['followUpSeriesEnded']);
+    expect(await readNotificationKinds(context, otherParty.userId)).toEqual([
+      'followUpSeriesEnded',
+    ]);
   });
 });
 
@@ -143,13 +162,28 @@ it('ends the series when skipping would exceed 90 days', async () => {
     await cancelFollowUp(context, CUSTOMER, (await readVisits(context)).at(-1));
   }
 
-  expect((await readVisits(context)).at(-1)).toMatchObject({scheduledAt: FIRST_TIME + 84 * DAY_MS, closure: {isSeriesEnd: true}});
+  expect((await readVisits(context)).at(-1)).toMatchObject({
+    scheduledAt: FIRST_TIME + 84 * DAY_MS,
+    closure: {isSeriesEnd: true},
+  });
 });
 
 it.each([
-  ['a block', 'Confirmed +0', context => blockCustomer(context, PROVIDER, {followUpId: FOLLOW_UP_ID})],
-  ['a suspension', 'Cancelled +0', context => cancelOpenFollowUps(context, {providerId: PROVIDER_ID}, 'system')],
-  ['an interrupted deletion', 'Confirmed +0', context => context.collections.users.doc(CUSTOMER.userId).delete()],
+  [
+    'a block',
+    'Confirmed +0',
+    context => blockCustomer(context, PROVIDER, {followUpId: FOLLOW_UP_ID}),
+  ],
+  [
+    'a suspension',
+    'Cancelled +0',
+    context => cancelOpenFollowUps(context, {providerId: PROVIDER_ID}, 'system'),
+  ],
+  [
+    'an interrupted deletion',
+    'Confirmed +0',
+    context => context.collections.users.doc(CUSTOMER.userId).delete(),
+  ],
 ])('creates no visit after %s', async (_title, expectedVisit, endSeries) => {
   const context = await createContextWithSeries();
   await endSeries(context);

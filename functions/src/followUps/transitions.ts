@@ -1,5 +1,18 @@
 import {isDeepStrictEqual} from 'node:util';
-import {AppError, CLOSURE_REASONS, findNextVisitTime, hasPlannedVisits, removeProposal, type ClosureReason, type EpochMs, type FollowUp, type FollowUpAction, type FollowUpClosure, type FollowUpRole, type User} from '@havali/domain';
+import {
+  AppError,
+  CLOSURE_REASONS,
+  findNextVisitTime,
+  hasPlannedVisits,
+  removeProposal,
+  type ClosureReason,
+  type EpochMs,
+  type FollowUp,
+  type FollowUpAction,
+  type FollowUpClosure,
+  type FollowUpRole,
+  type User,
+} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import {requireData} from '../core/collections';
@@ -7,7 +20,12 @@ import type {Context} from '../core/context';
 import {runQueuedTransaction} from '../core/queuedTransaction';
 import {saveProvider} from '../listings/saveProvider';
 import {raiseProviderVersion} from '../providers/raiseProviderVersion';
-import {assertActionAllowed, assertCurrentRevision, requireRole, requireVerifiedProvider} from './guards';
+import {
+  assertActionAllowed,
+  assertCurrentRevision,
+  requireRole,
+  requireVerifiedProvider,
+} from './guards';
 import {saveFollowUp} from './saveFollowUp';
 import {cancelLaterVisits, createNextVisit} from './series';
 
@@ -17,7 +35,7 @@ interface TransitionInput {
   id: string;
   revision?: number;
   reason?: ClosureReason | null;
-  isSeriesEnd?: boolean;
+  isSeriesEnd?: boolean | null;
 }
 
 const CHANGES_BY_ACTION: Record<TransitionAction, Partial<FollowUp>> = {
@@ -48,7 +66,12 @@ async function recordDoneFollowUp(
   }
 }
 
-function createClosure(followUp: FollowUp, actor: FollowUpRole, input: TransitionInput, now: EpochMs): FollowUpClosure {
+function createClosure(
+  followUp: FollowUp,
+  actor: FollowUpRole,
+  input: TransitionInput,
+  now: EpochMs,
+): FollowUpClosure {
   const {reason = null} = input;
   if (reason !== null && !CLOSURE_REASONS[actor].some(preset => preset === reason)) {
     throw new AppError('invalidInput', `A ${actor} cannot give the reason ${reason}`);
@@ -91,7 +114,7 @@ async function applyTransition(
     if (action === 'markDone') {
       await recordDoneFollowUp(context, transaction, followUp);
     }
-if (changedFollowUp.state !== 'Confirmed') {
+    if (changedFollowUp.state !== 'Confirmed') {
       await createNextVisit(context, transaction, followUp);
     }
     await saveFollowUp(context, transaction, {

@@ -1,4 +1,9 @@
-import {MAX_LINKED_FOLLOW_UP_COUNT, SECOND_MS, getErrorCode, type NotificationCheck} from '@havali/domain';
+import {
+  MAX_LINKED_FOLLOW_UP_COUNT,
+  SECOND_MS,
+  getErrorCode,
+  type NotificationCheck,
+} from '@havali/domain';
 import pTimeout from 'p-timeout';
 import {describeCheck} from '../../i18n/describeNotification';
 import type {Unsubscribe} from '../../services/deviceTypes';
