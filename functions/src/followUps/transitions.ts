@@ -114,7 +114,7 @@ async function applyTransition(
     if (action === 'markDone') {
       await recordDoneFollowUp(context, transaction, followUp);
     }
-    if (changedFollowUp.state !== 'Confirmed') {
+    if (changedFollowUp.state !== 'Confirmed' && !closure?.isSeriesEnd) {
       await createNextVisit(context, transaction, followUp);
     }
     await saveFollowUp(context, transaction, {
