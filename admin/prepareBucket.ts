@@ -52,7 +52,17 @@ async function isBucketPublic(config: S3Config): Promise<boolean> {
   return results.every(Boolean);
 }
 
-/** Creates the missing buckets. Throws unless only the public one can be read anonymously. */
+/** Throws unless both buckets accept writes and only the public one can be read anonymously. */
+export async function assertBucketAccess(config: S3Config): Promise<void> {
+  await assertBucketPrivate(config);
+  if (!(await isBucketPublic(config))) {
+    throw new Error(
+      `S3_BUCKET ${config.bucketNames.public} refuses anonymous reads; enable its public access`,
+    );
+  }
+}
+
+/** Creates the missing buckets, and checks their access. */
 export async function prepareBuckets(config: S3Config): Promise<void> {
   const {bucketNames, region} = config;
   const client = createS3Client(config);
@@ -65,10 +75,5 @@ export async function prepareBuckets(config: S3Config): Promise<void> {
   if (!(await isBucketPublic(config))) {
     await client.setBucketPolicy(bucketNames.public, createPublicPolicy(bucketNames.public));
   }
-  await assertBucketPrivate(config);
-  if (!(await isBucketPublic(config))) {
-    throw new Error(
-      `S3_BUCKET ${bucketNames.public} refuses anonymous reads; enable its public access`,
-    );
-  }
+  await assertBucketAccess(config);
 }

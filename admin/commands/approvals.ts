@@ -2,50 +2,17 @@ import type {ApprovalDecision, PendingApproval} from '@havali/domain';
 import {Argument, type Command} from 'commander';
 import type {CommandContext} from '../commandContext';
 import {formatTable, formatTimestamp} from '../format';
+import {
+  CALLABLE_NAME_BY_KIND,
+  createImageUrls,
+  describeApproval,
+  describeHistory,
+} from '../submissions';
 
 type ApprovalKind = PendingApproval['kind'];
 
 interface DecisionOptions {
   fingerprint?: string;
-}
-
-const CALLABLE_NAME_BY_KIND = {
-  identity: 'decideIdentityDocument',
-  license: 'decideLicense',
-  profileChange: 'decideProfileChange',
-} as const;
-
-function describeApproval(approval: PendingApproval): string {
-  switch (approval.kind) {
-    case 'identity':
-      return `contactPhone: ${approval.provider.contactPhone}`;
-    case 'license':
-      return `title: ${approval.title}`;
-    case 'profileChange':
-      return Object.entries(approval.fields)
-        .map(([name, value]) => `new ${name}: ${value}`)
-        .join(', ');
-  }
-}
-
-async function createImageUrls(
-  {context, runCallable}: CommandContext,
-  approval: PendingApproval,
-): Promise<{IMAGE: string; URL: string | null}[]> {
-  const isProfileChange = approval.kind === 'profileChange';
-  const id = isProfileChange ? approval.identityDocumentId : approval.id;
-  const kind = isProfileChange ? 'identity' : approval.kind;
-  const rows = [
-    {IMAGE: kind, URL: id && (await runCallable('createDocumentUrl', {kind, id})).url},
-    {IMAGE: 'photo', URL: await context.objectStorage.createSignedUrl(approval.provider.photoKey)},
-  ];
-  if (isProfileChange && approval.fields.photoKey) {
-    rows.push({
-      IMAGE: 'new photo',
-      URL: await context.objectStorage.createSignedUrl(approval.fields.photoKey),
-    });
-  }
-  return rows;
 }
 
 export function addApprovalCommands(program: Command, commandContext: CommandContext): void {
@@ -92,6 +59,7 @@ export function addApprovalCommands(program: Command, commandContext: CommandCon
         SUBMITTED: formatTimestamp(approval.createdAt),
         PROVIDER: approval.provider.displayName,
         DETAILS: describeApproval(approval),
+        'EARLIER PROFILE': approval.history && describeHistory(approval.history),
       }));
       printLine(formatTable(rows));
     });

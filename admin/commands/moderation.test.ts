@@ -1,5 +1,6 @@
 import {createAdminRunner} from '../../test/support/adminCommands';
 import {createReviewFixture} from '../../test/support/fixtures';
+import {insertProvider} from '../../test/support/insertFixtures';
 import {readProvider, setUpProvider} from '../../test/support/providerFixtures';
 import {readDocuments} from '../../test/support/testContext';
 import {CALLABLES} from '../../functions/src/registry';
@@ -54,9 +55,30 @@ describe('moderation commands', () => {
     const runAsAdmin = await createAdminRunner(context);
 
     expect(await runAsAdmin('find-provider', '۰۹۱۲ ۳۴۵ ۶۷۸۹')).toEqual([
-      ['PROVIDER ID', 'STATUS', 'NAME'],
-      ['p1', 'Suspended', 'Reza Ahmadi'],
+      ['PROVIDER ID', 'STATUS', 'CITY', 'CONTACT NUMBER', 'NAME'],
+      ['p1', 'Suspended', 'tehran', '09123456789', 'Reza Ahmadi'],
     ]);
+  });
+
+  it.each([
+    ['+98 935 111 2233', ['p2']],
+    ['علي رضا', ['p2']],
+    ['کریمی علیرضا', ['p2']],
+    ['ahmadi', ['p1']],
+    ['Moradi', []],
+    ['??', []],
+  ])('find-provider %s finds %j', async (query, expectedIds) => {
+    const {context} = await setUpProvider();
+    await insertProvider(
+      context,
+      {id: 'p2', displayName: 'علیرضا کریمی', status: 'Rejected'},
+      {phone: '09351112233'},
+    );
+    const runAsAdmin = await createAdminRunner(context);
+
+    const [, ...rows] = await runAsAdmin('find-provider', ...query.split(' '));
+
+    expect(rows.map(([id]) => id)).toEqual(expectedIds);
   });
 
   it.each([

@@ -15,7 +15,9 @@ function formatReport({review, ...report}: ReportDetails): string {
     ...(review && {
       reviewId: review.id,
       rating: `${review.rating}/5${review.hidden ? ' (hidden)' : ''}`,
+      reviewer: review.authorName,
       review: review.text,
+      reply: review.reply,
     }),
   };
   return formatTable(Object.entries(fields).map(([name, value]) => ({FIELD: name, VALUE: value})));
@@ -58,15 +60,17 @@ export function addModerationCommands(
     });
 
   program
-    .command('find-provider <phone>')
-    .description('find providers by their contact number')
-    .action(async (contactPhone: string) => {
-      const providers = await runCallable('findProviders', {contactPhone});
+    .command('find-provider <query...>')
+    .description('find providers by name, contact number or sign-in number')
+    .action(async (words: string[]) => {
+      const providers = await runCallable('findProviders', {query: words.join(' ')});
       printLine(
         formatTable(
-          providers.map(({id, status, displayName}) => ({
+          providers.map(({id, status, cityId, contactPhone, displayName}) => ({
             'PROVIDER ID': id,
             STATUS: status,
+            CITY: cityId,
+            'CONTACT NUMBER': contactPhone,
             NAME: displayName,
           })),
         ),

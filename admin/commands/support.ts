@@ -1,12 +1,19 @@
 import {randomUUID} from 'node:crypto';
-import type {SupportMessage} from '@havali/domain';
+import type {SupportMessage, SupportThread} from '@havali/domain';
 import type {Command} from 'commander';
 import type {CommandContext} from '../commandContext';
 import {formatTable, formatTimestamp} from '../format';
 
+function describeState({isAwaitingReply, isClosed}: SupportThread): string {
+  if (isClosed) {
+    return 'closed';
+  }
+  return isAwaitingReply ? 'unanswered' : 'answered';
+}
+
 export function addSupportCommands(
   program: Command,
-  {runCallable, printLine}: CommandContext,
+  {runCallable, printLine, readLine}: CommandContext,
 ): void {
   async function readThread(userId: string, sentBefore?: number): Promise<SupportMessage[]> {
     const page = await runCallable('listSupportMessages', {userId, sentBefore});
@@ -21,9 +28,10 @@ export function addSupportCommands(
       const rows = threads.map(thread => ({
         'USER ID': thread.userId,
         'PROVIDER ID': thread.providerId,
-        STATE: thread.isAwaitingReply ? 'unanswered' : 'answered',
+        STATE: describeState(thread),
         UPDATED: formatTimestamp(thread.lastSentAt),
         NAME: thread.displayName,
+        'REQUESTED CITIES': thread.requestedCities?.join(', ') ?? null,
         'LAST MESSAGE': thread.lastText,
       }));
       printLine(formatTable(rows));
@@ -47,5 +55,25 @@ export function addSupportCommands(
     .action(async (userId: string, text: string) => {
       await runCallable('replyToSupportThread', {id: randomUUID(), userId, text});
       printLine(`Replied to user ${userId}.`);
+    });
+
+  program
+    .command('close-thread <userId>')
+    .description('mark a thread as handled without replying')
+    .action(async (userId: string) => {
+      await runCallable('closeSupportThread', {userId});
+      printLine(`Closed the thread of user ${userId}.`);
+    });
+
+  program
+    .command('delete-account <phone>')
+    .description("delete an account at its owner's request")
+    .action(async (phone: string) => {
+      const answer = await readLine(`This cannot be undone. Type "delete" to delete ${phone}: `);
+      if (answer.trim() !== 'delete') {
+        throw new Error('The deletion was not confirmed');
+      }
+      await runCallable('deleteAccountByPhone', {phone});
+      printLine(`Deleted the account of ${phone}.`);
     });
 }

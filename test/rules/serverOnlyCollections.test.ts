@@ -9,6 +9,7 @@ const SERVER_ONLY_COLLECTION_IDS = [
   'pendingDeletions',
   'pendingSuspensions',
   'phoneAccounts',
+  'providerHistories',
   'rateLimits',
   'reports',
   'reviewAuthorships',

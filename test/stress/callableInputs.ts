@@ -32,7 +32,9 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   decideIdentityDocument: {...REJECTION, fingerprint: FINGERPRINT},
   decideLicense: REJECTION,
   decideProfileChange: {...REJECTION, fingerprint: FINGERPRINT},
-  findProviders: {contactPhone: '09123456789'},
+  findProviders: {query: 'Reza Ahmadi'},
+  getDemand: {},
+  deleteAccountByPhone: {phone: PHONE},
   suspendProvider: {providerId: PROVIDER_ID, reason: 'Repeated complaints'},
   reinstateProvider: {providerId: PROVIDER_ID},
   addCity: {
@@ -84,6 +86,8 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   submitReport: {targetKind: 'provider', targetId: PROVIDER_ID, reason: 'other', text: 'Rude'},
   listReports: {},
   closeReport: {reportId: 'report-1'},
+  listPublicContent: {providerId: PROVIDER_ID},
+  removeContent: {kind: 'reply', id: 'review-1'},
   setReviewHidden: {reviewId: 'review-1', hidden: true},
 
   registerProvider: {
@@ -115,7 +119,8 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   submitReview: {providerId: PROVIDER_ID, rating: 5, text: 'Arrived on time.'},
   replyToReview: {reviewId: 'review-1', reply: 'Thank you.'},
 
-  sendSupportMessage: {id: 'message-1', text: 'Please add Shiraz.'},
+  sendSupportMessage: {id: 'message-1', text: 'Please add Shiraz.', requestedCity: 'Shiraz'},
+  closeSupportThread: {userId: CUSTOMER.userId},
   listSupportThreads: {},
   listSupportMessages: {userId: CUSTOMER.userId, sentBefore: TEST_START_TIME},
   replyToSupportThread: {id: 'message-1', userId: CUSTOMER.userId, text: 'We will.'},

@@ -2,27 +2,29 @@ import {z} from 'zod';
 import {WHOLE_CITY_AREA_ID, parseZoneNumber} from '../catalog/serviceAreas';
 import type {ProviderProfile} from '../providers/models';
 import {
-  contactNumberSchema,
   coordinatesSchema,
   createRuleOptions,
   createTextSchema,
   createTitleSchema,
   emptyInputSchema,
   idSchema,
+  mobileNumberSchema,
 } from '../schemas';
 import {
   CATALOG_NAME_LENGTH,
   CITY_DISTRICT_COUNT,
   DECISION_REASON_LENGTH,
   DOCUMENT_KINDS,
+  PROVIDER_QUERY_LENGTH,
+  type Demand,
   type PendingApproval,
 } from './models';
 
-const reasonSchema = createTextSchema(DECISION_REASON_LENGTH);
+export const decisionReasonSchema = createTextSchema(DECISION_REASON_LENGTH);
 
 const decisionSchema = z.discriminatedUnion('status', [
   z.object({status: z.literal('Approved')}),
-  z.object({status: z.literal('Rejected'), reason: reasonSchema}),
+  z.object({status: z.literal('Rejected'), reason: decisionReasonSchema}),
 ]);
 
 export type ApprovalDecision = z.output<typeof decisionSchema>;
@@ -51,8 +53,11 @@ export const ADMIN_CALLABLE_SCHEMAS = {
   decideIdentityDocument: z.object({id: idSchema, fingerprint: idSchema, decision: decisionSchema}),
   decideLicense: z.object({id: idSchema, decision: decisionSchema}),
   decideProfileChange: z.object({id: idSchema, fingerprint: idSchema, decision: decisionSchema}),
-  findProviders: z.object({contactPhone: contactNumberSchema}),
-  suspendProvider: z.object({providerId: idSchema, reason: reasonSchema}),
+  /** `query` is a name, a contact number or a sign-in number. */
+  findProviders: z.object({query: createTitleSchema(PROVIDER_QUERY_LENGTH)}),
+  getDemand: emptyInputSchema,
+  deleteAccountByPhone: z.object({phone: mobileNumberSchema}),
+  suspendProvider: z.object({providerId: idSchema, reason: decisionReasonSchema}),
   reinstateProvider: z.object({providerId: idSchema}),
   addCity: z.object({
     id: idSchema,
@@ -78,7 +83,12 @@ export interface AdminCallableResults {
   decideIdentityDocument: void;
   decideLicense: void;
   decideProfileChange: void;
-  findProviders: Pick<ProviderProfile, 'id' | 'displayName' | 'status'>[];
+  findProviders: Pick<
+    ProviderProfile,
+    'id' | 'displayName' | 'status' | 'cityId' | 'contactPhone'
+  >[];
+  getDemand: Demand;
+  deleteAccountByPhone: void;
   suspendProvider: void;
   reinstateProvider: void;
   addCity: void;

@@ -1,9 +1,11 @@
-import type {ReviewedFields} from '../providers/models';
+import type {Language} from '../language';
+import type {RatingCounts, ReviewedFields} from '../providers/models';
 import type {EpochMs} from '../time/durations';
 
 export const DECISION_REASON_LENGTH = {min: 3, max: 300};
 export const CATALOG_NAME_LENGTH = {min: 1, max: 60};
 export const CITY_DISTRICT_COUNT = {min: 1, max: 1000};
+export const PROVIDER_QUERY_LENGTH = {min: 2, max: 60};
 
 export const DOCUMENT_KINDS = ['identity', 'license'] as const;
 
@@ -22,11 +24,30 @@ export type ApprovalDetails =
       identityDocumentId: string | null;
     };
 
+/** What remains of the deleted provider profiles of one sign-in number. */
+export interface ProviderHistory {
+  /** The admin's reason, if a profile was Suspended when it was deleted. */
+  suspensionReason: string | null;
+  reportCount: number;
+  ratingCounts: RatingCounts;
+  deletedAt: EpochMs;
+}
+
 export type PendingApproval = ApprovalDetails & {
   /** The `id` parameter of the matching decision. */
   id: string;
   providerId: string;
   /** The provider's live values. */
   provider: ReviewedFields;
+  /** The language in which the provider reads a rejection. */
+  language: Language;
+  history: ProviderHistory | null;
   createdAt: EpochMs;
 };
+
+export interface Demand {
+  /** Most requested first. */
+  cities: {name: string; userCount: number}[];
+  /** The skills that were called, fewest providers per call first. */
+  skills: {cityId: string; categoryId: string; providerCount: number; callCount: number}[];
+}

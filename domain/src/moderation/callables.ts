@@ -1,9 +1,11 @@
 import {z} from 'zod';
 import {createTextSchema, emptyInputSchema, idSchema} from '../schemas';
 import {
+  CONTENT_KINDS,
   REPORT_REASONS,
   REPORT_TARGET_KINDS,
   REPORT_TEXT_LENGTH,
+  type PublicContent,
   type ReportDetails,
 } from './models';
 
@@ -23,6 +25,8 @@ export const MODERATION_CALLABLE_SCHEMAS = {
   listReports: emptyInputSchema,
   closeReport: z.object({reportId: idSchema}),
   setReviewHidden: z.object({reviewId: idSchema, hidden: z.boolean()}),
+  listPublicContent: z.object({providerId: idSchema}),
+  removeContent: z.object({kind: z.enum(CONTENT_KINDS), id: idSchema}),
 };
 
 export interface ModerationCallableResults {
@@ -32,4 +36,7 @@ export interface ModerationCallableResults {
   listReports: ReportDetails[];
   closeReport: void;
   setReviewHidden: void;
+  listPublicContent: PublicContent[];
+  /** `authorId` is null when the content's author has deleted their account. */
+  removeContent: {authorId: string | null};
 }

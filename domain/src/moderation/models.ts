@@ -5,6 +5,20 @@ export const REPORT_TEXT_LENGTH = {min: 0, max: 500};
 export const REPORT_TARGET_KINDS = ['review', 'provider'] as const;
 export const REPORT_REASONS = ['offensive', 'falseInformation', 'spam', 'fraud', 'other'] as const;
 
+/** Every public text and image that a user supplies. */
+export const CONTENT_KINDS = [
+  'name',
+  'photo',
+  'description',
+  'license',
+  'portfolioPhoto',
+  'caption',
+  'reviewText',
+  'reviewerName',
+  'reply',
+] as const;
+
+export type ContentKind = (typeof CONTENT_KINDS)[number];
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
 /** Stops a customer from registering follow-ups with a provider. Only that provider can read it. */
@@ -35,4 +49,12 @@ export interface Report {
 export interface ReportDetails extends Report {
   providerName: string | null;
   review: Review | null;
+}
+
+export interface PublicContent {
+  kind: ContentKind;
+  /** The id of the provider, license, portfolio item or review that holds the content. */
+  id: string;
+  /** The text, or a signed URL of the image. */
+  value: string;
 }

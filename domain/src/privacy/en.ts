@@ -5,6 +5,7 @@ export const ENGLISH_DELETION_SECTION: LegalSection = {
   paragraphs: [
     '“Delete my data” in Profile erases your account, follow-ups, support messages and notifications, and your specialist page with its photos, documents and reviews. Reviews you wrote stay under “Former user”. Records of calls, reports and staff decisions stay, no longer linked to you.',
     'Two records outlive the account: that your number has reviewed a specialist, and that a specialist has blocked it. They hold a keyed hash, an unreadable code, instead of the number. If you register again, a new review replaces your old one and the block still applies.',
+    'If you were a specialist, we also keep your rating, the number of reports about you and any suspension with its reason, under a keyed hash too. Only staff see them, and only if that number registers as a specialist again.',
   ],
 };
 

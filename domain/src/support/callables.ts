@@ -32,6 +32,7 @@ export const SUPPORT_CALLABLE_SCHEMAS = {
     /** The first `sentAt` of a page selects the page before it. */
     sentBefore: epochMsSchema.nullish(),
   }),
+  closeSupportThread: z.object({userId: idSchema}),
   replyToSupportThread: z.object({id: idSchema, userId: idSchema, text: supportTextSchema}),
 };
 
@@ -41,5 +42,6 @@ export interface SupportCallableResults {
   listSupportThreads: (SupportThread & Pick<User, 'displayName' | 'providerId'>)[];
   /** The latest page, oldest first. */
   listSupportMessages: SupportMessage[];
+  closeSupportThread: void;
   replyToSupportThread: SupportMessage;
 }

@@ -1,22 +1,53 @@
+import {normalizeContactNumber, normalizeSearchText, type CallableResult} from '@havali/domain';
+import type {Query} from 'firebase-admin/firestore';
 import {writeAuditEntry} from '../core/auditLog';
 import {defineAdminCallable} from '../core/callable';
+import type {Context} from '../core/context';
 
-/** Finds providers in any status by the number that a customer called. */
+const MAX_RESULT_COUNT = 50;
+
+type ProviderSummaries = CallableResult<'findProviders'>;
+
+async function readSummaries(query: Query): Promise<ProviderSummaries> {
+  const {docs} = await query.select('id', 'displayName', 'status', 'cityId', 'contactPhone').get();
+  return docs.map(snapshot => snapshot.data()) as ProviderSummaries;
+}
+
+async function findByNumber({collections}: Context, phone: string): Promise<ProviderSummaries> {
+  const {providers, users} = collections;
+  const matches = await readSummaries(providers.where('contactPhone', '==', phone));
+  const account = (await users.where('phone', '==', phone).get()).docs.at(0);
+  const ownedProviders = account
+    ? await readSummaries(providers.where('userId', '==', account.id))
+    : [];
+  return [...matches, ...ownedProviders.filter(({contactPhone}) => contactPhone !== phone)];
+}
+
+/** Reads every provider, because the name index holds only Verified ones. */
+async function findByName({collections}: Context, name: string): Promise<ProviderSummaries> {
+  const words = normalizeSearchText(name).match(/\S+/g);
+  if (!words) {
+    return [];
+  }
+  const matches = (await readSummaries(collections.providers)).filter(({displayName}) => {
+    const compactName = normalizeSearchText(displayName).replaceAll(' ', '');
+    return words.every(word => compactName.includes(word));
+  });
+  return matches.slice(0, MAX_RESULT_COUNT);
+}
+
+/** Finds providers in any status. */
 export const findProviders = defineAdminCallable(
   'findProviders',
-  async (context, admin, {contactPhone}) => {
-    const {docs} = await context.collections.providers
-      .where('contactPhone', '==', contactPhone)
-      .get();
+  async (context, admin, {query}) => {
+    const phone = normalizeContactNumber(query);
+    const providers = await (phone ? findByNumber(context, phone) : findByName(context, query));
     await writeAuditEntry(context, {
       adminId: admin.id,
       action: 'findProviders',
       subjectUserId: null,
-      details: {providerCount: docs.length},
+      details: {providerCount: providers.length},
     });
-    return docs.map(snapshot => {
-      const {id, displayName, status} = snapshot.data();
-      return {id, displayName, status};
-    });
+    return providers;
   },
 );

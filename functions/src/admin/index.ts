@@ -1,7 +1,9 @@
 import {addCity, publishCatalog} from './catalog';
 import {createDocumentUrl} from './createDocumentUrl';
 import {decideIdentityDocument, decideLicense, decideProfileChange} from './decisions';
+import {deleteAccountByPhone} from './deleteAccountByPhone';
 import {findProviders} from './findProviders';
+import {getDemand} from './getDemand';
 import {listPendingApprovals} from './listPendingApprovals';
 import {rebuildListingIndex} from './rebuildListingIndex';
 import {reinstateProvider, suspendProvider} from './suspension';
@@ -12,7 +14,9 @@ export const ADMIN_CALLABLES = {
   decideIdentityDocument,
   decideLicense,
   decideProfileChange,
+  deleteAccountByPhone,
   findProviders,
+  getDemand,
   listPendingApprovals,
   publishCatalog,
   rebuildListingIndex,

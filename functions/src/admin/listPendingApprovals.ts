@@ -10,6 +10,7 @@ import pMap, {pMapSkip} from 'p-map';
 import {writeAuditEntry} from '../core/auditLog';
 import {defineAdminCallable} from '../core/callable';
 import type {Context} from '../core/context';
+import {getProviderHistoryReference} from '../moderation/providerHistory';
 import {computeFingerprint} from './fingerprint';
 
 const MAX_COUNT_PER_KIND = 100;
@@ -27,15 +28,19 @@ async function readPendingApprovals<Data extends {providerId: string; createdAt:
   return pMap(pending.docs, async snapshot => {
     const data = snapshot.data();
     const provider = (await context.collections.providers.doc(data.providerId).get()).data();
-    // The provider is missing while its account is being deleted.
-    if (!provider) {
+    const owner = provider && (await context.collections.users.doc(provider.userId).get()).data();
+    // Both are missing while the account is being deleted.
+    if (!provider || !owner) {
       return pMapSkip;
     }
+    const history = await getProviderHistoryReference(context, owner.phone).get();
     return {
       ...(await getDetails(data, provider)),
       id: snapshot.id,
       providerId: provider.id,
       provider: pickReviewedFields(provider),
+      language: owner.language,
+      history: history.data() ?? null,
       createdAt: data.createdAt,
     };
   });

@@ -8,6 +8,7 @@ import type {Context} from '../core/context';
 import {sweepDocuments} from '../core/sweepDocuments';
 import {deleteProvider} from '../listings/saveProvider';
 import {deleteUserUploads} from '../media/deleteUserUploads';
+import {computeProviderHistory, getProviderHistoryReference} from '../moderation/providerHistory';
 import {anonymiseSharedData, eraseProviderData, eraseUserData} from './eraseData';
 
 /** Leaves a recent deletion to its running `deleteAccount`. A longer one may overlap the scheduled task safely. */
@@ -35,7 +36,11 @@ async function closeAccount(context: Context, userId: string): Promise<void> {
     const {phone, providerId} = user;
     if (providerId !== null) {
       const provider = requireData(await transaction.get(providers.doc(providerId)));
+      const history = await computeProviderHistory(context, transaction, phone, provider);
       await deleteProvider(context, transaction, provider);
+      if (history) {
+        transaction.set(getProviderHistoryReference(context, phone), history);
+      }
     }
     transaction.delete(users.doc(userId));
     transaction.delete(getPhoneAccountReference(context, phone));
@@ -73,18 +78,20 @@ async function finishDeletion(
   await deletion.ref.delete();
 }
 
-/**
- * Succeeds once the account is closed; `resumeDeletions` retries an erasure that fails after that.
- * It requires no user document, so that a retry after a lost response succeeds too.
- */
-export const deleteAccount = definePublicCallable('deleteAccount', async (context, {userId}) => {
-  if (userId === null) {
-    throw new AppError('signInRequired', 'deleteAccount requires an ID token');
-  }
+/** Succeeds once the account is closed; `resumeDeletions` retries an erasure that fails after that. */
+export async function deleteUserAccount(context: Context, userId: string): Promise<void> {
   await closeAccount(context, userId);
   await sweepDocuments(getPendingDeletions(context).where('userId', '==', userId), deletion =>
     finishDeletion(context, deletion),
   );
+}
+
+/** Requires no user document, so that a retry after a lost response succeeds too. */
+export const deleteAccount = definePublicCallable('deleteAccount', async (context, {userId}) => {
+  if (userId === null) {
+    throw new AppError('signInRequired', 'deleteAccount requires an ID token');
+  }
+  await deleteUserAccount(context, userId);
 });
 
 export async function resumeDeletions(context: Context): Promise<void> {

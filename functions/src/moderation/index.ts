@@ -1,4 +1,6 @@
 import {blockCustomer, unblockCustomer} from './blocks';
+import {listPublicContent} from './listPublicContent';
+import {removeContent} from './removeContent';
 import {closeReport, listReports, submitReport} from './reports';
 import {setReviewHidden} from './setReviewHidden';
 
@@ -9,4 +11,6 @@ export const MODERATION_CALLABLES = {
   listReports,
   closeReport,
   setReviewHidden,
+  listPublicContent,
+  removeContent,
 };

@@ -14,7 +14,7 @@ export function getReports(context: Context): CollectionReference<Report> {
   return getCollection(context.firestore, 'reports');
 }
 
-/** A user has one report per target: submitting again replaces and reopens it. */
+/** The id derives from the content, so a retry adds nothing and a different report replaces none. */
 export const submitReport = defineUserCallable(
   'submitReport',
   async (context, user, {targetKind, targetId, reason, text}) => {
@@ -22,11 +22,23 @@ export const submitReport = defineUserCallable(
     const {providers, reviews} = context.collections;
     const review = targetKind === 'review' ? requireData(await reviews.doc(targetId).get()) : null;
     const providerId = review?.providerId ?? targetId;
-    const id = computeKeyedHash(context, 'report', user.id, targetKind, targetId);
+    const id = computeKeyedHash(
+      context,
+      'report',
+      user.id,
+      targetKind,
+      targetId,
+      reason,
+      text ?? '',
+    );
     await context.firestore.runTransaction(async transaction => {
       await requireUser(context, user.id, transaction);
       requireData(await transaction.get(providers.doc(providerId)));
-      transaction.set(getReports(context).doc(id), {
+      const reference = getReports(context).doc(id);
+      if ((await transaction.get(reference)).data()?.status === 'Open') {
+        return;
+      }
+      transaction.set(reference, {
         id,
         providerId,
         reviewId: review?.id ?? null,

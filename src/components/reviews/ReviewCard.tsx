@@ -41,7 +41,7 @@ export function ReviewCard({review, trailing, children}: ReviewCardProps): React
         </Column>
         {trailing}
       </Row>
-      <CollapsibleText>{review.text}</CollapsibleText>
+      {review.text !== '' && <CollapsibleText>{review.text}</CollapsibleText>}
       {review.hasDoneFollowUp && (
         <Row>
           <Badge tone="primary" icon="check" label={t('providerPage.followUpDone')} />

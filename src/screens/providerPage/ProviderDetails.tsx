@@ -31,7 +31,9 @@ export function ProviderDetails({provider, portfolio = []}: ProviderDetailsProps
   };
   return (
     <>
-      <CollapsibleText collapsedLineCount={3}>{provider.description}</CollapsibleText>
+      {provider.description !== '' && (
+        <CollapsibleText collapsedLineCount={3}>{provider.description}</CollapsibleText>
+      )}
       <PortfolioPreview
         providerId={provider.id}
         items={portfolio}

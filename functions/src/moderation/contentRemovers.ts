@@ -1,0 +1,109 @@
+import type {ContentKind, Review} from '@havali/domain';
+import type {Transaction} from 'firebase-admin/firestore';
+import {saveDisplayName} from '../accounts/updateDisplayName';
+import {applyProfileChange} from '../admin/applyProfileChange';
+import {requireProvider} from '../admin/requireProvider';
+import {requireData} from '../core/collections';
+import type {Context} from '../core/context';
+import {saveProvider} from '../listings/saveProvider';
+import {attachUpload, releaseUpload} from '../media/uploads';
+import {savePortfolioCount} from '../providers/portfolio';
+import {raiseProviderVersion} from '../providers/raiseProviderVersion';
+import {uploadNeutralPhoto} from './neutralPhoto';
+
+// A profile needs a name and a photo, so neutral ones replace those that are removed.
+const NEUTRAL_PROVIDER_NAME = 'متخصص حوالی';
+const NEUTRAL_USER_NAME = 'کاربر حوالی';
+
+interface Removal {
+  authorId: string | null;
+  /** A published image that the removal released. */
+  fileKey?: string;
+}
+
+type ContentRemover = (context: Context, transaction: Transaction, id: string) => Promise<Removal>;
+
+function updateReview(
+  context: Context,
+  transaction: Transaction,
+  {id, providerId}: Review,
+  fields: Partial<Pick<Review, 'text' | 'reply'>>,
+): void {
+  transaction.update(context.collections.reviews.doc(id), fields);
+  raiseProviderVersion(context, transaction, providerId);
+}
+
+/** Each reads and then writes. None changes a rating or a provider's status. */
+export const CONTENT_REMOVERS: Record<ContentKind, ContentRemover> = {
+  async name(context, transaction, id) {
+    const provider = await requireProvider(context, transaction, id);
+    await applyProfileChange(context, transaction, provider, {displayName: NEUTRAL_PROVIDER_NAME});
+    return {authorId: provider.userId};
+  },
+
+  async photo(context, transaction, id) {
+    const provider = await requireProvider(context, transaction, id);
+    const photoKey = await uploadNeutralPhoto(context, provider.userId);
+    await applyProfileChange(context, transaction, provider, {photoKey});
+    await attachUpload(context, transaction, photoKey);
+    return {authorId: provider.userId, fileKey: provider.photoKey};
+  },
+
+  async description(context, transaction, id) {
+    const provider = await requireProvider(context, transaction, id);
+    await saveProvider(context, transaction, provider, {...provider, description: ''});
+    return {authorId: provider.userId};
+  },
+
+  async license(context, transaction, id) {
+    const reference = context.collections.licenses.doc(id);
+    const {providerId, fileKey} = requireData(await transaction.get(reference));
+    const provider = await requireProvider(context, transaction, providerId);
+    const licenses = provider.licenses.filter(summary => summary.id !== id);
+    await saveProvider(context, transaction, provider, {...provider, licenses});
+    transaction.delete(reference);
+    releaseUpload(context, transaction, provider.userId, fileKey);
+    return {authorId: provider.userId};
+  },
+
+  async portfolioPhoto(context, transaction, id) {
+    const reference = context.collections.portfolio.doc(id);
+    const {providerId, imageKey} = requireData(await transaction.get(reference));
+    const {userId, portfolioCount} = await requireProvider(context, transaction, providerId);
+    transaction.delete(reference);
+    releaseUpload(context, transaction, userId, imageKey);
+    savePortfolioCount(context, transaction, providerId, portfolioCount - 1);
+    return {authorId: userId, fileKey: imageKey};
+  },
+
+  async caption(context, transaction, id) {
+    const reference = context.collections.portfolio.doc(id);
+    const {providerId} = requireData(await transaction.get(reference));
+    const {userId} = await requireProvider(context, transaction, providerId);
+    transaction.update(reference, {caption: ''});
+    raiseProviderVersion(context, transaction, providerId);
+    return {authorId: userId};
+  },
+
+  async reviewText(context, transaction, id) {
+    const review = requireData(await transaction.get(context.collections.reviews.doc(id)));
+    updateReview(context, transaction, review, {text: ''});
+    return {authorId: review.authorId};
+  },
+
+  /** Replaces the account's name, from which every review of that author takes its own. */
+  async reviewerName(context, transaction, id) {
+    const {authorId} = requireData(await transaction.get(context.collections.reviews.doc(id)));
+    if (authorId !== null) {
+      await saveDisplayName(context, transaction, authorId, NEUTRAL_USER_NAME);
+    }
+    return {authorId};
+  },
+
+  async reply(context, transaction, id) {
+    const review = requireData(await transaction.get(context.collections.reviews.doc(id)));
+    const {userId} = await requireProvider(context, transaction, review.providerId);
+    updateReview(context, transaction, review, {reply: null});
+    return {authorId: userId};
+  },
+};
