@@ -32,18 +32,16 @@ beforeEach(async () => {
   });
   await submitLicense(context, setup.caller, 'l1');
   await insertUser(context, {id: 'reviewer'});
-  await context.collections.reviews
-    .doc('r1')
-    .set(
-      createReviewFixture({
-        id: 'r1',
-        providerId: 'p1',
-        authorId: 'reviewer',
-        rating: 1,
-        text: 'He never came.',
-        reply: 'Her number is 0935',
-      }),
-    );
+  await context.collections.reviews.doc('r1').set(
+    createReviewFixture({
+      id: 'r1',
+      providerId: 'p1',
+      authorId: 'reviewer',
+      rating: 1,
+      text: 'He never came.',
+      reply: 'Her number is 0935',
+    }),
+  );
   runAsAdmin = await createAdminRunner(context);
 });
 

@@ -13,6 +13,8 @@ describe('support commands', () => {
     const context = createTestContext();
     await insertUser(context, {id: 'u1'});
     await CALLABLES.sendSupportMessage(context, createCaller('u1'), {id: 'm1', text});
+    // Format 1 stored control characters as typed.
+    await context.firestore.doc('supportThreads/u1').update({lastText: text});
     context.clock.advanceBy(60_000);
     return createAdminRunner(context);
   }

@@ -12,7 +12,7 @@ function listSourceCollectionIds() {
     .filter(path => path.endsWith('.ts') && !path.endsWith('.test.ts'))
     .map(path => readFileSync(join(SOURCE_DIRECTORY, path), 'utf8'))
     .join('\n');
-  return Array.from(source.matchAll(COLLECTION_ID_PATTERN), ([, id]) => id);
+  return [...new Set(Array.from(source.matchAll(COLLECTION_ID_PATTERN), ([, id]) => id))];
 }
 
 /** Returns the id of each collection that has one of `values` in a document's id or data. */
@@ -30,14 +30,20 @@ async function findCollectionsContaining(context, values) {
 
 describe('deleting an account that has used every feature', () => {
   // Fails for a new collection until createPopulatedAccount writes to it, so that the scans cover it.
-  it('starts with a document in every collection except pending work and system', async () => {
+  it('starts with a document in every collection except pending work, histories and system', async () => {
     const context = await createReviewContext();
 
     await createPopulatedAccount(context);
 
     const populatedIds = (await context.firestore.listCollections()).map(({id}) => id);
     const emptyIds = listSourceCollectionIds().filter(id => !populatedIds.includes(id));
-    expect(emptyIds.sort()).toEqual(['pendingDeletions', 'pendingSuspensions', 'system']);
+    expect(emptyIds.sort()).toEqual([
+      'pendingDeletions',
+      'pendingSuspensions',
+      // The deletion itself writes this one, so the scans cover it.
+      'providerHistories',
+      'system',
+    ]);
   });
 
   it('leaves its user id, phone numbers and names in no collection, and no stored object', async () => {

@@ -28,12 +28,15 @@ const RETAINED_DATA = [
   {name: 'calendar', icon: 'calendar-outline'},
 ] as const;
 
+const RETAINED_PROVIDER_DATA = [{name: 'providerHistory', icon: 'history'}] as const;
+
 export function DeleteAccountScreen(): ReactElement {
   const {t} = useLocale();
   const dialog = useDisclosure();
   const deletion = useDeleteAccount();
   const isProvider = useOwnProviderId() !== null;
   const erasedData = [...CUSTOMER_DATA, ...(isProvider ? PROVIDER_DATA : [])];
+  const retainedData = [...RETAINED_DATA, ...(isProvider ? RETAINED_PROVIDER_DATA : [])];
   return (
     <ScrollScreen
       header={<Header title={t('deleteAccount.title')} />}
@@ -56,7 +59,7 @@ export function DeleteAccountScreen(): ReactElement {
       <ConsequenceCard
         tone="info"
         title={t('deleteAccount.retainedTitle')}
-        items={RETAINED_DATA.map(({name, icon}) => ({
+        items={retainedData.map(({name, icon}) => ({
           icon,
           text: t(`deleteAccount.retained.${name}`),
         }))}

@@ -83,6 +83,8 @@ export const accountMessages = {
       records: 'Records of calls and reports, no longer linked to you',
       phoneHash:
         'An unreadable code made from your number, so that registering again neither adds a second review nor lifts a specialist’s block',
+      providerHistory:
+        'Your rating, number of reports and any suspension, which only staff see if you register as a specialist again',
       calendar: 'Events you added to your phone’s calendar',
     },
     offline: 'Offline. Connect to the internet to delete your data.',
