@@ -1,5 +1,5 @@
 import type {SimpleFaker} from '@faker-js/faker';
-import type {EpochMs, ProviderProfile, Review} from '@havali/domain';
+import {DAY_MS, type EpochMs, type ProviderProfile, type Review} from '@havali/domain';
 import {FIRST_NAMES, LAST_NAMES} from './content/names';
 import {
   APOLOGY_REPLIES,
@@ -23,6 +23,15 @@ function generateAuthor(random: SimpleFaker): Pick<Review, 'authorId' | 'authorN
       };
 }
 
+function markAsEdited(review: Review, now: EpochMs): Review {
+  return {
+    ...review,
+    ...(review.reply !== null && {isReplyOutdated: true}),
+    isEdited: true,
+    editedAt: Math.min(now, review.createdAt + DAY_MS),
+  };
+}
+
 function generateReview(
   random: SimpleFaker,
   provider: ProviderProfile,
@@ -38,7 +47,7 @@ function generateReview(
     arrayElement(REVIEW_ENDINGS[rating - 1]),
   ];
   const replies = isPositive ? POSITIVE_REPLIES : APOLOGY_REPLIES;
-  return {
+  const review: Review = {
     id: random.string.uuid(),
     providerId: provider.id,
     ...generateAuthor(random),
@@ -46,10 +55,12 @@ function generateReview(
     text: sentences.filter(Boolean).join(' '),
     reply: random.datatype.boolean(0.25) ? arrayElement(replies) : null,
     hidden: false,
-    isEdited: random.datatype.boolean(0.04),
-    hasDoneFollowUp: isPositive && random.datatype.boolean(0.55),
+    isEdited: false,
+    hasDoneFollowUp: random.datatype.boolean(isPositive ? 0.55 : 0.3),
     createdAt: random.number.int({min: provider.createdAt, max: now}),
   };
+  // A customer edits mostly to lower a rating.
+  return random.datatype.boolean(isPositive ? 0.04 : 0.3) ? markAsEdited(review, now) : review;
 }
 
 /** Generates exactly the reviews that `provider.ratingCounts` counts. */

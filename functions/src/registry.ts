@@ -11,7 +11,7 @@ import {MEDIA_CALLABLES, MEDIA_TASKS} from './media';
 import {MODERATION_CALLABLES} from './moderation';
 import {NOTIFICATION_CALLABLES, NOTIFICATION_TASKS} from './notifications';
 import {PROVIDER_CALLABLES} from './providers';
-import {REVIEW_CALLABLES} from './reviews';
+import {REVIEW_CALLABLES, REVIEW_TASKS} from './reviews';
 import {SUPPORT_CALLABLES} from './support';
 import {SYSTEM_CALLABLES} from './system';
 
@@ -37,4 +37,5 @@ export const SCHEDULED_TASKS: Record<string, ScheduledTask> = {
   ...FOLLOW_UP_TASKS,
   ...MEDIA_TASKS,
   ...NOTIFICATION_TASKS,
+  ...REVIEW_TASKS,
 };

@@ -1,7 +1,7 @@
 import {limit, orderBy, where} from 'firebase/firestore';
 import {createReviewFixture} from '../support/fixtures';
 import {describeProviderPageReads, describeServerOnlyWrites, testReads} from './accessPolicies';
-import {attemptList, seedDocuments, setUpRulesEnvironment} from './rulesEnvironment';
+import {attemptList, attemptUpdate, seedDocuments, setUpRulesEnvironment} from './rulesEnvironment';
 
 const PATH = 'reviews/review-1';
 const REVIEW = createReviewFixture({providerId: 'provider-1', authorId: 'otherUser'});
@@ -20,6 +20,36 @@ describe('reviews', () => {
       orderBy('createdAt', 'desc'),
       limit(10),
     ]);
+  });
+
+  describe.each([
+    ['rating', [where('rating', '==', 5)]],
+    ['hasDoneFollowUp', [where('hasDoneFollowUp', '==', true)]],
+  ])('a list filtered by %s', (_, filters) => {
+    it('is allowed for visible reviews', async () => {
+      expect(
+        await attemptList('guest', 'reviews', [PROVIDER_FILTER, VISIBLE_FILTER, ...filters]),
+      ).toBe('allowed');
+    });
+
+    it('is denied when it could include hidden reviews', async () => {
+      expect(await attemptList('guest', 'reviews', [PROVIDER_FILTER, ...filters])).toBe('denied');
+    });
+  });
+
+  describe.each(['owner', 'otherUser'])('an update by %s', actor => {
+    it.each([{reply: 'Thanks'}, {isReplyOutdated: true}, {editedAt: 1}, {hasDoneFollowUp: true}])(
+      'with %j is denied',
+      async changes => {
+        expect(await attemptUpdate(actor, PATH, changes)).toBe('denied');
+      },
+    );
+  });
+
+  it("an update of doneFollowUpCount by the provider's owner is denied", async () => {
+    expect(await attemptUpdate('owner', 'providers/provider-1', {doneFollowUpCount: 99})).toBe(
+      'denied',
+    );
   });
 
   describe('a hidden review', () => {

@@ -6,6 +6,7 @@ const SERVER_ONLY_COLLECTION_IDS = [
   'auditLog',
   'callerMarkers',
   'contactEvents',
+  'doneMarkers',
   'pendingDeletions',
   'pendingSuspensions',
   'phoneAccounts',

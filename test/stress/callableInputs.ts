@@ -117,6 +117,7 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
 
   getReviewEligibility: {providerId: PROVIDER_ID},
   submitReview: {providerId: PROVIDER_ID, rating: 5, text: 'Arrived on time.'},
+  deleteReply: {reviewId: 'review-1'},
   replyToReview: {reviewId: 'review-1', reply: 'Thank you.'},
 
   sendSupportMessage: {id: 'message-1', text: 'Please add Shiraz.', requestedCity: 'Shiraz'},

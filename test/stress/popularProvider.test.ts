@@ -28,12 +28,16 @@ describe('one provider under load', () => {
     });
   });
 
-  it('counts each of 500 concurrent calls from one IP address once', async () => {
+  it('counts each of 500 concurrent guests once', async () => {
     const context = await createContactContext();
 
     await Promise.all(
       Array.from({length: 500}, (_, index) =>
-        logCall(context, GUEST_CALLER, {installationId: `installation-${index}`}),
+        logCall(
+          context,
+          {...GUEST_CALLER, ipAddress: `2001:db8:${index}::1`},
+          {installationId: `installation-${index}`},
+        ),
       ),
     );
 

@@ -83,6 +83,9 @@ async function createInteractions(context: TestContext, customer, owner, provide
   await CALLABLES.declineFollowUp(context, owner, {
     id: await requestFollowUp(context, customer, providerId),
   });
+  const doneId = await requestFollowUp(context, customer, providerId);
+  await CALLABLES.confirmFollowUp(context, owner, {id: doneId, revision: 1});
+  await CALLABLES.markFollowUpDone(context, customer, {id: doneId});
   const review = await callSubmitReview(context, customer, {providerId, rating: 4});
   await CALLABLES.replyToReview(context, owner, {reviewId: review.id, reply: 'Thank you.'});
   await CALLABLES.submitReport(context, customer, {

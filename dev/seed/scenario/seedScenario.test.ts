@@ -1,4 +1,4 @@
-import {getFollowUpDisplayState} from '@havali/domain';
+import {getFollowUpDisplayState, getTehranDayKey} from '@havali/domain';
 import {findOrCreateUser} from '../../../functions/src/accounts/phoneAccounts';
 import {findStaleProviders} from '../../../functions/src/listings/findStaleProviders';
 import {createOwnImageUrl} from '../../../functions/src/media/createOwnImageUrl';
@@ -85,6 +85,18 @@ describe('seedScenario', () => {
         .filter(({customerId}) => customerId === 'seed-customer')
         .map(followUp => getFollowUpDisplayState(followUp, TEST_START_TIME)),
     ).toEqual(['Done', 'Declined', 'Done', 'Missed', 'Confirmed', 'Pending', 'Confirmed']);
+  });
+
+  it('stores one call for each caller in the statistics', async () => {
+    const context = await createSeededContext();
+
+    const calls = await readDocuments(context.collections.contactEvents);
+    const [{callerCountsByDay}] = await readDocuments(context.collections.callStatistics);
+
+    const countedDayKeys = Object.entries(callerCountsByDay).flatMap(([dayKey, count]) =>
+      Array(count).fill(dayKey),
+    );
+    expect(calls.map(({at}) => getTehranDayKey(at)).sort()).toEqual(countedDayKeys.sort());
   });
 
   it('leaves the listing index consistent with the provider documents', async () => {

@@ -2,11 +2,11 @@ import {
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
-  getTehranDayKey,
   getTehranDayStart,
   type EpochMs,
   type ProviderProfile,
 } from '@havali/domain';
+import {logContactEvent} from '../../../functions/src/contacts/logContactEvent';
 import type {Context} from '../../../functions/src/core/context';
 import {getUploadReference} from '../../../functions/src/media/uploads';
 import {submitReview} from '../../../functions/src/reviews/submitReview';
@@ -17,14 +17,10 @@ import {TEST_LOGINS} from '../../testLogins';
 import {createIdentityDocument, createLicenses} from '../providerDocuments';
 import {createUser, writeUsers} from '../users';
 import {writeDocuments, writeInBatches} from '../writeDocuments';
+import {listScenarioCallTimes} from './calls';
 import {createScenarioCustomers} from './customers';
 import {createScenarioFollowUps} from './followUps';
 import type {ScenarioProviders} from './providers';
-
-/** Index 0 is today, and each following entry is one day earlier. */
-const DAILY_CALLER_COUNTS = [
-  4, 1, 2, 3, 1, 2, 1, 2, 0, 1, 3, 1, 0, 2, 1, 1, 2, 0, 3, 1, 1, 2, 0, 1, 2, 1, 0, 2, 1, 1,
-];
 
 const SUPPORT_MESSAGES = [
   {fromSupport: false, text: 'سلام، برای تعمیر چرخ خیاطی هم متخصص دارید؟'},
@@ -59,14 +55,17 @@ function writeUploads(context: Context, providers: ProviderProfile[]): Promise<v
   );
 }
 
-async function writeCallStatistics(context: Context, providerId: string): Promise<void> {
-  const callerCountsByDay = Object.fromEntries(
-    DAILY_CALLER_COUNTS.map((count, index) => [
-      getTehranDayKey(getTehranDayStart(context.clock.now(), -index)),
-      count,
-    ]),
+/** Each call comes from another guest, and passes through the callable that keeps the statistics. */
+async function writeCalls(context: Context, providerId: string): Promise<void> {
+  await Promise.all(
+    listScenarioCallTimes(context.clock.now()).map((at, index) =>
+      logContactEvent(
+        createContextAt(context, at),
+        {userId: null, isAdmin: false, ipAddress: `192.0.2.${index}`},
+        {id: `seed-call-${index}`, providerId, installationId: `seed-installation-${index}`, at},
+      ),
+    ),
   );
-  await context.collections.callStatistics.doc(providerId).set({callerCountsByDay});
 }
 
 async function writeSupportThread(context: Context, userId: string): Promise<void> {
@@ -101,7 +100,7 @@ export async function seedScenario(context: Context, providers: ScenarioProvider
     createScenarioFollowUps(customers, providers, now),
   );
   await writeUploads(context, Object.values(providers));
-  await writeCallStatistics(context, providers.verified.id);
+  await writeCalls(context, providers.verified.id);
   await writeSupportThread(context, customers.maryam.id);
   await writeReview(context, customers.maryam.id, providers.cleaner.id);
 }

@@ -6,7 +6,7 @@ export const CONTACT_CALLABLE_SCHEMAS = {
   logContactEvent: z.object({
     id: idSchema,
     providerId: idSchema,
-    /** A random id per installation, which distinguishes guests in the call statistics. */
+    /** A random id per installation, so that a caller who changes networks is counted once. */
     installationId: idSchema,
     at: epochMsSchema,
   }),

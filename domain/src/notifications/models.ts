@@ -19,6 +19,7 @@ export type FollowUpNotificationKind =
 export type AccountNotificationKind =
   | 'supportReplied'
   | 'reviewReceived'
+  | 'reviewEdited'
   | 'identityApproved'
   | 'identityRejected'
   | 'licenseApproved'

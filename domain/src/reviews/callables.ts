@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {createTextSchema, idSchema} from '../schemas';
+import {createTextSchema, epochMsSchema, idSchema} from '../schemas';
 import {
   RATING_RANGE,
   REVIEW_REPLY_LENGTH,
@@ -18,11 +18,17 @@ export const replyFormSchema = z.object({reply: createTextSchema(REVIEW_REPLY_LE
 export const REVIEW_CALLABLE_SCHEMAS = {
   getReviewEligibility: z.object({providerId: idSchema}),
   submitReview: reviewFormSchema.extend({providerId: idSchema}),
-  replyToReview: replyFormSchema.extend({reviewId: idSchema}),
+  replyToReview: replyFormSchema.extend({
+    reviewId: idSchema,
+    /** The `editedAt` of the review that the provider read; null if it had none. */
+    seenEditedAt: epochMsSchema.nullish(),
+  }),
+  deleteReply: z.object({reviewId: idSchema}),
 };
 
 export interface ReviewCallableResults {
   getReviewEligibility: ReviewEligibility;
   submitReview: Review;
   replyToReview: void;
+  deleteReply: void;
 }

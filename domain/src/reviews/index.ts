@@ -1,3 +1,4 @@
 export * from './callables';
+export * from './filter';
 export * from './models';
 export * from './rating';

@@ -14,8 +14,12 @@ export interface Review {
   rating: number;
   text: string;
   reply: string | null;
+  /** Present while `reply` answers an earlier rating or text. */
+  isReplyOutdated?: true;
   hidden: boolean;
   isEdited: boolean;
+  /** The time of the latest edit, if one is recorded. */
+  editedAt?: EpochMs;
   hasDoneFollowUp: boolean;
   createdAt: EpochMs;
 }

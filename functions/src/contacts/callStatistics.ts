@@ -4,33 +4,9 @@ import {
   getTehranDayStart,
   type ContactEvent,
 } from '@havali/domain';
-import {FieldValue, type DocumentReference, type Transaction} from 'firebase-admin/firestore';
-import {getCollection} from '../core/collections';
-import {computeKeyedHash, type Context} from '../core/context';
-
-/** Marks a caller as counted for one provider and day. Its id is a keyed hash of the three. */
-interface CallerMarker {
-  /** A Firestore TTL policy deletes the document after this time. */
-  expiresAt: Date;
-}
-
-/** A caller is recognized by installation or by account, so signing in does not count them again. */
-function getMarkerReferences(
-  context: Context,
-  {providerId, customerId, at}: ContactEvent,
-  installationId: string,
-): DocumentReference<CallerMarker>[] {
-  const markers = getCollection<CallerMarker>(context.firestore, 'callerMarkers');
-  const callerKeys = [`installation:${installationId}`];
-  if (customerId !== null) {
-    callerKeys.push(`user:${customerId}`);
-  }
-  return callerKeys.map(callerKey =>
-    markers.doc(
-      computeKeyedHash(context, 'callerMarker', providerId, getTehranDayKey(at), callerKey),
-    ),
-  );
-}
+import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+import type {Context} from '../core/context';
+import {isCallerMarked, markCaller, type CallOrigin} from './callerMarkers';
 
 function isDayExpired(context: Context, dayKey: string): boolean {
   return (
@@ -60,18 +36,13 @@ export async function countCaller(
   context: Context,
   transaction: Transaction,
   event: ContactEvent,
-  installationId: string,
+  origin: CallOrigin,
 ): Promise<void> {
   if (isDayExpired(context, getTehranDayKey(event.at))) {
     return;
   }
-  const markers = await transaction.getAll(...getMarkerReferences(context, event, installationId));
-  if (markers.every(marker => !marker.exists)) {
+  if (!(await isCallerMarked(context, transaction, event, origin))) {
     await incrementCallerCount(context, transaction, event);
   }
-  // A call that was queued offline can arrive for as long as its day is in the statistics.
-  const expiresAt = new Date(getTehranDayStart(event.at, CALL_STATISTICS_DAY_COUNT));
-  for (const marker of markers) {
-    transaction.set(marker.ref, {expiresAt});
-  }
+  markCaller(context, transaction, event, origin);
 }

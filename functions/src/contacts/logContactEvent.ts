@@ -30,14 +30,13 @@ export const logContactEvent = definePublicCallable(
       ...(userId === null && {isClaimable: true}),
     };
     await context.firestore.runTransaction(async transaction => {
-      if (userId !== null) {
-        await requireUser(context, userId, transaction);
-      }
+      const user = userId === null ? null : await requireUser(context, userId, transaction);
       if ((await transaction.get(reference)).exists) {
         return;
       }
       if (userId !== provider.userId) {
-        await countCaller(context, transaction, event, installationId);
+        const origin = {installationId, ipAddress, phone: user?.phone ?? null};
+        await countCaller(context, transaction, event, origin);
       }
       transaction.create(reference, event);
     });

@@ -111,7 +111,7 @@ describe('markFollowUpDone', () => {
   });
 
   it('increments doneFollowUpCount once when retried', async () => {
-    const context = await createContextWithFollowUp({state: 'Confirmed'});
+    const context = await createContextWithFollowUp(FOLLOW_UP_FIELDS_BY_DISPLAY_STATE.AwaitingDone);
     await markFollowUpDone(context, CUSTOMER, INPUT);
 
     await markFollowUpDone(context, CUSTOMER, INPUT);
@@ -122,7 +122,7 @@ describe('markFollowUpDone', () => {
   });
 
   it("sets hasDoneFollowUp only on the customer's review of this provider", async () => {
-    const context = await createContextWithFollowUp({state: 'Confirmed'});
+    const context = await createContextWithFollowUp(FOLLOW_UP_FIELDS_BY_DISPLAY_STATE.AwaitingDone);
     const {reviews} = context.collections;
     for (const review of [
       createReviewFixture({id: 'matching', providerId: PROVIDER_ID, authorId: CUSTOMER.userId}),

@@ -18,8 +18,7 @@ import {defineUserCallable} from '../core/callable';
 import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
 import {runQueuedTransaction} from '../core/queuedTransaction';
-import {saveProvider} from '../listings/saveProvider';
-import {raiseProviderVersion} from '../providers/raiseProviderVersion';
+import {recordDoneFollowUp} from '../reviews/doneFollowUpCount';
 import {
   assertActionAllowed,
   assertCurrentRevision,
@@ -45,26 +44,6 @@ const CHANGES_BY_ACTION: Record<TransitionAction, Partial<FollowUp>> = {
   markDone: {state: 'Done'},
   acknowledgeTimeChange: {state: 'Confirmed', isTimeChanged: false},
 };
-
-async function recordDoneFollowUp(
-  context: Context,
-  transaction: Transaction,
-  {providerId, customerId}: FollowUp,
-): Promise<void> {
-  const {providers, reviews} = context.collections;
-  const provider = requireData(await transaction.get(providers.doc(providerId)));
-  const customerReviews = await transaction.get(
-    reviews.where('providerId', '==', providerId).where('authorId', '==', customerId),
-  );
-  await saveProvider(context, transaction, provider, {
-    ...provider,
-    doneFollowUpCount: provider.doneFollowUpCount + 1,
-  });
-  for (const review of customerReviews.docs) {
-    transaction.update(review.ref, {hasDoneFollowUp: true});
-    raiseProviderVersion(context, transaction, provider.id);
-  }
-}
 
 function createClosure(
   followUp: FollowUp,

@@ -19,12 +19,12 @@ async function readDocument(context, path: string) {
   return (await context.firestore.doc(path).get()).data();
 }
 
-it('keeps every field of a provider, and renames doneJobCount', async () => {
+it('keeps every field of a provider, and replaces doneJobCount with a recount', async () => {
   const {doneJobCount, ...unchangedFields} = FORMAT_1_DOCUMENTS[PROVIDER_PATH];
 
   const provider = await readDocument(await createMigratedContext(), PROVIDER_PATH);
 
-  expect(provider).toMatchObject({...unchangedFields, doneFollowUpCount: 1});
+  expect(provider).toMatchObject({...unchangedFields, doneFollowUpCount: 0});
   expect(provider).not.toHaveProperty('doneJobCount');
 });
 

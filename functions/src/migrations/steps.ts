@@ -1,5 +1,6 @@
 import {convertFormat1License, convertFormat1Provider} from '@havali/domain';
 import {DISPLAY_NAME_STEPS} from './format2/displayNames';
+import {DONE_FOLLOW_UP_COUNT_STEP} from './format2/doneFollowUpCounts';
 import {IMAGE_STEP, STAGING_OBJECT_STEP} from './format2/images';
 import {NAME_LISTING_STEP, SHARD_STEP} from './format2/listings';
 import {PORTFOLIO_COUNT_STEP} from './format2/portfolioCounts';
@@ -12,6 +13,7 @@ export const CURRENT_FORMAT = 2;
 
 /** In the order in which they run. */
 export const MIGRATION_STEPS: MigrationStep[] = [
+  DONE_FOLLOW_UP_COUNT_STEP,
   defineConversionStep('format2/providers', 'providers', convertFormat1Provider),
   defineConversionStep('format2/licenses', 'licenses', convertFormat1License),
   NAME_LISTING_STEP,

@@ -31,7 +31,7 @@ export function postponeToDaytime(time: EpochMs): EpochMs {
 
 /** Returns null for a notification that has no SMS. */
 export function findFirstSmsTime({kind}: NotificationContent, now: EpochMs): EpochMs | null {
-  if (kind === 'reviewReceived') {
+  if (kind === 'reviewReceived' || kind === 'reviewEdited') {
     return null;
   }
   return now + (isReminderKind(kind) ? REMINDER_DELAY_MS : DEFAULT_DELAY_MS);

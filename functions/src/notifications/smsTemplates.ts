@@ -74,7 +74,10 @@ const PAGE = {fa: 'صفحهٔ', en: 'page'};
 const APPROVED = {fa: 'تأیید', en: 'approved'};
 const REJECTED = {fa: 'رد', en: 'rejected'};
 
-type DecisionKind = Exclude<AccountNotificationKind, 'supportReplied' | 'reviewReceived'>;
+type DecisionKind = Exclude<
+  AccountNotificationKind,
+  'supportReplied' | 'reviewReceived' | 'reviewEdited'
+>;
 
 const DECISIONS: Record<DecisionKind, [subject: Translations, result: Translations]> = {
   identityApproved: [IDENTITY, APPROVED],
@@ -127,8 +130,8 @@ function selectFollowUpTemplate(
 }
 
 function selectAccountTemplate(kind: AccountNotificationKind, language: Language): TemplateUse {
-  if (kind === 'reviewReceived') {
-    throw new Error('Notification kind reviewReceived has no SMS template');
+  if (kind === 'reviewReceived' || kind === 'reviewEdited') {
+    throw new Error(`Notification kind ${kind} has no SMS template`);
   }
   if (kind === 'supportReplied') {
     return {templateName: kind, parameters: {}};

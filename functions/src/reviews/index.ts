@@ -1,5 +1,10 @@
+import {countDueFollowUps} from './doneFollowUpCount';
 import {getReviewEligibility} from './eligibility';
-import {replyToReview} from './replyToReview';
+import {deleteReply, replyToReview} from './replyToReview';
 import {submitReview} from './submitReview';
 
-export const REVIEW_CALLABLES = {getReviewEligibility, submitReview, replyToReview};
+export const REVIEW_CALLABLES = {getReviewEligibility, submitReview, replyToReview, deleteReply};
+
+export const REVIEW_TASKS = {
+  countDueFollowUps: {schedule: 'every 1 minutes', run: countDueFollowUps},
+};

@@ -1,6 +1,7 @@
 import {insertProvider} from '../../../test/support/insertFixtures';
 import {
   OWNER_CALLER,
+  callSubmitReview,
   createReviewContext,
   submitReviewAsNewAuthor,
 } from '../../../test/support/reviews';
@@ -16,8 +17,8 @@ describe('replyToReview', () => {
     review = await submitReviewAsNewAuthor(context);
   });
 
-  function sendReply(caller, reply) {
-    return replyToReview(context, caller, {reviewId: review.id, reply});
+  function sendReply(caller, reply, seenEditedAt) {
+    return replyToReview(context, caller, {reviewId: review.id, reply, seenEditedAt});
   }
 
   it('sets only the reply', async () => {
@@ -35,6 +36,26 @@ describe('replyToReview', () => {
 
     expect(await readDocuments(context.collections.reviews)).toMatchObject([
       {reply: 'Call any time.'},
+    ]);
+  });
+
+  it('clears isReplyOutdated with a reply to the edited review', async () => {
+    await sendReply(OWNER_CALLER, 'Thanks, all true.');
+    const {editedAt} = await callSubmitReview(context, createCaller(review.authorId), {rating: 1});
+
+    await sendReply(OWNER_CALLER, 'I will fix it.', editedAt);
+
+    const [storedReview] = await readDocuments(context.collections.reviews);
+    expect(storedReview).not.toHaveProperty('isReplyOutdated');
+  });
+
+  it('marks a reply that was typed while the review was being edited', async () => {
+    await callSubmitReview(context, createCaller(review.authorId), {rating: 1});
+
+    await sendReply(OWNER_CALLER, 'Thanks, all true.', null);
+
+    expect(await readDocuments(context.collections.reviews)).toMatchObject([
+      {isReplyOutdated: true},
     ]);
   });
 

@@ -1,19 +1,40 @@
-import {AppError} from '@havali/domain';
+import {AppError, type Review, type User} from '@havali/domain';
+import {FieldValue, type UpdateData} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import {requireData} from '../core/collections';
+import type {Context} from '../core/context';
 import {raiseProviderVersion} from '../providers/raiseProviderVersion';
+
+function updateReceivedReview(
+  context: Context,
+  user: User,
+  reviewId: string,
+  getChanges: (review: Review) => UpdateData<Review>,
+): Promise<void> {
+  return context.firestore.runTransaction(async transaction => {
+    const reference = context.collections.reviews.doc(reviewId);
+    const review = requireData(await transaction.get(reference));
+    if (review.providerId !== user.providerId) {
+      throw new AppError('forbidden', `Review ${reviewId} is about another provider`);
+    }
+    transaction.update(reference, getChanges(review));
+    raiseProviderVersion(context, transaction, review.providerId);
+  });
+}
 
 /** Sets the reply, replacing any earlier one. */
 export const replyToReview = defineUserCallable(
   'replyToReview',
-  (context, user, {reviewId, reply}) =>
-    context.firestore.runTransaction(async transaction => {
-      const reference = context.collections.reviews.doc(reviewId);
-      const {providerId} = requireData(await transaction.get(reference));
-      if (providerId !== user.providerId) {
-        throw new AppError('forbidden', `Review ${reviewId} is about another provider`);
-      }
-      transaction.update(reference, {reply});
-      raiseProviderVersion(context, transaction, providerId);
+  (context, user, {reviewId, reply, seenEditedAt}) =>
+    updateReceivedReview(context, user, reviewId, ({editedAt = null}) => {
+      const hasUnseenEdit = seenEditedAt !== undefined && seenEditedAt !== editedAt;
+      return {reply, isReplyOutdated: hasUnseenEdit ? true : FieldValue.delete()};
     }),
+);
+
+export const deleteReply = defineUserCallable('deleteReply', (context, user, {reviewId}) =>
+  updateReceivedReview(context, user, reviewId, () => ({
+    reply: null,
+    isReplyOutdated: FieldValue.delete(),
+  })),
 );

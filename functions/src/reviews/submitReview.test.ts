@@ -80,7 +80,12 @@ describe('submitReview for a new review', () => {
     const context = await createReviewContext();
     const {id: customerId} = await insertUser(context);
     await context.collections.followUps.add(
-      createFollowUpFixture({customerId, providerId: PROVIDER_ID, state}),
+      createFollowUpFixture({
+        customerId,
+        providerId: PROVIDER_ID,
+        state,
+        scheduledAt: TEST_START_TIME,
+      }),
     );
 
     const review = await callSubmitReview(context, createCaller(customerId));
@@ -89,7 +94,10 @@ describe('submitReview for a new review', () => {
   });
 
   it('sets hasDoneFollowUp when the follow-up is marked done concurrently', async () => {
-    const context = await createContextWithFollowUp({state: 'Confirmed'});
+    const context = await createContextWithFollowUp({
+      state: 'Confirmed',
+      scheduledAt: TEST_START_TIME,
+    });
 
     await Promise.all([
       markFollowUpDone(context, CUSTOMER, {id: FOLLOW_UP_ID}),
@@ -129,7 +137,7 @@ describe('submitReview for an existing review', () => {
       await callSubmitReview(context, author, changes);
 
       expect(await readDocuments(context.collections.reviews)).toEqual([
-        {...review, ...changes, isEdited: true},
+        {...review, ...changes, isEdited: true, editedAt: TEST_START_TIME + 1000},
       ]);
     },
   );
@@ -158,8 +166,33 @@ describe('submitReview for an existing review', () => {
     expect(editedReview.reply).toBe('Thank you.');
   });
 
-  it('does not notify the provider again', async () => {
+  it.each([
+    [true, 'an edit', 2],
+    [undefined, 'a retry', 5],
+  ])('leaves isReplyOutdated %s after %s', async (expectedValue, _title, rating) => {
+    await context.collections.reviews.doc(review.id).update({reply: 'Thanks, all true.'});
+
+    const {isReplyOutdated} = await callSubmitReview(context, author, {rating});
+
+    expect(isReplyOutdated).toBe(expectedValue);
+  });
+
+  it('notifies the provider of an edit', async () => {
     await callSubmitReview(context, author, {rating: 2});
+
+    expect(await readNotificationKinds(context, OWNER_CALLER.userId)).toContain('reviewEdited');
+  });
+
+  it('does not notify the provider of an edit to a hidden review', async () => {
+    await context.collections.reviews.doc(review.id).update({hidden: true});
+
+    await callSubmitReview(context, author, {rating: 2});
+
+    expect(await readNotificationKinds(context, OWNER_CALLER.userId)).toEqual(['reviewReceived']);
+  });
+
+  it('does not notify the provider of a retry', async () => {
+    await callSubmitReview(context, author, {rating: 5});
 
     expect(await readNotificationKinds(context, OWNER_CALLER.userId)).toEqual(['reviewReceived']);
   });

@@ -28,7 +28,8 @@ async function hasDoneFollowUp(
   const doneFollowUps = context.collections.followUps
     .where('customerId', '==', customerId)
     .where('providerId', '==', providerId)
-    .where('state', '==', 'Done');
+    .where('state', '==', 'Done')
+    .where('scheduledAt', '<=', context.clock.now());
   return !(await transaction.get(doneFollowUps.select().limit(1))).empty;
 }
 
@@ -44,9 +45,21 @@ function createReview(context: Context, submission: Submission): Review {
 }
 
 /** A retried submission has the same rating and text, and does not count as an edit. */
-function editReview(review: Review, submission: Submission): Review {
-  const isChanged = review.rating !== submission.rating || review.text !== submission.text;
-  return {...review, ...submission, isEdited: review.isEdited || isChanged};
+function isEdit(review: Review, submission: Submission): boolean {
+  return review.rating !== submission.rating || review.text !== submission.text;
+}
+
+function updateReview(context: Context, review: Review, submission: Submission): Review {
+  if (!isEdit(review, submission)) {
+    return {...review, ...submission};
+  }
+  return {
+    ...review,
+    ...submission,
+    ...(review.reply !== null && {isReplyOutdated: true}),
+    isEdited: true,
+    editedAt: context.clock.now(),
+  };
 }
 
 export const submitReview = defineUserCallable('submitReview', async (context, user, input) => {
@@ -71,7 +84,9 @@ export const submitReview = defineUserCallable('submitReview', async (context, u
       throw new AppError(refusalReason, `The caller cannot review provider ${providerId}`);
     }
 
-    const review = previous ? editReview(previous, submission) : createReview(context, submission);
+    const review = previous
+      ? updateReview(context, previous, submission)
+      : createReview(context, submission);
     await saveReview(context, transaction, provider, previous, review);
     if (!previous) {
       transaction.create(getAuthorshipReference(context, providerId, user), {
@@ -79,6 +94,8 @@ export const submitReview = defineUserCallable('submitReview', async (context, u
         reviewId: review.id,
       });
       context.pushSender.send(transaction, provider.userId, {kind: 'reviewReceived'});
+    } else if (isEdit(previous, submission) && !review.hidden) {
+      context.pushSender.send(transaction, provider.userId, {kind: 'reviewEdited'});
     }
     return review;
   });

@@ -49,6 +49,10 @@ export const notificationsMessages = {
         title: 'You have a new review',
         text: 'Read it and reply from your dashboard.',
       },
+      reviewEdited: {
+        title: 'A customer edited their review',
+        text: 'Read it again from your dashboard. You can change or delete your reply.',
+      },
       identityApproved: {
         title: 'Your identity is verified',
         text: 'Customers can now find and call you.',

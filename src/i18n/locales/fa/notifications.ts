@@ -48,6 +48,10 @@ export const notificationsMessages = {
     account: {
       supportReplied: {title: 'پشتیبانی جواب داد', text: 'برای خواندن پیام بزنید.'},
       reviewReceived: {title: 'نظر تازه‌ای دارید', text: 'در پیشخوان بخوانید و جواب بدهید.'},
+      reviewEdited: {
+        title: 'یکی از مشتری‌ها نظرش را ویرایش کرد',
+        text: 'در پیشخوان دوباره بخوانیدش. می‌توانید پاسختان را عوض یا حذف کنید.',
+      },
       identityApproved: {
         title: 'هویت شما تأیید شد',
         text: 'از حالا مشتری‌ها می‌توانند پیدایتان کنند و تماس بگیرند.',
