@@ -1,19 +1,32 @@
+import {useMutation} from '@tanstack/react-query';
 import type {StoredListName} from '../../navigation/routes';
 import {removeRecentCall, useContactStore} from '../../store/contactStore';
+import {useIsListShifting} from '../useIsListShifting';
 import {useSavedProviderIds, useSetProviderSaved} from './useSavedProviderIds';
 
-interface StoredProviders {
-  /** Newest first. */
-  providerIds: string[];
-  removeProvider: (providerId: string) => void;
+/** The saved or the recently called providers, newest first. */
+export function useStoredProviderIds(listName: StoredListName): string[] {
+  const savedIds = useSavedProviderIds();
+  const recentCalls = useContactStore(state => state.recentCalls);
+  return listName === 'recent' ? recentCalls.map(call => call.providerId) : savedIds;
 }
 
-/** The saved or the recently called providers. */
-export function useStoredProviders(listName: StoredListName): StoredProviders {
-  const savedIds = useSavedProviderIds();
+interface StoredProvider {
+  listName: StoredListName;
+  providerId: string;
+}
+
+export interface ProviderRemoval {
+  removeProvider: (provider: StoredProvider) => void;
+  /** Disables every card of the screen; see `useIsListShifting`. */
+  isListShifting: boolean;
+}
+
+export function useProviderRemoval(): ProviderRemoval {
   const setProviderSaved = useSetProviderSaved();
-  const recentCalls = useContactStore(state => state.recentCalls);
-  return listName === 'recent'
-    ? {providerIds: recentCalls.map(call => call.providerId), removeProvider: removeRecentCall}
-    : {providerIds: savedIds, removeProvider: providerId => setProviderSaved(providerId, false)};
+  const mutation = useMutation({
+    mutationFn: async ({listName, providerId}: StoredProvider) =>
+      listName === 'recent' ? removeRecentCall(providerId) : setProviderSaved(providerId, false),
+  });
+  return {removeProvider: mutation.mutate, isListShifting: useIsListShifting(mutation)};
 }

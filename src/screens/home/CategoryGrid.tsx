@@ -1,7 +1,6 @@
 import type {Category} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Card} from '../../components/layout/Card';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {CategoryIcon} from '../../components/directory/CategoryIcon';
 import {Text} from '../../components/text/Text';
 import {Touchable} from '../../components/controls/Touchable';
@@ -13,13 +12,13 @@ interface CategoryGridProps {
   onSelect: (categoryId: string) => void;
 }
 
-const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
+export const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
 
 export function CategoryGrid({categories, onSelect}: CategoryGridProps): ReactElement {
   const {language} = useLocale();
   const width = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
   return (
-    <Card style={styles.grid}>
+    <View style={styles.grid}>
       {categories.map(category => (
         <Touchable
           key={category.id}
@@ -32,7 +31,7 @@ export function CategoryGrid({categories, onSelect}: CategoryGridProps): ReactEl
           </Text>
         </Touchable>
       ))}
-    </Card>
+    </View>
   );
 }
 
@@ -40,9 +39,8 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 0,
     rowGap: SPACE.md,
-    paddingHorizontal: SPACE.xs,
+    marginBottom: SPACE.xs,
   },
   cell: {alignItems: 'center', gap: 6},
   label: {alignSelf: 'stretch'},

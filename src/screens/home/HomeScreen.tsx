@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Skyline} from '../../components/art/Skyline';
 import {Chip} from '../../components/controls/Chip';
+import {FailedWrites} from '../../components/feedback/FailedWrites';
 import {SkyHeader} from '../../components/layout/Header';
 import {Icon} from '../../components/art/Icon';
 import {IconButton} from '../../components/controls/IconButton';
@@ -10,12 +11,16 @@ import {SectionHeader} from '../../components/layout/SectionHeader';
 import {Text} from '../../components/text/Text';
 import {Touchable} from '../../components/controls/Touchable';
 import {useCatalog, useCity} from '../../hooks/directory/useCatalog';
+import {useProviderRemoval} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
 import type {HomeScreenProps, StoredListName} from '../../navigation/routes';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 import {CategoryGrid} from './CategoryGrid';
 import {NextFollowUpCard} from './NextFollowUpCard';
+import {ProviderInvitation} from './ProviderInvitation';
+import {SeasonalSuggestion} from './SeasonalSuggestion';
 import {StoredProvidersSection} from './StoredProvidersSection';
+import {UrgentBlock} from './UrgentBlock';
 
 const GRID_ITEM_COUNT = 8;
 
@@ -23,6 +28,7 @@ export function HomeScreen({navigation}: HomeScreenProps<'Home'>): ReactElement 
   const {t, language} = useLocale();
   const styles = useStyles();
   const {groups} = useCatalog();
+  const removal = useProviderRemoval();
   const cityName = useCity().name[language];
 
   function openCategory(categoryId: string): void {
@@ -70,7 +76,12 @@ export function HomeScreen({navigation}: HomeScreenProps<'Home'>): ReactElement 
           </Text>
         </Touchable>
       </View>
+      <FailedWrites kind="contactEvent" />
+      <FailedWrites kind="savedProvider" />
       <NextFollowUpCard />
+      <UrgentBlock
+        onSelect={categoryId => navigation.navigate('ProviderList', {categoryId, isUrgent: true})}
+      />
       <SectionHeader
         title={t('home.popularServices')}
         action={{
@@ -79,20 +90,22 @@ export function HomeScreen({navigation}: HomeScreenProps<'Home'>): ReactElement 
         }}
       />
       <CategoryGrid categories={groups.slice(0, GRID_ITEM_COUNT)} onSelect={openCategory} />
-      <StoredProvidersSection listName="recent" onShowAll={openStoredList} />
-      <StoredProvidersSection listName="saved" onShowAll={openStoredList} />
+      <SeasonalSuggestion onSelect={openCategory} />
+      <StoredProvidersSection listName="recent" removal={removal} onShowAll={openStoredList} />
+      <StoredProvidersSection listName="saved" removal={removal} onShowAll={openStoredList} />
       <SectionHeader title={t('home.moreServices')} />
       <CategoryGrid
         categories={groups.slice(GRID_ITEM_COUNT, 2 * GRID_ITEM_COUNT)}
         onSelect={openCategory}
       />
+      <ProviderInvitation />
     </ScrollScreen>
   );
 }
 
 const useStyles = createThemedStyles(({colors, cardShadow}) => ({
   skyline: {position: 'absolute', bottom: 40, start: -SPACE.lg, end: -SPACE.lg, opacity: 0.6},
-  headline: {marginBottom: 76},
+  headline: {marginBottom: 52},
   searchButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,7 +6,7 @@ import {Header} from '../../components/layout/Header';
 import {Screen} from '../../components/layout/Screen';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
 import {useProviderRevalidation} from '../../hooks/directory/useProviderEntry';
-import {useStoredProviders} from '../../hooks/saved/useStoredProviders';
+import {useProviderRemoval, useStoredProviderIds} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {HomeScreenProps, StoredListName} from '../../navigation/routes';
@@ -24,7 +24,8 @@ export function MyProvidersScreen({
 }: HomeScreenProps<'MyProviders'>): ReactElement {
   const {t} = useLocale();
   const {listName} = route.params;
-  const {providerIds, removeProvider} = useStoredProviders(listName);
+  const providerIds = useStoredProviderIds(listName);
+  const removal = useProviderRemoval();
   const revalidation = useProviderRevalidation(providerIds);
   const pullToRefresh = usePullToRefresh(revalidation.refetch);
   return (
@@ -47,10 +48,16 @@ export function MyProvidersScreen({
           <StoredProviderCard
             providerId={item}
             revalidation={revalidation}
-            onRemove={removeProvider}
+            listName={listName}
+            removal={removal}
           />
         )}
-        header={<FailedWrites kind={listName === 'saved' ? 'savedProvider' : 'contactEvent'} />}
+        header={
+          <>
+            <FailedWrites kind="contactEvent" />
+            <FailedWrites kind="savedProvider" />
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             {...EMPTY_STATE_ICONS[listName]}

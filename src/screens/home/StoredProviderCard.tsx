@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import type {Revalidation} from '../../hooks/directory/useProviderEntry';
+import type {ProviderRemoval} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
 import {ListCard} from '../../components/layout/Card';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
@@ -9,19 +11,22 @@ import {ListRow} from '../../components/layout/ListRow';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {TextLink} from '../../components/controls/TextLink';
 import {ProviderCard} from '../../components/directory/ProviderCard';
+import type {StoredListName} from '../../navigation/routes';
 import {useProviderRecord} from '../../store/providerRecordStore';
 
 interface StoredProviderCardProps {
   providerId: string;
   revalidation: Revalidation;
-  onRemove: (providerId: string) => void;
+  listName: StoredListName;
+  removal: ProviderRemoval;
 }
 
 /** A saved or recently called provider, drawn from its record. */
 export function StoredProviderCard({
   providerId,
   revalidation,
-  onRemove,
+  listName,
+  removal: {removeProvider, isListShifting},
 }: StoredProviderCardProps): ReactElement {
   const {t} = useLocale();
   const {getSkillNames} = useCatalogNames();
@@ -35,7 +40,11 @@ export function StoredProviderCard({
     );
   }
   if (record.entry) {
-    return <ProviderCard entry={record.entry} showsSkills />;
+    return (
+      <View style={{pointerEvents: isListShifting ? 'none' : 'auto'}}>
+        <ProviderCard entry={record.entry} showsSkills />
+      </View>
+    );
   }
   return (
     <ListCard>
@@ -47,7 +56,13 @@ export function StoredProviderCard({
             : t('directory.provider')
         }
         subtitle={t('directory.noLongerListed')}
-        trailing={<TextLink label={t('common.remove')} onPress={() => onRemove(providerId)} />}
+        trailing={
+          <TextLink
+            label={t('common.remove')}
+            disabled={isListShifting}
+            onPress={() => removeProvider({listName, providerId})}
+          />
+        }
       />
     </ListCard>
   );

@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {SectionHeader} from '../../components/layout/SectionHeader';
 import {useProviderRevalidation} from '../../hooks/directory/useProviderEntry';
-import {useStoredProviders} from '../../hooks/saved/useStoredProviders';
+import {useStoredProviderIds, type ProviderRemoval} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
 import type {StoredListName} from '../../navigation/routes';
 import {StoredProviderCard} from './StoredProviderCard';
 
 interface StoredProvidersSectionProps {
   listName: StoredListName;
+  removal: ProviderRemoval;
   onShowAll: (listName: StoredListName) => void;
 }
 
@@ -15,10 +16,11 @@ const PREVIEW_CARD_COUNT = 2;
 
 export function StoredProvidersSection({
   listName,
+  removal,
   onShowAll,
 }: StoredProvidersSectionProps): ReactElement | null {
   const {t} = useLocale();
-  const {providerIds, removeProvider} = useStoredProviders(listName);
+  const providerIds = useStoredProviderIds(listName);
   const previewIds = providerIds.slice(0, PREVIEW_CARD_COUNT);
   const revalidation = useProviderRevalidation(previewIds);
   if (providerIds.length === 0) {
@@ -39,7 +41,8 @@ export function StoredProvidersSection({
           key={providerId}
           providerId={providerId}
           revalidation={revalidation}
-          onRemove={removeProvider}
+          listName={listName}
+          removal={removal}
         />
       ))}
     </>

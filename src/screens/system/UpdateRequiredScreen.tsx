@@ -6,7 +6,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {SkyHeader} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {SectionHeader} from '../../components/layout/SectionHeader';
-import {useStoredProviders} from '../../hooks/saved/useStoredProviders';
+import {useStoredProviderIds} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
 import {useOpenUrl} from '../../hooks/useSystem';
 import {useProviderRecordStore} from '../../store/providerRecordStore';
@@ -14,10 +14,10 @@ import {StoredContactCard} from './StoredContactCard';
 
 /** The saved and recently called providers that are still listed. */
 function useStoredEntries(): ListingEntry[] {
-  const saved = useStoredProviders('saved');
-  const recent = useStoredProviders('recent');
+  const savedIds = useStoredProviderIds('saved');
+  const recentIds = useStoredProviderIds('recent');
   const records = useProviderRecordStore(state => state.recordsByProviderId);
-  return [...new Set([...saved.providerIds, ...recent.providerIds])].flatMap(
+  return [...new Set([...savedIds, ...recentIds])].flatMap(
     providerId => records[providerId]?.entry ?? [],
   );
 }

@@ -28,29 +28,6 @@ export const directoryMessages = {
     freeCalls: 'Free calls',
     noMiddleman: 'No middleman',
   },
-  home: {
-    headline: 'What needs doing?',
-    changeCity: '{{city}}, change city',
-    popularServices: 'Popular services',
-    moreServices: 'More services',
-    allCategories: 'All categories',
-    wholeGroup: 'Everyone in {{group}}',
-    serviceCount_one: '{{count, number}} service',
-    serviceCount_other: '{{count, number}} services',
-  },
-  myProviders: {
-    title: 'My specialists',
-    saved: {
-      title: 'Saved',
-      emptyTitle: 'Nobody saved yet',
-      emptyMessage: 'Tap the heart on a specialist’s page to keep their number, even offline.',
-    },
-    recent: {
-      title: 'Recently called',
-      emptyTitle: 'No calls yet',
-      emptyMessage: 'The specialists you call will be here when you need them again.',
-    },
-  },
   search: {
     title: 'Search',
     placeholder: 'Try “my tap is dripping”',

@@ -4,6 +4,7 @@ import {commonMessages} from './common';
 import {dashboardMessages} from './dashboard';
 import {directoryMessages} from './directory';
 import {followUpsMessages} from './followUps';
+import {homeMessages} from './home';
 import {mediaMessages} from './media';
 import {notificationsMessages} from './notifications';
 import {providerFormMessages} from './providerForm';
@@ -20,6 +21,7 @@ export const en = {
   ...dashboardMessages,
   ...directoryMessages,
   ...followUpsMessages,
+  ...homeMessages,
   ...mediaMessages,
   ...notificationsMessages,
   ...providerFormMessages,

@@ -28,29 +28,6 @@ export const directoryMessages = {
     freeCalls: 'تماس رایگان',
     noMiddleman: 'بدون واسطه',
   },
-  home: {
-    headline: 'چه کاری در خانه دارید؟',
-    changeCity: '{{city}}، تغییر شهر',
-    popularServices: 'خدمات پرطرفدار',
-    moreServices: 'خدمات دیگر',
-    allCategories: 'همهٔ دسته‌ها',
-    wholeGroup: 'همهٔ متخصص‌های {{group}}',
-    serviceCount_one: '{{count, number}} خدمت',
-    serviceCount_other: '{{count, number}} خدمت',
-  },
-  myProviders: {
-    title: 'متخصص‌های من',
-    saved: {
-      title: 'نشان‌شده‌ها',
-      emptyTitle: 'هنوز کسی را نشان نکرده‌اید',
-      emptyMessage: 'در صفحهٔ هر متخصص قلب را بزنید تا شماره‌اش حتی بدون اینترنت دم دستتان باشد.',
-    },
-    recent: {
-      title: 'تماس‌های اخیر',
-      emptyTitle: 'هنوز تماسی نگرفته‌اید',
-      emptyMessage: 'با هر متخصصی تماس بگیرید، برای دفعهٔ بعد همین‌جا می‌ماند.',
-    },
-  },
   search: {
     title: 'جست‌وجو',
     placeholder: 'مثلاً «شیر آب چکه می‌کند»',

@@ -5,6 +5,7 @@ import {commonMessages} from './common';
 import {dashboardMessages} from './dashboard';
 import {directoryMessages} from './directory';
 import {followUpsMessages} from './followUps';
+import {homeMessages} from './home';
 import {mediaMessages} from './media';
 import {notificationsMessages} from './notifications';
 import {providerFormMessages} from './providerForm';
@@ -21,6 +22,7 @@ export const fa: typeof en = {
   ...dashboardMessages,
   ...directoryMessages,
   ...followUpsMessages,
+  ...homeMessages,
   ...mediaMessages,
   ...notificationsMessages,
   ...providerFormMessages,

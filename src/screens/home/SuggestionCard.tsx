@@ -1,0 +1,15 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Card} from '../../components/layout/Card';
+import {ListRow, type ListRowProps} from '../../components/layout/ListRow';
+import {SPACE, type Tone} from '../../theme';
+
+export function SuggestionCard({tone, ...rowProps}: ListRowProps & {tone: Tone}): ReactElement {
+  return (
+    <Card tone={tone} style={styles.card}>
+      <ListRow {...rowProps} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({card: {paddingVertical: 2, paddingHorizontal: SPACE.md}});
