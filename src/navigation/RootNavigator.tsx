@@ -4,6 +4,7 @@ import {CityPickerScreen} from '../screens/cityPicker/CityPickerScreen';
 import {DeleteAccountScreen} from '../screens/deleteAccount/DeleteAccountScreen';
 import {FollowUpFormScreen} from '../screens/followUpForm/FollowUpFormScreen';
 import {FollowUpDetailScreen} from '../screens/followUps/FollowUpDetailScreen';
+import {GalleryGridScreen} from '../screens/gallery/GalleryGridScreen';
 import {GalleryScreen} from '../screens/gallery/GalleryScreen';
 import {LicensesScreen} from '../screens/licenses/LicensesScreen';
 import {BlockedCustomersScreen} from '../screens/moderation/BlockedCustomersScreen';
@@ -37,6 +38,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Main" component={TabNavigator} />
       <Stack.Screen name="CityPicker" component={CityPickerScreen} options={FORM_OPTIONS} />
       <Stack.Screen name="ProviderPage" component={ProviderPageScreen} />
+      <Stack.Screen name="GalleryGrid" component={GalleryGridScreen} />
       <Stack.Screen name="Gallery" component={GalleryScreen} options={{animation: 'fade'}} />
       <Stack.Screen name="SignIn" component={SignInScreen} options={FORM_OPTIONS} />
       <Stack.Screen name="Legal" component={LegalScreen} />

@@ -47,6 +47,7 @@ export type RootStackParams = SignedInParams & {
   Main: NavigatorScreenParams<TabParams> | undefined;
   CityPicker: undefined;
   ProviderPage: {providerId: string};
+  GalleryGrid: {providerId: string};
   Gallery: {providerId: string; initialIndex: number};
   /** Without `nextRoute`, Sign-in returns to the previous screen. */
   SignIn: {nextRoute?: SignedInRoute} | undefined;

@@ -3,7 +3,7 @@ const OVERLAY_COLORS = {
   onLead: '#FFFFFF',
   leadControl: 'rgba(255, 255, 255, 0.1)',
   leadAction: '#12773A',
-  scrim: 'rgba(11, 18, 32, 0.72)',
+  scrim: '#1A202C',
   transparent: 'transparent',
 };
 

@@ -18,11 +18,31 @@ async function openProviderPage(page: Page, providerId = getTestProviderId(TEST_
   await expect(getVisibleText(page, 'Reviews')).toBeVisible();
 }
 
+function scrollToText(page: Page, text: string) {
+  return getVisibleText(page, text).evaluate(element => element.scrollIntoView({block: 'center'}));
+}
+
 test('provider page', async ({page}) => {
   await openProviderPage(page);
   await captureScreen(page, 'provider-page');
-  await getVisibleText(page, 'Reviews').evaluate(element => element.scrollIntoView());
+  await scrollToText(page, 'Portfolio');
+  await captureScreen(page, 'provider-page-details');
+  await pressControl(page, '3 stars', 'checkbox');
+  await scrollToText(page, 'Done through Havali');
   await captureScreen(page, 'provider-page-reviews');
+});
+
+test('no optional fields, in another city', async ({page}) => {
+  const {id} = await insertProvider(backend, {
+    cityId: 'karaj',
+    baseDistrictId: 'azimiyeh',
+    districts: ['azimiyeh'],
+    displayName: 'سعید مرادی',
+    description: 'نصب و تعمیر شیرآلات آشپزخانه و حمام را انجام می‌دهم.',
+    photoKey: 'profile/sample-m3',
+  });
+  await openProviderPage(page, id);
+  await captureScreen(page, 'provider-page-minimal');
 });
 
 test('longest texts', async ({page}) => {
@@ -63,6 +83,8 @@ test('copy-number sheet', async ({page}) => {
 test('gallery', async ({page}) => {
   await openProviderPage(page);
   await pressControl(page, /^All \d+ photos/);
+  await captureScreen(page, 'gallery-grid');
+  await page.locator('img:visible').last().click();
   await captureScreen(page, 'gallery');
 });
 

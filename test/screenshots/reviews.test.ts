@@ -1,4 +1,4 @@
-import {createProviderLink} from '@havali/domain';
+import {createProviderLink, summarizeRatings} from '@havali/domain';
 import {expect, test, type Page} from '@playwright/test';
 import {TEST_LOGINS, getTestProviderId} from '../../dev/testLogins';
 import {
@@ -10,7 +10,8 @@ import {
   updateDevice,
 } from '../browser/app';
 import {launchOnDashboard} from '../browser/dashboard';
-import {insertUser} from '../support/insertFixtures';
+import {createReviewFixture} from '../support/fixtures';
+import {insertProvider, insertUser} from '../support/insertFixtures';
 import {captureScreen} from './captureScreen';
 
 /** The seeded customer has reviewed this provider. */
@@ -35,6 +36,8 @@ test('review form before a call', async ({page}) => {
 
 test('report form', async ({page}) => {
   await openCleanerPage(page);
+  await pressControl(page, 'More options');
+  await captureScreen(page, 'provider-menu');
   await pressControl(page, 'Report this specialist');
   await pressControl(page, 'Send report');
   await updateDevice(page, {isOnline: false});
@@ -48,4 +51,23 @@ test('received reviews', async ({page}) => {
   await captureScreen(page, 'provider-reviews');
   await pressControl(page, 'Reply');
   await captureScreen(page, 'provider-reviews-reply');
+});
+
+test('outdated reply', async ({page}) => {
+  const provider = await insertProvider(backend, summarizeRatings([1, 0, 0, 0, 0]));
+  const review = createReviewFixture({
+    providerId: provider.id,
+    rating: 1,
+    text: 'یک هفته بعد دوباره نشتی داد و دیگر جواب تلفن را ندادند.',
+    reply: 'ممنون از لطف شما.',
+    isEdited: true,
+    isReplyOutdated: true,
+  });
+  await backend.collections.reviews.doc(review.id).set(review);
+  await launchOnDashboard(page, provider);
+  await pressControl(page, /^Reviews/);
+  await expect(getVisibleText(page, 'Edit reply')).toBeVisible();
+  await captureScreen(page, 'outdated-reply');
+  await pressControl(page, 'Delete reply');
+  await captureScreen(page, 'delete-reply');
 });

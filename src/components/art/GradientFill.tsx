@@ -6,11 +6,18 @@ interface GradientFillProps {
   /** Evenly spaced, from top to bottom. */
   colors: string[];
   isDiagonal?: boolean;
+  /** Makes the last colour transparent. On a phone, a stop ignores the alpha of its colour. */
+  fadesOut?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Fills its parent with a linear gradient. */
-export function GradientFill({colors, isDiagonal, style}: GradientFillProps): ReactElement {
+export function GradientFill({
+  colors,
+  isDiagonal,
+  fadesOut,
+  style,
+}: GradientFillProps): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container, style]}>
@@ -18,7 +25,12 @@ export function GradientFill({colors, isDiagonal, style}: GradientFillProps): Re
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={isDiagonal ? 1 : 0} y2={1}>
             {colors.map((color, index) => (
-              <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
+              <Stop
+                key={index}
+                offset={index / (colors.length - 1)}
+                stopColor={color}
+                stopOpacity={fadesOut && index === colors.length - 1 ? 0 : 1}
+              />
             ))}
           </LinearGradient>
         </Defs>

@@ -1,4 +1,4 @@
-import {Children, Fragment, isValidElement, type ReactElement} from 'react';
+import {Children, Fragment, isValidElement, type ReactElement, type ReactNode} from 'react';
 import {View, type ViewProps} from 'react-native';
 import {RADIUS, SPACE, TONES, createThemedStyles, useTheme, type Tone} from '../../theme';
 import {GradientFill} from '../art/GradientFill';
@@ -25,19 +25,24 @@ export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 
+/** Separates its children with dividers. */
+export function DividedList({children}: {children: ReactNode}): ReactElement[] {
+  return Children.toArray(children)
+    .filter(isValidElement)
+    .map((child, index) => (
+      <Fragment key={child.key}>
+        {index > 0 && <Divider />}
+        {child}
+      </Fragment>
+    ));
+}
+
 /** A card that separates its children with dividers. */
 export function ListCard({children, style, ...props}: ViewProps): ReactElement {
   const styles = useStyles();
   return (
     <Card {...props} style={[styles.list, style]}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((child, index) => (
-          <Fragment key={child.key}>
-            {index > 0 && <Divider />}
-            {child}
-          </Fragment>
-        ))}
+      <DividedList>{children}</DividedList>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import {formatNumber, type RatingSummary} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
 import {Card} from '../layout/Card';
 import {Column, Row} from '../layout/Layout';
@@ -8,12 +8,15 @@ import {ProgressBar} from '../feedback/ProgressBar';
 import {Text} from '../text/Text';
 import {Stars} from './Stars';
 
-const RATINGS_DESCENDING = [5, 4, 3, 2, 1];
+export const RATINGS_DESCENDING = [5, 4, 3, 2, 1];
+/** Of a caption, in dp. Equal widths for the counts keep the bars equally long. */
+const DIGIT_WIDTH = 9;
 
 /** The average and the histogram. `summary.reviewCount` must be above 0. */
 export function RatingSummaryCard({summary}: {summary: RatingSummary}): ReactElement {
   const {t, language} = useLocale();
   const {ratingAvg, reviewCount, ratingCounts} = summary;
+  const totalWidth = String(reviewCount).length * DIGIT_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card>
       <Row gap="lg">
@@ -40,6 +43,13 @@ export function RatingSummaryCard({summary}: {summary: RatingSummary}): ReactEle
                 <Column fill>
                   <ProgressBar fraction={total / reviewCount} color="star" />
                 </Column>
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  align="end"
+                  style={{minWidth: totalWidth}}>
+                  {formatNumber(total, language)}
+                </Text>
               </Row>
             );
           })}

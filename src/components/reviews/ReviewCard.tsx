@@ -5,6 +5,7 @@ import {useLocale} from '../../hooks/useLocale';
 import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {Icon} from '../art/Icon';
 import {Avatar} from '../media/Avatar';
 import {Badge} from '../feedback/Badge';
 import {Card} from '../layout/Card';
@@ -52,6 +53,14 @@ export function ReviewCard({review, trailing, children}: ReviewCardProps): React
           <Text variant="label" weight="bold" color="textSecondary">
             {t('providerPage.providerReply')}
           </Text>
+          {review.isReplyOutdated && (
+            <Row gap="xs">
+              <Icon name="history" size={16} color="warning" />
+              <Text variant="caption" color="warning">
+                {t('providerPage.replyOutdated')}
+              </Text>
+            </Row>
+          )}
           <CollapsibleText>{review.reply}</CollapsibleText>
         </View>
       )}

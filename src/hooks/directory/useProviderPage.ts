@@ -1,11 +1,14 @@
 import {
+  EMPTY_REVIEW_FILTER,
   createListingEntry,
+  isReviewFilterActive,
   type ListingEntry,
   type PortfolioItem,
   type ProviderProfile,
   type Review,
+  type ReviewFilter,
 } from '@havali/domain';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {hashKey, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {FIRST_REVIEW_COUNT, fetchReviews} from '../../services/api/providerPageApi';
 import {MEMORY_ONLY} from '../../services/queryCache';
 import {useProviderRecord} from '../../store/providerRecordStore';
@@ -33,7 +36,11 @@ interface ProviderPageState {
   reviews: Pages<Review> | undefined;
 }
 
-function usePublicPage(providerId: string, isEnabled: boolean): ProviderPageState {
+function usePublicPage(
+  providerId: string,
+  filter: ReviewFilter,
+  isEnabled: boolean,
+): ProviderPageState {
   const sync = useSync();
   const query = useQuery({
     queryKey: getProviderPageQueryKey(providerId),
@@ -46,13 +53,17 @@ function usePublicPage(providerId: string, isEnabled: boolean): ProviderPageStat
   const content = page?.content ?? undefined;
   const version = content && page?.provider.version;
 
-  const {maxCount, getPages} = usePagination<Review>(FIRST_REVIEW_COUNT, version);
+  const {maxCount, getPages} = usePagination<Review>(
+    FIRST_REVIEW_COUNT,
+    hashKey([version, filter]),
+  );
+  const isPageContent = maxCount === FIRST_REVIEW_COUNT && !isReviewFilterActive(filter);
   const reviewsQuery = useQuery({
     ...MEMORY_ONLY,
-    queryKey: ['reviews', providerId, version, maxCount],
-    queryFn: () => fetchReviews(sync.services.firebase, providerId, maxCount),
+    queryKey: ['reviews', providerId, version, maxCount, filter],
+    queryFn: () => fetchReviews(sync.services.firebase, providerId, maxCount, filter),
     enabled: content !== undefined,
-    initialData: maxCount === FIRST_REVIEW_COUNT ? content?.reviews : undefined,
+    initialData: isPageContent ? content?.reviews : undefined,
     // The reviews of one version never change.
     staleTime: Infinity,
   });
@@ -66,20 +77,23 @@ function usePublicPage(providerId: string, isEnabled: boolean): ProviderPageStat
 }
 
 /** The owner's page is live, and is readable in any status. */
-function useOwnPage(isEnabled: boolean): ProviderPageState {
+function useOwnPage(filter: ReviewFilter, isEnabled: boolean): ProviderPageState {
   const query = useOwnProvider(isEnabled);
   return {
     query,
     provider: query.data,
     entry: query.data ? createListingEntry(query.data) : undefined,
     portfolio: useOwnPortfolio(isEnabled).data,
-    reviews: useOwnReviews(isEnabled),
+    reviews: useOwnReviews(filter, isEnabled),
   };
 }
 
-export function useProviderPage(providerId: string): ProviderPageState {
+export function useProviderPage(
+  providerId: string,
+  reviewFilter = EMPTY_REVIEW_FILTER,
+): ProviderPageState {
   const isOwner = useOwnProviderId() === providerId;
-  const ownPage = useOwnPage(isOwner);
-  const publicPage = usePublicPage(providerId, !isOwner);
+  const ownPage = useOwnPage(reviewFilter, isOwner);
+  const publicPage = usePublicPage(providerId, reviewFilter, !isOwner);
   return isOwner ? ownPage : publicPage;
 }

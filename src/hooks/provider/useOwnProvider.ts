@@ -1,4 +1,11 @@
-import type {License, ProfileChange, ProviderProfile, Review} from '@havali/domain';
+import {
+  EMPTY_REVIEW_FILTER,
+  listReviewConditions,
+  type License,
+  type ProfileChange,
+  type ProviderProfile,
+  type Review,
+} from '@havali/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {
   watchOwnLicenses,
@@ -22,13 +29,13 @@ export function useOwnProvider(isEnabled = true): UseQueryResult<ProviderProfile
   );
 }
 
-export function useOwnReviews(isEnabled = true): Pages<Review> {
+export function useOwnReviews(filter = EMPTY_REVIEW_FILTER, isEnabled = true): Pages<Review> {
   const {firebase} = useServices();
   const providerId = useOwnProviderId();
-  const {maxCount, getPages} = usePagination<Review>(REVIEW_PAGE_SIZE);
+  const {maxCount, getPages} = usePagination<Review>(REVIEW_PAGE_SIZE, filter);
   const query = useLiveQuery(
-    ['ownReviews', providerId, maxCount],
-    providerId && isEnabled ? watchOwnReviews(firebase, providerId, maxCount) : null,
+    ['ownReviews', providerId, maxCount, ...listReviewConditions(filter)],
+    providerId && isEnabled ? watchOwnReviews(firebase, providerId, maxCount, filter) : null,
   );
   return getPages(query);
 }

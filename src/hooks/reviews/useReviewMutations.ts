@@ -22,3 +22,9 @@ export function useReplyToReview(): CallableMutation<'replyToReview'> {
   const {showSuccess} = useToast();
   return useCallable('replyToReview', {onSuccess: () => showSuccess(t('providerReviews.saved'))});
 }
+
+export function useDeleteReply(): CallableMutation<'deleteReply'> {
+  const {t} = useLocale();
+  const {showSuccess} = useToast();
+  return useCallable('deleteReply', {onSuccess: () => showSuccess(t('providerReviews.deleted'))});
+}

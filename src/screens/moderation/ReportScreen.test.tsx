@@ -4,21 +4,25 @@ import {deferNextRequest} from '../../../test/app/interceptRequest';
 import {fillField, pressControl} from '../../../test/app/testApp';
 import {createReviewFixture} from '../../../test/support/fixtures';
 
-async function launchOnReport(buttonName = 'Report this specialist') {
+const PROVIDER_REPORT_CONTROLS = ['More options', 'Report this specialist'];
+
+async function launchOnReport(controlNames = PROVIDER_REPORT_CONTROLS) {
   const app = await createAppWithProvider();
   const review = createReviewFixture({id: 'review-1', providerId: PROVIDER_ID});
   await app.backend.insertDocuments('reviews', [review]);
   await app.launchSignedIn((await app.backend.insertUser()).id);
   await openProviderPage(app);
-  await pressControl(buttonName);
+  for (const controlName of controlNames) {
+    await pressControl(controlName);
+  }
   return app;
 }
 
 it.each([
-  ['Report this specialist', null],
-  ['Report this review', 'review-1'],
-])('stores "%s" with reviewId %j', async (buttonName, reviewId) => {
-  const app = await launchOnReport(buttonName);
+  [PROVIDER_REPORT_CONTROLS, null],
+  [['Report this review'], 'review-1'],
+])('stores a report opened by %j with reviewId %j', async (controlNames, reviewId) => {
+  const app = await launchOnReport(controlNames);
   await pressControl('Fraud', 'radio');
   await fillField('Details (optional)', 'Asked for a deposit');
 

@@ -1,13 +1,12 @@
 import {PREVIEW_PHOTO_COUNT, type PortfolioItem} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useWindowDimensions} from 'react-native';
-import {Row} from '../../components/layout/Layout';
-import {Photo} from '../../components/media/Photo';
+import {StyleSheet} from 'react-native';
+import {Column, Row} from '../../components/layout/Layout';
 import {SectionHeader} from '../../components/layout/SectionHeader';
-import {Touchable} from '../../components/controls/Touchable';
 import {useLocale} from '../../hooks/useLocale';
-import {RADIUS, createThemedStyles} from '../../theme';
+import {RADIUS} from '../../theme';
+import {LARGE_PHOTO_SIZE, PhotoTile, SMALL_PHOTO_SIZE} from '../gallery/PhotoTile';
 
 interface PortfolioPreviewProps {
   providerId: string;
@@ -16,61 +15,55 @@ interface PortfolioPreviewProps {
   totalCount: number;
 }
 
-const THUMBNAIL_ASPECT_RATIO = 1.18;
-
+/** The first tile requests the same variant as the cover, so that it is downloaded once. */
 export function PortfolioPreview({
   providerId,
   items,
   totalCount,
 }: PortfolioPreviewProps): ReactElement | null {
   const {t} = useLocale();
-  const styles = useStyles();
   const navigation = useNavigation();
-  const window = useWindowDimensions();
   if (items.length === 0) {
     return null;
   }
-  const previewItems = items.slice(0, PREVIEW_PHOTO_COUNT);
-  const width = window.width / Math.max(previewItems.length, 2);
-  const thumbnailSize = {width, height: width / THUMBNAIL_ASPECT_RATIO};
-
-  function openGallery(initialIndex: number): void {
-    navigation.navigate('Gallery', {providerId, initialIndex});
-  }
-
+  const [firstItem, ...otherItems] = items.slice(0, PREVIEW_PHOTO_COUNT);
+  const showAllAction = {
+    label: t('providerPage.allPhotos', {total: totalCount}),
+    onPress: () => navigation.navigate('GalleryGrid', {providerId}),
+  };
   return (
-    <>
+    <Column gap="sm">
       <SectionHeader
         title={t('providerPage.portfolio')}
-        action={
-          totalCount > PREVIEW_PHOTO_COUNT
-            ? {
-                label: t('providerPage.allPhotos', {total: totalCount}),
-                onPress: () => openGallery(0),
-              }
-            : undefined
-        }
+        action={totalCount > PREVIEW_PHOTO_COUNT ? showAllAction : undefined}
       />
-      <Row gap="sm">
-        {previewItems.map((item, index) => (
-          <Touchable
-            key={item.id}
-            aria-label={item.caption || t('providerPage.photoNumber', {photoNumber: index + 1})}
-            onPress={() => openGallery(index)}
-            style={styles.cell}>
-            <Photo fileKey={item.imageKey} size={thumbnailSize} style={styles.thumbnail} />
-          </Touchable>
-        ))}
+      <Row gap="xs" style={styles.grid}>
+        <PhotoTile item={firstItem} index={0} size={LARGE_PHOTO_SIZE} style={styles.largeTile} />
+        {otherItems.length > 0 && (
+          <Column fill gap="xs">
+            {otherItems.map((item, index) => (
+              <PhotoTile
+                key={item.id}
+                item={item}
+                index={index + 1}
+                size={SMALL_PHOTO_SIZE}
+                style={styles.smallTile}
+              />
+            ))}
+          </Column>
+        )}
       </Row>
-    </>
+    </Column>
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
-  cell: {flex: 1, maxWidth: '50%'},
-  thumbnail: {
-    aspectRatio: THUMBNAIL_ASPECT_RATIO,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.border,
+const styles = StyleSheet.create({
+  grid: {
+    alignItems: 'stretch',
+    aspectRatio: 2,
+    borderRadius: RADIUS.compactCard,
+    overflow: 'hidden',
   },
-}));
+  largeTile: {flex: 2},
+  smallTile: {flex: 1},
+});

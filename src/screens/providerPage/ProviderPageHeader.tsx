@@ -1,76 +1,87 @@
-import {MAX_SAVED_PROVIDER_COUNT, type ListingEntry} from '@havali/domain';
+import type {ListingEntry} from '@havali/domain';
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {BackButton, SkyHeader} from '../../components/layout/Header';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/controls/IconButton';
+import {BackButton, MAX_HEADER_FONT_SCALE} from '../../components/layout/Header';
+import {Column, Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useShareProvider} from '../../hooks/directory/useShareProvider';
-import {useSavedProviderIds, useSetProviderSaved} from '../../hooks/saved/useSavedProviderIds';
-import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';
 import {useLocale} from '../../hooks/useLocale';
-import {useToast} from '../../hooks/useToast';
 import {useOwnProviderId} from '../../store/sessionStore';
+import {MOTION_DURATION_MS, SPACE, createThemedStyles} from '../../theme';
+import {ProviderMenu} from './ProviderMenu';
+import {SaveButton} from './SaveButton';
 
-function SaveButton({entry}: {entry: ListingEntry}): ReactElement {
-  const {t} = useLocale();
-  const {showWarning} = useToast();
-  const savedIds = useSavedProviderIds();
-  const setProviderSaved = useSetProviderSaved();
-
-  function saveProvider(): void {
-    if (savedIds.length < MAX_SAVED_PROVIDER_COUNT) {
-      setProviderSaved(entry.id, true);
-    } else {
-      showWarning(t('providerPage.savedListFull', {limit: MAX_SAVED_PROVIDER_COUNT}));
-    }
-  }
-
-  return savedIds.includes(entry.id) ? (
-    <IconButton
-      variant="surface"
-      icon="heart"
-      color="danger"
-      label={t('providerPage.unsave')}
-      onPress={() => setProviderSaved(entry.id, false)}
-    />
-  ) : (
-    <IconButton
-      variant="surface"
-      icon="heart-outline"
-      label={t('providerPage.save')}
-      onPress={saveProvider}
-    />
-  );
+interface ProviderPageHeaderProps {
+  entry: ListingEntry | undefined;
+  isListed: boolean;
+  /** True once the cover has scrolled away. The header is then opaque, and shows the name. */
+  isCollapsed: boolean;
+  hasCoverPhoto: boolean;
 }
 
-function HeaderActions({entry}: {entry: ListingEntry}): ReactElement {
+/** Without the status bar. */
+export const PAGE_HEADER_HEIGHT = 60;
+
+/** Floats above the page. */
+export function ProviderPageHeader({
+  entry,
+  isListed,
+  isCollapsed,
+  hasCoverPhoto,
+}: ProviderPageHeaderProps): ReactElement {
   const {t} = useLocale();
+  const styles = useStyles();
   const shareProvider = useShareProvider();
-  const openSignedInRoute = useSignedInNavigation();
-  const isOwner = useOwnProviderId() === entry.id;
+  const isFocused = useIsFocused();
+  const isOwner = useOwnProviderId() === entry?.id;
+  const variant = isCollapsed ? 'plain' : 'surface';
   return (
-    <>
-      {!isOwner && (
-        <IconButton
-          variant="surface"
-          icon="flag-outline"
-          label={t('providerPage.reportProvider')}
-          onPress={() => openSignedInRoute({name: 'Report', params: {providerId: entry.id}})}
+    <View style={[styles.header, {paddingTop: useSafeAreaInsets().top}]}>
+      {isFocused && hasCoverPhoto && !isCollapsed && <StatusBar barStyle="light-content" />}
+      {isCollapsed && (
+        <Animated.View
+          entering={FadeIn.duration(MOTION_DURATION_MS)}
+          style={[StyleSheet.absoluteFill, styles.background]}
         />
       )}
-      <IconButton
-        variant="surface"
-        icon="share-variant-outline"
-        label={t('providerPage.share')}
-        onPress={() => shareProvider(entry)}
-      />
-      {!isOwner && <SaveButton entry={entry} />}
-    </>
+      <Row gap="sm" style={styles.bar}>
+        <BackButton variant={variant} />
+        <Column fill>
+          {isCollapsed && entry && (
+            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              {entry.displayName}
+            </Text>
+          )}
+        </Column>
+        {entry && isListed && (isOwner || !isCollapsed) && (
+          <IconButton
+            variant={variant}
+            icon="share-variant-outline"
+            label={t('providerPage.share')}
+            onPress={() => shareProvider(entry)}
+          />
+        )}
+        {entry && !isOwner && (
+          <>
+            <SaveButton entry={entry} variant={variant} />
+            <ProviderMenu entry={entry} variant={variant} />
+          </>
+        )}
+      </Row>
+    </View>
   );
 }
 
-export function ProviderPageHeader({entry}: {entry?: ListingEntry}): ReactElement {
-  return (
-    <SkyHeader trailing={entry && <HeaderActions entry={entry} />}>
-      <BackButton variant="surface" />
-    </SkyHeader>
-  );
-}
+const useStyles = createThemedStyles(({colors}) => ({
+  header: {position: 'absolute', top: 0, start: 0, end: 0, zIndex: 1, pointerEvents: 'box-none'},
+  background: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  bar: {height: PAGE_HEADER_HEIGHT, paddingHorizontal: SPACE.md, pointerEvents: 'box-none'},
+}));

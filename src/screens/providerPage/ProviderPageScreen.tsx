@@ -1,34 +1,54 @@
-import type {ReactElement} from 'react';
-import {FailedWrites} from '../../components/feedback/FailedWrites';
-import {CardList} from '../../components/layout/CardList';
+import {EMPTY_REVIEW_FILTER, isReviewFilterActive} from '@havali/domain';
+import {useState, type ReactElement} from 'react';
+import {View, useWindowDimensions} from 'react-native';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {FailedWrites} from '../../components/feedback/FailedWrites';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
-import {ReviewActionButton} from '../../components/reviews/ReviewActionButton';
-import {ReviewCard} from '../../components/reviews/ReviewCard';
+import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
+import {CardList} from '../../components/layout/CardList';
+import {BackButton, SkyHeader} from '../../components/layout/Header';
 import {PageFooter} from '../../components/layout/PageFooter';
 import {Screen, ScrollScreen} from '../../components/layout/Screen';
-import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
+import {NoMatchingReviews} from '../../components/reviews/NoMatchingReviews';
+import {ReviewActionButton} from '../../components/reviews/ReviewActionButton';
+import {ReviewCard} from '../../components/reviews/ReviewCard';
 import {useProviderPage} from '../../hooks/directory/useProviderPage';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useOpenHome} from '../../navigation/useOpenHome';
+import {createThemedStyles} from '../../theme';
+import {OtherCityBanner} from './OtherCityBanner';
 import {ProviderActions} from './ProviderActions';
+import {COVER_HEIGHT, ProviderCover} from './ProviderCover';
 import {ProviderDetails, ProviderDetailsSkeleton} from './ProviderDetails';
-import {ProviderPageHeader} from './ProviderPageHeader';
-import {ProviderSummaryCard} from './ProviderSummaryCard';
+import {PAGE_HEADER_HEIGHT, ProviderPageHeader} from './ProviderPageHeader';
+import {ProviderStatistics} from './ProviderStatistics';
+import {ProviderSummary} from './ProviderSummary';
+import {ReviewOverview} from './ReviewOverview';
 import {StatusBanner} from './StatusBanner';
 
-export function ProviderPageScreen({route}: RootScreenProps<'ProviderPage'>): ReactElement {
+const COLLAPSE_SCROLL_OFFSET = COVER_HEIGHT - PAGE_HEADER_HEIGHT;
+
+function ProviderPage({route}: RootScreenProps<'ProviderPage'>): ReactElement {
   const {t} = useLocale();
+  const styles = useStyles();
+  const window = useWindowDimensions();
   const {providerId} = route.params;
-  const {query, provider, entry, portfolio, reviews} = useProviderPage(providerId);
+  const [reviewFilter, setReviewFilter] = useState(EMPTY_REVIEW_FILTER);
+  const [isHeaderCollapsed, setIsHeaderCollapsed] = useState(false);
+  const {query, provider, entry, portfolio, reviews} = useProviderPage(providerId, reviewFilter);
   const pullToRefresh = usePullToRefresh(query.refetch);
   const openHome = useOpenHome({keepsHomeStack: true});
 
   if (provider === null) {
     return (
-      <ScrollScreen header={<ProviderPageHeader />}>
+      <ScrollScreen
+        header={
+          <SkyHeader>
+            <BackButton variant="surface" />
+          </SkyHeader>
+        }>
         <EmptyState
           icon="account-off-outline"
           hue="brown"
@@ -45,48 +65,86 @@ export function ProviderPageScreen({route}: RootScreenProps<'ProviderPage'>): Re
   }
 
   const isListed = !provider || provider.status === 'Verified';
+  const coverImageKey = portfolio?.at(0)?.imageKey;
+  const isFiltered = isReviewFilterActive(reviewFilter);
+  const isFilterLoading = reviews?.query.isFetching && reviews.loadedItems.length === 0;
   return (
     <Screen
-      hasSky
-      header={<ProviderPageHeader entry={isListed ? entry : undefined} />}
+      header={
+        <ProviderPageHeader
+          entry={entry}
+          isListed={isListed}
+          isCollapsed={isHeaderCollapsed}
+          hasCoverPhoto={coverImageKey !== undefined}
+        />
+      }
       footer={entry && <ProviderActions entry={entry} />}>
-      <CardList
-        {...pullToRefresh}
-        data={provider && reviews?.loadedItems}
-        keyExtractor={review => review.id}
-        renderItem={({item}) => (
-          <ReviewCard review={item} trailing={<ReviewActionButton review={item} />} />
-        )}
-        onEndReached={reviews?.loadNextPage}
-        header={
-          <>
-            <StaleDataBanner query={query} />
-            <FailedWrites kind="savedProvider" />
-            <FailedWrites kind="contactEvent" />
-            <FailedWrites kind="contactClaim" />
-            {provider && <StatusBanner status={provider.status} />}
-            {entry && (
-              <ProviderSummaryCard
-                entry={entry}
-                isVerified={isListed}
-                doneFollowUpCount={provider?.doneFollowUpCount}
+      <View style={styles.page}>
+        <CardList
+          {...pullToRefresh}
+          progressViewOffset={PAGE_HEADER_HEIGHT}
+          data={provider && reviews?.loadedItems}
+          keyExtractor={review => review.id}
+          renderItem={({item}) => (
+            <ReviewCard review={item} trailing={<ReviewActionButton review={item} />} />
+          )}
+          onEndReached={reviews?.loadNextPage}
+          onScroll={({nativeEvent}) =>
+            setIsHeaderCollapsed(nativeEvent.contentOffset.y > COLLAPSE_SCROLL_OFFSET)
+          }
+          header={
+            <>
+              <ProviderCover
+                providerId={providerId}
+                imageKey={coverImageKey}
+                photoCount={provider?.portfolioCount ?? 0}
               />
-            )}
-            <QueryBoundary
-              query={{...query, data: provider}}
-              skeleton={<ProviderDetailsSkeleton hasSummary={!entry} />}>
-              {loadedProvider => (
-                <ProviderDetails provider={loadedProvider} portfolio={portfolio} />
+              {entry && <ProviderSummary entry={entry} isVerified={isListed} />}
+              {provider && <StatusBanner status={provider.status} />}
+              {entry && <OtherCityBanner cityId={entry.cityId} />}
+              <StaleDataBanner query={query} />
+              <FailedWrites kind="savedProvider" />
+              <FailedWrites kind="contactEvent" />
+              <FailedWrites kind="contactClaim" />
+              {entry && <ProviderStatistics entry={entry} provider={provider} />}
+              <QueryBoundary
+                query={{...query, data: provider}}
+                skeleton={<ProviderDetailsSkeleton hasSummary={!entry} />}>
+                {loadedProvider => (
+                  <>
+                    <ProviderDetails provider={loadedProvider} portfolio={portfolio} />
+                    <ReviewOverview
+                      provider={loadedProvider}
+                      filter={reviewFilter}
+                      onFilterChange={setReviewFilter}
+                    />
+                  </>
+                )}
+              </QueryBoundary>
+              {isFiltered && reviews?.query.data?.length === 0 && (
+                <NoMatchingReviews onClear={() => setReviewFilter(EMPTY_REVIEW_FILTER)} />
               )}
-            </QueryBoundary>
-          </>
-        }
-        ListFooterComponent={
-          provider && provider.reviewCount > 0 ? (
-            <PageFooter query={reviews?.query ?? {...query, data: undefined}} />
-          ) : null
-        }
-      />
+            </>
+          }
+          ListFooterComponent={
+            provider && provider.reviewCount > 0 ? (
+              // The height keeps the filters from moving while the list below them is empty.
+              <View style={isFilterLoading && {minHeight: window.height}}>
+                <PageFooter query={reviews?.query ?? {...query, data: undefined}} />
+              </View>
+            ) : null
+          }
+        />
+      </View>
     </Screen>
   );
 }
+
+/** A link to another provider reuses the route, so the key resets the filter and scroll offset. */
+export function ProviderPageScreen(props: RootScreenProps<'ProviderPage'>): ReactElement {
+  return <ProviderPage key={props.route.params.providerId} {...props} />;
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  page: {flex: 1, backgroundColor: colors.surface},
+}));

@@ -1,15 +1,23 @@
-import type {ProviderProfile, Review} from '@havali/domain';
+import {
+  EMPTY_REVIEW_FILTER,
+  isReviewFilterActive,
+  type ProviderProfile,
+  type Review,
+} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {CardList} from '../../components/layout/CardList';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {PageFooter} from '../../components/layout/PageFooter';
 import {RatingSummaryCard} from '../../components/reviews/RatingSummaryCard';
+import {NoMatchingReviews} from '../../components/reviews/NoMatchingReviews';
+import {ReviewFilterBar} from '../../components/reviews/ReviewFilterBar';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useShareProvider} from '../../hooks/directory/useShareProvider';
 import {useOwnReviews} from '../../hooks/provider/useOwnProvider';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {DeleteReplyDialog} from './DeleteReplyDialog';
 import {ReceivedReviewCard} from './ReceivedReviewCard';
 import {ReplySheet} from './ReplySheet';
 
@@ -33,16 +41,25 @@ function EmptyReviewList({provider}: {provider: ProviderProfile}): ReactElement 
 }
 
 export function ReceivedReviewList({provider}: {provider: ProviderProfile}): ReactElement {
-  const {query, loadedItems, loadNextPage} = useOwnReviews();
+  const [filter, setFilter] = useState(EMPTY_REVIEW_FILTER);
+  const {query, loadedItems, loadNextPage} = useOwnReviews(filter);
   const pullToRefresh = usePullToRefresh(query.refetch);
   const [selectedReview, setSelectedReview] = useState<Review | null>(null);
   const [draftsByReviewId, setDraftsByReviewId] = useState<Partial<Record<string, string>>>({});
   const [isReplyDirty, setIsReplyDirty] = useState(false);
+  const [deletionReviewId, setDeletionReviewId] = useState<string | null>(null);
 
-  function hasDraft({id, reply}: Review): boolean {
-    const draft = draftsByReviewId[id];
-    return draft !== undefined && draft !== reply;
+  /** A draft also counts while a filter hides its review. */
+  function hasDraft(reviewId: string): boolean {
+    const draft = draftsByReviewId[reviewId];
+    return draft !== undefined && draft !== loadedItems.find(({id}) => id === reviewId)?.reply;
   }
+
+  const emptyList = isReviewFilterActive(filter) ? (
+    <NoMatchingReviews onClear={() => setFilter(EMPTY_REVIEW_FILTER)} />
+  ) : (
+    <EmptyReviewList provider={provider} />
+  );
 
   return (
     <>
@@ -53,8 +70,9 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
         renderItem={({item}) => (
           <ReceivedReviewCard
             review={item}
-            hasDraft={hasDraft(item)}
+            hasDraft={hasDraft(item.id)}
             onReply={() => setSelectedReview(item)}
+            onDeleteReply={() => setDeletionReviewId(item.id)}
           />
         )}
         onEndReached={loadNextPage}
@@ -62,9 +80,16 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
           <>
             <StaleDataBanner query={query} />
             {provider.reviewCount > 0 && <RatingSummaryCard summary={provider} />}
+            {provider.reviewCount > 1 && (
+              <ReviewFilterBar
+                ratingCounts={provider.ratingCounts}
+                filter={filter}
+                onChange={setFilter}
+              />
+            )}
           </>
         }
-        ListEmptyComponent={query.data && <EmptyReviewList provider={provider} />}
+        ListEmptyComponent={query.data && emptyList}
         ListFooterComponent={<PageFooter query={query} />}
       />
       {selectedReview && (
@@ -78,7 +103,12 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
           }}
         />
       )}
-      <DiscardChangesDialog hasChanges={isReplyDirty || loadedItems.some(hasDraft)} />
+      {deletionReviewId !== null && (
+        <DeleteReplyDialog reviewId={deletionReviewId} onClose={() => setDeletionReviewId(null)} />
+      )}
+      <DiscardChangesDialog
+        hasChanges={isReplyDirty || Object.keys(draftsByReviewId).some(hasDraft)}
+      />
     </>
   );
 }

@@ -51,7 +51,10 @@ export function ReplySheet({review, draft, onDirtyChange, onClose}: ReplySheetPr
         offlineMessage={t('providerReviews.offline')}
         mutation={submission}
         onPress={handleSubmit(({reply}) =>
-          submission.mutate({reviewId: review.id, reply}, {onSuccess: () => onClose()}),
+          submission.mutate(
+            {reviewId: review.id, reply, seenEditedAt: review.editedAt ?? null},
+            {onSuccess: () => onClose()},
+          ),
         )}
       />
       <ReviewCard review={{...review, reply: null}} />

@@ -1,4 +1,11 @@
-import type {License, PortfolioItem, ProfileChange, ProviderProfile, Review} from '@havali/domain';
+import type {
+  License,
+  PortfolioItem,
+  ProfileChange,
+  ProviderProfile,
+  Review,
+  ReviewFilter,
+} from '@havali/domain';
 import {collection, doc, query, where} from 'firebase/firestore';
 import type {FirebaseClients} from '../firebaseClients';
 import {watchDocument, watchDocuments, type Subscribe} from './firestoreReads';
@@ -29,8 +36,9 @@ export function watchOwnReviews(
   {firestore}: FirebaseClients,
   providerId: string,
   maxCount: number,
+  filter: ReviewFilter,
 ): Subscribe<Review[]> {
-  return watchDocuments(buildReviewQuery(firestore, providerId, maxCount));
+  return watchDocuments(buildReviewQuery(firestore, providerId, maxCount, filter));
 }
 
 export function watchOwnLicenses(

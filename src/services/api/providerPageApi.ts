@@ -1,9 +1,12 @@
 import {
+  EMPTY_REVIEW_FILTER,
   PREVIEW_PHOTO_COUNT,
   getErrorCode,
+  listReviewConditions,
   type PortfolioItem,
   type ProviderProfile,
   type Review,
+  type ReviewFilter,
 } from '@havali/domain';
 import {
   collection,
@@ -43,11 +46,13 @@ export function buildReviewQuery(
   firestore: Firestore,
   providerId: string,
   maxCount: number,
+  filter: ReviewFilter,
 ): Query {
   return query(
     collection(firestore, 'reviews'),
     where('providerId', '==', providerId),
     where('hidden', '==', false),
+    ...listReviewConditions(filter).map(([fieldName, value]) => where(fieldName, '==', value)),
     orderBy('createdAt', 'desc'),
     limit(maxCount),
   );
@@ -82,8 +87,9 @@ export function fetchReviews(
   {publicFirestore}: FirebaseClients,
   providerId: string,
   maxCount: number,
+  filter = EMPTY_REVIEW_FILTER,
 ): Promise<Review[]> {
-  return fetchDocuments(buildReviewQuery(publicFirestore, providerId, maxCount));
+  return fetchDocuments(buildReviewQuery(publicFirestore, providerId, maxCount, filter));
 }
 
 /** Returns null for a provider that is not listed. */

@@ -16,6 +16,14 @@ export const reviewsMessages = {
     callPending: 'Recording your call. You can write as soon as it reaches Havali.',
     hidden: 'Havali has hidden this review. Editing it does not make it visible again.',
   },
+  reviewFilter: {
+    all: 'All',
+    doneFollowUp: 'Done through Havali',
+    rating_one: '{{count, number}} star',
+    rating_other: '{{count, number}} stars',
+    noMatch: 'No review matches these filters.',
+    clear: 'Show all',
+  },
   providerReviews: {
     emptyMessage: 'After a job, send the customer your page and ask for a review.',
     reply: 'Reply',
@@ -27,6 +35,11 @@ export const reviewsMessages = {
     submit: 'Post reply',
     saved: 'Your reply is saved',
     offline: 'Connect to the internet to reply.',
+    deleteReply: 'Delete reply',
+    deleteTitle: 'Delete your reply?',
+    deleteMessage: 'It disappears from your page. The review stays, and you can reply again.',
+    deleteConfirm: 'Yes, delete it',
+    deleted: 'Your reply is deleted',
   },
   report: {
     reasonQuestion: 'What is wrong?',

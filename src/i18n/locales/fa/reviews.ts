@@ -16,6 +16,14 @@ export const reviewsMessages = {
     callPending: 'تماس شما در حال ثبت است. به‌محض ثبت می‌توانید نظر بنویسید.',
     hidden: 'حوالی این نظر را پنهان کرده است و با ویرایش هم دوباره نمایش داده نمی‌شود.',
   },
+  reviewFilter: {
+    all: 'همه',
+    doneFollowUp: 'انجام‌شده از طریق حوالی',
+    rating_one: '{{count, number}} ستاره',
+    rating_other: '{{count, number}} ستاره',
+    noMatch: 'نظری با این فیلترها پیدا نشد.',
+    clear: 'نمایش همه',
+  },
   providerReviews: {
     emptyMessage: 'بعد از هر کار، صفحه‌تان را برای مشتری بفرستید و بخواهید نظرش را بنویسد.',
     reply: 'پاسخ دادن',
@@ -27,6 +35,12 @@ export const reviewsMessages = {
     submit: 'ثبت پاسخ',
     saved: 'پاسختان ثبت شد',
     offline: 'برای پاسخ دادن به اینترنت وصل شوید.',
+    deleteReply: 'حذف پاسخ',
+    deleteTitle: 'پاسختان حذف شود؟',
+    deleteMessage:
+      'پاسخ از صفحه‌تان برداشته می‌شود. نظر مشتری می‌ماند و می‌توانید دوباره جواب بدهید.',
+    deleteConfirm: 'بله، حذف شود',
+    deleted: 'پاسختان حذف شد',
   },
   report: {
     reasonQuestion: 'مشکل چیست؟',

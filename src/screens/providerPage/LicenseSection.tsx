@@ -1,0 +1,43 @@
+import {LICENSE_TYPES, type LicenseSummary} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {Badge} from '../../components/feedback/Badge';
+import {Row} from '../../components/layout/Layout';
+import {ListRow} from '../../components/layout/ListRow';
+import {useLocale} from '../../hooks/useLocale';
+import {SPACE} from '../../theme';
+import {PageSection} from './PageSection';
+import {VerificationBadge} from './VerificationBadge';
+
+export function LicenseSection({licenses}: {licenses: LicenseSummary[]}): ReactElement | null {
+  const {t} = useLocale();
+  if (licenses.length === 0) {
+    return null;
+  }
+  const approvedTypes = LICENSE_TYPES.filter(type =>
+    licenses.some(license => license.type === type && license.status === 'Approved'),
+  );
+  return (
+    <PageSection title={t('providerPage.licenses')}>
+      {approvedTypes.length > 0 && (
+        <Row wrap style={{columnGap: SPACE.sm}}>
+          {approvedTypes.map(type => (
+            <VerificationBadge key={type} subject={type} />
+          ))}
+        </Row>
+      )}
+      {licenses.map(({id, title, status}) => (
+        <ListRow
+          key={id}
+          title={title}
+          trailing={
+            status === 'Approved' ? (
+              <Badge tone="primary" icon="check" label={t('providerPage.licenseApproved')} />
+            ) : (
+              <Badge tone="neutral" label={t('providerPage.licensePending')} />
+            )
+          }
+        />
+      ))}
+    </PageSection>
+  );
+}

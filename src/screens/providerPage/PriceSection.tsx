@@ -1,0 +1,49 @@
+import {isPriceExpired, type StartingPrice} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {PriceLabel} from '../../components/directory/PriceLabel';
+import {Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
+import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
+import {useLocale} from '../../hooks/useLocale';
+import {describePriceMonth} from '../../i18n/describePrice';
+import {useNow} from '../../store/clockStore';
+import {SPACE} from '../../theme';
+import {PageSection} from './PageSection';
+
+function PriceRow({price}: {price: StartingPrice}): ReactElement {
+  const {t, language} = useLocale();
+  const {getSkillNames} = useCatalogNames();
+  const isExpired = isPriceExpired(price, useNow());
+  const month = describePriceMonth(price, language);
+  return (
+    <View accessible style={styles.row}>
+      <Row wrap style={styles.priceLine}>
+        <Text weight="medium">{getSkillNames([price.skillId])}</Text>
+        <PriceLabel price={price} />
+      </Row>
+      <Text variant="caption" color={isExpired ? 'warning' : 'textSecondary'}>
+        {t(isExpired ? 'providerPage.expiredPriceMonth' : 'providerPage.priceMonth', {month})}
+      </Text>
+    </View>
+  );
+}
+
+export function PriceSection({prices}: {prices: StartingPrice[]}): ReactElement | null {
+  const {t} = useLocale();
+  if (prices.length === 0) {
+    return null;
+  }
+  return (
+    <PageSection title={t('providerPage.prices')} note={t('providerPage.statedByProvider')}>
+      {prices.map(price => (
+        <PriceRow key={price.skillId} price={price} />
+      ))}
+    </PageSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingVertical: SPACE.sm},
+  priceLine: {justifyContent: 'space-between', columnGap: SPACE.md},
+});

@@ -1,0 +1,69 @@
+import {getListingDistanceKm, type ListingEntry} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Icon} from '../../components/art/Icon';
+import {AvailabilityLabel} from '../../components/directory/AvailabilityLabel';
+import {Column, Row} from '../../components/layout/Layout';
+import {Avatar} from '../../components/media/Avatar';
+import {Text} from '../../components/text/Text';
+import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
+import {useDevicePosition} from '../../hooks/directory/useDevicePosition';
+import {useLocale} from '../../hooks/useLocale';
+import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {VerificationBadge} from './VerificationBadge';
+
+interface ProviderSummaryProps {
+  entry: ListingEntry;
+  isVerified: boolean;
+}
+
+const AVATAR_SIZE = 80;
+
+/** Who the provider is. It must directly follow `ProviderCover`, which its photo overlaps. */
+export function ProviderSummary({entry, isVerified}: ProviderSummaryProps): ReactElement {
+  const {t} = useLocale();
+  const styles = useStyles();
+  const {getAreaName, getSkillNames} = useCatalogNames();
+  const distanceKm = getListingDistanceKm(entry, useDevicePosition().position);
+  const district = getAreaName(entry.cityId, entry.baseDistrictId);
+  return (
+    <Column>
+      <View style={styles.avatarFrame}>
+        <Avatar name={entry.displayName} photoKey={entry.photoKey} size={AVATAR_SIZE} />
+      </View>
+      <Row wrap style={styles.line}>
+        <Text role="heading" variant="title">
+          {entry.displayName}
+        </Text>
+        {isVerified && <VerificationBadge subject="identity" />}
+      </Row>
+      <Column gap="xs">
+        <Text variant="label" color="textSecondary">
+          {getSkillNames(entry.categoryIds)}
+        </Text>
+        <Row wrap style={styles.line}>
+          <AvailabilityLabel provider={entry} />
+          <Row gap="xs">
+            <Icon name="map-marker-outline" size={16} color="textSecondary" />
+            <Text variant="caption" color="textSecondary">
+              {distanceKm === null
+                ? district
+                : t('providerPage.districtWithDistance', {district, distanceKm})}
+            </Text>
+          </Row>
+        </Row>
+      </Column>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  avatarFrame: {
+    alignSelf: 'flex-start',
+    marginTop: -(AVATAR_SIZE / 2 + RADIUS.sheet + SPACE.lg),
+    padding: SPACE.xs,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.surface,
+  },
+  line: {columnGap: SPACE.sm},
+}));

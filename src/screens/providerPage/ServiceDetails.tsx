@@ -1,0 +1,99 @@
+import {
+  createListingEntry,
+  formatPhoneNumber,
+  getWeekdayName,
+  type DailyHours,
+  type ProviderProfile,
+  type WorkingHours,
+} from '@havali/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {ExpandableRow} from '../../components/layout/ExpandableRow';
+import {IconTile} from '../../components/art/IconTile';
+import {Row} from '../../components/layout/Layout';
+import {ListRow} from '../../components/layout/ListRow';
+import {Text} from '../../components/text/Text';
+import {useCallProvider} from '../../hooks/contacts/useCallProvider';
+import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
+import {useLocale} from '../../hooks/useLocale';
+import {describeDailyHours} from '../../i18n/describeTime';
+import {useTehranTime} from '../../store/clockStore';
+import {useOwnProviderId} from '../../store/sessionStore';
+import {SPACE} from '../../theme';
+import {PageSection} from './PageSection';
+
+function WorkingDay({
+  weekdayIndex,
+  hours,
+}: {
+  weekdayIndex: number;
+  hours: DailyHours | null;
+}): ReactElement {
+  const {t, language} = useLocale();
+  const weight = useTehranTime().weekdayIndex === weekdayIndex ? 'bold' : 'regular';
+  return (
+    <Row gap="sm" accessible style={styles.day}>
+      <Text weight={weight}>{getWeekdayName(weekdayIndex, language)}</Text>
+      <Text weight={weight} color={hours ? 'text' : 'textSecondary'}>
+        {describeDailyHours(t, language, hours)}
+      </Text>
+    </Row>
+  );
+}
+
+function WorkingHoursRow({workingHours}: {workingHours: WorkingHours}): ReactElement {
+  const {t, language} = useLocale();
+  const hours = describeDailyHours(t, language, workingHours[useTehranTime().weekdayIndex]);
+  return (
+    <ExpandableRow
+      leading={<IconTile icon="clock-outline" hue="violet" />}
+      title={t('availability.workingHours')}
+      subtitle={t('providerPage.hoursToday', {hours})}>
+      {workingHours.map((dailyHours, weekdayIndex) => (
+        <WorkingDay key={weekdayIndex} weekdayIndex={weekdayIndex} hours={dailyHours} />
+      ))}
+    </ExpandableRow>
+  );
+}
+
+/** The provider's number, and when and where they work. */
+export function ServiceDetails({provider}: {provider: ProviderProfile}): ReactElement {
+  const {t, language} = useLocale();
+  const {getAreaName, getAreaNames} = useCatalogNames();
+  const callProvider = useCallProvider();
+  const isOwner = useOwnProviderId() === provider.id;
+  const {cityId, baseDistrictId, districts, workingHours, contactPhone, gender} = provider;
+  return (
+    <PageSection title={t('providerPage.details')}>
+      <ListRow
+        leading={<IconTile icon="phone" hue="green" />}
+        title={formatPhoneNumber(contactPhone, language)}
+        subtitle={t('providerPage.directNumber')}
+        onPress={isOwner ? undefined : () => callProvider(createListingEntry(provider))}
+      />
+      {workingHours && <WorkingHoursRow workingHours={workingHours} />}
+      {provider.acceptsNightCalls && (
+        <ListRow
+          leading={<IconTile icon="weather-night" hue="amber" />}
+          title={t('providerPage.acceptsNightCalls')}
+        />
+      )}
+      <ListRow
+        leading={<IconTile icon="map-marker-radius" hue="blue" />}
+        title={t('providerPage.basedIn', {district: getAreaName(cityId, baseDistrictId)})}
+        subtitle={t('providerPage.serviceAreas', {areas: getAreaNames(cityId, districts)})}
+      />
+      {gender && (
+        <ListRow
+          leading={<IconTile icon="account" hue="teal" />}
+          title={t(`providerPage.genders.${gender}`)}
+          subtitle={t('providerPage.statedByProvider')}
+        />
+      )}
+    </PageSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {justifyContent: 'space-between', paddingVertical: SPACE.xs},
+});
