@@ -21,11 +21,12 @@ import {
   pickWorkingHours,
 } from './profileFields';
 import {SKILLS, WEIGHTED_SKILLS, listGroupIds, pickGender, pickSkills, type Skill} from './skills';
+import {generateStatedDetails, pickAcceptsNightCalls} from './statedDetails';
 
 export interface GeneratorOptions {
   seed: number;
   count: number;
-  /** Every `createdAt` precedes this time; no other field depends on it. */
+  /** Every `createdAt` and `statedAt` precedes this time; no other field depends on it. */
   now?: EpochMs;
 }
 
@@ -69,7 +70,13 @@ function generatePhone(random: SimpleFaker, index: number): string {
   return `${random.helpers.arrayElement(PHONE_PREFIXES)}${subscriberNumber}`;
 }
 
-function generateProvider(random: SimpleFaker, index: number, now: EpochMs): ProviderProfile {
+/** The optional fields draw from `detailRandom`, so that a change to them alters no other field. */
+function generateProvider(
+  random: SimpleFaker,
+  detailRandom: SimpleFaker,
+  index: number,
+  now: EpochMs,
+): ProviderProfile {
   const {city, primarySkill, status} = generateOutline(random, index);
   const skills = pickSkills(random, primarySkill);
   const gender = pickGender(random, primarySkill);
@@ -80,7 +87,7 @@ function generateProvider(random: SimpleFaker, index: number, now: EpochMs): Pro
     hasBeenListed ? generateRatingCounts(random) : [0, 0, 0, 0, 0],
   );
   const {reviewCount} = ratingSummary;
-  return {
+  const provider: ProviderProfile = {
     ...OPTIONAL_PROFILE_DEFAULTS,
     id: random.string.uuid(),
     userId: random.string.uuid(),
@@ -107,6 +114,15 @@ function generateProvider(random: SimpleFaker, index: number, now: EpochMs): Pro
     version: 1,
     createdAt: now - random.number.int({min: DAY_MS, max: 30 * DAY_MS}) - reviewCount * 20 * DAY_MS,
   };
+  return {
+    ...provider,
+    ...generateStatedDetails(
+      detailRandom,
+      {skills, gender, description: provider.description},
+      now,
+    ),
+    acceptsNightCalls: pickAcceptsNightCalls(detailRandom, primarySkill),
+  };
 }
 
 /** A pure function: equal options give equal providers. */
@@ -116,5 +132,8 @@ export function generateProviders({
   now = DEFAULT_NOW,
 }: GeneratorOptions): ProviderProfile[] {
   const random = new SimpleFaker({seed});
-  return Array.from({length: count}, (_, index) => generateProvider(random, index, now));
+  const detailRandom = new SimpleFaker({seed: seed + 1});
+  return Array.from({length: count}, (_, index) =>
+    generateProvider(random, detailRandom, index, now),
+  );
 }

@@ -1,5 +1,5 @@
 import {SimpleFaker} from '@faker-js/faker';
-import type {ProviderProfile} from '@havali/domain';
+import {PREVIEW_PHOTO_COUNT, type ProviderProfile} from '@havali/domain';
 import type {Context} from '../../functions/src/core/context';
 import {rebuildShards} from '../../functions/src/listings/rebuildShards';
 import {generatePortfolio, getPortfolioCount} from './generatePortfolio';
@@ -15,10 +15,11 @@ export async function seedProviders(context: Context, providers: ProviderProfile
   const {collections} = context;
   const now = context.clock.now();
   const random = new SimpleFaker({seed: DETAIL_SEED});
-  const portfolioItems = providers.flatMap(provider => generatePortfolio(random, provider));
+  const portfolios = providers.map(provider => generatePortfolio(random, provider));
   const reviews = providers.flatMap(provider => generateReviews(random, provider, now));
-  const profiles = providers.map(provider => ({
+  const profiles = providers.map((provider, index) => ({
     ...provider,
+    previewImageKeys: portfolios[index].slice(0, PREVIEW_PHOTO_COUNT).map(({imageKey}) => imageKey),
     portfolioCount: getPortfolioCount(provider),
   }));
   await Promise.all([
@@ -26,7 +27,7 @@ export async function seedProviders(context: Context, providers: ProviderProfile
     writeUsers(context, providers.map(createOwner)),
     writeDocuments(collections.identityDocuments, providers.map(createIdentityDocument)),
     writeDocuments(collections.licenses, providers.flatMap(createLicenses)),
-    writeDocuments(collections.portfolio, portfolioItems),
+    writeDocuments(collections.portfolio, portfolios.flat()),
     writeDocuments(collections.reviews, reviews),
   ]);
 }

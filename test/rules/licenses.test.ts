@@ -1,6 +1,6 @@
 import {orderBy} from 'firebase/firestore';
 import {describeOwnerOnlyReads, describeServerOnlyWrites} from './accessPolicies';
-import {attemptGet, seedDocuments, setUpRulesEnvironment} from './rulesEnvironment';
+import {attemptGet, attemptUpdate, seedDocuments, setUpRulesEnvironment} from './rulesEnvironment';
 
 const PATH = 'licenses/license-1';
 const LICENSE = {
@@ -19,6 +19,12 @@ describe('licenses', () => {
     await seedDocuments({[PATH]: {...LICENSE, status: 'Approved'}});
 
     expect(await attemptGet('guest', PATH)).toBe('denied');
+  });
+
+  it('update of the type of an Approved license by owner is denied', async () => {
+    await seedDocuments({[PATH]: {...LICENSE, status: 'Approved'}});
+
+    expect(await attemptUpdate('owner', PATH, {type: 'criminalRecord'})).toBe('denied');
   });
 
   describeServerOnlyWrites(PATH, LICENSE, {status: 'Approved'});

@@ -29,10 +29,16 @@ describe('providers', () => {
 
   describeServerOnlyWrites(PATH, PENDING_PROVIDER, {status: 'Verified'});
 
-  it.each([{ratingAvg: 5}, {reviewCount: 99}, {displayName: 'Ali Rezaei'}])(
-    'update with %j by owner is denied',
-    async changes => {
-      expect(await attemptUpdate('owner', PATH, changes)).toBe('denied');
-    },
-  );
+  it.each([
+    {ratingAvg: 5},
+    {reviewCount: 99},
+    {displayName: 'Ali Rezaei'},
+    {licenses: [{type: 'trade', status: 'Approved'}]},
+    {prices: [{amountToman: 1000}]},
+    {previewImageKeys: ['portfolio/other']},
+    {acceptsNightCalls: true},
+    {gender: 'female'},
+  ])('update with %j by owner is denied', async changes => {
+    expect(await attemptUpdate('owner', PATH, changes)).toBe('denied');
+  });
 });

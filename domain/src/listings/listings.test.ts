@@ -35,6 +35,23 @@ describe('sortListings', () => {
     expect(getSortedIds(entries, sortOrder)).toEqual(expectedIds);
   });
 
+  it.each([
+    [
+      '4.9 from 128 above 5.0 from 1',
+      {ratingAvg: 4.9, reviewCount: 128},
+      {ratingAvg: 5, reviewCount: 1},
+    ],
+    [
+      'no reviews above 1.0 from 40',
+      {ratingAvg: 0, reviewCount: 0},
+      {ratingAvg: 1, reviewCount: 40},
+    ],
+  ])('recommends %s', (_title, higher, lower) => {
+    const pair = [createEntry({id: 'a', ...lower}), createEntry({id: 'b', ...higher})];
+
+    expect(getSortedIds(pair, 'recommended')).toEqual(['b', 'a']);
+  });
+
   it('gives the same order for any input order', () => {
     const permutation = fc.shuffledSubarray(entries, {minLength: entries.length});
     fc.assert(
@@ -63,6 +80,22 @@ describe('filterListings', () => {
       filterListings([createEntry({districts})], filters, CITIES[0], convertToTehranTime(0)),
     ).toHaveLength(expectedCount);
   });
+
+  it.each([
+    [{gender: 'female'}, {gender: 'female'}, 1],
+    [{gender: 'female'}, {gender: null}, 0],
+    [{licenseTypes: ['trade']}, {licenses: [{type: 'trade', status: 'Approved'}]}, 1],
+    [{licenseTypes: ['trade']}, {licenses: [{type: 'trade', status: 'Pending'}]}, 0],
+    [{licenseTypes: ['trade', 'vocational']}, {licenses: [{type: 'trade', status: 'Approved'}]}, 0],
+    [{isLicensed: true}, {licenses: [{type: 'other', status: 'Approved'}]}, 1],
+    [{isLicensed: true}, {licenses: [{type: 'criminalRecord', status: 'Approved'}]}, 0],
+  ])('for filters %j and provider %j returns %i entries', (overrides, fields, expectedCount) => {
+    const filters = {...NO_LISTING_FILTERS, ...overrides};
+
+    expect(
+      filterListings([createEntry(fields)], filters, CITIES[0], convertToTehranTime(0)),
+    ).toHaveLength(expectedCount);
+  });
 });
 
 describe('decodeListingShard', () => {
@@ -70,11 +103,39 @@ describe('decodeListingShard', () => {
     const entry = createEntry({
       displayName: 'تأسیسات "البرز"',
       isAway: true,
+      acceptsNightCalls: true,
+      gender: 'female',
+      categoryIds: ['cabinet-repair', 'cabinet-making'],
+      groupIds: ['carpentry'],
+      prices: [
+        {
+          skillId: 'cabinet-making',
+          amountToman: 9_000_000,
+          unit: 'metre',
+          statedAt: Date.UTC(2027, 0, 9),
+        },
+      ],
+      licenses: [{type: 'vocational', status: 'Approved'}],
+      previewImageKeys: ['portfolio/a', 'portfolio/b'],
       workingHours: [...Array(6).fill({opensAt: 0, closesAt: 600}), null],
     });
 
     expect(decodeListingShard(stringifyShardRows([encodeListingEntry(entry)]), 'tehran')).toEqual([
       entry,
     ]);
+  });
+});
+
+describe('encodeListingEntry', () => {
+  it('omits the optional columns of a provider without their values', () => {
+    const entry = createEntry({licenses: [{type: 'other', status: 'Approved'}]});
+
+    expect(encodeListingEntry(entry)).toHaveLength(14);
+  });
+
+  it('omits the work photos outside visual groups', () => {
+    const entry = createEntry({groupIds: ['plumbing'], previewImageKeys: ['portfolio/a']});
+
+    expect(encodeListingEntry(entry)).toHaveLength(14);
   });
 });

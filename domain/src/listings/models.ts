@@ -1,6 +1,22 @@
 import {z} from 'zod';
-import type {ProviderProfile} from '../providers/models';
+import {LICENSE_TYPES, PROVIDER_GENDERS, type ProviderProfile} from '../providers/models';
+import {startingPriceSchema} from '../providers/prices';
 import {availabilitySchema} from '../providers/schemas';
+
+/** The groups whose work customers judge by eye, so that their cards show photos of it. */
+const VISUAL_GROUP_IDS = [
+  'beauty',
+  'carpentry',
+  'construction',
+  'decoration',
+  'events',
+  'gardening',
+  'sewing',
+];
+
+export function isVisualGroup(groupId: string): boolean {
+  return VISUAL_GROUP_IDS.includes(groupId);
+}
 
 /** What a provider card shows, sorts by and filters on. `ProviderProfile` documents the fields. */
 export const listingEntrySchema = z.object({
@@ -17,12 +33,23 @@ export const listingEntrySchema = z.object({
   ratingAvg: z.number(),
   reviewCount: z.int(),
   ...availabilitySchema.shape,
+  acceptsNightCalls: z.boolean().default(false),
+  /** Has an Approved license for the work, which a criminal-record certificate is not. */
   isLicensed: z.boolean(),
+  /** The types of the Approved licenses, except `other`. */
+  licenseTypes: z.array(z.enum(LICENSE_TYPES)).default([]),
+  gender: z.enum(PROVIDER_GENDERS).nullable().default(null),
+  prices: z.array(startingPriceSchema).default([]),
+  /** Empty unless the provider is in a visual group. */
+  workPhotoKeys: z.array(z.string()).default([]),
 });
 
 export type ListingEntry = z.output<typeof listingEntrySchema>;
 
 export function createListingEntry(provider: ProviderProfile): ListingEntry {
+  const approvedTypes = provider.licenses
+    .filter(({status}) => status === 'Approved')
+    .map(({type}) => type);
   return {
     id: provider.id,
     cityId: provider.cityId,
@@ -38,7 +65,12 @@ export function createListingEntry(provider: ProviderProfile): ListingEntry {
     reviewCount: provider.reviewCount,
     workingHours: provider.workingHours,
     isAway: provider.isAway,
-    isLicensed: provider.licenses.some(license => license.status === 'Approved'),
+    acceptsNightCalls: provider.acceptsNightCalls,
+    isLicensed: approvedTypes.some(type => type !== 'criminalRecord'),
+    licenseTypes: LICENSE_TYPES.filter(type => type !== 'other' && approvedTypes.includes(type)),
+    gender: provider.gender,
+    prices: provider.prices,
+    workPhotoKeys: provider.groupIds.some(isVisualGroup) ? provider.previewImageKeys : [],
   };
 }
 

@@ -1,7 +1,10 @@
 import {calculateDistanceKm, type Coordinates} from '../geo/distance';
+import {getAvailability, type Availability} from '../providers/availability';
+import {END_OF_DAY_MINUTE} from '../providers/schemas';
+import type {TehranTime} from '../time/tehranTime';
 import type {ListingEntry} from './models';
 
-export const SORT_ORDERS = ['nearest', 'highestRated', 'mostReviews'] as const;
+export const SORT_ORDERS = ['nearest', 'highestRated', 'mostReviews', 'recommended'] as const;
 
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
@@ -14,6 +17,16 @@ type Comparator = (first: RankedListing, second: RankedListing) => number;
 
 // Finite, so that the difference between two unknown distances is 0 instead of NaN.
 const UNKNOWN_DISTANCE_KM = Number.MAX_VALUE;
+
+/** Every provider is scored as if they also had these reviews, which a few real ones barely move. */
+const PRIOR_REVIEWS = {ratingAvg: 4, reviewCount: 5};
+
+function calculateWeightedRating({ratingAvg, reviewCount}: ListingEntry): number {
+  return (
+    (ratingAvg * reviewCount + PRIOR_REVIEWS.ratingAvg * PRIOR_REVIEWS.reviewCount) /
+    (reviewCount + PRIOR_REVIEWS.reviewCount)
+  );
+}
 
 function compareIds(first: RankedListing, second: RankedListing): number {
   return first.entry.id < second.entry.id ? -1 : 1;
@@ -30,6 +43,10 @@ const COMPARATORS: Record<SortOrder, Comparator> = {
     compareIds(first, second),
   mostReviews: (first, second) =>
     second.entry.reviewCount - first.entry.reviewCount ||
+    second.entry.ratingAvg - first.entry.ratingAvg ||
+    compareIds(first, second),
+  recommended: (first, second) =>
+    calculateWeightedRating(second.entry) - calculateWeightedRating(first.entry) ||
     second.entry.ratingAvg - first.entry.ratingAvg ||
     compareIds(first, second),
 };
@@ -52,4 +69,32 @@ export function sortListings(
   return entries
     .map(entry => ({entry, distanceKm: getListingDistanceKm(entry, position)}))
     .sort(COMPARATORS[sortOrder]);
+}
+
+function getAvailabilityRank(availability: Availability): number {
+  switch (availability.kind) {
+    case 'open':
+      return -2;
+    case 'unknown':
+      return -1;
+    case 'closed':
+      return availability.dayOffset * END_OF_DAY_MINUTE + availability.opensAt;
+    case 'away':
+      return Number.MAX_VALUE;
+  }
+}
+
+/** Orders by open now, unknown hours, the next opening, and away. Ties keep their order. */
+export function sortByAvailability(
+  listings: RankedListing[],
+  tehranTime: TehranTime,
+): RankedListing[] {
+  return listings
+    .map((listing, index) => ({
+      listing,
+      index,
+      rank: getAvailabilityRank(getAvailability(listing.entry, tehranTime)),
+    }))
+    .sort((first, second) => first.rank - second.rank || first.index - second.index)
+    .map(({listing}) => listing);
 }

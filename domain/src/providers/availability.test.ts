@@ -66,6 +66,25 @@ describe('getAvailability', () => {
     expect(getAvailabilityAt(workingHours, weekday, time)).toEqual(expected);
   });
 
+  it.each([
+    ['Saturday', '00:30', {kind: 'open'}],
+    ['Saturday', '19:00', {kind: 'closed', dayOffset: 0, opensAt: 1200}],
+    ['Saturday', '20:00', {kind: 'open'}],
+    ['Friday', '07:59', {kind: 'open'}],
+    ['Friday', '08:00', {kind: 'closed', dayOffset: 0, opensAt: 1200}],
+  ])('adds night calls to 08:00–18:00 except Fridays on %s at %s', (weekday, time, expected) => {
+    const workingHours = [...Array(6).fill(DAY_SHIFT), null];
+    const provider = {workingHours, isAway: false, acceptsNightCalls: true};
+
+    expect(getAvailability(provider, createTime(weekday, time))).toEqual(expected);
+  });
+
+  it('is away at night when isAway and acceptsNightCalls are set', () => {
+    const provider = {workingHours: null, isAway: true, acceptsNightCalls: true};
+
+    expect(getAvailability(provider, createTime('Saturday', '00:30'))).toEqual({kind: 'away'});
+  });
+
   it('returns next week when the only working day has ended', () => {
     const workingHours = [DAY_SHIFT, ...Array(6).fill(null)];
 

@@ -74,7 +74,7 @@ export interface ProviderProfile extends StatedDetails {
   licenses: LicenseSummary[];
   workingHours: WorkingHours | null;
   isAway: boolean;
-  /** Counts as open outside the working hours. */
+  /** Counts as open during NIGHT_CALL_HOURS. */
   acceptsNightCalls: boolean;
   ratingAvg: number;
   reviewCount: number;

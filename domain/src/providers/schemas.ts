@@ -58,6 +58,8 @@ export const dailyHoursSchema = z
 export const availabilitySchema = z.object({
   workingHours: z.array(dailyHoursSchema.nullable()).length(WORKING_HOURS_DAY_COUNT).nullable(),
   isAway: z.boolean(),
+  /** Without it, the stored value stays. */
+  acceptsNightCalls: z.boolean().nullish(),
 });
 
 const priceInputSchema = z.object({

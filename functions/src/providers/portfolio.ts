@@ -1,12 +1,19 @@
-import {AppError, MAX_PORTFOLIO_ITEM_COUNT, type PortfolioItem} from '@havali/domain';
+import {
+  AppError,
+  MAX_PORTFOLIO_ITEM_COUNT,
+  PREVIEW_PHOTO_COUNT,
+  type PortfolioItem,
+  type ProviderProfile,
+} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import type {Context} from '../core/context';
+import {saveProvider} from '../listings/saveProvider';
 import {attachUpload, releaseUpload, requirePendingUpload} from '../media/uploads';
 import {readOwnDocument, runProviderTransaction} from './ownership';
 import {raiseProviderVersion} from './raiseProviderVersion';
 
-async function readPortfolio(
+export async function readPortfolio(
   context: Context,
   transaction: Transaction,
   providerId: string,
@@ -17,14 +24,22 @@ async function readPortfolio(
   return items.docs.map(item => item.data());
 }
 
-export function savePortfolioCount(
+/**
+ * Updates what the provider's document and listings say of its portfolio. `items` is the whole new
+ * portfolio, in order. It reads and then writes, like `saveProvider`.
+ */
+export async function savePortfolioSummary(
   context: Context,
   transaction: Transaction,
-  providerId: string,
-  portfolioCount: number,
-): void {
-  transaction.update(context.collections.providers.doc(providerId), {portfolioCount});
-  raiseProviderVersion(context, transaction, providerId);
+  provider: ProviderProfile,
+  items: PortfolioItem[],
+): Promise<void> {
+  await saveProvider(context, transaction, provider, {
+    ...provider,
+    portfolioCount: items.length,
+    previewImageKeys: items.slice(0, PREVIEW_PHOTO_COUNT).map(({imageKey}) => imageKey),
+  });
+  raiseProviderVersion(context, transaction, provider.id);
 }
 
 /** Idempotent on `id`. The transaction locks the counted items, so concurrent calls serialize. */
@@ -50,9 +65,10 @@ export const addPortfolioItem = defineUserCallable(
       });
 
       const order = (items.at(-1)?.order ?? -1) + 1;
-      transaction.create(reference, {id, providerId: provider.id, imageKey, caption, order});
+      const item = {id, providerId: provider.id, imageKey, caption, order};
+      await savePortfolioSummary(context, transaction, provider, [...items, item]);
+      transaction.create(reference, item);
       await attachUpload(context, transaction, imageKey);
-      savePortfolioCount(context, transaction, provider.id, items.length + 1);
     }),
 );
 
@@ -72,15 +88,15 @@ export const updatePortfolioCaption = defineUserCallable(
 /** Tolerates a concurrent addition or deletion: omitted items go last, and unknown ids are ignored. */
 export const reorderPortfolio = defineUserCallable('reorderPortfolio', (context, user, {ids}) =>
   runProviderTransaction(context, user, async (transaction, provider) => {
-    const storedIds = (await readPortfolio(context, transaction, provider.id)).map(({id}) => id);
-    const orderedIds = [
-      ...ids.filter(id => storedIds.includes(id)),
-      ...storedIds.filter(id => !ids.includes(id)),
+    const items = await readPortfolio(context, transaction, provider.id);
+    const orderedItems = [
+      ...ids.flatMap(id => items.find(item => item.id === id) ?? []),
+      ...items.filter(({id}) => !ids.includes(id)),
     ];
-    for (const [order, id] of orderedIds.entries()) {
+    await savePortfolioSummary(context, transaction, provider, orderedItems);
+    for (const [order, {id}] of orderedItems.entries()) {
       transaction.update(context.collections.portfolio.doc(id), {order});
     }
-    raiseProviderVersion(context, transaction, provider.id);
   }),
 );
 
@@ -93,9 +109,10 @@ export const deletePortfolioItem = defineUserCallable(
       const item = await readOwnDocument(transaction, provider, reference);
       if (item) {
         const items = await readPortfolio(context, transaction, provider.id);
+        const otherItems = items.filter(otherItem => otherItem.id !== id);
+        await savePortfolioSummary(context, transaction, provider, otherItems);
         transaction.delete(reference);
         releaseUpload(context, transaction, user.id, item.imageKey);
-        savePortfolioCount(context, transaction, provider.id, items.length - 1);
       }
     }),
 );

@@ -1,9 +1,20 @@
 import {decodeListingShard} from '@havali/domain';
-import {setUpProvider} from '../../../test/support/providerFixtures';
+import {readProvider, setUpProvider} from '../../../test/support/providerFixtures';
 import {getShards} from '../listings/shards';
 import {updateAvailability} from './updateAvailability';
 
 describe('updateAvailability', () => {
+  it.each([
+    [{acceptsNightCalls: false}, false],
+    [{}, true],
+  ])('with %j stores acceptsNightCalls %s', async (fields, expectedValue) => {
+    const {context, caller} = await setUpProvider({acceptsNightCalls: true});
+
+    await updateAvailability(context, caller, {workingHours: null, isAway: false, ...fields});
+
+    expect((await readProvider(context)).acceptsNightCalls).toBe(expectedValue);
+  });
+
   it('keeps an away provider listed with its working hours', async () => {
     const {context, caller} = await setUpProvider();
     const workingHours = [...Array(6).fill({opensAt: 1320, closesAt: 120}), null];

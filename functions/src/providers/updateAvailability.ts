@@ -7,11 +7,16 @@ import {requireOwnProvider} from './ownership';
 
 export const updateAvailability = defineUserCallable(
   'updateAvailability',
-  async (context, user, {workingHours, isAway}) => {
+  async (context, user, {workingHours, isAway, acceptsNightCalls}) => {
     await consumeRateLimit(context, EDIT_RATE_LIMIT, user.phone);
     await runQueuedTransaction(context, user.providerId, async transaction => {
       const provider = await requireOwnProvider(context, transaction, user);
-      await saveProvider(context, transaction, provider, {...provider, workingHours, isAway});
+      await saveProvider(context, transaction, provider, {
+        ...provider,
+        workingHours,
+        isAway,
+        acceptsNightCalls: acceptsNightCalls ?? provider.acceptsNightCalls,
+      });
     });
   },
 );

@@ -77,7 +77,8 @@ export const updateProviderProfile = defineUserCallable(
       const reviewedFields = pickReviewedFields(
         requiresChangeApproval(provider.status) ? provider : requested,
       );
-      const live = {...provider, ...requested, ...reviewedFields};
+      const prices = provider.prices.filter(({skillId}) => requested.categoryIds.includes(skillId));
+      const live = {...provider, ...requested, ...reviewedFields, prices};
       await saveProvider(context, transaction, provider, live);
       // A Rejected change stays, because the provider may not have seen its reason yet.
       if (REVIEWED_FIELD_NAMES.every(name => !fields[name])) {

@@ -1,42 +1,67 @@
-import type {ListingEntry} from '@havali/domain';
+import {getAvailability, isVisualGroup, type Category, type ListingEntry} from '@havali/domain';
 import {memo, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {useCallProvider} from '../../hooks/contacts/useCallProvider';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useOpenProviderPage} from '../../hooks/directory/useProviderEntry';
 import {useLocale} from '../../hooks/useLocale';
-import {SPACE} from '../../theme';
-import {Avatar} from '../media/Avatar';
-import {Badge} from '../feedback/Badge';
-import {Card} from '../layout/Card';
-import {Icon} from '../art/Icon';
+import {useTehranTime} from '../../store/clockStore';
+import {SIZE, SPACE, createThemedStyles} from '../../theme';
 import {IconButton} from '../controls/IconButton';
-import {Column, Row} from '../layout/Layout';
-import {Text} from '../text/Text';
 import {Touchable} from '../controls/Touchable';
-import {AvailabilityLabel} from './AvailabilityLabel';
+import {Card} from '../layout/Card';
+import {Column, Row} from '../layout/Layout';
+import {Avatar} from '../media/Avatar';
+import {Text} from '../text/Text';
+import {ProviderCardFooter} from './ProviderCardFooter';
 import {RatingLabel} from './RatingLabel';
 import {VerifiedName} from './VerifiedName';
+import {WorkPhotoStrip} from './WorkPhotoStrip';
+
+const AVATAR_SIZE = 56;
 
 interface ProviderCardProps {
   entry: ListingEntry;
   distanceKm?: number | null;
+  /** The listed skill or group, which selects the price and whether work photos show. */
+  category?: Category;
   /** For a list that mixes skills. */
   showsSkills?: boolean;
   /** Called when the user opens the provider's page. */
   onOpen?: () => void;
 }
 
+/** Muted, but still enabled, while the provider is closed or away. */
+function CallButton({entry}: {entry: ListingEntry}): ReactElement {
+  const {t} = useLocale();
+  const styles = useStyles();
+  const callProvider = useCallProvider();
+  const {kind} = getAvailability(entry, useTehranTime());
+  const isMuted = kind === 'closed' || kind === 'away';
+  return (
+    <IconButton
+      icon="phone"
+      variant="filled"
+      color={isMuted ? 'textSecondary' : 'onPrimary'}
+      label={t('directory.callProvider', {name: entry.displayName})}
+      onPress={() => callProvider(entry)}
+      style={[styles.call, isMuted && styles.mutedCall]}
+    />
+  );
+}
+
 export const ProviderCard = memo(function ProviderCard({
   entry,
   distanceKm = null,
+  category,
   showsSkills,
   onOpen,
 }: ProviderCardProps): ReactElement {
   const {t} = useLocale();
+  const styles = useStyles();
   const {getAreaName, getSkillNames} = useCatalogNames();
   const openProviderPage = useOpenProviderPage();
-  const callProvider = useCallProvider();
+  const showsPhotos =
+    category && isVisualGroup(category.parentId ?? category.id) && entry.workPhotoKeys.length > 0;
   return (
     <Card style={styles.card}>
       <Touchable
@@ -44,59 +69,45 @@ export const ProviderCard = memo(function ProviderCard({
           onOpen?.();
           openProviderPage(entry);
         }}
-        style={styles.summary}>
-        <Avatar name={entry.displayName} photoKey={entry.photoKey} size={60} />
-        <Column fill style={styles.details}>
-          <VerifiedName name={entry.displayName} variant="heading" />
-          {showsSkills && (
-            <Text variant="label" color="textSecondary" numberOfLines={1}>
-              {getSkillNames(entry.categoryIds)}
-            </Text>
-          )}
-          <Row wrap style={styles.metadataRow}>
-            <RatingLabel ratingAvg={entry.ratingAvg} reviewCount={entry.reviewCount} />
-            <AvailabilityLabel provider={entry} />
-          </Row>
-          <Row wrap style={styles.metadataRow}>
-            <Row gap="xs">
-              <Icon name="map-marker-outline" size={16} color="textSecondary" />
-              <Text variant="label" color="textSecondary" numberOfLines={1}>
-                {getAreaName(entry.cityId, entry.baseDistrictId)}
+        style={styles.content}>
+        <Row gap="md" style={styles.summary}>
+          <Avatar name={entry.displayName} photoKey={entry.photoKey} size={AVATAR_SIZE} />
+          <Column fill>
+            <VerifiedName name={entry.displayName} variant="heading" />
+            <Row wrap style={styles.metadata}>
+              <RatingLabel isCompact ratingAvg={entry.ratingAvg} reviewCount={entry.reviewCount} />
+              <Text variant="label" color="textSecondary">
+                <Text variant="label" color="textSecondary">
+                  {getAreaName(entry.cityId, entry.baseDistrictId)}
+                </Text>
+                {distanceKm !== null && (
+                  <>
+                    {t('common.listSeparator')}
+                    <Text variant="label">{t('directory.distance', {distanceKm})}</Text>
+                  </>
+                )}
               </Text>
             </Row>
-            {distanceKm !== null && (
-              <Badge tone="info" label={t('directory.distance', {distanceKm})} />
-            )}
-          </Row>
-        </Column>
+          </Column>
+        </Row>
+        {showsSkills && (
+          <Text variant="label" color="textSecondary" numberOfLines={1}>
+            {getSkillNames(entry.categoryIds)}
+          </Text>
+        )}
+        {showsPhotos && <WorkPhotoStrip photoKeys={entry.workPhotoKeys} />}
+        <ProviderCardFooter entry={entry} category={category} />
       </Touchable>
-      <IconButton
-        icon="phone"
-        variant="tinted"
-        label={t('directory.callProvider', {name: entry.displayName})}
-        onPress={() => callProvider(entry)}
-      />
+      <CallButton entry={entry} />
     </Card>
   );
 });
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 0,
-    paddingVertical: 0,
-    paddingStart: 0,
-    paddingEnd: SPACE.md,
-  },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.md,
-    paddingEnd: SPACE.xs,
-  },
-  details: {gap: 2},
-  metadataRow: {columnGap: SPACE.sm, rowGap: 2},
-});
+const useStyles = createThemedStyles(({colors}) => ({
+  card: {padding: 0},
+  content: {gap: SPACE.sm, padding: SPACE.md},
+  summary: {paddingEnd: SIZE.control + SPACE.xs},
+  metadata: {columnGap: SPACE.sm},
+  call: {position: 'absolute', top: SPACE.md + (AVATAR_SIZE - SIZE.control) / 2, end: SPACE.md},
+  mutedCall: {borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
+}));

@@ -9,9 +9,12 @@ import {Text} from '../text/Text';
 export function RatingLabel({
   ratingAvg,
   reviewCount,
+  isCompact,
 }: {
   ratingAvg: number;
   reviewCount?: number;
+  /** Shows `reviewCount` without its noun. */
+  isCompact?: boolean;
 }): ReactElement {
   const {t, language} = useLocale();
   if (ratingAvg === 0) {
@@ -31,8 +34,15 @@ export function RatingLabel({
         {formatNumber(ratingAvg, language, 1)}
       </Text>
       {reviewCount !== undefined && (
-        <Text variant="label" color="textSecondary">
-          ({t('directory.reviewCount', {count: reviewCount})})
+        <Text
+          variant="label"
+          color="textSecondary"
+          aria-label={t('directory.reviewCount', {count: reviewCount})}>
+          (
+          {isCompact
+            ? formatNumber(reviewCount, language)
+            : t('directory.reviewCount', {count: reviewCount})}
+          )
         </Text>
       )}
     </Row>

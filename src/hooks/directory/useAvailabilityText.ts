@@ -1,38 +1,56 @@
 import {
+  END_OF_DAY_MINUTE,
+  findCurrentHours,
   formatMinuteOfDay,
   getAvailability,
   getWeekdayName,
-  type ListingEntry,
+  isOnNightCall,
+  type ProviderSchedule,
 } from '@havali/domain';
 import {useTehranTime} from '../../store/clockStore';
 import {useLocale} from '../useLocale';
-
-export type ProviderSchedule = Pick<ListingEntry, 'workingHours' | 'isAway'>;
 
 interface AvailabilityText {
   kind: 'open' | 'closed' | 'away';
   text: string;
 }
 
-/** "Open now", the next opening in Tehran time, or "Away". Null when no hours are set. */
+/** The closing time, the next opening or "Away", in Tehran time. Null when no hours are set. */
 export function useAvailabilityText(provider: ProviderSchedule): AvailabilityText | null {
   const {t, language} = useLocale();
   const tehranTime = useTehranTime();
   const availability = getAvailability(provider, tehranTime);
-  if (availability.kind === 'unknown') {
-    return null;
+
+  function describeCurrentHours(): string {
+    const hours = provider.workingHours && findCurrentHours(provider.workingHours, tehranTime);
+    if (hours && hours.closesAt - hours.opensAt === END_OF_DAY_MINUTE) {
+      return t('availability.openAllDay');
+    }
+    return hours && !isOnNightCall(provider, tehranTime)
+      ? t('availability.openUntil', {time: formatMinuteOfDay(hours.closesAt, language)})
+      : t('availability.onNightCall');
   }
-  if (availability.kind !== 'closed') {
-    return {kind: availability.kind, text: t(`availability.${availability.kind}`)};
+
+  function describeNextOpening(dayOffset: number, opensAt: number): string {
+    const time = formatMinuteOfDay(opensAt, language);
+    if (dayOffset <= 1) {
+      return t(dayOffset === 0 ? 'availability.opensToday' : 'availability.opensTomorrow', {time});
+    }
+    const weekday = getWeekdayName((tehranTime.weekdayIndex + dayOffset) % 7, language);
+    return t('availability.opensOnWeekday', {weekday, time});
   }
-  const {kind, dayOffset, opensAt} = availability;
-  const time = formatMinuteOfDay(opensAt, language);
-  if (dayOffset <= 1) {
-    return {
-      kind,
-      text: t(dayOffset === 0 ? 'availability.opensToday' : 'availability.opensTomorrow', {time}),
-    };
+
+  switch (availability.kind) {
+    case 'unknown':
+      return null;
+    case 'away':
+      return {kind: 'away', text: t('availability.away')};
+    case 'open':
+      return {kind: 'open', text: describeCurrentHours()};
+    case 'closed':
+      return {
+        kind: 'closed',
+        text: describeNextOpening(availability.dayOffset, availability.opensAt),
+      };
   }
-  const weekday = getWeekdayName((tehranTime.weekdayIndex + dayOffset) % 7, language);
-  return {kind, text: t('availability.opensOnWeekday', {weekday, time})};
 }

@@ -1,9 +1,8 @@
 import {
   createListingFilters,
-  filterListings,
   interpretQuery,
   searchCategories,
-  sortListings,
+  selectListings,
   type Category,
   type RankedListing,
   type SafetyTopic,
@@ -67,11 +66,13 @@ export function useCategoryListings(
   const listings = useMemo(
     () =>
       entries &&
-      sortListings(
-        filterListings(entries, createListingFilters(category, preferences), city, tehranTime),
-        position ? 'nearest' : 'highestRated',
+      selectListings(entries, {
+        filters: createListingFilters(category, preferences),
+        sortOrder: position ? 'nearest' : 'highestRated',
         position,
-      ),
+        city,
+        tehranTime,
+      }),
     [entries, category, preferences, city, tehranTime, position],
   );
   return {listings, query};

@@ -1,7 +1,11 @@
-import {createListingFilters, filterListings, sortListings, type SortOrder} from '@havali/domain';
+import {
+  createListingFilters,
+  selectAlternatives,
+  selectListings,
+  type SortOrder,
+} from '@havali/domain';
 import {useMemo, useState, type ReactElement} from 'react';
 import {CardList} from '../../components/layout/CardList';
-import {ProviderCard} from '../../components/directory/ProviderCard';
 import {Header} from '../../components/layout/Header';
 import {IconButton} from '../../components/controls/IconButton';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
@@ -15,10 +19,12 @@ import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {HomeScreenProps} from '../../navigation/routes';
 import {useTehranTime} from '../../store/clockStore';
-import {EmptyProviderList} from './EmptyProviderList';
+import {EmptyProviderList, NoMatchBanner} from './EmptyProviderList';
 import {FilterBar} from './FilterBar';
+import {createAlternativeItems, createCardItems, createUrgentItems} from './listItems';
 import {LocationBanner} from './LocationBanner';
 import {PartialListBanner} from './PartialListBanner';
+import {ProviderListItem} from './ProviderListItem';
 
 function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): ReactElement {
   const {t, language} = useLocale();
@@ -26,6 +32,7 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
   const openedCategory = useCategory(route.params.categoryId);
   const groupId = openedCategory.parentId ?? openedCategory.id;
   const [filters, setFilters] = useState(() => createListingFilters(openedCategory, route.params));
+  const group = useCategory(groupId);
   const category = useCategory(filters.skillId ?? groupId);
 
   const devicePosition = useDevicePosition();
@@ -36,15 +43,20 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
 
   const query = useListingEntries(city.id, groupId);
   const tehranTime = useTehranTime();
-  const listings = useMemo(
-    () =>
-      sortListings(
-        filterListings(query.data ?? [], filters, city, tehranTime),
-        sortOrder,
-        position,
-      ),
-    [query.data, filters, city, tehranTime, sortOrder, position],
-  );
+  const {matchCount, items} = useMemo(() => {
+    const entries = query.data ?? [];
+    const criteria = {filters, sortOrder, position, city, tehranTime};
+    const matches = selectListings(entries, criteria);
+    // A shard that has yet to arrive may hold more matches.
+    const alternatives = selectAlternatives(query.isPartial ? [] : entries, matches, criteria);
+    return {
+      matchCount: matches.length,
+      items: [
+        ...(filters.isUrgent ? createUrgentItems(matches, tehranTime) : createCardItems(matches)),
+        ...createAlternativeItems(alternatives),
+      ],
+    };
+  }, [query.data, query.isPartial, filters, city, tehranTime, sortOrder, position]);
   const pullToRefresh = usePullToRefresh(query.refetch);
 
   function selectSortOrder(nextSortOrder: SortOrder): void {
@@ -61,8 +73,8 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
         <Header
           title={category.name[language]}
           subtitle={
-            listings.length > 0
-              ? t('providerList.countInCity', {count: listings.length, city: cityName})
+            matchCount > 0
+              ? t('providerList.countInCity', {count: matchCount, city: cityName})
               : cityName
           }
           trailing={
@@ -88,30 +100,26 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
         // A new order or filter starts from the top.
         key={JSON.stringify([selectedSortOrder, filters])}
         {...pullToRefresh}
-        data={listings}
-        keyExtractor={({entry}) => entry.id}
-        renderItem={({item}) => <ProviderCard {...item} showsSkills={filters.skillId === null} />}
+        data={items}
+        keyExtractor={({key}) => key}
+        getItemType={({type}) => type}
+        renderItem={({item}) => <ProviderListItem item={item} category={category} group={group} />}
         header={
           <>
             {query.isPartial ? (
-              <PartialListBanner query={query} count={listings.length} />
+              <PartialListBanner query={query} count={matchCount} />
             ) : (
               <StaleDataBanner query={query} />
             )}
             <LocationBanner devicePosition={devicePosition} />
+            {matchCount === 0 && items.length > 0 && (
+              <NoMatchBanner category={category} filters={filters} onChangeFilters={setFilters} />
+            )}
           </>
         }
         ListEmptyComponent={
           <QueryBoundary query={query} skeleton={<CardListSkeleton />}>
-            {() =>
-              !query.isPartial && (
-                <EmptyProviderList
-                  category={category}
-                  filters={filters}
-                  onChangeFilters={setFilters}
-                />
-              )
-            }
+            {() => !query.isPartial && <EmptyProviderList category={category} />}
           </QueryBoundary>
         }
       />

@@ -41,17 +41,21 @@ export function CategoryResults({
     navigation.navigate('ProviderList', {categoryId, ...preferences});
   }
 
-  function describeListings([nearest, ...others]: RankedListing[]): string {
-    if (!nearest) {
+  function describeListings(matches: RankedListing[]): string {
+    if (matches.length === 0) {
       return t(
-        preferences.areaId || preferences.isUrgent
+        preferences.areaId || preferences.gender
           ? 'providerList.noFilterMatch'
           : 'providerList.emptyTitle',
       );
     }
-    const providerCount = t('search.providerCount', {count: others.length + 1});
-    const {distanceKm} = nearest;
-    return distanceKm === null
+    const providerCount = t('search.providerCount', {count: matches.length});
+    // An urgent list does not start with the nearest provider.
+    const distanceKm = matches.reduce(
+      (minimum, match) => Math.min(minimum, match.distanceKm ?? Infinity),
+      Infinity,
+    );
+    return distanceKm === Infinity
       ? providerCount
       : t('search.countWithNearest', {providerCount, distanceKm});
   }
@@ -92,6 +96,7 @@ export function CategoryResults({
             <ProviderCard
               key={listing.entry.id}
               {...listing}
+              category={topCategory}
               showsSkills={topCategory.parentId === null}
               onOpen={onSelectResult}
             />

@@ -1,11 +1,9 @@
 import type {SearchPreferences} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
-import {Chip} from '../../components/controls/Chip';
+import {RemovableChips, type RemovableChip} from '../../components/directory/RemovableChips';
 import {useCity} from '../../hooks/directory/useCatalog';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useLocale} from '../../hooks/useLocale';
-import {SPACE} from '../../theme';
 
 interface PreferenceChipsProps {
   preferences: SearchPreferences;
@@ -15,39 +13,19 @@ interface PreferenceChipsProps {
 export function PreferenceChips({
   preferences: {areaId, isUrgent, gender},
   onRemove,
-}: PreferenceChipsProps): ReactElement | null {
+}: PreferenceChipsProps): ReactElement {
   const {t} = useLocale();
   const city = useCity();
   const {getAreaName} = useCatalogNames();
-  if (!areaId && !isUrgent && !gender) {
-    return null;
+  const chips: RemovableChip[] = [];
+  if (areaId) {
+    chips.push({label: getAreaName(city.id, areaId), onRemove: () => onRemove('areaId')});
   }
-
-  function renderChip(name: keyof SearchPreferences, label: string): ReactElement {
-    return (
-      <Chip
-        isSelected
-        trailingIcon="close"
-        label={label}
-        aria-label={t('search.removePreference', {label})}
-        onPress={() => onRemove(name)}
-      />
-    );
+  if (isUrgent) {
+    chips.push({label: t('providerList.urgent'), onRemove: () => onRemove('isUrgent')});
   }
-
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}>
-      {areaId && renderChip('areaId', getAreaName(city.id, areaId))}
-      {isUrgent && renderChip('isUrgent', t('availability.open'))}
-      {gender && renderChip('gender', t(`search.genders.${gender}`))}
-    </ScrollView>
-  );
+  if (gender) {
+    chips.push({label: t(`search.genders.${gender}`), onRemove: () => onRemove('gender')});
+  }
+  return <RemovableChips chips={chips} />;
 }
-
-const styles = StyleSheet.create({
-  chips: {flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md},
-});

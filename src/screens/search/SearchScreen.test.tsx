@@ -61,10 +61,10 @@ it('dials the gas emergency number from the safety card offline', async () => {
 });
 
 it('counts the providers again when a chip is removed', async () => {
-  await launchAndSearch('plumber urgent');
+  await launchAndSearch('لوله کش خانم');
   await screen.findByText('Nobody matches these filters');
 
-  await pressControl('Remove “Open now”');
+  await pressControl('Remove “Female specialist”');
 
   expect(await screen.findByText(/^1 specialist, nearest/)).toBeOnTheScreen();
 });

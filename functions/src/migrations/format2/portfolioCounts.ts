@@ -1,17 +1,16 @@
-import {savePortfolioCount} from '../../providers/portfolio';
+import {readPortfolio, savePortfolioSummary} from '../../providers/portfolio';
 import type {MigrationStep} from '../migrationStep';
 
-/** A format 1 provider has no `portfolioCount`. */
+/** A format 1 provider has no `portfolioCount` or `previewImageKeys`, and its rows no work photos. */
 export const PORTFOLIO_COUNT_STEP: MigrationStep = {
   name: 'format2/portfolioCounts',
   collectionName: 'providers',
-  migrateDocument: (context, reference) =>
+  migrateDocument: (context, {id}) =>
     context.firestore.runTransaction(async transaction => {
-      if ((await transaction.get(reference)).exists) {
-        const items = await transaction.get(
-          context.collections.portfolio.where('providerId', '==', reference.id),
-        );
-        savePortfolioCount(context, transaction, reference.id, items.size);
+      const provider = (await transaction.get(context.collections.providers.doc(id))).data();
+      if (provider) {
+        const items = await readPortfolio(context, transaction, id);
+        await savePortfolioSummary(context, transaction, provider, items);
       }
     }),
 };

@@ -1,0 +1,191 @@
+import {
+  LICENSE_TYPES,
+  PROVIDER_GENDERS,
+  clearExcludingFilters,
+  filterListings,
+  formatNumber,
+  hasExcludingFilter,
+  type LicenseType,
+  type ListingEntry,
+  type ListingFilters,
+  type ProviderGender,
+} from '@havali/domain';
+import {useState, type ReactElement} from 'react';
+import {Button} from '../../components/controls/Button';
+import {ChoiceRow} from '../../components/controls/ChoiceRow';
+import {TextLink} from '../../components/controls/TextLink';
+import {AreaPicker} from '../../components/directory/AreaPicker';
+import {ListCard} from '../../components/layout/Card';
+import {Column, Row} from '../../components/layout/Layout';
+import {ListRow} from '../../components/layout/ListRow';
+import {OptionSheet} from '../../components/overlays/OptionSheet';
+import {Sheet} from '../../components/overlays/Sheet';
+import {Text} from '../../components/text/Text';
+import {useCatalog, useCity} from '../../hooks/directory/useCatalog';
+import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
+import {useLocale} from '../../hooks/useLocale';
+import {useTehranTime} from '../../store/clockStore';
+
+export interface FilterProps {
+  groupId: string;
+  /** The whole group; undefined until it has loaded. */
+  entries: ListingEntry[] | undefined;
+  filters: ListingFilters;
+  onChangeFilters: (filters: ListingFilters) => void;
+}
+
+/** Open while mounted. Each count is the length of the list with that choice and the other filters. */
+export function FilterSheet({
+  groupId,
+  entries,
+  filters,
+  onChangeFilters,
+  onClose,
+}: FilterProps & {onClose: () => void}): ReactElement {
+  const {t, language} = useLocale();
+  const city = useCity();
+  const {categories} = useCatalog();
+  const {getAreaName, getSkillNames} = useCatalogNames();
+  const tehranTime = useTehranTime();
+  const [pickerName, setPickerName] = useState<'skill' | 'area' | null>(null);
+
+  function applyChange(change: Partial<ListingFilters>): void {
+    setPickerName(null);
+    onChangeFilters({...filters, ...change});
+  }
+
+  function countMatches(change: Partial<ListingFilters>): number | undefined {
+    return entries && filterListings(entries, {...filters, ...change}, city, tehranTime).length;
+  }
+
+  function formatMatchCount(change: Partial<ListingFilters>): string | undefined {
+    const count = countMatches(change);
+    return count === undefined ? undefined : formatNumber(count, language);
+  }
+
+  function renderLicenseType(type: LicenseType): ReactElement {
+    const otherTypes = filters.licenseTypes.filter(otherType => otherType !== type);
+    const isSelected = filters.licenseTypes.includes(type);
+    return (
+      <ChoiceRow
+        key={type}
+        role="checkbox"
+        title={t(`licenseTypes.${type}`)}
+        value={formatMatchCount({licenseTypes: [...otherTypes, type]})}
+        isSelected={isSelected}
+        onPress={() => applyChange({licenseTypes: isSelected ? otherTypes : [...otherTypes, type]})}
+      />
+    );
+  }
+
+  function renderGender(gender: ProviderGender): ReactElement {
+    const isSelected = filters.gender === gender;
+    return (
+      <ChoiceRow
+        key={gender}
+        role="checkbox"
+        title={t(`search.genders.${gender}`)}
+        value={formatMatchCount({gender})}
+        isSelected={isSelected}
+        onPress={() => applyChange({gender: isSelected ? null : gender})}
+      />
+    );
+  }
+
+  if (pickerName === 'skill') {
+    const skills = categories.filter(({parentId}) => parentId === groupId);
+    return (
+      <OptionSheet
+        isOpen
+        onClose={() => setPickerName(null)}
+        title={t('providerList.service')}
+        options={[
+          {
+            value: groupId,
+            label: t('providerList.allServices'),
+            detail: formatMatchCount({skillId: null}),
+          },
+          ...skills.map(({id, name}) => ({
+            value: id,
+            label: name[language],
+            detail: formatMatchCount({skillId: id}),
+          })),
+        ]}
+        selectedValue={filters.skillId ?? groupId}
+        onSelect={categoryId => applyChange({skillId: categoryId === groupId ? null : categoryId})}
+      />
+    );
+  }
+
+  if (pickerName === 'area') {
+    return (
+      <Sheet
+        key="area"
+        isOpen
+        isFullHeight
+        title={t('providerList.districtTitle')}
+        onClose={() => setPickerName(null)}>
+        <AreaPicker
+          city={city}
+          role="radio"
+          selectedIds={[filters.areaId]}
+          onPressArea={areaId => applyChange({areaId})}
+        />
+      </Sheet>
+    );
+  }
+
+  const matchCount = countMatches({});
+  return (
+    <Sheet key="filters" isOpen title={t('providerList.filters')} onClose={onClose}>
+      <ListCard>
+        <ListRow
+          title={t('providerList.service')}
+          value={filters.skillId ? getSkillNames([filters.skillId]) : t('providerList.allServices')}
+          onPress={() => setPickerName('skill')}
+        />
+        <ListRow
+          title={t('providerList.district')}
+          value={getAreaName(city.id, filters.areaId)}
+          onPress={() => setPickerName('area')}
+        />
+      </ListCard>
+      <Column>
+        <Text role="heading" variant="label" color="textSecondary">
+          {t('providerList.documentsHeading')}
+        </Text>
+        <ChoiceRow
+          role="checkbox"
+          title={t('providerList.anyLicense')}
+          value={formatMatchCount({isLicensed: true})}
+          isSelected={filters.isLicensed}
+          onPress={() => applyChange({isLicensed: !filters.isLicensed})}
+        />
+        {LICENSE_TYPES.filter(type => type !== 'other').map(renderLicenseType)}
+      </Column>
+      <Column>
+        <Text role="heading" variant="label" color="textSecondary">
+          {t('providerList.genderHeading')}
+        </Text>
+        {PROVIDER_GENDERS.map(renderGender)}
+      </Column>
+      <Row gap="lg">
+        <Column fill>
+          <Button
+            label={
+              matchCount
+                ? t('providerList.showMatches', {count: matchCount})
+                : t('providerList.showList')
+            }
+            onPress={onClose}
+          />
+        </Column>
+        <TextLink
+          label={t('providerList.clearFilters')}
+          disabled={!hasExcludingFilter(filters)}
+          onPress={() => onChangeFilters(clearExcludingFilters(filters))}
+        />
+      </Row>
+    </Sheet>
+  );
+}
