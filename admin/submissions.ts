@@ -13,7 +13,7 @@ export function describeApproval(approval: PendingApproval): string {
     case 'identity':
       return `contactPhone: ${approval.provider.contactPhone}`;
     case 'license':
-      return `title: ${approval.title}`;
+      return `type: ${approval.type}, title: ${approval.title}`;
     case 'profileChange':
       return Object.entries(approval.fields)
         .map(([name, value]) => `new ${name}: ${value}`)

@@ -31,8 +31,9 @@ describe('approval commands', () => {
     const {context, caller} = await setUpProvider();
     await submitLicense(context, caller, 'l1');
     const runAsAdmin = await createAdminRunner(context);
+    const [, [kind, id, fingerprint]] = await runAsAdmin('list-pending');
 
-    await runAsAdmin('reject', 'license', 'l1', 'It has expired');
+    await runAsAdmin('reject', kind, id, 'It has expired', '--fingerprint', fingerprint);
 
     expect(await readDocuments(context.collections.licenses)).toMatchObject([
       {status: 'Rejected', rejectReason: 'It has expired'},

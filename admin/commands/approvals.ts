@@ -28,10 +28,7 @@ export function addApprovalCommands(program: Command, commandContext: CommandCon
   }
 
   function addDecisionCommand(name: string): Command {
-    return addSubmissionCommand(name).option(
-      '-f, --fingerprint <value>',
-      'the FINGERPRINT column; a license has none',
-    );
+    return addSubmissionCommand(name).option('-f, --fingerprint <value>', 'the FINGERPRINT column');
   }
 
   async function submitDecision(
@@ -40,7 +37,7 @@ export function addApprovalCommands(program: Command, commandContext: CommandCon
     {fingerprint}: DecisionOptions,
     decision: ApprovalDecision,
   ): Promise<void> {
-    if (kind !== 'license' && !fingerprint) {
+    if (!fingerprint) {
       throw new Error(`Kind ${kind} requires --fingerprint, as list-pending prints it`);
     }
     await runCallable(CALLABLE_NAME_BY_KIND[kind], {id, fingerprint, decision});
@@ -55,7 +52,7 @@ export function addApprovalCommands(program: Command, commandContext: CommandCon
       const rows = approvals.map(approval => ({
         KIND: approval.kind,
         ID: approval.id,
-        FINGERPRINT: 'fingerprint' in approval ? approval.fingerprint : null,
+        FINGERPRINT: approval.fingerprint,
         SUBMITTED: formatTimestamp(approval.createdAt),
         PROVIDER: approval.provider.displayName,
         DETAILS: describeApproval(approval),

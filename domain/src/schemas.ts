@@ -18,7 +18,8 @@ export type ValidationRule =
   | 'nameLetters'
   | 'tomanAmount'
   | 'minTomanAmount'
-  | 'maxTomanAmount';
+  | 'maxTomanAmount'
+  | 'yearCount';
 
 export interface LengthRange {
   min: number;

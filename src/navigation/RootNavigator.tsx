@@ -18,6 +18,7 @@ import {ProviderPageScreen} from '../screens/providerPage/ProviderPageScreen';
 import {ProviderReviewsScreen} from '../screens/reviews/ProviderReviewsScreen';
 import {WriteReviewScreen} from '../screens/reviews/WriteReviewScreen';
 import {SignInScreen} from '../screens/signIn/SignInScreen';
+import {StatedDetailsScreen} from '../screens/statedDetails/StatedDetailsScreen';
 import {SupportChatScreen} from '../screens/support/SupportChatScreen';
 import {DashboardLinkScreen} from '../screens/system/DashboardLinkScreen';
 import {InvalidLinkScreen} from '../screens/system/InvalidLinkScreen';
@@ -66,6 +67,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PortfolioManager" component={PortfolioManagerScreen} />
           <Stack.Screen name="Licenses" component={LicensesScreen} />
           <Stack.Screen name="WorkingHours" component={WorkingHoursScreen} />
+          <Stack.Screen name="StatedDetails" component={StatedDetailsScreen} />
           <Stack.Screen name="ProviderReviews" component={ProviderReviewsScreen} />
           <Stack.Screen name="BlockedCustomers" component={BlockedCustomersScreen} />
         </>

@@ -33,6 +33,7 @@ export type SignedInParams = {
   PortfolioManager: undefined;
   Licenses: undefined;
   WorkingHours: undefined;
+  StatedDetails: undefined;
   ProviderReviews: undefined;
   BlockedCustomers: undefined;
 };

@@ -30,7 +30,7 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   listPendingApprovals: {},
   createDocumentUrl: {kind: 'identity', id: REJECTION.id},
   decideIdentityDocument: {...REJECTION, fingerprint: FINGERPRINT},
-  decideLicense: REJECTION,
+  decideLicense: {...REJECTION, fingerprint: computeFingerprint({})},
   decideProfileChange: {...REJECTION, fingerprint: FINGERPRINT},
   findProviders: {query: 'Reza Ahmadi'},
   getDemand: {},
@@ -105,6 +105,7 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
     gender: 'male',
   },
   updateAvailability: {
+    acceptsNightCalls: true,
     workingHours: [{opensAt: 480, closesAt: 1080}, ...Array(6).fill(null)],
     isAway: false,
   },
@@ -112,7 +113,7 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   updatePortfolioCaption: {id: 'item-1', caption: 'Kitchen faucet'},
   reorderPortfolio: {ids: ['item-1']},
   deletePortfolioItem: {id: 'item-1'},
-  addLicense: {id: 'license-2', title: 'Gas fitting', fileKey: 'license/new'},
+  addLicense: {id: 'license-2', type: 'trade', title: 'Gas fitting', fileKey: 'license/new'},
   deleteLicense: {id: REJECTION.id},
 
   getReviewEligibility: {providerId: PROVIDER_ID},

@@ -22,7 +22,7 @@ function decideApproval({approval, status}: DecisionRequest): Promise<void> {
     case 'identity':
       return callAsAdmin('decideIdentityDocument', {...input, fingerprint: approval.fingerprint});
     case 'license':
-      return callAsAdmin('decideLicense', input);
+      return callAsAdmin('decideLicense', {...input, fingerprint: approval.fingerprint});
     case 'profileChange':
       return callAsAdmin('decideProfileChange', {...input, fingerprint: approval.fingerprint});
   }
@@ -34,7 +34,7 @@ function describeApproval(approval: PendingApproval): string {
     case 'identity':
       return displayName;
     case 'license':
-      return `${displayName}\n${approval.title}`;
+      return `${displayName}\n${approval.title} (${approval.type})`;
     case 'profileChange':
       return `${displayName}\nChanges ${Object.keys(approval.fields).join(', ')}`;
   }

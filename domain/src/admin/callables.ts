@@ -51,7 +51,7 @@ export const ADMIN_CALLABLE_SCHEMAS = {
   listPendingApprovals: emptyInputSchema,
   createDocumentUrl: z.object({kind: z.enum(DOCUMENT_KINDS), id: idSchema}),
   decideIdentityDocument: z.object({id: idSchema, fingerprint: idSchema, decision: decisionSchema}),
-  decideLicense: z.object({id: idSchema, decision: decisionSchema}),
+  decideLicense: z.object({id: idSchema, fingerprint: idSchema, decision: decisionSchema}),
   decideProfileChange: z.object({id: idSchema, fingerprint: idSchema, decision: decisionSchema}),
   /** `query` is a name, a contact number or a sign-in number. */
   findProviders: z.object({query: createTitleSchema(PROVIDER_QUERY_LENGTH)}),

@@ -1,5 +1,5 @@
 import type {Language} from '../language';
-import type {RatingCounts, ReviewedFields} from '../providers/models';
+import type {LicenseType, RatingCounts, ReviewedFields} from '../providers/models';
 import type {EpochMs} from '../time/durations';
 
 export const DECISION_REASON_LENGTH = {min: 3, max: 300};
@@ -15,7 +15,7 @@ export const DOCUMENT_KINDS = ['identity', 'license'] as const;
  */
 export type ApprovalDetails =
   | {kind: 'identity'; fingerprint: string}
-  | {kind: 'license'; title: string}
+  | {kind: 'license'; fingerprint: string; type: LicenseType; title: string}
   | {
       kind: 'profileChange';
       fingerprint: string;

@@ -1,5 +1,10 @@
 import {z} from 'zod';
-import {LICENSE_TYPES, PROVIDER_GENDERS, type ProviderProfile} from '../providers/models';
+import {
+  LICENSE_TYPES,
+  OPTIONAL_PROFILE_DEFAULTS,
+  PROVIDER_GENDERS,
+  type ProviderProfile,
+} from '../providers/models';
 import {startingPriceSchema} from '../providers/prices';
 import {availabilitySchema} from '../providers/schemas';
 
@@ -47,6 +52,11 @@ export const listingEntrySchema = z.object({
 export type ListingEntry = z.output<typeof listingEntrySchema>;
 
 export function createListingEntry(provider: ProviderProfile): ListingEntry {
+  // A write between a deployment and its migration finds a document without these fields.
+  const {acceptsNightCalls, gender, prices, previewImageKeys} = {
+    ...OPTIONAL_PROFILE_DEFAULTS,
+    ...provider,
+  };
   const approvedTypes = provider.licenses
     .filter(({status}) => status === 'Approved')
     .map(({type}) => type);
@@ -65,12 +75,12 @@ export function createListingEntry(provider: ProviderProfile): ListingEntry {
     reviewCount: provider.reviewCount,
     workingHours: provider.workingHours,
     isAway: provider.isAway,
-    acceptsNightCalls: provider.acceptsNightCalls,
+    acceptsNightCalls,
     isLicensed: approvedTypes.some(type => type !== 'criminalRecord'),
     licenseTypes: LICENSE_TYPES.filter(type => type !== 'other' && approvedTypes.includes(type)),
-    gender: provider.gender,
-    prices: provider.prices,
-    workPhotoKeys: provider.groupIds.some(isVisualGroup) ? provider.previewImageKeys : [],
+    gender,
+    prices,
+    workPhotoKeys: provider.groupIds.some(isVisualGroup) ? previewImageKeys : [],
   };
 }
 

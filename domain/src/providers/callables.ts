@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {fileKeySchema} from '../media/models';
 import {createIdListSchema, idSchema} from '../schemas';
-import {LICENSE_TYPES, MAX_PORTFOLIO_ITEM_COUNT} from './models';
+import {MAX_PORTFOLIO_ITEM_COUNT} from './models';
 import {
   availabilitySchema,
   licenseFormSchema,
@@ -30,10 +30,7 @@ export const PROVIDER_CALLABLE_SCHEMAS = {
   updatePortfolioCaption: z.object({id: idSchema, caption: portfolioCaptionSchema}),
   reorderPortfolio: z.object({ids: createIdListSchema({min: 1, max: MAX_PORTFOLIO_ITEM_COUNT})}),
   deletePortfolioItem: z.object({id: idSchema}),
-  addLicense: licenseFormSchema.extend({
-    id: idSchema,
-    type: z.enum(LICENSE_TYPES).default('other'),
-  }),
+  addLicense: licenseFormSchema.extend({id: idSchema}),
   deleteLicense: z.object({id: idSchema}),
 };
 

@@ -6,4 +6,6 @@ export * from './prices';
 export * from './profileFields';
 export * from './schemas';
 export * from './serviceAreaSelection';
+export * from './skillPresets';
+export * from './statedDetailsForm';
 export * from './steps';

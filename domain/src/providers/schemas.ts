@@ -14,6 +14,7 @@ import {WORKING_HOURS_DAY_COUNT} from './availability';
 import {
   EXPERIENCE_YEAR_COUNT,
   LICENSE_TITLE_LENGTH,
+  LICENSE_TYPES,
   PORTFOLIO_CAPTION_LENGTH,
   PROVIDER_DESCRIPTION_LENGTH,
   PROVIDER_GENDERS,
@@ -85,13 +86,21 @@ export const statedDetailsSchema = z.object({
     .min(EXPERIENCE_YEAR_COUNT.min)
     .max(EXPERIENCE_YEAR_COUNT.max)
     .nullable(),
-  warrantyMonthCount: z.literal(WARRANTY_MONTH_COUNTS).nullable(),
+  warrantyMonthCount: z
+    .int()
+    .positive()
+    .max(Math.max(...WARRANTY_MONTH_COUNTS))
+    .nullable(),
   gender: z.enum(PROVIDER_GENDERS).nullable(),
 });
 
 export const portfolioCaptionSchema = createTextSchema(PORTFOLIO_CAPTION_LENGTH);
 
 export const licenseFormSchema = z.object({
+  type: z
+    .enum(LICENSE_TYPES)
+    .nullish()
+    .transform(type => type ?? 'other'),
   title: createTitleSchema(LICENSE_TITLE_LENGTH),
   fileKey: fileKeySchema,
 });

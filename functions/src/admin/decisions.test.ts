@@ -149,7 +149,7 @@ describe('decideLicense', () => {
     await submitDecision(APPROVAL);
 
     expect((await readProvider(context)).licenses).toEqual([
-      {id: 'l1', title: 'Gas fitting', status: 'Approved'},
+      {id: 'l1', type: 'other', title: 'Gas fitting', status: 'Approved'},
     ]);
   });
 

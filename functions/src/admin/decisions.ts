@@ -65,11 +65,12 @@ export const decideIdentityDocument = defineAdminCallable(
 
 export const decideLicense = defineAdminCallable(
   'decideLicense',
-  (context, admin, {id, decision}) =>
+  (context, admin, {id, fingerprint, decision}) =>
     context.firestore.runTransaction(async transaction => {
       const reference = context.collections.licenses.doc(id);
-      const {providerId} = await requirePendingSubmission(transaction, reference);
-      const provider = await requireProvider(context, transaction, providerId);
+      const license = await requirePendingSubmission(transaction, reference);
+      const provider = await requireProvider(context, transaction, license.providerId);
+      requireFingerprint(license, fingerprint);
 
       const {status} = decision;
       const licenses =

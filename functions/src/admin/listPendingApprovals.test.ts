@@ -22,7 +22,8 @@ describe('listPendingApprovals', () => {
 
   it('omits a decided submission', async () => {
     const {context, admin} = await setUpSubmissions();
-    await decideLicense(context, admin, {id: 'l1', decision: {status: 'Approved'}});
+    const [{id, fingerprint}] = await listPendingApprovals(context, admin, {});
+    await decideLicense(context, admin, {id, fingerprint, decision: {status: 'Approved'}});
 
     expect(await listPendingApprovals(context, admin, {})).toMatchObject([{kind: 'identity'}]);
   });

@@ -73,7 +73,12 @@ export const listPendingApprovals = defineAdminCallable(
         kind: 'identity',
         fingerprint: computeFingerprint(provider),
       })),
-      readPendingApprovals(context, licenses, ({title}) => ({kind: 'license', title})),
+      readPendingApprovals(context, licenses, license => ({
+        kind: 'license',
+        fingerprint: computeFingerprint(license),
+        type: license.type,
+        title: license.title,
+      })),
       readPendingApprovals(context, profileChanges, async ({fields, providerId}) => ({
         kind: 'profileChange',
         fingerprint: computeFingerprint(fields),

@@ -7,7 +7,7 @@ import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
 import {saveProvider} from '../listings/saveProvider';
 import {attachUpload, releaseUpload} from '../media/uploads';
-import {savePortfolioCount} from '../providers/portfolio';
+import {removePortfolioItem} from '../providers/portfolio';
 import {raiseProviderVersion} from '../providers/raiseProviderVersion';
 import {uploadNeutralPhoto} from './neutralPhoto';
 
@@ -68,12 +68,10 @@ export const CONTENT_REMOVERS: Record<ContentKind, ContentRemover> = {
 
   async portfolioPhoto(context, transaction, id) {
     const reference = context.collections.portfolio.doc(id);
-    const {providerId, imageKey} = requireData(await transaction.get(reference));
-    const {userId, portfolioCount} = await requireProvider(context, transaction, providerId);
-    transaction.delete(reference);
-    releaseUpload(context, transaction, userId, imageKey);
-    savePortfolioCount(context, transaction, providerId, portfolioCount - 1);
-    return {authorId: userId, fileKey: imageKey};
+    const item = requireData(await transaction.get(reference));
+    const provider = await requireProvider(context, transaction, item.providerId);
+    await removePortfolioItem(context, transaction, provider, item);
+    return {authorId: provider.userId, fileKey: item.imageKey};
   },
 
   async caption(context, transaction, id) {

@@ -100,6 +100,20 @@ export const reorderPortfolio = defineUserCallable('reorderPortfolio', (context,
   }),
 );
 
+/** It reads and then writes, like `saveProvider`. */
+export async function removePortfolioItem(
+  context: Context,
+  transaction: Transaction,
+  provider: ProviderProfile,
+  {id, imageKey}: PortfolioItem,
+): Promise<void> {
+  const items = await readPortfolio(context, transaction, provider.id);
+  const otherItems = items.filter(item => item.id !== id);
+  await savePortfolioSummary(context, transaction, provider, otherItems);
+  transaction.delete(context.collections.portfolio.doc(id));
+  releaseUpload(context, transaction, provider.userId, imageKey);
+}
+
 /** Succeeds when the item does not exist. */
 export const deletePortfolioItem = defineUserCallable(
   'deletePortfolioItem',
@@ -108,11 +122,7 @@ export const deletePortfolioItem = defineUserCallable(
       const reference = context.collections.portfolio.doc(id);
       const item = await readOwnDocument(transaction, provider, reference);
       if (item) {
-        const items = await readPortfolio(context, transaction, provider.id);
-        const otherItems = items.filter(otherItem => otherItem.id !== id);
-        await savePortfolioSummary(context, transaction, provider, otherItems);
-        transaction.delete(reference);
-        releaseUpload(context, transaction, user.id, item.imageKey);
+        await removePortfolioItem(context, transaction, provider, item);
       }
     }),
 );

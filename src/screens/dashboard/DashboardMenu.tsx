@@ -6,6 +6,7 @@ import {IconTile} from '../../components/art/IconTile';
 import {ListRow} from '../../components/layout/ListRow';
 import {useOwnPortfolio} from '../../hooks/provider/useOwnPortfolio';
 import {useLocale} from '../../hooks/useLocale';
+import {StatedDetailsRow} from '../statedDetails/StatedDetailsRow';
 
 export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactElement {
   const {t} = useLocale();
@@ -20,6 +21,7 @@ export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactEle
         title={t('providerPage.editProfile')}
         onPress={() => navigation.navigate('EditProvider')}
       />
+      <StatedDetailsRow provider={provider} />
       <ListRow
         leading={<IconTile icon="image-multiple" hue="teal" />}
         title={t('providerPage.portfolio')}

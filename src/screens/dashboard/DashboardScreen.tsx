@@ -9,6 +9,7 @@ import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useOwnProvider} from '../../hooks/provider/useOwnProvider';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {ExpiredPriceCard} from '../statedDetails/ExpiredPriceCard';
 import {OpenStatusCard} from './OpenStatusCard';
 import {DashboardHeader} from './DashboardHeader';
 import {DashboardMenu} from './DashboardMenu';
@@ -43,6 +44,7 @@ function DashboardContent({provider}: {provider: ProviderProfile}): ReactElement
       {status !== 'Verified' && <StatusCard status={status} reason={statusReason} />}
       <IncomingRequests />
       <ProfileChangeBanner />
+      {status === 'Verified' && <ExpiredPriceCard provider={provider} />}
       <NotificationPermissionBanner />
       {status === 'Verified' && (
         <>

@@ -1,6 +1,7 @@
-import {LICENSE_TITLE_LENGTH, licenseFormSchema} from '@havali/domain';
+import {LICENSE_TITLE_LENGTH, LICENSE_TYPES, licenseFormSchema} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
+import {FormChipGroup} from '../../components/forms/FormChipGroup';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {ImageField} from '../../components/media/ImageField';
@@ -19,6 +20,7 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
   const createId = useCreateId();
   const [licenseId] = useState(() => createId());
   const {control, formState, handleSubmit} = useSchemaForm(licenseFormSchema, {
+    type: 'other',
     title: '',
     fileKey: '',
   });
@@ -38,6 +40,12 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
       title={t('licenseManager.add')}
       hasChanges={formState.isDirty || upload.isUnsent}
       onClose={closeSheet}>
+      <FormChipGroup
+        control={control}
+        name="type"
+        label={t('licenseManager.typeLabel')}
+        options={LICENSE_TYPES.map(value => ({value, label: t(`licenseTypes.${value}`)}))}
+      />
       <FormTextField
         control={control}
         name="title"

@@ -31,13 +31,16 @@ export function LicenseCard({license}: {license: License}): ReactElement {
   const imageSheet = useDisclosure();
   const deleteDialog = useDisclosure();
   const deletion = useCallable('deleteLicense', {onSuccess: deleteDialog.onClose});
-  const {id, title, status, rejectReason, fileKey} = license;
+  const {id, type, title, status, rejectReason, fileKey} = license;
   return (
     <Card>
       <Row gap="md">
         <IconTile icon="certificate" hue="amber" size={48} />
         <Column fill gap="xs">
           <Text weight="bold">{title}</Text>
+          <Text variant="label" color="textSecondary">
+            {t(`licenseTypes.${type}`)}
+          </Text>
           <Row aria-live="polite" collapsable={false}>
             <Badge {...STATUS_BADGES[status]} label={t(`licenseManager.statuses.${status}`)} />
           </Row>

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {failRequests} from '../../../test/app/interceptRequest';
 import {launchAsProvider, pressDashboardRow} from '../../../test/app/providerApp';
-import {fillField, pressControl} from '../../../test/app/testApp';
+import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
 
 async function launchLicenses(licenseCount: number) {
   const app = await launchAsProvider();
@@ -27,6 +28,56 @@ it('lists a new license as under review', async () => {
 
   expect(await screen.findByText('Gas fitting')).toBeOnTheScreen();
   expect(screen.getByText('Under review')).toBeOnTheScreen();
+});
+
+async function sendLicense(title: string) {
+  await fillField('License title', title);
+  await pressControl('Camera');
+  await screen.findByText('Uploaded');
+  await pressControl('Send for review');
+}
+
+it('stores the chosen type', async () => {
+  const app = await launchLicenses(0);
+  await pressControl('Add a license');
+
+  await pressControl('Vocational certificate', 'radio');
+  await sendLicense('Gas fitting');
+
+  await expectStoredDocuments(app, 'licenses', [{type: 'vocational'}]);
+});
+
+describe('a sheet that is reopened after a lost response', () => {
+  async function reopenSheet() {
+    const app = await launchLicenses(0);
+    await pressControl('Add a license');
+    const restoreNetwork = failRequests('addLicense', {isHandledByServer: true});
+    await sendLicense('Gas fitting');
+    await screen.findByText(/Check your connection/);
+    restoreNetwork();
+    await app.restartApp();
+    await pressDashboardRow(app, /^Licenses/);
+    await pressControl('Add a license');
+    return app;
+  }
+
+  it('says that the license arrived instead of offering the form', async () => {
+    await reopenSheet();
+
+    expect(await screen.findByText(/reached us|^Send for review$/)).toHaveTextContent(
+      /^“Gas fitting” reached us/,
+    );
+  });
+
+  it('keeps the first license when another is added', async () => {
+    await reopenSheet();
+
+    await pressControl('Add another license');
+    await sendLicense('Welding');
+
+    await screen.findByText('Welding');
+    expect(screen.getByText('Gas fitting')).toBeOnTheScreen();
+  });
 });
 
 it('requires an image', async () => {
@@ -57,8 +108,9 @@ it.each([
   [{status: 'Rejected', reason: 'This license has expired.'}, 'This license has expired.'],
 ])('shows the decision %j at once', async (decision, expectedText) => {
   const {backend} = await launchLicenses(1);
+  const [{id, fingerprint}] = await backend.callAsAdmin('listPendingApprovals', {});
 
-  await backend.callAsAdmin('decideLicense', {id: 'license-1', decision});
+  await backend.callAsAdmin('decideLicense', {id, fingerprint, decision});
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

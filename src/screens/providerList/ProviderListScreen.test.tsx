@@ -95,6 +95,7 @@ describe('filters', () => {
     await pressControl('Filters');
     await pressControl(/^Service/);
     await pressControl('Drain unblocking, 1', 'radio');
+    await pressControl('Show 1 specialist');
 
     expect(getListOutline()).toEqual(['Far', 'Others in Plumbing', 'Near']);
   });
@@ -106,6 +107,7 @@ describe('filters', () => {
     await pressControl(/^District/);
     await fillField('Search districts', 'tajrish');
     await pressControl(/^Tajrish/, 'radio');
+    await pressControl('Show 1 specialist');
 
     expect(getListOutline()).toEqual(['Far', 'Others in Plumbing', 'Near']);
   });
@@ -122,6 +124,7 @@ describe('filters', () => {
     await pressControl(/^District/);
     await fillField('Search districts', 'tajrish');
     await pressControl(/^Tajrish/, 'radio');
+    await pressControl('Show 1 specialist');
 
     await pressControl('Profile', 'tab');
     await pressControl('City, Tehran');
@@ -163,13 +166,13 @@ describe('from Search', () => {
   });
 
   it('lists a provider who is away for an urgent query', async () => {
-    await openFromSearch('plumber urgent', /^Plumbing/, {isAway: true});
+    await openFromSearch('plumber urgent', /^Plumbing,/, {isAway: true});
 
     expect(await screen.findByRole('heading', {name: 'Away for now'})).toBeOnTheScreen();
   });
 
   it('removes the gender that the query stated', async () => {
-    await openFromSearch('لوله کش خانم', /^Plumbing/, {gender: 'male'});
+    await openFromSearch('لوله کش خانم', /^Plumbing,/, {gender: 'male'});
     await screen.findByText('Others in Plumbing');
 
     await pressControl('Remove “Female specialist”');

@@ -1,4 +1,5 @@
 import {
+  NIGHT_CALL_HOURS,
   availabilitySchema,
   getWeekdayName,
   type ProviderProfile,
@@ -6,6 +7,8 @@ import {
 } from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
+import {IconTile} from '../../components/art/IconTile';
+import {SwitchRow} from '../../components/controls/SwitchRow';
 import {Banner} from '../../components/feedback/Banner';
 import {ListCard} from '../../components/layout/Card';
 import {Chip} from '../../components/controls/Chip';
@@ -29,7 +32,8 @@ import {WEEK_PRESETS, fillWeek} from './weeklyHours';
 export function WorkingHoursForm({provider}: {provider: ProviderProfile}): ReactElement {
   const {t, language} = useLocale();
   const {showSuccess, showWarning} = useToast();
-  const storedValues = {workingHours: provider.workingHours, isAway: provider.isAway};
+  const {workingHours, isAway, acceptsNightCalls} = provider;
+  const storedValues = {workingHours, isAway, acceptsNightCalls};
   const {control, formState, handleSubmit, trigger} = useSchemaForm(
     availabilitySchema,
     storedValues,
@@ -37,6 +41,7 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
   );
   const {field: hoursField} = useController({control, name: 'workingHours'});
   const {field: awayField} = useController({control, name: 'isAway'});
+  const {field: nightCallsField} = useController({control, name: 'acceptsNightCalls'});
   const [editedDayIndex, setEditedDayIndex] = useState<number | null>(null);
   const submission = useCallable('updateAvailability', {
     onSuccess: () => showSuccess(t('workingHours.saved')),
@@ -67,6 +72,15 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
       }>
       <ListCard>
         <AwaySwitch isOn={awayField.value} onChange={awayField.onChange} />
+        <SwitchRow
+          leading={<IconTile icon="weather-night" hue="violet" />}
+          title={t('nightCalls.title')}
+          subtitle={t('nightCalls.hint', {
+            hours: describeDailyHours(t, language, NIGHT_CALL_HOURS),
+          })}
+          isOn={Boolean(nightCallsField.value)}
+          onChange={nightCallsField.onChange}
+        />
       </ListCard>
       <Text role="heading" weight="bold">
         {t('workingHours.quickFill')}

@@ -26,6 +26,14 @@ async function saveForm(app) {
   return provider;
 }
 
+it('stores that the provider takes calls at night', async () => {
+  const app = await launchOnEditor();
+
+  await pressControl(/^I take urgent calls at night/, 'switch');
+
+  expect((await saveForm(app)).acceptsNightCalls).toBe(true);
+});
+
 it('fills Saturday to Thursday from a preset', async () => {
   const app = await launchOnEditor(null);
 

@@ -102,6 +102,7 @@ export const commonMessages = {
     tomanAmount: 'Write one amount in toman, such as 300,000 or 1.5 million',
     minTomanAmount: 'Write the whole amount, such as 300,000 rather than 300',
     maxTomanAmount: 'Write an amount of at most 10 billion toman',
+    yearCount: 'Write a number of years from 1 to 70',
     distinctTimes: 'Opening and closing times must differ',
   },
   errors: {

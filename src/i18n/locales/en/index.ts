@@ -12,6 +12,7 @@ import {providerPageMessages} from './providerPage';
 import {reviewsMessages} from './reviews';
 import {serviceMessages} from './service';
 import {shareQrMessages} from './shareQr';
+import {statedDetailsMessages} from './statedDetails';
 import {supportMessages} from './support';
 
 export const en = {
@@ -29,5 +30,6 @@ export const en = {
   ...reviewsMessages,
   ...serviceMessages,
   ...shareQrMessages,
+  ...statedDetailsMessages,
   ...supportMessages,
 };

@@ -47,12 +47,16 @@ export const mediaMessages = {
   },
   licenseManager: {
     title: 'Licenses',
-    hint: 'Customers see only a license’s title and whether it is confirmed, never its image.',
+    hint: 'Customers see only a license’s kind, its title and whether it is confirmed, never its image.',
     emptyTitle: 'No licenses yet',
     emptyMessage:
       'Add a trade license or a skill certificate. Once we check it, your page shows it as confirmed.',
     add: 'Add a license',
     offline: 'You are offline. Connect to the internet to add or delete licenses.',
+    typeLabel: 'Kind of document',
+    earlierMessage:
+      '“{{title, isolate}}” reached us although the connection dropped. You need not send it again.',
+    addAnother: 'Add another license',
     titleLabel: 'License title',
     titlePlaceholder: 'For example: plumbing certificate',
     imageLabel: 'Photo of the license',

@@ -102,6 +102,7 @@ export const commonMessages = {
     tomanAmount: 'یک مبلغ به تومان بنویسید؛ مثل ۳۰۰ هزار یا ۱٫۵ میلیون',
     minTomanAmount: 'مبلغ را کامل بنویسید؛ مثلاً ۳۰۰ هزار، نه ۳۰۰',
     maxTomanAmount: 'مبلغ حداکثر ۱۰ میلیارد تومان است',
+    yearCount: 'تعداد سال را با عددی از ۱ تا ۷۰ بنویسید',
     distinctTimes: 'ساعت شروع و پایان نباید یکی باشد',
   },
   errors: {

@@ -13,6 +13,7 @@ import {providerPageMessages} from './providerPage';
 import {reviewsMessages} from './reviews';
 import {serviceMessages} from './service';
 import {shareQrMessages} from './shareQr';
+import {statedDetailsMessages} from './statedDetails';
 import {supportMessages} from './support';
 
 export const fa: typeof en = {
@@ -30,5 +31,6 @@ export const fa: typeof en = {
   ...reviewsMessages,
   ...serviceMessages,
   ...shareQrMessages,
+  ...statedDetailsMessages,
   ...supportMessages,
 };

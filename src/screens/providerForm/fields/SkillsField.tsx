@@ -13,6 +13,7 @@ import {useCategorySearch} from '../../../hooks/directory/useSearch';
 import {useLocale} from '../../../hooks/useLocale';
 import {useToast} from '../../../hooks/useToast';
 import {SelectionChips} from './SelectionChips';
+import {SkillPresets} from './SkillPresets';
 import {useProfileField} from './useProfileField';
 
 export function SkillsField(): ReactElement {
@@ -62,6 +63,7 @@ export function SkillsField(): ReactElement {
   return (
     <>
       <SearchField label={t('providerForm.searchSkills')} value={text} onChangeText={setText} />
+      {field.value.length === 0 && query === '' && <SkillPresets onSelect={field.onChange} />}
       <SelectionChips
         ids={field.value}
         getName={id => getSkillNames([id])}

@@ -1,0 +1,45 @@
+export const statedDetailsMessages = {
+  statedDetails: {
+    title: 'قیمت و سابقه',
+    hint: 'همه‌اش اختیاری است و مشتری آن را «به گفتهٔ متخصص» می‌بیند.',
+    pricesHeading: 'شروع قیمت‌ها، به تومان',
+    unit: 'واحد',
+    renew: 'قیمتم هنوز همین است',
+    statedIn: 'آخرین اعلام: {{month}}',
+    expired:
+      'بیش از شش ماه از این قیمت گذشته و دیگر در فهرست‌ها نمی‌آید. تغییرش دهید یا تأییدش کنید.',
+    aboutHeading: 'دربارهٔ شما',
+    experience: 'چند سال سابقه دارید؟',
+    warranty: 'ضمانت کار',
+    monthCount_one: '{{count, number}} ماه',
+    monthCount_other: '{{count, number}} ماه',
+    gender: 'جنسیت',
+    genderHint: 'بعضی مشتری‌ها دنبال متخصص خانم یا آقا می‌گردند. اگر بگویید، پیدایتان می‌کنند.',
+    notStated: 'نمی‌گویم',
+    saved: 'قیمت و سابقه‌تان ذخیره شد',
+    invalid: 'قسمتی را که قرمز شده اصلاح کنید',
+    offline: 'آفلاین هستید. برای ذخیره به اینترنت وصل شوید.',
+    priceCount: '{{value, number}} از {{total, number}} مهارت قیمت دارد',
+    noPrices: 'هنوز قیمتی ننوشته‌اید',
+    reminder: {
+      title: 'قیمت‌هایتان هنوز همان است؟',
+      message: 'این قیمت‌ها بیش از شش ماه مانده‌اند و در فهرست‌ها نمی‌آیند: {{skills}}',
+      action: 'به‌روزرسانی قیمت‌ها',
+    },
+  },
+  nightCalls: {
+    title: 'شب‌ها کار فوری قبول می‌کنم',
+    hint: 'هر شب از {{hours}} «باز» نشان داده می‌شوید.',
+  },
+  skillPresets: {
+    hint: 'از شغلتان شروع کنید، یا مهارت‌ها را یکی‌یکی انتخاب کنید.',
+    names: {
+      plumber: 'لوله‌کش عمومی',
+      electrician: 'برق‌کار ساختمان',
+      cleaner: 'نظافتچی',
+      carpenter: 'نجار و کابینت‌ساز',
+      heatingTechnician: 'تعمیرکار پکیج',
+      coolingTechnician: 'سرویس‌کار کولر',
+    },
+  },
+};
