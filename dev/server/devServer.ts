@@ -7,6 +7,7 @@ import {createAdminRouter} from './adminRouter';
 import {createSampleImageRouter} from './sampleImageRouter';
 import {createSmsRouter} from './smsRouter';
 import {createStorageRouter} from './storageRouter';
+import {BUCKET_PATHS} from './storageSignature';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(127\.0\.0\.1|localhost):\d+$/;
 
@@ -16,7 +17,7 @@ export async function startDevServer(context: Context): Promise<void> {
     .use(cors({origin: LOOPBACK_ORIGIN_PATTERN}))
     .use('/admin', createAdminRouter(context))
     .use('/sms', createSmsRouter())
-    .use('/storage', createSampleImageRouter())
+    .use(Object.values(BUCKET_PATHS), createSampleImageRouter())
     .use(createStorageRouter())
     .listen(PORTS.devServer, DEV_HOST);
   await once(server, 'listening');

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef} from 'react';
 import {useSignedInAction} from '../session/useSignedInAction';
 import {useLocale} from '../useLocale';
 import {useSync} from '../useSync';
@@ -10,12 +10,22 @@ export function useRequestCity(onQueued: () => void): (requestedCity: string) =>
   const {services, outbox} = useSync();
   const {showError} = useToast();
   const runSignedIn = useSignedInAction();
-  // One id per form, so that a double tap sends one message.
-  const [id] = useState(() => services.system.createId());
+  const isEnqueuingRef = useRef(false);
 
-  return requestedCity =>
-    runSignedIn(() => {
+  async function enqueueRequest(requestedCity: string): Promise<void> {
+    if (isEnqueuingRef.current) {
+      return;
+    }
+    isEnqueuingRef.current = true;
+    try {
       const payload = {text: t('cityRequest.supportText', {city: requestedCity}), requestedCity};
-      outbox.enqueueItem({kind: 'supportMessage', id, payload}).then(onQueued, showError);
-    });
+      await outbox.enqueueItem({kind: 'supportMessage', id: services.system.createId(), payload});
+      onQueued();
+    } catch (error) {
+      showError(error);
+    }
+    isEnqueuingRef.current = false;
+  }
+
+  return requestedCity => runSignedIn(() => enqueueRequest(requestedCity));
 }

@@ -1,7 +1,7 @@
 export const cityRequestMessages = {
   cityRequest: {
     title: 'Request my city',
-    message: 'We add the most requested cities first. Your request goes to support.',
+    message: 'Your request goes to support, and helps us choose the next city.',
     nameLabel: 'Your city',
     namePlaceholder: 'For example, Isfahan',
     alreadyServed: 'Havali is already in {{city}}.',
