@@ -40,7 +40,12 @@ export function readShellBlock(documentPath: string, heading: string) {
 export async function createCheckout() {
   await runProcess('npm', ['run', 'build:functions']);
   const directory = mkdtempSync(join(tmpdir(), 'havali-'));
-  for (const path of ['functions/lib', 'functions/package.json', 'firestore.rules', 'firestore.indexes.json']) {
+  for (const path of [
+    'functions/lib',
+    'functions/package.json',
+    'firestore.rules',
+    'firestore.indexes.json',
+  ]) {
     cpSync(path, join(directory, path), {recursive: true});
   }
   for (const path of ['admin', 'package.json', 'node_modules', 'functions/node_modules']) {
@@ -77,8 +82,15 @@ export async function runOperatorCommands(directory: string, commands: string) {
 
 /** Runs `review` in a pseudo-terminal, and returns the content types of the URLs that it opened. */
 export async function reviewWithKey(directory: string, key: string) {
-  const commands = prependShellSetup("script --quiet --return --command 'npm run admin -- review' /dev/null");
-  const env = {...process.env, BROWSER: `${directory}/browser`, DISPLAY: '', XDG_CURRENT_DESKTOP: 'X-Generic'};
+  const commands = prependShellSetup(
+    "script --quiet --return --command 'npm run admin -- review' /dev/null",
+  );
+  const env = {
+    ...process.env,
+    BROWSER: `${directory}/browser`,
+    DISPLAY: '',
+    XDG_CURRENT_DESKTOP: 'X-Generic',
+  };
   const child = spawn('bash', ['-c', commands], {cwd: directory, env});
   let output = '';
   child.stdout.on('data', chunk => (output += chunk));

@@ -6,7 +6,13 @@ import {backend, getVisibleText, launchApp, pressControl, readDevice} from '../b
 import {chooseBaseDistrict, continueTo, uploadPhoto} from '../browser/providerWizard';
 import {startKannel, stopKannel} from '../sms/kannel';
 import {createCheckout, readShellBlock, reviewWithKey, runOperatorCommands} from './checkout';
-import {S3_ENDPOINT, startEmulators, startPreviewMediaServer, startSeaweedFs, stopServers} from './servers';
+import {
+  S3_ENDPOINT,
+  startEmulators,
+  startPreviewMediaServer,
+  startSeaweedFs,
+  stopServers,
+} from './servers';
 
 const ADMIN_PHONE = '09123456789';
 const PROVIDER_PHONE = '09351112233';
@@ -22,7 +28,11 @@ test.describe.configure({mode: 'serial'});
 test.beforeAll(async () => {
   directory = await createCheckout();
   startPreviewMediaServer();
-  [kannel] = await Promise.all([startKannel(), startSeaweedFs(directory), startEmulators(directory)]);
+  [kannel] = await Promise.all([
+    startKannel(),
+    startSeaweedFs(directory),
+    startEmulators(directory),
+  ]);
 });
 
 test.afterAll(async () => {
@@ -46,7 +56,10 @@ async function registerAccount(page, phone, displayName) {
 
 test('the documented steps lead to a deployment that passes every check', async ({page}) => {
   await registerAccount(page, ADMIN_PHONE, 'Sara Moradi');
-  const commands = readShellBlock('docs/deployment.md', 'Steps').replace(/.*check-deployment/, `${RUN_SCHEDULED_FUNCTIONS}\n$&`);
+  const commands = readShellBlock('docs/deployment.md', 'Steps').replace(
+    /.*check-deployment/,
+    `${RUN_SCHEDULED_FUNCTIONS}\n$&`,
+  );
 
   expect(await runOperatorCommands(directory, commands)).toContain('Every check passed.');
 });
@@ -95,5 +108,8 @@ test('a friend without the app sees the page', async ({page}) => {
   await page.goto(`${DEV_PAGES_URL}/provider/${id}`);
 
   await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 360);
-  await expect(page.getByRole('link', {name: 'تماس'})).toHaveAttribute('href', `tel:${PROVIDER_PHONE}`);
+  await expect(page.getByRole('link', {name: 'تماس'})).toHaveAttribute(
+    'href',
+    `tel:${PROVIDER_PHONE}`,
+  );
 });

@@ -20,11 +20,17 @@ test("each of a user's city requests reaches the operator", async ({page}) => {
   await requestCity(page, 'Yazd');
 
   const thread = backend.firestore.doc(`supportThreads/${id}`);
-  await expect.poll(async () => (await thread.get()).get('requestedCities')).toEqual(['Shiraz', 'Yazd']);
+  await expect
+    .poll(async () => (await thread.get()).get('requestedCities'))
+    .toEqual(['Shiraz', 'Yazd']);
 });
 
 test("admin:dev can show a seeded submission's images", async () => {
-  const output = execFileSync('npm', ['run', 'admin:dev', '--', 'view', 'license', 'seed-license-pending'], {encoding: 'utf8'});
+  const output = execFileSync(
+    'npm',
+    ['run', 'admin:dev', '--', 'view', 'license', 'seed-license-pending'],
+    {encoding: 'utf8'},
+  );
 
   const responses = await Promise.all(output.match(/http\S+/g).map(url => fetch(url)));
 

@@ -1,8 +1,7 @@
 export const cityRequestMessages = {
   cityRequest: {
     title: 'شهر من را هم اضافه کنید',
-    message:
-      'درخواستتان به پشتیبانی می‌رسد و در انتخاب شهر بعدی کمکمان می‌کند.',
+    message: 'درخواستتان به پشتیبانی می‌رسد و در انتخاب شهر بعدی کمکمان می‌کند.',
     nameLabel: 'شهر شما',
     namePlaceholder: 'مثلاً اصفهان',
     alreadyServed: 'حوالی همین حالا در {{city}} فعال است.',
