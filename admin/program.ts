@@ -10,6 +10,7 @@ import {addContentCommands} from './commands/content';
 import {addDemandCommand} from './commands/demand';
 import {addDeploymentCommands} from './commands/deployment';
 import {addModerationCommands} from './commands/moderation';
+import {addPhoneChangeCommand} from './commands/phoneChange';
 import {addReviewCommand} from './commands/review';
 import {addSetupCommands} from './commands/setup';
 import {addSupportCommands} from './commands/support';
@@ -40,6 +41,7 @@ export function createProgram(context: Context, terminal: Terminal): Command {
   addModerationCommands(program.commandsGroup('Moderation:'), commandContext);
   addContentCommands(program, commandContext);
   addSupportCommands(program.commandsGroup('Support:'), commandContext);
+  addPhoneChangeCommand(program, commandContext);
   addCatalogCommands(program.commandsGroup('Catalogue:'), commandContext);
   addDemandCommand(program, commandContext);
   addSetupCommands(program.commandsGroup('Setup:'), commandContext);

@@ -35,6 +35,7 @@ function getCaller({auth, rawRequest}: CallableRequest): Caller {
     userId: auth?.uid ?? null,
     isAdmin: auth?.token.admin === true,
     ipAddress: forwardedAddress ?? rawRequest.ip ?? 'unknown',
+    session: auth && {version: auth.token.sessionVersion ?? 0, authTime: auth.token.auth_time},
   };
 }
 

@@ -10,6 +10,7 @@ import {LicensesScreen} from '../screens/licenses/LicensesScreen';
 import {BlockedCustomersScreen} from '../screens/moderation/BlockedCustomersScreen';
 import {ReportScreen} from '../screens/moderation/ReportScreen';
 import {PortfolioManagerScreen} from '../screens/portfolio/PortfolioManagerScreen';
+import {ChangePhoneScreen} from '../screens/profile/ChangePhoneScreen';
 import {EditNameScreen} from '../screens/profile/EditNameScreen';
 import {LegalScreen} from '../screens/profile/LegalScreen';
 import {EditProviderScreen} from '../screens/providerForm/EditProviderScreen';
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactElement {
       {isSignedIn && (
         <>
           <Stack.Screen name="EditName" component={EditNameScreen} />
+          <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="FollowUpForm" component={FollowUpFormScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="WriteReview" component={WriteReviewScreen} options={FORM_OPTIONS} />

@@ -24,6 +24,7 @@ export type TabParams = {
 /** Screens that need an account. Open them with `useSignedInNavigation`. */
 export type SignedInParams = {
   EditName: undefined;
+  ChangePhone: undefined;
   DeleteAccount: undefined;
   FollowUpForm: {providerId: string; followUpId?: string};
   WriteReview: {providerId: string};

@@ -23,6 +23,8 @@ export const ACTORS = ['guest', 'owner', 'otherUser', 'admin', 'deletedUser'] as
 
 type Actor = (typeof ACTORS)[number];
 
+export const OWNER_AUTH_TIME = 100;
+
 export const PROVIDER = createProviderFixture({id: 'provider-1', userId: 'owner'});
 
 const BASE_DOCUMENTS = {
@@ -66,8 +68,8 @@ export function setUpRulesEnvironment(documentsByPath: Record<string, object> = 
     });
     clients = {
       guest: environment.unauthenticatedContext().firestore(),
-      owner: environment.authenticatedContext('owner').firestore(),
-      otherUser: environment.authenticatedContext('otherUser').firestore(),
+      owner: environment.authenticatedContext('owner', {auth_time: OWNER_AUTH_TIME}).firestore(),
+      otherUser: environment.authenticatedContext('otherUser', {sessionVersion: 1}).firestore(),
       admin: environment.authenticatedContext('admin', {admin: true}).firestore(),
       deletedUser: environment.authenticatedContext('deletedUser').firestore(),
     };

@@ -22,6 +22,8 @@ const FINGERPRINT = computeFingerprint(createProviderFixture());
 export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   requestCode: {phone: PHONE, language: 'en'},
   verifyCode: {phone: PHONE, code: '123456', displayName: 'Sara Moradi', attemptId: 'attempt-1'},
+  changePhone: {phone: PHONE, code: '123456', attemptId: 'attempt-1'},
+  reassignPhone: {currentPhone: PHONE, newPhone: '09350001122'},
   updateDisplayName: {displayName: 'Sara Kamali'},
   setProviderSaved: {providerId: PROVIDER_ID, isSaved: true},
   deleteAccount: {},

@@ -19,6 +19,14 @@ export const userPreferencesSchema = z.object({
 
 export type UserPreferences = z.output<typeof userPreferencesSchema>;
 
+/** A session stays valid if its ID token matches either field. */
+const revocationSchema = z.object({
+  /** The `sessionVersion` claim of sessions that began after the last change of number. */
+  sessionVersion: z.int(),
+  /** The `auth_time` claim of the session that made the change; null if an admin made it. */
+  exemptAuthTime: z.number().nullable(),
+});
+
 export const userSchema = userPreferencesSchema.extend({
   id: z.string(),
   phone: z.string(),
@@ -27,6 +35,8 @@ export const userSchema = userPreferencesSchema.extend({
   providerId: z.string().nullable(),
   /** Most recently saved first. */
   savedProviderIds: z.array(z.string()),
+  /** Absent until the first change of number. */
+  revocation: revocationSchema.optional(),
   createdAt: z.number(),
 });
 

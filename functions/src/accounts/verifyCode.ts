@@ -5,11 +5,12 @@ import {
   MINUTE_MS,
   SIGN_IN_CODE_TTL_MS,
   SIGN_IN_LOCK_DURATION_MS,
+  type CodeAttempt,
   type EpochMs,
   type Language,
-  type ParsedInput,
 } from '@havali/domain';
 import {definePublicCallable} from '../core/callable';
+import {getSessionVersion} from '../core/caller';
 import {computeKeyedHash, type Context} from '../core/context';
 import {findOrCreateUser} from './phoneAccounts';
 import {
@@ -76,9 +77,9 @@ function evaluateAttempt(
 }
 
 /** Invalidates a matching code and returns its language; otherwise counts the attempt and throws. */
-async function consumeCode(
+export async function consumeCode(
   context: Context,
-  {phone, code, attemptId}: ParsedInput<'verifyCode'>,
+  {phone, code, attemptId}: CodeAttempt,
 ): Promise<Language> {
   const now = context.clock.now();
   const attempt = {
@@ -102,6 +103,8 @@ export const verifyCode = definePublicCallable('verifyCode', async (context, _ca
   const {phone, displayName = null} = input;
   const language = await consumeCode(context, input);
   const user = await findOrCreateUser(context, {phone, displayName, language});
-  const token = await context.auth.createCustomToken(user.id);
+  const token = await context.auth.createCustomToken(user.id, {
+    sessionVersion: getSessionVersion(user),
+  });
   return {token, userId: user.id, displayName: user.displayName};
 });

@@ -6,7 +6,7 @@ import {
   type ParsedInput,
   type User,
 } from '@havali/domain';
-import {requireUser, type Caller} from './caller';
+import {assertSessionValid, requireUser, type Caller} from './caller';
 import type {Context} from './context';
 import {sanitizeInput} from './sanitizeInput';
 
@@ -34,12 +34,20 @@ function parseInput<Name extends CallableName>(name: Name, data: unknown): Parse
   return result.data as ParsedInput<Name>;
 }
 
-/** Defines a callable that guests may call too. */
+/** Defines a callable that guests may call too. It still refuses a revoked session. */
 export function definePublicCallable<Name extends CallableName>(
   name: Name,
   handleCall: Handler<Name, Caller>,
 ): Callable<Name> {
-  return async (context, caller, data) => handleCall(context, caller, parseInput(name, data));
+  return async (context, caller, data) => {
+    if (caller.userId !== null && caller.session) {
+      const user = (await context.collections.users.doc(caller.userId).get()).data();
+      if (user) {
+        assertSessionValid(user, caller);
+      }
+    }
+    return handleCall(context, caller, parseInput(name, data));
+  };
 }
 
 /** Defines a callable that requires an existing account. */
@@ -49,6 +57,7 @@ export function defineUserCallable<Name extends CallableName>(
 ): Callable<Name> {
   return async (context, caller, data) => {
     const user = await requireUser(context, caller.userId);
+    assertSessionValid(user, caller);
     return handleCall(context, user, parseInput(name, data));
   };
 }

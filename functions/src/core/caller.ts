@@ -7,6 +7,25 @@ export interface Caller {
   userId: string | null;
   isAdmin: boolean;
   ipAddress: string;
+  /** The ID token's claims. Absent for a guest and in the admin CLI, which have no ID token. */
+  session?: {version: number; authTime: number};
+}
+
+export function getSessionVersion({revocation}: User): number {
+  return revocation?.sessionVersion ?? 0;
+}
+
+/** Throws `sessionRevoked` after a change of number. Keep equal to `isSessionValid` in the rules. */
+export function assertSessionValid({revocation}: User, {session}: Caller): void {
+  if (!revocation || !session) {
+    return;
+  }
+  if (
+    session.version !== revocation.sessionVersion &&
+    session.authTime !== revocation.exemptAuthTime
+  ) {
+    throw new AppError('sessionRevoked', `sessionVersion ${session.version} is revoked`);
+  }
 }
 
 /**

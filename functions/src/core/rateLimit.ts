@@ -1,5 +1,10 @@
 import {AppError, type EpochMs} from '@havali/domain';
-import {FieldValue, type DocumentReference} from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type CollectionReference,
+  type DocumentReference,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import {getCollection, requireData} from './collections';
 import {computeKeyedHash, type Context} from './context';
@@ -11,6 +16,9 @@ export interface RateLimit {
 }
 
 interface RateCounter {
+  limitName: string;
+  subjectHash: string;
+  windowEnd: EpochMs;
   count: number;
   /** A Firestore TTL policy deletes the document after this time. */
   expiresAt: Date;
@@ -24,15 +32,21 @@ function getWindowEnd({windowMs}: RateLimit, time: EpochMs): EpochMs {
   return (Math.floor(time / windowMs) + 1) * windowMs;
 }
 
+function getCounters(context: Context): CollectionReference<RateCounter> {
+  return getCollection(context.firestore, 'rateLimits');
+}
+
+function computeSubjectHash(context: Context, subject: string): string {
+  return computeKeyedHash(context, 'rateLimitSubject', subject);
+}
+
 function getCounterReference(
   context: Context,
-  limit: RateLimit,
+  {name}: Pick<RateLimit, 'name'>,
   subject: string,
   windowEnd: EpochMs,
 ): DocumentReference<RateCounter> {
-  return getCollection<RateCounter>(context.firestore, 'rateLimits').doc(
-    computeKeyedHash(context, limit.name, subject, String(windowEnd)),
-  );
+  return getCounters(context).doc(computeKeyedHash(context, name, subject, String(windowEnd)));
 }
 
 /** Returns the count that includes this use, or throws `rateLimited` above `maxCount`. */
@@ -42,7 +56,13 @@ async function countUse(context: Context, limit: RateLimit, subject: string): Pr
   const windowEnd = getWindowEnd(limit, now);
   const reference = getCounterReference(context, limit, subject, windowEnd);
   const {writeTime} = await reference.set(
-    {count: FieldValue.increment(1), expiresAt: new Date(windowEnd)},
+    {
+      limitName: name,
+      subjectHash: computeSubjectHash(context, subject),
+      windowEnd,
+      count: FieldValue.increment(1),
+      expiresAt: new Date(windowEnd),
+    },
     {merge: true},
   );
   // The counter as of this increment's commit excludes the uses that came after it.
@@ -108,4 +128,33 @@ export async function isRateLimitExhausted(
   const windowEnd = getWindowEnd(limit, context.clock.now());
   const counter = await getCounterReference(context, limit, subject, windowEnd).get();
   return (counter.data()?.count ?? 0) >= limit.maxCount;
+}
+
+/** Returns the counters to write so that `targetSubject` has at least the counts of `sourceSubject`. */
+export async function listCounterCopies(
+  context: Context,
+  transaction: Transaction,
+  sourceSubject: string,
+  targetSubject: string,
+): Promise<{reference: DocumentReference<RateCounter>; data: RateCounter}[]> {
+  const counters = await transaction.get(
+    getCounters(context).where('subjectHash', '==', computeSubjectHash(context, sourceSubject)),
+  );
+  const subjectHash = computeSubjectHash(context, targetSubject);
+  return Promise.all(
+    counters.docs.map(async snapshot => {
+      const counter = snapshot.data();
+      const reference = getCounterReference(
+        context,
+        {name: counter.limitName},
+        targetSubject,
+        counter.windowEnd,
+      );
+      const targetCount = (await transaction.get(reference)).data()?.count ?? 0;
+      return {
+        reference,
+        data: {...counter, subjectHash, count: Math.max(counter.count, targetCount)},
+      };
+    }),
+  );
 }

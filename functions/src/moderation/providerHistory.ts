@@ -14,6 +14,23 @@ export function getProviderHistoryReference(
   );
 }
 
+export function mergeProviderHistories(
+  history: ProviderHistory,
+  other: ProviderHistory | undefined,
+): ProviderHistory {
+  if (!other) {
+    return history;
+  }
+  return {
+    suspensionReason: history.suspensionReason ?? other.suspensionReason,
+    reportCount: history.reportCount + other.reportCount,
+    ratingCounts: history.ratingCounts.map(
+      (count, index) => count + other.ratingCounts[index],
+    ) as RatingCounts,
+    deletedAt: Math.max(history.deletedAt, other.deletedAt),
+  };
+}
+
 /** Returns the history of `phone` with `provider` added, or null when `provider` adds nothing. */
 export async function computeProviderHistory(
   context: Context,
@@ -28,12 +45,11 @@ export async function computeProviderHistory(
     return null;
   }
   const previous = (await transaction.get(getProviderHistoryReference(context, phone))).data();
-  return {
-    suspensionReason: isSuspended ? provider.statusReason : (previous?.suspensionReason ?? null),
-    reportCount: reportCount + (previous?.reportCount ?? 0),
-    ratingCounts: provider.ratingCounts.map(
-      (count, index) => count + (previous?.ratingCounts[index] ?? 0),
-    ) as RatingCounts,
+  const history = {
+    suspensionReason: isSuspended ? provider.statusReason : null,
+    reportCount,
+    ratingCounts: provider.ratingCounts,
     deletedAt: context.clock.now(),
   };
+  return mergeProviderHistories(history, previous);
 }

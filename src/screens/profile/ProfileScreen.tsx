@@ -28,6 +28,13 @@ export function ProfileScreen(): ReactElement {
       <SettingsCard />
       <NotificationPermissionBanner showsBatteryAdvice />
       <ListCard>
+        {isSignedIn && (
+          <ListRow
+            leading={<IconTile icon="sim" hue="teal" />}
+            title={t('changePhone.title')}
+            onPress={() => navigation.navigate('ChangePhone')}
+          />
+        )}
         <ListRow
           leading={<IconTile icon="shield-lock" hue="cyan" />}
           title={t('legal.title')}

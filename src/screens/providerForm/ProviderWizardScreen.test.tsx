@@ -162,7 +162,11 @@ describe('summary', () => {
     await pressControl('Send for review');
 
     expect(await screen.findByText('We are checking your document')).toBeOnTheScreen();
-    expect(useProviderDraftStore.getState()).toEqual({step: 'skills', values: null});
+    expect(useProviderDraftStore.getState()).toEqual({
+      step: 'skills',
+      values: null,
+      valuesByCityId: {},
+    });
   });
 });
 

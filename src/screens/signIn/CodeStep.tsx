@@ -1,19 +1,30 @@
-import {SIGN_IN_CODE_LENGTH, formatPhoneNumber, getErrorCode} from '@havali/domain';
+import {
+  SIGN_IN_CODE_LENGTH,
+  formatPhoneNumber,
+  getErrorCode,
+  type CodeAttempt,
+} from '@havali/domain';
 import {useIsFocused} from '@react-navigation/native';
+import type {UseMutationResult} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {TextLink} from '../../components/controls/TextLink';
 import {Banner} from '../../components/feedback/Banner';
-import {useCodeSignIn} from '../../hooks/session/useCodeSignIn';
 import {useRequestCode, type CodeRequest} from '../../hooks/session/useRequestCode';
 import {useBackPress} from '../../hooks/useBackPress';
 import {useLocale} from '../../hooks/useLocale';
+import {useCreateId} from '../../hooks/useSystem';
 import {CodeInput} from './CodeInput';
 import {ResendButton} from './ResendButton';
 import {SignInError} from './SignInError';
 import {StepCard} from './StepCard';
 
-interface CodeStepProps extends CodeRequest {
+export interface CodeSubmissionProps {
+  submission: UseMutationResult<void, Error, CodeAttempt>;
+  submitLabel: string;
+}
+
+interface CodeStepProps extends CodeRequest, CodeSubmissionProps {
   onCodeSent: (request: CodeRequest) => void;
   onEditPhone: () => void;
 }
@@ -22,30 +33,37 @@ export function CodeStep({
   phone,
   resendAt,
   warning,
+  submission,
+  submitLabel,
   onCodeSent,
   onEditPhone,
 }: CodeStepProps): ReactElement {
   const {t, language} = useLocale();
   const [code, setCode] = useState('');
-  const signIn = useCodeSignIn(phone);
+  const createId = useCreateId();
+  // A used code works again only with the same `attemptId`, as after a lost response.
+  const [attemptId] = useState(() => createId());
   const resend = useRequestCode(onCodeSent);
 
   useBackPress(onEditPhone, useIsFocused());
 
   function submitCode(completeCode: string): void {
     resend.reset();
-    signIn.mutate(completeCode, {
-      onError(error) {
-        if (getErrorCode(error) === 'wrongCode') {
-          setCode('');
-        }
+    submission.mutate(
+      {phone, code: completeCode, attemptId},
+      {
+        onError(error) {
+          if (getErrorCode(error) === 'wrongCode') {
+            setCode('');
+          }
+        },
       },
-    });
+    );
   }
 
   function changeCode(nextCode: string): void {
     // Input is ignored instead of disabled, because disabling it closes the keyboard.
-    if (signIn.isPending || nextCode === code) {
+    if (submission.isPending || nextCode === code) {
       return;
     }
     setCode(nextCode);
@@ -55,7 +73,7 @@ export function CodeStep({
   }
 
   function resendCode(): void {
-    signIn.reset();
+    submission.reset();
     resend.mutate(phone);
   }
 
@@ -77,13 +95,13 @@ export function CodeStep({
       {warning && (
         <Banner tone="warning" icon="clock-outline" message={t(`codeWarnings.${warning}`)} />
       )}
-      <CodeInput code={code} isInvalid={signIn.isError && code === ''} onChange={changeCode} />
-      <SignInError error={signIn.error} onRetry={() => submitCode(code)} />
+      <CodeInput code={code} isInvalid={submission.isError && code === ''} onChange={changeCode} />
+      <SignInError error={submission.error} onRetry={() => submitCode(code)} />
       <SignInError error={resend.error} onRetry={resendCode} />
       <Button
-        label={t('common.signIn')}
+        label={submitLabel}
         disabled={code.length < SIGN_IN_CODE_LENGTH}
-        isLoading={signIn.isPending}
+        isLoading={submission.isPending}
         onPress={() => submitCode(code)}
       />
       <ResendButton resendAt={resendAt} isLoading={resend.isPending} onPress={resendCode} />

@@ -2,7 +2,12 @@ import {getErrorCode, type ErrorCode} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 
-const TRANSIENT_ERROR_CODES: ErrorCode[] = ['unreachable', 'smsUnavailable', 'unknown'];
+const TRANSIENT_ERROR_CODES: ErrorCode[] = [
+  'unreachable',
+  'outcomeUnknown',
+  'smsUnavailable',
+  'unknown',
+];
 
 interface SignInErrorProps {
   error: Error | null;

@@ -1,36 +1,29 @@
 import {StackActions, useIsFocused} from '@react-navigation/native';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Skyline} from '../../components/art/Skyline';
 import {BackButton, SkyHeader} from '../../components/layout/Header';
 import {LanguageButton} from '../../components/controls/LanguageButton';
 import {ScrollScreen} from '../../components/layout/Screen';
-import type {CodeRequest} from '../../hooks/session/useRequestCode';
+import {useCodeSignIn} from '../../hooks/session/useCodeSignIn';
 import {useBottomInset} from '../../hooks/useBottomInset';
+import {useLocale} from '../../hooks/useLocale';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useUser, useUserId} from '../../store/sessionStore';
 import {SPACE} from '../../theme';
 import {AccountLoadingStep} from './AccountLoadingStep';
-import {CodeStep} from './CodeStep';
 import {NameStep} from './NameStep';
 import {PhoneStep} from './PhoneStep';
+import {VerificationSteps} from './VerificationSteps';
 
 function GuestSteps(): ReactElement {
-  const [initialPhone, setInitialPhone] = useState('');
-  const [codeRequest, setCodeRequest] = useState<CodeRequest | null>(null);
-  if (!codeRequest) {
-    return <PhoneStep initialPhone={initialPhone} onCodeSent={setCodeRequest} />;
-  }
+  const {t} = useLocale();
+  const signIn = useCodeSignIn();
   return (
-    <CodeStep
-      // A new code resets the input, the errors and the countdown.
-      key={codeRequest.resendAt}
-      {...codeRequest}
-      onCodeSent={setCodeRequest}
-      onEditPhone={() => {
-        setInitialPhone(codeRequest.phone);
-        setCodeRequest(null);
-      }}
+    <VerificationSteps
+      submission={signIn}
+      submitLabel={t('common.signIn')}
+      renderPhoneStep={props => <PhoneStep {...props} />}
     />
   );
 }

@@ -22,22 +22,19 @@ export function watchUnacknowledgedNotifications(
   );
 }
 
-/** Sorts on the phone, because ordering these few documents would need a composite index. */
 export function watchLastFollowUpNotification(
   {firestore}: FirebaseClients,
   recipientId: string,
   followUpId: string,
 ): Subscribe<FollowUpNotificationContent | null> {
-  const subscribe = watchDocuments<StoredNotification & FollowUpNotificationContent>(
+  const subscribe = watchDocuments<FollowUpNotificationContent>(
     query(
       collection(firestore, 'notifications'),
       where('recipientId', '==', recipientId),
       where('followUp.id', '==', followUpId),
+      orderBy('createdAt', 'desc'),
+      limit(1),
     ),
   );
-  return (onData, onError) =>
-    subscribe(notifications => {
-      notifications.sort((first, second) => first.createdAt - second.createdAt);
-      onData(notifications.at(-1) ?? null);
-    }, onError);
+  return (onData, onError) => subscribe(([notification]) => onData(notification ?? null), onError);
 }

@@ -1,4 +1,22 @@
 export const sessionMessages = {
+  changePhone: {
+    title: 'Change number',
+    phoneTitle: 'What is your new number?',
+    phoneMessage: 'You now sign in with {{phone}}. We will text a code to the new number.',
+    phoneLabel: 'New mobile number',
+    unchanged: 'This is already your number',
+    consequencesTitle: 'What happens next',
+    consequences: {
+      account: 'Your account moves with everything in it, reviews included.',
+      sessions:
+        'Your other phones are signed out, and the old number no longer opens this account.',
+      followUps: 'Specialists see the new number on your open follow-ups.',
+    },
+    doneTitle: 'Your number is changed',
+    doneMessage: 'From now on, sign in with {{phone}}.',
+    contactTitle: 'Your page still shows the old number',
+    contactMessage: 'Change your contact number too, so that customers can reach you.',
+  },
   signedOut: {
     accountDeleted: {
       title: 'This account was deleted',
@@ -21,7 +39,7 @@ export const sessionMessages = {
       customer: 'The specialist deleted their account',
       provider: 'The customer deleted their account',
     },
-    cancelled: '“{{title}}” on {{time}} is cancelled, and its details were removed.',
+    cancelled: 'The job “{{title}}” on {{time}} is cancelled, and its details were removed.',
     removed: 'The details of “{{title}}” on {{time}} were removed.',
   },
 };
