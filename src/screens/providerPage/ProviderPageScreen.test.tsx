@@ -1,3 +1,4 @@
+import {summarizeRatings} from '@havali/domain';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {PROVIDER_ID, createAppWithProvider, openProviderPage} from '../../../test/app/directory';
 import {
@@ -109,7 +110,7 @@ describe('content', () => {
     ['Approved', 'Confirmed'],
     ['Pending', 'Not checked yet'],
   ])('labels a license with status %s as "%s"', async (status, expectedLabel) => {
-    await launchOnPage({provider: {licenses: [{id: 'license-1', title: 'Trade license', status}]}});
+    await launchOnPage({provider: {licenses: [{id: 'license-1', type: 'trade', title: 'Trade license', status}]}});
 
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   });
@@ -178,6 +179,7 @@ describe('reviews', () => {
     [{hasDoneFollowUp: true}, 'Job done through Havali'],
     [{isEdited: true}, /\(edited\)$/],
     [{reply: 'Thank you'}, 'Thank you'],
+    [{reply: 'Thank you', isReplyOutdated: true}, 'Written before the review was edited'],
   ])('marks a review with %j', async (review, expectedText) => {
     await launchOnPage({reviews: [review]});
 
@@ -195,6 +197,40 @@ describe('reviews', () => {
     fireEvent(await screen.findByText('Review 1'), 'endReached');
 
     expect(await screen.findByText('Review 5')).toBeOnTheScreen();
+  });
+});
+
+describe('review filters', () => {
+  function launchWithMixedReviews() {
+    return launchOnPage({
+      provider: summarizeRatings([1, 0, 0, 0, 5]),
+      reviews: [
+        ...Array(4).fill({text: 'Review: recent', createdAt: 3}),
+        {text: 'Review: done', hasDoneFollowUp: true, createdAt: 2},
+        {text: 'Review: worst', rating: 1, createdAt: 1},
+      ],
+    });
+  }
+
+  it.each([
+    ['1 star', 'Review: worst'],
+    ['Done through Havali', 'Review: done'],
+  ])('"%s" lists only the match, which is beyond the first page', async (label, expectedText) => {
+    await launchWithMixedReviews();
+
+    await pressControl(label, 'checkbox');
+
+    await waitFor(() => expect(screen.getByText(/^Review:/)).toHaveTextContent(expectedText));
+  });
+
+  it('are cleared by Show all when no review matches both', async () => {
+    await launchWithMixedReviews();
+    await pressControl('1 star', 'checkbox');
+    await pressControl('Done through Havali', 'checkbox');
+
+    await pressControl('Show all');
+
+    expect(await screen.findAllByText('Review: recent')).toHaveLength(4);
   });
 });
 

@@ -52,6 +52,26 @@ it('starts an edit from the saved reply', async () => {
   expect(await screen.findByLabelText('Your reply')).toHaveDisplayValue('Thanks');
 });
 
+it('deletes a reply after confirmation', async () => {
+  await launchOnReviews([{reply: 'Thanks, all true'}]);
+  await pressControl('Delete reply');
+
+  await pressControl('Yes, delete it');
+
+  await screen.findByRole('button', {name: 'Reply'});
+  expect(screen.queryByText('Thanks, all true')).toBeNull();
+});
+
+it('marks a reply whose review was edited while it was being typed', async () => {
+  const app = await launchOnReviews();
+  await typeReply('Thanks, all true');
+  await app.backend.mergeDocument('reviews/review-1', {text: 'It leaks again.', editedAt: 5});
+
+  await pressControl('Post reply');
+
+  expect(await screen.findByText('Written before the review was edited')).toBeOnTheScreen();
+});
+
 it('rejects a blank reply', async () => {
   await launchOnReviews();
   await typeReply('  ');
