@@ -24,7 +24,9 @@ test('the cover opens the grid, and a tile opens its photo', async ({page}) => {
 
 test('a customer reads the price and the explanation of a license badge', async ({page}) => {
   await openNewProviderPage(page, {
-    prices: [{skillId: 'faucet-installation', amountToman: 300_000, unit: 'visit', statedAt: Date.now()}],
+    prices: [
+      {skillId: 'faucet-installation', amountToman: 300_000, unit: 'visit', statedAt: Date.now()},
+    ],
     licenses: [{id: 'license-1', type: 'trade', title: 'Plumbers’ union', status: 'Approved'}],
   });
   await expect(getVisibleText(page, 'From 300,000 toman per visit')).toBeVisible();

@@ -46,7 +46,10 @@ test('a reply keeps its draft when the sheet is closed and opened again', async 
 });
 
 test('a provider deletes a reply that predates an edit', async ({page}) => {
-  const provider = await insertProviderWithFiveStarReview({reply: 'All true', isReplyOutdated: true});
+  const provider = await insertProviderWithFiveStarReview({
+    reply: 'All true',
+    isReplyOutdated: true,
+  });
   await launchOnDashboard(page, provider);
   await pressControl(page, /^Reviews/);
   await expect(getVisibleText(page, 'Written before the review was edited')).toBeVisible();
@@ -75,7 +78,11 @@ test('the page counts a done follow-up only once its time has passed', async ({p
   const parties = await insertParties();
   const caller = {userId: parties.customerId, isAdmin: false, ipAddress: '127.0.0.1'};
   for (const offsetMs of [-HOUR_MS, 30 * DAY_MS, 89 * DAY_MS]) {
-    const {id} = await insertFollowUp({...parties, state: 'Confirmed', scheduledAt: Date.now() + offsetMs});
+    const {id} = await insertFollowUp({
+      ...parties,
+      state: 'Confirmed',
+      scheduledAt: Date.now() + offsetMs,
+    });
     await CALLABLES.markFollowUpDone(backend, caller, {id});
   }
   await launchApp(page);

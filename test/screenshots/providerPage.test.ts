@@ -1,4 +1,4 @@
-import {createProviderLink} from '@havali/domain';
+import {DAY_MS, createProviderLink} from '@havali/domain';
 import {expect, test, type Page} from '@playwright/test';
 import {TEST_LOGINS, getTestProviderId} from '../../dev/testLogins';
 import {
@@ -30,6 +30,29 @@ test('provider page', async ({page}) => {
   await pressControl(page, '3 stars', 'checkbox');
   await scrollToText(page, 'Done through Havali');
   await captureScreen(page, 'provider-page-reviews');
+});
+
+test('stated details', async ({page}) => {
+  const {id} = await insertProvider(backend, {
+    displayName: 'حسین نادری',
+    description: 'کابینت ام‌دی‌اف و ممبران را در کارگاه خودم می‌سازم. اندازه‌گیری رایگان است.',
+    photoKey: 'profile/sample-m2',
+    categoryIds: ['cabinet-making', 'cabinet-repair'],
+    prices: [
+      {skillId: 'cabinet-making', amountToman: 9_000_000, unit: 'metre', statedAt: Date.now()},
+      {
+        skillId: 'cabinet-repair',
+        amountToman: 400_000,
+        unit: 'visit',
+        statedAt: Date.now() - 200 * DAY_MS,
+      },
+    ],
+    experienceYearCount: 15,
+    warrantyMonthCount: 12,
+    doneFollowUpCount: 29,
+  });
+  await openProviderPage(page, id);
+  await captureScreen(page, 'provider-page-stated');
 });
 
 test('no optional fields, in another city', async ({page}) => {

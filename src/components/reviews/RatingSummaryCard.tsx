@@ -10,16 +10,19 @@ import {Stars} from './Stars';
 
 export const RATINGS_DESCENDING = [5, 4, 3, 2, 1];
 /** Of a caption, in dp. Equal widths for the counts keep the bars equally long. */
-const DIGIT_WIDTH = 9;
+const DIGIT_WIDTH = 8;
+/** With large text, the histogram wraps below the average. */
+const MIN_HISTOGRAM_WIDTH = 120;
 
 /** The average and the histogram. `summary.reviewCount` must be above 0. */
 export function RatingSummaryCard({summary}: {summary: RatingSummary}): ReactElement {
   const {t, language} = useLocale();
   const {ratingAvg, reviewCount, ratingCounts} = summary;
-  const totalWidth = String(reviewCount).length * DIGIT_WIDTH * useWindowDimensions().fontScale;
+  const {fontScale} = useWindowDimensions();
+  const totalWidth = String(reviewCount).length * DIGIT_WIDTH * fontScale;
   return (
     <Card>
-      <Row gap="lg">
+      <Row wrap gap="lg" style={styles.content}>
         <View style={styles.average}>
           <Text variant="display">{formatNumber(ratingAvg, language, 1)}</Text>
           <Stars rating={ratingAvg} />
@@ -27,7 +30,7 @@ export function RatingSummaryCard({summary}: {summary: RatingSummary}): ReactEle
             {t('directory.reviewCount', {count: reviewCount})}
           </Text>
         </View>
-        <Column fill>
+        <Column fill style={{minWidth: MIN_HISTOGRAM_WIDTH * fontScale}}>
           {RATINGS_DESCENDING.map(rating => {
             const total = ratingCounts[rating - 1];
             return (
@@ -59,4 +62,8 @@ export function RatingSummaryCard({summary}: {summary: RatingSummary}): ReactEle
   );
 }
 
-const styles = StyleSheet.create({average: {alignItems: 'center', gap: 2}, rating: {minWidth: 12}});
+const styles = StyleSheet.create({
+  content: {justifyContent: 'center'},
+  average: {alignItems: 'center', gap: 2},
+  rating: {minWidth: 12},
+});

@@ -37,7 +37,7 @@ export function ReviewFilterBar({
         />
         <Chip
           role="checkbox"
-          icon="check"
+          icon="calendar-check-outline"
           label={t('reviewFilter.doneFollowUp')}
           isSelected={filter.requiresDoneFollowUp}
           onPress={() => onChange({...filter, requiresDoneFollowUp: !filter.requiresDoneFollowUp})}

@@ -1,8 +1,9 @@
 import {LICENSE_TYPES, type LicenseSummary} from '@havali/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Badge} from '../../components/feedback/Badge';
 import {Row} from '../../components/layout/Layout';
-import {ListRow} from '../../components/layout/ListRow';
+import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACE} from '../../theme';
 import {PageSection} from './PageSection';
@@ -19,25 +20,32 @@ export function LicenseSection({licenses}: {licenses: LicenseSummary[]}): ReactE
   return (
     <PageSection title={t('providerPage.licenses')}>
       {approvedTypes.length > 0 && (
-        <Row wrap style={{columnGap: SPACE.sm}}>
+        <Row wrap style={styles.badges}>
           {approvedTypes.map(type => (
             <VerificationBadge key={type} subject={type} />
           ))}
         </Row>
       )}
       {licenses.map(({id, title, status}) => (
-        <ListRow
-          key={id}
-          title={title}
-          trailing={
-            status === 'Approved' ? (
-              <Badge tone="primary" icon="check" label={t('providerPage.licenseApproved')} />
-            ) : (
-              <Badge tone="neutral" label={t('providerPage.licensePending')} />
-            )
-          }
-        />
+        <Row key={id} accessible wrap style={styles.license}>
+          <Text weight="medium">{title}</Text>
+          {status === 'Approved' ? (
+            <Badge tone="primary" icon="check" label={t('providerPage.licenseApproved')} />
+          ) : (
+            <Badge tone="neutral" label={t('providerPage.licensePending')} />
+          )}
+        </Row>
       ))}
     </PageSection>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: {columnGap: SPACE.sm, paddingBottom: SPACE.xs},
+  license: {
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
+    paddingVertical: SPACE.md,
+  },
+});

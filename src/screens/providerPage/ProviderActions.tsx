@@ -1,5 +1,6 @@
 import type {ListingEntry} from '@havali/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {Row} from '../../components/layout/Layout';
 import {useCallProvider} from '../../hooks/contacts/useCallProvider';
@@ -21,15 +22,15 @@ export function ProviderActions({entry}: {entry: ListingEntry}): ReactElement {
     );
   }
   return (
-    <Row gap="sm">
+    <Row wrap gap="sm">
       <Button
-        fill
+        style={styles.button}
         icon="phone"
         label={t('providerPage.call')}
         onPress={() => callProvider(entry)}
       />
       <Button
-        fill
+        style={styles.button}
         variant="secondary"
         icon="calendar-plus"
         label={t('providerPage.followUp')}
@@ -39,3 +40,6 @@ export function ProviderActions({entry}: {entry: ListingEntry}): ReactElement {
     </Row>
   );
 }
+
+// With large text the buttons stack, instead of breaking a word.
+const styles = StyleSheet.create({button: {flexGrow: 1, minWidth: '48%'}});

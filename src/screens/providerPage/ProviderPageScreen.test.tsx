@@ -110,7 +110,9 @@ describe('content', () => {
     ['Approved', 'Confirmed'],
     ['Pending', 'Not checked yet'],
   ])('labels a license with status %s as "%s"', async (status, expectedLabel) => {
-    await launchOnPage({provider: {licenses: [{id: 'license-1', type: 'trade', title: 'Trade license', status}]}});
+    await launchOnPage({
+      provider: {licenses: [{id: 'license-1', type: 'trade', title: 'Trade license', status}]},
+    });
 
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   });

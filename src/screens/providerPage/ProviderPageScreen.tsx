@@ -65,7 +65,7 @@ function ProviderPage({route}: RootScreenProps<'ProviderPage'>): ReactElement {
   }
 
   const isListed = !provider || provider.status === 'Verified';
-  const coverImageKey = portfolio?.at(0)?.imageKey;
+  const coverImageKey = portfolio ? portfolio.at(0)?.imageKey : provider?.previewImageKeys.at(0);
   const isFiltered = isReviewFilterActive(reviewFilter);
   const isFilterLoading = reviews?.query.isFetching && reviews.loadedItems.length === 0;
   return (

@@ -1,4 +1,10 @@
-import {formatNumber, type ListingEntry, type ProviderProfile} from '@havali/domain';
+import {
+  formatNumber,
+  getCalendarDate,
+  localizeDigits,
+  type ListingEntry,
+  type ProviderProfile,
+} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {Icon} from '../../components/art/Icon';
@@ -34,6 +40,23 @@ function Statistic({value, label, hasStar}: StatisticProps): ReactElement {
   );
 }
 
+/** The count of done follow-ups or, before the first, the year of registration. */
+function HistoryStatistic({provider}: {provider: ProviderProfile}): ReactElement {
+  const {t, language} = useLocale();
+  const {doneFollowUpCount: count, createdAt} = provider;
+  return count > 0 ? (
+    <Statistic
+      value={formatNumber(count, language)}
+      label={t('providerPage.followUpsDone', {count})}
+    />
+  ) : (
+    <Statistic
+      value={localizeDigits(String(getCalendarDate(createdAt, language).year), language)}
+      label={t('providerPage.registrationYear')}
+    />
+  );
+}
+
 interface ProviderStatisticsProps {
   entry: ListingEntry;
   /** Undefined until it has loaded. */
@@ -57,10 +80,7 @@ export function ProviderStatistics({entry, provider}: ProviderStatisticsProps): 
         ) : (
           <Statistic value={t('directory.newProvider')} label={t('providerPage.notRated')} />
         )}
-        <Statistic
-          value={provider ? formatNumber(provider.doneFollowUpCount, language) : '…'}
-          label={t('providerPage.followUpsDone', {count: provider?.doneFollowUpCount ?? 0})}
-        />
+        {provider && <HistoryStatistic provider={provider} />}
         {experienceYearCount !== null && (
           <Statistic
             value={t('providerPage.yearCount', {count: experienceYearCount})}

@@ -3,6 +3,7 @@ import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {createProviderFixture} from '../../../test/support/fixtures';
 import {createPortfolioFixtures} from '../../../test/support/portfolioFixtures';
+import {setFirestoreOnline} from '../../services/api/firestoreConnection';
 import {getProviderPageQueryKey} from '../../sync/providers/providerPages';
 import {GalleryGridScreen} from '../gallery/GalleryGridScreen';
 import {ProviderPageScreen} from './ProviderPageScreen';
@@ -17,6 +18,7 @@ async function renderPage(overrides = {}) {
   const app = renderComponent(<ProviderPageScreen route={{params: {providerId: PROVIDER_ID}}} />, {
     screens: {GalleryGrid: GalleryGridScreen},
   });
+  await setFirestoreOnline(app.sync.services.firebase, false);
   app.sync.queryClient.setQueryData(getProviderPageQueryKey(PROVIDER_ID), {
     provider,
     content: {portfolio, reviews: []},
@@ -81,7 +83,9 @@ it.each([
 ])('for a provider in %s shows %i notices about the city', async (cityId, expectedCount) => {
   await renderPage({cityId});
 
-  expect(screen.queryAllByText(/^This specialist works in \w+, not in Tehran/)).toHaveLength(expectedCount);
+  expect(screen.queryAllByText(/^This specialist works in \w+, not in Tehran/)).toHaveLength(
+    expectedCount,
+  );
 });
 
 it('dials from the number row', async () => {

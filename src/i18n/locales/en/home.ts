@@ -10,7 +10,7 @@ export const homeMessages = {
     serviceCount_other: '{{count, number}} services',
     urgent: {
       title: 'Need help now?',
-      subtitle: 'Open ones first',
+      subtitle: 'See who is open',
       action: 'Urgent: {{service}}',
       services: {plumbing: 'Pipes', electrical: 'Power', locksmith: 'Locks', heating: 'Heating'},
     },

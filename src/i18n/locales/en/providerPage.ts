@@ -14,6 +14,7 @@ export const providerPageMessages = {
     notRated: 'no rating yet',
     followUpsDone_one: 'job done',
     followUpsDone_other: 'jobs done',
+    registrationYear: 'joined Havali',
     menu: 'More options',
     districtWithDistance: '{{district}}, {{distanceKm, decimal}} km away',
     otherCity: 'This specialist works in {{providerCity}}, not in {{chosenCity}}.',

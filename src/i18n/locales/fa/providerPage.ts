@@ -1,8 +1,8 @@
 export const providerPageMessages = {
   providerPage: {
     call: 'تماس رایگان',
-    followUp: 'ثبت پیگیری',
-    registerFollowUp: 'ثبت پیگیری',
+    followUp: 'ثبت قرار',
+    registerFollowUp: 'ثبت قرار',
     editProfile: 'ویرایش پروفایل',
     save: 'نشان کردن',
     unsave: 'برداشتن نشان',
@@ -14,6 +14,7 @@ export const providerPageMessages = {
     notRated: 'هنوز بدون امتیاز',
     followUpsDone_one: 'کار انجام‌شده',
     followUpsDone_other: 'کار انجام‌شده',
+    registrationYear: 'سال عضویت',
     menu: 'گزینه‌های بیشتر',
     districtWithDistance: '{{district}}، {{distanceKm, decimal}} کیلومتر تا شما',
     otherCity: 'این متخصص در {{providerCity}} کار می‌کند، نه در {{chosenCity}}.',
