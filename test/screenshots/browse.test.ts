@@ -61,15 +61,18 @@ test('provider list', async ({page}) => {
   await captureScreen(page, 'list-offline');
 });
 
-for (const [name, control] of [
+for (const [name, ...controls] of [
   ['sort', /^Sort by/],
-  ['service', 'Service'],
-  ['district', 'District'],
+  ['filters', 'Filters'],
+  ['service', 'Filters', /^Service/],
+  ['district', 'Filters', /^District/],
 ] as const) {
   test(`${name} sheet`, async ({page}) => {
     await launchApp(page);
     await pressControl(page, 'Heating');
-    await pressControl(page, control);
+    for (const control of controls) {
+      await pressControl(page, control);
+    }
     await captureScreen(page, `list-${name}-sheet`);
   });
 }

@@ -1,6 +1,15 @@
-import {LICENSE_TITLE_LENGTH, LICENSE_TYPES, licenseFormSchema} from '@havali/domain';
-import {useState, type ReactElement} from 'react';
+import {
+  LICENSE_TITLE_LENGTH,
+  LICENSE_TYPES,
+  licenseFormSchema,
+  type CallableInput,
+  type License,
+} from '@havali/domain';
+import {useMutation} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {FormChipGroup} from '../../components/forms/FormChipGroup';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
@@ -9,16 +18,19 @@ import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {Text} from '../../components/text/Text';
 import {useImageUpload} from '../../hooks/media/useImageUpload';
 import {useCallable} from '../../hooks/useCallable';
+import {useDocumentCreation} from '../../hooks/useDocumentCreation';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {useCreateId} from '../../hooks/useSystem';
 import {useToast} from '../../hooks/useToast';
+import {EarlierLicense} from './EarlierLicense';
 
 export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement {
   const {t} = useLocale();
   const toast = useToast();
-  const createId = useCreateId();
-  const [licenseId] = useState(() => createId());
+  const {id, earlierDocumentQuery, createDocument, replaceId} = useDocumentCreation<License>(
+    'licenses',
+    'license',
+  );
   const {control, formState, handleSubmit} = useSchemaForm(licenseFormSchema, {
     type: 'other',
     title: '',
@@ -26,20 +38,22 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
   });
   const {field, fieldState} = useController({control, name: 'fileKey'});
   const upload = useImageUpload('license', field.onChange);
-  const addition = useCallable('addLicense', {
+  const {mutateAsync: addLicense} = useCallable('addLicense');
+  const addition = useMutation({
+    mutationFn: (input: CallableInput<'addLicense'>) => createDocument(() => addLicense(input)),
     onSuccess: () => toast.showSuccess(t('licenseManager.sent')),
   });
 
   function closeSheet(): void {
+    if (earlierDocumentQuery.data) {
+      replaceId();
+    }
     upload.clearUpload();
     onClose();
   }
 
-  return (
-    <FormSheet
-      title={t('licenseManager.add')}
-      hasChanges={formState.isDirty || upload.isUnsent}
-      onClose={closeSheet}>
+  const form = (
+    <>
       <FormChipGroup
         control={control}
         name="type"
@@ -70,10 +84,25 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
         label={t('media.sendForReview')}
         mutation={addition}
         disabled={upload.isUnsent}
-        onPress={handleSubmit(fields =>
-          addition.mutate({id: licenseId, ...fields}, {onSuccess: closeSheet}),
-        )}
+        onPress={handleSubmit(fields => addition.mutate({id, ...fields}, {onSuccess: closeSheet}))}
       />
+    </>
+  );
+
+  return (
+    <FormSheet
+      title={t('licenseManager.add')}
+      hasChanges={formState.isDirty || upload.isUnsent}
+      onClose={closeSheet}>
+      <QueryBoundary query={earlierDocumentQuery} skeleton={<CardListSkeleton count={1} />}>
+        {earlierLicense =>
+          earlierLicense ? (
+            <EarlierLicense license={earlierLicense} onAddAnother={replaceId} />
+          ) : (
+            form
+          )
+        }
+      </QueryBoundary>
     </FormSheet>
   );
 }
