@@ -26,3 +26,22 @@ export async function continueTo(page: Page, headerSubtitle: string) {
   await pressControl(page, 'Continue');
   await expect(getVisibleText(page, headerSubtitle)).toBeVisible();
 }
+
+export async function completeWizard(page: Page, cityName: string) {
+  await page.getByLabel('Search skills').fill('faucet');
+  await pressControl(page, 'Faucet installation', 'checkbox');
+  await continueTo(page, 'Step 2 of 7');
+  await expect(page.getByRole('radio', {name: cityName, checked: true})).toBeVisible();
+  await continueTo(page, 'Step 3 of 7');
+  await chooseBaseDistrict(page, 'Vanak');
+  await pressControl(page, `All of ${cityName}`, 'checkbox');
+  await continueTo(page, 'Step 4 of 7');
+  await page.getByLabel('About your work').fill('I have installed faucets for 18 years.');
+  await continueTo(page, 'Step 5 of 7');
+  await uploadPhoto(page);
+  await continueTo(page, 'Step 6 of 7');
+  await continueTo(page, 'Step 7 of 7');
+  await uploadPhoto(page);
+  await continueTo(page, 'Final check');
+  await pressControl(page, 'Send for review');
+}

@@ -3,7 +3,7 @@ import {rmSync} from 'node:fs';
 import {expect, test} from '@playwright/test';
 import {DEV_PAGES_URL} from '../../dev/ports';
 import {backend, getVisibleText, launchApp, pressControl, readDevice} from '../browser/app';
-import {chooseBaseDistrict, continueTo, uploadPhoto} from '../browser/providerWizard';
+import {completeWizard} from '../browser/providerWizard';
 import {startKannel, stopKannel} from '../sms/kannel';
 import {createCheckout, readShellBlock, reviewWithKey, runOperatorCommands} from './checkout';
 import {
@@ -67,21 +67,8 @@ test('the documented steps lead to a deployment that passes every check', async 
 test('a provider registers', async ({page}) => {
   await registerAccount(page, PROVIDER_PHONE, 'Kaveh Daneshvar');
   await pressControl(page, 'Become a specialist');
-  await page.getByLabel('Search skills').fill('faucet');
-  await pressControl(page, 'Faucet installation', 'checkbox');
-  await continueTo(page, 'Step 2 of 7');
-  await continueTo(page, 'Step 3 of 7');
-  await chooseBaseDistrict(page, 'Vanak');
-  await pressControl(page, 'All of Tehran', 'checkbox');
-  await continueTo(page, 'Step 4 of 7');
-  await page.getByLabel('About your work').fill('I have installed faucets for 18 years.');
-  await continueTo(page, 'Step 5 of 7');
-  await uploadPhoto(page);
-  await continueTo(page, 'Step 6 of 7');
-  await continueTo(page, 'Step 7 of 7');
-  await uploadPhoto(page);
-  await continueTo(page, 'Final check');
-  await pressControl(page, 'Send for review');
+
+  await completeWizard(page, 'Tehran');
 
   await expect(page.getByRole('tab', {name: 'Dashboard'})).toBeVisible();
 });

@@ -1,28 +1,9 @@
-import {expect, test, type Page} from '@playwright/test';
+import {expect, test} from '@playwright/test';
 import {callAsAdmin} from '../../dev/devServerClient';
 import {backend, getVisibleText, launchApp, pressControl, updateDevice} from '../browser/app';
 import {insertCity} from '../browser/insertCity';
 import {insertPortfolio, launchAsNewProvider} from '../browser/providerAccount';
-import {chooseBaseDistrict, continueTo, launchWizard, uploadPhoto} from '../browser/providerWizard';
-
-async function completeWizard(page: Page) {
-  await page.getByLabel('Search skills').fill('faucet');
-  await pressControl(page, 'Faucet installation', 'checkbox');
-  await continueTo(page, 'Step 2 of 7');
-  await expect(page.getByRole('radio', {name: 'Test City', checked: true})).toBeVisible();
-  await continueTo(page, 'Step 3 of 7');
-  await chooseBaseDistrict(page, 'Vanak');
-  await pressControl(page, 'All of Test City', 'checkbox');
-  await continueTo(page, 'Step 4 of 7');
-  await page.getByLabel('About your work').fill('I have installed faucets for 18 years.');
-  await continueTo(page, 'Step 5 of 7');
-  await uploadPhoto(page);
-  await continueTo(page, 'Step 6 of 7');
-  await continueTo(page, 'Step 7 of 7');
-  await uploadPhoto(page);
-  await continueTo(page, 'Final check');
-  await pressControl(page, 'Send for review');
-}
+import {completeWizard, launchWizard, uploadPhoto} from '../browser/providerWizard';
 
 /** Searches on a new installation, which has no cached index. */
 async function searchAsGuest(browser, cityId: string, query: string) {
@@ -49,7 +30,7 @@ test('acceptance 2: a new provider is findable only after an admin approves', as
   test.slow();
   const cityId = await insertCity();
   const userId = await launchWizard(page, 'Kaveh Daneshvar', cityId);
-  await completeWizard(page);
+  await completeWizard(page, 'Test City');
 
   await expect(page.getByRole('tab', {name: 'Dashboard'})).toBeVisible();
   const [provider] = await readDocumentsWhere('providers', 'userId', userId);

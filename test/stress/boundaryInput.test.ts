@@ -21,7 +21,10 @@ const EXTREME_NUMBERS = [
 ];
 
 const OPTIONAL_FIELDS = INPUT_FIELDS.filter(field => isValueAccepted(field, undefined));
-const TEXT_FIELDS = INPUT_FIELDS.filter(field => isValueAccepted(field, TRUNCATED_TEXT));
+// A search query is never stored.
+const TEXT_FIELDS = INPUT_FIELDS.filter(
+  field => isValueAccepted(field, TRUNCATED_TEXT) && field.name !== 'findProviders',
+);
 const NUMBER_CASES = INPUT_FIELDS.flatMap(field =>
   EXTREME_NUMBERS.filter(value => isValueAccepted(field, value)).map(value => ({field, value})),
 );

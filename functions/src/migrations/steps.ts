@@ -1,4 +1,5 @@
 import {convertFormat1License, convertFormat1Provider} from '@havali/domain';
+import {CITY_REQUEST_STEP} from './format2/cityRequests';
 import {DISPLAY_NAME_STEPS} from './format2/displayNames';
 import {DONE_FOLLOW_UP_COUNT_STEP} from './format2/doneFollowUpCounts';
 import {IMAGE_STEP, STAGING_OBJECT_STEP} from './format2/images';
@@ -21,6 +22,7 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   PORTFOLIO_COUNT_STEP,
   IMAGE_STEP,
   STAGING_OBJECT_STEP,
+  CITY_REQUEST_STEP,
   ...DISPLAY_NAME_STEPS,
   ...POSITION_STEPS,
   ...NOTIFICATION_STEPS,
