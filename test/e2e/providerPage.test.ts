@@ -46,17 +46,22 @@ test('the scrolled page keeps the name and the menu with Report', async ({page})
   await expect(getVisibleText(page, 'Report this specialist')).toBeVisible();
 });
 
-test('a guest who calls from the number row of two installations is one caller', async ({page}) => {
+test('a guest who calls from the number row of two installations is one caller', async ({
+  page,
+  browser,
+}) => {
   const providerId = await openNewProviderPage(page);
   const calls = backend.collections.contactEvents.where('providerId', '==', providerId);
   await pressControl(page, /Direct number/);
   await expect.poll(async () => (await calls.get()).size).toBe(1);
-  await launchApp(page, {settings: {installationId: 'reinstalled'}});
-  await openLink(page, createProviderLink(providerId));
+  const reinstalledPage = await browser.newPage();
+  await launchApp(reinstalledPage);
+  await openLink(reinstalledPage, createProviderLink(providerId));
 
-  await pressControl(page, /Direct number/);
+  await pressControl(reinstalledPage, /Direct number/);
 
   await expect.poll(async () => (await calls.get()).size).toBe(2);
   const statistics = await backend.collections.callStatistics.doc(providerId).get();
   expect(Object.values(statistics.get('callerCountsByDay'))).toEqual([1]);
+  await reinstalledPage.close();
 });

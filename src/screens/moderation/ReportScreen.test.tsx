@@ -75,7 +75,7 @@ it('asks for a connection offline', async () => {
 });
 
 it('asks before discarding typed details', async () => {
-  await launchOnReport();
+  await launchOnReport(['Report this review']);
   await fillField('Details (optional)', 'Asked for a deposit');
 
   await pressControl('Close');
