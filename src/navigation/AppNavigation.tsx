@@ -2,6 +2,7 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, type ReactElement} from 'react';
 import {CopyNumberSheet} from '../components/directory/CopyNumberSheet';
+import {AfterCallSheet} from '../components/followUps/AfterCallSheet';
 import {Column} from '../components/layout/Layout';
 import {useIsRtl} from '../hooks/useLocale';
 import {useRequiredUpdate} from '../hooks/useRequiredUpdate';
@@ -42,6 +43,7 @@ export function AppNavigation(): ReactElement {
           )}
         </SheetUnderlay>
         <CopyNumberSheet />
+        {!requiredUpdate && <AfterCallSheet />}
         <SignedOutSheet />
       </BottomSheetModalProvider>
     </NavigationContainer>

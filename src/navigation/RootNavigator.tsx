@@ -1,5 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {AgendaEntryFormScreen} from '../screens/agenda/AgendaEntryFormScreen';
+import {AgendaEntryScreen} from '../screens/agenda/AgendaEntryScreen';
 import {CityPickerScreen} from '../screens/cityPicker/CityPickerScreen';
 import {DeleteAccountScreen} from '../screens/deleteAccount/DeleteAccountScreen';
 import {FollowUpFormScreen} from '../screens/followUpForm/FollowUpFormScreen';
@@ -46,6 +48,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="SupportChat" component={SupportChatScreen} />
       <Stack.Screen name="FollowUpDetail" component={FollowUpDetailScreen} />
+      <Stack.Screen name="AgendaEntry" component={AgendaEntryScreen} />
       <Stack.Screen
         name="DashboardLink"
         component={DashboardLinkScreen}
@@ -58,6 +61,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="FollowUpForm" component={FollowUpFormScreen} options={FORM_OPTIONS} />
+          <Stack.Screen
+            name="AgendaEntryForm"
+            component={AgendaEntryFormScreen}
+            options={FORM_OPTIONS}
+          />
           <Stack.Screen name="WriteReview" component={WriteReviewScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="Report" component={ReportScreen} options={FORM_OPTIONS} />
           <Stack.Screen

@@ -1,8 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
+import {AgendaScreen} from '../screens/agenda/AgendaScreen';
 import {CityPickerScreen} from '../screens/cityPicker/CityPickerScreen';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
-import {AgendaScreen} from '../screens/followUps/AgendaScreen';
 import {MyFollowUpsScreen} from '../screens/followUps/MyFollowUpsScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
 import {SupportTabScreen} from '../screens/support/SupportTabScreen';

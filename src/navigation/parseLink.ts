@@ -23,6 +23,8 @@ export function parseLink(url: string): LinkedRoute | null {
       return hasId ? {name: 'ProviderPage', params: {providerId: id}} : {name: 'InvalidLink'};
     case 'follow-up':
       return hasId ? {name: 'FollowUpDetail', params: {followUpId: id}} : {name: 'InvalidLink'};
+    case 'agenda-entry':
+      return hasId ? {name: 'AgendaEntry', params: {entryId: id}} : {name: 'InvalidLink'};
     case 'support':
       return {name: 'SupportChat'};
     case 'dashboard':

@@ -1,4 +1,4 @@
-import type {FollowUp, SearchPreferences} from '@havali/domain';
+import type {AgendaEntry, EpochMs, FollowUp, SearchPreferences} from '@havali/domain';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
@@ -26,7 +26,9 @@ export type SignedInParams = {
   EditName: undefined;
   ChangePhone: undefined;
   DeleteAccount: undefined;
-  FollowUpForm: {providerId: string; followUpId?: string};
+  /** `followUpId` edits that follow-up. `categoryId` and `title` prefill a new one. */
+  FollowUpForm: {providerId: string; followUpId?: string; categoryId?: string; title?: string};
+  AgendaEntryForm: {entry?: AgendaEntry; day?: EpochMs};
   WriteReview: {providerId: string};
   Report: {providerId: string; reviewId?: string};
   ProviderWizard: undefined;
@@ -55,7 +57,8 @@ export type RootStackParams = SignedInParams & {
   SignIn: {nextRoute?: SignedInRoute} | undefined;
   Legal: undefined;
   SupportChat: {draftText?: string} | undefined;
-  FollowUpDetail: {followUpId: string; listedFollowUp?: FollowUp};
+  FollowUpDetail: {followUpId: string; listedFollowUp?: FollowUp; savedMode?: 'create' | 'edit'};
+  AgendaEntry: {entryId: string};
   DashboardLink: undefined;
   InvalidLink: undefined;
 };

@@ -74,7 +74,7 @@ export interface SystemService {
   copyText(text: string): void;
   /** Opens the system share sheet. */
   shareText(text: string): Promise<void>;
-  /** Opens an https:// URL in the browser, or in the app that handles it. */
+  /** Opens `url` in the app that handles it, and rejects if there is none. */
   openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import type {Unsubscribe} from '../services/deviceTypes';
 import {stateStorage} from '../services/storage';
+import {useAddressStore} from './addressStore';
 import {useCatalogStore} from './catalogStore';
 import {useClockOffsetStore} from './clockStore';
 import {useContactStore} from './contactStore';
@@ -23,6 +24,7 @@ const DEVICE_STORES: Persistence[] = [
 
 /** A guest's data carries over into the account at sign-in; sign-out erases it. */
 const USER_STORES: Persistence[] = [
+  useAddressStore,
   useContactStore,
   useFormImageStore,
   useProviderDraftStore,

@@ -58,6 +58,11 @@ export function DeviceSection({device}: {device: FakeDevice}): ReactElement {
         onChange={isAppOpen => device.setState({isAppOpen})}
       />
       <SwitchField
+        label="In a call (switch off to hang up)"
+        isOn={state.isAppOpen && !state.isInForeground}
+        onChange={isInCall => device.setState({isInForeground: state.isAppOpen && !isInCall})}
+      />
+      <SwitchField
         label="iPhone (no alarms)"
         isOn={state.platform === 'ios'}
         onChange={isIos => device.setState({platform: isIos ? 'ios' : 'android', alarms: []})}

@@ -16,10 +16,10 @@ import {DEV_HOST} from '../../ports';
 import {TEST_LOGINS} from '../../testLogins';
 import {createIdentityDocument, createLicenses} from '../providerDocuments';
 import {createUser, writeUsers} from '../users';
-import {writeDocuments, writeInBatches} from '../writeDocuments';
+import {writeInBatches} from '../writeDocuments';
 import {listScenarioCallTimes} from './calls';
 import {createScenarioCustomers} from './customers';
-import {createScenarioFollowUps} from './followUps';
+import {writeScenarioFollowUps} from './followUps';
 import type {ScenarioProviders} from './providers';
 
 const SUPPORT_MESSAGES = [
@@ -95,10 +95,7 @@ export async function seedScenario(context: Context, providers: ScenarioProvider
   const admin = createUser({id: userId, phone, displayName: 'پشتیبانی حوالی', createdAt: now});
   await createAuthUsers(context);
   await writeUsers(context, [...Object.values(customers), admin]);
-  await writeDocuments(
-    context.collections.followUps,
-    createScenarioFollowUps(customers, providers, now),
-  );
+  await writeScenarioFollowUps(context, customers, providers);
   await writeUploads(context, Object.values(providers));
   await writeCalls(context, providers.verified.id);
   await writeSupportThread(context, customers.maryam.id);

@@ -1,3 +1,4 @@
 export * from './callables';
 export * from './conflicts';
+export * from './items';
 export * from './models';

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {tomanAmountSchema} from '../providers/prices/schemas';
 import {
   coordinatesSchema,
   createTextSchema,
@@ -12,7 +13,6 @@ import {
   FOLLOW_UP_NOTE_LENGTH,
   FOLLOW_UP_TITLE_LENGTH,
   LEAD_MINUTES_OPTIONS,
-  MAX_AGREED_AMOUNT_TOMAN,
   SERIES_INTERVAL_DAY_COUNTS,
   SERIES_VISIT_COUNT,
 } from './models';
@@ -40,7 +40,7 @@ export const followUpFormSchema = z.object({
   leadMinutes: z.literal(LEAD_MINUTES_OPTIONS),
   // An edit that omits one of these keeps its stored value.
   address: addressSchema.nullish(),
-  amountToman: z.int().min(1).max(MAX_AGREED_AMOUNT_TOMAN).nullish(),
+  amountToman: tomanAmountSchema.nullish(),
 });
 
 export type FollowUpFormValues = z.output<typeof followUpFormSchema>;

@@ -1,5 +1,7 @@
 import type {EpochMs} from '../time/durations';
 import type {FollowUp, FollowUpRole} from './models';
+import {canProposeTime, findOpenProposal} from './proposal';
+import {findNextVisitTime} from './series';
 import {
   getFollowUpDisplayState,
   isFollowUpUpcoming,
@@ -8,25 +10,63 @@ import {
   type FollowUpDisplayState,
 } from './stateTable';
 
-export type ServerCommand = Exclude<FollowUpAction, 'edit'> | 'block';
+export type ServerCommand =
+  Exclude<FollowUpAction, 'edit'> | 'acceptProposal' | 'skipVisit' | 'endSeries' | 'block';
 
 /** An action of the state table, or one that leaves the follow-up unchanged. */
-export type FollowUpCommand = ServerCommand | 'edit' | 'addToCalendar' | 'review' | 'viewProvider';
+export type FollowUpCommand =
+  | ServerCommand
+  | 'edit'
+  | 'propose'
+  | 'addToCalendar'
+  | 'share'
+  | 'review'
+  | 'bookAgain'
+  | 'findAnother'
+  | 'viewProvider';
 
-type ActionPair = [primary: FollowUpAction, secondary: FollowUpAction];
+export type ResponseCommand = FollowUpAction | 'propose' | 'acceptProposal' | 'skipVisit';
 
-const AWAITED_ACTIONS: Record<FollowUpRole, Partial<Record<FollowUpDisplayState, ActionPair>>> = {
-  customer: {AwaitingDone: ['markDone', 'edit']},
-  provider: {Pending: ['confirm', 'decline'], TimeChanged: ['acknowledgeTimeChange', 'cancel']},
+type ByDisplayState<Value> = Partial<Record<FollowUpDisplayState, Value>>;
+
+/** What a customer most likely wants once a follow-up is over. */
+const CONTINUATIONS: ByDisplayState<FollowUpCommand[]> = {
+  Done: ['review', 'bookAgain'],
+  Missed: ['bookAgain', 'findAnother'],
+  NotAnswered: ['findAnother'],
+  Declined: ['findAnother', 'bookAgain'],
+  Cancelled: ['findAnother', 'bookAgain'],
 };
 
-/** Returns the two actions to choose from when `followUp` is waiting for the party with `role`. */
-export function findAwaitedActions(
+function getCancelCommand(followUp: FollowUp, now: EpochMs): 'cancel' | 'skipVisit' {
+  return findNextVisitTime(followUp, now) === null ? 'cancel' : 'skipVisit';
+}
+
+/** Returns the answers to choose from, the usual one first, while `followUp` is waiting for `role`. */
+export function listResponses(
   followUp: FollowUp,
   role: FollowUpRole,
   now: EpochMs,
-): ActionPair | undefined {
-  return AWAITED_ACTIONS[role][getFollowUpDisplayState(followUp, now)];
+): ResponseCommand[] {
+  if (findOpenProposal(followUp, now) !== null) {
+    return role === 'customer' ? ['acceptProposal', 'edit'] : [];
+  }
+  const responses: Record<FollowUpRole, ByDisplayState<ResponseCommand[]>> = {
+    customer: {AwaitingDone: ['markDone', 'edit']},
+    provider: {
+      Pending: ['confirm', 'propose', 'decline'],
+      TimeChanged: ['acknowledgeTimeChange', 'propose', getCancelCommand(followUp, now)],
+    },
+  };
+  return responses[role][getFollowUpDisplayState(followUp, now)] ?? [];
+}
+
+export function listContinuations(
+  followUp: FollowUp,
+  role: FollowUpRole,
+  now: EpochMs,
+): FollowUpCommand[] {
+  return role === 'customer' ? (CONTINUATIONS[getFollowUpDisplayState(followUp, now)] ?? []) : [];
 }
 
 /** Returns what the party with `role` can do with `followUp`, destructive commands last. */
@@ -37,12 +77,18 @@ export function listCommands(
 ): FollowUpCommand[] {
   const actions = listAllowedActions(followUp, role, now);
   const isCustomer = role === 'customer';
+  const isAhead = isFollowUpUpcoming(followUp, now) && followUp.scheduledAt > now;
+  const cancelCommand = actions.includes('cancel') && getCancelCommand(followUp, now);
   const commands: (FollowUpCommand | false)[] = [
-    ...actions.filter(action => action !== 'cancel'),
-    isFollowUpUpcoming(followUp, now) && followUp.scheduledAt > now && 'addToCalendar',
-    isCustomer && followUp.state === 'Done' && 'review',
+    ...actions.filter(action => action !== 'cancel' && action !== 'decline'),
+    !isCustomer && canProposeTime(followUp, now) && 'propose',
+    isAhead && 'addToCalendar',
+    isCustomer && isAhead && 'share',
+    ...listContinuations(followUp, role, now),
     isCustomer && 'viewProvider',
-    actions.includes('cancel') && 'cancel',
+    actions.includes('decline') && 'decline',
+    cancelCommand,
+    cancelCommand === 'skipVisit' && 'endSeries',
     !isCustomer && 'block',
   ];
   return commands.filter(command => command !== false);

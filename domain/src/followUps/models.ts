@@ -10,7 +10,6 @@ export const MAX_OPEN_REQUEST_COUNT_PER_PROVIDER = 3;
 export const FIRST_REVISION = 1;
 export const LEAD_MINUTES_OPTIONS = [60, 180, 1440] as const;
 export const ADDRESS_TEXT_LENGTH = {min: 0, max: 200};
-export const MAX_AGREED_AMOUNT_TOMAN = 10_000_000_000;
 export const SERIES_INTERVAL_DAY_COUNTS = [7, 14] as const;
 export const SERIES_VISIT_COUNT = {min: 2, max: 12};
 

@@ -1,5 +1,5 @@
 import type {EpochMs} from '../time/durations';
-import {LEAD_MINUTES_OPTIONS, type FollowUp, type LeadMinutes} from './models';
+import {LEAD_MINUTES_OPTIONS, type FollowUp} from './models';
 import {getReminderTime} from './schedule';
 
 export type Schedule = Pick<FollowUp, 'scheduledAt' | 'leadMinutes'>;
@@ -24,14 +24,6 @@ export function findNextReminderTime(followUp: FollowUp, now: EpochMs): EpochMs 
   return (
     followUp.reminderDueAt ??
     (followUp.state === 'Pending' ? findReminderTime(followUp, now) : null)
-  );
-}
-
-/** Returns the lead of `findNextReminderTime`, which can be shorter than the chosen one. */
-export function findNextLeadMinutes(followUp: FollowUp, now: EpochMs): LeadMinutes | undefined {
-  const time = findNextReminderTime(followUp, now);
-  return LEAD_MINUTES_OPTIONS.find(
-    leadMinutes => getReminderTime({...followUp, leadMinutes}) === time,
   );
 }
 

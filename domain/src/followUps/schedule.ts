@@ -1,6 +1,6 @@
 import type {ErrorCode} from '../errors';
 import {DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs} from '../time/durations';
-import {getDayOffset} from '../time/tehranTime';
+import {getDayOffset, getTehranDayStart} from '../time/tehranTime';
 import {MAX_SCHEDULE_AHEAD_DAY_COUNT, type FollowUp} from './models';
 
 /** A Confirmed follow-up becomes Missed this long after `scheduledAt`. */
@@ -10,6 +10,11 @@ export type ScheduleErrorCode = Extract<ErrorCode, 'timeInPast' | 'timeTooFarAhe
 
 export function getLatestScheduleTime(now: EpochMs): EpochMs {
   return now + MAX_SCHEDULE_AHEAD_DAY_COUNT * DAY_MS;
+}
+
+/** Returns 10:00 in Tehran on the day that contains `instant`. */
+export function getDefaultVisitTime(instant: EpochMs): EpochMs {
+  return getTehranDayStart(instant) + 10 * HOUR_MS;
 }
 
 export function findScheduleError(scheduledAt: EpochMs, now: EpochMs): ScheduleErrorCode | null {

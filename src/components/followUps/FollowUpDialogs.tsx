@@ -1,4 +1,4 @@
-import {getOtherParty, listCommands} from '@havali/domain';
+import {formatTime, getOtherParty, listCommands} from '@havali/domain';
 import type {ReactElement} from 'react';
 import type {FollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useLocale} from '../../hooks/useLocale';
@@ -8,7 +8,51 @@ import {getOwnRole} from '../../store/sessionStore';
 import {ConfirmDialog} from '../overlays/ConfirmDialog';
 import {Column} from '../layout/Layout';
 import {Sheet} from '../overlays/Sheet';
+import {ClosureSheet} from './ClosureSheet';
 import {CommandRow} from './CommandRow';
+import {ProposalSheet} from './ProposalSheet';
+import type {FollowUpControlProps} from './ResponseButtons';
+
+function CommandMenu({followUp, controller}: FollowUpControlProps): ReactElement {
+  return (
+    <Sheet isOpen title={followUp.title} onClose={controller.closeDialog}>
+      <Column testID="follow-up-commands">
+        {listCommands(followUp, getOwnRole(followUp), useNow()).map(command => (
+          <CommandRow key={command} command={command} followUp={followUp} controller={controller} />
+        ))}
+      </Column>
+    </Sheet>
+  );
+}
+
+interface QuestionProps extends FollowUpControlProps {
+  name: 'reviewOffer' | 'calendarDenied' | 'block' | 'markDone' | 'conflict';
+  onConfirm: () => void;
+}
+
+function Question({name, followUp, controller, onConfirm}: QuestionProps): ReactElement {
+  const {t, language} = useLocale();
+  const {mutation} = controller;
+  const conflictingItem = controller.findConflict(followUp) ?? followUp;
+  return (
+    <ConfirmDialog
+      isOpen
+      title={t(`followUps.dialogs.${name}.title`)}
+      message={t(`followUps.dialogs.${name}.message`, {
+        name: getOtherParty(followUp, getOwnRole(followUp)).name,
+        title: conflictingItem.title,
+        time: formatTime(conflictingItem.scheduledAt, language),
+      })}
+      confirmLabel={t(`followUps.dialogs.${name}.confirm`)}
+      dismissLabel={t(`followUps.dialogs.${name}.dismiss`)}
+      variant={name === 'block' ? 'danger' : 'primary'}
+      isLoading={mutation.isPending}
+      error={name === 'calendarDenied' ? null : mutation.error}
+      onConfirm={onConfirm}
+      onClose={controller.closeDialog}
+    />
+  );
+}
 
 /** Renders the menu, confirmation or offer that `controller` has open. */
 export function FollowUpDialogs({
@@ -16,69 +60,53 @@ export function FollowUpDialogs({
 }: {
   controller: FollowUpController;
 }): ReactElement | null {
-  const {t} = useLocale();
   const openAppSettings = useOpenAppSettings();
-  const now = useNow();
   const {dialog, mutation, runCommand, closeDialog} = controller;
   if (!dialog) {
     return null;
   }
 
   const {kind, followUp} = dialog;
-  if (kind === 'menu') {
-    return (
-      <Sheet isOpen title={followUp.title} onClose={closeDialog}>
-        <Column>
-          {listCommands(followUp, getOwnRole(followUp), now).map(command => (
-            <CommandRow
-              key={command}
-              command={command}
-              followUp={followUp}
-              controller={controller}
-            />
-          ))}
-        </Column>
-      </Sheet>
-    );
-  }
-
-  const {name} = getOtherParty(followUp, getOwnRole(followUp));
-  const dialogProps = {
-    isOpen: true,
-    title: t(`followUps.dialogs.${kind}.title`),
-    message: t(`followUps.dialogs.${kind}.message`, {name}),
-    confirmLabel: t(`followUps.dialogs.${kind}.confirm`),
-    dismissLabel: t(`followUps.dialogs.${kind}.dismiss`),
-    onClose: closeDialog,
-  };
+  const props = {followUp, controller};
   switch (kind) {
-    case 'reviewOffer':
+    case 'menu':
+      return <CommandMenu {...props} />;
+    case 'propose':
+      return <ProposalSheet {...props} />;
+    case 'decline':
+    case 'cancel':
+    case 'skipVisit':
+    case 'endSeries':
+      return <ClosureSheet {...props} command={kind} />;
+    case 'confirm':
+    case 'acknowledgeTimeChange':
       return (
-        <ConfirmDialog
-          {...dialogProps}
-          variant="primary"
-          onConfirm={() => runCommand('review', followUp)}
+        <Question
+          {...props}
+          name="conflict"
+          onConfirm={() => mutation.mutate({command: kind, followUp})}
         />
       );
+    case 'block':
+    case 'markDone':
+      return (
+        <Question
+          {...props}
+          name={kind}
+          onConfirm={() => mutation.mutate({command: kind, followUp})}
+        />
+      );
+    case 'reviewOffer':
+      return <Question {...props} name={kind} onConfirm={() => runCommand('review', followUp)} />;
     case 'calendarDenied':
       return (
-        <ConfirmDialog
-          {...dialogProps}
-          variant="primary"
+        <Question
+          {...props}
+          name={kind}
           onConfirm={() => {
             closeDialog();
             openAppSettings();
           }}
-        />
-      );
-    default:
-      return (
-        <ConfirmDialog
-          {...dialogProps}
-          variant={kind === 'markDone' ? 'primary' : 'danger'}
-          isLoading={mutation.isPending}
-          error={mutation.error}
-          onConfirm={() => mutation.mutate({command: kind, followUp})}
         />
       );
   }

@@ -1,7 +1,6 @@
 import {
   formatNumber,
   getCalendarDate,
-  getFollowUpDisplayState,
   getMonthName,
   type EpochMs,
   type FollowUp,
@@ -10,12 +9,11 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
-import {getOwnRole} from '../../store/sessionStore';
 import {RADIUS, SPACE, TONES, useTheme, type Tone} from '../../theme';
-import {Badge} from '../feedback/Badge';
 import {Column, Row} from '../layout/Layout';
 import {Text} from '../text/Text';
-import {STATE_APPEARANCES} from './appearance';
+import {STATE_APPEARANCES, getFollowUpStatus} from './appearance';
+import {StatusBadge} from './StatusBadge';
 
 const MAX_TILE_FONT_SCALE = 1.3;
 // With less room for the texts, the badge wraps to its own line.
@@ -41,36 +39,30 @@ function DateTile({instant, tone}: {instant: EpochMs; tone: Tone}): ReactElement
 interface FollowUpSummaryProps {
   followUp: FollowUp;
   subtitle: string;
-  titleLineCount?: number;
+  isBadgeHidden?: boolean;
 }
 
 /** The date, title and state of a follow-up. */
 export function FollowUpSummary({
   followUp,
   subtitle,
-  titleLineCount,
+  isBadgeHidden,
 }: FollowUpSummaryProps): ReactElement {
-  const {t} = useLocale();
   const {fontScale} = useWindowDimensions();
-  const state = getFollowUpDisplayState(followUp, useNow());
-  const appearance = STATE_APPEARANCES[state];
-  const isNewRequest = state === 'Pending' && getOwnRole(followUp) === 'provider';
+  const appearance = STATE_APPEARANCES[getFollowUpStatus(followUp, useNow())];
   return (
     <Row gap="md">
       <DateTile instant={followUp.scheduledAt} tone={appearance.tone} />
       <Row fill wrap gap="xs">
         <Column style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
-          <Text weight="bold" numberOfLines={titleLineCount}>
+          <Text weight="bold" numberOfLines={2}>
             {followUp.title}
           </Text>
           <Text variant="label" color="textSecondary">
             {subtitle}
           </Text>
         </Column>
-        <Badge
-          {...appearance}
-          label={t(isNewRequest ? 'followUps.newRequest' : `followUps.states.${state}`)}
-        />
+        {!isBadgeHidden && <StatusBadge followUp={followUp} />}
       </Row>
     </Row>
   );

@@ -1,13 +1,16 @@
-import {findAwaitedActions, type FollowUp} from '@havali/domain';
+import {findOpenProposal, listResponses, type FollowUp} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {FollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useLocale} from '../../hooks/useLocale';
+import {describeFullTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
+import {SIZE} from '../../theme';
 import {Button} from '../controls/Button';
 import {Column, Row} from '../layout/Layout';
 import {Text} from '../text/Text';
+import {ConflictWarning} from './ConflictWarning';
 
 export interface FollowUpControlProps {
   followUp: FollowUp;
@@ -15,38 +18,48 @@ export interface FollowUpControlProps {
 }
 
 export function ResponseButtons({followUp, controller}: FollowUpControlProps): ReactElement | null {
-  const {t} = useLocale();
-  const responses = findAwaitedActions(followUp, getOwnRole(followUp), useNow());
-  if (!responses) {
+  const {t, language} = useLocale();
+  const now = useNow();
+  const responses = listResponses(followUp, getOwnRole(followUp), now);
+  if (responses.length === 0) {
     return null;
   }
-  const [primaryAction, secondaryAction] = responses;
+  const proposedTime = findOpenProposal(followUp, now);
+  const conflictingItem = responses.includes('propose')
+    ? controller.findConflict(followUp)
+    : undefined;
+  const primaryResponse = conflictingItem ? 'propose' : responses[0];
+  const otherResponses = responses.filter(response => response !== primaryResponse);
   const {isPending, variables} = controller.mutation;
   const isBusy = isPending && variables.followUp.id === followUp.id;
   return (
     <Column gap="sm">
-      {primaryAction === 'markDone' && <Text weight="bold">{t('followUps.wasItDone')}</Text>}
+      {primaryResponse === 'markDone' && <Text weight="bold">{t('followUps.wasItDone')}</Text>}
+      {proposedTime !== null && (
+        <Text weight="bold">
+          {t('followUps.proposedTime', {time: describeFullTime(t, language, proposedTime)})}
+        </Text>
+      )}
+      <ConflictWarning scheduledAt={followUp.scheduledAt} conflictingItem={conflictingItem} />
       <Row wrap gap="sm">
-        <Button
-          isCompact
-          icon="check"
-          label={t(`followUps.responses.${primaryAction}`)}
-          disabled={controller.isListShifting}
-          isLoading={isBusy && variables.command === primaryAction}
-          onPress={() => controller.runCommand(primaryAction, followUp)}
-          style={styles.button}
-        />
-        <Button
-          isCompact
-          variant="outline"
-          label={t(`followUps.responses.${secondaryAction}`)}
-          disabled={controller.isListShifting}
-          onPress={() => controller.runCommand(secondaryAction, followUp)}
-          style={styles.button}
-        />
+        {[primaryResponse, ...otherResponses].map((response, index) => (
+          <Button
+            key={response}
+            isCompact
+            variant={index === 0 ? 'primary' : 'outline'}
+            label={t(`followUps.responses.${response}`)}
+            disabled={controller.isListShifting}
+            isLoading={isBusy && variables.command === response}
+            onPress={() => controller.runCommand(response, followUp)}
+            style={[styles.button, index < 2 && styles.wideButton]}
+          />
+        ))}
       </Row>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({button: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'}});
+const styles = StyleSheet.create({
+  button: {flexGrow: 1, minWidth: SIZE.touchTarget, maxWidth: '100%'},
+  wideButton: {flexGrow: 12, minWidth: '30%'},
+});

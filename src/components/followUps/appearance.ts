@@ -1,11 +1,28 @@
-import type {FollowUp, FollowUpCommand, FollowUpDisplayState} from '@havali/domain';
+import {
+  findOpenProposal,
+  getFollowUpDisplayState,
+  type EpochMs,
+  type FollowUp,
+  type FollowUpCommand,
+  type FollowUpDisplayState,
+} from '@havali/domain';
 import {useLocale} from '../../hooks/useLocale';
 import {useFollowUpStore} from '../../store/followUpStore';
 import type {Hue, Tone} from '../../theme';
 import type {IconName} from '../art/Icon';
 
-export const STATE_APPEARANCES: Record<FollowUpDisplayState, {tone: Tone; icon: IconName}> = {
+/** A display state, or `Proposed` while the customer can accept another time. */
+export type FollowUpStatus = FollowUpDisplayState | 'Proposed';
+
+export function getFollowUpStatus(followUp: FollowUp, now: EpochMs): FollowUpStatus {
+  return findOpenProposal(followUp, now) === null
+    ? getFollowUpDisplayState(followUp, now)
+    : 'Proposed';
+}
+
+export const STATE_APPEARANCES: Record<FollowUpStatus, {tone: Tone; icon: IconName}> = {
   Pending: {tone: 'warning', icon: 'clock-outline'},
+  Proposed: {tone: 'warning', icon: 'clock-edit-outline'},
   Confirmed: {tone: 'primary', icon: 'check'},
   TimeChanged: {tone: 'warning', icon: 'update'},
   AwaitingDone: {tone: 'primary', icon: 'check'},
@@ -25,6 +42,13 @@ interface CommandAppearance {
 const COMMAND_ICONS: Record<FollowUpCommand | 'inCalendar', Omit<CommandAppearance, 'label'>> = {
   confirm: {icon: 'check', hue: 'green'},
   acknowledgeTimeChange: {icon: 'check', hue: 'green'},
+  acceptProposal: {icon: 'check', hue: 'green'},
+  propose: {icon: 'clock-edit-outline', hue: 'blue'},
+  share: {icon: 'share-variant-outline', hue: 'cyan'},
+  bookAgain: {icon: 'calendar-refresh-outline', hue: 'green'},
+  findAnother: {icon: 'account-search-outline', hue: 'blue'},
+  skipVisit: {icon: 'calendar-minus', hue: 'red'},
+  endSeries: {icon: 'repeat-off', hue: 'red'},
   markDone: {icon: 'check-all', hue: 'green'},
   edit: {icon: 'pencil-outline', hue: 'blue'},
   addToCalendar: {icon: 'calendar-plus', hue: 'violet'},

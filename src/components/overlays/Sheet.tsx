@@ -25,6 +25,8 @@ export interface SheetState {
 
 interface SheetProps extends SheetState {
   title: string;
+  /** Precedes the title. */
+  leading?: ReactNode;
   /** For content with a text field or a changing height. Otherwise the sheet fits its content. */
   isFullHeight?: boolean;
   /** For content with its own drag gesture. Only the handle then moves the sheet. */
@@ -52,6 +54,7 @@ function Handle(): ReactElement {
 
 function PresentedSheet({
   title,
+  leading,
   isFullHeight,
   hasDraggableContent,
   onClose,
@@ -95,9 +98,12 @@ function PresentedSheet({
           aria-label={title}
           style={[styles.content, {paddingBottom: Math.max(bottom, keyboardHeight) + SPACE.lg}]}>
           <Row style={styles.titleRow}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
+            <Row fill gap="md">
+              {leading}
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            </Row>
             <IconButton
               icon="close"
               label={t('common.close')}

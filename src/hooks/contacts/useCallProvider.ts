@@ -1,4 +1,5 @@
 import type {ListingEntry} from '@havali/domain';
+import {setLastCall, startDialing} from '../../store/lastCallStore';
 import {recordCall} from '../../sync/providers/contactEvents';
 import {useSync} from '../useSync';
 import {useToast} from '../useToast';
@@ -10,7 +11,10 @@ export function useCallProvider(): (provider: ListingEntry) => Promise<void> {
   const {showError} = useToast();
   const dialNumber = useDialNumber();
   return async provider => {
+    // The app can leave the foreground before dialNumber resolves.
+    startDialing();
     if (await dialNumber(provider.contactPhone)) {
+      setLastCall(provider);
       await recordCall(sync, provider).catch(showError);
     }
   };

@@ -1,8 +1,14 @@
-import type {FollowUp, FollowUpCommand, ServerCommand} from '@havali/domain';
+import {
+  findConflictingItem,
+  type AgendaItem,
+  type FollowUp,
+  type FollowUpCommand,
+  type ServerCommand,
+} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useState} from 'react';
-import {sendCommand} from '../../services/api/followUpsApi';
+import {sendCommand, type CommandRequest} from '../../services/api/followUpsApi';
 import {getServerTime} from '../../store/clockStore';
 import {useIsListShifting} from '../useIsListShifting';
 import {useLocale} from '../useLocale';
@@ -10,14 +16,18 @@ import {useServices} from '../useServices';
 import {useSubmission} from '../useSubmission';
 import {useToast} from '../useToast';
 import {addCalendarEvent} from '../../sync/calendar/calendarEvents';
+import {useUpcomingAgendaItems} from './useAgenda';
+import {useExternalApps} from './useExternalApps';
+import {useFindAnotherProvider} from './useFindAnotherProvider';
 
 interface FollowUpDialog {
-  kind: 'menu' | 'reviewOffer' | 'calendarDenied' | 'decline' | 'cancel' | 'block' | 'markDone';
-  followUp: FollowUp;
-}
-
-interface CommandRequest {
-  command: ServerCommand;
+  /** A command's dialog is its confirmation. For the two that accept a time, it warns of a conflict. */
+  kind:
+    | 'menu'
+    | 'propose'
+    | 'reviewOffer'
+    | 'calendarDenied'
+    | Exclude<ServerCommand, 'acceptProposal'>;
   followUp: FollowUp;
 }
 
@@ -28,6 +38,7 @@ export interface FollowUpController {
   isListShifting: boolean;
   /** Opens a confirmation first where `command` needs one. */
   runCommand(command: FollowUpCommand, followUp: FollowUp): void;
+  findConflict(visit: Pick<FollowUp, 'id' | 'scheduledAt'>): AgendaItem | undefined;
   openMenu(followUp: FollowUp): void;
   closeDialog(): void;
 }
@@ -41,10 +52,13 @@ export function useFollowUpController(): FollowUpController {
   const {firebase, calendar} = useServices();
   const navigation = useNavigation();
   const toast = useToast();
+  const agendaItems = useUpcomingAgendaItems();
+  const {shareVisit} = useExternalApps();
+  const findAnotherProvider = useFindAnotherProvider();
   const [dialog, setDialog] = useState<FollowUpDialog | null>(null);
 
-  function sendRequest({command, followUp}: CommandRequest): Promise<void> {
-    return sendCommand(firebase, command, followUp);
+  function sendRequest(request: CommandRequest): Promise<void> {
+    return sendCommand(firebase, request);
   }
 
   const mutation = useSubmission(sendRequest, {
@@ -81,11 +95,15 @@ export function useFollowUpController(): FollowUpController {
   }
 
   function runCommand(command: FollowUpCommand, followUp: FollowUp): void {
-    const {id: followUpId, providerId, scheduledAt} = followUp;
+    const {id: followUpId, providerId, scheduledAt, categoryId, title} = followUp;
     setDialog(null);
     switch (command) {
       case 'confirm':
       case 'acknowledgeTimeChange':
+        return findConflictingItem(followUp, agendaItems)
+          ? requestConfirmation(command, followUp)
+          : mutation.mutate({command, followUp});
+      case 'acceptProposal':
         return mutation.mutate({command, followUp});
       case 'markDone':
         return scheduledAt > getServerTime()
@@ -93,12 +111,21 @@ export function useFollowUpController(): FollowUpController {
           : mutation.mutate({command, followUp});
       case 'decline':
       case 'cancel':
+      case 'skipVisit':
+      case 'endSeries':
+      case 'propose':
       case 'block':
         return requestConfirmation(command, followUp);
       case 'addToCalendar':
         return calendarMutation.mutate(followUp);
       case 'edit':
         return navigation.navigate('FollowUpForm', {providerId, followUpId});
+      case 'bookAgain':
+        return navigation.navigate('FollowUpForm', {providerId, categoryId, title});
+      case 'findAnother':
+        return findAnotherProvider(followUp);
+      case 'share':
+        return shareVisit(followUp);
       case 'review':
         return navigation.navigate('WriteReview', {providerId});
       case 'viewProvider':
@@ -111,6 +138,7 @@ export function useFollowUpController(): FollowUpController {
     mutation,
     isListShifting,
     runCommand,
+    findConflict: visit => findConflictingItem(visit, agendaItems),
     openMenu: followUp => setDialog({kind: 'menu', followUp}),
     closeDialog: () => setDialog(null),
   };

@@ -1,12 +1,10 @@
-import {SECOND_MS, getErrorCode} from '@havali/domain';
-import {onlineManager, useQuery, type UseQueryResult} from '@tanstack/react-query';
-import pTimeout from 'p-timeout';
+import {getErrorCode} from '@havali/domain';
+import {onlineManager, useQuery} from '@tanstack/react-query';
 import {callFunction} from '../../services/api/callFunction';
 import type {FirebaseClients} from '../../services/firebaseClients';
 import {MEMORY_ONLY} from '../../services/queryCache';
+import {useRefetchOnFocus} from '../useRefetchOnFocus';
 import {useServices} from '../useServices';
-
-const CHECK_TIMEOUT_MS = 5 * SECOND_MS;
 
 const REFUSAL_CODES = [
   'blockedByProvider',
@@ -21,24 +19,23 @@ async function fetchRefusal(
   providerId: string,
 ): Promise<RefusalCode | null> {
   try {
-    const request = callFunction(firebase, 'checkFollowUpEligibility', {providerId});
-    await pTimeout(request, {milliseconds: CHECK_TIMEOUT_MS});
+    await callFunction(firebase, 'checkFollowUpEligibility', {providerId});
     return null;
   } catch (error) {
-    // Without an answer the form opens, because saving runs the same checks.
+    // Without an answer the form stays usable, because saving runs the same checks.
     return REFUSAL_CODES.find(code => code === getErrorCode(error)) ?? null;
   }
 }
 
-/** `data` is the reason why the server would refuse any new request, or null. It is read once. */
-export function useFollowUpRefusal(providerId: string): UseQueryResult<RefusalCode | null> {
+/** The reason why the server would refuse any new request; null if there is none, or until it answers. */
+export function useFollowUpRefusal(providerId: string): RefusalCode | null {
   const {firebase} = useServices();
-  return useQuery({
+  const {data = null, refetch} = useQuery({
     ...MEMORY_ONLY,
     queryKey: ['followUpRefusal', providerId],
     queryFn: () => (onlineManager.isOnline() ? fetchRefusal(firebase, providerId) : null),
-    // A later refusal would replace a form that has text in it.
-    staleTime: Infinity,
     gcTime: 0,
   });
+  useRefetchOnFocus(refetch);
+  return data;
 }

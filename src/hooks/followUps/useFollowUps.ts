@@ -24,7 +24,7 @@ export type FollowUpQuery<Data> = Pick<
 >;
 
 /** Returns null when the user cannot have follow-ups in `role`. */
-function useFollowUpFilter(role: FollowUpRole, tab: FollowUpTab): FollowUpFilter | null {
+export function useFollowUpFilter(role: FollowUpRole, tab: FollowUpTab): FollowUpFilter | null {
   const userId = useUserId();
   const isProvider = useOwnProviderId() !== null;
   return userId !== null && (role === 'customer' || isProvider) ? {userId, role, tab} : null;

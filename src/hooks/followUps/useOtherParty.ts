@@ -1,15 +1,17 @@
 import {
   getOtherParty,
   getProviderContactFields,
+  type AgendaEntry,
   type FollowUp,
   type PartyContact,
 } from '@havali/domain';
 import {useProviderRecord} from '../../store/providerRecordStore';
 import {getOwnRole} from '../../store/sessionStore';
 import {useProviderRevalidation} from '../directory/useProviderEntry';
+import {useLocale} from '../useLocale';
 
 export interface OtherParty extends Omit<PartyContact, 'phone'> {
-  /** Null for a provider that is no longer listed. */
+  /** Null for a provider that is no longer listed, and for an agenda entry without a number. */
   phone: string | null;
 }
 
@@ -23,6 +25,11 @@ export function useOtherParty(followUp: FollowUp): OtherParty {
   return record.entry
     ? getOtherParty({...followUp, ...getProviderContactFields(record.entry)}, role)
     : {...getOtherParty(followUp, role), phone: null};
+}
+
+export function useEntryCustomer({customerName, customerPhone}: AgendaEntry): OtherParty {
+  const {t} = useLocale();
+  return {name: customerName || t('agendaEntry.unnamedCustomer'), phone: customerPhone || null};
 }
 
 /** Keeps `useOtherParty` current for the follow-ups that a screen shows. */

@@ -5,7 +5,9 @@ import {ListCard} from '../../components/layout/Card';
 import {IconTile} from '../../components/art/IconTile';
 import {ListRow} from '../../components/layout/ListRow';
 import {useOwnPortfolio} from '../../hooks/provider/useOwnPortfolio';
+import {useOwnLicenses} from '../../hooks/provider/useOwnProvider';
 import {useLocale} from '../../hooks/useLocale';
+import {joinTexts} from '../../i18n/joinTexts';
 import {StatedDetailsRow} from '../statedDetails/StatedDetailsRow';
 
 export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactElement {
@@ -14,6 +16,8 @@ export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactEle
   const portfolio = useOwnPortfolio().data;
   const {licenses, reviewCount, workingHours} = provider;
   const approvedLicenseCount = licenses.filter(({status}) => status === 'Approved').length;
+  const rejectedLicenseCount =
+    useOwnLicenses().data?.filter(({status}) => status === 'Rejected').length ?? 0;
   return (
     <ListCard>
       <ListRow
@@ -37,14 +41,16 @@ export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactEle
       <ListRow
         leading={<IconTile icon="certificate" hue="amber" />}
         title={t('dashboard.menu.licenses')}
-        subtitle={
+        subtitle={joinTexts(t, [
           licenses.length > 0
             ? t('dashboard.menu.confirmedLicenseCount', {
                 value: approvedLicenseCount,
-                total: licenses.length,
+                total: licenses.length + rejectedLicenseCount,
               })
-            : t('dashboard.menu.noLicenses')
-        }
+            : t('dashboard.menu.noLicenses'),
+          rejectedLicenseCount > 0 &&
+            t('dashboard.menu.rejectedLicenseCount', {value: rejectedLicenseCount}),
+        ])}
         onPress={() => navigation.navigate('Licenses')}
       />
       <ListRow

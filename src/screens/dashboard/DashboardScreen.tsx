@@ -1,60 +1,63 @@
-import type {ProviderProfile} from '@havali/domain';
+import {summarizeCallStatistics, type ProviderProfile} from '@havali/domain';
 import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {Row} from '../../components/layout/Layout';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
+import {useCallStatistics} from '../../hooks/dashboard/useCallStatistics';
 import {useOwnProvider} from '../../hooks/provider/useOwnProvider';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {useNow} from '../../store/clockStore';
 import {ExpiredPriceCard} from '../statedDetails/ExpiredPriceCard';
+import {NextVisit} from './NextVisit';
 import {OpenStatusCard} from './OpenStatusCard';
 import {DashboardHeader} from './DashboardHeader';
 import {DashboardMenu} from './DashboardMenu';
 import {IncomingRequests} from './IncomingRequests';
 import {ProfileChangeBanner} from './ProfileChangeBanner';
 import {ProfileChecklist} from './ProfileChecklist';
+import {RejectedLicenseBanner} from './RejectedLicenseBanner';
 import {SharePanel} from './SharePanel';
 import {Statistics} from './Statistics';
 import {StatusCard} from './StatusCard';
 
 function DashboardSkeleton(): ReactElement {
-  const tileRow = (
-    <Row gap="sm">
-      <SkeletonBlock flex={1} height={76} />
-      <SkeletonBlock flex={1} height={76} />
-    </Row>
-  );
   return (
     <Skeleton>
-      {tileRow}
-      {tileRow}
-      <SkeletonBlock height={180} />
+      <SkeletonBlock height={192} />
       <SkeletonBlock height={136} />
+      <SkeletonBlock height={76} />
     </Skeleton>
   );
 }
 
+/** False for a newcomer, whose statistics would all be zero. */
+function useHasActivity({id, doneFollowUpCount, reviewCount}: ProviderProfile): boolean {
+  const {totalCount} = summarizeCallStatistics(useCallStatistics(id).data ?? null, useNow());
+  return doneFollowUpCount + reviewCount + totalCount > 0;
+}
+
 function DashboardContent({provider}: {provider: ProviderProfile}): ReactElement {
   const {status, statusReason} = provider;
+  const isVerified = status === 'Verified';
+  const hasActivity = useHasActivity(provider);
   return (
     <>
-      {status !== 'Verified' && <StatusCard status={status} reason={statusReason} />}
+      {!isVerified && <StatusCard status={status} reason={statusReason} />}
+      <NextVisit />
+      <RejectedLicenseBanner />
       <IncomingRequests />
       <ProfileChangeBanner />
-      {status === 'Verified' && <ExpiredPriceCard provider={provider} />}
+      {isVerified && <ExpiredPriceCard provider={provider} />}
       <NotificationPermissionBanner />
-      {status === 'Verified' && (
-        <>
-          <Statistics provider={provider} />
-          <OpenStatusCard provider={provider} />
-        </>
-      )}
+      {isVerified && hasActivity && <Statistics provider={provider} />}
       {status !== 'Suspended' && <ProfileChecklist provider={provider} />}
+      {isVerified && !hasActivity && <SharePanel provider={provider} />}
+      {isVerified && <OpenStatusCard provider={provider} />}
       <DashboardMenu provider={provider} />
-      {status === 'Verified' && <SharePanel provider={provider} />}
+      {isVerified && hasActivity && <SharePanel provider={provider} />}
     </>
   );
 }

@@ -1,15 +1,15 @@
-import {findAwaitedActions} from '@havali/domain';
+import {listResponses} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {FollowUpCard} from '../../components/followUps/FollowUpCard';
 import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
 import {ResponseButtons} from '../../components/followUps/ResponseButtons';
 import {TextLink} from '../../components/controls/TextLink';
+import {SectionHeader} from '../../components/layout/SectionHeader';
 import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useUpcomingFollowUps} from '../../hooks/followUps/useFollowUps';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
-import {getOwnRole} from '../../store/sessionStore';
 
 const MAX_CARD_COUNT = 3;
 
@@ -19,13 +19,18 @@ export function IncomingRequests(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const controller = useFollowUpController();
-  const requests = useUpcomingFollowUps('provider').filter(followUp =>
-    findAwaitedActions(followUp, getOwnRole(followUp), now),
+  const requests = useUpcomingFollowUps('provider').filter(
+    followUp => listResponses(followUp, 'provider', now).length > 0,
   );
   return (
     <>
+      {requests.length > 0 && <SectionHeader title={t('dashboard.awaitingAnswer')} />}
       {requests.slice(0, MAX_CARD_COUNT).map(followUp => (
-        <FollowUpCard key={followUp.id} hasPartyName followUp={followUp}>
+        <FollowUpCard
+          key={followUp.id}
+          hasPartyName
+          isBadgeHidden={followUp.state === 'Pending'}
+          followUp={followUp}>
           <ResponseButtons followUp={followUp} controller={controller} />
         </FollowUpCard>
       ))}

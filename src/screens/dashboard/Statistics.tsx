@@ -1,24 +1,55 @@
 import {
   CALL_STATISTICS_DAY_COUNT,
+  formatNumber,
   summarizeCallStatistics,
   type ProviderProfile,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Icon} from '../../components/art/Icon';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
-import {Row} from '../../components/layout/Layout';
-import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
+import {Card} from '../../components/layout/Card';
+import {Column, Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
 import {useCallStatistics} from '../../hooks/dashboard/useCallStatistics';
-import {useUpcomingFollowUpCount} from '../../hooks/followUps/useUpcomingFollowUpCount';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
+import {SPACE} from '../../theme';
 import {CallChart} from './CallChart';
-import {StatisticTile} from './StatisticTile';
+
+interface StatisticProps {
+  /** An unknown value shows as a dash. */
+  value: number | undefined;
+  isRating?: boolean;
+  label: string;
+}
+
+const MIN_STATISTIC_WIDTH = 76;
+
+function Statistic({value, isRating, label}: StatisticProps): ReactElement {
+  const {language} = useLocale();
+  const flexBasis = MIN_STATISTIC_WIDTH * useWindowDimensions().fontScale;
+  const valueText = value === undefined ? '–' : formatNumber(value, language, isRating ? 1 : 0);
+  return (
+    <Column
+      accessible
+      role="group"
+      aria-label={`${valueText} ${label}`}
+      style={[styles.statistic, {flexBasis}]}>
+      <Row gap="xs">
+        <Text variant="title">{valueText}</Text>
+        {isRating && <Icon name="star" size={18} color="star" />}
+      </Row>
+      <Text variant="caption" color="textSecondary" align="center">
+        {label}
+      </Text>
+    </Column>
+  );
+}
 
 export function Statistics({provider}: {provider: ProviderProfile}): ReactElement {
   const {t} = useLocale();
   const now = useNow();
-  const upcomingFollowUpCount = useUpcomingFollowUpCount();
   const callsQuery = useCallStatistics(provider.id);
   const callSummary =
     callsQuery.data === undefined ? null : summarizeCallStatistics(callsQuery.data, now);
@@ -26,46 +57,29 @@ export function Statistics({provider}: {provider: ProviderProfile}): ReactElemen
   const isRated = reviewCount > 0;
   return (
     <>
-      <Row wrap gap="sm" style={styles.grid}>
-        <StatisticTile
-          icon="phone-incoming"
-          hue="blue"
+      <Card style={styles.card}>
+        <Statistic
           value={callSummary?.totalCount}
           label={t('dashboard.statistics.calls', {
             count: callSummary?.totalCount ?? 0,
             dayCount: CALL_STATISTICS_DAY_COUNT,
           })}
         />
-        <StatisticTile
-          icon="calendar-clock"
-          hue="violet"
-          value={upcomingFollowUpCount}
-          label={t('dashboard.statistics.upcomingFollowUps', {count: upcomingFollowUpCount ?? 0})}
-        />
-        <StatisticTile
-          icon="check-circle"
-          hue="green"
+        <Statistic
           value={doneFollowUpCount}
           label={t('providerPage.followUpsDone', {count: doneFollowUpCount})}
         />
-        <StatisticTile
-          icon="star"
-          hue="amber"
+        <Statistic
+          isRating={isRated}
           value={isRated ? ratingAvg : undefined}
-          fractionDigitCount={1}
           label={
             isRated
               ? t('dashboard.statistics.rating', {count: reviewCount})
               : t('providerPage.notRated')
           }
         />
-      </Row>
-      {callSummary && <CallChart days={callSummary.recentDays} />}
-      {callsQuery.isPending && (
-        <Skeleton>
-          <SkeletonBlock height={180} />
-        </Skeleton>
-      )}
+      </Card>
+      {callSummary && callSummary.totalCount > 0 && <CallChart days={callSummary.recentDays} />}
       {callsQuery.isLoadingError && (
         <ErrorBanner error={callsQuery.error} onRetry={() => callsQuery.refetch()} />
       )}
@@ -73,4 +87,7 @@ export function Statistics({provider}: {provider: ProviderProfile}): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({grid: {alignItems: 'stretch'}});
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, padding: SPACE.md},
+  statistic: {flexGrow: 1, alignItems: 'center'},
+});

@@ -1,10 +1,17 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {Banner} from '../../components/feedback/Banner';
+import {FormAmountField} from '../../components/forms/FormAmountField';
+import {LeadTimeField} from '../../components/schedule/LeadTimeField';
+import {DayField, TimeField} from '../../components/schedule/ScheduleFields';
+import {useCatalog, useCity} from '../../hooks/directory/useCatalog';
+import {rememberAddress} from '../../store/addressStore';
+import {AddressFields} from './AddressFields';
+import {formSchema, type FormInput, type FormOutput} from './formSchema';
 import {
   FOLLOW_UP_NOTE_LENGTH,
   findScheduleError,
-  followUpFormSchema,
   type FollowUp,
-  type FollowUpFormValues,
-  type PartyContact,
+  type ListingEntry,
 } from '@havali/domain';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
@@ -21,35 +28,39 @@ import {Text} from '../../components/text/Text';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {useToast} from '../../hooks/useToast';
 import {useNow} from '../../store/clockStore';
-import {LeadTimeField, ReminderHint} from './ReminderFields';
-import {DayField, TimeField} from './ScheduleFields';
+import {HoursWarning, OpenRequestWarning} from './FormWarnings';
+import {RecurrenceField} from './RecurrenceField';
+import {ReminderHint} from './ReminderHint';
 
 interface FollowUpFormProps {
-  mode: 'create' | 'edit';
-  provider: Pick<PartyContact, 'name' | 'photoKey'>;
-  defaultValues: FollowUpFormValues;
+  followUpId: string;
+  provider: Pick<ListingEntry, 'id' | 'displayName' | 'photoKey'> & {cityId?: string};
+  defaultValues: FormInput;
+  /** The follow-up that is being edited. */
   storedFollowUp?: FollowUp;
-  saveValues: (values: FollowUpFormValues) => Promise<void>;
-  /** Leaves the screen; the default goes back. */
-  onSaved?: () => void;
+  /** Why the server would refuse any values. */
+  refusalMessage?: string;
+  saveValues: (values: FormOutput) => Promise<void>;
 }
 
 export function FollowUpForm({
-  mode,
+  followUpId,
   provider,
   defaultValues,
   storedFollowUp,
+  refusalMessage,
   saveValues,
-  onSaved,
 }: FollowUpFormProps): ReactElement {
   const {t} = useLocale();
-  const toast = useToast();
+  const navigation = useNavigation();
+  const selectedCity = useCity();
+  const city = useCatalog().citiesById.get(provider.cityId ?? selectedCity.id) ?? selectedCity;
+  const mode = storedFollowUp ? 'edit' : 'create';
   const {control, formState, handleSubmit} = useSchemaForm(
-    followUpFormSchema,
+    formSchema,
     defaultValues,
-    mode === 'edit' ? defaultValues : undefined,
+    storedFollowUp && defaultValues,
   );
   const {value: scheduledAt, onChange: setScheduledAt} = useController({
     control,
@@ -62,9 +73,15 @@ export function FollowUpForm({
   const scheduleError = findScheduleError(scheduledAt, useNow());
   const mutation = useMutation({
     mutationFn: saveValues,
-    onSuccess: () => toast.showSuccess(t(`followUpForm.${mode}.success`)),
+    onSuccess: (_result, {address}) => {
+      if (mode === 'create' || address.text !== defaultValues.address.text) {
+        rememberAddress(address);
+      }
+    },
   });
-  useCloseOnSuccess(mutation, onSaved);
+  useCloseOnSuccess(mutation, () =>
+    navigation.dispatch(StackActions.popTo('FollowUpDetail', {followUpId, savedMode: mode})),
+  );
 
   return (
     <ScrollScreen
@@ -72,19 +89,25 @@ export function FollowUpForm({
         <Header
           backButton="close"
           title={t(`followUpForm.${mode}.title`)}
-          subtitle={t('followUpForm.withProvider', {name: provider.name})}
-          trailing={<Avatar name={provider.name} photoKey={provider.photoKey} size={40} />}
+          subtitle={t('followUpForm.withProvider', {name: provider.displayName})}
+          trailing={<Avatar name={provider.displayName} photoKey={provider.photoKey} size={40} />}
         />
       }
       footer={
-        <OnlineSubmitButton
-          label={t(`followUpForm.${mode}.submit`)}
-          offlineMessage={t('followUpForm.offline')}
-          mutation={mutation}
-          disabled={scheduleError !== null}
-          onPress={handleSubmit(values => mutation.mutate(values))}
-        />
+        <>
+          {refusalMessage !== undefined && (
+            <Banner tone="danger" icon="calendar-remove-outline" message={refusalMessage} />
+          )}
+          <OnlineSubmitButton
+            label={t(`followUpForm.${mode}.submit`)}
+            offlineMessage={t('followUpForm.offline')}
+            mutation={mutation}
+            disabled={scheduleError !== null || refusalMessage !== undefined}
+            onPress={handleSubmit(values => mutation.mutate(values))}
+          />
+        </>
       }>
+      {mode === 'create' && <OpenRequestWarning providerId={provider.id} followUpId={followUpId} />}
       <FormTextField
         control={control}
         name="title"
@@ -97,10 +120,14 @@ export function FollowUpForm({
         errorMessage={scheduleError ? t(`errors.${scheduleError}`) : undefined}
         onChange={setScheduledAt}
       />
+      <HoursWarning providerId={provider.id} scheduledAt={scheduledAt} />
+      {mode === 'create' && <RecurrenceField control={control} scheduledAt={scheduledAt} />}
       <LeadTimeField leadMinutes={leadMinutes} onChange={setLeadMinutes} />
       {!scheduleError && (
         <ReminderHint schedule={{scheduledAt, leadMinutes}} storedFollowUp={storedFollowUp} />
       )}
+      <AddressFields control={control} city={city} />
+      <FormAmountField control={control} name="amountToman" label={t('followUpForm.amount')} />
       <FormTextField
         multiline
         control={control}

@@ -1,16 +1,11 @@
-import type {FollowUpRole, FollowUpTab} from '@havali/domain';
+import type {FollowUpTab} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import type {LabelledAction} from '../../components/controls/TextLink';
 import {useLocale} from '../../hooks/useLocale';
 
-interface EmptyFollowUpListProps {
-  partyRole: FollowUpRole;
-  tab: FollowUpTab;
-}
-
-export function EmptyFollowUpList({partyRole, tab}: EmptyFollowUpListProps): ReactElement {
+export function EmptyFollowUpList({tab}: {tab: FollowUpTab}): ReactElement {
   const {t} = useLocale();
   const navigation = useNavigation();
   const browseAction: LabelledAction = {
@@ -22,9 +17,9 @@ export function EmptyFollowUpList({partyRole, tab}: EmptyFollowUpListProps): Rea
     <EmptyState
       icon={tab === 'upcoming' ? 'calendar-blank' : 'history'}
       hue="green"
-      title={t(`followUps.empty.${partyRole}.${tab}.title`)}
-      message={t(`followUps.empty.${partyRole}.${tab}.message`)}
-      action={partyRole === 'customer' ? browseAction : undefined}
+      title={t(`followUps.empty.customer.${tab}.title`)}
+      message={t(`followUps.empty.customer.${tab}.message`)}
+      action={browseAction}
     />
   );
 }

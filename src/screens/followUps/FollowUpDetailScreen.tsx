@@ -1,50 +1,24 @@
-import {findAwaitedActions} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
-import {ResponseButtons} from '../../components/followUps/ResponseButtons';
-import {Header} from '../../components/layout/Header';
-import {QueryBoundary} from '../../components/feedback/QueryBoundary';
-import {ScrollScreen} from '../../components/layout/Screen';
-import {CardListSkeleton} from '../../components/feedback/Skeleton';
+import {VisitFallback} from '../../components/followUps/VisitFallback';
 import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useFollowUp} from '../../hooks/followUps/useFollowUps';
-import {useLocale} from '../../hooks/useLocale';
 import type {RootScreenProps} from '../../navigation/routes';
-import {useNow} from '../../store/clockStore';
-import {getOwnRole, useUserId} from '../../store/sessionStore';
-import {DeletedFollowUp} from '../system/DeletedFollowUp';
+import {useUserId} from '../../store/sessionStore';
 import {FollowUpDetails} from './FollowUpDetails';
-import {GuestState} from './GuestState';
 
 export function FollowUpDetailScreen({route}: RootScreenProps<'FollowUpDetail'>): ReactElement {
-  const {t} = useLocale();
-  const now = useNow();
   const isGuest = useUserId() === null;
-  const query = useFollowUp(route.params.followUpId, route.params.listedFollowUp);
+  const {followUpId, listedFollowUp, savedMode} = route.params;
+  const query = useFollowUp(followUpId, listedFollowUp);
   const controller = useFollowUpController();
+  if (isGuest || !query.data) {
+    return <VisitFallback query={query} />;
+  }
   return (
-    <ScrollScreen
-      header={<Header title={t('followUpDetail.title')} />}
-      footer={
-        query.data &&
-        findAwaitedActions(query.data, getOwnRole(query.data), now) && (
-          <ResponseButtons followUp={query.data} controller={controller} />
-        )
-      }>
-      {isGuest ? (
-        <GuestState />
-      ) : (
-        <QueryBoundary query={query} skeleton={<CardListSkeleton count={3} />}>
-          {followUp =>
-            followUp ? (
-              <FollowUpDetails followUp={followUp} controller={controller} />
-            ) : (
-              <DeletedFollowUp followUpId={route.params.followUpId} />
-            )
-          }
-        </QueryBoundary>
-      )}
+    <>
+      <FollowUpDetails followUp={query.data} controller={controller} savedMode={savedMode} />
       <FollowUpDialogs controller={controller} />
-    </ScrollScreen>
+    </>
   );
 }

@@ -1,97 +1,110 @@
 import {
-  findAwaitedActions,
-  findNextLeadMinutes,
-  formatPhoneNumber,
+  findNextReminderTime,
   getFollowUpDisplayState,
   listCommands,
+  listContinuations,
+  listResponses,
   type FollowUpCommand,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Avatar} from '../../components/media/Avatar';
-import {Card, Divider, ListCard} from '../../components/layout/Card';
-import {STATE_APPEARANCES} from '../../components/followUps/appearance';
-import {CommandRow} from '../../components/followUps/CommandRow';
-import {FollowUpSummary} from '../../components/followUps/FollowUpSummary';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/controls/Button';
+import {IconButton} from '../../components/controls/IconButton';
+import {STATE_APPEARANCES, useCommandAppearance} from '../../components/followUps/appearance';
 import type {FollowUpControlProps} from '../../components/followUps/ResponseButtons';
-import {IconTile} from '../../components/art/IconTile';
-import {Column} from '../../components/layout/Layout';
-import {ListRow} from '../../components/layout/ListRow';
+import {VisitScreen} from '../../components/followUps/VisitScreen';
+import {Card} from '../../components/layout/Card';
+import {Column, Row} from '../../components/layout/Layout';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
-import {OfflineBanner} from '../../components/feedback/OfflineBanner';
-import {Text} from '../../components/text/Text';
 import {CollapsibleText} from '../../components/text/CollapsibleText';
-import {useOtherParty, useOtherPartyRevalidation} from '../../hooks/followUps/useOtherParty';
+import {Text} from '../../components/text/Text';
+import {useOtherPartyRevalidation} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
-import {describeFullTime, describeShortTime} from '../../i18n/describeSchedule';
+import {describeSeries} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
-import {CallPartyButton} from './CallPartyButton';
+import {FollowUpFacts} from './FollowUpFacts';
+import {MainAction} from './MainAction';
+import {PartyCard} from './PartyCard';
+import {ProgressSteps} from './ProgressSteps';
+import {StatusExplanation} from './StatusExplanation';
 
-const TILE_SIZE = 36;
+const SHORTCUT_COMMANDS: FollowUpCommand[] = [
+  'edit',
+  'propose',
+  'addToCalendar',
+  'bookAgain',
+  'findAnother',
+];
 
-export function FollowUpDetails({followUp, controller}: FollowUpControlProps): ReactElement {
-  const {t, language} = useLocale();
+interface FollowUpDetailsProps extends FollowUpControlProps {
+  savedMode?: 'create' | 'edit';
+}
+
+function Shortcuts({followUp, controller}: FollowUpControlProps): ReactElement {
   const now = useNow();
+  const getAppearance = useCommandAppearance(followUp);
   const role = getOwnRole(followUp);
-  const party = useOtherParty(followUp);
-  useOtherPartyRevalidation([followUp]);
-  const state = getFollowUpDisplayState(followUp, now);
-  const leadMinutes = findNextLeadMinutes(followUp, now);
-  const hasReminder = leadMinutes !== undefined;
-  const isTooLateForReminder = !hasReminder && followUp.isUpcoming && followUp.scheduledAt > now;
-  const explanation =
-    isTooLateForReminder && state === 'Pending' && role === 'provider'
-      ? t('followUpDetail.confirmWithoutReminder')
-      : t(`followUpDetail.explanations.${state}.${role}`);
-  const footerCommands: FollowUpCommand[] = findAwaitedActions(followUp, role, now) ?? [];
+  const footerCommands = [
+    ...listResponses(followUp, role, now),
+    listContinuations(followUp, role, now).at(0),
+  ];
   const commands = listCommands(followUp, role, now).filter(
-    command => !footerCommands.includes(command),
+    command => SHORTCUT_COMMANDS.includes(command) && !footerCommands.includes(command),
   );
   return (
+    <Row wrap gap="sm">
+      {commands.map(command => (
+        <Button
+          key={command}
+          isCompact
+          variant="outline"
+          icon={getAppearance(command).icon}
+          label={getAppearance(command).label}
+          onPress={() => controller.runCommand(command, followUp)}
+          style={styles.shortcut}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function FollowUpDetails({savedMode, ...props}: FollowUpDetailsProps): ReactElement {
+  const {followUp, controller} = props;
+  const {t} = useLocale();
+  const now = useNow();
+  useOtherPartyRevalidation([followUp]);
+  const state = getFollowUpDisplayState(followUp, now);
+  const headerButtons = (
     <>
-      <OfflineBanner message={t('followUpDetail.offline')} />
-      <Card tone={STATE_APPEARANCES[state].tone}>
-        <FollowUpSummary
-          followUp={followUp}
-          subtitle={describeShortTime(t, language, followUp.scheduledAt, now)}
+      {listCommands(followUp, getOwnRole(followUp), now).includes('share') && (
+        <IconButton
+          icon="share-variant-outline"
+          color="onLead"
+          label={t('followUps.commands.share')}
+          onPress={() => controller.runCommand('share', followUp)}
         />
-        <Divider />
-        <Text variant="label">{explanation}</Text>
-      </Card>
-      {hasReminder && <NotificationPermissionBanner />}
-      <ListCard>
-        <ListRow
-          leading={<IconTile icon="clock-outline" hue="blue" size={TILE_SIZE} />}
-          title={describeFullTime(t, language, followUp.scheduledAt)}
-          subtitle={t('followUps.tehranTime')}
-        />
-        {hasReminder && (
-          <ListRow
-            leading={<IconTile icon="bell-ring-outline" hue="amber" size={TILE_SIZE} />}
-            title={t(`followUps.leadTimes.minutes${leadMinutes}`)}
-            subtitle={t(
-              state === 'Pending'
-                ? 'followUpDetail.reminderIfConfirmed'
-                : 'followUpDetail.reminder',
-            )}
-          />
-        )}
-        {isTooLateForReminder && (
-          <ListRow
-            leading={<IconTile icon="bell-off-outline" hue="brown" size={TILE_SIZE} />}
-            title={t('followUpDetail.noReminder')}
-            subtitle={t('followUpDetail.noReminderReason')}
-          />
-        )}
-        <ListRow
-          leading={<Avatar name={party.name} photoKey={party.photoKey} size={TILE_SIZE} />}
-          title={party.name}
-          subtitle={
-            party.phone ? formatPhoneNumber(party.phone, language) : t('directory.noLongerListed')
-          }
-          trailing={<CallPartyButton party={party} />}
-        />
-      </ListCard>
+      )}
+      <IconButton
+        icon="dots-vertical"
+        color="onLead"
+        label={t('followUpDetail.moreActions')}
+        onPress={() => controller.openMenu(followUp)}
+      />
+    </>
+  );
+  return (
+    <VisitScreen
+      visit={followUp}
+      tone={STATE_APPEARANCES[state].tone}
+      subtitle={followUp.series && describeSeries(t, followUp.series)}
+      headerButtons={headerButtons}
+      progress={<ProgressSteps state={state} />}
+      footer={<MainAction {...props} />}>
+      <StatusExplanation followUp={followUp} savedMode={savedMode} />
+      {findNextReminderTime(followUp, now) !== null && <NotificationPermissionBanner />}
+      <PartyCard {...props} />
+      <FollowUpFacts followUp={followUp} />
       {followUp.note ? (
         <Card>
           <Column gap="xs">
@@ -102,11 +115,9 @@ export function FollowUpDetails({followUp, controller}: FollowUpControlProps): R
           </Column>
         </Card>
       ) : null}
-      <ListCard testID="follow-up-commands">
-        {commands.map(command => (
-          <CommandRow key={command} command={command} followUp={followUp} controller={controller} />
-        ))}
-      </ListCard>
-    </>
+      <Shortcuts {...props} />
+    </VisitScreen>
   );
 }
+
+const styles = StyleSheet.create({shortcut: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'}});

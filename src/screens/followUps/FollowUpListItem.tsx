@@ -1,6 +1,7 @@
 import {listCommands, type FollowUpCommand} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
+import {CallPartyButton} from '../../components/followUps/CallPartyButton';
 import {Avatar} from '../../components/media/Avatar';
 import {Divider} from '../../components/layout/Card';
 import {useCommandAppearance} from '../../components/followUps/appearance';
@@ -16,9 +17,8 @@ import {useOtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
-import {CallPartyButton} from './CallPartyButton';
 
-const SHORTCUT_COMMANDS: FollowUpCommand[] = ['addToCalendar', 'review'];
+const SHORTCUT_COMMANDS: FollowUpCommand[] = ['addToCalendar', 'bookAgain'];
 // Above this, the name needs a line of its own.
 const MAX_INLINE_FONT_SCALE = 1.3;
 

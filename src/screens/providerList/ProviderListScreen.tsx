@@ -12,6 +12,7 @@ import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {Screen} from '../../components/layout/Screen';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
+import {useCallCandidates} from '../../hooks/contacts/useLastCall';
 import {useCategory, useCity} from '../../hooks/directory/useCatalog';
 import {useDevicePosition} from '../../hooks/directory/useDevicePosition';
 import {useListingEntries} from '../../hooks/directory/useListingIndex';
@@ -43,20 +44,22 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
 
   const query = useListingEntries(city.id, groupId);
   const tehranTime = useTehranTime();
-  const {matchCount, items} = useMemo(() => {
+  const {listings, items} = useMemo(() => {
     const entries = query.data ?? [];
     const criteria = {filters, sortOrder, position, city, tehranTime};
     const matches = selectListings(entries, criteria);
     // A shard that has yet to arrive may hold more matches.
     const alternatives = selectAlternatives(query.isPartial ? [] : entries, matches, criteria);
     return {
-      matchCount: matches.length,
+      listings: matches,
       items: [
         ...(filters.isUrgent ? createUrgentItems(matches, tehranTime) : createCardItems(matches)),
         ...createAlternativeItems(alternatives),
       ],
     };
   }, [query.data, query.isPartial, filters, city, tehranTime, sortOrder, position]);
+  const matchCount = listings.length;
+  useCallCandidates(category.id, listings);
   const pullToRefresh = usePullToRefresh(query.refetch);
 
   function selectSortOrder(nextSortOrder: SortOrder): void {

@@ -25,7 +25,9 @@ import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useToast} from '../../hooks/useToast';
+import {isPhoneInOtherZone} from '../../i18n/describeSchedule';
 import {describeDailyHours} from '../../i18n/describeTime';
+import {useNow} from '../../store/clockStore';
 import {DaySheet} from './DaySheet';
 import {WEEK_PRESETS, fillWeek} from './weeklyHours';
 
@@ -95,7 +97,7 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
         ))}
       </Row>
       <Text role="heading" weight="bold">
-        {t('workingHours.week')}
+        {t(isPhoneInOtherZone(useNow()) ? 'workingHours.weekInTehranTime' : 'workingHours.week')}
       </Text>
       {hoursField.value === null && (
         <Banner tone="info" icon="information-outline" message={t('workingHours.noOpenDay')} />

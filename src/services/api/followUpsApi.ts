@@ -1,6 +1,8 @@
 import {
   USER_ID_FIELD_BY_ROLE,
+  type ClosureReason,
   type FollowUp,
+  type FollowUpAddress,
   type FollowUpRole,
   type FollowUpTab,
   type ServerCommand,
@@ -36,30 +38,59 @@ export function watchFollowUps(
   );
 }
 
-/** Reports null for a follow-up that is deleted or belongs to others; the rules deny both alike. */
-export function watchFollowUp(
+/** Reports null for a document that is deleted or belongs to others; the rules deny both alike. */
+export function watchPrivateDocument<Data>(
   {firestore}: FirebaseClients,
-  followUpId: string,
-): Subscribe<FollowUp | null> {
-  const subscribe = watchDocument<FollowUp>(doc(firestore, 'followUps', followUpId));
+  collectionName: string,
+  id: string,
+): Subscribe<Data | null> {
+  const subscribe = watchDocument<Data>(doc(firestore, collectionName, id));
   return (onData, onError) =>
     subscribe(onData, error => (error.code === 'forbidden' ? onData(null) : onError(error)));
 }
 
+export function watchFollowUp(
+  firebase: FirebaseClients,
+  followUpId: string,
+): Subscribe<FollowUp | null> {
+  return watchPrivateDocument(firebase, 'followUps', followUpId);
+}
+
+/** One query for all of them, so that the phone's cached copy drops an address when its access ends. */
+export function watchSharedAddresses(
+  {firestore}: FirebaseClients,
+  userId: string,
+): Subscribe<FollowUpAddress[]> {
+  return watchDocuments(
+    query(collection(firestore, 'followUpAddresses'), where('readerId', '==', userId)),
+  );
+}
+
+export interface CommandRequest {
+  command: ServerCommand;
+  followUp: FollowUp;
+  reason?: ClosureReason | null;
+}
+
 export function sendCommand(
   firebase: FirebaseClients,
-  command: ServerCommand,
-  {id, revision}: FollowUp,
+  {command, followUp, reason}: CommandRequest,
 ): Promise<void> {
+  const {id, revision, scheduledAt, proposedTime = scheduledAt} = followUp;
   switch (command) {
     case 'confirm':
       return callFunction(firebase, 'confirmFollowUp', {id, revision});
     case 'acknowledgeTimeChange':
       return callFunction(firebase, 'acknowledgeTimeChange', {id, revision});
+    case 'acceptProposal':
+      return callFunction(firebase, 'acceptProposedTime', {id, proposedTime});
     case 'decline':
-      return callFunction(firebase, 'declineFollowUp', {id});
+      return callFunction(firebase, 'declineFollowUp', {id, reason});
     case 'cancel':
-      return callFunction(firebase, 'cancelFollowUp', {id});
+    case 'skipVisit':
+      return callFunction(firebase, 'cancelFollowUp', {id, reason});
+    case 'endSeries':
+      return callFunction(firebase, 'cancelFollowUp', {id, reason, isSeriesEnd: true});
     case 'markDone':
       return callFunction(firebase, 'markFollowUpDone', {id});
     case 'block':

@@ -1,12 +1,30 @@
 export const followUpsMessages = {
   followUps: {
-    titles: {customer: 'پیگیری‌های من', provider: 'کارهای من'},
+    titles: {customer: 'قرارهای من', provider: 'کارهای من'},
     tabs: {upcoming: 'پیش رو', past: 'گذشته'},
     tabWithCount: '{{label}} ({{itemCount, number}})',
     tabWithMinimumCount: '{{label}} ({{itemCount, number}}+)',
     dayAndTime: '{{day}}، ساعت {{time}}',
     tehranTime: 'به وقت تهران',
     leadTimes: {minutes60: '۱ ساعت قبل', minutes180: '۳ ساعت قبل', minutes1440: '۱ روز قبل'},
+    intervals: {days7: 'هر هفته', days14: 'هر دو هفته'},
+    visitNumber: 'نوبت {{visitNumber, number}} از {{visitCount, number}}',
+    call: 'تماس',
+    proposedTime: 'پیشنهاد متخصص: {{time}}',
+    sharedVisit: '{{time}} متخصص می‌آید.\nنام: {{name}}\nکار: {{title}}\nتلفن: {{phone}}\n{{link}}',
+    sharedRequest:
+      'از متخصص خواسته‌ام {{time}} بیاید.\nنام: {{name}}\nکار: {{title}}\nتلفن: {{phone}}\n{{link}}',
+    reasonLabel: 'دلیل (اختیاری)',
+    reasons: {
+      noLongerNeeded: 'دیگر نیازی نیست',
+      timeUnsuitable: 'زمانش مناسب نیست',
+      foundAnother: 'کار به کس دیگری سپرده شد',
+      priceNotAgreed: 'سرِ قیمت توافق نشد',
+      fullyBooked: 'وقت خالی نیست',
+      outsideArea: 'مسیر دور است',
+      outsideSkills: 'تخصص دیگری می‌خواهد',
+      emergency: 'کار فوری پیش آمد',
+    },
     newRequest: 'درخواست تازه',
     moreRequests_one: '{{count, number}} درخواست دیگر',
     moreRequests_other: '{{count, number}} درخواست دیگر',
@@ -14,7 +32,7 @@ export const followUpsMessages = {
     wasItDone: 'کار انجام شد؟',
     guestTitle: 'هیچ قراری یادتان نمی‌رود',
     guestMessage:
-      'برای دیدن پیگیری‌هایتان وارد شوید. وقتِ کار را هم به شما یادآوری می‌کنیم، هم به متخصص.',
+      'برای دیدن قرارهایتان وارد شوید. وقتِ کار را هم به شما یادآوری می‌کنیم، هم به متخصص.',
     empty: {
       customer: {
         upcoming: {
@@ -32,6 +50,7 @@ export const followUpsMessages = {
       },
     },
     states: {
+      Proposed: 'پیشنهاد زمان',
       Pending: 'در انتظار',
       Confirmed: 'تأیید شده',
       TimeChanged: 'جابه‌جا شده',
@@ -43,6 +62,13 @@ export const followUpsMessages = {
       Cancelled: 'لغو شده',
     },
     commands: {
+      propose: 'پیشنهاد زمان دیگر',
+      acceptProposal: 'قبول زمان تازه',
+      share: 'فرستادن برای آشنایان',
+      bookAgain: 'قرار دوباره',
+      findAnother: 'پیدا کردن متخصص دیگر',
+      skipVisit: 'لغو همین نوبت',
+      endSeries: 'لغو همهٔ نوبت‌ها',
       confirm: 'تأیید درخواست',
       acknowledgeTimeChange: 'تأیید زمان تازه',
       decline: 'رد درخواست',
@@ -56,14 +82,20 @@ export const followUpsMessages = {
       block: 'مسدود کردن مشتری',
     },
     responses: {
+      propose: 'زمان دیگر',
+      acceptProposal: 'قبول زمان تازه',
+      skipVisit: 'لغو',
       confirm: 'تأیید',
       acknowledgeTimeChange: 'تأیید',
-      decline: 'رد کردن',
-      cancel: 'لغو قرار',
+      decline: 'رد',
+      cancel: 'لغو',
       markDone: 'بله، انجام شد',
       edit: 'تغییر زمان',
     },
     results: {
+      acceptProposal: 'زمان تازه قطعی شد',
+      skipVisit: 'این نوبت لغو شد',
+      endSeries: 'همهٔ نوبت‌ها لغو شد',
       confirm: 'قرار تأیید شد',
       acknowledgeTimeChange: 'زمان تازه تأیید شد',
       decline: 'درخواست رد شد',
@@ -84,6 +116,25 @@ export const followUpsMessages = {
         confirm: 'بله، لغو شود',
         dismiss: 'نه، بماند',
       },
+      skipVisit: {
+        title: 'این نوبت لغو شود؟',
+        message: 'به {{name}} خبر می‌دهیم. نوبت‌های بعدی سر جایشان می‌مانند.',
+        confirm: 'بله، همین نوبت لغو شود',
+        dismiss: 'نه، بماند',
+      },
+      endSeries: {
+        title: 'همهٔ نوبت‌ها لغو شوند؟',
+        message:
+          'این نوبت و نوبت‌های بعدی لغو می‌شوند و به {{name}} خبر می‌دهیم. این کار برگشت ندارد.',
+        confirm: 'بله، همه لغو شوند',
+        dismiss: 'نه، بمانند',
+      },
+      conflict: {
+        title: 'همان حدود کار دیگری دارید',
+        message: 'ساعت {{time}} «{{title}}» را دارید. به هر دو می‌رسید؟',
+        confirm: 'می‌رسم، تأیید شود',
+        dismiss: 'فعلاً نه',
+      },
       block: {
         title: 'این مشتری مسدود شود؟',
         message:
@@ -93,7 +144,7 @@ export const followUpsMessages = {
       },
       markDone: {
         title: 'کار زودتر انجام شد؟',
-        message: 'هنوز وقتِ قرار نرسیده. با تأیید شما، پیگیری بسته و یادآوری‌ها حذف می‌شوند.',
+        message: 'هنوز وقتِ قرار نرسیده. با تأیید شما، قرار بسته و یادآوری‌ها حذف می‌شوند.',
         confirm: 'بله، انجام شده',
         dismiss: 'هنوز نه',
       },
@@ -106,24 +157,51 @@ export const followUpsMessages = {
       calendarDenied: {
         title: 'دسترسی به تقویم خاموش است',
         message:
-          'پیگیری در حوالی می‌ماند. برای اینکه در تقویم هم باشد، از تنظیمات گوشی اجازهٔ دسترسی بدهید.',
+          'قرار در حوالی می‌ماند. برای اینکه در تقویم هم باشد، از تنظیمات گوشی اجازهٔ دسترسی بدهید.',
         confirm: 'باز کردن تنظیمات',
         dismiss: 'فعلاً نه',
       },
     },
   },
   followUpDetail: {
-    title: 'جزئیات کار',
-    reminder: 'یادآوری',
+    title: 'جزئیات قرار',
+    moreActions: 'گزینه‌های بیشتر',
+    progress: 'وضعیت: {{state}}',
+    steps: {registered: 'ثبت شده', completion: 'انجام کار'},
+    address: 'نشانی',
+    positionOnly: 'موقعیت پیوست شده',
+    addressWithheld: {
+      customer: 'متخصص نشانی کامل را بعد از تأیید می‌بیند',
+      provider: 'نشانی کامل را بعد از تأیید می‌بینید',
+    },
+    amount: {
+      customer: 'مبلغ توافقی؛ پرداخت مستقیم به متخصص',
+      provider: 'مبلغ توافقی، به گفتهٔ مشتری',
+    },
+    cancelledBy: {
+      self: 'این قرار را شما لغو کردید.',
+      customer: 'مشتری این قرار را لغو کرد.',
+      provider: 'متخصص این قرار را لغو کرد.',
+      system: 'پشتیبانی حوالی این قرار را لغو کرد، چون صفحهٔ متخصص غیرفعال شد.',
+    },
+    reason: 'دلیل: {{reason}}.',
+    seriesEnded: 'نوبت دیگری در پیش نیست.',
+    visitSkipped: 'فقط همین نوبت لغو شد.',
+    editAnnounced: 'به متخصص خبر می‌دهیم. زمان قرار سر جایش است.',
+    reminder: 'یادآوری برای هر دوی شما',
     reminderIfConfirmed: 'یادآوری، اگر تا آن موقع تأیید شود',
     noReminder: 'یادآوری‌ای در پیش نیست',
     noReminderReason: 'وقتِ یادآوری گذشته است',
     confirmWithoutReminder: 'مشتری منتظر جواب شماست. دیگر فرصتی برای یادآوری نمانده.',
     note: 'یادداشت',
     offline: 'آفلاین هستید. شاید این اطلاعات تغییر کرده باشد.',
-    missingTitle: 'این پیگیری در دسترس نیست',
+    missingTitle: 'این قرار در دسترس نیست',
     missingMessage: 'یا حذف شده، یا مال حساب دیگری است.',
     explanations: {
+      Proposed: {
+        customer: 'متخصص زمان دیگری پیشنهاد داده. تا قبول نکنید، چیزی عوض نمی‌شود.',
+        provider: '{{time}} را پیشنهاد داده‌اید. تا مشتری قبول نکند، چیزی عوض نمی‌شود.',
+      },
       Pending: {
         customer: 'منتظر تأیید متخصص هستیم. خبرتان می‌کنیم.',
         provider: 'این زمان را تأیید کنید تا به هر دوی شما یادآوری کنیم.',
@@ -153,7 +231,7 @@ export const followUpsMessages = {
         provider: 'پیش از اینکه جواب بدهید، وقتِ قرار گذشت.',
       },
       Declined: {
-        customer: 'متخصص نمی‌تواند این کار را قبول کند.',
+        customer: 'متخصص این درخواست را رد کرد.',
         provider: 'این درخواست را رد کرده‌اید.',
       },
       Cancelled: {
@@ -162,9 +240,21 @@ export const followUpsMessages = {
       },
     },
   },
+  afterCall: {
+    title: 'تماس با {{name}} چه شد؟',
+    agreed: 'قرار گذاشتیم',
+    agreedHint: 'زمانش را ثبت کنید تا به هر دوی شما یادآوری کنیم.',
+    noAnswer: 'جواب نداد؟ نفر بعدی:',
+    dismiss: 'فعلاً نه',
+  },
+  proposal: {
+    message: 'تا وقتی {{name}} قبول نکند، زمان قرار همان {{time}} می‌ماند.',
+    submit: 'فرستادن پیشنهاد',
+    sent: 'برای مشتری فرستاده شد',
+  },
   followUpForm: {
-    create: {title: 'ثبت پیگیری', submit: 'ثبت پیگیری', success: 'برای متخصص فرستاده شد'},
-    edit: {title: 'ویرایش پیگیری', submit: 'ذخیرهٔ تغییرات', success: 'تغییرات ذخیره شد'},
+    create: {title: 'ثبت قرار', submit: 'ثبت قرار', success: 'برای متخصص فرستاده شد'},
+    edit: {title: 'ویرایش قرار', submit: 'ذخیرهٔ تغییرات', success: 'تغییرات ذخیره شد'},
     withProvider: 'با {{name}}',
     titleLabel: 'عنوان کار',
     day: 'روز',
@@ -178,16 +268,39 @@ export const followUpsMessages = {
     changeTime: 'ساعت {{time}}',
     reminder: 'یادآوری',
     note: 'یادداشت (اختیاری)',
-    notePlaceholder: 'نشانی، شمارهٔ زنگ یا وسیله‌ای که باید بیاورد',
+    notePlaceholder: 'شرح مشکل یا وسیله‌ای که باید بیاورد',
     reminderAfterConfirmation:
       '{{time}} به هر دوی شما یادآوری می‌کنیم، اگر متخصص تا آن موقع تأیید کند.',
     reminderScheduled: '{{time}} به هر دوی شما یادآوری می‌کنیم.',
     leadShortened: 'برای «{{leadTime}}» دیر شده است.',
     reminderPassed:
       'وقتِ یادآوری گذشته و دیگر یادآوری نمی‌فرستیم؛ ولی همین حالا به متخصص خبر می‌دهیم.',
-    refusalTitle: 'نمی‌توانید پیگیری ثبت کنید',
-    refusalAction: 'بازگشت',
-    privacyNote: 'متخصص نام و شمارهٔ موبایل شما را می‌بیند.',
-    offline: 'آفلاین هستید. برای ثبت پیگیری به اینترنت وصل شوید.',
+    outsideHours:
+      'این زمان بیرون از ساعت کاری متخصص است ({{weekday}}: {{hours}}). اگر هماهنگ کرده‌اید، ثبتش کنید.',
+    openRequest: 'برای {{time}} هم با این متخصص قرار ثبت کرده‌اید.',
+    viewOpenRequest: 'دیدن',
+    recurrence: {
+      label: 'تکرار',
+      once: 'یک بار',
+      visitCount: '{{visitCount, number}} نوبت',
+      lastVisit: 'تا {{day}}',
+      decrease: 'نوبت کمتر',
+      increase: 'نوبت بیشتر',
+    },
+    address: {
+      label: 'نشانی (اختیاری)',
+      placeholder: 'خیابان، کوچه، پلاک و واحد',
+      district: 'محله',
+      chooseDistrict: 'انتخاب کنید',
+      position: 'پیوست موقعیت من',
+      positionHint: 'برای مسیریابی، اگر الان همان‌جا هستید',
+      positionAttached: 'پیوست شد. اگر نشانی عوض شد، خاموشش کنید.',
+      positionRefused: 'دسترسی به موقعیت خاموش است. نشانی نوشته‌شده هم کافی است.',
+      positionUnavailable: 'موقعیتتان پیدا نشد. دوباره امتحان کنید یا فقط نشانی را بنویسید.',
+    },
+    amount: 'مبلغ توافقی به تومان (اختیاری)',
+    privacyNote:
+      'متخصص نام، شمارهٔ موبایل و محلهٔ شما را می‌بیند. نشانی و موقعیت را فقط از تأیید قرار تا پایان کار می‌بیند.',
+    offline: 'آفلاین هستید. برای ثبت به اینترنت وصل شوید.',
   },
 };

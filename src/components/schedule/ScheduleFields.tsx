@@ -6,17 +6,17 @@ import {
   type EpochMs,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
-import {FieldError} from '../../components/forms/FieldError';
-import {Icon} from '../../components/art/Icon';
-import {Column, Row} from '../../components/layout/Layout';
-import {Sheet} from '../../components/overlays/Sheet';
-import {Text} from '../../components/text/Text';
-import {TextLink} from '../../components/controls/TextLink';
-import {Touchable} from '../../components/controls/Touchable';
+import {FieldError} from '../forms/FieldError';
+import {Icon} from '../art/Icon';
+import {Column, Row} from '../layout/Layout';
+import {Sheet} from '../overlays/Sheet';
+import {Text} from '../text/Text';
+import {TextLink} from '../controls/TextLink';
+import {Touchable} from '../controls/Touchable';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
 import {useTimePicker} from '../../hooks/useSystem';
-import {describeMonth} from '../../i18n/describeSchedule';
+import {describeMonth, isPhoneInOtherZone} from '../../i18n/describeSchedule';
 import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
 import {DayStrip} from './DayStrip';
 import {MonthPicker} from './MonthPicker';
@@ -90,9 +90,11 @@ export function TimeField({
         <Text weight="bold" style={styles.time}>
           {time}
         </Text>
-        <Text variant="label" color="textSecondary">
-          {t('followUps.tehranTime')}
-        </Text>
+        {isPhoneInOtherZone(scheduledAt) && (
+          <Text variant="label" color="textSecondary">
+            {t('followUps.tehranTime')}
+          </Text>
+        )}
       </Touchable>
       <FieldError message={errorMessage} />
       {picker.isOpen && (

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {EmptyState} from '../../components/feedback/EmptyState';
+import {EmptyState} from '../feedback/EmptyState';
 import {useLocale} from '../../hooks/useLocale';
 
 export function GuestState(): ReactElement {

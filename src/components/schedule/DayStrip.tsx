@@ -1,7 +1,7 @@
 import {getDayOffset, getTehranDayStart} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {Row} from '../../components/layout/Layout';
+import {Row} from '../layout/Layout';
 import {useLocale} from '../../hooks/useLocale';
 import {describeWeekday} from '../../i18n/describeSchedule';
 import {describeDay} from '../../i18n/describeTime';

@@ -1,7 +1,7 @@
 import {formatNumber, getCalendarDate, isDaySchedulable, type EpochMs} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Text} from '../../components/text/Text';
-import {Touchable} from '../../components/controls/Touchable';
+import {Text} from '../text/Text';
+import {Touchable} from '../controls/Touchable';
 import {useLocale} from '../../hooks/useLocale';
 import {describeFullDate} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';

@@ -6,9 +6,9 @@ import {
 } from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {IconButton} from '../../components/controls/IconButton';
-import {Column, Row} from '../../components/layout/Layout';
-import {Text} from '../../components/text/Text';
+import {IconButton} from '../controls/IconButton';
+import {Column, Row} from '../layout/Layout';
+import {Text} from '../text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {describeMonth} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';

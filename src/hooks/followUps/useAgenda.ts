@@ -1,0 +1,84 @@
+import {
+  groupEntriesByTab,
+  groupFollowUpsByTab,
+  sortAgendaItems,
+  type AgendaEntry,
+  type AgendaItem,
+  type FollowUpTab,
+} from '@havali/domain';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {watchAgendaEntries} from '../../services/api/agendaApi';
+import {FIRST_PAGE_SIZES, watchPrivateDocument} from '../../services/api/followUpsApi';
+import {useNow} from '../../store/clockStore';
+import {useUserId} from '../../store/sessionStore';
+import {useLiveQuery} from '../useLiveQuery';
+import {usePagination, type Pages} from '../usePagination';
+import {useServices} from '../useServices';
+import {
+  useFollowUpFilter,
+  useFollowUpPages,
+  useUpcomingFollowUps,
+  type FollowUpQuery,
+} from './useFollowUps';
+
+/** The query is disabled for an account without a provider profile. */
+export function useAgendaEntries(
+  tab: FollowUpTab,
+  maxCount = FIRST_PAGE_SIZES[tab],
+): UseQueryResult<AgendaEntry[]> {
+  const {firebase} = useServices();
+  const now = useNow();
+  const filter = useFollowUpFilter('provider', tab);
+  // The key omits `now`, so that yesterday's cached entries open offline.
+  return useLiveQuery(
+    ['agendaEntries', filter, maxCount],
+    filter && watchAgendaEntries(firebase, filter, now, maxCount),
+  );
+}
+
+function useAgendaEntryPages(tab: FollowUpTab): Pages<AgendaEntry> {
+  const {maxCount, getPages} = usePagination<AgendaEntry>(FIRST_PAGE_SIZES[tab]);
+  return getPages(useAgendaEntries(tab, maxCount));
+}
+
+/** `data` is null for a missing entry. An upcoming one is available at once and offline. */
+export function useAgendaEntry(entryId: string): FollowUpQuery<AgendaEntry | null> {
+  const {firebase} = useServices();
+  const userId = useUserId();
+  const {data, error, isFetching, refetch} = useLiveQuery(
+    ['agendaEntry', userId, entryId],
+    userId === null ? null : watchPrivateDocument<AgendaEntry>(firebase, 'agendaEntries', entryId),
+  );
+  const listedEntry = useAgendaEntries('upcoming').data?.find(({id}) => id === entryId);
+  return {data: listedEntry ?? data, error, isFetching, refetch};
+}
+
+/** The first pages of the provider's upcoming follow-ups and entries, in no order. */
+export function useUpcomingAgendaItems(): AgendaItem[] {
+  return [...useUpcomingFollowUps('provider'), ...(useAgendaEntries('upcoming').data ?? [])];
+}
+
+interface AgendaPages {
+  items: AgendaItem[];
+  /** The follow-ups' pages and the entries' pages. */
+  sources: Pages<AgendaItem>[];
+}
+
+export function useAgendaPages(tab: FollowUpTab): AgendaPages {
+  const now = useNow();
+  const followUpPages = {
+    upcoming: useFollowUpPages('provider', 'upcoming'),
+    past: useFollowUpPages('provider', 'past'),
+  };
+  const entryPages = {upcoming: useAgendaEntryPages('upcoming'), past: useAgendaEntryPages('past')};
+  const followUps = groupFollowUpsByTab(
+    [...followUpPages.upcoming.loadedItems, ...followUpPages.past.loadedItems],
+    now,
+  );
+  const entries = groupEntriesByTab(
+    [...entryPages.past.loadedItems, ...entryPages.upcoming.loadedItems],
+    now,
+  );
+  const sources = [followUpPages[tab], entryPages[tab]];
+  return {items: sortAgendaItems([...followUps[tab], ...entries[tab]], tab, sources), sources};
+}

@@ -1,0 +1,148 @@
+import {
+  getTehranDayStart,
+  isAgendaEntry,
+  type AgendaItem,
+  type EpochMs,
+  type FollowUpTab,
+} from '@havali/domain';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/controls/Button';
+import {EmptyState} from '../../components/feedback/EmptyState';
+import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {CardListSkeleton} from '../../components/feedback/Skeleton';
+import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
+import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
+import {CardList} from '../../components/layout/CardList';
+import {Header} from '../../components/layout/Header';
+import {Screen} from '../../components/layout/Screen';
+import {SectionHeader} from '../../components/layout/SectionHeader';
+import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
+import {Text} from '../../components/text/Text';
+import {useAgendaPages} from '../../hooks/followUps/useAgenda';
+import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
+import {useLocale} from '../../hooks/useLocale';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {describeAgendaDay} from '../../i18n/describeSchedule';
+import {useNow} from '../../store/clockStore';
+import {EntryRow, FollowUpRow} from './AgendaRow';
+import {WeekStrip} from './WeekStrip';
+
+/** A day's start is the heading of the items that follow it. */
+type ListEntry = EpochMs | AgendaItem;
+
+function insertDayHeadings(items: AgendaItem[]): ListEntry[] {
+  const days = items.map(({scheduledAt}) => getTehranDayStart(scheduledAt));
+  return items.flatMap((item, index) =>
+    days[index] === days[index - 1] ? [item] : [days[index], item],
+  );
+}
+
+export function AgendaScreen(): ReactElement {
+  const {t, language} = useLocale();
+  const navigation = useNavigation();
+  const now = useNow();
+  const controller = useFollowUpController();
+  const [tab, setTab] = useState<FollowUpTab>('upcoming');
+  const [chosenDay, setChosenDay] = useState<EpochMs>(0);
+  const {items, sources} = useAgendaPages(tab);
+  const pullToRefresh = usePullToRefresh(() =>
+    Promise.all(sources.map(source => source.query.refetch())),
+  );
+
+  const isUpcoming = tab === 'upcoming';
+  const today = getTehranDayStart(now);
+  const selectedDay = Math.max(chosenDay, today);
+  const isLaterDay = isUpcoming && selectedDay > today;
+  const listEntries = insertDayHeadings(
+    isLaterDay ? items.filter(({scheduledAt}) => scheduledAt >= selectedDay) : items,
+  );
+  const firstDay =
+    isLaterDay || items.length === 0 ? selectedDay : getTehranDayStart(items[0].scheduledAt);
+  const {query} = sources.find(source => source.query.data === undefined) ?? sources[0];
+  const otherTab = isUpcoming ? 'past' : 'upcoming';
+
+  function openEntryForm(): void {
+    navigation.navigate('AgendaEntryForm', isLaterDay ? {day: selectedDay} : {});
+  }
+
+  function renderListEntry(entry: ListEntry): ReactElement {
+    if (typeof entry === 'number') {
+      return <SectionHeader title={describeAgendaDay(t, language, entry, now)} />;
+    }
+    return isAgendaEntry(entry) ? (
+      <EntryRow entry={entry} />
+    ) : (
+      <FollowUpRow followUp={entry} controller={controller} />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          backButton="none"
+          title={t(isUpcoming ? 'followUps.titles.provider' : 'agenda.pastTitle')}
+          trailing={
+            <Button
+              isCompact
+              variant="secondary"
+              icon="plus"
+              label={t('agendaEntry.create.title')}
+              onPress={openEntryForm}
+              style={styles.addButton}
+            />
+          }>
+          {isUpcoming && (
+            <WeekStrip items={items} selectedDay={selectedDay} onSelect={setChosenDay} />
+          )}
+        </Header>
+      }>
+      <CardList
+        key={`${tab}/${selectedDay}`}
+        {...pullToRefresh}
+        testID="agenda"
+        data={listEntries.filter(entry => entry !== firstDay)}
+        keyExtractor={entry => (typeof entry === 'number' ? String(entry) : entry.id)}
+        getItemType={entry => typeof entry}
+        renderItem={({item}) => renderListEntry(item)}
+        onEndReached={() => sources.forEach(source => source.loadNextPage())}
+        header={
+          <>
+            <StaleDataBanner query={query} />
+            {isUpcoming && items.length > 0 && <NotificationPermissionBanner />}
+            <SectionHeader
+              title={
+                isUpcoming || items.length > 0
+                  ? describeAgendaDay(t, language, firstDay, now)
+                  : t('followUps.tabs.past')
+              }
+              action={{label: t(`followUps.tabs.${otherTab}`), onPress: () => setTab(otherTab)}}
+            />
+            {items.length > 0 && !listEntries.includes(firstDay) && (
+              <Text color="textSecondary">{t('agenda.freeDay')}</Text>
+            )}
+          </>
+        }
+        ListFooterComponent={
+          <QueryBoundary query={query} skeleton={<CardListSkeleton count={3} />}>
+            {() =>
+              items.length === 0 && (
+                <EmptyState
+                  icon={isUpcoming ? 'calendar-blank' : 'history'}
+                  hue="green"
+                  title={t(`followUps.empty.provider.${tab}.title`)}
+                  message={t(`followUps.empty.provider.${tab}.message`)}
+                />
+              )
+            }
+          </QueryBoundary>
+        }
+      />
+      <FollowUpDialogs controller={controller} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({addButton: {maxWidth: '55%'}});

@@ -1,0 +1,124 @@
+import {
+  agendaEntryFormSchema,
+  findConflictingItem,
+  findReminderTime,
+  findScheduleError,
+  type AgendaEntryFormValues,
+} from '@havali/domain';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {Icon} from '../../components/art/Icon';
+import {Banner} from '../../components/feedback/Banner';
+import {ConflictWarning} from '../../components/followUps/ConflictWarning';
+import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
+import {FormTextField} from '../../components/forms/FormTextField';
+import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
+import {Header} from '../../components/layout/Header';
+import {Row} from '../../components/layout/Layout';
+import {ScrollScreen} from '../../components/layout/Screen';
+import {LeadTimeField} from '../../components/schedule/LeadTimeField';
+import {DayField, TimeField} from '../../components/schedule/ScheduleFields';
+import {Text} from '../../components/text/Text';
+import {useUpcomingAgendaItems} from '../../hooks/followUps/useAgenda';
+import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
+import {useLocale} from '../../hooks/useLocale';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {describeFullTime} from '../../i18n/describeSchedule';
+import {useNow} from '../../store/clockStore';
+
+interface EntryFormProps {
+  mode: 'create' | 'edit';
+  entryId: string;
+  defaultValues: AgendaEntryFormValues;
+  saveValues: (values: AgendaEntryFormValues) => Promise<void>;
+}
+
+export function EntryForm({
+  mode,
+  entryId,
+  defaultValues,
+  saveValues,
+}: EntryFormProps): ReactElement {
+  const {t, language} = useLocale();
+  const navigation = useNavigation();
+  const now = useNow();
+  const {control, formState, handleSubmit} = useSchemaForm(agendaEntryFormSchema, defaultValues);
+  const {value: scheduledAt, onChange: setScheduledAt} = useController({
+    control,
+    name: 'scheduledAt',
+  }).field;
+  const {value: leadMinutes, onChange: setLeadMinutes} = useController({
+    control,
+    name: 'leadMinutes',
+  }).field;
+  const keepsTime = mode === 'edit' && scheduledAt === defaultValues.scheduledAt;
+  const scheduleError = keepsTime ? null : findScheduleError(scheduledAt, now);
+  const reminderTime = findReminderTime({scheduledAt, leadMinutes}, now);
+  const conflictingItem = findConflictingItem({id: entryId, scheduledAt}, useUpcomingAgendaItems());
+  const mutation = useMutation({mutationFn: saveValues});
+  useCloseOnSuccess(mutation, () =>
+    navigation.dispatch(StackActions.popTo('AgendaEntry', {entryId})),
+  );
+
+  return (
+    <ScrollScreen
+      header={
+        <Header
+          backButton="close"
+          title={t(`agendaEntry.${mode}.title`)}
+          subtitle={t('agendaEntry.subtitle')}
+        />
+      }
+      footer={
+        <OnlineSubmitButton
+          label={t(`agendaEntry.${mode}.submit`)}
+          offlineMessage={t('followUpForm.offline')}
+          mutation={mutation}
+          disabled={scheduleError !== null}
+          onPress={handleSubmit(values => mutation.mutate(values))}
+        />
+      }>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('followUpForm.titleLabel')}
+        returnKeyType="done"
+      />
+      <DayField scheduledAt={scheduledAt} onChange={setScheduledAt} />
+      <TimeField
+        scheduledAt={scheduledAt}
+        errorMessage={scheduleError ? t(`errors.${scheduleError}`) : undefined}
+        onChange={setScheduledAt}
+      />
+      <ConflictWarning scheduledAt={scheduledAt} conflictingItem={conflictingItem} />
+      <FormTextField control={control} name="customerName" label={t('agendaEntry.customerName')} />
+      <FormTextField
+        isLeftToRight
+        control={control}
+        name="customerPhone"
+        inputMode="tel"
+        label={t('agendaEntry.customerPhone')}
+      />
+      <FormTextField control={control} name="addressText" label={t('followUpForm.address.label')} />
+      <LeadTimeField leadMinutes={leadMinutes} onChange={setLeadMinutes} />
+      <Banner
+        tone="info"
+        icon={reminderTime === null ? 'bell-off-outline' : 'bell-ring-outline'}
+        message={
+          reminderTime === null
+            ? t('agendaEntry.reminderPassed')
+            : t('agendaEntry.reminderHint', {time: describeFullTime(t, language, reminderTime)})
+        }
+      />
+      <Row gap="sm">
+        <Icon name="lock-outline" size={18} color="textSecondary" />
+        <Text variant="caption" color="textSecondary">
+          {t('agendaEntry.privacyNote')}
+        </Text>
+      </Row>
+      <DiscardChangesDialog hasChanges={formState.isDirty && !mutation.isSuccess} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import {findNextReminderTime, type FollowUp, type FollowUpClosure} from '@havali/domain';
+import type {TFunction} from 'i18next';
+import type {ReactElement} from 'react';
+import {Banner} from '../../components/feedback/Banner';
+import {CalloutCard} from '../../components/feedback/CalloutCard';
+import {STATE_APPEARANCES, getFollowUpStatus} from '../../components/followUps/appearance';
+import {useLocale} from '../../hooks/useLocale';
+import {describeFullTime} from '../../i18n/describeSchedule';
+import {useNow} from '../../store/clockStore';
+import {getOwnRole} from '../../store/sessionStore';
+
+interface StatusExplanationProps {
+  followUp: FollowUp;
+  /** Set when the form has just saved the follow-up. */
+  savedMode?: 'create' | 'edit';
+}
+
+/** Says who closed the follow-up and why. */
+function describeClosure(
+  t: TFunction,
+  followUp: FollowUp,
+  {actor, reason, isSeriesEnd}: FollowUpClosure,
+): string {
+  const role = getOwnRole(followUp);
+  const {state, series} = followUp;
+  const sentences = [
+    state === 'Declined'
+      ? t(`followUpDetail.explanations.Declined.${role}`)
+      : t(`followUpDetail.cancelledBy.${actor === role ? 'self' : actor}`),
+    series &&
+      series.visitNumber < series.visitCount &&
+      t(isSeriesEnd ? 'followUpDetail.seriesEnded' : 'followUpDetail.visitSkipped'),
+    reason && t('followUpDetail.reason', {reason: t(`followUps.reasons.${reason}`)}),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** Says what has happened and what happens next. The progress steps say it all for a Confirmed item. */
+export function StatusExplanation({
+  followUp,
+  savedMode,
+}: StatusExplanationProps): ReactElement | null {
+  const {t, language} = useLocale();
+  const now = useNow();
+  const role = getOwnRole(followUp);
+  const status = getFollowUpStatus(followUp, now);
+  const {closure, proposedTime = followUp.scheduledAt} = followUp;
+  const isSaveCurrent =
+    status === 'Pending' ||
+    (savedMode === 'edit' && (status === 'Confirmed' || status === 'TimeChanged'));
+
+  function describeStatus(): string {
+    if (closure) {
+      return describeClosure(t, followUp, closure);
+    }
+    return status === 'Pending' &&
+      role === 'provider' &&
+      findNextReminderTime(followUp, now) === null
+      ? t('followUpDetail.confirmWithoutReminder')
+      : t(`followUpDetail.explanations.${status}.${role}`, {
+          time: describeFullTime(t, language, proposedTime),
+        });
+  }
+
+  if (savedMode && isSaveCurrent) {
+    return (
+      <CalloutCard
+        tone="primary"
+        icon="check-bold"
+        hue="green"
+        title={t(`followUpForm.${savedMode}.success`)}
+        message={status === 'Confirmed' ? t('followUpDetail.editAnnounced') : describeStatus()}
+      />
+    );
+  }
+  return status === 'Confirmed' ? null : (
+    <Banner {...STATE_APPEARANCES[status]} message={describeStatus()} />
+  );
+}
