@@ -58,6 +58,19 @@ export function describeShortTime(
   });
 }
 
+/** Returns "Tomorrow at 10:00" or "18 Jan at 10:00". */
+export function describeDayAndTime(
+  t: TFunction,
+  language: Language,
+  instant: EpochMs,
+  now: EpochMs,
+): string {
+  return t('followUps.dayAndTime', {
+    day: describeDay(t, language, instant, now),
+    time: formatTime(instant, language),
+  });
+}
+
 /** Returns whether the phone's own clock shows `instant` as another time of day than Tehran's. */
 export function isPhoneInOtherZone(instant: EpochMs): boolean {
   const date = new Date(instant);

@@ -1,8 +1,9 @@
 import {HOUR_MS, createFollowUpLink, getTehranDayStart, type FollowUp} from '@havali/domain';
-import {screen} from '@testing-library/react-native';
+import {screen, userEvent, within} from '@testing-library/react-native';
 import type {FakeDeviceState} from '../../dev/fakes/fakeDeviceState';
 import {createFollowUpFixture} from '../support/followUpFixtures';
 import {PROVIDER_ID, createAppWithProvider} from './directory';
+import {pressControl} from './testApp';
 
 export const CUSTOMER_ID = 'customer-1';
 export const PROVIDER_USER_ID = 'provider-user-1';
@@ -47,6 +48,11 @@ export async function launchOnFollowUp(
   const app = await createAppWithFollowUps([followUp], deviceState);
   await app.launchSignedIn(userId);
   await app.updateDevice({pendingLinkUrl: createFollowUpLink(FOLLOW_UP_ID)});
-  await screen.findByText('Tehran time');
+  await screen.findByLabelText(/^Progress: /);
   return app;
+}
+
+export async function pressMenuCommand(label: string) {
+  await pressControl('More actions');
+  await userEvent.press(within(await screen.findByTestId('follow-up-commands')).getByText(label));
 }

@@ -26,6 +26,7 @@ async function killProcess() {
   runningSync = undefined;
   PERSISTED_STORES.forEach(store => store.resetState());
   setUndialedPhone(null);
+  clearLastCall();
 }
 
 beforeEach(async () => {

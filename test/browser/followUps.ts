@@ -2,7 +2,7 @@ import {createProviderLink, type FollowUp} from '@havali/domain';
 import type {Page} from '@playwright/test';
 import {createFollowUpFixture} from '../support/followUpFixtures';
 import {insertProvider, insertUser} from '../support/insertFixtures';
-import {backend, openLink, pressControl} from './app';
+import {backend, openLink, pressControl, updateDevice} from './app';
 
 /** Inserts a new customer and a new provider, and returns their ids as follow-up fields. */
 export async function insertParties() {
@@ -27,4 +27,10 @@ export async function chooseLastMidnight(page: Page) {
   await pressControl(page, 'Time, 10:00');
   await page.getByLabel('HH:MM').fill('0:00');
   await pressControl(page, 'OK');
+}
+
+/** The stand-in dialer does not cover the app by itself. */
+export async function returnFromDialer(page: Page) {
+  await updateDevice(page, {isInForeground: false});
+  await updateDevice(page, {isInForeground: true});
 }

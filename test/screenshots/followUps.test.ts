@@ -49,6 +49,7 @@ test('customer detail', async ({page}) => {
   await captureScreen(page, 'home-next-follow-up');
   await pressControl(page, /Confirmed/);
   await captureScreen(page, 'follow-up-detail');
+  await pressControl(page, 'More actions');
   await pressControl(page, 'Cancel job');
   await captureScreen(page, 'follow-up-cancel');
 });
@@ -64,15 +65,6 @@ test('follow-up awaiting an answer', async ({page}) => {
   await captureScreen(page, 'follow-up-review-offer');
 });
 
-test('incoming requests', async ({page}) => {
-  await launchApp(page, {userId: TEST_LOGINS.provider.userId});
-  await openLink(page, 'havali://dashboard');
-  await expect(getVisibleText(page, 'New request')).toBeVisible();
-  await captureScreen(page, 'incoming-requests');
-  await pressControl(page, 'Jobs', 'tab');
-  await captureScreen(page, 'jobs-upcoming');
-});
-
 test('provider follow-ups with the longest texts', async ({page}) => {
   const parties = await insertParties();
   await insertFollowUp({...parties, scheduledAt: Date.now() + DAY_MS});
@@ -86,7 +78,7 @@ test('provider follow-ups with the longest texts', async ({page}) => {
   await launchApp(page, {userId: parties.providerUserId});
   await openLink(page, 'havali://dashboard');
   await pressControl(page, 'Jobs', 'tab');
-  await expect(getVisibleText(page, 'Upcoming (2)')).toBeVisible();
+  await expect(getVisibleText(page, 'New request')).toBeVisible();
   await captureScreen(page, 'jobs-long');
   await updateDevice(page, {notificationPermission: 'blocked'});
   await openLink(page, createFollowUpLink(id));

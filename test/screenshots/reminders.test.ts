@@ -33,6 +33,6 @@ test('request limit', async ({page}) => {
   }
   await launchApp(page, {userId: parties.customerId});
   await openFollowUpForm(page, parties.providerId);
-  await expect(getVisibleText(page, 'You cannot register a follow-up')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Save follow-up'})).toBeDisabled();
   await captureScreen(page, 'follow-up-refused');
 });

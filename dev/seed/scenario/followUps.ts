@@ -216,7 +216,7 @@ function createAgendaEntries({userId}: ProviderProfile, now: EpochMs): AgendaEnt
     {
       title: 'نصب رادیاتور',
       customerName: 'آقای رستمی',
-      customerPhone: '09990000101',
+      customerPhone: '09120000101',
       addressText: 'امیرآباد، خیابان ۱۷، پلاک ۳',
       time: {dayOffset: 1, hour: 14.5},
     },
@@ -224,7 +224,7 @@ function createAgendaEntries({userId}: ProviderProfile, now: EpochMs): AgendaEnt
     {
       title: 'تعویض شیر اطمینان',
       customerName: 'خانم کاظمی',
-      customerPhone: '09990000102',
+      customerPhone: '09120000102',
       addressText: '',
       time: {dayOffset: 2, hour: 15.5},
     },

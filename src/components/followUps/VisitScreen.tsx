@@ -1,10 +1,15 @@
-import type {AgendaItem} from '@havali/domain';
+import {getDayOffset, type AgendaItem} from '@havali/domain';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLocale} from '../../hooks/useLocale';
-import {describeFullDate, describeShortTime, isPhoneInOtherZone} from '../../i18n/describeSchedule';
+import {
+  describeDayAndTime,
+  describeFullDate,
+  describeWeekday,
+  isPhoneInOtherZone,
+} from '../../i18n/describeSchedule';
 import {joinTexts} from '../../i18n/joinTexts';
 import {useNow} from '../../store/clockStore';
 import {LEAD_GRADIENTS, RADIUS, SPACE, type Tone} from '../../theme';
@@ -46,6 +51,14 @@ export function VisitScreen({
   const now = useNow();
   const [backgroundColor] = LEAD_GRADIENTS[tone];
   const isTitleLong = title.length > MAX_HEADER_TITLE_LENGTH;
+  const dayOffset = getDayOffset(scheduledAt, now);
+  const dateLine = joinTexts(t, [
+    Math.abs(dayOffset) <= 1
+      ? describeFullDate(language, scheduledAt)
+      : describeWeekday(language, scheduledAt),
+    dayOffset > 1 && t('agenda.timeUntil', {duration: t('common.dayCount', {count: dayOffset})}),
+    isPhoneInOtherZone(scheduledAt) && t('followUps.tehranTime'),
+  ]);
   const header = (
     <Row
       gap="xs"
@@ -77,14 +90,9 @@ export function VisitScreen({
         <GradientFill colors={LEAD_GRADIENTS[tone]} />
         <Column>
           <Text variant="display" color="onLead">
-            {describeShortTime(t, language, scheduledAt, now)}
+            {describeDayAndTime(t, language, scheduledAt, now)}
           </Text>
-          <Text color="onLead">
-            {joinTexts(t, [
-              describeFullDate(language, scheduledAt),
-              isPhoneInOtherZone(scheduledAt) && t('followUps.tehranTime'),
-            ])}
-          </Text>
+          <Text color="onLead">{dateLine}</Text>
           {subtitle ? <Text color="onLead">{subtitle}</Text> : null}
         </Column>
         {isTitleLong && (

@@ -24,7 +24,7 @@ import {useCallable} from '../../hooks/useCallable';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
-import {describeShortTime} from '../../i18n/describeSchedule';
+import {describeDayAndTime} from '../../i18n/describeSchedule';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useNow} from '../../store/clockStore';
 
@@ -118,7 +118,7 @@ function EntryDetails({entry, onDelete}: {entry: AgendaEntry; onDelete: () => vo
               }
             : {
                 icon: 'bell-outline',
-                value: describeShortTime(t, language, reminderDueAt, now),
+                value: describeDayAndTime(t, language, reminderDueAt, now),
                 label: t('agendaEntry.reminder'),
               },
         ]}

@@ -55,11 +55,13 @@ export function AgendaScreen(): ReactElement {
   const today = getTehranDayStart(now);
   const selectedDay = Math.max(chosenDay, today);
   const isLaterDay = isUpcoming && selectedDay > today;
-  const listEntries = insertDayHeadings(
-    isLaterDay ? items.filter(({scheduledAt}) => scheduledAt >= selectedDay) : items,
-  );
-  const firstDay =
-    isLaterDay || items.length === 0 ? selectedDay : getTehranDayStart(items[0].scheduledAt);
+  const visibleItems = isLaterDay
+    ? items.filter(({scheduledAt}) => scheduledAt >= selectedDay)
+    : items;
+  const listEntries = insertDayHeadings(visibleItems);
+  const firstItemDay = getTehranDayStart(visibleItems.at(0)?.scheduledAt ?? selectedDay);
+  // Yesterday's visit stays upcoming, above today, until it is marked done.
+  const firstDay = isUpcoming ? Math.min(firstItemDay, selectedDay) : firstItemDay;
   const {query} = sources.find(source => source.query.data === undefined) ?? sources[0];
   const otherTab = isUpcoming ? 'past' : 'upcoming';
 

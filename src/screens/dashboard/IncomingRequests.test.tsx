@@ -26,7 +26,7 @@ it('links to the Jobs tab after the first three requests', async () => {
 
   await pressControl('2 more requests');
 
-  expect(await screen.findByText('Upcoming (5)')).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', {name: /, 5 jobs$/})).toBeOnTheScreen();
 });
 
 it.each(['Dashboard', 'Jobs'])('confirms a request from the %s tab', async tabName => {

@@ -21,7 +21,12 @@ interface AddressFieldsProps extends FormFieldProps {
   city: City;
 }
 
-function DistrictRow({control, city}: AddressFieldsProps): ReactElement {
+interface DistrictRowProps extends AddressFieldsProps {
+  /** Called when a chosen district is replaced or removed. */
+  onReplace: () => void;
+}
+
+function DistrictRow({control, city, onReplace}: DistrictRowProps): ReactElement {
   const {t} = useLocale();
   const sheet = useDisclosure();
   const {value: district, onChange} = useController({control, name: 'address.district'}).field;
@@ -40,6 +45,9 @@ function DistrictRow({control, city}: AddressFieldsProps): ReactElement {
           selectedIds={district ? [district.id] : []}
           onPressArea={id => {
             sheet.onClose();
+            if (district) {
+              onReplace();
+            }
             onChange(id === district?.id ? null : {cityId: city.id, id});
           }}
         />
@@ -71,7 +79,7 @@ export function AddressFields({control, city}: AddressFieldsProps): ReactElement
         style={styles.text}
       />
       <ListCard>
-        <DistrictRow control={control} city={city} />
+        <DistrictRow control={control} city={city} onReplace={() => setPosition(null)} />
         <SwitchRow
           title={t('followUpForm.address.position')}
           subtitle={t(

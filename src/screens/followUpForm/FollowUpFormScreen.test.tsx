@@ -10,8 +10,8 @@ import {
 import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
 import {describeFullDate} from '../../i18n/describeSchedule';
 
-async function launchOnForm() {
-  const app = await createAppWithFollowUps([]);
+async function launchOnForm(followUps = []) {
+  const app = await createAppWithFollowUps(followUps);
   await app.launchSignedIn(CUSTOMER_ID);
   await openProviderPage(app);
   await pressControl('Register follow-up');
@@ -134,6 +134,75 @@ describe('creating', () => {
     await pressControl('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('optional details', () => {
+  it('stores an amount typed in Persian words, and the recurrence', async () => {
+    const app = await launchOnForm();
+    await fillField(/^Agreed amount/, '۱ میلیون و ۲۰۰ هزار');
+    await pressControl('Every 2 weeks', 'radio');
+    await pressControl('More visits');
+
+    await pressControl('Save follow-up');
+
+    await expectStoredDocuments(app, 'followUps', [
+      {amountToman: 1_200_000, series: {intervalDayCount: 14, visitCount: 5}},
+    ]);
+  });
+
+  it('sends no position unless it is attached', async () => {
+    const app = await launchOnForm();
+    await app.updateDevice({locationPermission: 'granted'});
+    await fillField('Address (optional)', '13th Street');
+
+    await pressControl('Save follow-up');
+
+    await expectStoredDocuments(app, 'followUpAddresses', [{text: '13th Street', position: null}]);
+  });
+
+  it('prefills the next form with an address that an edit added', async () => {
+    const app = await launchOnEditForm({});
+    await fillField('Address (optional)', '13th Street');
+    await pressControl('Save changes');
+    await screen.findByText('Changes saved');
+    await app.restartApp();
+    await openProviderPage(app);
+
+    await pressControl('Register follow-up');
+
+    expect(await screen.findByLabelText('Address (optional)')).toHaveDisplayValue('13th Street');
+  });
+
+  it('keeps the title of the past follow-up for Book again', async () => {
+    await launchOnFollowUp(CUSTOMER_ID, {state: 'Done'});
+
+    await pressControl('Book again');
+
+    expect(await screen.findByLabelText('Job title')).toHaveDisplayValue('Fix the kitchen faucet');
+  });
+});
+
+describe('warnings', () => {
+  it('names the hours of a provider who is closed at the chosen time', async () => {
+    const app = await createAppWithFollowUps([]);
+    await app.backend.mergeDocument('providers/provider-1', {
+      workingHours: Array(7).fill({opensAt: 840, closesAt: 1080}),
+    });
+    await app.launchSignedIn(CUSTOMER_ID);
+    await openProviderPage(app);
+
+    await pressControl('Register follow-up');
+
+    expect(
+      await screen.findByText(/outside the specialist’s hours .*14:00.*18:00/),
+    ).toBeOnTheScreen();
+  });
+
+  it('names an open request to the same provider', async () => {
+    await launchOnForm([{scheduledAt: getTehranHour(2, 17)}]);
+
+    expect(await screen.findByText(/^You already have a follow-up .* at 17:00/)).toBeOnTheScreen();
   });
 });
 

@@ -5,23 +5,41 @@ import {
   createAppWithFollowUps,
   getTehranHour,
   launchOnFollowUp,
+  pressMenuCommand,
 } from '../../../test/app/followUps';
 import {expectStoredDocuments, pressControl} from '../../../test/app/testApp';
+import {updateSession} from '../../store/sessionStore';
 
 it.each([
-  [CUSTOMER_ID, 'Pending', ['Edit', 'Add to calendar', 'View specialist’s page', 'Cancel job']],
+  [
+    CUSTOMER_ID,
+    'Pending',
+    ['Edit', 'Add to calendar', 'Share this visit', 'View specialist’s page', 'Cancel job'],
+  ],
   [
     CUSTOMER_ID,
     'Confirmed',
-    ['Mark done', 'Edit', 'Add to calendar', 'View specialist’s page', 'Cancel job'],
+    [
+      'Mark done',
+      'Edit',
+      'Add to calendar',
+      'Share this visit',
+      'View specialist’s page',
+      'Cancel job',
+    ],
   ],
-  [CUSTOMER_ID, 'Done', ['Write review', 'View specialist’s page']],
-  [PROVIDER_USER_ID, 'Confirmed', ['Add to calendar', 'Cancel job', 'Block customer']],
+  [CUSTOMER_ID, 'Done', ['Write review', 'Book again', 'View specialist’s page']],
+  [
+    PROVIDER_USER_ID,
+    'Confirmed',
+    ['Propose another time', 'Add to calendar', 'Cancel job', 'Block customer'],
+  ],
   [PROVIDER_USER_ID, 'Cancelled', ['Block customer']],
 ])('offers %s only the commands of a %s follow-up', async (userId, state, expectedLabels) => {
   await launchOnFollowUp(userId, {state});
+  await pressControl('More actions');
 
-  const buttons = within(screen.getByTestId('follow-up-commands')).getAllByRole('button');
+  const buttons = within(await screen.findByTestId('follow-up-commands')).getAllByRole('button');
 
   expect(buttons.map(button => button.props.accessibilityLabel)).toEqual(expectedLabels);
 });
@@ -38,13 +56,13 @@ it.each([
 });
 
 it.each([
-  ['Declined', PROVIDER_USER_ID, 'Pending', 'Decline', 'Yes, decline'],
+  ['Declined', PROVIDER_USER_ID, 'Pending', 'Decline request', 'Yes, decline'],
   ['Cancelled', CUSTOMER_ID, 'Pending', 'Cancel job', 'Yes, cancel it'],
   ['Done', CUSTOMER_ID, 'Confirmed', 'Mark done', 'Yes, it is done'],
 ])('stores %s after a confirmation', async (expectedState, userId, state, label, confirmLabel) => {
   const app = await launchOnFollowUp(userId, {state});
 
-  await pressControl(label);
+  await pressMenuCommand(label);
   await pressControl(confirmLabel);
 
   await expectStoredDocuments(app, 'followUps', [{state: expectedState}]);
@@ -54,7 +72,7 @@ it('shows the server’s refusal in the confirmation', async () => {
   const app = await launchOnFollowUp(CUSTOMER_ID, {state: 'Confirmed'});
   await app.backend.setServerTime(getTehranHour(3, 10));
 
-  await pressControl('Cancel job');
+  await pressMenuCommand('Cancel job');
   await pressControl('Yes, cancel it');
 
   expect(
@@ -77,7 +95,7 @@ it('acknowledges a changed time', async () => {
 it('blocks the customer after a confirmation', async () => {
   const app = await launchOnFollowUp(PROVIDER_USER_ID);
 
-  await pressControl('Block customer');
+  await pressMenuCommand('Block customer');
   await pressControl('Yes, block');
 
   await expectStoredDocuments(app, 'blocks', [{customerId: CUSTOMER_ID}]);
@@ -101,3 +119,20 @@ it('opens offline from the cached list after a cold start', async () => {
 
   expect(await screen.findByText('Third bell')).toBeOnTheScreen();
 });
+
+it.each([false, true])(
+  'leads from a declined request to the list of its skill when isProviderMode is %s',
+  async isProviderMode => {
+    const app = await createAppWithFollowUps([
+      {state: 'Declined', categoryId: 'plumbing', customerId: 'other-provider-user'},
+    ]);
+    await app.backend.insertProvider({userId: 'other-provider-user'});
+    await app.launchSignedIn('other-provider-user');
+    updateSession({isProviderMode});
+    await app.updateDevice({pendingLinkUrl: 'havali://follow-up/follow-up-1'});
+
+    await pressControl('Find someone else');
+
+    expect(await screen.findByRole('heading', {name: 'Plumbing'})).toBeOnTheScreen();
+  },
+);

@@ -4,7 +4,7 @@ import {DirectionsButton} from '../../components/followUps/DirectionsButton';
 import {FactList, type Fact} from '../../components/followUps/FactList';
 import {useVisibleAddress} from '../../hooks/followUps/useAddress';
 import {useLocale} from '../../hooks/useLocale';
-import {describeShortTime} from '../../i18n/describeSchedule';
+import {describeDayAndTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
 
@@ -32,7 +32,7 @@ function useReminderFact(followUp: FollowUp): Fact | false {
   if (reminderTime !== null) {
     return {
       icon: 'bell-outline',
-      value: describeShortTime(t, language, reminderTime, now),
+      value: describeDayAndTime(t, language, reminderTime, now),
       label: t(
         followUp.state === 'Pending'
           ? 'followUpDetail.reminderIfConfirmed'

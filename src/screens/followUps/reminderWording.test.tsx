@@ -1,4 +1,4 @@
-import {HOUR_MS, createProviderLink} from '@havali/domain';
+import {HOUR_MS, createProviderLink, formatTime} from '@havali/domain';
 import {screen} from '@testing-library/react-native';
 import {PROVIDER_ID} from '../../../test/app/directory';
 import {
@@ -11,13 +11,16 @@ import {
 import {pressControl} from '../../../test/app/testApp';
 
 it('shows the shorter lead that a confirmation after the nudge gets', async () => {
+  const scheduledAt = Date.now() + 5 * HOUR_MS;
   await launchOnFollowUp(PROVIDER_USER_ID, {
-    scheduledAt: Date.now() + 5 * HOUR_MS,
+    scheduledAt,
     leadMinutes: 1440,
     reminderDueAt: null,
   });
 
-  expect(screen.getByText('3 hours before')).toBeOnTheScreen();
+  expect(
+    screen.getByText(new RegExp(`at ${formatTime(scheduledAt - 3 * HOUR_MS, 'en')}$`)),
+  ).toBeOnTheScreen();
 });
 
 it('promises the provider no reminder when no lead fits', async () => {
@@ -39,7 +42,7 @@ it('promises no second reminder in the form while the schedule is unchanged', as
   expect(await screen.findByText(/there will be no reminder/)).toBeOnTheScreen();
 });
 
-it('tells a blocked customer instead of opening the form', async () => {
+it('tells a blocked customer before they fill in the form', async () => {
   const app = await createAppWithFollowUps([{}]);
   await app.backend.callAsUser(PROVIDER_USER_ID, 'blockCustomer', {followUpId: FOLLOW_UP_ID});
   await app.launchSignedIn(CUSTOMER_ID);
@@ -48,5 +51,5 @@ it('tells a blocked customer instead of opening the form', async () => {
   await pressControl('Register follow-up');
 
   expect(await screen.findByText(/does not accept follow-ups from you/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Job title')).toBeNull();
+  expect(screen.getByRole('button', {name: 'Save follow-up'})).toBeDisabled();
 });

@@ -1,4 +1,4 @@
-import {createProviderLink} from '@havali/domain';
+import {createFollowUpLink, createProviderLink} from '@havali/domain';
 import {screen, waitFor} from '@testing-library/react-native';
 import {signInWithCustomToken} from 'firebase/auth';
 import {openWizard} from '../../../test/app/providerWizard';
@@ -70,6 +70,14 @@ describe('offline', () => {
 
     expect(await screen.findByDisplayValue('مریم صادقی')).toBeOnTheScreen();
   });
+});
+
+it.each([false, true])('opens a follow-up when isOnline is %s', async isOnline => {
+  const app = await launchUpgradedApp({isOnline});
+
+  await app.updateDevice({pendingLinkUrl: createFollowUpLink('confirmed-1')});
+
+  expect(await screen.findByLabelText('Progress: Confirmed')).toBeOnTheScreen();
 });
 
 describe('online', () => {

@@ -1,0 +1,114 @@
+import {HOUR_MS, createListingEntry, getTehranDayStart} from '@havali/domain';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {renderComponent} from '../../../test/app/renderComponent';
+import {createProviderFixture, createUserFixture} from '../../../test/support/fixtures';
+import {useCallProvider} from '../../hooks/contacts/useCallProvider';
+import {useCallCandidates} from '../../hooks/contacts/useLastCall';
+import {FollowUpFormScreen} from '../../screens/followUpForm/FollowUpFormScreen';
+import {useLastCallStore} from '../../store/lastCallStore';
+import {Button} from '../controls/Button';
+import {AfterCallSheet} from './AfterCallSheet';
+
+const CANDIDATES = ['Reza', 'Mehdi', 'Absent', 'Nima'].map((name, index) => ({
+  distanceKm: null,
+  entry: createListingEntry(
+    createProviderFixture({
+      id: name,
+      displayName: name,
+      contactPhone: `0912000000${index}`,
+      isAway: name === 'Absent',
+    }),
+  ),
+}));
+
+function CandidateScreen() {
+  const callProvider = useCallProvider();
+  useCallCandidates('plumbing', CANDIDATES);
+  return (
+    <>
+      {CANDIDATES.map(({entry}) => (
+        <Button key={entry.id} label={`Dial ${entry.id}`} onPress={() => callProvider(entry)} />
+      ))}
+      <AfterCallSheet />
+    </>
+  );
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', {name, disabled: false}));
+}
+
+function renderCandidates(options = {}) {
+  useLastCallStore.setState(useLastCallStore.getInitialState());
+  return renderComponent(<CandidateScreen />, {
+    screens: {FollowUpForm: FollowUpFormScreen, FollowUpDetail: () => null, SignIn: () => null},
+    ...options,
+  });
+}
+
+async function callAndHangUp({device}, buttonName: string) {
+  await pressButton(buttonName);
+  await act(async () => device.setState({isInForeground: false}));
+  await act(async () => device.setState({isInForeground: true}));
+}
+
+it('stays closed until the app has returned from the dialer', async () => {
+  renderCandidates();
+
+  await pressButton('Dial Reza');
+
+  expect(screen.queryByText('We agreed on a time')).toBeNull();
+});
+
+it('offers the next provider of the list who is not away', async () => {
+  await callAndHangUp(renderCandidates(), 'Dial Mehdi');
+
+  expect(await screen.findByRole('button', {name: 'Call Nima'})).toBeOnTheScreen();
+});
+
+it('continues from the top of the list, without a provider who was already called', async () => {
+  const phone = renderCandidates();
+  await callAndHangUp(phone, 'Dial Reza');
+  await pressButton('Not now');
+
+  await callAndHangUp(phone, 'Dial Nima');
+
+  expect(await screen.findByRole('button', {name: 'Call Mehdi'})).toBeOnTheScreen();
+});
+
+it('sends a guest to the form by way of sign-in', async () => {
+  const phone = renderCandidates();
+  await callAndHangUp(phone, 'Dial Reza');
+
+  await pressButton('We agreed on a time');
+
+  expect(phone.navigation.getCurrentRoute()).toMatchObject({
+    name: 'SignIn',
+    params: {nextRoute: {name: 'FollowUpForm', params: {providerId: 'Reza'}}},
+  });
+});
+
+it('saves a follow-up for tomorrow at 10:00 in two taps while the eligibility check is unanswered', async () => {
+  const handleCreation = jest.fn();
+  const phone = renderCandidates({
+    user: createUserFixture(),
+    callables: {
+      createFollowUp: handleCreation,
+      checkFollowUpEligibility: () => new Promise(() => {}),
+    },
+  });
+  await callAndHangUp(phone, 'Dial Reza');
+
+  await pressButton('We agreed on a time');
+  await pressButton('Save follow-up');
+
+  await waitFor(() =>
+    expect(handleCreation).toHaveBeenCalledWith(
+      expect.objectContaining({
+        providerId: 'Reza',
+        title: 'Faucet installation',
+        scheduledAt: getTehranDayStart(Date.now(), 1) + 10 * HOUR_MS,
+      }),
+    ),
+  );
+});

@@ -1,0 +1,140 @@
+import {createProviderLink, type District} from '@havali/domain';
+import {expect, test} from '@playwright/test';
+import {getVisibleText, launchApp, openLink, pressControl, readDevice} from '../browser/app';
+import {launchOnDashboard} from '../browser/dashboard';
+import {insertParties, openFollowUpForm, returnFromDialer} from '../browser/followUps';
+
+/** Launches a customer on `page`, and their provider on the dashboard of a second phone. */
+async function launchParties(page, browser) {
+  const parties = await insertParties();
+  const providerPage = await browser.newPage({timezoneId: 'Asia/Tehran'});
+  await Promise.all([
+    launchApp(page, {
+      userId: parties.customerId,
+      device: {locationPermission: 'granted', position: {lat: 35.75, lng: 51.41}},
+    }),
+    launchOnDashboard(providerPage, {userId: parties.providerUserId}),
+  ]);
+  return {parties, providerPage};
+}
+
+function expectText(page, text: string | RegExp) {
+  return expect(getVisibleText(page, text)).toBeVisible();
+}
+
+test('a call becomes a visit with an address, a proposed time, directions and a second booking', async ({
+  page,
+  browser,
+}) => {
+  const {parties, providerPage} = await launchParties(page, browser);
+
+  await test.step('the customer records the agreed time after the call', async () => {
+    await openLink(page, createProviderLink(parties.providerId));
+    await pressControl(page, /^Call/);
+    await returnFromDialer(page);
+    await pressControl(page, 'We agreed on a time');
+    await page.getByLabel('Address (optional)').fill('13th Street, No. 8');
+    await pressControl(page, /^District/);
+    await page.getByRole('dialog').locator('input').fill('Gisha');
+    await pressControl(page, /^Gisha/, 'radio');
+    await pressControl(page, /^Attach my location/, 'switch');
+    await page.getByLabel(/^Agreed amount/).fill('1.2 million');
+    await pressControl(page, 'Save follow-up');
+    await expectText(page, 'Sent to the specialist');
+    await expectText(page, '1.2 million toman');
+  });
+
+  await test.step('the provider sees only the district, and proposes another time', async () => {
+    await expectText(providerPage, /Maryam Sadeghi, Gisha/);
+    await expect(providerPage.getByText('13th Street')).toHaveCount(0);
+    await pressControl(providerPage, 'Other time');
+    await pressControl(providerPage, 'Time, 11:00');
+    await providerPage.getByLabel('HH:MM').fill('16:30');
+    await pressControl(providerPage, 'OK');
+    await pressControl(providerPage, 'Send proposal');
+  });
+
+  await test.step('the customer accepts and shares the visit', async () => {
+    await pressControl(page, 'Accept new time');
+    await expectText(page, 'Tomorrow at 16:30');
+    await pressControl(page, 'Share this visit');
+    expect((await readDevice(page)).sharedTexts).toEqual([expect.stringContaining('at 16:30')]);
+  });
+
+  await test.step('the provider gets the address and directions', async () => {
+    await expectText(providerPage, 'Gisha, 13th Street, No. 8');
+    await pressControl(providerPage, 'Directions');
+    expect((await readDevice(providerPage)).openedUrls).toEqual(['geo:35.75,51.41?q=35.75,51.41']);
+  });
+
+  await test.step('the job ends, and the customer books again at the same address', async () => {
+    await pressControl(page, 'More actions');
+    await pressControl(page, 'Mark done');
+    await pressControl(page, 'Yes, it is done');
+    await pressControl(page, 'Not now');
+    await expect(providerPage.getByText('13th Street')).toHaveCount(0);
+    await pressControl(page, 'Book again');
+    await expect(page.getByLabel('Address (optional)')).toHaveValue('13th Street, No. 8');
+    await pressControl(page, 'Save follow-up');
+  });
+
+  await test.step('the provider declines with a reason, and the customer finds someone else', async () => {
+    await pressControl(providerPage, 'Decline');
+    await pressControl(providerPage, 'Fully booked', 'radio');
+    await pressControl(providerPage, 'Yes, decline');
+    await expectText(page, 'The specialist declined this request. Reason: Fully booked.');
+    await pressControl(page, 'Find someone else');
+    await expect(page.getByRole('heading', {name: 'Faucet installation'})).toBeVisible();
+    await expectText(page, /specialists in Tehran/);
+  });
+  await providerPage.close();
+});
+
+test('a series is confirmed once despite a conflicting agenda entry, skipped and ended', async ({
+  page,
+  browser,
+}) => {
+  const {parties, providerPage} = await launchParties(page, browser);
+
+  await test.step('the provider adds a job and invites its customer', async () => {
+    await pressControl(providerPage, 'Jobs', 'tab');
+    await pressControl(providerPage, 'Add a job');
+    await providerPage.getByLabel('Job title').fill('Install a radiator');
+    await providerPage.getByLabel(/^Customer’s number/).fill('۰۹۱۲ ۱۲۳ ۴۵۶۷');
+    await pressControl(providerPage, 'Save job');
+    await pressControl(providerPage, 'Invite by text message');
+    expect((await readDevice(providerPage)).openedUrls).toEqual([
+      expect.stringMatching(/^sms:09121234567\?body=Hello/),
+    ]);
+    await expect.poll(async () => (await readDevice(providerPage)).alarms).toHaveLength(1);
+    await pressControl(providerPage, 'Back');
+  });
+
+  await test.step('the customer requests a weekly series', async () => {
+    await openFollowUpForm(page, parties.providerId);
+    await pressControl(page, 'Every week', 'radio');
+    await pressControl(page, 'Save follow-up');
+  });
+
+  await test.step('the provider confirms after a warning', async () => {
+    await expectText(providerPage, /Every week, visit 1 of 4/);
+    await expectText(providerPage, 'You have another job at the same time.');
+    await pressControl(providerPage, 'Confirm');
+    await pressControl(providerPage, 'Confirm anyway');
+    await expectText(page, 'Confirmed');
+  });
+
+  await test.step('the customer skips a visit, and the provider ends the series', async () => {
+    await pressControl(page, 'More actions');
+    await pressControl(page, 'Skip this visit');
+    await pressControl(page, 'Yes, skip it');
+    await pressControl(providerPage, /visit 2 of 4/);
+    await pressControl(providerPage, 'More actions');
+    await pressControl(providerPage, 'End the series');
+    await pressControl(providerPage, 'Yes, end it');
+    await expect
+      .poll(async () => (await readDevice(page)).notifications.map(({title}) => title))
+      .toContain('A repeating job and its later visits were cancelled');
+  });
+  await providerPage.close();
+});
