@@ -23,6 +23,7 @@ it('has the same keys and placeholders in both languages', () => {
 it.each([
   ['Latin digits', /\d/],
   ['Arabic kaf or yeh', /[كي]/],
+  ['«پیگیری», which is not the term for a follow-up', /پیگیری/],
   ['an unformatted count', /{{count}}/],
 ])('has no Persian message with %s', (_description, pattern) => {
   expect(flattenMessages(fa).filter(([, text]) => pattern.test(text))).toEqual([]);

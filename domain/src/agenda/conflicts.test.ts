@@ -1,5 +1,5 @@
 import {createFollowUpFixture} from '../../../test/support/followUpFixtures';
-import {MINUTE_MS} from '../time/durations';
+import {DAY_MS, MINUTE_MS} from '../time/durations';
 import {findConflictingItem} from './conflicts';
 
 const VISIT = createFollowUpFixture();
@@ -31,4 +31,13 @@ it('returns the nearest agenda entry', () => {
 
 it('ignores the visit itself', () => {
   expect(findConflictingItem(VISIT, [{...VISIT, state: 'Confirmed'}])).toBeUndefined();
+});
+
+it('counts a time that was proposed to another customer', () => {
+  const request = createFollowUpFixture({
+    scheduledAt: VISIT.scheduledAt + DAY_MS,
+    proposedTime: VISIT.scheduledAt,
+  });
+
+  expect(findConflictingItem(VISIT, [request]).id).toBe(request.id);
 });

@@ -1,7 +1,16 @@
 import {HOUR_MS} from '../time/durations';
 import {isAgendaEntry, type AgendaItem} from './models';
 
-/** Returns the nearest agenda entry or Confirmed follow-up that starts less than an hour from `visit`. */
+/** Returns `item` at each time that the provider has promised. A proposal needs no further answer from them. */
+function listCommitments(item: AgendaItem): AgendaItem[] {
+  if (isAgendaEntry(item)) {
+    return [item];
+  }
+  const proposals = item.proposedTime ? [{...item, scheduledAt: item.proposedTime}] : [];
+  return item.state === 'Confirmed' ? [item, ...proposals] : proposals;
+}
+
+/** Returns the nearest commitment among `items` that starts less than an hour from `visit`. */
 export function findConflictingItem(
   visit: Pick<AgendaItem, 'id' | 'scheduledAt'>,
   items: AgendaItem[],
@@ -11,7 +20,7 @@ export function findConflictingItem(
   }
 
   return items
-    .filter(item => isAgendaEntry(item) || item.state === 'Confirmed')
+    .flatMap(listCommitments)
     .filter(item => item.id !== visit.id && getGapMs(item) < HOUR_MS)
     .sort((first, second) => getGapMs(first) - getGapMs(second))[0];
 }

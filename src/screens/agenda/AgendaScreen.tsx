@@ -7,15 +7,16 @@ import {
 } from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {Button} from '../../components/controls/Button';
+import {IconButton} from '../../components/controls/IconButton';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
 import {CardList} from '../../components/layout/CardList';
-import {Header} from '../../components/layout/Header';
+import {Header, MAX_HEADER_FONT_SCALE} from '../../components/layout/Header';
 import {Screen} from '../../components/layout/Screen';
 import {SectionHeader} from '../../components/layout/SectionHeader';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
@@ -36,6 +37,16 @@ function insertDayHeadings(items: AgendaItem[]): ListEntry[] {
   const days = items.map(({scheduledAt}) => getTehranDayStart(scheduledAt));
   return items.flatMap((item, index) =>
     days[index] === days[index - 1] ? [item] : [days[index], item],
+  );
+}
+
+function AddEntryButton({onPress}: {onPress: () => void}): ReactElement {
+  const {t} = useLocale();
+  const props = {icon: 'plus', label: t('agendaEntry.create.title'), onPress} as const;
+  return useWindowDimensions().fontScale > MAX_HEADER_FONT_SCALE ? (
+    <IconButton {...props} variant="tinted" />
+  ) : (
+    <Button {...props} isCompact variant="secondary" />
   );
 }
 
@@ -86,16 +97,7 @@ export function AgendaScreen(): ReactElement {
         <Header
           backButton="none"
           title={t(isUpcoming ? 'followUps.titles.provider' : 'agenda.pastTitle')}
-          trailing={
-            <Button
-              isCompact
-              variant="secondary"
-              icon="plus"
-              label={t('agendaEntry.create.title')}
-              onPress={openEntryForm}
-              style={styles.addButton}
-            />
-          }>
+          trailing={<AddEntryButton onPress={openEntryForm} />}>
           {isUpcoming && (
             <WeekStrip items={items} selectedDay={selectedDay} onSelect={setChosenDay} />
           )}
@@ -146,5 +148,3 @@ export function AgendaScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({addButton: {maxWidth: '55%'}});

@@ -5,6 +5,7 @@ export const followUpsMessages = {
     tabWithCount: '{{label}} ({{itemCount, number}})',
     tabWithMinimumCount: '{{label}} ({{itemCount, number}}+)',
     dayAndTime: '{{day}} at {{time}}',
+    textPair: '{{first, isolate}}, {{second}}',
     tehranTime: 'Tehran time',
     leadTimes: {
       minutes60: '1 hour before',
@@ -142,7 +143,7 @@ export const followUpsMessages = {
       block: {
         title: 'Block this customer?',
         message:
-          'You will get no more follow-ups from {{name}}. Their waiting requests are declined, and confirmed jobs stay. You can unblock them from your dashboard.',
+          'You will get no more follow-ups from {{name}}. Their waiting requests are declined, and confirmed jobs stay but do not repeat. You can unblock them from your dashboard.',
         confirm: 'Yes, block',
         dismiss: 'Not now',
       },
@@ -244,7 +245,7 @@ export const followUpsMessages = {
     },
   },
   afterCall: {
-    title: 'How did the call with {{name}} go?',
+    title: 'How did the call go?\n{{name}}',
     agreed: 'We agreed on a time',
     agreedHint: 'Save the time, and we will remind you both.',
     noAnswer: 'No answer? Try the next one:',

@@ -46,7 +46,7 @@ export const commonMessages = {
   },
   tabs: {
     HomeTab: 'خانه',
-    FollowUpsTab: 'پیگیری‌ها',
+    FollowUpsTab: 'قرارها',
     DashboardTab: 'پیشخوان',
     AgendaTab: 'کارها',
     SupportTab: 'پشتیبانی',
@@ -77,10 +77,10 @@ export const commonMessages = {
     },
   },
   earlierFollowUp: {
-    title: 'پیگیری شما ثبت شده است',
+    title: 'قرار شما ثبت شده است',
     message: 'دفعهٔ قبل ارتباط قطع شد، اما درخواستتان به حوالی رسید. نیازی به ثبت دوباره نیست.',
-    open: 'دیدن پیگیری',
-    createAnother: 'ثبت یک پیگیری دیگر',
+    open: 'دیدن قرار',
+    createAnother: 'ثبت یک قرار دیگر',
   },
   failedWrites: {
     contactClaim: 'یکی از تماس‌های قبلی به حسابتان اضافه نشد',
@@ -129,13 +129,13 @@ export const commonMessages = {
     portfolioFull: 'حداکثر ۳۰ نمونه‌کار می‌توانید داشته باشید. برای عکس تازه، یکی را حذف کنید.',
     licenseLimitReached: 'حداکثر ۱۰ مجوز می‌توانید داشته باشید. برای مجوز تازه، یکی را حذف کنید.',
     ownProfile: 'این کار در صفحهٔ خودتان ممکن نیست.',
-    blockedByProvider: 'این متخصص از شما پیگیری نمی‌پذیرد.',
+    blockedByProvider: 'این متخصص از شما قرار نمی‌پذیرد.',
     requestLimitReached: 'درخواست‌های بی‌جوابتان زیاد شده. منتظر جواب بمانید یا یکی را لغو کنید.',
     providerRequestLimitReached:
       'این متخصص هنوز به درخواست‌های قبلی‌تان جواب نداده. تماس بگیرید یا اول یکی را لغو کنید.',
     timeInPast: 'زمانی در آینده انتخاب کنید',
     timeTooFarAhead: 'زمانی تا ۹۰ روز آینده انتخاب کنید',
-    staleRevision: 'این پیگیری همین حالا ویرایش شد. جزئیات تازه را ببینید و دوباره تلاش کنید.',
+    staleRevision: 'این قرار همین حالا ویرایش شد. جزئیات تازه را ببینید و دوباره تلاش کنید.',
     contactRequired: 'بعد از تماس با این متخصص می‌توانید نظر بنویسید.',
     storageUnavailable: 'روی گوشی ذخیره نشد. کمی جا خالی کنید و دوباره تلاش کنید.',
     serverError: 'مشکلی از سمت ما پیش آمد. کمی بعد دوباره تلاش کنید.',

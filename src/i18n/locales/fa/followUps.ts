@@ -5,6 +5,7 @@ export const followUpsMessages = {
     tabWithCount: '{{label}} ({{itemCount, number}})',
     tabWithMinimumCount: '{{label}} ({{itemCount, number}}+)',
     dayAndTime: '{{day}}، ساعت {{time}}',
+    textPair: '{{first, isolate}}، {{second}}',
     tehranTime: 'به وقت تهران',
     leadTimes: {minutes60: '۱ ساعت قبل', minutes180: '۳ ساعت قبل', minutes1440: '۱ روز قبل'},
     intervals: {days7: 'هر هفته', days14: 'هر دو هفته'},
@@ -138,7 +139,7 @@ export const followUpsMessages = {
       block: {
         title: 'این مشتری مسدود شود؟',
         message:
-          'دیگر از {{name}} درخواستی نمی‌گیرید. درخواست‌های بی‌جوابش رد می‌شوند و قرارهای تأییدشده سر جایشان می‌مانند. هر وقت خواستید، از پیشخوان مسدودی را بردارید.',
+          'دیگر از {{name}} درخواستی نمی‌گیرید. درخواست‌های بی‌جوابش رد می‌شوند و قرارهای تأییدشده می‌مانند ولی تکرار نمی‌شوند. هر وقت خواستید، از پیشخوان مسدودی را بردارید.',
         confirm: 'بله، مسدود شود',
         dismiss: 'فعلاً نه',
       },
