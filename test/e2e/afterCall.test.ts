@@ -1,4 +1,4 @@
-import {createProviderLink, type District} from '@havali/domain';
+import {createProviderLink} from '@havali/domain';
 import {expect, test} from '@playwright/test';
 import {getVisibleText, launchApp, openLink, pressControl, readDevice} from '../browser/app';
 import {launchOnDashboard} from '../browser/dashboard';

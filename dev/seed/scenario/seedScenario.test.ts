@@ -84,7 +84,16 @@ describe('seedScenario', () => {
       followUps
         .filter(({customerId}) => customerId === 'seed-customer')
         .map(followUp => getFollowUpDisplayState(followUp, TEST_START_TIME)),
-    ).toEqual(['Done', 'Declined', 'Done', 'Missed', 'Confirmed', 'Pending', 'Confirmed']);
+    ).toEqual([
+      'Done',
+      'Declined',
+      'Done',
+      'Missed',
+      'Confirmed',
+      'Pending',
+      'Confirmed',
+      'Confirmed',
+    ]);
   });
 
   it('stores one call for each caller in the statistics', async () => {

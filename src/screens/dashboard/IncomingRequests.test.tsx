@@ -9,16 +9,17 @@ async function launchWithRequests(followUps) {
   return app;
 }
 
-it('shows only the follow-ups that are waiting for an answer', async () => {
+it('shows the next visit, and then only the follow-ups that are waiting for an answer', async () => {
   await launchWithRequests([
     {id: 'follow-up-1', title: 'Job 1', state: 'Confirmed'},
     {id: 'follow-up-2', title: 'Job 2', state: 'Confirmed', isTimeChanged: true},
     {id: 'follow-up-3', title: 'Job 3', scheduledAt: getTehranHour(2, 10)},
+    {id: 'follow-up-4', title: 'Job 4', state: 'Confirmed', scheduledAt: getTehranHour(3, 10)},
   ]);
 
   const titles = await screen.findAllByText(/^Job \d$/);
 
-  expect(titles.map(title => title.props.children)).toEqual(['Job 2', 'Job 3']);
+  expect(titles.map(title => title.props.children)).toEqual(['Job 1', 'Job 2', 'Job 3']);
 });
 
 it('links to the Jobs tab after the first three requests', async () => {

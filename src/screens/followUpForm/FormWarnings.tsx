@@ -18,7 +18,10 @@ export function HoursWarning({providerId, scheduledAt}: HoursWarningProps): Reac
   const {t, language} = useLocale();
   const workingHours = useProviderRecord(providerId)?.entry?.workingHours;
   const time = convertToTehranTime(scheduledAt);
-  if (!workingHours || getAvailability({workingHours, isAway: false}, time).kind !== 'closed') {
+  if (
+    !workingHours ||
+    getAvailability({workingHours, isAway: false, acceptsNightCalls: false}, time).kind !== 'closed'
+  ) {
     return null;
   }
   const message = t('followUpForm.outsideHours', {

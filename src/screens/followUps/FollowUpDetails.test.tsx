@@ -7,7 +7,13 @@ import {FollowUpDetailScreen} from './FollowUpDetailScreen';
 
 const CUSTOMER_ID = 'customer-1';
 const PROVIDER_USER_ID = 'provider-user-1';
-const SERIES = {id: 'follow-up-1', intervalDayCount: 7, visitCount: 12, visitNumber: 2};
+const SERIES = {
+  id: 'follow-up-1',
+  intervalDayCount: 7,
+  visitCount: 12,
+  visitNumber: 2,
+  nextVisitDueAt: Date.now() + HOUR_MS,
+};
 
 async function pressButton(name: string) {
   await userEvent.press(await screen.findByRole('button', {name, disabled: false}));

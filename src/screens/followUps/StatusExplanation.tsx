@@ -50,6 +50,9 @@ export function StatusExplanation({
     (savedMode === 'edit' && (status === 'Confirmed' || status === 'TimeChanged'));
 
   function describeStatus(): string {
+    if (status === 'Confirmed') {
+      return t('followUpDetail.editAnnounced');
+    }
     if (closure) {
       return describeClosure(t, followUp, closure);
     }
@@ -69,7 +72,7 @@ export function StatusExplanation({
         icon="check-bold"
         hue="green"
         title={t(`followUpForm.${savedMode}.success`)}
-        message={status === 'Confirmed' ? t('followUpDetail.editAnnounced') : describeStatus()}
+        message={describeStatus()}
       />
     );
   }

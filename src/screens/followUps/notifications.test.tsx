@@ -64,5 +64,5 @@ it('opens the follow-up from a tap that launches the app', async () => {
 
   await app.restartApp({pendingNotificationUrl: 'havali://follow-up/follow-up-1'});
 
-  expect(await screen.findByText('The specialist has confirmed this time.')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Progress: Confirmed')).toBeOnTheScreen();
 });

@@ -213,10 +213,6 @@ export const followUpsMessages = {
         customer: 'Waiting for the specialist to confirm. We will let you know.',
         provider: 'Confirm this time, and we will remind you both.',
       },
-      Confirmed: {
-        customer: 'The specialist has confirmed this time.',
-        provider: 'The customer is expecting you at this time.',
-      },
       TimeChanged: {
         customer: 'The specialist has not confirmed the new time yet.',
         provider: 'The customer moved this job. Check the new time.',
