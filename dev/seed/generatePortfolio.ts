@@ -1,14 +1,21 @@
 import type {SimpleFaker} from '@faker-js/faker';
-import type {PortfolioItem, ProviderProfile} from '@havali/domain';
+import {
+  PREVIEW_PHOTO_COUNT,
+  isVisualGroup,
+  type PortfolioItem,
+  type ProviderProfile,
+} from '@havali/domain';
 import {MAX_VARIANT_NUMBER, createPortfolioKey} from '../sampleImages/sampleKeys';
 import {getSkill, getTrade} from './skills';
 
 const MAX_ITEM_COUNT = 12;
 const DONE_FOLLOW_UPS_PER_ITEM = 4;
 
-/** A provider with more Done follow-ups has more pictures. */
-export function getPortfolioCount({doneFollowUpCount}: ProviderProfile): number {
-  return Math.min(Math.round(doneFollowUpCount / DONE_FOLLOW_UPS_PER_ITEM), MAX_ITEM_COUNT);
+/** A provider with more Done follow-ups has more pictures. In a visual group, any job fills the card. */
+export function getPortfolioCount({doneFollowUpCount, groupIds}: ProviderProfile): number {
+  const minCount = doneFollowUpCount > 0 && groupIds.some(isVisualGroup) ? PREVIEW_PHOTO_COUNT : 0;
+  const count = Math.round(doneFollowUpCount / DONE_FOLLOW_UPS_PER_ITEM);
+  return Math.min(Math.max(count, minCount), MAX_ITEM_COUNT);
 }
 
 /** The pictures cycle through the provider's skills. */

@@ -8,6 +8,7 @@ import {createListingEntry} from './models';
 import {stringifyShardRows} from './shardJson';
 import {SORT_ORDERS, sortListings} from './sorting';
 
+const IMAGE_KEYS = ['portfolio/a', 'portfolio/b', 'portfolio/c'];
 const POSITION = {lat: 35.7, lng: 51.4};
 
 function createEntry(overrides) {
@@ -116,7 +117,7 @@ describe('decodeListingShard', () => {
         },
       ],
       licenses: [{type: 'vocational', status: 'Approved'}],
-      previewImageKeys: ['portfolio/a', 'portfolio/b'],
+      previewImageKeys: IMAGE_KEYS,
       workingHours: [...Array(6).fill({opensAt: 0, closesAt: 600}), null],
     });
 
@@ -133,8 +134,14 @@ describe('encodeListingEntry', () => {
     expect(encodeListingEntry(entry)).toHaveLength(14);
   });
 
-  it('omits the work photos outside visual groups', () => {
-    const entry = createEntry({groupIds: ['plumbing'], previewImageKeys: ['portfolio/a']});
+  it.each([
+    ['plumbing', 3],
+    ['carpentry', 2],
+  ])('omits the work photos in %s with %i photos', (groupId, photoCount) => {
+    const entry = createEntry({
+      groupIds: [groupId],
+      previewImageKeys: IMAGE_KEYS.slice(0, photoCount),
+    });
 
     expect(encodeListingEntry(entry)).toHaveLength(14);
   });

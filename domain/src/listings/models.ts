@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {PREVIEW_PHOTO_COUNT} from '../media/models';
 import {
   LICENSE_TYPES,
   OPTIONAL_PROFILE_DEFAULTS,
@@ -45,7 +46,7 @@ export const listingEntrySchema = z.object({
   licenseTypes: z.array(z.enum(LICENSE_TYPES)).default([]),
   gender: z.enum(PROVIDER_GENDERS).nullable().default(null),
   prices: z.array(startingPriceSchema).default([]),
-  /** Empty unless the provider is in a visual group. */
+  /** Empty unless the provider is in a visual group and has enough photos to fill the card's row. */
   workPhotoKeys: z.array(z.string()).default([]),
 });
 
@@ -57,6 +58,8 @@ export function createListingEntry(provider: ProviderProfile): ListingEntry {
     ...OPTIONAL_PROFILE_DEFAULTS,
     ...provider,
   };
+  const hasWorkPhotos =
+    provider.groupIds.some(isVisualGroup) && previewImageKeys.length === PREVIEW_PHOTO_COUNT;
   const approvedTypes = provider.licenses
     .filter(({status}) => status === 'Approved')
     .map(({type}) => type);
@@ -80,7 +83,7 @@ export function createListingEntry(provider: ProviderProfile): ListingEntry {
     licenseTypes: LICENSE_TYPES.filter(type => type !== 'other' && approvedTypes.includes(type)),
     gender,
     prices,
-    workPhotoKeys: provider.groupIds.some(isVisualGroup) ? previewImageKeys : [],
+    workPhotoKeys: hasWorkPhotos ? previewImageKeys : [],
   };
 }
 

@@ -21,7 +21,7 @@ import type {Context} from '../core/context';
  * A shard takes no new row once `byteCount` has this value, and an edited row moves out of a shard
  * that it would grow past twice this value. A document thus stays far below Firestore's 1 MiB limit.
  */
-export const SHARD_FILL_BYTE_COUNT = 160_000;
+export const SHARD_FILL_BYTE_COUNT = 200_000;
 export const MAX_SHARD_BYTE_COUNT = 2 * SHARD_FILL_BYTE_COUNT;
 
 /** Shards are emptied but never deleted, because the app downloads only those that changed. */

@@ -1,4 +1,3 @@
-import {PREVIEW_PHOTO_COUNT} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {RADIUS, createThemedStyles} from '../../theme';
@@ -10,7 +9,7 @@ const PHOTO_SIZE = {width: 130, height: 78};
 export function WorkPhotoStrip({photoKeys}: {photoKeys: string[]}): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.strip, {width: `${(100 * photoKeys.length) / PREVIEW_PHOTO_COUNT}%`}]}>
+    <View style={styles.strip}>
       {photoKeys.map((fileKey, index) => (
         // An index as the key lets the list recycle the image views.
         <Photo

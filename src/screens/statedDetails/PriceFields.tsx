@@ -1,6 +1,5 @@
 import {
   PRICE_UNITS,
-  isPriceExpired,
   parseTomanAmount,
   type StartingPrice,
   type StatedDetailsFormValues,
@@ -16,13 +15,16 @@ import {Card} from '../../components/layout/Card';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useLocale} from '../../hooks/useLocale';
 import {describePriceMonth} from '../../i18n/describePrice';
-import {useNow} from '../../store/clockStore';
 
-interface PriceFieldsProps {
-  control: Control<StatedDetailsFormValues, unknown, StatedDetailsInput>;
+export interface PriceRow {
   index: number;
   skillId: string;
   storedPrice: StartingPrice | undefined;
+  isExpired: boolean;
+}
+
+interface PriceFieldsProps extends PriceRow {
+  control: Control<StatedDetailsFormValues, unknown, StatedDetailsInput>;
 }
 
 export function PriceFields({
@@ -30,10 +32,10 @@ export function PriceFields({
   index,
   skillId,
   storedPrice,
+  isExpired,
 }: PriceFieldsProps): ReactElement {
   const {t, language} = useLocale();
   const {getSkillNames} = useCatalogNames();
-  const now = useNow();
   const {amountToman: amountText, unit} = useWatch({control, name: `prices.${index}`});
   const {field: renewalField} = useController({control, name: `prices.${index}.isRenewed`});
   const isUnchanged =
@@ -53,7 +55,7 @@ export function PriceFields({
           options={PRICE_UNITS.map(value => ({value, label: t(`prices.units.${value}`)}))}
         />
       )}
-      {isUnchanged && isPriceExpired(storedPrice, now) && (
+      {isUnchanged && isExpired && (
         <Banner tone="warning" icon="clock-alert-outline" message={t('statedDetails.expired')} />
       )}
       {isUnchanged && (

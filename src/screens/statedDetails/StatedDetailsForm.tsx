@@ -2,7 +2,9 @@ import {
   PROVIDER_GENDERS,
   WARRANTY_MONTH_COUNTS,
   getStatedDetailsFormValues,
+  isPriceExpired,
   statedDetailsFormSchema,
+  type EpochMs,
   type ProviderProfile,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
@@ -21,11 +23,23 @@ import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useToast} from '../../hooks/useToast';
-import {PriceFields} from './PriceFields';
+import {useNow} from '../../store/clockStore';
+import {PriceFields, type PriceRow} from './PriceFields';
+
+/** Expired prices come first, since the dashboard sends the provider here to replace them. */
+function listPriceRows({categoryIds, prices}: ProviderProfile, now: EpochMs): PriceRow[] {
+  const rows = categoryIds.map((skillId, index) => {
+    const storedPrice = prices.find(price => price.skillId === skillId);
+    const isExpired = storedPrice !== undefined && isPriceExpired(storedPrice, now);
+    return {skillId, index, storedPrice, isExpired};
+  });
+  return [...rows.filter(row => row.isExpired), ...rows.filter(row => !row.isExpired)];
+}
 
 export function StatedDetailsForm({provider}: {provider: ProviderProfile}): ReactElement {
   const {t, language} = useLocale();
   const {showSuccess, showWarning} = useToast();
+  const now = useNow();
   const storedValues = getStatedDetailsFormValues(provider, language);
   const {control, formState, handleSubmit} = useSchemaForm(
     statedDetailsFormSchema,
@@ -53,14 +67,8 @@ export function StatedDetailsForm({provider}: {provider: ProviderProfile}): Reac
       }>
       <Banner tone="info" icon="information-outline" message={t('statedDetails.hint')} />
       <SectionHeader title={t('statedDetails.pricesHeading')} />
-      {provider.categoryIds.map((skillId, index) => (
-        <PriceFields
-          key={skillId}
-          control={control}
-          index={index}
-          skillId={skillId}
-          storedPrice={provider.prices.find(price => price.skillId === skillId)}
-        />
+      {listPriceRows(provider, now).map(row => (
+        <PriceFields key={row.skillId} control={control} {...row} />
       ))}
       <SectionHeader title={t('statedDetails.aboutHeading')} />
       <Card>

@@ -1,4 +1,5 @@
 import {convertToAsciiDigits} from '../../text/digits';
+import {NUMBER_WORDS, listGroupWords} from './numberWords';
 
 const MAX_INPUT_LENGTH = 100;
 
@@ -19,13 +20,31 @@ const CURRENCY_SUFFIX = /(تومان|تومن|tomans?)$/;
 const TERM_SEPARATOR = / ?(?:و|and) ?(?=\d)/;
 const TERM = /^(\d(?:[\d,. ]*\d)?) ?(\D*)$/;
 
-/** One dot before three digits, as in "1.500", is either a fraction or a group, and matches neither. */
-const INTEGER = /^(\d+|[1-9]\d{0,2}((,\d{3})+|( \d{3})+|(\.\d{3}){2,}))$/;
+/** Neither matches "1.500", a fraction or a group, nor "300 400", a range or a group. */
+const INTEGER = /^(\d+|[1-9]\d{0,2}((,\d{3})+|( \d{3})* 000|(\.\d{3}){2,}))$/;
 const DECIMAL = /^\d+\.\d{1,2}$/;
+
+const {units, tens, hundreds, separator} = NUMBER_WORDS.fa;
+const VALUES_BY_WORD = new Map([
+  ...units.map((word, index) => [word, index + 1] as const),
+  ...tens.map((word, index) => [word, (index + 2) * 10] as const),
+  ...hundreds.map((word, index) => [word, (index + 1) * 100] as const),
+]);
+/** Longest first, so that «سیصد» is not read as «سی». */
+const NUMBER_WORD = `(?:${[...VALUES_BY_WORD.keys()].sort((first, second) => second.length - first.length).join('|')})`;
+const SPELLED_NUMBER = new RegExp(`${NUMBER_WORD}(?:(?:${separator}| ?)${NUMBER_WORD})*`, 'g');
 
 interface Term {
   value: number;
   multiplier: number;
+}
+
+/** Converts «سیصد و پنجاه» to "350". Words that spell no single number, as «دو سه», are unchanged. */
+function convertSpelledNumber(text: string): string {
+  const value = text
+    .split(separator)
+    .reduce((sum, word) => sum + (VALUES_BY_WORD.get(word) ?? 0), 0);
+  return listGroupWords(value, NUMBER_WORDS.fa).join(separator) === text ? ` ${value} ` : text;
 }
 
 function normalizeAmountText(input: string): string {
@@ -35,6 +54,7 @@ function normalizeAmountText(input: string): string {
     .replace(/[يى]/g, 'ی')
     .replace(/[٬،]/g, ',')
     .replace(/[٫/]/g, '.')
+    .replace(SPELLED_NUMBER, convertSpelledNumber)
     .replace(/\s+/g, ' ')
     .trim()
     .replace(CURRENCY_SUFFIX, '')
