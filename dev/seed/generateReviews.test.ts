@@ -23,6 +23,16 @@ describe('generateReviews', () => {
     expect(reviews.filter(({createdAt}) => createdAt < 1000 || createdAt > 2000)).toEqual([]);
   });
 
+  it('includes a reply that predates an edit', () => {
+    const provider = createProviderFixture({ratingCounts: [100, 0, 0, 0, 0]});
+
+    const reviews = generateReviews(new SimpleFaker({seed: 1}), provider, NOW);
+
+    expect(reviews).toContainEqual(
+      expect.objectContaining({isEdited: true, reply: expect.any(String), isReplyOutdated: true}),
+    );
+  });
+
   it('generates only reviews that the review form accepts', () => {
     const random = new SimpleFaker({seed: 1});
     const providers = generateProviders({seed: 1, count: 400});

@@ -15,7 +15,7 @@ export const ENGLISH_PRIVACY_POLICY: LegalDocument = {
     {
       title: 'What we store',
       paragraphs: [
-        'You can browse and call without an account. When you tap Call, we record the specialist, the time and, if you are signed in, your account. A random identifier of this installation lets us count each caller once. We never hear your calls.',
+        'You can browse and call without an account. When you tap Call, we record the specialist, the time and, if you are signed in, your account. We never hear your calls. To count each caller once a day and each customer’s finished jobs once a week, we keep unreadable codes made from this installation’s random identifier, your network address and your number. They expire by themselves.',
         'To find specialists by name, the app sends our server a simplified spelling of what you search for, without your account or location. We do not store it.',
         'An account holds your number, name and settings, and your saved specialists, follow-ups, reviews, reports and support messages. For a specialist it also holds the page, its photos, licenses and identity documents.',
         'A follow-up holds what you enter: the time, any address, location and agreed amount, and why it was cancelled. Your phone remembers the last address until you sign out. A job that a specialist adds can hold a customer’s name, number and address; no other user sees it, and we send nothing to that number.',

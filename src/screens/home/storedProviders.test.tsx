@@ -4,6 +4,8 @@ import {renderComponent} from '../../../test/app/renderComponent';
 import {createProviderFixture} from '../../../test/support/fixtures';
 import {addRecentCall, useContactStore} from '../../store/contactStore';
 import {recordProviderAnswer} from '../../sync/providers/providerRecords';
+import {ProviderListScreen} from '../providerList/ProviderListScreen';
+import {SearchScreen} from '../search/SearchScreen';
 import {HomeScreen} from './HomeScreen';
 import {MyProvidersScreen} from './MyProvidersScreen';
 
@@ -59,6 +61,8 @@ describe.each([
 
 it.each([
   ['Home', <HomeScreen />],
+  ['Search', <SearchScreen />],
+  ['a list', <ProviderListScreen route={{params: {categoryId: 'plumbing'}}} />],
   ['the saved list', <MyProvidersScreen route={{params: {listName: 'saved'}}} />],
 ])('shows a permanently failed call on %s', async (_screenName, element) => {
   const {outbox} = renderComponent(element).sync;

@@ -8,6 +8,7 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {CardList} from '../../components/layout/CardList';
 import {Header} from '../../components/layout/Header';
 import {IconButton} from '../../components/controls/IconButton';
+import {FailedWrites} from '../../components/feedback/FailedWrites';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {Screen} from '../../components/layout/Screen';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
@@ -114,6 +115,7 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
             ) : (
               <StaleDataBanner query={query} />
             )}
+            <FailedWrites kind="contactEvent" />
             <LocationBanner devicePosition={devicePosition} />
             {matchCount === 0 && items.length > 0 && (
               <NoMatchBanner category={category} filters={filters} onChangeFilters={setFilters} />

@@ -1,6 +1,7 @@
 import {SEARCH_QUERY_LENGTH} from '@havali/domain';
 import {useDeferredValue, useState, type ReactElement} from 'react';
 import {useDebounce} from 'use-debounce';
+import {FailedWrites} from '../../components/feedback/FailedWrites';
 import {SearchField} from '../../components/forms/SearchField';
 import {Header} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
@@ -41,6 +42,7 @@ export function SearchScreen(): ReactElement {
         </Header>
       }>
       {safetyTopic && <SafetyCard topic={safetyTopic} />}
+      <FailedWrites kind="contactEvent" />
       {isSearchable ? (
         <SearchResults
           query={query}

@@ -11,7 +11,7 @@ export const providerPageMessages = {
     shareText: '{{name}}\n{{skill}}\n{{phone}}\nنظر مشتری‌هایش را در حوالی ببینید:\n{{link}}',
     reportProvider: 'گزارش این متخصص',
     reportReview: 'گزارش این نظر',
-    notRated: 'هنوز بدون امتیاز',
+    notRated: 'بدون امتیاز',
     followUpsDone_one: 'کار انجام‌شده',
     followUpsDone_other: 'کار انجام‌شده',
     registrationYear: 'سال عضویت',
