@@ -4,6 +4,12 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 export type StoredListName = 'saved' | 'recent';
 
+/** What the form has just saved. Its confirmation shows while the follow-up is in `state`. */
+export interface FollowUpSaveResult {
+  mode: 'create' | 'edit';
+  state: 'Pending' | 'Confirmed' | 'TimeChanged';
+}
+
 export type HomeStackParams = {
   Home: undefined;
   AllCategories: undefined;
@@ -57,7 +63,7 @@ export type RootStackParams = SignedInParams & {
   SignIn: {nextRoute?: SignedInRoute} | undefined;
   Legal: undefined;
   SupportChat: {draftText?: string} | undefined;
-  FollowUpDetail: {followUpId: string; listedFollowUp?: FollowUp; savedMode?: 'create' | 'edit'};
+  FollowUpDetail: {followUpId: string; listedFollowUp?: FollowUp; saveResult?: FollowUpSaveResult};
   AgendaEntry: {entryId: string};
   DashboardLink: undefined;
   InvalidLink: undefined;

@@ -1,8 +1,9 @@
-import {createProviderLink} from '@havali/domain';
+import {DAY_MS, createProviderLink} from '@havali/domain';
 import {expect, test} from '@playwright/test';
-import {getVisibleText, launchApp, openLink, pressControl, readDevice} from '../browser/app';
+import {backend, getVisibleText, launchApp, openLink, pressControl, readDevice} from '../browser/app';
 import {launchOnDashboard} from '../browser/dashboard';
-import {insertParties, openFollowUpForm, returnFromDialer} from '../browser/followUps';
+import {insertFollowUp, insertParties, openFollowUpForm, returnFromDialer} from '../browser/followUps';
+import {insertProvider, insertUser} from '../support/insertFixtures';
 
 /** Launches a customer on `page`, and their provider on the dashboard of a second phone. */
 async function launchParties(page, browser) {
@@ -137,4 +138,29 @@ test('a series is confirmed once despite a conflicting agenda entry, skipped and
       .toContain('A repeating job and its later visits were cancelled');
   });
   await providerPage.close();
+});
+
+test('an unanswered call leads to the next provider of the list', async ({page}) => {
+  await launchApp(page);
+  await pressControl(page, 'Cleaning');
+  const secondLabel = await page.getByRole('button', {name: /^Call /}).nth(1).getAttribute('aria-label');
+  await pressControl(page, /^Call /);
+  await returnFromDialer(page);
+
+  await page.getByRole('dialog').getByRole('button', {name: secondLabel}).click();
+  await returnFromDialer(page);
+
+  await expect(page.getByRole('dialog', {name: secondLabel.replace('Call ', '')})).toBeVisible();
+});
+
+test('the form warns of an open request and of a time outside the working hours', async ({page}) => {
+  const {id: customerId} = await insertUser(backend);
+  const {id: providerId} = await insertProvider(backend, {workingHours: Array(7).fill({opensAt: 840, closesAt: 1080})});
+  await insertFollowUp({customerId, providerId, scheduledAt: Date.now() + DAY_MS});
+  await launchApp(page, {userId: customerId});
+
+  await openFollowUpForm(page, providerId);
+
+  await expectText(page, /^You already have a follow-up/);
+  await expectText(page, /^This is outside the specialist’s hours/);
 });

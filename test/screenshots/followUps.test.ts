@@ -34,7 +34,7 @@ test('follow-up form', async ({page}) => {
 
 test('customer lists', async ({page}) => {
   await openFollowUps(page, TEST_LOGINS.customer.userId);
-  await expect(getVisibleText(page, 'Pending')).toBeVisible();
+  await expect(getVisibleText(page, 'New time proposed')).toBeVisible();
   await captureScreen(page, 'follow-ups-upcoming');
   await pressControl(page, /^Past/, 'tab');
   await captureScreen(page, 'follow-ups-past');

@@ -6,9 +6,7 @@ import {
   type FieldPathValue,
   type FieldValues,
 } from 'react-hook-form';
-import {Chip} from '../controls/Chip';
-import {Column, Row} from '../layout/Layout';
-import {Text} from '../text/Text';
+import {ChipField} from './ChipField';
 
 interface FormChipGroupProps<Input extends FieldValues, Output, Name extends FieldPath<Input>> {
   control: Control<Input, unknown, Output>;
@@ -26,21 +24,11 @@ export function FormChipGroup<Input extends FieldValues, Output, Name extends Fi
 }: FormChipGroupProps<Input, Output, Name>): ReactElement {
   const {field} = useController({control, name});
   return (
-    <Column gap="sm">
-      <Text variant="label" weight="bold">
-        {label}
-      </Text>
-      <Row wrap gap="sm" role="radiogroup" aria-label={label}>
-        {options.map(option => (
-          <Chip
-            key={option.label}
-            role="radio"
-            label={option.label}
-            isSelected={option.value === field.value}
-            onPress={() => field.onChange(option.value)}
-          />
-        ))}
-      </Row>
-    </Column>
+    <ChipField
+      label={label}
+      options={options}
+      selectedValue={field.value}
+      onSelect={field.onChange}
+    />
   );
 }

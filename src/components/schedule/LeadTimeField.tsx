@@ -1,7 +1,7 @@
 import {LEAD_MINUTES_OPTIONS, type LeadMinutes} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
-import {ChipField} from './ChipField';
+import {ChipField} from '../forms/ChipField';
 
 interface LeadTimeFieldProps {
   leadMinutes: LeadMinutes;

@@ -4,15 +4,11 @@ import {FormAmountField} from '../../components/forms/FormAmountField';
 import {LeadTimeField} from '../../components/schedule/LeadTimeField';
 import {DayField, TimeField} from '../../components/schedule/ScheduleFields';
 import {useCatalog, useCity} from '../../hooks/directory/useCatalog';
+import type {FollowUpSaveResult} from '../../navigation/routes';
 import {rememberAddress} from '../../store/addressStore';
 import {AddressFields} from './AddressFields';
 import {formSchema, type FormInput, type FormOutput} from './formSchema';
-import {
-  FOLLOW_UP_NOTE_LENGTH,
-  findScheduleError,
-  type FollowUp,
-  type ListingEntry,
-} from '@havali/domain';
+import {FOLLOW_UP_NOTE_LENGTH, findScheduleError, type FollowUp, type ListingEntry} from '@havali/domain';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
@@ -44,6 +40,13 @@ interface FollowUpFormProps {
   saveValues: (values: FormOutput) => Promise<void>;
 }
 
+function getSavedState({scheduledAt}: FormOutput, storedFollowUp?: FollowUp): FollowUpSaveResult['state'] {
+  if (storedFollowUp?.state !== 'Confirmed') {
+    return 'Pending';
+  }
+  return storedFollowUp.isTimeChanged || storedFollowUp.scheduledAt !== scheduledAt ? 'TimeChanged' : 'Confirmed';
+}
+
 export function FollowUpForm({
   followUpId,
   provider,
@@ -72,7 +75,10 @@ export function FollowUpForm({
   }).field;
   const scheduleError = findScheduleError(scheduledAt, useNow());
   const mutation = useMutation({
-    mutationFn: saveValues,
+    async mutationFn(values: FormOutput): Promise<FollowUpSaveResult> {
+      await saveValues(values);
+      return {mode, state: getSavedState(values, storedFollowUp)};
+    },
     onSuccess: (_result, {address}) => {
       if (mode === 'create' || address.text !== defaultValues.address.text) {
         rememberAddress(address);
@@ -80,7 +86,7 @@ export function FollowUpForm({
     },
   });
   useCloseOnSuccess(mutation, () =>
-    navigation.dispatch(StackActions.popTo('FollowUpDetail', {followUpId, savedMode: mode})),
+    navigation.dispatch(StackActions.popTo('FollowUpDetail', {followUpId, saveResult: mutation.data})),
   );
 
   return (

@@ -1,12 +1,6 @@
 import {fireEvent, screen, userEvent, within} from '@testing-library/react-native';
 import {openProviderPage} from '../../../test/app/directory';
-import {
-  CUSTOMER_ID,
-  FOLLOW_UP_ID,
-  createAppWithFollowUps,
-  getTehranHour,
-  launchOnFollowUp,
-} from '../../../test/app/followUps';
+import {CUSTOMER_ID, FOLLOW_UP_ID, PROVIDER_USER_ID, createAppWithFollowUps, getTehranHour, launchOnFollowUp} from '../../../test/app/followUps';
 import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
 import {describeFullDate} from '../../i18n/describeSchedule';
 
@@ -269,6 +263,17 @@ describe('editing', () => {
     await expectStoredDocuments(app, 'followUps', [
       {scheduledAt: getTehranHour(1, 16), note: 'Back door'},
     ]);
+  });
+
+  it('removes the confirmation of the save once the provider has answered', async () => {
+    const app = await launchOnEditForm({});
+    await pressControl('Save changes');
+    await screen.findByText('Changes saved');
+
+    await app.backend.callAsUser(PROVIDER_USER_ID, 'confirmFollowUp', {id: FOLLOW_UP_ID, revision: 1});
+    await screen.findByLabelText('Progress: Confirmed');
+
+    expect(screen.queryByText('Changes saved')).toBeNull();
   });
 
   it('returns to details that show the change', async () => {

@@ -9,7 +9,7 @@ import {FollowUpDetails} from './FollowUpDetails';
 
 export function FollowUpDetailScreen({route}: RootScreenProps<'FollowUpDetail'>): ReactElement {
   const isGuest = useUserId() === null;
-  const {followUpId, listedFollowUp, savedMode} = route.params;
+  const {followUpId, listedFollowUp, saveResult} = route.params;
   const query = useFollowUp(followUpId, listedFollowUp);
   const controller = useFollowUpController();
   if (isGuest || !query.data) {
@@ -17,7 +17,7 @@ export function FollowUpDetailScreen({route}: RootScreenProps<'FollowUpDetail'>)
   }
   return (
     <>
-      <FollowUpDetails followUp={query.data} controller={controller} savedMode={savedMode} />
+      <FollowUpDetails followUp={query.data} controller={controller} saveResult={saveResult} />
       <FollowUpDialogs controller={controller} />
     </>
   );

@@ -1,11 +1,4 @@
-import {
-  findNextReminderTime,
-  getFollowUpDisplayState,
-  listCommands,
-  listContinuations,
-  listResponses,
-  type FollowUpCommand,
-} from '@havali/domain';
+import {findNextReminderTime, getFollowUpDisplayState, listCommands, listContinuations, listResponses, type FollowUpCommand} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button';
@@ -21,6 +14,7 @@ import {Text} from '../../components/text/Text';
 import {useOtherPartyRevalidation} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {describeSeries} from '../../i18n/describeSchedule';
+import type {FollowUpSaveResult} from '../../navigation/routes';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
 import {FollowUpFacts} from './FollowUpFacts';
@@ -38,7 +32,7 @@ const SHORTCUT_COMMANDS: FollowUpCommand[] = [
 ];
 
 interface FollowUpDetailsProps extends FollowUpControlProps {
-  savedMode?: 'create' | 'edit';
+  saveResult?: FollowUpSaveResult;
 }
 
 function Shortcuts({followUp, controller}: FollowUpControlProps): ReactElement {
@@ -69,7 +63,7 @@ function Shortcuts({followUp, controller}: FollowUpControlProps): ReactElement {
   );
 }
 
-export function FollowUpDetails({savedMode, ...props}: FollowUpDetailsProps): ReactElement {
+export function FollowUpDetails({saveResult, ...props}: FollowUpDetailsProps): ReactElement {
   const {followUp, controller} = props;
   const {t} = useLocale();
   const now = useNow();
@@ -101,7 +95,7 @@ export function FollowUpDetails({savedMode, ...props}: FollowUpDetailsProps): Re
       headerButtons={headerButtons}
       progress={<ProgressSteps state={state} />}
       footer={<MainAction {...props} />}>
-      <StatusExplanation followUp={followUp} savedMode={savedMode} />
+      <StatusExplanation followUp={followUp} saveResult={saveResult} />
       {findNextReminderTime(followUp, now) !== null && <NotificationPermissionBanner />}
       <PartyCard {...props} />
       <FollowUpFacts followUp={followUp} />

@@ -6,13 +6,13 @@ import {CalloutCard} from '../../components/feedback/CalloutCard';
 import {STATE_APPEARANCES, getFollowUpStatus} from '../../components/followUps/appearance';
 import {useLocale} from '../../hooks/useLocale';
 import {describeFullTime} from '../../i18n/describeSchedule';
+import type {FollowUpSaveResult} from '../../navigation/routes';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
 
 interface StatusExplanationProps {
   followUp: FollowUp;
-  /** Set when the form has just saved the follow-up. */
-  savedMode?: 'create' | 'edit';
+  saveResult?: FollowUpSaveResult;
 }
 
 /** Says who closed the follow-up and why. */
@@ -38,16 +38,13 @@ function describeClosure(
 /** Says what has happened and what happens next. The progress steps say it all for a Confirmed item. */
 export function StatusExplanation({
   followUp,
-  savedMode,
+  saveResult,
 }: StatusExplanationProps): ReactElement | null {
   const {t, language} = useLocale();
   const now = useNow();
   const role = getOwnRole(followUp);
   const status = getFollowUpStatus(followUp, now);
   const {closure, proposedTime = followUp.scheduledAt} = followUp;
-  const isSaveCurrent =
-    status === 'Pending' ||
-    (savedMode === 'edit' && (status === 'Confirmed' || status === 'TimeChanged'));
 
   function describeStatus(): string {
     if (status === 'Confirmed') {
@@ -65,13 +62,13 @@ export function StatusExplanation({
         });
   }
 
-  if (savedMode && isSaveCurrent) {
+  if (saveResult?.state === status) {
     return (
       <CalloutCard
         tone="primary"
         icon="check-bold"
         hue="green"
-        title={t(`followUpForm.${savedMode}.success`)}
+        title={t(`followUpForm.${saveResult.mode}.success`)}
         message={describeStatus()}
       />
     );
