@@ -1,8 +1,20 @@
 import {DAY_MS, createProviderLink} from '@havali/domain';
 import {expect, test} from '@playwright/test';
-import {backend, getVisibleText, launchApp, openLink, pressControl, readDevice} from '../browser/app';
+import {
+  backend,
+  getVisibleText,
+  launchApp,
+  openLink,
+  pressControl,
+  readDevice,
+} from '../browser/app';
 import {launchOnDashboard} from '../browser/dashboard';
-import {insertFollowUp, insertParties, openFollowUpForm, returnFromDialer} from '../browser/followUps';
+import {
+  insertFollowUp,
+  insertParties,
+  openFollowUpForm,
+  returnFromDialer,
+} from '../browser/followUps';
 import {insertProvider, insertUser} from '../support/insertFixtures';
 
 /** Launches a customer on `page`, and their provider on the dashboard of a second phone. */
@@ -143,7 +155,10 @@ test('a series is confirmed once despite a conflicting agenda entry, skipped and
 test('an unanswered call leads to the next provider of the list', async ({page}) => {
   await launchApp(page);
   await pressControl(page, 'Cleaning');
-  const secondLabel = await page.getByRole('button', {name: /^Call /}).nth(1).getAttribute('aria-label');
+  const secondLabel = await page
+    .getByRole('button', {name: /^Call /})
+    .nth(1)
+    .getAttribute('aria-label');
   await pressControl(page, /^Call /);
   await returnFromDialer(page);
 
@@ -153,9 +168,13 @@ test('an unanswered call leads to the next provider of the list', async ({page})
   await expect(page.getByRole('dialog', {name: secondLabel.replace('Call ', '')})).toBeVisible();
 });
 
-test('the form warns of an open request and of a time outside the working hours', async ({page}) => {
+test('the form warns of an open request and of a time outside the working hours', async ({
+  page,
+}) => {
   const {id: customerId} = await insertUser(backend);
-  const {id: providerId} = await insertProvider(backend, {workingHours: Array(7).fill({opensAt: 840, closesAt: 1080})});
+  const {id: providerId} = await insertProvider(backend, {
+    workingHours: Array(7).fill({opensAt: 840, closesAt: 1080}),
+  });
   await insertFollowUp({customerId, providerId, scheduledAt: Date.now() + DAY_MS});
   await launchApp(page, {userId: customerId});
 
@@ -163,4 +182,28 @@ test('the form warns of an open request and of a time outside the working hours'
 
   await expectText(page, /^You already have a follow-up/);
   await expectText(page, /^This is outside the specialist’s hours/);
+});
+
+test("a newcomer's dashboard has no zeros, and leads to the reason for a rejected license", async ({
+  page,
+}) => {
+  const {id, userId} = await insertProvider(backend, {doneFollowUpCount: 0, reviewCount: 0});
+  await backend.collections.licenses.doc(id).set({
+    id,
+    userId,
+    providerId: id,
+    title: 'Gas permit',
+    type: 'other',
+    fileKey: 'license/sample-1',
+    status: 'Rejected',
+    rejectReason: 'The photo is blurred',
+    createdAt: Date.now(),
+  });
+  await launchOnDashboard(page, {userId});
+  await expectText(page, 'Complete your page');
+  await expect(page.getByText('calls in 30 days')).toHaveCount(0);
+
+  await pressControl(page, 'See why');
+
+  await expectText(page, 'The photo is blurred');
 });

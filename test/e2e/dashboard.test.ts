@@ -1,6 +1,13 @@
 import {createProviderLink} from '@havali/domain';
 import {expect, test} from '@playwright/test';
-import {backend, getVisibleText, launchApp, openLink, pressControl} from '../browser/app';
+import {
+  backend,
+  getVisibleText,
+  launchApp,
+  openLink,
+  pressControl,
+  readDevice,
+} from '../browser/app';
 import {launchOnDashboard} from '../browser/dashboard';
 import {insertProvider} from '../support/insertFixtures';
 
@@ -31,8 +38,11 @@ test('two calls by one guest count once in the call statistics', async ({page, b
   await launchApp(guestPage);
   await openLink(guestPage, createProviderLink(provider.id));
 
-  await pressControl(guestPage, 'Call');
-  await pressControl(guestPage, 'Call');
+  // A second tap within two seconds is ignored as a double tap.
+  await expect(async () => {
+    await pressControl(guestPage, 'Call');
+    expect((await readDevice(guestPage)).dialedNumbers).toHaveLength(2);
+  }).toPass();
   await expect.poll(async () => (await contactEvents.get()).size).toBe(2);
   await guestPage.close();
 

@@ -8,7 +8,12 @@ import type {FollowUpSaveResult} from '../../navigation/routes';
 import {rememberAddress} from '../../store/addressStore';
 import {AddressFields} from './AddressFields';
 import {formSchema, type FormInput, type FormOutput} from './formSchema';
-import {FOLLOW_UP_NOTE_LENGTH, findScheduleError, type FollowUp, type ListingEntry} from '@havali/domain';
+import {
+  FOLLOW_UP_NOTE_LENGTH,
+  findScheduleError,
+  type FollowUp,
+  type ListingEntry,
+} from '@havali/domain';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
@@ -40,11 +45,16 @@ interface FollowUpFormProps {
   saveValues: (values: FormOutput) => Promise<void>;
 }
 
-function getSavedState({scheduledAt}: FormOutput, storedFollowUp?: FollowUp): FollowUpSaveResult['state'] {
+function getSavedState(
+  {scheduledAt}: FormOutput,
+  storedFollowUp?: FollowUp,
+): FollowUpSaveResult['state'] {
   if (storedFollowUp?.state !== 'Confirmed') {
     return 'Pending';
   }
-  return storedFollowUp.isTimeChanged || storedFollowUp.scheduledAt !== scheduledAt ? 'TimeChanged' : 'Confirmed';
+  return storedFollowUp.isTimeChanged || storedFollowUp.scheduledAt !== scheduledAt
+    ? 'TimeChanged'
+    : 'Confirmed';
 }
 
 export function FollowUpForm({
@@ -86,7 +96,9 @@ export function FollowUpForm({
     },
   });
   useCloseOnSuccess(mutation, () =>
-    navigation.dispatch(StackActions.popTo('FollowUpDetail', {followUpId, saveResult: mutation.data})),
+    navigation.dispatch(
+      StackActions.popTo('FollowUpDetail', {followUpId, saveResult: mutation.data}),
+    ),
   );
 
   return (

@@ -1,6 +1,13 @@
 import {fireEvent, screen, userEvent, within} from '@testing-library/react-native';
 import {openProviderPage} from '../../../test/app/directory';
-import {CUSTOMER_ID, FOLLOW_UP_ID, PROVIDER_USER_ID, createAppWithFollowUps, getTehranHour, launchOnFollowUp} from '../../../test/app/followUps';
+import {
+  CUSTOMER_ID,
+  FOLLOW_UP_ID,
+  PROVIDER_USER_ID,
+  createAppWithFollowUps,
+  getTehranHour,
+  launchOnFollowUp,
+} from '../../../test/app/followUps';
 import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
 import {describeFullDate} from '../../i18n/describeSchedule';
 
@@ -270,7 +277,10 @@ describe('editing', () => {
     await pressControl('Save changes');
     await screen.findByText('Changes saved');
 
-    await app.backend.callAsUser(PROVIDER_USER_ID, 'confirmFollowUp', {id: FOLLOW_UP_ID, revision: 1});
+    await app.backend.callAsUser(PROVIDER_USER_ID, 'confirmFollowUp', {
+      id: FOLLOW_UP_ID,
+      revision: 1,
+    });
     await screen.findByLabelText('Progress: Confirmed');
 
     expect(screen.queryByText('Changes saved')).toBeNull();

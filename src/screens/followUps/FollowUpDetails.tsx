@@ -1,4 +1,11 @@
-import {findNextReminderTime, getFollowUpDisplayState, listCommands, listContinuations, listResponses, type FollowUpCommand} from '@havali/domain';
+import {
+  findNextReminderTime,
+  getFollowUpDisplayState,
+  listCommands,
+  listContinuations,
+  listResponses,
+  type FollowUpCommand,
+} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button';
