@@ -27,6 +27,17 @@ describe('onOpen', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
+  it('reports the launch link once when it also arrives as an event', async () => {
+    const listener = jest.fn();
+    launchApp(LINK).onOpen(listener);
+    const [, handleUrlEvent] = Linking.addEventListener.mock.lastCall;
+
+    handleUrlEvent({url: LINK});
+    await Linking.getInitialURL();
+
+    expect(listener.mock.calls).toEqual([['havali://provider/1']]);
+  });
+
   it('reports a link that opens while the app is running', () => {
     const listener = jest.fn();
     launchApp(null).onOpen(listener);

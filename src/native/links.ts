@@ -4,7 +4,16 @@ import {createLinkDispatcher} from './linkDispatcher';
 
 export function createLinkService(): LinkService {
   const {dispatchLink, addListener} = createLinkDispatcher();
-  Linking.addEventListener('url', ({url}) => dispatchLink(url));
-  Linking.getInitialURL().then(url => url && dispatchLink(url));
+  let hasReceivedEvent = false;
+  Linking.addEventListener('url', ({url}) => {
+    hasReceivedEvent = true;
+    dispatchLink(url);
+  });
+  Linking.getInitialURL().then(url => {
+    // A link that restores an Android activity can arrive as an event first.
+    if (url && !hasReceivedEvent) {
+      dispatchLink(url);
+    }
+  });
   return {onOpen: addListener};
 }

@@ -65,5 +65,6 @@
                 <data android:scheme="https" android:host="${pagesHost}" android:pathPrefix="${providerPathPrefix}" />
             </intent-filter>
         </activity>
+        <service android:name=".HeadlessTaskService" android:exported="false" />
     </application>
 </manifest>
