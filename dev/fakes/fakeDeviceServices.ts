@@ -50,13 +50,9 @@ function createFakeImagePicker(device: FakeDevice): ImagePicker {
         return {status};
       }
       const length = source === 'camera' ? 1 : Math.min(maxCount, pickedImageCount);
-      return {
-        status,
-        images: Array.from({length}, () => ({
-          uri: `${DEV_SERVER_URL}/storage/samples/${imageNumber++}.png`,
-        })),
-      };
+      return {status, fileNames: Array.from({length}, () => `${imageNumber++}.png`)};
     },
+    getImageUri: fileName => `${DEV_SERVER_URL}/storage/samples/${fileName}`,
     deleteImage: async () => {},
   };
 }

@@ -1,5 +1,5 @@
-import {File, Paths} from 'expo-file-system';
-import {deleteImage, persistImage} from './imageFiles';
+import {Directory, File, Paths} from 'expo-file-system';
+import {deleteImage, getImageUri, persistImage} from './imageFiles';
 
 function createCachedImage(name) {
   const file = new File(Paths.cache, name);
@@ -7,21 +7,31 @@ function createCachedImage(name) {
   return {uri: file.uri};
 }
 
-it('moves an image from the cache to the document directory', async () => {
-  const {uri} = await persistImage(createCachedImage('photo.jpg'));
+afterEach(() => jest.restoreAllMocks());
 
-  expect(uri).toBe(new File(Paths.document, 'photo.jpg').uri);
-  expect(new File(uri).exists).toBe(true);
+it('moves an image from the cache to the document directory', async () => {
+  await persistImage(createCachedImage('photo.jpg'));
+
+  expect(new File(Paths.cache, 'photo.jpg').exists).toBe(false);
+  expect(new File(Paths.document, 'photo.jpg').exists).toBe(true);
+});
+
+it('locates an image after an app update has moved the document directory', async () => {
+  const fileName = await persistImage(createCachedImage('license.jpg'));
+
+  jest.spyOn(Paths, 'document', 'get').mockReturnValue(new Directory('file:///updated/Documents'));
+
+  expect(getImageUri(fileName)).toBe('file:///updated/Documents/license.jpg');
 });
 
 it('deletes an image', async () => {
-  const image = createCachedImage('card.jpg');
+  const fileName = await persistImage(createCachedImage('card.jpg'));
 
-  await deleteImage(image);
+  await deleteImage(fileName);
 
-  expect(new File(image.uri).exists).toBe(false);
+  expect(new File(Paths.document, 'card.jpg').exists).toBe(false);
 });
 
 it('deletes a missing image without an error', async () => {
-  await expect(deleteImage({uri: 'file:///missing.jpg'})).resolves.toBeUndefined();
+  await expect(deleteImage('missing.jpg')).resolves.toBeUndefined();
 });

@@ -1,16 +1,23 @@
 import {File, Paths} from 'expo-file-system';
 import type {LocalImage} from '../services/device';
 
-/** Moves an image out of the cache directory, which the system may empty while the app is closed. */
-export async function persistImage({uri}: LocalImage): Promise<LocalImage> {
-  const source = new File(uri);
-  const destination = new File(Paths.document, source.name);
-  await source.move(destination);
-  return {uri: destination.uri};
+function getImageFile(fileName: string): File {
+  return new File(Paths.document, fileName);
 }
 
-export async function deleteImage({uri}: LocalImage): Promise<void> {
+/** Moves an image out of the cache directory, which the system may empty, and returns its file name. */
+export async function persistImage({uri}: LocalImage): Promise<string> {
   const file = new File(uri);
+  await file.move(getImageFile(file.name));
+  return file.name;
+}
+
+export function getImageUri(fileName: string): string {
+  return getImageFile(fileName).uri;
+}
+
+export async function deleteImage(fileName: string): Promise<void> {
+  const file = getImageFile(fileName);
   if (file.exists) {
     file.delete();
   }

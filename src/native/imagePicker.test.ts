@@ -7,7 +7,7 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock('./imageEncoder', () => ({encodeImage: async uri => ({uri: `${uri}.encoded`})}));
-jest.mock('./imageFiles', () => ({persistImage: async image => image}));
+jest.mock('./imageFiles', () => ({persistImage: async image => image.uri}));
 
 describe('pickImages', () => {
   it('returns the encoded photo from the camera', async () => {
@@ -15,7 +15,7 @@ describe('pickImages', () => {
 
     expect(await imagePicker.pickImages('camera', 1)).toEqual({
       status: 'picked',
-      images: [{uri: 'photo.encoded'}],
+      fileNames: ['photo.encoded'],
     });
   });
 
@@ -24,7 +24,7 @@ describe('pickImages', () => {
 
     expect(await imagePicker.pickImages('gallery', 2)).toEqual({
       status: 'picked',
-      images: [{uri: 'a.encoded'}, {uri: 'b.encoded'}],
+      fileNames: ['a.encoded', 'b.encoded'],
     });
   });
 

@@ -1,9 +1,9 @@
 import {Platform} from 'react-native';
 import {type Asset, launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {PERMISSIONS, request} from 'react-native-permissions';
-import type {ImagePicker, LocalImage} from '../services/device';
+import type {ImagePicker} from '../services/device';
 import {encodeImage} from './imageEncoder';
-import {deleteImage, persistImage} from './imageFiles';
+import {deleteImage, getImageUri, persistImage} from './imageFiles';
 
 /**
  * The picker does not check camera access on iOS and would show a black viewfinder.
@@ -13,15 +13,15 @@ async function isCameraBlocked(): Promise<boolean> {
   return Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== 'granted';
 }
 
-/** Encodes in sequence, because one decoded 12-megapixel photo occupies 48 MB. */
-async function encodeAssets(assets: Asset[]): Promise<LocalImage[]> {
-  const images: LocalImage[] = [];
+/** Returns the file names. Encodes in sequence, because one decoded 12-megapixel photo occupies 48 MB. */
+async function encodeAssets(assets: Asset[]): Promise<string[]> {
+  const fileNames: string[] = [];
   for (const {uri} of assets) {
     if (uri) {
-      images.push(await persistImage(await encodeImage(uri)));
+      fileNames.push(await persistImage(await encodeImage(uri)));
     }
   }
-  return images;
+  return fileNames;
 }
 
 export const imagePicker: ImagePicker = {
@@ -40,7 +40,8 @@ export const imagePicker: ImagePicker = {
       return {status: 'cancelled'};
     }
     // Android's document picker, the fallback for the photo picker, ignores selectionLimit.
-    return {status: 'picked', images: await encodeAssets(response.assets.slice(0, maxCount))};
+    return {status: 'picked', fileNames: await encodeAssets(response.assets.slice(0, maxCount))};
   },
+  getImageUri,
   deleteImage,
 };

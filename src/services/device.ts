@@ -59,13 +59,15 @@ export interface LocalImage {
 }
 
 export type ImagePickResult =
-  {status: 'picked'; images: LocalImage[]} | {status: 'cancelled' | 'blocked' | 'unavailable'};
+  {status: 'picked'; fileNames: string[]} | {status: 'cancelled' | 'blocked' | 'unavailable'};
 
 export interface ImagePicker {
   /** Returns upright JPEGs of at most MAX_IMAGE_EDGE_PX, never enlarged and without metadata. */
   pickImages(source: ImageSource, maxCount: number): Promise<ImagePickResult>;
+  /** Store the file name and never this URI: an iOS app update moves the app's directory. */
+  getImageUri(fileName: string): string;
   /** A picked image's file outlives restarts until this deletes it. */
-  deleteImage(image: LocalImage): Promise<void>;
+  deleteImage(fileName: string): Promise<void>;
 }
 
 export interface SystemService {
@@ -80,7 +82,7 @@ export interface SystemService {
 }
 
 export interface LinkService {
-  /** Reports each havali:// link once, including the link that launched the app. */
+  /** Reports each havali:// or https:// link once, including the link that launched the app. */
   onOpen(listener: (url: string) => void): Unsubscribe;
 }
 

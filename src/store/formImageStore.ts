@@ -23,7 +23,7 @@ export const MEDIA_KINDS_BY_FIELD_NAME: Record<ImageFieldName, MediaKind> = {
 
 const uploadedImageSchema = z.object({
   fieldName: imageFieldNameSchema,
-  imageUri: z.string(),
+  fileName: z.string(),
   fileKey: z.string(),
 });
 
@@ -49,6 +49,6 @@ export function removeUploadedImage(fieldName: ImageFieldName): void {
 }
 
 /** The phone's copy of an upload, which the server does not publish until its form is sent. */
-export function useLocalImageUri(fileKey: string): string | undefined {
-  return useFormImageStore(({images}) => images.find(image => image.fileKey === fileKey)?.imageUri);
+export function useUploadedFileName(fileKey: string): string | undefined {
+  return useFormImageStore(({images}) => images.find(image => image.fileKey === fileKey)?.fileName);
 }

@@ -2,8 +2,9 @@ import {Image} from 'expo-image';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ImageUpload} from '../../hooks/media/useImageUpload';
+import {usePickedImageUri} from '../../hooks/media/usePickedImageUri';
 import {useLocale} from '../../hooks/useLocale';
-import {useLocalImageUri} from '../../store/formImageStore';
+import {useUploadedFileName} from '../../store/formImageStore';
 import {Badge} from '../feedback/Badge';
 import {FieldError} from '../forms/FieldError';
 import {Icon} from '../art/Icon';
@@ -39,8 +40,8 @@ export function ImageField({
 }: ImageFieldProps): ReactElement {
   const {t} = useLocale();
   const {unsentItem, isUnsent, startUpload} = upload;
-  const uploadedUri = useLocalImageUri(fileKey);
-  const localUri = unsentItem?.payload.imageUri ?? uploadedUri;
+  const uploadedFileName = useUploadedFileName(fileKey);
+  const localUri = usePickedImageUri(unsentItem?.payload.fileName ?? uploadedFileName);
   const contentFit = shape === 'portrait' ? 'cover' : 'contain';
 
   function renderPreview(): ReactElement {

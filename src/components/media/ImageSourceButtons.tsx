@@ -4,7 +4,6 @@ import {useImagePicker} from '../../hooks/media/useImagePicker';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {useOpenAppSettings} from '../../hooks/useSystem';
-import type {LocalImage} from '../../services/device';
 import {Banner} from '../feedback/Banner';
 import {Button} from '../controls/Button';
 import {Column, Row} from '../layout/Layout';
@@ -13,7 +12,7 @@ import {OfflineBanner} from '../feedback/OfflineBanner';
 interface ImageSourceButtonsProps {
   maxCount: number;
   disabled?: boolean;
-  onPicked: (images: LocalImage[]) => void;
+  onPicked: (fileNames: string[]) => void;
 }
 
 const SOURCES = [

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import type {ImagePickResult, ImageSource, LocalImage} from '../../services/device';
+import type {ImagePickResult, ImageSource} from '../../services/device';
 import {useServices} from '../useServices';
 
 interface ImagePickerState {
@@ -12,12 +12,12 @@ interface ImagePickerState {
 
 export function useImagePicker(
   maxCount: number,
-  onPicked: (images: LocalImage[]) => void,
+  onPicked: (fileNames: string[]) => void,
 ): ImagePickerState {
   const {imagePicker} = useServices();
   const {data, variables, isError, isPending, mutate} = useMutation({
     mutationFn: (source: ImageSource) => imagePicker.pickImages(source, maxCount),
-    onSuccess: result => result.status === 'picked' && onPicked(result.images),
+    onSuccess: result => result.status === 'picked' && onPicked(result.fileNames),
   });
   return {
     status: isError ? 'unreadable' : data?.status,

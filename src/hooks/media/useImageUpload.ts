@@ -1,5 +1,4 @@
 import {useEffect, useEffectEvent} from 'react';
-import type {LocalImage} from '../../services/device';
 import {useFormImageStore, type ImageFieldName} from '../../store/formImageStore';
 import {clearFormImage, enqueueFormImage, findFormImageItem} from '../../sync/media/formImages';
 import type {OutboxItem} from '../../sync/outbox/outboxItems';
@@ -15,7 +14,7 @@ export interface ImageUpload {
   isUnsent: boolean;
   /** The key of the most recently uploaded image. */
   fileKey: string | undefined;
-  startUpload: (image: LocalImage) => void;
+  startUpload: (fileName: string) => void;
   /** Must be called when the form is sent or discarded; until then the image outlives a restart. */
   clearUpload: () => void;
 }
@@ -44,7 +43,7 @@ export function useImageUpload(
     unsentItem,
     isUnsent: unsentItem !== undefined,
     fileKey,
-    startUpload: image => enqueueFormImage(sync, fieldName, image).catch(showError),
+    startUpload: fileName => enqueueFormImage(sync, fieldName, fileName).catch(showError),
     clearUpload: () => clearFormImage(sync, fieldName),
   };
 }

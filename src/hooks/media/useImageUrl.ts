@@ -1,7 +1,8 @@
 import {selectImageKey, type ImageSize} from '@havali/domain';
 import {PixelRatio} from 'react-native';
-import {useLocalImageUri} from '../../store/formImageStore';
+import {useUploadedFileName} from '../../store/formImageStore';
 import {useServices} from '../useServices';
+import {usePickedImageUri} from './usePickedImageUri';
 
 /** The largest size at which an image is drawn, in dp. Only `full` is uncropped. */
 export type DisplaySize = ImageSize | 'full';
@@ -10,5 +11,5 @@ export type DisplaySize = ImageSize | 'full';
 export function useImageUrl(fileKey: string, size: DisplaySize): string {
   const {mediaStore} = useServices();
   const imageKey = size === 'full' ? fileKey : selectImageKey(fileKey, size, PixelRatio.get());
-  return useLocalImageUri(fileKey) ?? mediaStore.urlFor(imageKey);
+  return usePickedImageUri(useUploadedFileName(fileKey)) ?? mediaStore.urlFor(imageKey);
 }

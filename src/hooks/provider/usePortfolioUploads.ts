@@ -1,5 +1,4 @@
 import type {PortfolioItem} from '@havali/domain';
-import type {LocalImage} from '../../services/device';
 import type {OutboxItem} from '../../sync/outbox/outboxItems';
 import {useOutboxItems} from '../useOutbox';
 import {useSync} from '../useSync';
@@ -7,7 +6,7 @@ import {useToast} from '../useToast';
 
 interface PortfolioUploads {
   uploads: OutboxItem<'portfolioItem'>[];
-  addImages: (images: LocalImage[]) => void;
+  addImages: (fileNames: string[]) => void;
 }
 
 /** The photos that are queued, in progress or failed, and not yet among `items`. */
@@ -16,13 +15,13 @@ export function usePortfolioUploads(items: PortfolioItem[]): PortfolioUploads {
   const {showError} = useToast();
   const uploads = useOutboxItems('portfolioItem');
 
-  function enqueueImage({uri}: LocalImage): Promise<void> {
-    const payload = {imageUri: uri, imageKey: null};
+  function enqueueImage(fileName: string): Promise<void> {
+    const payload = {fileName, imageKey: null};
     return outbox.enqueueItem({kind: 'portfolioItem', id: services.system.createId(), payload});
   }
 
   return {
     uploads: uploads.filter(upload => !items.some(item => item.id === upload.id)),
-    addImages: images => Promise.all(images.map(enqueueImage)).catch(showError),
+    addImages: fileNames => Promise.all(fileNames.map(enqueueImage)).catch(showError),
   };
 }

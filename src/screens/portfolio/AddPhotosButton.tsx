@@ -8,11 +8,10 @@ import {Text} from '../../components/text/Text';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
-import type {LocalImage} from '../../services/device';
 
 interface AddPhotosButtonProps {
   remainingCount: number;
-  onPicked: (images: LocalImage[]) => void;
+  onPicked: (fileNames: string[]) => void;
 }
 
 export function AddPhotosButton({remainingCount, onPicked}: AddPhotosButtonProps): ReactElement {

@@ -3,17 +3,15 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Column, Row} from '../../components/layout/Layout';
 import {UploadStatus} from '../../components/media/UploadStatus';
+import {usePickedImageUri} from '../../hooks/media/usePickedImageUri';
 import type {OutboxItem} from '../../sync/outbox/outboxItems';
 import {RADIUS, SPACE} from '../../theme';
 
 export function UploadRow({upload}: {upload: OutboxItem<'portfolioItem'>}): ReactElement {
+  const uri = usePickedImageUri(upload.payload.fileName);
   return (
     <Row gap="md" style={styles.row}>
-      <Image
-        accessibilityLabel=""
-        source={{uri: upload.payload.imageUri}}
-        style={styles.thumbnail}
-      />
+      <Image accessibilityLabel="" source={{uri}} style={styles.thumbnail} />
       <Column fill>
         <UploadStatus item={upload} />
       </Column>

@@ -1,4 +1,3 @@
-import type {LocalImage} from '../../services/device';
 import {
   MEDIA_KINDS_BY_FIELD_NAME,
   removeUploadedImage,
@@ -20,12 +19,12 @@ export function findFormImageItem(
 export function enqueueFormImage(
   {outbox}: SyncContext,
   fieldName: ImageFieldName,
-  {uri}: LocalImage,
+  fileName: string,
 ): Promise<void> {
   return outbox.enqueueItem({
     kind: 'formImage',
     id: fieldName,
-    payload: {fieldName, imageUri: uri},
+    payload: {fieldName, fileName},
   });
 }
 
@@ -34,9 +33,9 @@ export async function sendFormImage(
   item: OutboxItem<'formImage'>,
   signal: AbortSignal,
 ): Promise<void> {
-  const {fieldName, imageUri} = item.payload;
+  const {fieldName, fileName} = item.payload;
   const fileKey = await services.mediaStore.upload(
-    {uri: imageUri},
+    {uri: services.imagePicker.getImageUri(fileName)},
     MEDIA_KINDS_BY_FIELD_NAME[fieldName],
     {
       signal,
@@ -44,7 +43,7 @@ export async function sendFormImage(
     },
   );
   if (!signal.aborted) {
-    saveUploadedImage({fieldName, imageUri, fileKey});
+    saveUploadedImage({fieldName, fileName, fileKey});
   }
 }
 

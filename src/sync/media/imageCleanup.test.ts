@@ -5,8 +5,6 @@ import {Outbox} from '../outbox/Outbox';
 import {clearFormImage, enqueueFormImage} from './formImages';
 import {startImageCleanup} from './imageCleanup';
 
-const IMAGE = {uri: 'file:///card.jpg'};
-
 let sync;
 let deleteImage;
 let stopCleanup;
@@ -17,13 +15,13 @@ beforeEach(async () => {
   deleteImage = jest.fn(async () => {});
   sync = {outbox: new Outbox(outboxStorage, jest.fn()), services: {imagePicker: {deleteImage}}};
   stopCleanup = startImageCleanup(sync);
-  await enqueueFormImage(sync, 'identity', IMAGE);
+  await enqueueFormImage(sync, 'identity', 'card.jpg');
 });
 
 afterEach(() => stopCleanup());
 
 async function completeUpload() {
-  saveUploadedImage({fieldName: 'identity', imageUri: IMAGE.uri, fileKey: 'identity/a'});
+  saveUploadedImage({fieldName: 'identity', fileName: 'card.jpg', fileKey: 'identity/a'});
   await sync.outbox.removeItem(sync.outbox.store.getState().items[0]);
 }
 
@@ -34,15 +32,15 @@ it('keeps the file of an uploaded image whose form is open', async () => {
 });
 
 it('deletes the file of a replaced image', async () => {
-  await enqueueFormImage(sync, 'identity', {uri: 'file:///other.jpg'});
+  await enqueueFormImage(sync, 'identity', 'other.jpg');
 
-  expect(deleteImage.mock.calls).toEqual([[IMAGE]]);
+  expect(deleteImage.mock.calls).toEqual([['card.jpg']]);
 });
 
 it('deletes the file when its form is discarded', async () => {
   await clearFormImage(sync, 'identity');
 
-  expect(deleteImage.mock.calls).toEqual([[IMAGE]]);
+  expect(deleteImage.mock.calls).toEqual([['card.jpg']]);
 });
 
 it('deletes the file of an uploaded image at sign-out', async () => {
@@ -50,5 +48,5 @@ it('deletes the file of an uploaded image at sign-out', async () => {
 
   await eraseUserStores();
 
-  expect(deleteImage.mock.calls).toEqual([[IMAGE]]);
+  expect(deleteImage.mock.calls).toEqual([['card.jpg']]);
 });

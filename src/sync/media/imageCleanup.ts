@@ -5,23 +5,23 @@ import type {SyncContext} from '../syncContext';
 
 /** Deletes a picked image's file when neither the outbox nor a form refers to it any longer. */
 export function startImageCleanup({services, outbox, reportError}: SyncContext): Unsubscribe {
-  function listUsedUris(): string[] {
+  function listUsedFileNames(): string[] {
     return [
       ...outbox.store
         .getState()
-        .items.flatMap(({payload}) => ('imageUri' in payload ? payload.imageUri : [])),
-      ...useFormImageStore.getState().images.map(({imageUri}) => imageUri),
+        .items.flatMap(({payload}) => ('fileName' in payload ? payload.fileName : [])),
+      ...useFormImageStore.getState().images.map(({fileName}) => fileName),
     ];
   }
 
-  let previousUris = listUsedUris();
+  let previousFileNames = listUsedFileNames();
 
   function deleteUnusedImages(): void {
-    const usedUris = listUsedUris();
-    for (const uri of previousUris.filter(previousUri => !usedUris.includes(previousUri))) {
-      services.imagePicker.deleteImage({uri}).catch(reportError);
+    const usedFileNames = listUsedFileNames();
+    for (const fileName of previousFileNames.filter(name => !usedFileNames.includes(name))) {
+      services.imagePicker.deleteImage(fileName).catch(reportError);
     }
-    previousUris = usedUris;
+    previousFileNames = usedFileNames;
   }
 
   return combineSubscriptions([

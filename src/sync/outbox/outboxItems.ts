@@ -6,10 +6,10 @@ import {imageFieldNameSchema} from '../../store/formImageStore';
 const PAYLOAD_SCHEMAS = {
   contactClaim: z.object({eventId: z.string()}),
   contactEvent: z.object({providerId: z.string(), installationId: z.string(), at: z.number()}),
-  formImage: z.object({fieldName: imageFieldNameSchema, imageUri: z.string()}),
+  formImage: z.object({fieldName: imageFieldNameSchema, fileName: z.string()}),
   notificationAcknowledgement: z.object({ids: z.array(z.string())}),
   portfolioItem: z.object({
-    imageUri: z.string(),
+    fileName: z.string(),
     /** Set once the file is stored, so that a retry does not send it again. */
     imageKey: z.string().nullable(),
   }),

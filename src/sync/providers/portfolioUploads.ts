@@ -18,7 +18,8 @@ async function ensureImageUploaded(
   if (storedItem?.payload.imageKey) {
     return storedItem.payload.imageKey;
   }
-  const imageKey = await services.mediaStore.upload({uri: item.payload.imageUri}, 'portfolio', {
+  const uri = services.imagePicker.getImageUri(item.payload.fileName);
+  const imageKey = await services.mediaStore.upload({uri}, 'portfolio', {
     signal,
     onProgress: progress => outbox.setSendStatus(item, {progress}),
   });
