@@ -11,9 +11,9 @@ import {createServices} from '../src/services/createServices';
 import {createFirebaseClients} from '../src/services/firebaseClients';
 import {startSync} from '../src/sync/startSync';
 import {connectEmulators, DEV_FIREBASE_OPTIONS, DEV_MEDIA_BASE_URL} from './connectEmulators';
-import {DEV_PAGES_URL, DEV_SERVER_URL} from './ports';
+import {DEV_PAGES_URL} from './ports';
 
-const device = createDeviceServices({bugsnagApiKey: '', reachabilityUrl: DEV_SERVER_URL});
+const device = createDeviceServices({bugsnagApiKey: ''});
 const firebase = createFirebaseClients({
   firebaseOptions: DEV_FIREBASE_OPTIONS,
   persistence: getReactNativePersistence(createAsyncStorage('auth')),

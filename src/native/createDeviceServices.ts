@@ -15,9 +15,7 @@ import {createNotifier} from './notifier';
 import type {ReleaseConfig} from './releaseConfig';
 import {system} from './system';
 
-export function createDeviceServices(
-  config: Pick<ReleaseConfig, 'bugsnagApiKey' | 'reachabilityUrl'>,
-): DeviceServices {
+export function createDeviceServices(config: Pick<ReleaseConfig, 'bugsnagApiKey'>): DeviceServices {
   syncNativeAppearance();
   return {
     calendar,
@@ -27,7 +25,7 @@ export function createDeviceServices(
     imagePicker,
     links: createLinkService(),
     location: createLocationService(),
-    network: createNetworkMonitor(config.reachabilityUrl),
+    network: createNetworkMonitor(),
     notifier: createNotifier(),
     system,
     TimePicker: Platform.OS === 'ios' ? IosTimePicker : AndroidTimePicker,

@@ -12,7 +12,6 @@ const releaseConfigSchema = z.object({
   }),
   mediaBaseUrl: baseUrlSchema,
   pagesUrl: baseUrlSchema,
-  reachabilityUrl: httpsUrlSchema,
   bugsnagApiKey: z.string().regex(/^([\da-f]{32})?$/i, 'must be empty or 32 hexadecimal digits'),
 });
 

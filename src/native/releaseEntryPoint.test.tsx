@@ -9,7 +9,6 @@ jest.mock('../../release.config.json', () => ({
   firebase: {apiKey: 'api-key', appId: 'app-id', projectId: 'demo-release'},
   mediaBaseUrl: 'https://media.example.test',
   pagesUrl: 'https://example.test',
-  reachabilityUrl: 'https://example.test',
   bugsnagApiKey: '0123456789abcdef0123456789abcdef',
 }));
 jest.mock('@bugsnag/react-native', () => ({start: jest.fn(), notify: jest.fn()}));
