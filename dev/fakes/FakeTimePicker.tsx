@@ -12,7 +12,7 @@ export function FakeTimePicker({minuteOfDay, onConfirm, onDismiss}: TimePickerPr
   const [, hours, minutes] = TIME_PATTERN.exec(text) ?? [];
   return (
     <Sheet isOpen title="System time picker (stand-in)" onClose={onDismiss}>
-      <TextField isLeftToRight label="HH:MM" value={text} onChangeText={setText} />
+      <TextField inputMode="numeric" label="HH:MM" value={text} onChangeText={setText} />
       <Button
         label="OK"
         disabled={!hours}

@@ -1,5 +1,11 @@
 import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {TextInput, type StyleProp, type TextInputProps, type ViewStyle} from 'react-native';
+import {
+  Platform,
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import {useIsRtl, useLocale} from '../../hooks/useLocale';
 import {
   FONTS,
@@ -22,12 +28,22 @@ export interface TextFieldProps extends TextInputProps {
   errorMessage?: string;
   /** Shows a counter. Unlike `maxLength`, it never truncates pasted text. */
   lengthLimit?: number;
-  /** For phone numbers and codes, which read left to right in both languages. */
-  isLeftToRight?: boolean;
   icon?: IconName;
   trailing?: ReactNode;
   frameStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
+}
+
+/**
+ * On Android, a right-aligned single-line input always reports that it can scroll horizontally, so
+ * it consumes the form's scroll gesture. A multiline input does not, and these props make it act as one line.
+ */
+function createWrappingProps({submitBehavior, onChangeText}: TextInputProps): TextInputProps {
+  return {
+    multiline: true,
+    submitBehavior: submitBehavior ?? 'blurAndSubmit',
+    onChangeText: text => onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
+  };
 }
 
 export function TextField({
@@ -35,7 +51,6 @@ export function TextField({
   isLabelHidden,
   errorMessage,
   lengthLimit,
-  isLeftToRight,
   icon,
   trailing,
   frameStyle,
@@ -45,7 +60,10 @@ export function TextField({
   const {t} = useLocale();
   const {colors, scheme} = useTheme();
   const styles = useStyles();
-  const textAlign = useIsRtl() && !isLeftToRight ? 'right' : 'left';
+  // Digits read left to right in both languages.
+  const isNumeric = props.inputMode === 'tel' || props.inputMode === 'numeric';
+  const isRightToLeft = useIsRtl() && !isNumeric;
+  const needsWrapping = Platform.OS === 'android' && isRightToLeft && !props.multiline;
   const [isFocused, setIsFocused] = useState(false);
   const length = props.value?.trim().length ?? 0;
   return (
@@ -78,6 +96,7 @@ export function TextField({
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALES.body}
           {...props}
+          {...(needsWrapping && createWrappingProps(props))}
           onFocus={event => {
             setIsFocused(true);
             props.onFocus?.(event);
@@ -86,7 +105,12 @@ export function TextField({
             setIsFocused(false);
             props.onBlur?.(event);
           }}
-          style={[styles.input, {textAlign}, props.multiline && styles.multiline, style]}
+          style={[
+            styles.input,
+            isRightToLeft ? styles.rightToLeft : styles.leftToRight,
+            props.multiline && styles.multiline,
+            style,
+          ]}
         />
         {trailing}
       </Row>
@@ -116,6 +140,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
   },
+  leftToRight: {direction: 'ltr', textAlign: 'left'},
+  rightToLeft: {textAlign: 'right'},
   multiline: {
     minHeight: 112,
     maxHeight: 220,

@@ -67,10 +67,14 @@ function PresentedSheet({
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return registerOpenSheet();
+    modal?.present();
+    // Without this, the library leaves a modal on screen that unmounts before its first animation.
+    return () => modal?.dismiss();
   }, []);
+
+  useEffect(() => registerOpenSheet(), []);
 
   useBackPress(onClose);
 

@@ -95,7 +95,6 @@ export function EntryForm({
       <ConflictWarning scheduledAt={scheduledAt} conflictingItem={conflictingItem} />
       <FormTextField control={control} name="customerName" label={t('agendaEntry.customerName')} />
       <FormTextField
-        isLeftToRight
         control={control}
         name="customerPhone"
         inputMode="tel"

@@ -39,7 +39,6 @@ export function PhoneFields({
         name="phone"
         label={label}
         placeholder={t('signIn.phonePlaceholder')}
-        isLeftToRight
         autoFocus
         inputMode="tel"
         autoComplete="tel"

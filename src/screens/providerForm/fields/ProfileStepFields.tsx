@@ -52,7 +52,6 @@ function ContactField(): ReactElement {
   return (
     <>
       <FormTextField
-        isLeftToRight
         control={control}
         name="contactPhone"
         label={t('providerForm.fields.contactPhone')}
