@@ -62,6 +62,18 @@ const FIRESTORE_REST_IMPORTS = {
   message: 'The SDK crashes when this request is answered with HTML. Use a callable.',
 };
 
+// Node and Chromium have these, so no test would fail on one.
+const PROPERTIES_MISSING_ON_PHONES = [
+  {property: 'toSorted', message: 'Hermes lacks it. Sort a copy.'},
+  {property: 'throwIfAborted', message: "React Native's AbortSignal lacks it. Read `aborted`."},
+  {object: 'signal', property: 'reason', message: "React Native's AbortSignal lacks it."},
+];
+const GLOBALS_MISSING_ON_PHONES = [
+  {name: 'Intl', message: 'It is partial in Hermes and varies by OS. Format with the domain.'},
+  {name: 'crypto', message: 'Hermes lacks it. Use system.createId().'},
+  ...['Buffer', 'document', 'localStorage'].map(name => ({name, message: 'Hermes lacks it.'})),
+];
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -119,6 +131,14 @@ export default defineConfig(
         },
         {selector: 'Property[key.name="fontSize"] > Literal', message: 'Use a Text variant.'},
       ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'domain/src/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONES],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_PHONES],
     },
   },
   restrictImports(['index.js', 'functions/src/**/*.ts', 'admin/**/*.ts'], []),

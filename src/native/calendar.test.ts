@@ -48,6 +48,15 @@ describe('calendar permission', () => {
 });
 
 describe('saveEvent', () => {
+  it('keeps the digit groups of a Persian title and note left to right', async () => {
+    await calendar.saveEvent({...EVENT, title: 'تلفن 0912 345 6789', notes: 'منزل 8877 6655'});
+
+    expect(CalendarEvents.saveEvent.mock.lastCall).toMatchObject([
+      'تلفن \u20660912\u00a0345\u00a06789\u2069',
+      {notes: 'منزل \u20668877\u00a06655\u2069', description: 'منزل \u20668877\u00a06655\u2069'},
+    ]);
+  });
+
   it('saves UTC times in the Tehran time zone, with the notes for both platforms', async () => {
     await calendar.saveEvent(EVENT);
 

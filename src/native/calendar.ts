@@ -1,4 +1,4 @@
-import {TEHRAN_TIME_ZONE} from '@havali/domain';
+import {formatBidirectionalText, TEHRAN_TIME_ZONE} from '@havali/domain';
 import {Platform} from 'react-native';
 import CalendarEvents, {type CalendarOptions} from 'react-native-calendar-events';
 import {displayName} from '../../app.json';
@@ -51,14 +51,15 @@ export const calendar: CalendarService = {
   async saveEvent({title, notes, startsAt, endsAt}, eventId) {
     const isUpdate = eventId !== undefined && (await hasEvent(eventId));
     const target = isUpdate ? {id: eventId} : {calendarId: await getOrCreateCalendarId()};
-    return CalendarEvents.saveEvent(title, {
+    const formattedNotes = formatBidirectionalText(notes);
+    return CalendarEvents.saveEvent(formatBidirectionalText(title), {
       ...target,
       startDate: new Date(startsAt).toISOString(),
       endDate: new Date(endsAt).toISOString(),
       timeZone: TEHRAN_TIME_ZONE,
       // iOS reads notes; Android reads description.
-      notes,
-      description: notes,
+      notes: formattedNotes,
+      description: formattedNotes,
     });
   },
 

@@ -29,10 +29,14 @@ beforeEach(() => {
 });
 
 describe('notification permission', () => {
-  it.each(['granted', 'denied', 'blocked'])('reports the answer %s', async status => {
+  it.each([
+    ['limited', 'granted'],
+    ['denied', 'denied'],
+    ['unavailable', 'blocked'],
+  ])('converts the system status %s to %s', async (status, expected) => {
     requestNotifications.mockResolvedValue({status});
 
-    expect(await createNotifier().requestPermission()).toBe(status);
+    expect(await createNotifier().requestPermission()).toBe(expected);
   });
 
   it('is blocked when the user has turned the channel off', async () => {
@@ -44,6 +48,17 @@ describe('notification permission', () => {
 });
 
 describe('showNotification', () => {
+  it.each(['title', 'body'])(
+    'keeps the digit groups of a Persian %s left to right',
+    async field => {
+      await createNotifier().showNotification({...NOTIFICATION, [field]: 'تلفن 0912 345 6789'});
+
+      expect(notifee.displayNotification.mock.lastCall[0][field]).toBe(
+        'تلفن \u20660912\u00a0345\u00a06789\u2069',
+      );
+    },
+  );
+
   it('plays a sound for a new id', async () => {
     const notification = await displayNotification(createNotifier());
 

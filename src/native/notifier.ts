@@ -1,5 +1,5 @@
 // Notifee is unmaintained. Only this file and notificationChannels.ts import it.
-import {MINUTE_MS} from '@havali/domain';
+import {formatBidirectionalText, MINUTE_MS} from '@havali/domain';
 import notifee, {
   AlarmType,
   AndroidNotificationSetting,
@@ -48,10 +48,10 @@ function escapeText(text: string): string {
 }
 
 function buildNotification(alarm: Alarm, androidOptions: NotificationAndroid): Notification {
-  const body = escapeText(alarm.body);
+  const body = escapeText(formatBidirectionalText(alarm.body));
   return {
     id: alarm.id,
-    title: escapeText(alarm.title),
+    title: escapeText(formatBidirectionalText(alarm.title)),
     body,
     data: {alarm: JSON.stringify(alarm)},
     android: {
