@@ -13,6 +13,9 @@ const KARAJ = {latitude: 35.8, longitude: 51};
 /** Selects a source and applies the default options as the library's Android module does. */
 function stubPositionSources({cached, network, gps}) {
   Geolocation.getCurrentPosition.mockImplementation((onSuccess, onError, options) => {
+    if (!Geolocation.setRNConfiguration.mock.lastCall?.[0].skipPermissionRequests) {
+      return onError({code: 1, message: "The library's own prompt was denied"});
+    }
     const {enableHighAccuracy, maximumAge = Infinity, timeout = 600_000} = options;
     const currentCoords = enableHighAccuracy ? gps : network;
     const coords = cached?.ageMs < maximumAge ? cached : currentCoords;
