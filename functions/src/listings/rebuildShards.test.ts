@@ -43,7 +43,7 @@ describe('rebuildShards', () => {
 
   it('splits an index that exceeds the fill size', async () => {
     const context = createTestContext();
-    await insertUnindexedProviders(context, 3, {displayName: 'x'.repeat(90_000)});
+    await insertUnindexedProviders(context, 3, {displayName: 'x'.repeat(110_000)});
 
     await rebuildShards(context);
 

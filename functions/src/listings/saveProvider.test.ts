@@ -96,7 +96,7 @@ describe('saveProvider', () => {
     const context = createTestContext();
 
     for (let index = 0; index < rowCount; index++) {
-      await insertProvider(context, {displayName: 'x'.repeat(90_000)});
+      await insertProvider(context, {displayName: 'x'.repeat(110_000)});
     }
 
     const shards = await readDocuments(getShards(context));
@@ -106,7 +106,7 @@ describe('saveProvider', () => {
   it('opens a new shard when the existing one is filled', async () => {
     const context = createTestContext();
     await insertProvider(context, {id: 'p1'});
-    await padShard(context, 160_000);
+    await padShard(context, 200_000);
 
     await insertProvider(context, {id: 'p2'});
 
@@ -119,7 +119,7 @@ describe('saveProvider', () => {
   it('keeps an edited row in a filled shard that is below the maximum size', async () => {
     const context = createTestContext();
     const provider = await insertProvider(context, {id: 'p1', displayName: 'Ali'});
-    await padShard(context, 319_999);
+    await padShard(context, 399_999);
 
     await changeProvider(context, provider, {displayName: 'Reza'});
 
@@ -131,7 +131,7 @@ describe('saveProvider', () => {
   it('moves an edited row out of a shard that it would overflow', async () => {
     const context = createTestContext();
     const provider = await insertProvider(context, {id: 'p1', displayName: 'Ali'});
-    await padShard(context, 320_000);
+    await padShard(context, 400_000);
 
     await changeProvider(context, provider, {displayName: 'Reza'});
 

@@ -25,7 +25,7 @@ async function openListOfTwoShards(handleSecondShard) {
     await app.backend.insertProvider({
       id: name,
       displayName: name,
-      districts: ['x'.repeat(80_000)],
+      districts: ['x'.repeat(100_000)],
     });
   }
   interceptShards(shardId => shardId.endsWith('_1') && handleSecondShard());
