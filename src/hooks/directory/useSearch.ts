@@ -2,6 +2,7 @@ import {
   createListingFilters,
   interpretQuery,
   searchCategories,
+  selectAlternatives,
   selectListings,
   type Category,
   type RankedListing,
@@ -52,28 +53,33 @@ export function useCategorySearch(query: string): Category[] {
   );
 }
 
-/** `listings` is what the category's list opens with, and undefined until all of it is at hand. */
+/**
+ * `listings` is what the category's list opens with, and undefined until all of it is at hand.
+ * `alternatives` is the rest of the group when an urgent query matches nobody.
+ */
 export function useCategoryListings(
   category: Category,
   preferences: SearchPreferences,
   isEnabled: boolean,
-): {listings: RankedListing[] | undefined; query: ListingQuery} {
+): {listings: RankedListing[] | undefined; alternatives: RankedListing[]; query: ListingQuery} {
   const city = useCity();
   const {position} = useDevicePosition();
   const tehranTime = useTehranTime();
   const query = useListingEntries(city.id, category.parentId ?? category.id, isEnabled);
   const entries = query.isPartial ? undefined : query.data;
-  const listings = useMemo(
-    () =>
-      entries &&
-      selectListings(entries, {
-        filters: createListingFilters(category, preferences),
-        sortOrder: position ? 'nearest' : 'highestRated',
-        position,
-        city,
-        tehranTime,
-      }),
-    [entries, category, preferences, city, tehranTime, position],
-  );
-  return {listings, query};
+  const selection = useMemo(() => {
+    if (!entries) {
+      return {listings: undefined, alternatives: []};
+    }
+    const filters = createListingFilters(category, preferences);
+    const sortOrder = position ? 'nearest' : 'highestRated';
+    const criteria = {filters, sortOrder, position, city, tehranTime} as const;
+    const listings = selectListings(entries, criteria);
+    if (listings.length > 0 || !filters.isUrgent) {
+      return {listings, alternatives: []};
+    }
+    const {filteredOut, otherSkills} = selectAlternatives(entries, listings, criteria);
+    return {listings, alternatives: [...filteredOut, ...otherSkills]};
+  }, [entries, category, preferences, city, tehranTime, position]);
+  return {...selection, query};
 }

@@ -34,7 +34,11 @@ export function CategoryResults({
   const navigation = useNavigation<HomeScreenProps<'Search'>['navigation']>();
   const {getSkillNames} = useCatalogNames();
   const [topCategory] = categories;
-  const {listings, query} = useCategoryListings(topCategory, preferences, isTypingPaused);
+  const {listings, alternatives, query} = useCategoryListings(
+    topCategory,
+    preferences,
+    isTypingPaused,
+  );
 
   function openCategory(categoryId: string): void {
     onSelectResult();
@@ -100,6 +104,19 @@ export function CategoryResults({
               showsSkills={topCategory.parentId === null}
               onOpen={onSelectResult}
             />
+          ))}
+        </>
+      )}
+      {alternatives.length > 0 && (
+        <>
+          <SectionHeader
+            title={t('providerList.alternatives.title', {
+              category: getSkillNames([topCategory.parentId ?? topCategory.id]),
+            })}
+          />
+          <StaleDataBanner query={query} />
+          {alternatives.slice(0, PREVIEW_PROVIDER_COUNT).map(listing => (
+            <ProviderCard key={listing.entry.id} {...listing} showsSkills onOpen={onSelectResult} />
           ))}
         </>
       )}

@@ -69,6 +69,12 @@ it('counts the providers again when a chip is removed', async () => {
   expect(await screen.findByText(/^1 specialist, nearest/)).toBeOnTheScreen();
 });
 
+it('offers another provider of the group when an urgent query matches nobody', async () => {
+  await launchAndSearch('بوی گاز میاد ونک فوری');
+
+  expect(await screen.findByRole('button', {name: 'Call Reza Ahmadi'})).toBeOnTheScreen();
+});
+
 it('offers the urgent services for a query that states only urgency', async () => {
   await launchAndSearch('شبانه روزی');
 
