@@ -1,24 +1,14 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
-import {fireEvent, render, screen, userEvent} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {i18n} from '../i18n';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {renderComponent} from '../../test/app/renderComponent';
+import {Sheet} from '../components/overlays/Sheet';
 import {IosTimePicker} from './IosTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 async function renderPicker() {
   const callbacks = {onConfirm: jest.fn(), onDismiss: jest.fn()};
-  render(
-    <I18nextProvider i18n={i18n}>
-      <GestureHandlerRootView>
-        <BottomSheetModalProvider>
-          <IosTimePicker minuteOfDay={630} {...callbacks} />
-        </BottomSheetModalProvider>
-      </GestureHandlerRootView>
-    </I18nextProvider>,
-  );
-  await screen.findByRole('heading', {name: '۱۰:۳۰'}, {timeout: 30_000});
+  renderComponent(<IosTimePicker minuteOfDay={630} {...callbacks} />, {language: 'fa'});
+  await screen.findByRole('heading', {name: '۱۰:۳۰'});
   return {...callbacks, nativePicker: screen.UNSAFE_getByType('DateTimePicker')};
 }
 
@@ -31,6 +21,16 @@ describe('IosTimePicker', () => {
       timeZoneName: 'UTC',
       value: new Date('2000-01-01T10:30Z'),
     });
+  });
+
+  it('opens from inside another sheet', async () => {
+    renderComponent(
+      <Sheet isOpen title="Propose a time">
+        <IosTimePicker minuteOfDay={630} />
+      </Sheet>,
+    );
+
+    expect(await screen.findByRole('heading', {name: '10:30'})).toBeOnTheScreen();
   });
 
   it('confirms the selected time on Save', async () => {
