@@ -27,6 +27,7 @@ const PUBLIC_CALLABLE_NAMES = [
   'verifyCode',
   'logContactEvent',
   'getServerStatus',
+  'changePhone',
   'deleteAccount',
 ];
 

@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
+import {useUnreadCountReset} from '../../hooks/support/useUnreadCountReset';
 import {useLocale} from '../../hooks/useLocale';
 import {useUserId} from '../../store/sessionStore';
 import {SPACE} from '../../theme';
@@ -31,6 +32,7 @@ function ThreadSkeleton(): ReactElement {
 export function EmptyThread({query, onOpenHelp}: EmptyThreadProps): ReactElement {
   const {t} = useLocale();
   const isGuest = useUserId() === null;
+  useUnreadCountReset(query.isSuccess);
   const emptyState = (
     <EmptyState
       icon="message-text"
