@@ -4,13 +4,22 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle, useDerivedValue, withSpring} from 'react-native-reanimated';
+import {GradientFill} from '../components/art/GradientFill';
 import {useTabBarOffset} from '../hooks/useBottomInset';
 import {useIsRtl} from '../hooks/useLocale';
-import {MOTION_DURATION_MS, RADIUS, SIZE, createThemedStyles} from '../theme';
+import {MOTION_DURATION_MS, RADIUS, SIZE, SPACE, createThemedStyles, useTheme} from '../theme';
 import type {TabParams} from './routes';
 import {TabButton} from './TabButton';
 
 const SPRING_CONFIG = {duration: MOTION_DURATION_MS, dampingRatio: 0.8};
+
+/** Fades the content that scrolls under the tab bar into the background. */
+function ContentFade(): ReactElement {
+  const styles = useStyles();
+  const {background} = useTheme().colors;
+  const height = useTabBarOffset() + SIZE.tabBar + SPACE.lg;
+  return <View style={[styles.fade, {height}]}><GradientFill fadesOut colors={[background, background, background, background]} /></View>;
+}
 
 export function FloatingTabBar({state, navigation}: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
@@ -27,7 +36,9 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps): ReactEle
     return null;
   }
   return (
-    <View style={[styles.bar, {bottom}]}>
+    <>
+<ContentFade />
+<View style={[styles.bar, {bottom}]}>
       <View
         role="tablist"
         style={styles.track}
@@ -46,11 +57,12 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps): ReactEle
           />
         ))}
       </View>
-    </View>
+    </View></>
   );
 }
 
 const useStyles = createThemedStyles(({colors, floatingShadow}) => ({
+  fade: {position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'none', transform: [{scaleY: -1}]},
   bar: {
     position: 'absolute',
     start: SIZE.tabBarMargin,

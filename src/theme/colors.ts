@@ -70,7 +70,7 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-export type LeadTone = Tone | 'urgent';
+export type LeadTone = Tone | 'navy';
 
 /** The stops of a lead block. `onLead` has a contrast ratio of at least 4.5 on each. */
 export const LEAD_GRADIENTS: Record<LeadTone, [start: string, end: string]> = {
@@ -79,7 +79,7 @@ export const LEAD_GRADIENTS: Record<LeadTone, [start: string, end: string]> = {
   warning: ['#A14A07', '#74300A'],
   danger: ['#B92525', '#7F1A2B'],
   neutral: ['#55637A', '#364156'],
-  urgent: ['#16305A', '#0F1D36'],
+  navy: ['#16305A', '#0F1D36'],
 };
 
 /** Decorative icon colours. */

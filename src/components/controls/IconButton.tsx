@@ -15,6 +15,7 @@ const ICON_COLORS = {
   surface: 'text',
   tinted: 'primary',
   filled: 'onPrimary',
+  lead: 'onLead',
 } as const;
 
 export function IconButton({
@@ -42,6 +43,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: RADIUS.full,
   },
   surface: {backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.cardBorder},
+  lead: {backgroundColor: colors.leadControl},
   tinted: {backgroundColor: colors.primaryTint},
   filled: {width: SIZE.control, height: SIZE.control, backgroundColor: colors.primary},
 }));

@@ -37,6 +37,15 @@ export function DividedList({children}: {children: ReactNode}): ReactElement[] {
     ));
 }
 
+/** Secondary rows on the screen's background, separated by dividers. */
+export function PlainList({children}: {children: ReactNode}): ReactElement {
+  return (
+    <View style={useStyles().plainList}>
+      <DividedList>{children}</DividedList>
+    </View>
+  );
+}
+
 /** A card that separates its children with dividers. */
 export function ListCard({children, style, ...props}: ViewProps): ReactElement {
   const styles = useStyles();
@@ -59,5 +68,6 @@ const useStyles = createThemedStyles(({colors, cardShadow}) => ({
   },
   tint: {borderRadius: RADIUS.card - 1, opacity: 0.6},
   list: {gap: 0, paddingVertical: 2},
+  plainList: {paddingHorizontal: SPACE.xs},
   divider: {height: 1, backgroundColor: colors.border},
 }));

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
-import {LEAD_GRADIENTS, RADIUS, SPACE, type LeadTone} from '../../theme';
+import {LEAD_GRADIENTS, RADIUS, SPACE, THEMES, ThemeContext, type LeadTone} from '../../theme';
 import {GradientFill} from '../art/GradientFill';
 
 interface LeadBlockProps extends ViewProps {
@@ -17,6 +17,15 @@ export function LeadBlock({tone, style, children, ...props}: LeadBlockProps): Re
       <GradientFill isDiagonal colors={LEAD_GRADIENTS[tone]} />
       {children}
     </View>
+  );
+}
+
+/** A navy lead block for ordinary components, which it renders in the dark theme. */
+export function DarkLeadBlock({style, children}: Pick<ViewProps, 'style' | 'children'>): ReactElement {
+  return (
+    <LeadBlock tone="navy" style={style}>
+      <ThemeContext value={THEMES.dark}>{children}</ThemeContext>
+    </LeadBlock>
   );
 }
 

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACE, type ColorName} from '../../theme';
-import {Icon} from '../art/Icon';
+import {Icon, type IconName} from '../art/Icon';
 import {Column, Row} from './Layout';
 import {Text} from '../text/Text';
 import {Touchable, type TouchableProps} from '../controls/Touchable';
@@ -12,6 +12,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   subtitle?: string;
   /** The current value of a setting. */
   value?: string;
+  icon?: IconName;
+  /** Replaces `icon`. */
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. */
   trailing?: ReactNode;
@@ -22,7 +24,8 @@ export function ListRow({
   titleColor,
   subtitle,
   value,
-  leading,
+  icon,
+  leading = icon && <Icon name={icon} size={24} color={titleColor ?? 'textSecondary'} />,
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="textSecondary" />,
   ...props

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
-import {IconTile} from '../art/IconTile';
 import {SwitchRow} from '../controls/SwitchRow';
 
 interface AwaySwitchProps {
@@ -14,7 +13,7 @@ export function AwaySwitch(props: AwaySwitchProps): ReactElement {
   return (
     <SwitchRow
       {...props}
-      leading={<IconTile icon="pause-circle-outline" hue="amber" />}
+      icon="pause-circle-outline"
       title={t('workingHours.away')}
       subtitle={t('workingHours.awayHint')}
     />

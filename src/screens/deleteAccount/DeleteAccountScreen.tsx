@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
+import {Divider} from '../../components/layout/Card';
+import {LeadBlock} from '../../components/layout/LeadBlock';
 import {Header} from '../../components/layout/Header';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/layout/Screen';
@@ -8,7 +10,7 @@ import {useDeleteAccount} from '../../hooks/session/useDeleteAccount';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
 import {useOwnProviderId} from '../../store/sessionStore';
-import {ConsequenceCard} from './ConsequenceCard';
+import {ConsequenceList} from './ConsequenceList';
 
 const CUSTOMER_DATA = [
   {name: 'account', icon: 'account-outline'},
@@ -50,21 +52,15 @@ export function DeleteAccountScreen(): ReactElement {
           onPress={dialog.onOpen}
         />
       }>
-      <Text color="textSecondary">{t('deleteAccount.introduction')}</Text>
-      <ConsequenceCard
-        tone="danger"
-        title={t('deleteAccount.erasedTitle')}
-        items={erasedData.map(({name, icon}) => ({icon, text: t(`deleteAccount.erased.${name}`)}))}
-      />
-      <ConsequenceCard
-        tone="info"
-        title={t('deleteAccount.retainedTitle')}
-        items={retainedData.map(({name, icon}) => ({
-          icon,
-          text: t(`deleteAccount.retained.${name}`),
-        }))}
-      />
-      <ConfirmDialog
+<LeadBlock tone="danger">
+<ConsequenceList color="onLead" title={t('deleteAccount.erasedTitle')}
+ items={erasedData.map(({name, icon}) => ({icon, text: t(`deleteAccount.erased.${name}`)}))} />
+</LeadBlock>
+<Text weight="bold">{t('deleteAccount.introduction')}</Text>
+<Divider />
+<ConsequenceList color="text" title={t('deleteAccount.retainedTitle')}
+ items={retainedData.map(({name, icon}) => ({icon, text: t(`deleteAccount.retained.${name}`)}))} />
+<ConfirmDialog
         {...dialog}
         title={t('deleteAccount.confirmTitle')}
         message={t('deleteAccount.confirmMessage')}

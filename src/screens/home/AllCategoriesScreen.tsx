@@ -1,25 +1,21 @@
-import type {ReactElement} from 'react';
-import {ListCard} from '../../components/layout/Card';
-import {CategoryIcon} from '../../components/directory/CategoryIcon';
-import {ExpandableRow} from '../../components/layout/ExpandableRow';
-import {Header} from '../../components/layout/Header';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/controls/IconButton';
-import {ListRow} from '../../components/layout/ListRow';
-import {ScrollScreen} from '../../components/layout/Screen';
-import {useCatalog} from '../../hooks/directory/useCatalog';
+import {Header} from '../../components/layout/Header';
+import {Screen} from '../../components/layout/Screen';
+import {useCatalog, useCategory} from '../../hooks/directory/useCatalog';
 import {useLocale} from '../../hooks/useLocale';
 import type {HomeScreenProps} from '../../navigation/routes';
+import {GroupRail} from './GroupRail';
+import {GroupSkillList} from './GroupSkillList';
 
 export function AllCategoriesScreen({navigation}: HomeScreenProps<'AllCategories'>): ReactElement {
-  const {t, language} = useLocale();
+  const {t} = useLocale();
   const {categories, groups} = useCatalog();
-
-  function openCategory(categoryId: string): void {
-    navigation.navigate('ProviderList', {categoryId});
-  }
-
+  const [selectedGroupId, setSelectedGroupId] = useState(groups[0].id);
+  const selectedGroup = useCategory(selectedGroupId);
   return (
-    <ScrollScreen
+    <Screen
       header={
         <Header
           title={t('home.allCategories')}
@@ -33,31 +29,17 @@ export function AllCategoriesScreen({navigation}: HomeScreenProps<'AllCategories
           }
         />
       }>
-      <ListCard>
-        {groups.map(group => {
-          const skills = categories.filter(category => category.parentId === group.id);
-          return (
-            <ExpandableRow
-              key={group.id}
-              leading={<CategoryIcon category={group} />}
-              title={group.name[language]}
-              value={t('home.serviceCount', {count: skills.length})}>
-              <ListRow
-                title={t('home.wholeGroup', {group: group.name[language]})}
-                titleColor="info"
-                onPress={() => openCategory(group.id)}
-              />
-              {skills.map(skill => (
-                <ListRow
-                  key={skill.id}
-                  title={skill.name[language]}
-                  onPress={() => openCategory(skill.id)}
-                />
-              ))}
-            </ExpandableRow>
-          );
-        })}
-      </ListCard>
-    </ScrollScreen>
+      <View style={styles.panes}>
+        <GroupRail groups={groups} selectedGroupId={selectedGroupId} onSelect={setSelectedGroupId} />
+        <GroupSkillList
+          // Resets the scroll position for each group.
+          key={selectedGroupId}
+          group={selectedGroup}
+          onSelect={categoryId => navigation.navigate('ProviderList', {categoryId})}
+        />
+      </View>
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({panes: {flex: 1, flexDirection: 'row'}});

@@ -6,7 +6,6 @@ import type {ProviderRemoval} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
 import {ListCard} from '../../components/layout/Card';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
-import {IconTile} from '../../components/art/IconTile';
 import {ListRow} from '../../components/layout/ListRow';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {TextLink} from '../../components/controls/TextLink';
@@ -49,7 +48,7 @@ export function StoredProviderCard({
   return (
     <ListCard>
       <ListRow
-        leading={<IconTile icon="account-off-outline" hue="brown" />}
+        icon="account-off-outline"
         title={
           record.skillId
             ? t('directory.providerWithSkill', {skill: getSkillNames([record.skillId])})

@@ -21,7 +21,7 @@ export function UrgentBlock({onSelect}: {onSelect: (categoryId: string) => void}
   const styles = useStyles();
   const hasLargeFont = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE;
   return (
-    <LeadBlock tone="urgent" style={styles.block}>
+    <LeadBlock tone="navy" style={styles.block}>
       <Row wrap style={styles.titleRow}>
         <Row gap="xs">
           <Icon name="lightning-bolt" color="star" />

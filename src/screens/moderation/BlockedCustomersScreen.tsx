@@ -1,9 +1,10 @@
 import type {Block} from '@havali/domain';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Avatar} from '../../components/media/Avatar';
 import {Button} from '../../components/controls/Button';
-import {ListCard} from '../../components/layout/Card';
+import {PlainList} from '../../components/layout/Card';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Header} from '../../components/layout/Header';
 import {Column, Row} from '../../components/layout/Layout';
@@ -45,7 +46,7 @@ function BlockRow({block, unblocking}: BlockRowProps): ReactElement {
   return (
     <Row wrap gap="sm" style={styles.row}>
       <Row gap="md" style={styles.customer}>
-        <Avatar name={name} size={40} />
+        <Avatar name={name} size={48} />
         <Column fill>
           <Text weight="bold">{name}</Text>
           <Text variant="caption" color="textSecondary">
@@ -68,6 +69,7 @@ function BlockRow({block, unblocking}: BlockRowProps): ReactElement {
 
 function BlockList({blocks}: {blocks: Block[]}): ReactElement {
   const {t} = useLocale();
+  const navigation = useNavigation();
   const unblocking = useCallable('unblockCustomer');
   if (blocks.length === 0) {
     return (
@@ -76,19 +78,20 @@ function BlockList({blocks}: {blocks: Block[]}): ReactElement {
         hue="green"
         title={t('blockedCustomers.emptyTitle')}
         message={t('blockedCustomers.emptyMessage')}
+action={{label: t('followUps.titles.provider'), icon: 'calendar-check-outline', onPress: () => navigation.dispatch(StackActions.popTo('Main', {screen: 'AgendaTab'}))}}
       />
     );
   }
   return (
     <>
-      <Text variant="label" color="textSecondary">
+      <Text color="textSecondary">
         {t('blockedCustomers.explanation')}
       </Text>
-      <ListCard>
+      <PlainList>
         {blocks.map(block => (
           <BlockRow key={block.id} block={block} unblocking={unblocking} />
         ))}
-      </ListCard>
+      </PlainList>
     </>
   );
 }

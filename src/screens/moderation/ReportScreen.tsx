@@ -1,7 +1,6 @@
 import {REPORT_REASONS, REPORT_TEXT_LENGTH, reportFormSchema} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {Banner} from '../../components/feedback/Banner';
 import {ListCard} from '../../components/layout/Card';
 import {ChoiceRow} from '../../components/controls/ChoiceRow';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
@@ -10,19 +9,21 @@ import {FormTextField} from '../../components/forms/FormTextField';
 import {Header} from '../../components/layout/Header';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/layout/Screen';
-import {SectionHeader} from '../../components/layout/SectionHeader';
+import {LeadCallout} from '../../components/feedback/LeadCallout';
 import {useCallable} from '../../hooks/useCallable';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useToast} from '../../hooks/useToast';
 import type {RootScreenProps} from '../../navigation/routes';
+import {useProviderRecord} from '../../store/providerRecordStore';
 
 /** Reports the review `reviewId`, or without it the provider. */
 export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
   const {t} = useLocale();
   const {showSuccess} = useToast();
   const {providerId, reviewId} = route.params;
+  const providerName = useProviderRecord(providerId)?.entry?.displayName;
   const {control, formState, handleSubmit} = useSchemaForm(reportFormSchema, {text: ''});
   const reasonInput = useController({control, name: 'reason'});
   const submission = useCallable('submitReport', {onSuccess: () => showSuccess(t('report.sent'))});
@@ -42,6 +43,7 @@ export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
         <Header
           backButton="close"
           title={t(reviewId ? 'providerPage.reportReview' : 'providerPage.reportProvider')}
+subtitle={reviewId ? undefined : providerName}
         />
       }
       footer={
@@ -52,7 +54,7 @@ export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
           onPress={submitReport}
         />
       }>
-      <SectionHeader title={t('report.reasonQuestion')} />
+      <LeadCallout tone="info" icon="shield-lock" title={t('report.reasonQuestion')} message={t('report.privateHint')} />
       <ListCard role="radiogroup" aria-label={t('report.reasonQuestion')}>
         {REPORT_REASONS.map(reason => (
           <ChoiceRow
@@ -72,7 +74,6 @@ export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
         label={t('report.textLabel')}
         lengthLimit={REPORT_TEXT_LENGTH.max}
       />
-      <Banner tone="info" icon="shield-lock-outline" message={t('report.privateHint')} />
       <DiscardChangesDialog
         hasChanges={Boolean(formState.dirtyFields.text) && !submission.isSuccess}
       />

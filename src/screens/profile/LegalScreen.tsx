@@ -1,10 +1,13 @@
 import {useState, type ReactElement} from 'react';
-import {Card} from '../../components/layout/Card';
+import {StyleSheet} from 'react-native';
+import {Column} from '../../components/layout/Layout';
+import {PlainList} from '../../components/layout/Card';
 import {Header} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
+import {SPACE} from '../../theme';
 
 const DOCUMENT_NAMES = ['privacy', 'terms'] as const;
 
@@ -25,18 +28,19 @@ export function LegalScreen(): ReactElement {
           />
         </Header>
       }>
-      {sections.map(({title, paragraphs}) => (
-        <Card key={title}>
-          <Text role="heading" variant="heading">
+<PlainList>{sections.map(({title, paragraphs}) => (
+        <Column key={title} gap="sm" style={styles.section}>
+          <Text role="heading" variant="title">
             {title}
           </Text>
           {paragraphs.map(paragraph => (
-            <Text key={paragraph} selectable color="textSecondary">
+            <Text key={paragraph} selectable>
               {paragraph}
             </Text>
           ))}
-        </Card>
-      ))}
+</Column>))}</PlainList>
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({section: {paddingTop: SPACE.md, paddingBottom: SPACE.xl}});

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
+import type {IconName} from '../../components/art/Icon';
 import {ListRow} from '../../components/layout/ListRow';
 import {OptionSheet} from '../../components/overlays/OptionSheet';
 import {useDisclosure} from '../../hooks/useDisclosure';
 
 interface OptionRowProps<Value> {
-  leading: ReactElement;
+  icon: IconName;
   title: string;
   values: readonly Value[];
   selectedValue: Value;
@@ -14,7 +15,7 @@ interface OptionRowProps<Value> {
 
 /** A setting that shows its value, and opens a sheet to choose another. */
 export function OptionRow<Value extends string>({
-  leading,
+  icon,
   title,
   values,
   selectedValue,
@@ -25,7 +26,7 @@ export function OptionRow<Value extends string>({
   return (
     <>
       <ListRow
-        leading={leading}
+        icon={icon}
         title={title}
         value={getLabel(selectedValue)}
         onPress={sheet.onOpen}

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {FailedWrites} from '../../components/feedback/FailedWrites';
-import {ListCard} from '../../components/layout/Card';
+import {PlainList} from '../../components/layout/Card';
 import {SkyHeader} from '../../components/layout/Header';
-import {IconTile} from '../../components/art/IconTile';
 import {ListRow} from '../../components/layout/ListRow';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
 import {ScrollScreen} from '../../components/layout/Screen';
@@ -27,29 +26,29 @@ export function ProfileScreen(): ReactElement {
       <FailedWrites kind="preference" />
       <SettingsCard />
       <NotificationPermissionBanner showsBatteryAdvice />
-      <ListCard>
+      <PlainList>
         {isSignedIn && (
           <ListRow
-            leading={<IconTile icon="sim" hue="teal" />}
+            icon="sim-outline"
             title={t('changePhone.title')}
             onPress={() => navigation.navigate('ChangePhone')}
           />
         )}
         <ListRow
-          leading={<IconTile icon="shield-lock" hue="cyan" />}
+          icon="shield-lock-outline"
           title={t('legal.title')}
           onPress={() => navigation.navigate('Legal')}
         />
         {isSignedIn && <SignOutRow />}
         {isSignedIn && (
           <ListRow
-            leading={<IconTile icon="trash-can" hue="red" />}
+            icon="trash-can-outline"
             title={t('deleteAccount.title')}
             titleColor="danger"
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         )}
-      </ListCard>
+      </PlainList>
     </ScrollScreen>
   );
 }

@@ -2,7 +2,6 @@ import {LANGUAGES} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {ListCard} from '../../components/layout/Card';
-import {IconTile} from '../../components/art/IconTile';
 import {ListRow} from '../../components/layout/ListRow';
 import {SwitchRow} from '../../components/controls/SwitchRow';
 import {useCity} from '../../hooks/directory/useCatalog';
@@ -19,7 +18,7 @@ function NotificationRow(): ReactElement {
   const {setNotificationsEnabled} = usePreferenceActions();
   return (
     <SwitchRow
-      leading={<IconTile icon="bell" hue="amber" />}
+      icon="bell-outline"
       title={t('profile.notifications')}
       subtitle={areNotificationsEnabled ? undefined : t('profile.notificationsOff')}
       isOn={areNotificationsEnabled}
@@ -38,13 +37,13 @@ export function SettingsCard(): ReactElement {
   return (
     <ListCard>
       <ListRow
-        leading={<IconTile icon="map-marker" hue="blue" />}
+        icon="map-marker-outline"
         title={t('profile.city')}
         value={city.name[language]}
         onPress={() => navigation.navigate('CityPicker')}
       />
       <OptionRow
-        leading={<IconTile icon="translate" hue="teal" />}
+        icon="translate"
         title={t('profile.language')}
         values={LANGUAGES}
         selectedValue={language}
@@ -52,7 +51,7 @@ export function SettingsCard(): ReactElement {
         onSelect={setLanguage}
       />
       <OptionRow
-        leading={<IconTile icon="theme-light-dark" hue="violet" />}
+        icon="theme-light-dark"
         title={t('profile.appearance')}
         values={APPEARANCES}
         selectedValue={appearance}

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
-import {IconTile} from '../../components/art/IconTile';
 import {ListRow} from '../../components/layout/ListRow';
 import {useSignOut} from '../../hooks/session/useSignOut';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -25,7 +24,7 @@ export function SignOutRow(): ReactElement {
   return (
     <>
       <ListRow
-        leading={<IconTile icon="logout" hue="brown" />}
+        icon="logout"
         title={t('signOut.action')}
         trailing={null}
         onPress={dialog.onOpen}

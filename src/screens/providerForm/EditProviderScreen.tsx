@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Header} from '../../components/layout/Header';
@@ -10,6 +11,7 @@ import {ProfileEditorForm} from './ProfileEditorForm';
 
 export function EditProviderScreen(): ReactElement {
   const {t} = useLocale();
+  const navigation = useNavigation();
   const providerQuery = useOwnProvider();
   const changeQuery = useProfileChange();
   if (providerQuery.data && changeQuery.data !== undefined) {
@@ -20,7 +22,7 @@ export function EditProviderScreen(): ReactElement {
       <QueryBoundary<unknown>
         query={providerQuery.data ? changeQuery : providerQuery}
         skeleton={<CardListSkeleton />}>
-        {() => <EmptyState icon="account-off-outline" hue="brown" title={t('errors.notFound')} />}
+        {() => <EmptyState icon="account-off-outline" hue="brown" title={t('errors.notFound')} action={{label: t('common.messageSupport'), onPress: () => navigation.navigate('SupportChat')}} />}
       </QueryBoundary>
     </ScrollScreen>
   );

@@ -1,5 +1,4 @@
 import {
-  PROFILE_STEPS,
   requiresChangeApproval,
   type ProfileChange,
   type ProfileStep,
@@ -94,14 +93,13 @@ function EditorOverview({
           )}
         </ProfileChangeCard>
       )}
-      {!change && requiresChangeApproval(provider.status) && (
-        <Banner tone="info" icon="shield-check-outline" message={t('editProvider.approvalRule')} />
-      )}
       <ProfileSummary
-        steps={PROFILE_STEPS}
         disabled={update.isPending || isWithdrawing}
         onPressStep={editor.openStep}
       />
+      {!change && requiresChangeApproval(provider.status) && (
+        <Banner tone="info" icon="shield-check-outline" message={t('editProvider.approvalRule')} />
+      )}
       <DiscardChangesDialog hasChanges={hasChanges} onDiscard={photoUpload.clearUpload} />
     </ScrollScreen>
   );

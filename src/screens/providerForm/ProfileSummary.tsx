@@ -1,87 +1,86 @@
 import {
   formatPhoneNumber,
   normalizeContactNumber,
+  type ProfileStep,
   type ProviderProfileFields,
-  type RegistrationStep,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {Avatar} from '../../components/media/Avatar';
-import {ListCard} from '../../components/layout/Card';
-import {Icon} from '../../components/art/Icon';
-import {IconTile} from '../../components/art/IconTile';
+import {Icon, type IconName} from '../../components/art/Icon';
+import {PlainList} from '../../components/layout/Card';
 import {ListRow} from '../../components/layout/ListRow';
 import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useLocale} from '../../hooks/useLocale';
+import {ProfilePreview} from './ProfilePreview';
 
-interface ProfileSummaryProps<Step> {
-  steps: readonly Step[];
+const STEP_ICONS = {
+  skills: 'toolbox-outline',
+  city: 'city-variant-outline',
+  districts: 'map-marker-radius-outline',
+  contact: 'phone-outline',
+  identity: 'card-account-details-outline',
+} satisfies Record<string, IconName>;
+
+interface StepRowProps {
+  step: keyof typeof STEP_ICONS;
+  value: string;
   disabled: boolean;
-  onPressStep: (step: Step) => void;
+  onPress: () => void;
 }
 
-const MAX_EXCERPT_LENGTH = 80;
-
-function createExcerpt(text: string): string {
-  const characters = [...text.trim().replace(/\s+/g, ' ')];
-  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
-  return `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}${ellipsis}`;
+function StepRow({step, value, ...props}: StepRowProps): ReactElement {
+  const {t} = useLocale();
+  const label = t(`providerForm.steps.${step}.label`);
+  return (
+    <ListRow
+      {...props}
+      icon={STEP_ICONS[step]}
+      title={value}
+      subtitle={label}
+      aria-label={`${label}, ${value}`}
+      trailing={<Icon name="pencil-outline" size={20} color="textSecondary" />}
+    />
+  );
 }
 
-/** One row per step, which shows the form's current values and opens that step. */
-export function ProfileSummary<Step extends RegistrationStep>({
-  steps,
-  disabled,
-  onPressStep,
-}: ProfileSummaryProps<Step>): ReactElement {
+interface ProfileSummaryProps {
+  disabled: boolean;
+  onPressStep: (step: ProfileStep) => void;
+  /** Adds the row of the identity document, which only a registration has. */
+  onPressIdentity?: () => void;
+}
+
+/** The form's current values, each of which opens its step. */
+export function ProfileSummary({disabled, onPressStep, onPressIdentity}: ProfileSummaryProps): ReactElement {
   const {t, language} = useLocale();
   const {citiesById} = useCatalog();
   const {getSkillNames, getAreaName, getAreaNames} = useCatalogNames();
   const values = useWatch({compute: (fields: ProviderProfileFields) => fields});
-  const {cityId, displayName, contactPhone} = values;
-  const rows = {
-    skills: {
-      leading: <IconTile icon="toolbox" hue="amber" />,
-      subtitle: getSkillNames(values.categoryIds),
-    },
-    city: {
-      leading: <IconTile icon="city-variant" hue="cyan" />,
-      subtitle: citiesById.get(cityId)?.name[language],
-    },
-    districts: {
-      leading: <IconTile icon="map-marker-radius" hue="blue" />,
-      subtitle: t('providerForm.districtSummary', {
+  const {cityId, contactPhone} = values;
+  const rows = [
+    {step: 'skills', value: getSkillNames(values.categoryIds)},
+    {step: 'city', value: citiesById.get(cityId)?.name[language] ?? ''},
+    {
+      step: 'districts',
+      value: t('providerForm.districtSummary', {
         district: getAreaName(cityId, values.baseDistrictId),
         areas: getAreaNames(cityId, values.districts),
       }),
     },
-    about: {
-      leading: <IconTile icon="text-account" hue="teal" />,
-      subtitle: `${displayName.trim()}\n${createExcerpt(values.description)}`,
-    },
-    photo: {leading: <Avatar name={displayName} photoKey={values.photoKey} size={40} />},
-    contact: {
-      leading: <IconTile icon="phone" hue="green" />,
-      subtitle: formatPhoneNumber(normalizeContactNumber(contactPhone) ?? contactPhone, language),
-    },
-    identity: {
-      leading: <IconTile icon="card-account-details" hue="violet" />,
-      subtitle: t('media.uploaded'),
-    },
-  };
+    {step: 'contact', value: formatPhoneNumber(normalizeContactNumber(contactPhone) ?? contactPhone, language)},
+  ] as const;
   return (
-    <ListCard>
-      {steps.map(step => (
-        <ListRow
-          key={step}
-          {...rows[step]}
-          title={t(`providerForm.steps.${step as RegistrationStep}.label`)}
-          trailing={<Icon name="pencil-outline" size={20} color="textSecondary" />}
-          disabled={disabled}
-          onPress={() => onPressStep(step)}
-        />
-      ))}
-    </ListCard>
+    <>
+      <ProfilePreview values={values} disabled={disabled} onPressStep={onPressStep} />
+      <PlainList>
+        {rows.map(row => (
+          <StepRow key={row.step} {...row} disabled={disabled} onPress={() => onPressStep(row.step)} />
+        ))}
+        {onPressIdentity && (
+          <StepRow step="identity" value={t('media.uploaded')} disabled={disabled} onPress={onPressIdentity} />
+        )}
+      </PlainList>
+    </>
   );
 }

@@ -57,15 +57,15 @@ export function WizardFooter({wizard}: {wizard: ProviderWizard}): ReactElement {
       )}
       <StepErrorHint step={step} />
       <Row wrap gap="sm">
-        {step === 'skills' ? (
+        {step === 'skills' && skillIds.length > 0 && (
           <Text variant="label" color="textSecondary" style={styles.secondary}>
             {t('providerWizard.skillCount', {
               value: skillIds.length,
               total: PROVIDER_SKILL_COUNT.max,
             })}
           </Text>
-        ) : (
-          <PreviousStepButton disabled={registration.isPending} onPress={wizard.openPreviousStep} />
+)}
+{step !== 'skills' && (<PreviousStepButton disabled={registration.isPending} onPress={wizard.openPreviousStep} />
         )}
         <Button
           label={t(isSummary ? 'media.sendForReview' : 'common.continue')}

@@ -4,12 +4,14 @@ import {
   type ProviderProfile,
   type Review,
 } from '@havali/domain';
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {CardList} from '../../components/layout/CardList';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {DarkLeadBlock} from '../../components/layout/LeadBlock';
 import {PageFooter} from '../../components/layout/PageFooter';
-import {RatingSummaryCard} from '../../components/reviews/RatingSummaryCard';
+import {RatingBreakdown} from '../../components/reviews/RatingBreakdown';
 import {NoMatchingReviews} from '../../components/reviews/NoMatchingReviews';
 import {ReviewFilterBar} from '../../components/reviews/ReviewFilterBar';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
@@ -23,19 +25,22 @@ import {ReplySheet} from './ReplySheet';
 
 function EmptyReviewList({provider}: {provider: ProviderProfile}): ReactElement {
   const {t} = useLocale();
+  const navigation = useNavigation();
   const shareProvider = useShareProvider();
   const shareAction = {
     label: t('dashboard.share.action'),
     icon: 'share-variant-outline',
     onPress: () => shareProvider(provider),
   } as const;
+  const portfolioAction = {
+ label: t('portfolioManager.add'), icon: 'image-plus', onPress: () => navigation.navigate('PortfolioManager')} as const;
   return (
     <EmptyState
       icon="star-outline"
       hue="amber"
       title={t('providerPage.noReviewsTitle')}
       message={t('providerReviews.emptyMessage')}
-      action={provider.status === 'Verified' ? shareAction : undefined}
+      action={provider.status === 'Verified' ? shareAction : portfolioAction}
     />
   );
 }
@@ -79,7 +84,7 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
         header={
           <>
             <StaleDataBanner query={query} />
-            {provider.reviewCount > 0 && <RatingSummaryCard summary={provider} />}
+            {provider.reviewCount > 0 && <DarkLeadBlock><RatingBreakdown summary={provider} /></DarkLeadBlock>}
             {provider.reviewCount > 1 && (
               <ReviewFilterBar
                 ratingCounts={provider.ratingCounts}

@@ -6,13 +6,15 @@ import {
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {Avatar} from '../../components/media/Avatar';
 import {Banner} from '../../components/feedback/Banner';
-import {Card, ListCard} from '../../components/layout/Card';
+import {Divider} from '../../components/layout/Card';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {Header} from '../../components/layout/Header';
-import {ListRow} from '../../components/layout/ListRow';
+import {Column} from '../../components/layout/Layout';
+import {DarkLeadBlock} from '../../components/layout/LeadBlock';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Text} from '../../components/text/Text';
@@ -69,23 +71,22 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
       {existingReview?.hidden && (
         <Banner tone="warning" icon="eye-off-outline" message={t('writeReview.hidden')} />
       )}
-      {provider && (
-        <ListCard>
-          <ListRow
-            leading={<Avatar name={provider.displayName} photoKey={provider.photoKey} size={48} />}
-            title={provider.displayName}
-            subtitle={getSkillNames(provider.categoryIds.slice(0, 1))}
-          />
-        </ListCard>
-      )}
-      <Card>
+<DarkLeadBlock>
+{provider && (<>
+<Column style={styles.provider}>
+<Avatar name={provider.displayName} photoKey={provider.photoKey} size={72} />
+<Text variant="heading" align="center">{provider.displayName}</Text>
+<Text variant="label" color="textSecondary" align="center">{getSkillNames(provider.categoryIds.slice(0, 1))}</Text>
+</Column>
+<Divider />
+</>)}
         <RatingInput
           rating={rating.field.value}
           onChange={rating.field.onChange}
           isInvalid={rating.fieldState.invalid}
           isDisabled={isDisabled}
         />
-      </Card>
+      </DarkLeadBlock>
       <FormTextField
         control={control}
         name="text"
@@ -103,3 +104,5 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({provider: {alignItems: 'center', gap: 2}});

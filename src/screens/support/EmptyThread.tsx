@@ -1,18 +1,14 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {EmptyState} from '../../components/feedback/EmptyState';
+import {LeadCallout} from '../../components/feedback/LeadCallout';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {useUnreadCountReset} from '../../hooks/support/useUnreadCountReset';
 import {useLocale} from '../../hooks/useLocale';
 import {useUserId} from '../../store/sessionStore';
 import {SPACE} from '../../theme';
-
-interface EmptyThreadProps {
-  query: UseQueryResult;
-  onOpenHelp: () => void;
-}
+import {HelpTopics} from './HelpTopics';
 
 function ThreadSkeleton(): ReactElement {
   return (
@@ -29,18 +25,12 @@ function ThreadSkeleton(): ReactElement {
 }
 
 /** The thread while it has no message to show: loading, failed, or not started. */
-export function EmptyThread({query, onOpenHelp}: EmptyThreadProps): ReactElement {
+export function EmptyThread({query}: {query: UseQueryResult}): ReactElement {
   const {t} = useLocale();
   const isGuest = useUserId() === null;
   useUnreadCountReset(query.isSuccess);
   const emptyState = (
-    <EmptyState
-      icon="message-text"
-      hue="green"
-      title={t('support.emptyTitle')}
-      message={t('support.emptyMessage')}
-      action={{label: t('support.readHelp'), icon: 'help-circle-outline', onPress: onOpenHelp}}
-    />
+<><LeadCallout tone="info" icon="forum" title={t('support.emptyTitle')} message={t('support.emptyMessage')} /><HelpTopics /></>
   );
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -56,6 +46,6 @@ export function EmptyThread({query, onOpenHelp}: EmptyThreadProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, padding: SPACE.lg},
+  content: {flexGrow: 1, gap: SPACE.sm, padding: SPACE.lg},
   ownBubble: {alignItems: 'flex-end'},
 });

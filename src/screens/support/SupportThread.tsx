@@ -4,6 +4,7 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {Header} from '../../components/layout/Header';
 import {IconButton} from '../../components/controls/IconButton';
 import {Screen} from '../../components/layout/Screen';
+import {Sheet} from '../../components/overlays/Sheet';
 import {useSupportMessages} from '../../hooks/support/useSupportMessages';
 import {useThreadMessages} from '../../hooks/support/useThreadMessages';
 import {useBottomInset} from '../../hooks/useBottomInset';
@@ -11,7 +12,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
 import {Composer} from './Composer';
 import {EmptyThread} from './EmptyThread';
-import {HelpSheet} from './HelpSheet';
+import {HelpTopics} from './HelpTopics';
 import {MessageList} from './MessageList';
 import {ThreadBanner} from './ThreadBanner';
 
@@ -41,11 +42,11 @@ export function SupportThread({backButton}: {backButton: 'back' | 'none'}): Reac
         {hasMessages ? (
           <MessageList messages={messages} pages={pages} />
         ) : (
-          <EmptyThread query={pages.query} onOpenHelp={helpSheet.onOpen} />
+          <EmptyThread query={pages.query} />
         )}
         <Composer style={{marginBottom: bottomInset}} />
       </KeyboardAvoidingView>
-      <HelpSheet {...helpSheet} />
+      <Sheet {...helpSheet} isFullHeight title={t('support.help')}><HelpTopics /></Sheet>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import {END_OF_DAY_MINUTE, formatMinuteOfDay, type DailyHours} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {ListCard} from '../../components/layout/Card';
-import {IconTile} from '../../components/art/IconTile';
 import {ListRow} from '../../components/layout/ListRow';
 import {useLocale} from '../../hooks/useLocale';
 import {useTimePicker} from '../../hooks/useSystem';
@@ -27,13 +26,13 @@ export function TimeRangeInput({hours, onChange}: TimeRangeInputProps): ReactEle
     <>
       <ListCard>
         <ListRow
-          leading={<IconTile icon="weather-sunset-up" hue="amber" />}
+          icon="weather-sunset-up"
           title={t('workingHours.opensAt')}
           subtitle={formatMinuteOfDay(hours.opensAt, language)}
           onPress={() => setEditedField('opensAt')}
         />
         <ListRow
-          leading={<IconTile icon="weather-night" hue="violet" />}
+          icon="weather-night"
           title={t('workingHours.closesAt')}
           subtitle={
             hours.closesAt < hours.opensAt

@@ -17,7 +17,6 @@ export const supportMessages = {
     offline: 'Offline. Messages are sent when you reconnect.',
     refreshFailed: 'Could not check for new replies.',
     help: 'Help topics',
-    readHelp: 'Read common questions',
     topics: {
       cost: {
         question: 'What does Havali cost?',

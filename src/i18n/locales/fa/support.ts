@@ -17,7 +17,6 @@ export const supportMessages = {
     offline: 'آفلاین هستید. پیام‌ها بعد از اتصال ارسال می‌شوند.',
     refreshFailed: 'پاسخ‌های تازه دریافت نشد.',
     help: 'سؤال‌های پرتکرار',
-    readHelp: 'دیدن سؤال‌های پرتکرار',
     topics: {
       cost: {
         question: 'حوالی چقدر هزینه دارد؟',

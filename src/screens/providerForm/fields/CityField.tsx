@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {ListCard} from '../../../components/layout/Card';
 import {ChoiceRow} from '../../../components/controls/ChoiceRow';
-import {IconTile} from '../../../components/art/IconTile';
 import {useCatalog} from '../../../hooks/directory/useCatalog';
 import {useLocale} from '../../../hooks/useLocale';
 import {getCityValues, storeCityValues} from '../../../store/providerDraftStore';
@@ -31,7 +30,7 @@ export function CityField(): ReactElement {
         <ChoiceRow
           key={id}
           role="radio"
-          leading={<IconTile icon="city-variant-outline" hue="blue" />}
+          icon="city-variant-outline"
           title={name[language]}
           isSelected={id === field.value}
           onPress={() => selectCity(id)}

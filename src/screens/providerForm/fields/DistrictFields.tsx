@@ -9,7 +9,6 @@ import {useFormContext} from 'react-hook-form';
 import {ListCard} from '../../../components/layout/Card';
 import {AreaPicker} from '../../../components/directory/AreaPicker';
 import {FieldError} from '../../../components/forms/FieldError';
-import {IconTile} from '../../../components/art/IconTile';
 import {ListRow} from '../../../components/layout/ListRow';
 import {SectionHeader} from '../../../components/layout/SectionHeader';
 import {Sheet} from '../../../components/overlays/Sheet';
@@ -42,7 +41,7 @@ function BaseDistrictField({city}: {city: City}): ReactElement {
     <>
       <ListCard>
         <ListRow
-          leading={<IconTile icon="home-map-marker" hue="blue" />}
+          icon="home-map-marker"
           title={t('providerForm.fields.baseDistrictId')}
           subtitle={baseDistrict?.name[language] ?? t('providerForm.chooseBaseDistrict')}
           onPress={sheet.onOpen}

@@ -1,8 +1,7 @@
 import type {ProviderRegistration} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {Card, ListCard} from '../../../components/layout/Card';
-import {IconTile} from '../../../components/art/IconTile';
+import {Card, PlainList} from '../../../components/layout/Card';
 import {ListRow} from '../../../components/layout/ListRow';
 import {ImageField} from '../../../components/media/ImageField';
 import type {ImageUpload} from '../../../hooks/media/useImageUpload';
@@ -24,18 +23,18 @@ export function IdentityField({upload}: {upload: ImageUpload}): ReactElement {
           errorMessage={fieldState.error?.message}
         />
       </Card>
-      <ListCard>
+      <PlainList>
         <ListRow
-          leading={<IconTile icon="card-account-details" hue="violet" />}
+          icon="card-account-details-outline"
           title={t('providerWizard.acceptedDocuments')}
           subtitle={t('identityDocument.accepted')}
         />
         <ListRow
-          leading={<IconTile icon="lock" hue="green" />}
+          icon="lock-outline"
           title={t('providerWizard.documentPrivacy')}
           subtitle={t('identityDocument.privacy')}
         />
-      </ListCard>
+      </PlainList>
     </>
   );
 }

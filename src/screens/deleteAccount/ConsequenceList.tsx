@@ -1,29 +1,28 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Card} from '../../components/layout/Card';
 import {Icon, type IconName} from '../../components/art/Icon';
-import {Row} from '../../components/layout/Layout';
+import {Column, Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 
-interface ConsequenceCardProps {
-  tone: 'danger' | 'info';
+interface ConsequenceListProps {
+  color: 'text' | 'onLead';
   title: string;
   items: {icon: IconName; text: string}[];
 }
 
-export function ConsequenceCard({tone, title, items}: ConsequenceCardProps): ReactElement {
+export function ConsequenceList({color, title, items}: ConsequenceListProps): ReactElement {
   return (
-    <Card tone={tone}>
-      <Text role="heading" variant="heading">
+    <Column gap="md">
+      <Text role="heading" variant="title" color={color}>
         {title}
       </Text>
       {items.map(({icon, text}) => (
         <Row key={text} gap="md" style={styles.item}>
-          <Icon name={icon} color={tone} />
-          <Text>{text}</Text>
+          <Icon name={icon} color={color} />
+          <Text color={color}>{text}</Text>
         </Row>
       ))}
-    </Card>
+    </Column>
   );
 }
 

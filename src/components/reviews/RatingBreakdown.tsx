@@ -2,7 +2,7 @@ import {formatNumber, type RatingSummary} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
-import {Card} from '../layout/Card';
+import {formatCount} from '../../i18n/formatCount';
 import {Column, Row} from '../layout/Layout';
 import {ProgressBar} from '../feedback/ProgressBar';
 import {Text} from '../text/Text';
@@ -15,13 +15,13 @@ const DIGIT_WIDTH = 8;
 const MIN_HISTOGRAM_WIDTH = 120;
 
 /** The average and the histogram. `summary.reviewCount` must be above 0. */
-export function RatingSummaryCard({summary}: {summary: RatingSummary}): ReactElement {
+export function RatingBreakdown({summary}: {summary: RatingSummary}): ReactElement {
   const {t, language} = useLocale();
   const {ratingAvg, reviewCount, ratingCounts} = summary;
   const {fontScale} = useWindowDimensions();
   const totalWidth = String(reviewCount).length * DIGIT_WIDTH * fontScale;
   return (
-    <Card>
+    
       <Row wrap gap="lg" style={styles.content}>
         <View style={styles.average}>
           <Text variant="display">{formatNumber(ratingAvg, language, 1)}</Text>
@@ -51,14 +51,14 @@ export function RatingSummaryCard({summary}: {summary: RatingSummary}): ReactEle
                   color="textSecondary"
                   align="end"
                   style={{minWidth: totalWidth}}>
-                  {formatNumber(total, language)}
+                  {formatCount(total, language)}
                 </Text>
               </Row>
             );
           })}
         </Column>
       </Row>
-    </Card>
+    
   );
 }
 
