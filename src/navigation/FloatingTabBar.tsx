@@ -18,7 +18,11 @@ function ContentFade(): ReactElement {
   const styles = useStyles();
   const {background} = useTheme().colors;
   const height = useTabBarOffset() + SIZE.tabBar + SPACE.lg;
-  return <View style={[styles.fade, {height}]}><GradientFill fadesOut colors={[background, background, background, background]} /></View>;
+  return (
+    <View style={[styles.fade, {height}]}>
+      <GradientFill fadesOut colors={[background, background, background, background]} />
+    </View>
+  );
 }
 
 export function FloatingTabBar({state, navigation}: BottomTabBarProps): ReactElement | null {
@@ -37,32 +41,40 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps): ReactEle
   }
   return (
     <>
-<ContentFade />
-<View style={[styles.bar, {bottom}]}>
-      <View
-        role="tablist"
-        style={styles.track}
-        onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}>
-        <Animated.View style={[styles.pill, {width: tabWidth}, pillStyle]} />
-        {routes.map((route, index) => (
-          <TabButton
-            key={route.key}
-            name={route.name as keyof TabParams}
-            isSelected={index === selectedIndex}
-            onPress={() => {
-              // A nested stack listens for this event to return to its first screen.
-              navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
-              navigation.navigate(route.name);
-            }}
-          />
-        ))}
+      <ContentFade />
+      <View style={[styles.bar, {bottom}]}>
+        <View
+          role="tablist"
+          style={styles.track}
+          onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}>
+          <Animated.View style={[styles.pill, {width: tabWidth}, pillStyle]} />
+          {routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              name={route.name as keyof TabParams}
+              isSelected={index === selectedIndex}
+              onPress={() => {
+                // A nested stack listens for this event to return to its first screen.
+                navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
+                navigation.navigate(route.name);
+              }}
+            />
+          ))}
+        </View>
       </View>
-    </View></>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({colors, floatingShadow}) => ({
-  fade: {position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'none', transform: [{scaleY: -1}]},
+  fade: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    pointerEvents: 'none',
+    transform: [{scaleY: -1}],
+  },
   bar: {
     position: 'absolute',
     start: SIZE.tabBarMargin,

@@ -67,7 +67,7 @@ test('unsent replacement photo', async ({page}) => {
   await pressControl(page, /^Profile photo/);
   await page.route('**/private-storage', () => {}, {times: 1});
   await pressControl(page, 'Gallery');
-  await expect(getVisibleText(page, 'Uploading, 0%')).toBeVisible();
+  await expect(getVisibleText(page, 'Uploading')).toBeVisible();
   await captureScreen(page, 'photo-upload-stalled');
   await pressControl(page, 'Cancel upload');
   await page.route('**/samples/*', route => route.fulfill({body: 'Not an image'}));

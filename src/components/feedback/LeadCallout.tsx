@@ -15,7 +15,13 @@ interface LeadCalloutProps {
   children?: ReactNode;
 }
 
-export function LeadCallout({tone, icon, title, message, children}: LeadCalloutProps): ReactElement {
+export function LeadCallout({
+  tone,
+  icon,
+  title,
+  message,
+  children,
+}: LeadCalloutProps): ReactElement {
   return (
     <LeadBlock tone={tone}>
       <View style={styles.watermark}>
@@ -32,4 +38,6 @@ export function LeadCallout({tone, icon, title, message, children}: LeadCalloutP
   );
 }
 
-const styles = StyleSheet.create({watermark: {position: 'absolute', top: -SPACE.md, end: -SPACE.md}});
+const styles = StyleSheet.create({
+  watermark: {position: 'absolute', top: -SPACE.md, end: -SPACE.md},
+});

@@ -1,15 +1,18 @@
 import type {ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
+import {useOpenHome} from '../../navigation/useOpenHome';
 import {EmptyState} from '../feedback/EmptyState';
 
 export function MissingFollowUp(): ReactElement {
   const {t} = useLocale();
+  const openHome = useOpenHome();
   return (
     <EmptyState
       icon="calendar-remove-outline"
       hue="brown"
       title={t('followUpDetail.missingTitle')}
       message={t('followUpDetail.missingMessage')}
+      action={{label: t('system.goHome'), onPress: openHome}}
     />
   );
 }

@@ -73,7 +73,7 @@ export function TextField({
           <Text variant="label" weight="bold">
             {label}
           </Text>
-          {lengthLimit !== undefined && (
+          {lengthLimit !== undefined && length > 0 && (
             <Text variant="caption" color={length > lengthLimit ? 'danger' : 'textSecondary'}>
               {t('common.fraction', {value: length, total: lengthLimit})}
             </Text>

@@ -7,7 +7,7 @@ import {ListRow, type ListRowProps} from './ListRow';
 
 interface ExpandableRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'value' | 'leading'
+  'title' | 'subtitle' | 'value' | 'icon' | 'leading'
 > {
   children: ReactNode;
 }

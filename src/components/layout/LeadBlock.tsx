@@ -21,7 +21,10 @@ export function LeadBlock({tone, style, children, ...props}: LeadBlockProps): Re
 }
 
 /** A navy lead block for ordinary components, which it renders in the dark theme. */
-export function DarkLeadBlock({style, children}: Pick<ViewProps, 'style' | 'children'>): ReactElement {
+export function DarkLeadBlock({
+  style,
+  children,
+}: Pick<ViewProps, 'style' | 'children'>): ReactElement {
   return (
     <LeadBlock tone="navy" style={style}>
       <ThemeContext value={THEMES.dark}>{children}</ThemeContext>

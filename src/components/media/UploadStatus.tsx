@@ -22,7 +22,7 @@ const FILE_ERROR_CODES: ErrorCode[] = ['fileTooLarge', 'invalidImage'];
 function UploadProgress({progress}: {progress: number}): ReactElement {
   const {t} = useLocale();
   const percent = Math.round(100 * progress);
-  const label = t('media.uploading', {percent});
+  const label = percent > 0 ? t('media.uploading', {percent}) : t('media.uploadStarted');
   return (
     <Column accessible gap="xs" role="progressbar" aria-label={label}>
       <Text variant="label" color="textSecondary">

@@ -21,44 +21,42 @@ export function RatingBreakdown({summary}: {summary: RatingSummary}): ReactEleme
   const {fontScale} = useWindowDimensions();
   const totalWidth = String(reviewCount).length * DIGIT_WIDTH * fontScale;
   return (
-    
-      <Row wrap gap="lg" style={styles.content}>
-        <View style={styles.average}>
-          <Text variant="display">{formatNumber(ratingAvg, language, 1)}</Text>
-          <Stars rating={ratingAvg} />
-          <Text variant="caption" color="textSecondary">
-            {t('directory.reviewCount', {count: reviewCount})}
-          </Text>
-        </View>
-        <Column fill style={{minWidth: MIN_HISTOGRAM_WIDTH * fontScale}}>
-          {RATINGS_DESCENDING.map(rating => {
-            const total = ratingCounts[rating - 1];
-            return (
-              <Row
-                key={rating}
-                gap="sm"
-                accessible
-                role="img"
-                aria-label={t('providerPage.histogramRow', {rating, total})}>
-                <Text variant="caption" color="textSecondary" align="center" style={styles.rating}>
-                  {formatNumber(rating, language)}
-                </Text>
-                <Column fill>
-                  <ProgressBar fraction={total / reviewCount} color="star" />
-                </Column>
-                <Text
-                  variant="caption"
-                  color="textSecondary"
-                  align="end"
-                  style={{minWidth: totalWidth}}>
-                  {formatCount(total, language)}
-                </Text>
-              </Row>
-            );
-          })}
-        </Column>
-      </Row>
-    
+    <Row wrap gap="lg" style={styles.content}>
+      <View style={styles.average}>
+        <Text variant="display">{formatNumber(ratingAvg, language, 1)}</Text>
+        <Stars rating={ratingAvg} />
+        <Text variant="caption" color="textSecondary">
+          {t('directory.reviewCount', {count: reviewCount})}
+        </Text>
+      </View>
+      <Column fill style={{minWidth: MIN_HISTOGRAM_WIDTH * fontScale}}>
+        {RATINGS_DESCENDING.map(rating => {
+          const total = ratingCounts[rating - 1];
+          return (
+            <Row
+              key={rating}
+              gap="sm"
+              accessible
+              role="img"
+              aria-label={t('providerPage.histogramRow', {rating, total})}>
+              <Text variant="caption" color="textSecondary" align="center" style={styles.rating}>
+                {formatNumber(rating, language)}
+              </Text>
+              <Column fill>
+                <ProgressBar fraction={total / reviewCount} color="star" />
+              </Column>
+              <Text
+                variant="caption"
+                color="textSecondary"
+                align="end"
+                style={{minWidth: totalWidth}}>
+                {formatCount(total, language)}
+              </Text>
+            </Row>
+          );
+        })}
+      </Column>
+    </Row>
   );
 }
 

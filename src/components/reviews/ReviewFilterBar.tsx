@@ -11,7 +11,7 @@ import {useLocale} from '../../hooks/useLocale';
 import {SPACE} from '../../theme';
 import {Chip} from '../controls/Chip';
 import {Column, Row} from '../layout/Layout';
-import {RATINGS_DESCENDING} from './RatingSummaryCard';
+import {RATINGS_DESCENDING} from './RatingBreakdown';
 
 interface ReviewFilterBarProps {
   ratingCounts: RatingCounts;

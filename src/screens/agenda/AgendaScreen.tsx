@@ -138,6 +138,11 @@ export function AgendaScreen(): ReactElement {
                   hue="green"
                   title={t(`followUps.empty.provider.${tab}.title`)}
                   message={t(`followUps.empty.provider.${tab}.message`)}
+                  action={
+                    isUpcoming
+                      ? {label: t('agenda.addFirstEntry'), icon: 'plus', onPress: openEntryForm}
+                      : {label: t('agenda.showUpcoming'), onPress: () => setTab('upcoming')}
+                  }
                 />
               )
             }

@@ -1,15 +1,11 @@
-import {
-  convertToTehranTime,
-  formatNumber,
-  getWeekdayName,
-  type DailyCallerCount,
-} from '@havali/domain';
+import {convertToTehranTime, getWeekdayName, type DailyCallerCount} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from '../../components/layout/Card';
 import {Column, Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
+import {formatCount} from '../../i18n/formatCount';
 import {SPACE, createThemedStyles} from '../../theme';
 
 const MIN_BAR_HEIGHT = 4;
@@ -43,7 +39,7 @@ function Bar({day: {dayStart, callerCount}, maxCallerCount, isToday}: BarProps):
       accessible
       role="img"
       aria-label={t('dashboard.chart.barLabel', {day: dayName, count: callerCount})}>
-      <Text {...labelProps}>{formatNumber(callerCount, language)}</Text>
+      <Text {...labelProps}>{formatCount(callerCount, language)}</Text>
       <View style={[styles.bar, isToday && styles.todayBar, {height}]} />
       <Text {...labelProps}>
         {t('dashboard.chart.weekdayAbbreviations', {returnObjects: true})[weekdayIndex]}

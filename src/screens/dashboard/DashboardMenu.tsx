@@ -1,8 +1,7 @@
 import {MAX_PORTFOLIO_ITEM_COUNT, type ProviderProfile} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ListCard} from '../../components/layout/Card';
-import {IconTile} from '../../components/art/IconTile';
+import {PlainList} from '../../components/layout/Card';
 import {ListRow} from '../../components/layout/ListRow';
 import {useOwnPortfolio} from '../../hooks/provider/useOwnPortfolio';
 import {useOwnLicenses} from '../../hooks/provider/useOwnProvider';
@@ -18,43 +17,46 @@ export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactEle
   const approvedLicenseCount = licenses.filter(({status}) => status === 'Approved').length;
   const rejectedLicenseCount =
     useOwnLicenses().data?.filter(({status}) => status === 'Rejected').length ?? 0;
+  const approvalText =
+    approvedLicenseCount > 0
+      ? t('dashboard.menu.confirmedLicenseCount', {
+          value: approvedLicenseCount,
+          total: licenses.length + rejectedLicenseCount,
+        })
+      : t('licenseManager.noneConfirmed');
   return (
-    <ListCard>
+    <PlainList>
       <ListRow
-        leading={<IconTile icon="pencil" hue="green" />}
+        icon="pencil-outline"
         title={t('providerPage.editProfile')}
         onPress={() => navigation.navigate('EditProvider')}
       />
       <StatedDetailsRow provider={provider} />
       <ListRow
-        leading={<IconTile icon="image-multiple" hue="teal" />}
+        icon="image-multiple-outline"
         title={t('providerPage.portfolio')}
         subtitle={
-          portfolio &&
-          t('portfolioManager.photoCount', {
-            value: portfolio.length,
-            total: MAX_PORTFOLIO_ITEM_COUNT,
-          })
+          portfolio?.length
+            ? t('portfolioManager.photoCount', {
+                value: portfolio.length,
+                total: MAX_PORTFOLIO_ITEM_COUNT,
+              })
+            : undefined
         }
         onPress={() => navigation.navigate('PortfolioManager')}
       />
       <ListRow
-        leading={<IconTile icon="certificate" hue="amber" />}
+        icon="certificate-outline"
         title={t('dashboard.menu.licenses')}
         subtitle={joinTexts(t, [
-          licenses.length > 0
-            ? t('dashboard.menu.confirmedLicenseCount', {
-                value: approvedLicenseCount,
-                total: licenses.length + rejectedLicenseCount,
-              })
-            : t('dashboard.menu.noLicenses'),
+          licenses.length > 0 ? approvalText : t('dashboard.menu.noLicenses'),
           rejectedLicenseCount > 0 &&
             t('dashboard.menu.rejectedLicenseCount', {value: rejectedLicenseCount}),
         ])}
         onPress={() => navigation.navigate('Licenses')}
       />
       <ListRow
-        leading={<IconTile icon="message-star" hue="violet" />}
+        icon="message-star-outline"
         title={t('providerPage.reviews')}
         subtitle={
           reviewCount > 0
@@ -64,7 +66,7 @@ export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactEle
         onPress={() => navigation.navigate('ProviderReviews')}
       />
       <ListRow
-        leading={<IconTile icon="clock" hue="cyan" />}
+        icon="clock-outline"
         title={t('availability.workingHours')}
         subtitle={
           workingHours
@@ -74,15 +76,15 @@ export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactEle
         onPress={() => navigation.navigate('WorkingHours')}
       />
       <ListRow
-        leading={<IconTile icon="account-cancel" hue="red" />}
+        icon="account-cancel-outline"
         title={t('blockedCustomers.title')}
         onPress={() => navigation.navigate('BlockedCustomers')}
       />
       <ListRow
-        leading={<IconTile icon="eye" hue="blue" />}
+        icon="eye-outline"
         title={t('dashboard.menu.viewPage')}
         onPress={() => navigation.navigate('ProviderPage', {providerId: provider.id})}
       />
-    </ListCard>
+    </PlainList>
   );
 }

@@ -13,6 +13,7 @@ import {Column, Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {useCallStatistics} from '../../hooks/dashboard/useCallStatistics';
 import {useLocale} from '../../hooks/useLocale';
+import {formatCount} from '../../i18n/formatCount';
 import {useNow} from '../../store/clockStore';
 import {SPACE} from '../../theme';
 import {CallChart} from './CallChart';
@@ -37,7 +38,7 @@ function Statistic({value, isRating, label}: StatisticProps): ReactElement {
       aria-label={`${valueText} ${label}`}
       style={[styles.statistic, {flexBasis}]}>
       <Row gap="xs">
-        <Text variant="title">{valueText}</Text>
+        <Text variant="title">{value === 0 ? formatCount(value, language) : valueText}</Text>
         {isRating && <Icon name="star" size={18} color="star" />}
       </Row>
       <Text variant="caption" color="textSecondary" align="center">

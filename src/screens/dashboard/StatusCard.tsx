@@ -2,7 +2,7 @@ import type {ProviderStatus} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
-import {CalloutCard} from '../../components/feedback/CalloutCard';
+import {LeadCallout} from '../../components/feedback/LeadCallout';
 import {DecisionReason} from '../../components/provider/DecisionReason';
 import {useLocale} from '../../hooks/useLocale';
 import {IdentityResubmission} from './IdentityResubmission';
@@ -18,10 +18,12 @@ export function StatusCard({status, reason}: StatusCardProps): ReactElement {
   const {t} = useLocale();
   const navigation = useNavigation();
   return (
-    <CalloutCard
-      {...STATUS_APPEARANCES[status]}
-      title={t(`dashboard.statusCard.${status}.title`)}
-      message={t(`dashboard.statusCard.${status}.message`)}>
+    <>
+      <LeadCallout
+        {...STATUS_APPEARANCES[status]}
+        title={t(`dashboard.statusCard.${status}.title`)}
+        message={t(`dashboard.statusCard.${status}.message`)}
+      />
       <DecisionReason label={t('dashboard.statusReason')} reason={reason} />
       {status === 'Rejected' && <IdentityResubmission />}
       {status === 'Suspended' && (
@@ -31,6 +33,6 @@ export function StatusCard({status, reason}: StatusCardProps): ReactElement {
           onPress={() => navigation.navigate('SupportChat')}
         />
       )}
-    </CalloutCard>
+    </>
   );
 }

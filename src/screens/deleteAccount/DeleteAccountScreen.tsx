@@ -52,15 +52,27 @@ export function DeleteAccountScreen(): ReactElement {
           onPress={dialog.onOpen}
         />
       }>
-<LeadBlock tone="danger">
-<ConsequenceList color="onLead" title={t('deleteAccount.erasedTitle')}
- items={erasedData.map(({name, icon}) => ({icon, text: t(`deleteAccount.erased.${name}`)}))} />
-</LeadBlock>
-<Text weight="bold">{t('deleteAccount.introduction')}</Text>
-<Divider />
-<ConsequenceList color="text" title={t('deleteAccount.retainedTitle')}
- items={retainedData.map(({name, icon}) => ({icon, text: t(`deleteAccount.retained.${name}`)}))} />
-<ConfirmDialog
+      <LeadBlock tone="danger">
+        <ConsequenceList
+          color="onLead"
+          title={t('deleteAccount.erasedTitle')}
+          items={erasedData.map(({name, icon}) => ({
+            icon,
+            text: t(`deleteAccount.erased.${name}`),
+          }))}
+        />
+      </LeadBlock>
+      <Text weight="bold">{t('deleteAccount.introduction')}</Text>
+      <Divider />
+      <ConsequenceList
+        color="text"
+        title={t('deleteAccount.retainedTitle')}
+        items={retainedData.map(({name, icon}) => ({
+          icon,
+          text: t(`deleteAccount.retained.${name}`),
+        }))}
+      />
+      <ConfirmDialog
         {...dialog}
         title={t('deleteAccount.confirmTitle')}
         message={t('deleteAccount.confirmMessage')}

@@ -16,6 +16,7 @@ import {useCallable} from '../../hooks/useCallable';
 import {useDocumentCreation} from '../../hooks/useDocumentCreation';
 import {useLocale} from '../../hooks/useLocale';
 import type {RootScreenProps} from '../../navigation/routes';
+import {useOpenHome} from '../../navigation/useOpenHome';
 import {getRememberedAddress} from '../../store/addressStore';
 import {useNow} from '../../store/clockStore';
 import {EarlierFollowUp} from './EarlierFollowUp';
@@ -39,6 +40,7 @@ export function CreateFollowUp({navigation, route}: RootScreenProps<'FollowUpFor
   const {getSkillNames} = useCatalogNames();
   const {categoriesById} = useCatalog();
   const now = useNow();
+  const openHome = useOpenHome();
   const {providerId} = route.params;
   const refusalCode = useFollowUpRefusal(providerId);
   const query = useProviderEntry(providerId);
@@ -71,7 +73,12 @@ export function CreateFollowUp({navigation, route}: RootScreenProps<'FollowUpFor
   if (!provider) {
     return (
       <FormFallback title={t('followUpForm.create.title')} query={query}>
-        <EmptyState icon="account-off-outline" hue="brown" title={t('directory.noLongerListed')} />
+        <EmptyState
+          icon="account-off-outline"
+          hue="brown"
+          title={t('directory.noLongerListed')}
+          action={{label: t('system.goHome'), onPress: openHome}}
+        />
       </FormFallback>
     );
   }

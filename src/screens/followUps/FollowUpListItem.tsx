@@ -1,4 +1,4 @@
-import {listCommands, type FollowUpCommand} from '@havali/domain';
+import {listCommands, listResponses, type FollowUpCommand} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {CallPartyButton} from '../../components/followUps/CallPartyButton';
@@ -17,12 +17,17 @@ import {useOtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
+import {NextVisitBlock} from './NextVisitBlock';
 
 const SHORTCUT_COMMANDS: FollowUpCommand[] = ['addToCalendar', 'bookAgain'];
 // Above this, the name needs a line of its own.
 const MAX_INLINE_FONT_SCALE = 1.3;
 
-export function FollowUpListItem({followUp, controller}: FollowUpControlProps): ReactElement {
+interface PartyRowProps extends FollowUpControlProps {
+  isOnLead?: boolean;
+}
+
+function PartyRow({followUp, controller, isOnLead}: PartyRowProps): ReactElement {
   const {t} = useLocale();
   const getAppearance = useCommandAppearance(followUp);
   const hasLargeFont = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
@@ -30,32 +35,56 @@ export function FollowUpListItem({followUp, controller}: FollowUpControlProps): 
   const shortcut = listCommands(followUp, getOwnRole(followUp), useNow()).find(command =>
     SHORTCUT_COMMANDS.includes(command),
   );
+  const buttonVariant = isOnLead ? 'lead' : 'surface';
+  return (
+    <Row wrap gap="sm">
+      <Row fill gap="sm" style={hasLargeFont && styles.fullWidth}>
+        <Avatar name={party.name} photoKey={party.photoKey} size={34} />
+        <Text variant="label" weight="bold" color={isOnLead ? 'onLead' : 'text'} numberOfLines={2}>
+          {party.name}
+        </Text>
+      </Row>
+      <CallPartyButton party={party} />
+      {shortcut && (
+        <IconButton
+          variant={buttonVariant}
+          icon={getAppearance(shortcut).icon}
+          label={getAppearance(shortcut).label}
+          onPress={() => controller.runCommand(shortcut, followUp)}
+        />
+      )}
+      <IconButton
+        variant={buttonVariant}
+        icon="dots-horizontal"
+        label={t('followUps.moreActions', {title: followUp.title})}
+        onPress={() => controller.openMenu(followUp)}
+      />
+    </Row>
+  );
+}
+
+interface FollowUpListItemProps extends FollowUpControlProps {
+  /** The first upcoming follow-up, which is the lead block unless it awaits a response. */
+  isNext: boolean;
+}
+
+export function FollowUpListItem({
+  followUp,
+  controller,
+  isNext,
+}: FollowUpListItemProps): ReactElement {
+  const responses = listResponses(followUp, getOwnRole(followUp), useNow());
+  if (isNext && responses.length === 0) {
+    return (
+      <NextVisitBlock followUp={followUp}>
+        <PartyRow isOnLead followUp={followUp} controller={controller} />
+      </NextVisitBlock>
+    );
+  }
   return (
     <FollowUpCard followUp={followUp}>
       <Divider />
-      <Row wrap gap="sm">
-        <Row fill gap="sm" style={hasLargeFont && styles.fullWidth}>
-          <Avatar name={party.name} photoKey={party.photoKey} size={34} />
-          <Text variant="label" weight="bold" numberOfLines={2}>
-            {party.name}
-          </Text>
-        </Row>
-        <CallPartyButton party={party} />
-        {shortcut && (
-          <IconButton
-            variant="surface"
-            icon={getAppearance(shortcut).icon}
-            label={getAppearance(shortcut).label}
-            onPress={() => controller.runCommand(shortcut, followUp)}
-          />
-        )}
-        <IconButton
-          variant="surface"
-          icon="dots-horizontal"
-          label={t('followUps.moreActions', {title: followUp.title})}
-          onPress={() => controller.openMenu(followUp)}
-        />
-      </Row>
+      <PartyRow followUp={followUp} controller={controller} />
       <ResponseButtons followUp={followUp} controller={controller} />
     </FollowUpCard>
   );

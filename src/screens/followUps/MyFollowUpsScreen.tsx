@@ -61,7 +61,13 @@ function SignedInList(): ReactElement {
         testID="follow-up-list"
         data={items}
         keyExtractor={followUp => followUp.id}
-        renderItem={({item}) => <FollowUpListItem followUp={item} controller={controller} />}
+        renderItem={({item, index}) => (
+          <FollowUpListItem
+            followUp={item}
+            controller={controller}
+            isNext={selectedTab === 'upcoming' && index === 0}
+          />
+        )}
         onEndReached={loadNextPage}
         header={
           <>

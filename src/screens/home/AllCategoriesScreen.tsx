@@ -30,7 +30,11 @@ export function AllCategoriesScreen({navigation}: HomeScreenProps<'AllCategories
         />
       }>
       <View style={styles.panes}>
-        <GroupRail groups={groups} selectedGroupId={selectedGroupId} onSelect={setSelectedGroupId} />
+        <GroupRail
+          groups={groups}
+          selectedGroupId={selectedGroupId}
+          onSelect={setSelectedGroupId}
+        />
         <GroupSkillList
           // Resets the scroll position for each group.
           key={selectedGroupId}

@@ -55,9 +55,17 @@ export function GroupRail({groups, selectedGroupId, onSelect}: GroupRailProps): 
   const width = RAIL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_RAIL_FONT_SCALE);
   const paddingBottom = useBottomInset() + SPACE.lg;
   return (
-    <ScrollView showsVerticalScrollIndicator={false} style={[styles.rail, {width}]} contentContainerStyle={{paddingBottom}}>
+    <ScrollView
+      showsVerticalScrollIndicator={false}
+      style={[styles.rail, {width}]}
+      contentContainerStyle={{paddingBottom}}>
       {groups.map(group => (
-        <GroupButton key={group.id} group={group} isSelected={group.id === selectedGroupId} onPress={() => onSelect(group.id)} />
+        <GroupButton
+          key={group.id}
+          group={group}
+          isSelected={group.id === selectedGroupId}
+          onPress={() => onSelect(group.id)}
+        />
       ))}
     </ScrollView>
   );

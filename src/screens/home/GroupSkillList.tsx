@@ -22,7 +22,12 @@ function SkillRow({skill, onPress}: {skill: Category; onPress: () => void}): Rea
   const {icon, hue} = useCategoryIconProps(skill);
   const hasIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
   return (
-    <ListRow leading={hasIcon && <Icon name={icon} hue={hue} />} title={skill.name[language]} trailing={null} onPress={onPress} />
+    <ListRow
+      leading={hasIcon && <Icon name={icon} hue={hue} />}
+      title={skill.name[language]}
+      trailing={null}
+      onPress={onPress}
+    />
   );
 }
 

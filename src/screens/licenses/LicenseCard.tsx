@@ -5,7 +5,6 @@ import {Badge} from '../../components/feedback/Badge';
 import {Card, Divider} from '../../components/layout/Card';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
 import {IconButton} from '../../components/controls/IconButton';
-import {IconTile} from '../../components/art/IconTile';
 import {Column, Row} from '../../components/layout/Layout';
 import {ImageFrame} from '../../components/media/ImageFrame';
 import {PrivateImage} from '../../components/media/PrivateImage';
@@ -33,19 +32,18 @@ export function LicenseCard({license}: {license: License}): ReactElement {
   const deletion = useCallable('deleteLicense', {onSuccess: deleteDialog.onClose});
   const {id, type, title, status, rejectReason, fileKey} = license;
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile icon="certificate" hue="amber" size={48} />
-        <Column fill gap="xs">
-          <Text weight="bold">{title}</Text>
+    <Card tone={STATUS_BADGES[status].tone}>
+      <Column gap="xs">
+        <Row wrap gap="xs" style={styles.typeRow}>
           <Text variant="label" color="textSecondary">
             {t(`licenseTypes.${type}`)}
           </Text>
           <Row aria-live="polite" collapsable={false}>
             <Badge {...STATUS_BADGES[status]} label={t(`licenseManager.statuses.${status}`)} />
           </Row>
-        </Column>
-      </Row>
+        </Row>
+        <Text variant="heading">{title}</Text>
+      </Column>
       <DecisionReason label={t('media.rejectReason')} reason={rejectReason} />
       {status === 'Rejected' && (
         <Text variant="label" color="textSecondary">
@@ -87,5 +85,6 @@ export function LicenseCard({license}: {license: License}): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  typeRow: {justifyContent: 'space-between'},
   actions: {justifyContent: 'space-between', marginTop: -SPACE.sm, marginBottom: -SPACE.md},
 });

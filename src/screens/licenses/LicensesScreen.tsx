@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {Banner} from '../../components/feedback/Banner';
 import {Button} from '../../components/controls/Button';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {LeadCallout} from '../../components/feedback/LeadCallout';
 import {Header} from '../../components/layout/Header';
 import {OfflineBanner} from '../../components/feedback/OfflineBanner';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
@@ -54,10 +55,23 @@ function LicenseList({licenses}: {licenses: License[]}): ReactElement {
       />
     );
   }
+  const approvedCount = licenses.filter(({status}) => status === 'Approved').length;
   const sortedLicenses = [...licenses].sort((first, second) => second.createdAt - first.createdAt);
   return (
     <>
-      <Banner tone="info" icon="lock-outline" message={t('licenseManager.hint')} />
+      <LeadCallout
+        tone="info"
+        icon="certificate"
+        title={
+          approvedCount > 0
+            ? t('dashboard.menu.confirmedLicenseCount', {
+                value: approvedCount,
+                total: licenses.length,
+              })
+            : t('licenseManager.noneConfirmed')
+        }
+        message={t('licenseManager.hint')}
+      />
       {sortedLicenses.map(license => (
         <LicenseCard key={license.id} license={license} />
       ))}

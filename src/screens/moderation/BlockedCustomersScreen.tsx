@@ -78,15 +78,17 @@ function BlockList({blocks}: {blocks: Block[]}): ReactElement {
         hue="green"
         title={t('blockedCustomers.emptyTitle')}
         message={t('blockedCustomers.emptyMessage')}
-action={{label: t('followUps.titles.provider'), icon: 'calendar-check-outline', onPress: () => navigation.dispatch(StackActions.popTo('Main', {screen: 'AgendaTab'}))}}
+        action={{
+          label: t('followUps.titles.provider'),
+          icon: 'calendar-check-outline',
+          onPress: () => navigation.dispatch(StackActions.popTo('Main', {screen: 'AgendaTab'})),
+        }}
       />
     );
   }
   return (
     <>
-      <Text color="textSecondary">
-        {t('blockedCustomers.explanation')}
-      </Text>
+      <Text color="textSecondary">{t('blockedCustomers.explanation')}</Text>
       <PlainList>
         {blocks.map(block => (
           <BlockRow key={block.id} block={block} unblocking={unblocking} />

@@ -43,7 +43,7 @@ export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
         <Header
           backButton="close"
           title={t(reviewId ? 'providerPage.reportReview' : 'providerPage.reportProvider')}
-subtitle={reviewId ? undefined : providerName}
+          subtitle={reviewId ? undefined : providerName}
         />
       }
       footer={
@@ -54,7 +54,12 @@ subtitle={reviewId ? undefined : providerName}
           onPress={submitReport}
         />
       }>
-      <LeadCallout tone="info" icon="shield-lock" title={t('report.reasonQuestion')} message={t('report.privateHint')} />
+      <LeadCallout
+        tone="info"
+        icon="shield-lock"
+        title={t('report.reasonQuestion')}
+        message={t('report.privateHint')}
+      />
       <ListCard role="radiogroup" aria-label={t('report.reasonQuestion')}>
         {REPORT_REASONS.map(reason => (
           <ChoiceRow

@@ -43,7 +43,9 @@ export function PortfolioManagerScreen(): ReactElement {
         <Header
           title={t('portfolioManager.title')}
           subtitle={
-            query.data && t('portfolioManager.photoCount', {value: query.data.length, total})
+            query.data?.length
+              ? t('portfolioManager.photoCount', {value: query.data.length, total})
+              : undefined
           }
         />
       }

@@ -17,7 +17,11 @@ export function GuestCard(): ReactElement {
       icon="home-map-marker"
       title={t('profile.guestTitle')}
       message={t('profile.guestMessage')}>
-      <Button variant="lead" label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
+      <Button
+        variant="lead"
+        label={t('common.signIn')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
     </LeadCallout>
   );
 }
@@ -36,7 +40,13 @@ export function BecomeProviderCard(): ReactElement {
 
   return isGuest ? (
     <ListCard>
-      <ListRow icon="toolbox-outline" title={label} aria-label={label} subtitle={message} onPress={openWizard} />
+      <ListRow
+        icon="toolbox-outline"
+        title={label}
+        aria-label={label}
+        subtitle={message}
+        onPress={openWizard}
+      />
     </ListCard>
   ) : (
     <LeadCallout tone="primary" icon="tools" title={t('profile.providerTitle')} message={message}>

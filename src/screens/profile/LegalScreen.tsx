@@ -28,17 +28,20 @@ export function LegalScreen(): ReactElement {
           />
         </Header>
       }>
-<PlainList>{sections.map(({title, paragraphs}) => (
-        <Column key={title} gap="sm" style={styles.section}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {paragraphs.map(paragraph => (
-            <Text key={paragraph} selectable>
-              {paragraph}
+      <PlainList>
+        {sections.map(({title, paragraphs}) => (
+          <Column key={title} gap="sm" style={styles.section}>
+            <Text role="heading" variant="title">
+              {title}
             </Text>
-          ))}
-</Column>))}</PlainList>
+            {paragraphs.map(paragraph => (
+              <Text key={paragraph} selectable>
+                {paragraph}
+              </Text>
+            ))}
+          </Column>
+        ))}
+      </PlainList>
     </ScrollScreen>
   );
 }

@@ -25,12 +25,7 @@ export function OptionRow<Value extends string>({
   const sheet = useDisclosure();
   return (
     <>
-      <ListRow
-        icon={icon}
-        title={title}
-        value={getLabel(selectedValue)}
-        onPress={sheet.onOpen}
-      />
+      <ListRow icon={icon} title={title} value={getLabel(selectedValue)} onPress={sheet.onOpen} />
       <OptionSheet
         {...sheet}
         title={title}

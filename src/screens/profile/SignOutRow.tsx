@@ -23,12 +23,7 @@ export function SignOutRow(): ReactElement {
   ];
   return (
     <>
-      <ListRow
-        icon="logout"
-        title={t('signOut.action')}
-        trailing={null}
-        onPress={dialog.onOpen}
-      />
+      <ListRow icon="logout" title={t('signOut.action')} trailing={null} onPress={dialog.onOpen} />
       <ConfirmDialog
         {...dialog}
         title={t('signOut.title')}

@@ -22,7 +22,17 @@ export function EditProviderScreen(): ReactElement {
       <QueryBoundary<unknown>
         query={providerQuery.data ? changeQuery : providerQuery}
         skeleton={<CardListSkeleton />}>
-        {() => <EmptyState icon="account-off-outline" hue="brown" title={t('errors.notFound')} action={{label: t('common.messageSupport'), onPress: () => navigation.navigate('SupportChat')}} />}
+        {() => (
+          <EmptyState
+            icon="account-off-outline"
+            hue="brown"
+            title={t('errors.notFound')}
+            action={{
+              label: t('common.messageSupport'),
+              onPress: () => navigation.navigate('SupportChat'),
+            }}
+          />
+        )}
       </QueryBoundary>
     </ScrollScreen>
   );

@@ -93,10 +93,7 @@ function EditorOverview({
           )}
         </ProfileChangeCard>
       )}
-      <ProfileSummary
-        disabled={update.isPending || isWithdrawing}
-        onPressStep={editor.openStep}
-      />
+      <ProfileSummary disabled={update.isPending || isWithdrawing} onPressStep={editor.openStep} />
       {!change && requiresChangeApproval(provider.status) && (
         <Banner tone="info" icon="shield-check-outline" message={t('editProvider.approvalRule')} />
       )}

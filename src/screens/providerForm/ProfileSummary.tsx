@@ -52,7 +52,11 @@ interface ProfileSummaryProps {
 }
 
 /** The form's current values, each of which opens its step. */
-export function ProfileSummary({disabled, onPressStep, onPressIdentity}: ProfileSummaryProps): ReactElement {
+export function ProfileSummary({
+  disabled,
+  onPressStep,
+  onPressIdentity,
+}: ProfileSummaryProps): ReactElement {
   const {t, language} = useLocale();
   const {citiesById} = useCatalog();
   const {getSkillNames, getAreaName, getAreaNames} = useCatalogNames();
@@ -68,17 +72,30 @@ export function ProfileSummary({disabled, onPressStep, onPressIdentity}: Profile
         areas: getAreaNames(cityId, values.districts),
       }),
     },
-    {step: 'contact', value: formatPhoneNumber(normalizeContactNumber(contactPhone) ?? contactPhone, language)},
+    {
+      step: 'contact',
+      value: formatPhoneNumber(normalizeContactNumber(contactPhone) ?? contactPhone, language),
+    },
   ] as const;
   return (
     <>
       <ProfilePreview values={values} disabled={disabled} onPressStep={onPressStep} />
       <PlainList>
         {rows.map(row => (
-          <StepRow key={row.step} {...row} disabled={disabled} onPress={() => onPressStep(row.step)} />
+          <StepRow
+            key={row.step}
+            {...row}
+            disabled={disabled}
+            onPress={() => onPressStep(row.step)}
+          />
         ))}
         {onPressIdentity && (
-          <StepRow step="identity" value={t('media.uploaded')} disabled={disabled} onPress={onPressIdentity} />
+          <StepRow
+            step="identity"
+            value={t('media.uploaded')}
+            disabled={disabled}
+            onPress={onPressIdentity}
+          />
         )}
       </PlainList>
     </>

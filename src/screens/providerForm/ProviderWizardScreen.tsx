@@ -1,4 +1,3 @@
-import {REGISTRATION_STEPS} from '@havali/domain';
 import {useEffect, type ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {ScrollScreen} from '../../components/layout/Screen';
@@ -22,9 +21,9 @@ function StepContent({wizard}: {wizard: ProviderWizard}): ReactElement {
         <>
           <ContactVisibilityBanner />
           <ProfileSummary
-            steps={REGISTRATION_STEPS}
             disabled={registration.isPending}
             onPressStep={openStep}
+            onPressIdentity={() => openStep('identity')}
           />
         </>
       );

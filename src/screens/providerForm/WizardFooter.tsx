@@ -64,8 +64,9 @@ export function WizardFooter({wizard}: {wizard: ProviderWizard}): ReactElement {
               total: PROVIDER_SKILL_COUNT.max,
             })}
           </Text>
-)}
-{step !== 'skills' && (<PreviousStepButton disabled={registration.isPending} onPress={wizard.openPreviousStep} />
+        )}
+        {step !== 'skills' && (
+          <PreviousStepButton disabled={registration.isPending} onPress={wizard.openPreviousStep} />
         )}
         <Button
           label={t(isSummary ? 'media.sendForReview' : 'common.continue')}

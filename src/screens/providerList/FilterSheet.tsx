@@ -3,7 +3,6 @@ import {
   PROVIDER_GENDERS,
   clearExcludingFilters,
   filterListings,
-  formatNumber,
   hasExcludingFilter,
   type LicenseType,
   type ListingEntry,
@@ -24,6 +23,7 @@ import {Text} from '../../components/text/Text';
 import {useCatalog, useCity} from '../../hooks/directory/useCatalog';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useLocale} from '../../hooks/useLocale';
+import {formatCount} from '../../i18n/formatCount';
 import {useTehranTime} from '../../store/clockStore';
 
 export interface FilterProps {
@@ -60,7 +60,7 @@ export function FilterSheet({
 
   function formatMatchCount(change: Partial<ListingFilters>): string | undefined {
     const count = countMatches(change);
-    return count === undefined ? undefined : formatNumber(count, language);
+    return count === undefined ? undefined : formatCount(count, language);
   }
 
   function renderLicenseType(type: LicenseType): ReactElement {

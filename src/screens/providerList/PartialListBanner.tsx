@@ -12,7 +12,11 @@ interface PartialListBannerProps {
 export function PartialListBanner({query, count}: PartialListBannerProps): ReactElement {
   const {t} = useLocale();
   return query.isFetching ? (
-    <Banner tone="info" icon="progress-download" message={t('providerList.downloading', {count})} />
+    <Banner
+      tone="info"
+      icon="progress-download"
+      message={count > 0 ? t('providerList.downloading', {count}) : t('common.loading')}
+    />
   ) : (
     <Banner
       tone="warning"

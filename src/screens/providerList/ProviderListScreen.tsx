@@ -116,7 +116,7 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
               <StaleDataBanner query={query} />
             )}
             <FailedWrites kind="contactEvent" />
-            <LocationBanner devicePosition={devicePosition} />
+            {matchCount > 0 && <LocationBanner devicePosition={devicePosition} />}
             {matchCount === 0 && items.length > 0 && (
               <NoMatchBanner category={category} filters={filters} onChangeFilters={setFilters} />
             )}

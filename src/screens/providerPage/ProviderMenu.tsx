@@ -1,7 +1,6 @@
 import type {ListingEntry} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {IconTile} from '../../components/art/IconTile';
 import {IconButton} from '../../components/controls/IconButton';
 import {ListRow} from '../../components/layout/ListRow';
 import {Sheet} from '../../components/overlays/Sheet';
@@ -31,7 +30,7 @@ export function ProviderMenu({entry, variant}: HeaderButtonProps): ReactElement 
       <Sheet {...sheet} title={entry.displayName}>
         <View>
           <ListRow
-            leading={<IconTile icon="share-variant-outline" hue="blue" />}
+            icon="share-variant-outline"
             title={t('providerPage.share')}
             onPress={() => {
               sheet.onClose();
@@ -39,7 +38,7 @@ export function ProviderMenu({entry, variant}: HeaderButtonProps): ReactElement 
             }}
           />
           <ListRow
-            leading={<IconTile icon="flag-outline" hue="red" />}
+            icon="flag-outline"
             title={t('providerPage.reportProvider')}
             onPress={() => {
               sheet.onClose();

@@ -1,10 +1,9 @@
 import type {ProviderProfile, ReviewFilter} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {IconTile} from '../../components/art/IconTile';
-import {ListCard} from '../../components/layout/Card';
+import {Card, ListCard} from '../../components/layout/Card';
 import {ListRow} from '../../components/layout/ListRow';
 import {SectionHeader} from '../../components/layout/SectionHeader';
-import {RatingSummaryCard} from '../../components/reviews/RatingSummaryCard';
+import {RatingBreakdown} from '../../components/reviews/RatingBreakdown';
 import {ReviewFilterBar} from '../../components/reviews/ReviewFilterBar';
 import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';
 import {useLocale} from '../../hooks/useLocale';
@@ -36,11 +35,13 @@ export function ReviewOverview({
         action={isOwner ? undefined : writeReviewAction}
       />
       {provider.reviewCount > 0 ? (
-        <RatingSummaryCard summary={provider} />
+        <Card>
+          <RatingBreakdown summary={provider} />
+        </Card>
       ) : (
         <ListCard>
           <ListRow
-            leading={<IconTile icon="star-outline" hue="amber" />}
+            icon="star-outline"
             title={t('providerPage.noReviewsTitle')}
             subtitle={t('providerPage.noReviewsMessage')}
           />

@@ -9,7 +9,6 @@ import {
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {ExpandableRow} from '../../components/layout/ExpandableRow';
-import {IconTile} from '../../components/art/IconTile';
 import {Row} from '../../components/layout/Layout';
 import {ListRow} from '../../components/layout/ListRow';
 import {Text} from '../../components/text/Text';
@@ -46,7 +45,7 @@ function WorkingHoursRow({workingHours}: {workingHours: WorkingHours}): ReactEle
   const hours = describeDailyHours(t, language, workingHours[useTehranTime().weekdayIndex]);
   return (
     <ExpandableRow
-      leading={<IconTile icon="clock-outline" hue="violet" />}
+      icon="clock-outline"
       title={t('availability.workingHours')}
       subtitle={t('providerPage.hoursToday', {hours})}>
       {workingHours.map((dailyHours, weekdayIndex) => (
@@ -66,26 +65,23 @@ export function ServiceDetails({provider}: {provider: ProviderProfile}): ReactEl
   return (
     <PageSection title={t('providerPage.details')}>
       <ListRow
-        leading={<IconTile icon="phone" hue="green" />}
+        icon="phone-outline"
         title={formatPhoneNumber(contactPhone, language)}
         subtitle={t('providerPage.directNumber')}
         onPress={isOwner ? undefined : () => callProvider(createListingEntry(provider))}
       />
       {workingHours && <WorkingHoursRow workingHours={workingHours} />}
       {provider.acceptsNightCalls && (
-        <ListRow
-          leading={<IconTile icon="weather-night" hue="amber" />}
-          title={t('providerPage.acceptsNightCalls')}
-        />
+        <ListRow icon="weather-night" title={t('providerPage.acceptsNightCalls')} />
       )}
       <ListRow
-        leading={<IconTile icon="map-marker-radius" hue="blue" />}
+        icon="map-marker-radius-outline"
         title={t('providerPage.basedIn', {district: getAreaName(cityId, baseDistrictId)})}
         subtitle={t('providerPage.serviceAreas', {areas: getAreaNames(cityId, districts)})}
       />
       {gender && (
         <ListRow
-          leading={<IconTile icon="account" hue="teal" />}
+          icon="account-outline"
           title={t(`providerPage.genders.${gender}`)}
           subtitle={t('providerPage.statedByProvider')}
         />

@@ -33,7 +33,10 @@ function EmptyReviewList({provider}: {provider: ProviderProfile}): ReactElement 
     onPress: () => shareProvider(provider),
   } as const;
   const portfolioAction = {
- label: t('portfolioManager.add'), icon: 'image-plus', onPress: () => navigation.navigate('PortfolioManager')} as const;
+    label: t('portfolioManager.add'),
+    icon: 'image-plus',
+    onPress: () => navigation.navigate('PortfolioManager'),
+  } as const;
   return (
     <EmptyState
       icon="star-outline"
@@ -84,7 +87,11 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
         header={
           <>
             <StaleDataBanner query={query} />
-            {provider.reviewCount > 0 && <DarkLeadBlock><RatingBreakdown summary={provider} /></DarkLeadBlock>}
+            {provider.reviewCount > 0 && (
+              <DarkLeadBlock>
+                <RatingBreakdown summary={provider} />
+              </DarkLeadBlock>
+            )}
             {provider.reviewCount > 1 && (
               <ReviewFilterBar
                 ratingCounts={provider.ratingCounts}

@@ -71,15 +71,21 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
       {existingReview?.hidden && (
         <Banner tone="warning" icon="eye-off-outline" message={t('writeReview.hidden')} />
       )}
-<DarkLeadBlock>
-{provider && (<>
-<Column style={styles.provider}>
-<Avatar name={provider.displayName} photoKey={provider.photoKey} size={72} />
-<Text variant="heading" align="center">{provider.displayName}</Text>
-<Text variant="label" color="textSecondary" align="center">{getSkillNames(provider.categoryIds.slice(0, 1))}</Text>
-</Column>
-<Divider />
-</>)}
+      <DarkLeadBlock>
+        {provider && (
+          <>
+            <Column style={styles.provider}>
+              <Avatar name={provider.displayName} photoKey={provider.photoKey} size={72} />
+              <Text variant="heading" align="center">
+                {provider.displayName}
+              </Text>
+              <Text variant="label" color="textSecondary" align="center">
+                {getSkillNames(provider.categoryIds.slice(0, 1))}
+              </Text>
+            </Column>
+            <Divider />
+          </>
+        )}
         <RatingInput
           rating={rating.field.value}
           onChange={rating.field.onChange}

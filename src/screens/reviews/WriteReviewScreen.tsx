@@ -14,7 +14,7 @@ import {ReviewForm} from './ReviewForm';
 function ReviewFormSkeleton(): ReactElement {
   return (
     <Skeleton>
-<SkeletonBlock height={286} />
+      <SkeletonBlock height={286} />
       <SkeletonBlock width="30%" />
       <SkeletonBlock height={112} />
     </Skeleton>
@@ -45,7 +45,11 @@ export function WriteReviewScreen({route}: RootScreenProps<'WriteReview'>): Reac
           hue="amber"
           title={t('common.offline')}
           message={t('writeReview.offline')}
-action={{label: t('common.retry'), icon: 'refresh', onPress: () => eligibilityQuery.refetch()}}
+          action={{
+            label: t('common.retry'),
+            icon: 'refresh',
+            onPress: () => eligibilityQuery.refetch(),
+          }}
         />
       )}
     </ScrollScreen>

@@ -1,7 +1,6 @@
 import type {ProviderProfile} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {IconTile} from '../../components/art/IconTile';
 import {ListRow} from '../../components/layout/ListRow';
 import {useLocale} from '../../hooks/useLocale';
 
@@ -11,7 +10,7 @@ export function StatedDetailsRow({provider}: {provider: ProviderProfile}): React
   const {prices, categoryIds} = provider;
   return (
     <ListRow
-      leading={<IconTile icon="tag" hue="brown" />}
+      icon="tag-outline"
       title={t('statedDetails.title')}
       subtitle={
         prices.length > 0

@@ -30,7 +30,15 @@ export function EmptyThread({query}: {query: UseQueryResult}): ReactElement {
   const isGuest = useUserId() === null;
   useUnreadCountReset(query.isSuccess);
   const emptyState = (
-<><LeadCallout tone="info" icon="forum" title={t('support.emptyTitle')} message={t('support.emptyMessage')} /><HelpTopics /></>
+    <>
+      <LeadCallout
+        tone="info"
+        icon="forum"
+        title={t('support.emptyTitle')}
+        message={t('support.emptyMessage')}
+      />
+      <HelpTopics />
+    </>
   );
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -6,7 +6,14 @@ import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACE} from '../../theme';
 
-const TOPIC_NAMES = ['cost', 'verification', 'followUps', 'reminders', 'complaints', 'registration'] as const;
+const TOPIC_NAMES = [
+  'cost',
+  'verification',
+  'followUps',
+  'reminders',
+  'complaints',
+  'registration',
+] as const;
 
 export function HelpTopics(): ReactElement {
   const {t} = useLocale();

@@ -46,7 +46,9 @@ export function SupportThread({backButton}: {backButton: 'back' | 'none'}): Reac
         )}
         <Composer style={{marginBottom: bottomInset}} />
       </KeyboardAvoidingView>
-      <Sheet {...helpSheet} isFullHeight title={t('support.help')}><HelpTopics /></Sheet>
+      <Sheet {...helpSheet} isFullHeight title={t('support.help')}>
+        <HelpTopics />
+      </Sheet>
     </Screen>
   );
 }

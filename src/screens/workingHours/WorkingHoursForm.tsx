@@ -1,21 +1,20 @@
 import {
   NIGHT_CALL_HOURS,
   availabilitySchema,
-  getWeekdayName,
   type ProviderProfile,
   type WorkingHours,
 } from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {IconTile} from '../../components/art/IconTile';
+import {StyleSheet} from 'react-native';
 import {SwitchRow} from '../../components/controls/SwitchRow';
 import {Banner} from '../../components/feedback/Banner';
-import {ListCard} from '../../components/layout/Card';
+import {PlainList} from '../../components/layout/Card';
 import {Chip} from '../../components/controls/Chip';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {Header} from '../../components/layout/Header';
 import {Row} from '../../components/layout/Layout';
-import {ListRow} from '../../components/layout/ListRow';
+import {DarkLeadBlock} from '../../components/layout/LeadBlock';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {AwaySwitch} from '../../components/provider/AwaySwitch';
 import {ScrollScreen} from '../../components/layout/Screen';
@@ -28,6 +27,7 @@ import {useToast} from '../../hooks/useToast';
 import {isPhoneInOtherZone} from '../../i18n/describeSchedule';
 import {describeDailyHours} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
+import {DayRow} from './DayRow';
 import {DaySheet} from './DaySheet';
 import {WEEK_PRESETS, fillWeek} from './weeklyHours';
 
@@ -72,18 +72,24 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
           )}
         />
       }>
-      <ListCard>
-        <AwaySwitch isOn={awayField.value} onChange={awayField.onChange} />
-        <SwitchRow
-          leading={<IconTile icon="weather-night" hue="violet" />}
-          title={t('nightCalls.title')}
-          subtitle={t('nightCalls.hint', {
-            hours: describeDailyHours(t, language, NIGHT_CALL_HOURS),
-          })}
-          isOn={Boolean(nightCallsField.value)}
-          onChange={nightCallsField.onChange}
-        />
-      </ListCard>
+      {hoursField.value === null && (
+        <Banner tone="info" icon="information-outline" message={t('workingHours.noOpenDay')} />
+      )}
+      <DarkLeadBlock style={styles.week}>
+        <Text role="heading" variant="title">
+          {' '}
+          {t(isPhoneInOtherZone(useNow()) ? 'workingHours.weekInTehranTime' : 'workingHours.week')}
+        </Text>
+        {week.map((hours, weekdayIndex) => (
+          <DayRow
+            key={weekdayIndex}
+            weekdayIndex={weekdayIndex}
+            hours={hours}
+            errorMessage={dayErrors?.[weekdayIndex]?.message}
+            onPress={() => setEditedDayIndex(weekdayIndex)}
+          />
+        ))}
+      </DarkLeadBlock>
       <Text role="heading" weight="bold">
         {t('workingHours.quickFill')}
       </Text>
@@ -96,24 +102,19 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
           />
         ))}
       </Row>
-      <Text role="heading" weight="bold">
-        {t(isPhoneInOtherZone(useNow()) ? 'workingHours.weekInTehranTime' : 'workingHours.week')}
-      </Text>
-      {hoursField.value === null && (
-        <Banner tone="info" icon="information-outline" message={t('workingHours.noOpenDay')} />
-      )}
-      <ListCard>
-        {week.map((hours, weekdayIndex) => (
-          <ListRow
-            key={weekdayIndex}
-            title={getWeekdayName(weekdayIndex, language)}
-            titleColor={dayErrors?.[weekdayIndex] ? 'danger' : 'text'}
-            subtitle={dayErrors?.[weekdayIndex]?.message}
-            value={describeDailyHours(t, language, hours)}
-            onPress={() => setEditedDayIndex(weekdayIndex)}
-          />
-        ))}
-      </ListCard>
+      <PlainList>
+        {' '}
+        <AwaySwitch isOn={awayField.value} onChange={awayField.onChange} />
+        <SwitchRow
+          icon="weather-night"
+          title={t('nightCalls.title')}
+          subtitle={t('nightCalls.hint', {
+            hours: describeDailyHours(t, language, NIGHT_CALL_HOURS),
+          })}
+          isOn={Boolean(nightCallsField.value)}
+          onChange={nightCallsField.onChange}
+        />
+      </PlainList>
       {editedDayIndex !== null && (
         <DaySheet
           week={week}
@@ -127,3 +128,5 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({week: {gap: 0}});

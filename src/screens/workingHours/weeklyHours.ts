@@ -23,6 +23,15 @@ export function getDayMode(hours: DailyHours | null): DayMode {
   return hours.closesAt - hours.opensAt === END_OF_DAY_MINUTE ? 'allDay' : 'timeRange';
 }
 
+export function splitAtMidnight({opensAt, closesAt}: DailyHours): DailyHours[] {
+  return closesAt < opensAt
+    ? [
+        {opensAt: 0, closesAt},
+        {opensAt, closesAt: END_OF_DAY_MINUTE},
+      ]
+    : [{opensAt, closesAt}];
+}
+
 export function fillWeek(hours: DailyHours | null): WorkingHours {
   return Array.from({length: WORKING_HOURS_DAY_COUNT}, () => hours);
 }

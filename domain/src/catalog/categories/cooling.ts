@@ -3,7 +3,7 @@ import type {GroupDefinition} from './definition';
 export const COOLING: GroupDefinition = {
   id: 'cooling',
   name: {fa: 'کولر', en: 'Coolers'},
-  iconKey: 'air-conditioner',
+  iconKey: 'snowflake',
   synonyms: `
     کولرساز، سرمایش، تهویه مطبوع، سرویس‌کار کولر
     cooling, HVAC`,
@@ -70,7 +70,7 @@ export const COOLING: GroupDefinition = {
     },
     'split-ac-service': {
       name: {fa: 'سرویس کولر گازی', en: 'Split cooler service'},
-      iconKey: 'air-conditioner',
+      iconKey: 'hvac',
       synonyms: `
         سرویس اسپلیت، شستشوی اسپیلت، فیلتر کولر گازی، کولر گازی، اسپلیت، بوی اسپلیت
         AC service, air conditioner cleaning, air conditioning maintenance, AC, AC smell
@@ -88,7 +88,7 @@ export const COOLING: GroupDefinition = {
     },
     'split-ac-installation': {
       name: {fa: 'نصب کولر گازی', en: 'Split cooler installation'},
-      iconKey: 'air-conditioner',
+      iconKey: 'hvac',
       synonyms: `
         نصب اسپلیت، جابه‌جایی اسپیلت، لوله‌کشی مسی، باز کردن و جمع کردن اسپلیت
         AC installation, air conditioner installation, copper piping, move split unit, relocate AC`,

@@ -75,6 +75,8 @@ export const dashboardMessages = {
     },
   },
   agenda: {
+    addFirstEntry: 'Add your next job',
+    showUpcoming: 'See upcoming jobs',
     pastTitle: 'Past jobs',
     dayLabel_one: '{{day}}, {{count, number}} job',
     dayLabel_other: '{{day}}, {{count, number}} jobs',

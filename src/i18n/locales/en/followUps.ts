@@ -6,6 +6,7 @@ export const followUpsMessages = {
     tabWithMinimumCount: '{{label}} ({{itemCount, number}}+)',
     dayAndTime: '{{day}} at {{time}}',
     textPair: '{{first, isolate}}, {{second}}',
+    nextVisit: 'Next visit',
     tehranTime: 'Tehran time',
     leadTimes: {
       minutes60: '1 hour before',

@@ -4,6 +4,7 @@ export const mediaMessages = {
     gallery: 'Gallery',
     waiting: 'Waiting to upload',
     cancelUpload: 'Cancel upload',
+    uploadStarted: 'Uploading',
     uploading: 'Uploading, {{percent, number}}%',
     sendForReview: 'Send for review',
     rejectReason: 'Reason',
@@ -48,6 +49,7 @@ export const mediaMessages = {
   licenseManager: {
     title: 'Licenses',
     hint: 'Customers see only a license’s kind, its title and whether it is confirmed, never its image.',
+    noneConfirmed: 'None confirmed yet',
     emptyTitle: 'No licenses yet',
     emptyMessage:
       'Add a trade license or a skill certificate. Once we check it, your page shows it as confirmed.',

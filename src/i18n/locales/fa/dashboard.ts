@@ -75,6 +75,8 @@ export const dashboardMessages = {
     },
   },
   agenda: {
+    addFirstEntry: 'کار بعدی‌تان را ثبت کنید',
+    showUpcoming: 'دیدن کارهای پیش رو',
     pastTitle: 'کارهای گذشته',
     dayLabel_one: '{{day}}، {{count, number}} کار',
     dayLabel_other: '{{day}}، {{count, number}} کار',

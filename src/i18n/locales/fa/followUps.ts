@@ -6,6 +6,7 @@ export const followUpsMessages = {
     tabWithMinimumCount: '{{label}} ({{itemCount, number}}+)',
     dayAndTime: '{{day}}، ساعت {{time}}',
     textPair: '{{first, isolate}}، {{second}}',
+    nextVisit: 'قرار بعدی',
     tehranTime: 'به وقت تهران',
     leadTimes: {minutes60: '۱ ساعت قبل', minutes180: '۳ ساعت قبل', minutes1440: '۱ روز قبل'},
     intervals: {days7: 'هر هفته', days14: 'هر دو هفته'},

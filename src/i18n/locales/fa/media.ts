@@ -4,6 +4,7 @@ export const mediaMessages = {
     gallery: 'گالری',
     waiting: 'در نوبت بارگذاری',
     cancelUpload: 'لغو بارگذاری',
+    uploadStarted: 'در حال ارسال',
     uploading: 'در حال ارسال، {{percent, number}}٪',
     sendForReview: 'ارسال برای بررسی',
     rejectReason: 'دلیل رد',
@@ -48,6 +49,7 @@ export const mediaMessages = {
   licenseManager: {
     title: 'مجوزها',
     hint: 'مشتری‌ها فقط نوع، عنوان و وضعیت تأیید مجوز را می‌بینند، نه تصویرش را.',
+    noneConfirmed: 'هنوز مجوزی تأیید نشده',
     emptyTitle: 'هنوز مجوزی ثبت نکرده‌اید',
     emptyMessage:
       'پروانهٔ کسب یا مدرک فنی و حرفه‌ای‌تان را اضافه کنید تا بعد از بررسی، با نشان تأیید در صفحه‌تان بیاید.',
