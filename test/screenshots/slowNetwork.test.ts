@@ -12,7 +12,8 @@ function stallRequests(page: Page, bodyText: string) {
 }
 
 test('partial list', async ({page}) => {
-  await backend.collections.listingShards
+  await backend.firestore
+    .collection('listingShards')
     .doc('tehran_group_plumbing_0')
     .update({isOnlyShard: false});
   await launchApp(page);

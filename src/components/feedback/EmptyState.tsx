@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {RADIUS, SPACE, createThemedStyles, useTheme, type Hue} from '../../theme';
 import {GradientFill} from '../art/GradientFill';
 import {Skyline} from '../art/Skyline';
@@ -17,6 +17,9 @@ interface EmptyStateProps {
   action?: LabelledAction;
 }
 
+// Above this, the illustration would push the action out of the viewport.
+const MAX_ILLUSTRATION_FONT_SCALE = 1.5;
+
 export function EmptyState({
   icon,
   hue = 'blue',
@@ -26,15 +29,18 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
+  const hasIllustration = useWindowDimensions().fontScale <= MAX_ILLUSTRATION_FONT_SCALE;
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
-        <GradientFill colors={[colors.skyTop, colors.skyMiddle]} />
-        <Skyline style={styles.skyline} />
-        <View style={styles.iconFrame}>
-          <IconTile icon={icon} hue={hue} size={68} />
+      {hasIllustration && (
+        <View aria-hidden style={styles.illustration}>
+          <GradientFill colors={[colors.skyTop, colors.skyMiddle]} />
+          <Skyline style={styles.skyline} />
+          <View style={styles.iconFrame}>
+            <IconTile icon={icon} hue={hue} size={68} />
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

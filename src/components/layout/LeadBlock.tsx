@@ -26,7 +26,7 @@ export function DarkLeadBlock({
   children,
 }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
   return (
-    <LeadBlock tone="navy" style={style}>
+    <LeadBlock tone="navy" style={[styles.outline, style]}>
       <ThemeContext value={THEMES.dark}>{children}</ThemeContext>
     </LeadBlock>
   );
@@ -34,4 +34,5 @@ export function DarkLeadBlock({
 
 const styles = StyleSheet.create({
   block: {gap: SPACE.md, padding: SPACE.lg, borderRadius: RADIUS.card, overflow: 'hidden'},
+  outline: {borderWidth: 1, borderColor: THEMES.dark.colors.border},
 });

@@ -13,7 +13,7 @@ interface ConsequenceListProps {
 export function ConsequenceList({color, title, items}: ConsequenceListProps): ReactElement {
   return (
     <Column gap="md">
-      <Text role="heading" variant="title" color={color}>
+      <Text role="heading" variant="heading" color={color}>
         {title}
       </Text>
       {items.map(({icon, text}) => (

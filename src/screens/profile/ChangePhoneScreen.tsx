@@ -5,7 +5,7 @@ import {ScrollScreen} from '../../components/layout/Screen';
 import {usePhoneChange} from '../../hooks/session/usePhoneChange';
 import {useLocale} from '../../hooks/useLocale';
 import {useUser} from '../../store/sessionStore';
-import {ConsequenceCard} from '../deleteAccount/ConsequenceCard';
+import {ConsequenceList} from '../deleteAccount/ConsequenceList';
 import {PhoneFields, type PhoneStepProps} from '../signIn/PhoneFields';
 import {StepCard} from '../signIn/StepCard';
 import {VerificationSteps} from '../signIn/VerificationSteps';
@@ -23,8 +23,8 @@ function NewPhoneStep(props: PhoneStepProps & {currentPhone: string}): ReactElem
         })}>
         <PhoneFields {...props} label={t('changePhone.phoneLabel')} />
       </StepCard>
-      <ConsequenceCard
-        tone="info"
+      <ConsequenceList
+        color="text"
         title={t('changePhone.consequencesTitle')}
         items={[
           {icon: 'account-check-outline', text: t('changePhone.consequences.account')},

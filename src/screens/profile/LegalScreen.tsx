@@ -2,6 +2,8 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Column} from '../../components/layout/Layout';
 import {PlainList} from '../../components/layout/Card';
+import {LeadCallout} from '../../components/feedback/LeadCallout';
+import {ExpandableRow} from '../../components/layout/ExpandableRow';
 import {Header} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
@@ -10,6 +12,7 @@ import {useLocale} from '../../hooks/useLocale';
 import {SPACE} from '../../theme';
 
 const DOCUMENT_NAMES = ['privacy', 'terms'] as const;
+const DOCUMENT_ICONS = {privacy: 'shield-lock', terms: 'handshake'} as const;
 
 export function LegalScreen(): ReactElement {
   const {t} = useLocale();
@@ -28,22 +31,28 @@ export function LegalScreen(): ReactElement {
           />
         </Header>
       }>
+      <LeadCallout
+        tone="info"
+        icon={DOCUMENT_ICONS[documentName]}
+        title={t(`legalSummaries.${documentName}.title`)}
+        message={t(`legalSummaries.${documentName}.message`)}
+      />
       <PlainList>
         {sections.map(({title, paragraphs}) => (
-          <Column key={title} gap="sm" style={styles.section}>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {paragraphs.map(paragraph => (
-              <Text key={paragraph} selectable>
-                {paragraph}
-              </Text>
-            ))}
-          </Column>
+          <ExpandableRow key={title} title={title}>
+            <Column gap="md" style={styles.paragraphs}>
+              {' '}
+              {paragraphs.map(paragraph => (
+                <Text key={paragraph} selectable>
+                  {paragraph}
+                </Text>
+              ))}
+            </Column>
+          </ExpandableRow>
         ))}
       </PlainList>
     </ScrollScreen>
   );
 }
 
-const styles = StyleSheet.create({section: {paddingTop: SPACE.md, paddingBottom: SPACE.xl}});
+const styles = StyleSheet.create({paragraphs: {paddingBottom: SPACE.lg}});
