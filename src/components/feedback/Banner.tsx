@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle} from 'react-native';
 import {RADIUS, SIZE, SPACE, TONES, useTheme, type Tone} from '../../theme';
 import {Icon, type IconName} from '../art/Icon';
 import {Row} from '../layout/Layout';
@@ -14,22 +14,28 @@ interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
+// With less width for the message, the action wraps to its own line.
+const MIN_MESSAGE_WIDTH = 110;
+
 export function Banner({tone, icon, message, action, style}: BannerProps): ReactElement {
   const {colors} = useTheme();
   const {foreground, background} = TONES[tone];
+  const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row gap="sm" style={[styles.banner, {backgroundColor: colors[background]}, style]}>
       <Icon name={icon} size={20} color={foreground} />
-      <Text variant="label" color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextLink {...action} color={foreground} style={styles.action} />}
+      <Row fill wrap style={styles.content}>
+        <Text variant="label" color={foreground} style={[styles.message, {flexBasis}]}>
+          {message}
+        </Text>
+        {action && <TextLink {...action} color={foreground} />}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {minHeight: SIZE.touchTarget, paddingHorizontal: SPACE.md, borderRadius: RADIUS.control},
-  message: {flex: 1, paddingVertical: SPACE.sm},
-  action: {maxWidth: '35%'},
+  message: {flexGrow: 1, paddingVertical: SPACE.sm},
+  content: {columnGap: SPACE.sm},
 });

@@ -1,9 +1,6 @@
-import {Fragment, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import {SPACE} from '../../theme';
-import {Icon, type IconName} from '../art/Icon';
-import {Divider} from '../layout/Card';
-import {Column} from '../layout/Layout';
+import type {ReactElement, ReactNode} from 'react';
+import type {IconName} from '../art/Icon';
+import {PlainList} from '../layout/Card';
 import {ListRow} from '../layout/ListRow';
 
 export interface Fact {
@@ -16,22 +13,12 @@ export interface Fact {
 /** Secondary facts on the screen's background, with dividers. */
 export function FactList({facts}: {facts: (Fact | false)[]}): ReactElement {
   return (
-    <Column style={styles.list}>
+    <PlainList>
       {facts
         .filter(fact => fact !== false)
-        .map(({icon, value, label, trailing}, index) => (
-          <Fragment key={icon}>
-            {index > 0 && <Divider />}
-            <ListRow
-              leading={<Icon name={icon} size={24} color="textSecondary" />}
-              title={value}
-              subtitle={label}
-              trailing={trailing}
-            />
-          </Fragment>
+        .map(({icon, value, label, trailing}) => (
+          <ListRow key={icon} icon={icon} title={value} subtitle={label} trailing={trailing} />
         ))}
-    </Column>
+    </PlainList>
   );
 }
-
-const styles = StyleSheet.create({list: {paddingHorizontal: SPACE.xs}});

@@ -34,5 +34,6 @@ export function DarkLeadBlock({
 
 const styles = StyleSheet.create({
   block: {gap: SPACE.md, padding: SPACE.lg, borderRadius: RADIUS.card, overflow: 'hidden'},
+  // The border separates the block from the dark theme's sky, which has the same colours.
   outline: {borderWidth: 1, borderColor: THEMES.dark.colors.border},
 });

@@ -3,7 +3,7 @@ import {useWindowDimensions} from 'react-native';
 import {Icon} from '../../components/art/Icon';
 import {Touchable} from '../../components/controls/Touchable';
 import {Row} from '../../components/layout/Layout';
-import {LeadBlock} from '../../components/layout/LeadBlock';
+import {DarkLeadBlock} from '../../components/layout/LeadBlock';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
@@ -21,7 +21,7 @@ export function UrgentBlock({onSelect}: {onSelect: (categoryId: string) => void}
   const styles = useStyles();
   const hasLargeFont = useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE;
   return (
-    <LeadBlock tone="navy" style={styles.block}>
+    <DarkLeadBlock style={styles.block}>
       <Row wrap style={styles.titleRow}>
         <Row gap="xs">
           <Icon name="lightning-bolt" color="star" />
@@ -47,13 +47,12 @@ export function UrgentBlock({onSelect}: {onSelect: (categoryId: string) => void}
           </Touchable>
         ))}
       </Row>
-    </LeadBlock>
+    </DarkLeadBlock>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  // The border separates the block from the dark theme's sky, which has the same colours.
-  block: {gap: SPACE.sm, padding: SPACE.md, borderWidth: 1, borderColor: colors.cardBorder},
+  block: {gap: SPACE.sm, padding: SPACE.md},
   titleRow: {justifyContent: 'space-between', columnGap: SPACE.md},
   buttons: {gap: 6},
   button: {

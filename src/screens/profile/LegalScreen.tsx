@@ -34,8 +34,8 @@ export function LegalScreen(): ReactElement {
       <LeadCallout
         tone="info"
         icon={DOCUMENT_ICONS[documentName]}
-        title={t(`legalSummaries.${documentName}.title`)}
-        message={t(`legalSummaries.${documentName}.message`)}
+        title={t(`legal.summaries.${documentName}.title`)}
+        message={t(`legal.summaries.${documentName}.message`)}
       />
       <PlainList>
         {sections.map(({title, paragraphs}) => (

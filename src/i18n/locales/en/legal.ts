@@ -38,5 +38,16 @@ export const legalMessages = {
     title: 'Privacy and terms',
     privacy: PRIVACY_POLICY.en,
     terms: {title: 'Terms', sections: TERMS_SECTIONS},
+    summaries: {
+      privacy: {
+        title: 'Your calls stay private',
+        message: 'You can browse and call without an account, and we never hear your calls.',
+      },
+      terms: {
+        title: 'You deal with each other directly',
+        message:
+          'Customer and specialist agree on the work and its price. Havali takes no commission.',
+      },
+    },
   },
 };

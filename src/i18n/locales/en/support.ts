@@ -50,15 +50,4 @@ export const supportMessages = {
       },
     },
   },
-  legalSummaries: {
-    privacy: {
-      title: 'Your calls stay private',
-      message: 'You can browse and call without an account, and we never hear your calls.',
-    },
-    terms: {
-      title: 'You deal with each other directly',
-      message:
-        'Customer and specialist agree on the work and its price. Havali takes no commission.',
-    },
-  },
 };

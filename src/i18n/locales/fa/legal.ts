@@ -38,5 +38,15 @@ export const legalMessages = {
     title: 'حریم خصوصی و قوانین',
     privacy: PRIVACY_POLICY.fa,
     terms: {title: 'قوانین', sections: TERMS_SECTIONS},
+    summaries: {
+      privacy: {
+        title: 'مکالمه‌تان خصوصی می‌ماند',
+        message: 'برای جست‌وجو و تماس حساب لازم نیست و مکالمهٔ شما را هرگز نمی‌شنویم.',
+      },
+      terms: {
+        title: 'بی‌واسطه با هم کار می‌کنید',
+        message: 'مشتری و متخصص خودشان سر کار و قیمت توافق می‌کنند. حوالی کمیسیون نمی‌گیرد.',
+      },
+    },
   },
 };
