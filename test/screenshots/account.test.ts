@@ -27,6 +27,8 @@ test('guest profile', async ({page}) => {
   await captureScreen(page, 'profile-guest');
   await pressControl(page, 'Privacy and terms');
   await captureScreen(page, 'legal');
+  await pressControl(page, 'What we store');
+  await captureScreen(page, 'legal-section');
 });
 
 test('customer profile', async ({page}) => {

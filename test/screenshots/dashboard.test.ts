@@ -20,6 +20,9 @@ test('dashboard of a new provider', async ({page}) => {
   await launchOnDashboard(page, await insertProvider(backend, {displayName}));
   await expect(getVisibleText(page, 'Complete your page')).toBeVisible();
   await captureScreen(page, 'dashboard-new');
+  await pressControl(page, 'Jobs', 'tab');
+  await expect(getVisibleText(page, 'Add your next job')).toBeVisible();
+  await captureScreen(page, 'agenda-empty');
 });
 
 for (const status of ['pending', 'rejected', 'suspended'] as const) {

@@ -1,9 +1,16 @@
 import type {FollowUpCommand} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {IconTile} from '../art/IconTile';
 import {ListRow} from '../layout/ListRow';
 import {useCommandAppearance} from './appearance';
 import type {FollowUpControlProps} from './ResponseButtons';
+
+const DESTRUCTIVE_COMMANDS: FollowUpCommand[] = [
+  'skipVisit',
+  'endSeries',
+  'decline',
+  'cancel',
+  'block',
+];
 
 export function CommandRow({
   command,
@@ -11,12 +18,12 @@ export function CommandRow({
   controller,
 }: FollowUpControlProps & {command: FollowUpCommand}): ReactElement {
   const getAppearance = useCommandAppearance(followUp);
-  const {label, icon, hue} = getAppearance(command);
+  const {label, icon} = getAppearance(command);
   return (
     <ListRow
       title={label}
-      titleColor={hue === 'red' ? 'danger' : 'text'}
-      leading={<IconTile icon={icon} hue={hue} size={36} />}
+      titleColor={DESTRUCTIVE_COMMANDS.includes(command) ? 'danger' : undefined}
+      icon={icon}
       trailing={null}
       onPress={() => controller.runCommand(command, followUp)}
     />

@@ -8,7 +8,7 @@ import {
 } from '@havali/domain';
 import {useLocale} from '../../hooks/useLocale';
 import {useFollowUpStore} from '../../store/followUpStore';
-import type {Hue, Tone} from '../../theme';
+import type {Tone} from '../../theme';
 import type {IconName} from '../art/Icon';
 
 /** A display state, or `Proposed` while the customer can accept another time. */
@@ -36,28 +36,27 @@ export const STATE_APPEARANCES: Record<FollowUpStatus, {tone: Tone; icon: IconNa
 interface CommandAppearance {
   label: string;
   icon: IconName;
-  hue: Hue;
 }
 
-const COMMAND_ICONS: Record<FollowUpCommand | 'inCalendar', Omit<CommandAppearance, 'label'>> = {
-  confirm: {icon: 'check', hue: 'green'},
-  acknowledgeTimeChange: {icon: 'check', hue: 'green'},
-  acceptProposal: {icon: 'check', hue: 'green'},
-  propose: {icon: 'clock-edit-outline', hue: 'blue'},
-  share: {icon: 'share-variant-outline', hue: 'cyan'},
-  bookAgain: {icon: 'calendar-refresh-outline', hue: 'green'},
-  findAnother: {icon: 'account-search-outline', hue: 'blue'},
-  skipVisit: {icon: 'calendar-minus', hue: 'red'},
-  endSeries: {icon: 'repeat-off', hue: 'red'},
-  markDone: {icon: 'check-all', hue: 'green'},
-  edit: {icon: 'pencil-outline', hue: 'blue'},
-  addToCalendar: {icon: 'calendar-plus', hue: 'violet'},
-  inCalendar: {icon: 'calendar-check', hue: 'violet'},
-  review: {icon: 'star-outline', hue: 'amber'},
-  viewProvider: {icon: 'account-outline', hue: 'teal'},
-  decline: {icon: 'minus-circle-outline', hue: 'red'},
-  cancel: {icon: 'calendar-remove-outline', hue: 'red'},
-  block: {icon: 'account-cancel-outline', hue: 'red'},
+const COMMAND_ICONS: Record<FollowUpCommand | 'inCalendar', IconName> = {
+  confirm: 'check',
+  acknowledgeTimeChange: 'check',
+  acceptProposal: 'check',
+  propose: 'clock-edit-outline',
+  share: 'share-variant-outline',
+  bookAgain: 'calendar-refresh-outline',
+  findAnother: 'account-search-outline',
+  skipVisit: 'calendar-minus',
+  endSeries: 'repeat-off',
+  markDone: 'check-all',
+  edit: 'pencil-outline',
+  addToCalendar: 'calendar-plus',
+  inCalendar: 'calendar-check',
+  review: 'star-outline',
+  viewProvider: 'account-outline',
+  decline: 'minus-circle-outline',
+  cancel: 'calendar-remove-outline',
+  block: 'account-cancel-outline',
 };
 
 /** Returns a function that gives the label and icon of a command on `followUp`. */
@@ -68,6 +67,6 @@ export function useCommandAppearance(
   const isInCalendar = useFollowUpStore(({calendarLinks}) => followUp.id in calendarLinks);
   return command => {
     const name = command === 'addToCalendar' && isInCalendar ? 'inCalendar' : command;
-    return {...COMMAND_ICONS[name], label: t(`followUps.commands.${name}`)};
+    return {icon: COMMAND_ICONS[name], label: t(`followUps.commands.${name}`)};
   };
 }

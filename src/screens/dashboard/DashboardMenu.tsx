@@ -1,7 +1,7 @@
 import {MAX_PORTFOLIO_ITEM_COUNT, type ProviderProfile} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {PlainList} from '../../components/layout/Card';
+import {ListCard} from '../../components/layout/Card';
 import {ListRow} from '../../components/layout/ListRow';
 import {useOwnPortfolio} from '../../hooks/provider/useOwnPortfolio';
 import {useOwnLicenses} from '../../hooks/provider/useOwnProvider';
@@ -25,7 +25,7 @@ export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactEle
         })
       : t('licenseManager.noneConfirmed');
   return (
-    <PlainList>
+    <ListCard>
       <ListRow
         icon="pencil-outline"
         title={t('providerPage.editProfile')}
@@ -85,6 +85,6 @@ export function DashboardMenu({provider}: {provider: ProviderProfile}): ReactEle
         title={t('dashboard.menu.viewPage')}
         onPress={() => navigation.navigate('ProviderPage', {providerId: provider.id})}
       />
-    </PlainList>
+    </ListCard>
   );
 }

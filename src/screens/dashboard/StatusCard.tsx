@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {LeadCallout} from '../../components/feedback/LeadCallout';
+import {Card} from '../../components/layout/Card';
 import {DecisionReason} from '../../components/provider/DecisionReason';
 import {useLocale} from '../../hooks/useLocale';
 import {IdentityResubmission} from './IdentityResubmission';
@@ -25,7 +26,11 @@ export function StatusCard({status, reason}: StatusCardProps): ReactElement {
         message={t(`dashboard.statusCard.${status}.message`)}
       />
       <DecisionReason label={t('dashboard.statusReason')} reason={reason} />
-      {status === 'Rejected' && <IdentityResubmission />}
+      {status === 'Rejected' && (
+        <Card>
+          <IdentityResubmission />
+        </Card>
+      )}
       {status === 'Suspended' && (
         <Button
           icon="message-text-outline"

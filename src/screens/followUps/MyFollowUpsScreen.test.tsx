@@ -33,6 +33,15 @@ it('leads from an empty list to Home', async () => {
   expect(await screen.findByText('Popular services')).toBeOnTheScreen();
 });
 
+it('leads with the earliest upcoming visit', async () => {
+  await launchOnList([
+    {id: 'follow-up-1', title: 'Shower', scheduledAt: getTehranHour(3, 10)},
+    {id: 'follow-up-2', title: 'Radiator', scheduledAt: getTehranHour(2, 10)},
+  ]);
+
+  expect(await screen.findByRole('button', {name: /Next visit/})).toHaveTextContent(/Radiator/);
+});
+
 it('moves an item to Past when the provider declines it', async () => {
   const app = await launchOnList([{}]);
   await screen.findByText('Upcoming (1)');

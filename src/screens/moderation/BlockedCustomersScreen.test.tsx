@@ -18,6 +18,15 @@ async function launchWithBlocks(customerNames) {
   return app;
 }
 
+it('leads from an empty list to Jobs', async () => {
+  await launchOnDashboard();
+  await pressControl('Blocked customers');
+
+  await pressControl('My jobs');
+
+  expect(await screen.findByRole('button', {name: 'Add your next job'})).toBeOnTheScreen();
+});
+
 it('lists the newest block first', async () => {
   await launchWithBlocks(['Sara', 'Nima']);
 

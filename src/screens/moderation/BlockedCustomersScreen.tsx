@@ -116,5 +116,5 @@ export function BlockedCustomersScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   row: {justifyContent: 'flex-end', paddingVertical: SPACE.md},
-  customer: {flexGrow: 1, flexBasis: '62%'},
+  customer: {flexGrow: 1, flexBasis: '56%'},
 });

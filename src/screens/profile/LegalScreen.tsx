@@ -41,7 +41,6 @@ export function LegalScreen(): ReactElement {
         {sections.map(({title, paragraphs}) => (
           <ExpandableRow key={title} title={title}>
             <Column gap="md" style={styles.paragraphs}>
-              {' '}
               {paragraphs.map(paragraph => (
                 <Text key={paragraph} selectable>
                   {paragraph}

@@ -64,12 +64,12 @@ export function ProfilePreview({values, disabled, onPressStep}: ProfilePreviewPr
 const useStyles = createThemedStyles(({colors}) => ({
   card: {gap: SPACE.xs, padding: 0},
   cover: {
-    height: 96,
+    height: 116,
     overflow: 'hidden',
     borderTopStartRadius: RADIUS.card - 1,
     borderTopEndRadius: RADIUS.card - 1,
   },
-  skyline: {position: 'absolute', bottom: -SPACE.sm, width: '100%'},
+  skyline: {position: 'absolute', bottom: -SPACE.md, width: '100%'},
   photo: {
     alignSelf: 'center',
     marginTop: -0.75 * AVATAR_SIZE,

@@ -61,6 +61,16 @@ describe('order', () => {
 });
 
 describe('location banner', () => {
+  it('is absent from an empty list', async () => {
+    const app = await createAppWithProvider({}, {locationPermission: 'denied'});
+    await app.launchApp();
+
+    await pressControl('Electrical');
+    await screen.findByText('No specialists here yet');
+
+    expect(screen.queryByText('Turn on')).toBeNull();
+  });
+
   it('shows distances after the user grants permission', async () => {
     await openPlumbingList({locationPermission: 'prompt'});
 

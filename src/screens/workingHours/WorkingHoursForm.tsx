@@ -77,7 +77,6 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
       )}
       <DarkLeadBlock style={styles.week}>
         <Text role="heading" variant="title">
-          {' '}
           {t(isPhoneInOtherZone(useNow()) ? 'workingHours.weekInTehranTime' : 'workingHours.week')}
         </Text>
         {week.map((hours, weekdayIndex) => (
@@ -103,7 +102,6 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
         ))}
       </Row>
       <PlainList>
-        {' '}
         <AwaySwitch isOn={awayField.value} onChange={awayField.onChange} />
         <SwitchRow
           icon="weather-night"
