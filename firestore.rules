@@ -4,11 +4,16 @@ rules_version = '2';
 // document; every other write goes through a callable function.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // A session that release 1.0.0 began has no sessionId claim.
+    function getSessionId() {
+      return request.auth.token.get('sessionId', string(request.auth.token.auth_time));
+    }
+
     // A change of number revokes the other sessions. Keep equal to functions/src/core/caller.ts.
     function isSessionValid(user) {
       return !('revocation' in user)
         || request.auth.token.get('sessionVersion', 0) == user.revocation.sessionVersion
-        || request.auth.token.auth_time == user.revocation.exemptAuthTime;
+        || getSessionId() == user.revocation.exemptSessionId;
     }
 
     // An ID token outlives its deleted account by up to an hour, so the user document must exist.

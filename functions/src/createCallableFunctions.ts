@@ -35,7 +35,11 @@ function getCaller({auth, rawRequest}: CallableRequest): Caller {
     userId: auth?.uid ?? null,
     isAdmin: auth?.token.admin === true,
     ipAddress: forwardedAddress ?? rawRequest.ip ?? 'unknown',
-    session: auth && {version: auth.token.sessionVersion ?? 0, authTime: auth.token.auth_time},
+    // A session that release 1.0.0 began has neither custom claim.
+    session: auth && {
+      id: auth.token.sessionId ?? String(auth.token.auth_time),
+      version: auth.token.sessionVersion ?? 0,
+    },
   };
 }
 

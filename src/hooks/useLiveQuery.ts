@@ -11,6 +11,7 @@ import {useEffect, useEffectEvent} from 'react';
 import type {Subscribe} from '../services/api/firestoreReads';
 import {readFirstSnapshot, subscribeWithRetry} from '../services/api/subscriptions';
 import {accountCache} from '../services/queryCache';
+import {cacheAccountSnapshot} from '../sync/account/accountSnapshots';
 import {useSync} from './useSync';
 
 async function readWhenOnline<Data>(subscribe: Subscribe<Data>): Promise<Data> {
@@ -28,7 +29,7 @@ export function useLiveQuery<Data>(
   queryKey: QueryKey,
   subscribe: Subscribe<Data> | null,
 ): UseQueryResult<Data> {
-  const {queryClient, reportError} = useSync();
+  const sync = useSync();
   const subscriptionKey = subscribe && hashKey(queryKey);
 
   const startListener = useEffectEvent(() => {
@@ -37,14 +38,9 @@ export function useLiveQuery<Data>(
     }
     return subscribeWithRetry(
       subscribe,
-      async data => {
-        // A slower read from the phone's cache must not replace this snapshot.
-        await queryClient.cancelQueries({queryKey, exact: true});
-        queryClient.setQueryData(queryKey, data);
-        await accountCache.persister.persistQueryByKey(queryKey, queryClient).catch(reportError);
-      },
+      data => cacheAccountSnapshot(sync, queryKey, data),
       // Refetching reports the listener's error through the query result.
-      () => queryClient.refetchQueries({queryKey, exact: true}),
+      () => sync.queryClient.refetchQueries({queryKey, exact: true}),
     );
   });
   useEffect(() => startListener(), [subscriptionKey]);

@@ -42,3 +42,13 @@ it.each([
 
   expect(describeNotification({...content, actor}, 'en').title).toBe(expectedTitle);
 });
+
+it('names who ended a series, and its first cancelled visit', () => {
+  const followUp = createFollowUpFixture({title: 'Piano'});
+  const content = createFollowUpNotification('followUpSeriesEnded', 'customer', followUp);
+
+  expect(describeNotification({...content, actor: 'provider'}, 'en')).toEqual({
+    title: 'The specialist ended a repeating job',
+    body: 'Cancelled from: Sunday 10 Jan at 10:00\nPiano',
+  });
+});

@@ -1,7 +1,34 @@
-import type {Language, NotificationContent} from '@havali/domain';
+import type {FollowUpNotificationContent, Language, NotificationContent} from '@havali/domain';
 import type {NotificationText} from '../services/notifier';
 import {i18n} from '.';
 import {describeFullTime} from './describeSchedule';
+
+function describeFollowUpEvent(
+  {kind, actor, followUp, previous}: FollowUpNotificationContent,
+  language: Language,
+): NotificationText {
+  const t = i18n.getFixedT(language);
+  const proposedTime = kind === 'followUpProposed' ? followUp.proposedTime : undefined;
+  const time = describeFullTime(t, language, proposedTime ?? followUp.scheduledAt);
+  switch (kind) {
+    case 'followUpCancelled':
+      return {title: t(`notifications.cancellationTitles.${actor}`), body: time};
+    case 'followUpSeriesEnded':
+      return {
+        title: t(`notifications.seriesEndTitles.${actor}`),
+        body: t('notifications.seriesEndTime', {time}),
+      };
+    case 'followUpMoved': {
+      const previousTime = describeFullTime(t, language, (previous ?? followUp).scheduledAt);
+      return {
+        title: t(`notifications.followUpTitles.${kind}`),
+        body: t('notifications.movedTime', {time, previousTime}),
+      };
+    }
+    default:
+      return {title: t(`notifications.followUpTitles.${kind}`), body: time};
+  }
+}
 
 export function describeNotification(
   content: NotificationContent,
@@ -21,24 +48,9 @@ export function describeNotification(
       body: t(`notifications.account.${content.kind}.text`),
     };
   }
-  const {kind, actor, followUp, previous} = content;
-  const proposedTime = kind === 'followUpProposed' ? followUp.proposedTime : undefined;
-  const time = describeFullTime(t, language, proposedTime ?? followUp.scheduledAt);
-  const schedule =
-    kind === 'followUpMoved' && previous
-      ? t('notifications.movedTime', {
-          time,
-          previousTime: describeFullTime(t, language, previous.scheduledAt),
-        })
-      : time;
-  return {
-    title:
-      kind === 'followUpCancelled'
-        ? t(`notifications.cancellationTitles.${actor}`)
-        : t(`notifications.followUpTitles.${kind}`),
-    // Separate paragraphs, so that a title in another script cannot reorder the time.
-    body: `${schedule}\n${followUp.title}`,
-  };
+  const {title, body} = describeFollowUpEvent(content, language);
+  // Separate paragraphs, so that a title in another script cannot reorder the time.
+  return {title, body: `${body}\n${content.followUp.title}`};
 }
 
 /** Returns the text of an alarm's check with the server. */

@@ -15,6 +15,7 @@ export function getRememberedAddress(cityId: string): AddressValues {
   return (lastAddress.district?.cityId ?? cityId) === cityId ? lastAddress : EMPTY_ADDRESS;
 }
 
-export function rememberAddress(lastAddress: AddressValues): void {
-  useAddressStore.setState({lastAddress});
+/** Omits the position, which the customer must attach to each follow-up. */
+export function rememberAddress(address: AddressValues): void {
+  useAddressStore.setState({lastAddress: {...address, position: null}});
 }

@@ -1,36 +1,29 @@
-import type {ListingEntry} from '@havali/domain';
-import {create} from 'zustand';
+import {z} from 'zod';
+import {createPersistedStore} from './createPersistedStore';
 
-export interface CallCandidate {
-  entry: ListingEntry;
-  distanceKm: number | null;
-}
+const lastCallSchema = z.object({
+  providerId: z.string(),
+  calledAt: z.number(),
+  /** The list in which the user found the provider. */
+  categoryId: z.string().optional(),
+  /** The provider of that list to offer if the call is not answered. */
+  nextCandidate: z.object({providerId: z.string(), distanceKm: z.number().nullable()}).optional(),
+});
 
-export interface CandidateList {
-  categoryId: string;
-  /** In the order that the list shows. */
-  candidates: CallCandidate[];
-}
+export type LastCall = z.output<typeof lastCallSchema>;
 
-export interface LastCall {
-  provider: ListingEntry;
-  /** The list in which the user found `provider`. */
-  list: CandidateList | null;
-}
-
-interface LastCallState {
-  openList: CandidateList | null;
+const lastCallStateSchema = z.object({
   /** Null once the user has said how the call went. */
-  lastCall: LastCall | null;
+  lastCall: lastCallSchema.nullable(),
   /** What the app has done since the dialer was requested. */
-  phase: 'dialing' | 'inBackground' | 'returned';
-}
+  phase: z.enum(['dialing', 'inBackground', 'returned']),
+});
 
-export const useLastCallStore = create<LastCallState>(() => ({
-  openList: null,
+/** Persisted, because a phone with little memory ends the app's process during a call. */
+export const useLastCallStore = createPersistedStore('lastCall', lastCallStateSchema, {
   lastCall: null,
   phase: 'dialing',
-}));
+});
 
 export function startDialing(): void {
   useLastCallStore.setState(({phase, lastCall}) => ({
@@ -48,10 +41,8 @@ export function recordForegroundChange(isInForeground: boolean): void {
   }
 }
 
-export function setLastCall(provider: ListingEntry): void {
-  const {openList} = useLastCallStore.getState();
-  const isListed = openList?.candidates.some(({entry}) => entry.id === provider.id);
-  useLastCallStore.setState({lastCall: {provider, list: isListed ? openList : null}});
+export function setLastCall(lastCall: LastCall): void {
+  useLastCallStore.setState({lastCall});
 }
 
 export function clearLastCall(): void {

@@ -7,6 +7,7 @@ import {useContactStore} from './contactStore';
 import type {Persistence} from './createPersistedStore';
 import {useFollowUpStore} from './followUpStore';
 import {useFormImageStore} from './formImageStore';
+import {useLastCallStore} from './lastCallStore';
 import {useProviderDraftStore} from './providerDraftStore';
 import {useProviderRecordStore} from './providerRecordStore';
 import {useSearchHistoryStore} from './searchHistoryStore';
@@ -27,6 +28,7 @@ const USER_STORES: Persistence[] = [
   useAddressStore,
   useContactStore,
   useFormImageStore,
+  useLastCallStore,
   useProviderDraftStore,
   useProviderRecordStore,
   useSearchHistoryStore,

@@ -6,6 +6,7 @@ import {outboxStorage} from '../services/storage';
 import {STORAGE_RETRY_OPTIONS} from '../store/createPersistedStore';
 import {connectStores} from '../store/persistedStores';
 import {startSessionSync} from './account/session';
+import {startSharedAddressSync} from './account/sharedAddresses';
 import {startCalendarSync} from './calendar/calendarSync';
 import {startCatalogSync} from './catalogSync';
 import {startClockSync} from './clockSync';
@@ -58,6 +59,7 @@ export function startSync(services: Services): Sync {
       startClockSync(sync),
       startCatalogSync(sync),
       startCalendarSync(sync),
+      startSharedAddressSync(sync),
       startNotificationSync(sync),
       startOutboxDelivery(
         outbox,

@@ -7,7 +7,6 @@ import {DEV_PAGES_URL} from '../../dev/ports';
 import {App} from '../../src/App';
 import {createServices} from '../../src/services/createServices';
 import {setUndialedPhone} from '../../src/store/dialerStore';
-import {clearLastCall} from '../../src/store/lastCallStore';
 import {PERSISTED_STORES} from '../../src/store/persistedStores';
 import {useSessionStore} from '../../src/store/sessionStore';
 import {updateSettings, type Settings} from '../../src/store/settingsStore';
@@ -27,7 +26,6 @@ async function killProcess() {
   runningSync = undefined;
   PERSISTED_STORES.forEach(store => store.resetState());
   setUndialedPhone(null);
-  clearLastCall();
 }
 
 beforeEach(async () => {

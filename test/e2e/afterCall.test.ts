@@ -7,6 +7,7 @@ import {
   openLink,
   pressControl,
   readDevice,
+  updateDevice,
 } from '../browser/app';
 import {launchOnDashboard} from '../browser/dashboard';
 import {
@@ -147,8 +148,28 @@ test('a series is confirmed once despite a conflicting agenda entry, skipped and
     await pressControl(providerPage, 'Yes, end it');
     await expect
       .poll(async () => (await readDevice(page)).notifications.map(({title}) => title))
-      .toContain('A repeating job and its later visits were cancelled');
+      .toContain('The specialist ended a repeating job');
   });
+  await providerPage.close();
+});
+
+test('a call reaches the provider as a request although the system ended the app during it', async ({
+  page,
+  browser,
+}) => {
+  const {parties, providerPage} = await launchParties(page, browser);
+  await openLink(page, createProviderLink(parties.providerId));
+  await pressControl(page, /^Call/);
+  await updateDevice(page, {isInForeground: false});
+  await expectText(providerPage, 'call in 30 days');
+  await page.reload();
+  await page.getByRole('tab', {name: 'Home'}).waitFor();
+  await updateDevice(page, {isInForeground: true});
+
+  await pressControl(page, 'We agreed on a time');
+  await pressControl(page, 'Save follow-up');
+
+  await expectText(providerPage, 'Waiting for your answer');
   await providerPage.close();
 });
 

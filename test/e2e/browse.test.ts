@@ -102,7 +102,7 @@ test('a saved provider is callable from Home offline after a restart', async ({p
 test('a shared link opens the page on another phone at first launch', async ({page, browser}) => {
   await openNewProviderPage(page);
   await pressControl(page, 'Share');
-  const [pendingLinkUrl] = /havali:\S+/.exec((await readDevice(page)).sharedTexts[0]);
+  const [pendingLinkUrl] = /http\S+/.exec((await readDevice(page)).sharedTexts[0]);
   const otherPage = await browser.newPage();
   await otherPage.addInitScript(
     state => localStorage.setItem('fakeDevice', state),

@@ -9,23 +9,33 @@ import {
 
 setUpRulesEnvironment();
 
-// The token of `owner` has no sessionVersion claim, and that of `otherUser` has 1.
+// The token of `owner` has no custom claim, and that of `otherUser` has sessionVersion 1.
 describe.each([
-  ['another phone', 'owner', {sessionVersion: 1, exemptAuthTime: 50}, 'denied'],
+  ['another phone', 'owner', {sessionVersion: 1, exemptSessionId: 'other'}, 'denied'],
   [
     "any phone after an admin's change",
     'owner',
-    {sessionVersion: 1, exemptAuthTime: null},
+    {sessionVersion: 1, exemptSessionId: null},
     'denied',
   ],
   [
     'the phone that made the change',
     'owner',
-    {sessionVersion: 1, exemptAuthTime: OWNER_AUTH_TIME},
+    {sessionVersion: 1, exemptSessionId: String(OWNER_AUTH_TIME)},
     'allowed',
   ],
-  ['a sign-in after the change', 'otherUser', {sessionVersion: 1, exemptAuthTime: 50}, 'allowed'],
-  ['a sign-in between two changes', 'otherUser', {sessionVersion: 2, exemptAuthTime: 50}, 'denied'],
+  [
+    'a sign-in after the change',
+    'otherUser',
+    {sessionVersion: 1, exemptSessionId: 'other'},
+    'allowed',
+  ],
+  [
+    'a sign-in between two changes',
+    'otherUser',
+    {sessionVersion: 2, exemptSessionId: 'other'},
+    'denied',
+  ],
 ])('the session of %s', (_title, actor, revocation, expectedDecision) => {
   beforeEach(() =>
     seedDocuments({
@@ -48,7 +58,7 @@ describe.each([
 });
 
 it('denies a write of revocation by the owner', async () => {
-  const revocation = {sessionVersion: 1, exemptAuthTime: OWNER_AUTH_TIME};
+  const revocation = {sessionVersion: 1, exemptSessionId: String(OWNER_AUTH_TIME)};
 
   expect(await attemptUpdate('owner', 'users/owner', {revocation})).toBe('denied');
 });

@@ -4,8 +4,8 @@ import {createCaller, type TestContext} from './testContext';
 
 export const NEW_PHONE = '09350001122';
 
-export function createSessionCaller(userId: string, {version = 0, authTime = 100} = {}) {
-  return {...createCaller(userId), session: {version, authTime}};
+export function createSessionCaller(userId: string, {id = 'session-1', version = 0} = {}) {
+  return {...createCaller(userId), session: {id, version}};
 }
 
 export async function changePhoneWithCode(context: TestContext, caller, phone = NEW_PHONE) {

@@ -23,8 +23,8 @@ export type UserPreferences = z.output<typeof userPreferencesSchema>;
 const revocationSchema = z.object({
   /** The `sessionVersion` claim of sessions that began after the last change of number. */
   sessionVersion: z.int(),
-  /** The `auth_time` claim of the session that made the change; null if an admin made it. */
-  exemptAuthTime: z.number().nullable(),
+  /** The `sessionId` claim of the session that made the change; null if an admin made it. */
+  exemptSessionId: z.string().nullable(),
 });
 
 export const userSchema = userPreferencesSchema.extend({

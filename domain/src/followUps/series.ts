@@ -42,5 +42,5 @@ export function deriveSeries(
   if (state === 'Confirmed' && previous?.state !== 'Confirmed') {
     return {...series, nextVisitDueAt: series.visitNumber < series.visitCount ? scheduledAt : null};
   }
-  return state === 'Cancelled' || state === 'Done' ? {...series, nextVisitDueAt: null} : series;
+  return state === 'Confirmed' ? series : {...series, nextVisitDueAt: null};
 }

@@ -104,7 +104,10 @@ describe('sessions', () => {
   it.each(['updateDisplayName', 'deleteAccount', 'changePhone', 'listPendingApprovals'])(
     'refuses %s to another phone',
     async name => {
-      const otherCaller = {...createSessionCaller(caller.userId, {authTime: 50}), isAdmin: true};
+      const otherCaller = {
+        ...createSessionCaller(caller.userId, {id: 'earlier-session'}),
+        isAdmin: true,
+      };
 
       await expect(CALLABLES[name](context, otherCaller, {})).rejects.toMatchObject({
         code: 'sessionRevoked',
@@ -121,7 +124,7 @@ describe('sessions', () => {
   it('revokes that phone when a later session changes the number again', async () => {
     await changePhoneWithCode(
       context,
-      createSessionCaller(caller.userId, {version: 1, authTime: 200}),
+      createSessionCaller(caller.userId, {version: 1, id: 'later-session'}),
       PHONE,
     );
 

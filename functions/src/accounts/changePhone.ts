@@ -17,7 +17,7 @@ export const changePhone = definePublicCallable('changePhone', async (context, c
     if (user.phone !== attempt.phone) {
       await savePhone(context, transaction, user, {
         phone: attempt.phone,
-        exemptAuthTime: caller.session?.authTime ?? null,
+        exemptSessionId: caller.session?.id ?? null,
       });
     }
   });

@@ -1,3 +1,4 @@
+import {setTimeout as waitForDelay} from 'node:timers/promises';
 import {HOUR_MS, MINUTE_MS} from '@havali/domain';
 import {exhaustRateLimit} from '../../../test/support/rateLimits';
 import {
@@ -8,9 +9,13 @@ import {
 } from '../../../test/support/signInCodes';
 import {GUEST_CALLER, createTestContext} from '../../../test/support/testContext';
 import {BUDGET_SUBJECT} from '../core/rateLimit';
+import {SmsRefusedError} from '../sms/SmsRefusedError';
 import {CODE_RATE_LIMITS} from './codeLimits';
 import {findOrCreateUser} from './phoneAccounts';
 import {requestCode} from './requestCode';
+
+jest.mock('firebase-functions/logger');
+jest.mock('node:timers/promises');
 
 const NEW_PHONE = '09350000000';
 const OTHER_CALLER = {...GUEST_CALLER, ipAddress: '192.0.2.1'};
@@ -79,6 +84,20 @@ describe('an exhausted budget', () => {
       });
     },
   );
+
+  it('does not reveal an account through a refusal by the gateway', async () => {
+    const context = await createContextWithExhaustedBudget();
+    context.smsSender.send = () => Promise.reject(new SmsRefusedError('Status 503'));
+
+    await expect(callRequestCode(context)).resolves.toMatchObject({warning: 'registrationPaused'});
+  });
+
+  it.each([PHONE, NEW_PHONE])('delays the response for %s by 2 s', async phone => {
+    const context = await createContextWithExhaustedBudget();
+    waitForDelay.mockImplementationOnce(async delayMs => context.clock.advanceBy(delayMs));
+
+    expect((await callRequestCode(context, {phone})).resendAfterMs).toBe(58_000);
+  });
 
   it('does not reveal in verifyCode that no code was sent', async () => {
     const context = await createContextWithExhaustedBudget();

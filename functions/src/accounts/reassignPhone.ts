@@ -16,7 +16,7 @@ export const reassignPhone = defineAdminCallable(
       }
       const user = users.docs[0].data();
       const {id, displayName, providerId} = user;
-      await savePhone(context, transaction, user, {phone: newPhone, exemptAuthTime: null});
+      await savePhone(context, transaction, user, {phone: newPhone, exemptSessionId: null});
       await writeAuditEntry(
         context,
         {adminId: admin.id, action: 'reassignPhone', subjectUserId: id, details: {}},

@@ -1,7 +1,9 @@
 import {randomInt} from 'node:crypto';
+import {setTimeout as waitForDelay} from 'node:timers/promises';
 import {
   AppError,
   NEW_USER_FIELDS,
+  SECOND_MS,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_TTL_MS,
   SIGN_IN_RESEND_DELAY_MS,
@@ -10,8 +12,9 @@ import {
 } from '@havali/domain';
 import {definePublicCallable} from '../core/callable';
 import type {Context} from '../core/context';
+import type {SmsMessage} from '../core/dependencies';
 import {consumeCodeLimits} from './codeLimits';
-import {createCodeMessage, sendCodeMessage} from './codeMessage';
+import {createCodeMessage, sendCodeMessage, type SendOutcome} from './codeMessage';
 import {
   assertNotLocked,
   computeCodeHash,
@@ -20,6 +23,9 @@ import {
   type IssuedCode,
   type SignInState,
 } from './signInState';
+
+/** Above a gateway's usual response time, which would otherwise reveal that a code was sent. */
+const PAUSED_RESPONSE_DELAY_MS = 2 * SECOND_MS;
 
 function generateCode(): string {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -40,6 +46,18 @@ async function amendIssuedCode(
   await updateSignInState(context, phone, state => ({
     nextState: state.issuedCode?.hash === issuedCode.hash ? {...state, ...changes} : state,
   }));
+}
+
+/** Only accounts get a `message` while registration is paused, so any other outcome would reveal one. */
+async function sendWithHiddenOutcome(
+  context: Context,
+  message: SmsMessage | null,
+): Promise<SendOutcome> {
+  await Promise.all([
+    message && sendCodeMessage(context, message),
+    waitForDelay(PAUSED_RESPONSE_DELAY_MS),
+  ]);
+  return 'unknown';
 }
 
 /**
@@ -67,12 +85,16 @@ async function issueCode(
     const codes = recentCode ? {issuedCode: recentCode} : {issuedCode: newCode, previousCode: null};
     return {nextState: {...state, ...codes}, previousState: state};
   });
-  if (nextState.issuedCode !== newCode || !allowance.canSend) {
+  if (nextState.issuedCode !== newCode) {
     return nextState.issuedCode;
   }
 
   const {issuedCode, previousCode = null} = previousState;
-  switch (await sendCodeMessage(context, createCodeMessage(phone, code, language))) {
+  const message = createCodeMessage(phone, code, language);
+  const outcome = allowance.isRegistrationPaused
+    ? await sendWithHiddenOutcome(context, allowance.canSend ? message : null)
+    : await sendCodeMessage(context, message);
+  switch (outcome) {
     case 'accepted':
       return newCode;
     case 'unknown': {

@@ -6,14 +6,14 @@ import {getPhoneAccountReference} from './phoneAccounts';
 import {listPhoneRecordWrites} from './phoneRecords';
 
 /**
- * Moves `user` and its records to `phone`, and revokes every session but that of `exemptAuthTime`.
+ * Moves `user` and its records to `phone`, and revokes every session but that of `exemptSessionId`.
  * It reads and then writes, so call it after the transaction's other reads.
  */
 export async function savePhone(
   context: Context,
   transaction: Transaction,
   user: User,
-  {phone, exemptAuthTime}: {phone: string; exemptAuthTime: number | null},
+  {phone, exemptSessionId}: {phone: string; exemptSessionId: string | null},
 ): Promise<void> {
   const accountReference = getPhoneAccountReference(context, phone);
   if ((await transaction.get(accountReference)).exists) {
@@ -30,6 +30,6 @@ export async function savePhone(
   transaction.create(accountReference, {userId: user.id});
   transaction.update(context.collections.users.doc(user.id), {
     phone,
-    revocation: {sessionVersion: getSessionVersion(user) + 1, exemptAuthTime},
+    revocation: {sessionVersion: getSessionVersion(user) + 1, exemptSessionId},
   });
 }

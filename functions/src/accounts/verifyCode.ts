@@ -104,6 +104,7 @@ export const verifyCode = definePublicCallable('verifyCode', async (context, _ca
   const language = await consumeCode(context, input);
   const user = await findOrCreateUser(context, {phone, displayName, language});
   const token = await context.auth.createCustomToken(user.id, {
+    sessionId: randomUUID(),
     sessionVersion: getSessionVersion(user),
   });
   return {token, userId: user.id, displayName: user.displayName};

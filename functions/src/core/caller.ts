@@ -8,7 +8,7 @@ export interface Caller {
   isAdmin: boolean;
   ipAddress: string;
   /** The ID token's claims. Absent for a guest and in the admin CLI, which have no ID token. */
-  session?: {version: number; authTime: number};
+  session?: {id: string; version: number};
 }
 
 export function getSessionVersion({revocation}: User): number {
@@ -20,10 +20,7 @@ export function assertSessionValid({revocation}: User, {session}: Caller): void 
   if (!revocation || !session) {
     return;
   }
-  if (
-    session.version !== revocation.sessionVersion &&
-    session.authTime !== revocation.exemptAuthTime
-  ) {
+  if (session.version !== revocation.sessionVersion && session.id !== revocation.exemptSessionId) {
     throw new AppError('sessionRevoked', `sessionVersion ${session.version} is revoked`);
   }
 }

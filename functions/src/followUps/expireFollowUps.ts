@@ -7,11 +7,20 @@ import {
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
 import {writeAddress} from './addresses';
+import {createNextVisit} from './series';
 import {sweepFollowUps} from './sweepFollowUps';
 
-function expireFollowUp(context: Context, transaction: Transaction, followUp: FollowUp): void {
+async function expireFollowUp(
+  context: Context,
+  transaction: Transaction,
+  followUp: FollowUp,
+): Promise<void> {
   const now = context.clock.now();
   const state = getFollowUpDisplayState(followUp, now) === 'Missed' ? 'Missed' : followUp.state;
+  // A visit that was moved earlier can be missed before its regular time.
+  if (state === 'Missed') {
+    await createNextVisit(context, transaction, followUp);
+  }
   const expiredFollowUp = deriveFollowUpFields({...followUp, state, updatedAt: now}, now, followUp);
   transaction.set(context.collections.followUps.doc(followUp.id), expiredFollowUp);
   writeAddress(context, transaction, expiredFollowUp);

@@ -30,6 +30,7 @@ const STEPS = {
   request: context => createFollowUp(context, CUSTOMER, INPUT),
   confirm: async context => confirmFollowUp(context, PROVIDER, await readFollowUp(context)),
   editNote: context => applyEdit(context, {note: 'Third bell'}),
+  moveTo10Jan: context => applyEdit(context, {scheduledAt: INPUT.scheduledAt}),
   moveTo12Jan: context => applyEdit(context, {scheduledAt: INPUT.scheduledAt + 2 * DAY_MS}),
   moveTo14Jan: context => applyEdit(context, {scheduledAt: INPUT.scheduledAt + 4 * DAY_MS}),
   cancel: context => cancelFollowUp(context, CUSTOMER, INPUT),
@@ -56,8 +57,8 @@ async function applySteps(context, stepNames: string[]) {
 describe('a Confirmed follow-up', () => {
   it.each([
     [
-      ['moveTo12Jan', 'cancel'],
-      ['Havali: The job on 10 Jan at 10:00 was cancelled by the customer.'],
+      ['moveTo12Jan', 'moveTo10Jan'],
+      ['Havali: The customer moved the job on 12 Jan at 10:00 to 10 Jan at 10:00.'],
     ],
     [['cancelAsProvider'], ['Havali: The job on 10 Jan at 10:00 was cancelled by the specialist.']],
     [
@@ -95,6 +96,17 @@ describe('a Confirmed follow-up', () => {
       expect(await readNotificationKinds(context, CUSTOMER.userId)).toEqual(expectedKinds);
     },
   );
+});
+
+it('cancels both times after a move that a phone may have shown without acknowledging it', async () => {
+  const context = await createContextWithFollowUp({state: 'Confirmed'});
+
+  await applySteps(context, ['moveTo12Jan', 'cancel', 'sendSms']);
+
+  expect(listSmsTexts(context).sort()).toEqual([
+    'Havali: The job on 10 Jan at 10:00 was cancelled by the customer.',
+    'Havali: The job on 12 Jan at 10:00 was cancelled by the customer.',
+  ]);
 });
 
 it('cancels both times after the SMS of a move has timed out', async () => {

@@ -31,9 +31,15 @@ function isReminderValid({previous, followUp}: FollowUpChange): boolean {
   );
 }
 
+/** The end of a series stays true whatever happens to its last visit. */
+function isReplacedByChange({kind}: FollowUpNotificationDocument, change: FollowUpChange): boolean {
+  return isReminderKind(kind) ? !isReminderValid(change) : kind !== 'followUpSeriesEnded';
+}
+
 /**
- * Returns what a party last learned; null is nothing. An SMS that timed out may have arrived, so a
- * follow-up that closes after it is announced under both times that the party may know.
+ * Returns what a party may have learned last; null is nothing. A move can be shown although its
+ * acknowledgement is lost, and an SMS that timed out can arrive. A follow-up that closes afterwards
+ * is therefore announced under both times.
  */
 function listKnownVersions(
   {previous, followUp}: FollowUpChange,
@@ -43,11 +49,15 @@ function listKnownVersions(
     return [previous ? createFollowUpSnapshot(previous) : null];
   }
   const {previous: deliveredVersion, followUp: sentVersion, smsAttemptCount} = undeliveredChange;
-  const mayKnowOtherTime =
-    smsAttemptCount > 0 && sentVersion.scheduledAt !== deliveredVersion?.scheduledAt;
-  return mayKnowOtherTime && !followUp.isUpcoming
-    ? [deliveredVersion, sentVersion]
-    : [deliveredVersion];
+  // A request counts only once its SMS was attempted, so that withdrawing it at once sends nothing.
+  const mayKnowOtherTime = deliveredVersion
+    ? sentVersion.scheduledAt !== deliveredVersion.scheduledAt
+    : smsAttemptCount > 0;
+  if (mayKnowOtherTime && !followUp.isUpcoming) {
+    return [deliveredVersion, sentVersion];
+  }
+  const isMovedBack = mayKnowOtherTime && followUp.scheduledAt === deliveredVersion?.scheduledAt;
+  return [isMovedBack ? sentVersion : deliveredVersion];
 }
 
 /**
@@ -67,7 +77,7 @@ export async function notifyParties(
     .get();
   const replacedNotifications = docs
     .map(snapshot => snapshot.data())
-    .filter(({kind}) => !(isReminderKind(kind) && isReminderValid(change)));
+    .filter(notification => isReplacedByChange(notification, change));
   for (const {id} of replacedNotifications) {
     transaction.delete(getNotifications(firestore).doc(id));
   }

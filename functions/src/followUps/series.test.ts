@@ -10,12 +10,14 @@ import {
   readFollowUp,
 } from '../../../test/support/followUpContext';
 import {ADDRESS_VALUES} from '../../../test/support/followUpFixtures';
+import {listSmsTexts, runSmsSweeps} from '../../../test/support/smsSweeps';
 import {readNotificationKinds} from '../../../test/support/testContext';
 import {blockCustomer} from '../moderation/blocks';
 import {getFollowUpAddresses} from './addresses';
 import {cancelOpenFollowUps} from './cancelOpenFollowUps';
 import {createFollowUp} from './createFollowUp';
 import {editFollowUp} from './editFollowUp';
+import {expireFollowUps} from './expireFollowUps';
 import {continueSeries} from './series';
 import {cancelFollowUp, confirmFollowUp, markFollowUpDone} from './transitions';
 
@@ -116,6 +118,19 @@ it('continues at once after a visit is marked done early', async () => {
   expect(await describeVisits(context)).toEqual(['Done +0', 'Confirmed +7']);
 });
 
+it('continues at once after a visit that was moved earlier becomes Missed', async () => {
+  const context = await createContextWithSeries();
+  await markFollowUpDone(context, CUSTOMER, FIRST_VISIT);
+  const [, secondVisit] = await readVisits(context);
+  await editFollowUp(context, CUSTOMER, {...secondVisit, scheduledAt: FIRST_TIME + DAY_MS});
+  context.clock.setTime(FIRST_TIME + 2 * DAY_MS);
+
+  await expireFollowUps(context);
+
+  expect(await describeVisits(context)).toEqual(['Done +0', 'Missed +1', 'Confirmed +14']);
+  expect((await readVisits(context))[1].series.nextVisitDueAt).toBeNull();
+});
+
 describe.each([
   [CUSTOMER, PROVIDER],
   [PROVIDER, CUSTOMER],
@@ -191,4 +206,19 @@ it.each([
   await continueSeriesAt(context, FIRST_TIME);
 
   expect(await describeVisits(context)).toEqual([expectedVisit]);
+});
+
+it.each([
+  ['nothing', () => {}],
+  ['a cancellation', context => cancelFollowUp(context, PROVIDER, FIRST_VISIT)],
+])('tells a blocked customer where the series ends when %s follows', async (_title, applyStep) => {
+  const context = await createContextWithSeries();
+  await blockCustomer(context, PROVIDER, {followUpId: FOLLOW_UP_ID});
+  await applyStep(context);
+
+  await runSmsSweeps(context);
+
+  expect(listSmsTexts(context)).toContain(
+    'Havali: The job on 17 Jan at 10:00 and its later visits were cancelled by the specialist.',
+  );
 });

@@ -1,5 +1,7 @@
 import {
+  DAY_MS,
   FIRST_REVISION,
+  createFollowUpSnapshot,
   findNextVisitTime,
   removeProposal,
   type FollowUp,
@@ -61,18 +63,25 @@ export async function continueSeries(context: Context): Promise<void> {
   });
 }
 
-/** Makes `visit` the last one of its series, and leaves it Confirmed. */
-export function truncateSeries(
-  context: Context,
-  transaction: Transaction,
-  {id, series}: FollowUp,
-): void {
-  if (series?.nextVisitDueAt) {
-    transaction.update(context.collections.followUps.doc(id), {
-      series: {...series, visitCount: series.visitNumber, nextVisitDueAt: null},
-      updatedAt: context.clock.now(),
-    });
+/** Makes `visit` the last one of its series on the provider's behalf, and leaves it Confirmed. */
+export function truncateSeries(context: Context, transaction: Transaction, visit: FollowUp): void {
+  const {id, customerId, series} = visit;
+  if (!series?.nextVisitDueAt) {
+    return;
   }
+  transaction.update(context.collections.followUps.doc(id), {
+    series: {...series, visitCount: series.visitNumber, nextVisitDueAt: null},
+    updatedAt: context.clock.now(),
+  });
+  const scheduledAt = series.nextVisitDueAt + series.intervalDayCount * DAY_MS;
+  const nextVisit = createFollowUpSnapshot({...removeProposal(visit), scheduledAt});
+  context.pushSender.send(transaction, customerId, {
+    kind: 'followUpSeriesEnded',
+    recipientRole: 'customer',
+    actor: 'provider',
+    followUp: {...nextVisit, state: 'Cancelled'},
+    previous: nextVisit,
+  });
 }
 
 /** Cancels the visits that were created before the end of the series reached the server. */

@@ -35,8 +35,8 @@ export const SMS_TEMPLATES = {
     en: 'Havali: The specialist proposes {date} at {time} instead. Answer in the app.',
   },
   followUpSeriesEnded: {
-    fa: 'حوالی: قرار {date} ساعت {time} و تکرارهای بعدی آن لغو شد.',
-    en: 'Havali: The job on {date} at {time} and its later visits were cancelled.',
+    fa: 'حوالی: {actor} قرار {date} ساعت {time} و تکرارهایش را لغو کرد.',
+    en: 'Havali: The job on {date} at {time} and its later visits were cancelled by the {actor}.',
   },
   followUpUpdated: {
     fa: 'حوالی: {actor} قرار {date} ساعت {time} را {action} کرد.',
@@ -108,8 +108,9 @@ function selectFollowUpTemplate(
     case 'followUpRequested':
     case 'followUpNudge':
     case 'followUpReminder':
-    case 'followUpSeriesEnded':
       return {templateName: kind, parameters: {date, time}};
+    case 'followUpSeriesEnded':
+      return {templateName: kind, parameters: {date, time, actor: ACTORS[actor][language]}};
     case 'followUpProposed':
       return {
         templateName: kind,

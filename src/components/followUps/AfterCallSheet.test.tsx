@@ -5,7 +5,8 @@ import {createProviderFixture, createUserFixture} from '../../../test/support/fi
 import {useCallProvider} from '../../hooks/contacts/useCallProvider';
 import {useCallCandidates} from '../../hooks/contacts/useLastCall';
 import {FollowUpFormScreen} from '../../screens/followUpForm/FollowUpFormScreen';
-import {useLastCallStore} from '../../store/lastCallStore';
+import {setClockOffset} from '../../store/clockStore';
+import {recordProviderAnswer} from '../../sync/providers/providerRecords';
 import {Button} from '../controls/Button';
 import {AfterCallSheet} from './AfterCallSheet';
 
@@ -39,7 +40,6 @@ async function pressButton(name: string) {
 }
 
 function renderCandidates(options = {}) {
-  useLastCallStore.setState(useLastCallStore.getInitialState());
   return renderComponent(<CandidateScreen />, {
     screens: {FollowUpForm: FollowUpFormScreen, FollowUpDetail: () => null, SignIn: () => null},
     ...options,
@@ -51,6 +51,8 @@ async function callAndHangUp({device}, buttonName: string) {
   await act(async () => device.setState({isInForeground: false}));
   await act(async () => device.setState({isInForeground: true}));
 }
+
+afterEach(() => setClockOffset(0));
 
 it('stays closed until the app has returned from the dialer', async () => {
   renderCandidates();
@@ -74,6 +76,23 @@ it('continues from the top of the list, without a provider who was already calle
   await callAndHangUp(phone, 'Dial Nima');
 
   expect(await screen.findByRole('button', {name: 'Call Mehdi'})).toBeOnTheScreen();
+});
+
+it('offers no call to a next provider who is no longer listed', async () => {
+  const phone = renderCandidates();
+  await callAndHangUp(phone, 'Dial Mehdi');
+
+  await act(async () => recordProviderAnswer(phone.sync, 'Nima', null));
+
+  expect(screen.queryByRole('button', {name: 'Call Nima'})).toBeNull();
+});
+
+it('does not ask about a call after 12 hours', async () => {
+  await callAndHangUp(renderCandidates(), 'Dial Reza');
+
+  await act(async () => setClockOffset(12 * HOUR_MS));
+
+  await waitFor(() => expect(screen.queryByText('We agreed on a time')).toBeNull());
 });
 
 it('sends a guest to the form by way of sign-in', async () => {

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useCallProvider} from '../../hooks/contacts/useCallProvider';
-import {useEndedCall, useNextCandidate} from '../../hooks/contacts/useLastCall';
+import {useEndedCall, type EndedCall} from '../../hooks/contacts/useLastCall';
 import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';
 import {useLocale} from '../../hooks/useLocale';
-import {clearLastCall, type CallCandidate, type LastCall} from '../../store/lastCallStore';
+import type {CallCandidate} from '../../store/candidateListStore';
+import {clearLastCall} from '../../store/lastCallStore';
 import {useOwnProviderId} from '../../store/sessionStore';
 import {SPACE} from '../../theme';
 import {Button} from '../controls/Button';
@@ -53,17 +54,16 @@ function NextCandidate({entry, distanceKm}: CallCandidate): ReactElement {
   );
 }
 
-function CallOutcomeSheet({call}: {call: LastCall}): ReactElement {
+function CallOutcomeSheet({provider, categoryId, nextCandidate}: EndedCall): ReactElement {
   const {t} = useLocale();
   const openSignedInRoute = useSignedInNavigation();
-  const nextCandidate = useNextCandidate(call);
-  const {id: providerId, displayName: name, photoKey} = call.provider;
+  const {id: providerId, displayName: name, photoKey} = provider;
 
   function openForm(): void {
     clearLastCall();
     openSignedInRoute({
       name: 'FollowUpForm',
-      params: {providerId, categoryId: call.list?.categoryId},
+      params: {providerId, categoryId},
     });
   }
 
@@ -87,7 +87,7 @@ function CallOutcomeSheet({call}: {call: LastCall}): ReactElement {
 export function AfterCallSheet(): ReactElement | null {
   const call = useEndedCall();
   const ownProviderId = useOwnProviderId();
-  return call && call.provider.id !== ownProviderId ? <CallOutcomeSheet call={call} /> : null;
+  return call && call.provider.id !== ownProviderId ? <CallOutcomeSheet {...call} /> : null;
 }
 
 const styles = StyleSheet.create({details: {minWidth: '40%'}, facts: {columnGap: SPACE.sm}});

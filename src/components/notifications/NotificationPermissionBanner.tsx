@@ -4,6 +4,7 @@ import {useLocale} from '../../hooks/useLocale';
 import {Banner} from '../feedback/Banner';
 
 const APPEARANCES = {
+  disabled: {tone: 'warning', icon: 'bell-off-outline'},
   denied: {tone: 'info', icon: 'bell-ring-outline'},
   blocked: {tone: 'warning', icon: 'bell-off-outline'},
   exactAlarms: {tone: 'warning', icon: 'alarm'},
@@ -11,17 +12,17 @@ const APPEARANCES = {
 } as const;
 
 interface NotificationPermissionBannerProps {
-  /** Battery optimization is Android's default, so the advice would otherwise be on every screen. */
-  showsBatteryAdvice?: boolean;
+  /** Adds the advice on battery optimization, which is Android's default, and omits the toggle's state. */
+  isInSettings?: boolean;
 }
 
 /** Offers to fix whatever stops notifications on this phone, and renders nothing otherwise. */
 export function NotificationPermissionBanner({
-  showsBatteryAdvice,
+  isInSettings,
 }: NotificationPermissionBannerProps): ReactElement | null {
   const {t} = useLocale();
   const issue = useNotificationIssue();
-  if (!issue || (issue.kind === 'batteryOptimization' && !showsBatteryAdvice)) {
+  if (!issue || issue.kind === (isInSettings ? 'disabled' : 'batteryOptimization')) {
     return null;
   }
   return (

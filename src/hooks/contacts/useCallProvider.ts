@@ -1,5 +1,5 @@
 import type {ListingEntry} from '@havali/domain';
-import {setLastCall, startDialing} from '../../store/lastCallStore';
+import {startDialing} from '../../store/lastCallStore';
 import {recordCall} from '../../sync/providers/contactEvents';
 import {useSync} from '../useSync';
 import {useToast} from '../useToast';
@@ -14,7 +14,6 @@ export function useCallProvider(): (provider: ListingEntry) => Promise<void> {
     // The app can leave the foreground before dialNumber resolves.
     startDialing();
     if (await dialNumber(provider.contactPhone)) {
-      setLastCall(provider);
       await recordCall(sync, provider).catch(showError);
     }
   };

@@ -1,45 +1,49 @@
-import {DAY_MS} from '@havali/domain';
+import {HOUR_MS, type ListingEntry} from '@havali/domain';
 import {useEffect} from 'react';
+import {setOpenList, type CallCandidate} from '../../store/candidateListStore';
 import {useNow} from '../../store/clockStore';
-import {useContactStore} from '../../store/contactStore';
-import {
-  recordForegroundChange,
-  useLastCallStore,
-  type CallCandidate,
-  type LastCall,
-} from '../../store/lastCallStore';
-import {useOwnProviderId} from '../../store/sessionStore';
+import {recordForegroundChange, useLastCallStore} from '../../store/lastCallStore';
+import {useProviderRecordStore} from '../../store/providerRecordStore';
+import {useProviderRevalidation} from '../directory/useProviderEntry';
 import {useServices} from '../useServices';
+
+const MAX_CALL_AGE_MS = 12 * HOUR_MS;
+
+export interface EndedCall {
+  provider: ListingEntry;
+  categoryId?: string;
+  nextCandidate: CallCandidate | null;
+}
 
 /** Publishes a list's order while it is open, so that an unanswered call can offer its next provider. */
 export function useCallCandidates(categoryId: string, candidates: CallCandidate[]): void {
   useEffect(() => {
-    useLastCallStore.setState({openList: {categoryId, candidates}});
-    return () => useLastCallStore.setState({openList: null});
+    setOpenList({categoryId, candidates});
+    return () => setOpenList(null);
   }, [categoryId, candidates]);
 }
 
-/** The call from which the user has returned to the app. */
-export function useEndedCall(): LastCall | null {
+/** The recent call from which the user has returned to the app, without providers who are no longer listed. */
+export function useEndedCall(): EndedCall | null {
   const {foreground} = useServices();
   useEffect(() => foreground.subscribe(recordForegroundChange), [foreground]);
-  return useLastCallStore(({lastCall, phase}) => (phase === 'returned' ? lastCall : null));
-}
 
-/** The next provider of the call's list who is not away and was not called in the last day. */
-export function useNextCandidate({provider, list}: LastCall): CallCandidate | undefined {
   const now = useNow();
-  const recentCalls = useContactStore(state => state.recentCalls);
-  const excludedIds = [
-    provider.id,
-    useOwnProviderId(),
-    ...recentCalls
-      .filter(({calledAt}) => calledAt !== null && calledAt > now - DAY_MS)
-      .map(call => call.providerId),
-  ];
-  const candidates = list?.candidates ?? [];
-  const index = candidates.findIndex(({entry}) => entry.id === provider.id);
-  return [...candidates.slice(index), ...candidates.slice(0, index)].find(
-    ({entry}) => !entry.isAway && !excludedIds.includes(entry.id),
+  const call = useLastCallStore(({lastCall, phase}) =>
+    phase === 'returned' && lastCall && now < lastCall.calledAt + MAX_CALL_AGE_MS ? lastCall : null,
   );
+  const next = call?.nextCandidate;
+  useProviderRevalidation([call?.providerId, next?.providerId].filter(id => id !== undefined));
+
+  const provider = useProviderRecordStore(
+    state => call && state.recordsByProviderId[call.providerId]?.entry,
+  );
+  const nextEntry = useProviderRecordStore(
+    state => next && state.recordsByProviderId[next.providerId]?.entry,
+  );
+  if (!call || !provider) {
+    return null;
+  }
+  const nextCandidate = next && nextEntry ? {entry: nextEntry, distanceKm: next.distanceKm} : null;
+  return {provider, categoryId: call.categoryId, nextCandidate};
 }

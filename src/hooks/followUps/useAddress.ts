@@ -4,6 +4,7 @@ import {watchPrivateDocument, watchSharedAddresses} from '../../services/api/fol
 import type {Destination} from '../../services/externalUrls';
 import {useNow} from '../../store/clockStore';
 import {useOwnProviderId, useUserId} from '../../store/sessionStore';
+import {getSharedAddressesQueryKey} from '../../sync/account/sharedAddresses';
 import {useCatalog} from '../directory/useCatalog';
 import {useCatalogNames} from '../directory/useCatalogNames';
 import {useLiveQuery} from '../useLiveQuery';
@@ -27,13 +28,13 @@ export function useOwnAddress({
 }
 
 /** The addresses of the provider's Confirmed follow-ups. */
-export function useSharedAddresses(): FollowUpAddress[] {
+function useSharedAddresses(): FollowUpAddress[] {
   const {firebase} = useServices();
   const userId = useUserId();
   const isProvider = useOwnProviderId() !== null;
   return (
     useLiveQuery(
-      ['sharedAddresses', userId],
+      getSharedAddressesQueryKey(userId),
       userId !== null && isProvider ? watchSharedAddresses(firebase, userId) : null,
     ).data ?? []
   );

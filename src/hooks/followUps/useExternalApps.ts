@@ -28,8 +28,17 @@ export function useExternalApps(): ExternalApps {
         .openUrl(createDirectionsUrl(destination))
         .catch(() => showWarning(t('agenda.noNavigationApp')));
     },
-    shareVisit({state, title, scheduledAt, providerId, providerName, providerPhone}) {
-      const text = t(state === 'Confirmed' ? 'followUps.sharedVisit' : 'followUps.sharedRequest', {
+    shareVisit({
+      state,
+      isTimeChanged,
+      title,
+      scheduledAt,
+      providerId,
+      providerName,
+      providerPhone,
+    }) {
+      const isAgreed = state === 'Confirmed' && !isTimeChanged;
+      const text = t(isAgreed ? 'followUps.sharedVisit' : 'followUps.sharedRequest', {
         title,
         name: providerName,
         phone: providerPhone,

@@ -1,17 +1,21 @@
 import {useMutation} from '@tanstack/react-query';
 import type {AlarmRestriction} from '../../services/notifier';
+import {useUser} from '../../store/sessionStore';
+import {usePreferenceActions} from '../session/usePreferenceActions';
 import {useServices} from '../useServices';
 import {useAreNotificationsEnabled, useNotificationAccess} from './useNotificationAccess';
 
 interface NotificationIssue {
-  kind: 'denied' | 'blocked' | AlarmRestriction;
-  /** Prompts for permission, or opens the system setting. */
+  kind: 'disabled' | 'denied' | 'blocked' | AlarmRestriction;
+  /** Turns the app's toggle on, prompts for permission, or opens the system setting. */
   resolveIssue: () => void;
 }
 
-/** Returns the most serious system setting that can stop the user's notifications, if any. */
+/** Returns the most serious setting that can stop the user's notifications, if any. */
 export function useNotificationIssue(): NotificationIssue | null {
   const {notifier, system} = useServices();
+  const {setNotificationsEnabled} = usePreferenceActions();
+  const isSignedIn = useUser() !== null;
   const isEnabled = useAreNotificationsEnabled();
   const {data: access, refetch} = useNotificationAccess();
   const permissionRequest = useMutation({
@@ -19,8 +23,11 @@ export function useNotificationIssue(): NotificationIssue | null {
     onSuccess: () => refetch(),
   });
 
-  if (!isEnabled || !access) {
+  if (!isSignedIn || !access) {
     return null;
+  }
+  if (!isEnabled) {
+    return {kind: 'disabled', resolveIssue: () => setNotificationsEnabled(true)};
   }
   if (access.permission === 'granted') {
     const kind = access.restrictions.at(0);

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useSessionStore, useUserId} from '../../store/sessionStore';
-import {updateSettings} from '../../store/settingsStore';
+import {updateSettings, useSettingsStore} from '../../store/settingsStore';
 import {endSession} from '../../sync/account/session';
 import {useCallable, type CallableMutation} from '../useCallable';
 import {useLocale} from '../useLocale';
@@ -22,7 +22,8 @@ export function useDeleteAccount(): CallableMutation<'deleteAccount'> {
   useEffect(
     () =>
       useSessionStore.subscribe((session, previousSession) => {
-        if (isRequested && session.userId !== previousSession.userId) {
+        const isRevoked = useSettingsStore.getState().signOutReason === 'phoneChanged';
+        if (isRequested && !isRevoked && session.userId !== previousSession.userId) {
           updateSettings({signOutReason: 'requested'});
           toast.showSuccess(t('deleteAccount.deleted'));
         }

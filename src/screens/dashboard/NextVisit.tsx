@@ -17,7 +17,7 @@ import {Column, Row} from '../../components/layout/Layout';
 import {LeadBlock} from '../../components/layout/LeadBlock';
 import {Text} from '../../components/text/Text';
 import {useDialNumber} from '../../hooks/contacts/useDialNumber';
-import {useSharedAddresses, useVisibleAddress} from '../../hooks/followUps/useAddress';
+import {useVisibleAddress} from '../../hooks/followUps/useAddress';
 import {useUpcomingAgendaItems} from '../../hooks/followUps/useAgenda';
 import {useExternalApps} from '../../hooks/followUps/useExternalApps';
 import {useEntryCustomer, type OtherParty} from '../../hooks/followUps/useOtherParty';
@@ -137,8 +137,6 @@ function NextEntry({entry}: {entry: AgendaEntry}): ReactElement {
 
 export function NextVisit(): ReactElement | null {
   const item = findNextAgendaItem(useUpcomingAgendaItems(), useNow());
-  // Caches every address for use offline, and drops those of closed follow-ups.
-  useSharedAddresses();
   if (!item) {
     return null;
   }

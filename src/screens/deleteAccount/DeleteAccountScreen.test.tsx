@@ -43,6 +43,18 @@ it('says that the outcome is unknown when the server is unreachable', async () =
   expect(await screen.findByText(/^We could not confirm/)).toBeOnTheScreen();
 });
 
+it('does not confirm a failed deletion when a change of number ends the session', async () => {
+  const app = await launchOnDeleteAccount();
+  failRequests('deleteAccount');
+  await confirmDeletion();
+
+  await app.backend.mergeDocument(`users/${app.user.id}`, {
+    revocation: {sessionVersion: 1, exemptSessionId: null},
+  });
+
+  expect(await screen.findByText('This account has a new number')).toBeOnTheScreen();
+});
+
 it('is disabled offline', async () => {
   const app = await launchOnDeleteAccount();
 

@@ -3,6 +3,7 @@ import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {createUserFixture} from '../../../test/support/fixtures';
 import {createFollowUpFixture} from '../../../test/support/followUpFixtures';
+import {applyUserChange} from '../../store/sessionStore';
 import {FollowUpDetailScreen} from './FollowUpDetailScreen';
 
 const CUSTOMER_ID = 'customer-1';
@@ -126,6 +127,34 @@ it.each([
   await pressButton('Share this visit');
 
   expect(device.getState().sharedTexts).toEqual([expect.stringMatching(expectedText)]);
+});
+
+it('shares a moved time that the provider has not confirmed as a request', async () => {
+  const {device} = renderDetails(CUSTOMER_ID, {state: 'Confirmed', isTimeChanged: true});
+
+  await pressButton('Share this visit');
+
+  expect(device.getState().sharedTexts).toEqual([expect.stringMatching(/^I have asked/)]);
+});
+
+it.each([
+  [CUSTOMER_ID, /^The time that the specialist proposed has passed/],
+  [PROVIDER_USER_ID, /^The customer did not answer your proposal/],
+])('explains an expired proposal to %s', (userId, expectedText) => {
+  renderDetails(userId, {
+    scheduledAt: Date.now() - 2 * HOUR_MS,
+    proposedTime: Date.now() - HOUR_MS,
+  });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('warns that no reminder comes while the app’s toggle is off', async () => {
+  renderDetails(CUSTOMER_ID, {state: 'Confirmed'});
+
+  applyUserChange(CUSTOMER_ID, {areNotificationsEnabled: false});
+
+  expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
 });
 
 describe('time zone', () => {

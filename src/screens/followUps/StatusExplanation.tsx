@@ -53,6 +53,9 @@ export function StatusExplanation({
     if (closure) {
       return describeClosure(t, followUp, closure);
     }
+    if (status === 'NotAnswered' && followUp.proposedTime) {
+      return t(`followUpDetail.proposalExpired.${role}`);
+    }
     return status === 'Pending' &&
       role === 'provider' &&
       findNextReminderTime(followUp, now) === null

@@ -25,7 +25,7 @@ export function ProfileScreen(): ReactElement {
       {isProvider ? <ModeCard /> : <BecomeProviderCard />}
       <FailedWrites kind="preference" />
       <SettingsCard />
-      <NotificationPermissionBanner showsBatteryAdvice />
+      <NotificationPermissionBanner isInSettings />
       <PlainList>
         {isSignedIn && (
           <ListRow

@@ -1,4 +1,5 @@
-import {AppError, type User, type UserPreferences} from '@havali/domain';
+import {AppError, getErrorCode, type User, type UserPreferences} from '@havali/domain';
+import {callFunction} from '../../services/api/callFunction';
 import {updatePreferences} from '../../services/api/sessionApi';
 import {applyUserChange, getUserId} from '../../store/sessionStore';
 import type {OutboxItem} from '../outbox/outboxItems';
@@ -26,7 +27,15 @@ export async function sendPreference(
   if (authorId === null) {
     throw new AppError('signInRequired', `Preference ${id} has authorId null`);
   }
-  await updatePreferences(services.firebase, authorId, payload);
+  try {
+    await updatePreferences(services.firebase, authorId, payload);
+  } catch (error) {
+    if (getErrorCode(error) === 'forbidden') {
+      // The rules give no reason for a denial, whereas a callable rejects with `sessionRevoked`.
+      await callFunction(services.firebase, 'getServerStatus', {});
+    }
+    throw error;
+  }
   applyUserChange(authorId, payload);
 }
 

@@ -38,6 +38,22 @@ it.each([
   expect(simulation.requests).toHaveLength(expectedRequestCount);
 });
 
+it.each(['signInRequired', 'sessionRevoked'])(
+  'sends an item that was refused with %s when its author signs in again',
+  async code => {
+    simulation.serverBehaviors.supportMessage = code;
+    await simulation.enqueueItem('message-1');
+    await advanceOneMinute();
+    simulation.updateConnection({accountId: null});
+    simulation.serverBehaviors.supportMessage = 'success';
+
+    simulation.updateConnection({accountId: 'user-1'});
+
+    await advanceOneMinute();
+    expect(simulation.listCommittedIds()).toEqual(['message-1']);
+  },
+);
+
 it('does not send a failed item again after a restart', async () => {
   simulation.serverBehaviors.supportMessage = 'forbidden';
   await simulation.enqueueItem('message-1');

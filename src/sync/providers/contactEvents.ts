@@ -1,11 +1,29 @@
-import {getErrorCode, type ListingEntry} from '@havali/domain';
+import {getErrorCode, type EpochMs, type ListingEntry} from '@havali/domain';
 import {callFunction} from '../../services/api/callFunction';
+import {getListContext} from '../../store/candidateListStore';
 import {getServerTime} from '../../store/clockStore';
 import {addRecentCall} from '../../store/contactStore';
+import {setLastCall} from '../../store/lastCallStore';
 import {updateSettings, useSettingsStore} from '../../store/settingsStore';
 import type {OutboxItem} from '../outbox/outboxItems';
 import type {SyncContext} from '../syncContext';
 import {ensureProviderRecord} from './providerRecords';
+
+function recordLastCall(sync: SyncContext, providerId: string, calledAt: EpochMs): void {
+  const {categoryId, nextCandidate} = getListContext(providerId, calledAt);
+  if (nextCandidate) {
+    ensureProviderRecord(sync, nextCandidate.entry);
+  }
+  setLastCall({
+    providerId,
+    calledAt,
+    categoryId,
+    nextCandidate: nextCandidate && {
+      providerId: nextCandidate.entry.id,
+      distanceKm: nextCandidate.distanceKm,
+    },
+  });
+}
 
 export function recordCall(sync: SyncContext, entry: ListingEntry): Promise<void> {
   const {system} = sync.services;
@@ -14,6 +32,7 @@ export function recordCall(sync: SyncContext, entry: ListingEntry): Promise<void
   updateSettings({installationId});
   ensureProviderRecord(sync, entry);
   addRecentCall({providerId: entry.id, calledAt: at});
+  recordLastCall(sync, entry.id, at);
   return sync.outbox.enqueueItem({
     kind: 'contactEvent',
     id: system.createId(),

@@ -47,7 +47,7 @@ export const accountMessages = {
     appearance: 'Appearance',
     appearances: {system: 'System', light: 'Light', dark: 'Dark'},
     notifications: 'Notifications',
-    notificationsOff: 'No reminders, in the app or by text',
+    notificationsOff: 'No reminders or updates, not even by text',
   },
   signOut: {
     action: 'Sign out',
@@ -85,7 +85,7 @@ export const accountMessages = {
         'An unreadable code made from your number, so that registering again neither adds a second review nor lifts a specialist’s block',
       providerHistory:
         'Your rating, number of reports and any suspension, which only staff see if you register as a specialist again',
-      calendar: 'Events you added to your phone’s calendar',
+      calendar: 'Finished jobs that you added to your phone’s calendar',
     },
     offline: 'Offline. Connect to the internet to delete your data.',
     action: 'Delete my account',

@@ -194,6 +194,11 @@ export const followUpsMessages = {
     reason: 'Reason: {{reason}}.',
     seriesEnded: 'No more visits follow.',
     visitSkipped: 'Only this visit was skipped.',
+    proposalExpired: {
+      customer:
+        'The time that the specialist proposed has passed. Call them, or choose a new time.',
+      provider: 'The customer did not answer your proposal in time.',
+    },
     editAnnounced: 'We will tell the specialist. The time stays confirmed.',
     reminder: 'Reminder for you both',
     reminderIfConfirmed: 'Reminder, if confirmed by then',

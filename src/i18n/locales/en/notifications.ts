@@ -1,6 +1,10 @@
 export const notificationsMessages = {
   notifications: {
     issues: {
+      disabled: {
+        message: 'Notifications are off, so you get no reminders or job updates, not even by text.',
+        action: 'Turn on',
+      },
       denied: {message: 'Allow notifications to get job reminders and updates.', action: 'Allow'},
       blocked: {
         message:
@@ -25,7 +29,6 @@ export const notificationsMessages = {
       followUpMoved: 'The customer moved a job',
       followUpProposed: 'The specialist proposes another time',
       followUpProposalAccepted: 'The customer accepted your time',
-      followUpSeriesEnded: 'A repeating job and its later visits were cancelled',
       followUpDone: 'The customer marked a job done early',
       followUpReminder: 'Job reminder',
       followUpNudge: 'A request is waiting for your answer',
@@ -35,6 +38,12 @@ export const notificationsMessages = {
       provider: 'The specialist cancelled your job',
       system: 'Havali support cancelled your job',
     },
+    seriesEndTitles: {
+      customer: 'The customer ended a repeating job',
+      provider: 'The specialist ended a repeating job',
+      system: 'Havali support ended a repeating job',
+    },
+    seriesEndTime: 'Cancelled from: {{time}}',
     movedTime: 'Now: {{time}}\nWas: {{previousTime}}',
     check: {
       running: {title: 'Checking your jobs', text: 'This takes a moment.'},

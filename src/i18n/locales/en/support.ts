@@ -36,7 +36,7 @@ export const supportMessages = {
       reminders: {
         question: 'Why did I get no reminder?',
         answer:
-          'Only confirmed follow-ups have reminders. Also check that notifications are on, both in Profile and in your phone’s settings.',
+          'Only confirmed follow-ups have reminders. Notifications must be on in Profile. If the app cannot show a reminder, it comes by text message, so check your messages too.',
       },
       complaints: {
         question: 'What if I am unhappy with a job?',

@@ -189,6 +189,10 @@ export const followUpsMessages = {
     reason: 'دلیل: {{reason}}.',
     seriesEnded: 'نوبت دیگری در پیش نیست.',
     visitSkipped: 'فقط همین نوبت لغو شد.',
+    proposalExpired: {
+      customer: 'زمانی که متخصص پیشنهاد داده بود گذشت. تماس بگیرید یا زمان تازه‌ای انتخاب کنید.',
+      provider: 'مشتری به‌موقع به پیشنهادتان جواب نداد.',
+    },
     editAnnounced: 'به متخصص خبر می‌دهیم. زمان قرار سر جایش است.',
     reminder: 'یادآوری برای هر دوی شما',
     reminderIfConfirmed: 'یادآوری، اگر تا آن موقع تأیید شود',

@@ -1,6 +1,10 @@
 export const notificationsMessages = {
   notifications: {
     issues: {
+      disabled: {
+        message: 'اعلان‌ها خاموش است و یادآوری و خبرِ قرارها، حتی با پیامک، به دستتان نمی‌رسد.',
+        action: 'روشن شود',
+      },
       denied: {
         message: 'اجازهٔ اعلان بدهید تا یادآوری و خبرِ قرارها به دستتان برسد.',
         action: 'اجازه می‌دهم',
@@ -27,7 +31,6 @@ export const notificationsMessages = {
       followUpMoved: 'مشتری قرار را جابه‌جا کرد',
       followUpProposed: 'متخصص زمان دیگری پیشنهاد داد',
       followUpProposalAccepted: 'مشتری زمان پیشنهادی‌تان را پذیرفت',
-      followUpSeriesEnded: 'این قرار و تکرارهای بعدی آن لغو شد',
       followUpDone: 'مشتری زودتر از قرار، انجام کار را ثبت کرد',
       followUpReminder: 'یادآوری قرار',
       followUpNudge: 'یک درخواست منتظر جواب شماست',
@@ -37,6 +40,12 @@ export const notificationsMessages = {
       provider: 'متخصص قرارتان را لغو کرد',
       system: 'پشتیبانی حوالی قرارتان را لغو کرد',
     },
+    seriesEndTitles: {
+      customer: 'مشتری قرار تکرارشونده را لغو کرد',
+      provider: 'متخصص قرار تکرارشونده را لغو کرد',
+      system: 'پشتیبانی حوالی قرار تکرارشونده را لغو کرد',
+    },
+    seriesEndTime: 'از {{time}} به بعد',
     movedTime: 'زمان تازه: {{time}}\nزمان قبلی: {{previousTime}}',
     check: {
       running: {title: 'در حال بررسی قرارها', text: 'چند لحظه بیشتر طول نمی‌کشد.'},
