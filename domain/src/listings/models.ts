@@ -87,6 +87,12 @@ export function createListingEntry(provider: ProviderProfile): ListingEntry {
   };
 }
 
+const INDEX_KEY_SEPARATOR = '_group_';
+
 export function getGroupIndexKey(cityId: string, groupId: string): string {
-  return `${cityId}_group_${groupId}`;
+  return `${cityId}${INDEX_KEY_SEPARATOR}${groupId}`;
+}
+
+export function getIndexCityId(indexKey: string): string {
+  return indexKey.slice(0, indexKey.lastIndexOf(INDEX_KEY_SEPARATOR));
 }

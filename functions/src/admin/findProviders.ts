@@ -3,6 +3,7 @@ import type {Query} from 'firebase-admin/firestore';
 import {writeAuditEntry} from '../core/auditLog';
 import {defineAdminCallable} from '../core/callable';
 import type {Context} from '../core/context';
+import {readListingEntries} from '../listings/readListingEntries';
 
 const MAX_RESULT_COUNT = 50;
 
@@ -23,13 +24,28 @@ async function findByNumber({collections}: Context, phone: string): Promise<Prov
   return [...matches, ...ownedProviders.filter(({contactPhone}) => contactPhone !== phone)];
 }
 
-/** Reads every provider, because the name index holds only Verified ones. */
-async function findByName({collections}: Context, name: string): Promise<ProviderSummaries> {
+/** Only the providers that the listing index omits cost a read each. */
+async function readAllSummaries(context: Context): Promise<ProviderSummaries> {
+  const [entries, unlistedProviders] = await Promise.all([
+    readListingEntries(context),
+    readSummaries(context.collections.providers.where('status', '!=', 'Verified')),
+  ]);
+  const listedProviders = entries.map(({id, displayName, cityId, contactPhone}) => ({
+    id,
+    displayName,
+    status: 'Verified' as const,
+    cityId,
+    contactPhone,
+  }));
+  return [...unlistedProviders, ...listedProviders];
+}
+
+async function findByName(context: Context, name: string): Promise<ProviderSummaries> {
   const words = normalizeSearchText(name).match(/\S+/g);
   if (!words) {
     return [];
   }
-  const matches = (await readSummaries(collections.providers)).filter(({displayName}) => {
+  const matches = (await readAllSummaries(context)).filter(({displayName}) => {
     const compactName = normalizeSearchText(displayName).replaceAll(' ', '');
     return words.every(word => compactName.includes(word));
   });

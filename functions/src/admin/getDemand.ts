@@ -1,12 +1,14 @@
 import {
+  CALL_STATISTICS_DAY_COUNT,
+  getTehranDayKey,
+  getTehranDayStart,
   normalizeSearchText,
-  summarizeCallStatistics,
   type Demand,
-  type ProviderProfile,
 } from '@havali/domain';
 import {writeAuditEntry} from '../core/auditLog';
 import {defineAdminCallable} from '../core/callable';
 import type {Context} from '../core/context';
+import {readListingEntries} from '../listings/readListingEntries';
 import {getSupportThreads} from '../support/supportThreads';
 
 const MAX_ROW_COUNT = 30;
@@ -31,32 +33,32 @@ async function readCityDemand(context: Context): Promise<Demand['cities']> {
 
 async function readCallCounts({collections, clock}: Context): Promise<Map<string, number>> {
   const {docs} = await collections.callStatistics.get();
+  const firstDayKey = getTehranDayKey(
+    getTehranDayStart(clock.now(), 1 - CALL_STATISTICS_DAY_COUNT),
+  );
   return new Map(
     docs.map(snapshot => [
       snapshot.id,
-      summarizeCallStatistics(snapshot.data(), clock.now()).totalCount,
+      Object.entries(snapshot.data().callerCountsByDay)
+        .filter(([dayKey]) => dayKey >= firstDayKey)
+        .reduce((sum, [, callerCount]) => sum + callerCount, 0),
     ]),
   );
 }
 
 /** A call names no skill, so it is divided equally among the provider's skills. */
 async function readSkillDemand(context: Context): Promise<Demand['skills']> {
-  const callCountsByProviderId = await readCallCounts(context);
-  const providers = await context.collections.providers
-    .where('status', '==', 'Verified')
-    .select('cityId', 'categoryIds')
-    .get();
+  const [callCountsByProviderId, providers] = await Promise.all([
+    readCallCounts(context),
+    readListingEntries(context),
+  ]);
   const skillsByKey = new Map<string, Demand['skills'][number]>();
-  for (const provider of providers.docs) {
-    const {cityId, categoryIds} = provider.data() as Pick<
-      ProviderProfile,
-      'cityId' | 'categoryIds'
-    >;
+  for (const {id, cityId, categoryIds} of providers) {
     for (const categoryId of categoryIds) {
       const key = `${cityId}/${categoryId}`;
       const skill = skillsByKey.get(key) ?? {cityId, categoryId, providerCount: 0, callCount: 0};
       skill.providerCount += 1;
-      skill.callCount += (callCountsByProviderId.get(provider.id) ?? 0) / categoryIds.length;
+      skill.callCount += (callCountsByProviderId.get(id) ?? 0) / categoryIds.length;
       skillsByKey.set(key, skill);
     }
   }
