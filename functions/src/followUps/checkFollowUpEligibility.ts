@@ -9,7 +9,7 @@ export const checkFollowUpEligibility = defineUserCallable(
     context.firestore.runTransaction(
       async transaction => {
         await requireAvailableProvider(context, transaction, providerId, user);
-        await assertBelowRequestLimits(context, transaction, user.id, providerId);
+        await assertBelowRequestLimits(context, user.id, providerId);
       },
       {readOnly: true},
     ),

@@ -10,7 +10,7 @@ import {consumeRateLimit} from '../core/rateLimit';
 import {FOLLOW_UP_CHANGE_LIMIT} from './changeRateLimit';
 import {applyFollowUpEdit} from './editFollowUp';
 import {assertValidSchedule, requireAvailableProvider} from './guards';
-import {assertBelowRequestLimits} from './requestLimits';
+import {enforceRequestLimits} from './requestLimits';
 import {saveFollowUp} from './saveFollowUp';
 
 /**
@@ -35,7 +35,7 @@ export const createFollowUp = defineUserCallable(
       const now = context.clock.now();
       assertValidSchedule(values.scheduledAt, now);
       const provider = await requireAvailableProvider(context, transaction, providerId, customer);
-      await assertBelowRequestLimits(context, transaction, customer.id, providerId);
+      await enforceRequestLimits(context, transaction, customer.id, providerId);
       const {address, ...fields} = values;
       const source: FollowUpSource = {
         ...fields,

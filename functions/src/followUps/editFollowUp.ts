@@ -23,7 +23,7 @@ import {
   requireAvailableProvider,
   requireRole,
 } from './guards';
-import {assertBelowRequestLimits} from './requestLimits';
+import {enforceRequestLimits} from './requestLimits';
 import {saveFollowUp} from './saveFollowUp';
 
 interface FollowUpEdit {
@@ -55,7 +55,7 @@ export async function applyFollowUpEdit(
   assertValidSchedule(values.scheduledAt, now);
   await requireAvailableProvider(context, transaction, followUp.providerId, customer);
   if (getFollowUpDisplayState(followUp, now) === 'NotAnswered') {
-    await assertBelowRequestLimits(context, transaction, customer.id, followUp.providerId);
+    await enforceRequestLimits(context, transaction, customer.id, followUp.providerId);
   }
 
   const isConfirmedTimeMoved =

@@ -9,17 +9,15 @@ import type {Context} from '../core/context';
 /** Throws unless the customer may have one more Pending request with the provider. */
 export async function assertBelowRequestLimits(
   context: Context,
-  transaction: Transaction,
   customerId: string,
   providerId: string,
 ): Promise<void> {
-  const {docs: requests} = await transaction.get(
-    context.collections.followUps
-      .where('customerId', '==', customerId)
-      .where('state', '==', 'Pending')
-      .where('scheduledAt', '>', context.clock.now())
-      .limit(MAX_OPEN_REQUEST_COUNT),
-  );
+  const {docs: requests} = await context.collections.followUps
+    .where('customerId', '==', customerId)
+    .where('state', '==', 'Pending')
+    .where('scheduledAt', '>', context.clock.now())
+    .limit(MAX_OPEN_REQUEST_COUNT)
+    .get();
   const pairCount = requests.filter(request => request.data().providerId === providerId).length;
   if (pairCount >= MAX_OPEN_REQUEST_COUNT_PER_PROVIDER) {
     throw new AppError(
@@ -30,4 +28,20 @@ export async function assertBelowRequestLimits(
   if (requests.length >= MAX_OPEN_REQUEST_COUNT) {
     throw new AppError('requestLimitReached', `The caller has ${requests.length} Pending requests`);
   }
+}
+
+/**
+ * Like `assertBelowRequestLimits`, and the result holds until `transaction` commits. `transaction`
+ * must have read the customer's document, and cannot read afterwards.
+ */
+export async function enforceRequestLimits(
+  context: Context,
+  transaction: Transaction,
+  customerId: string,
+  providerId: string,
+): Promise<void> {
+  await assertBelowRequestLimits(context, customerId, providerId);
+  // The write changes no value. Its lock serializes one customer's requests, and is narrower than
+  // that of a query in `transaction`: an index range, or in the emulator the whole collection.
+  transaction.update(context.collections.users.doc(customerId), {id: customerId});
 }

@@ -84,6 +84,31 @@ export function truncateSeries(context: Context, transaction: Transaction, visit
   });
 }
 
+function getVisitNumber({series}: FollowUp): number {
+  return series?.visitNumber ?? 0;
+}
+
+/** Returns the visits after `visitNumber`, whose visit `transaction` must have read. */
+async function lockLaterVisits(
+  context: Context,
+  transaction: Transaction,
+  seriesId: string,
+  visitNumber: number,
+): Promise<FollowUp[]> {
+  // This query needs no lock: whoever creates a visit holds the lock of the visit before it.
+  const {docs} = await context.collections.followUps.where('series.id', '==', seriesId).get();
+  const references = docs
+    .filter(snapshot => getVisitNumber(snapshot.data()) > visitNumber)
+    .map(({ref}) => ref);
+  if (references.length === 0) {
+    return [];
+  }
+  const visits = (await transaction.getAll(...references)).flatMap(visit => visit.data() ?? []);
+  // The last visit may have gained a successor before it was locked.
+  const lastNumber = Math.max(visitNumber, ...visits.map(getVisitNumber));
+  return [...visits, ...(await lockLaterVisits(context, transaction, seriesId, lastNumber))];
+}
+
 /** Cancels the visits that were created before the end of the series reached the server. */
 export async function cancelLaterVisits(
   context: Context,
@@ -91,15 +116,8 @@ export async function cancelLaterVisits(
   series: FollowUpSeries,
   closure: FollowUpClosure,
 ): Promise<void> {
-  const {docs} = await transaction.get(
-    context.collections.followUps.where('series.id', '==', series.id),
-  );
-  const laterVisits = docs
-    .map(snapshot => snapshot.data())
-    .filter(
-      visit => visit.state === 'Confirmed' && (visit.series?.visitNumber ?? 0) > series.visitNumber,
-    );
-  for (const previous of laterVisits) {
+  const laterVisits = await lockLaterVisits(context, transaction, series.id, series.visitNumber);
+  for (const previous of laterVisits.filter(({state}) => state === 'Confirmed')) {
     await saveFollowUp(context, transaction, {
       previous,
       source: {...previous, state: 'Cancelled', closure},

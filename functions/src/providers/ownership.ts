@@ -3,6 +3,7 @@ import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 import {requireUser} from '../core/caller';
 import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
+import {runQueuedTransaction} from '../core/queuedTransaction';
 
 /** Returns the caller's provider. `transaction` then cannot commit after an account deletion starts. */
 export async function requireOwnProvider(
@@ -23,7 +24,7 @@ export function runProviderTransaction<Result>(
   user: User,
   applyChange: (transaction: Transaction, provider: ProviderProfile) => Promise<Result>,
 ): Promise<Result> {
-  return context.firestore.runTransaction(async transaction =>
+  return runQueuedTransaction(context, user.providerId, async transaction =>
     applyChange(transaction, await requireOwnProvider(context, transaction, user)),
   );
 }

@@ -1,9 +1,15 @@
 // A Done follow-up is public (in `doneFollowUpCount` and as `hasDoneFollowUp`) once its time has
 // passed, and is counted once per customer number, provider and week.
 import {convertToTehranTime, getTehranDayStart, type EpochMs, type FollowUp} from '@havali/domain';
-import type {CollectionReference, DocumentReference, Transaction} from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  QueryDocumentSnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
 import {getCollection, requireData} from '../core/collections';
 import {computeKeyedHash, type Context} from '../core/context';
+import {runQueuedTransaction} from '../core/queuedTransaction';
 import {sweepDocuments} from '../core/sweepDocuments';
 import {saveProvider} from '../listings/saveProvider';
 import {raiseProviderVersion} from '../providers/raiseProviderVersion';
@@ -85,22 +91,27 @@ export async function recordDoneFollowUp(
   transaction.set(reference, marker);
 }
 
+async function countDueFollowUp(
+  context: Context,
+  marker: QueryDocumentSnapshot<DoneMarker>,
+): Promise<void> {
+  const {followUps} = context.collections;
+  const providerId = (await followUps.doc(marker.data().followUpId).get()).data()?.providerId;
+  await runQueuedTransaction(context, providerId ?? null, async transaction => {
+    const {followUpId, dueAt} = requireData(await transaction.get(marker.ref));
+    const followUp = (await transaction.get(followUps.doc(followUpId))).data();
+    // A client chooses the id, so another follow-up may have taken that of a deleted one.
+    const isSameFollowUp =
+      followUp?.state === 'Done' && getDoneMarkerReference(context, followUp).id === marker.id;
+    if (isSameFollowUp && dueAt !== null) {
+      await publishDoneFollowUp(context, transaction, followUp);
+    }
+    transaction.update(marker.ref, {dueAt: null});
+  });
+}
+
 /** Counts the follow-ups that were marked done early, and whose time has now passed. */
 export async function countDueFollowUps(context: Context): Promise<void> {
   const dueMarkers = getDoneMarkers(context).where('dueAt', '<=', context.clock.now());
-  await sweepDocuments(dueMarkers.orderBy('dueAt'), ({ref: reference}) =>
-    context.firestore.runTransaction(async transaction => {
-      const {followUpId, dueAt} = requireData(await transaction.get(reference));
-      const followUp = (
-        await transaction.get(context.collections.followUps.doc(followUpId))
-      ).data();
-      // A client chooses the id, so another follow-up may have taken that of a deleted one.
-      const isSameFollowUp =
-        followUp?.state === 'Done' && getDoneMarkerReference(context, followUp).id === reference.id;
-      if (isSameFollowUp && dueAt !== null) {
-        await publishDoneFollowUp(context, transaction, followUp);
-      }
-      transaction.update(reference, {dueAt: null});
-    }),
-  );
+  await sweepDocuments(dueMarkers.orderBy('dueAt'), marker => countDueFollowUp(context, marker));
 }

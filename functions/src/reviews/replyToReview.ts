@@ -3,6 +3,7 @@ import {FieldValue, type UpdateData} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
+import {runQueuedTransaction} from '../core/queuedTransaction';
 import {raiseProviderVersion} from '../providers/raiseProviderVersion';
 
 function updateReceivedReview(
@@ -11,7 +12,7 @@ function updateReceivedReview(
   reviewId: string,
   getChanges: (review: Review) => UpdateData<Review>,
 ): Promise<void> {
-  return context.firestore.runTransaction(async transaction => {
+  return runQueuedTransaction(context, user.providerId, async transaction => {
     const reference = context.collections.reviews.doc(reviewId);
     const review = requireData(await transaction.get(reference));
     if (review.providerId !== user.providerId) {

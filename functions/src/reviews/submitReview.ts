@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {AppError, DAY_MS, type Review} from '@havali/domain';
-import type {Transaction} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import {requireDisplayName, requireUser} from '../core/caller';
 import {requireData} from '../core/collections';
@@ -18,10 +17,9 @@ type Submission = Pick<
   'providerId' | 'authorId' | 'authorName' | 'rating' | 'text' | 'hasDoneFollowUp'
 >;
 
-/** Reads in `transaction`, so that a concurrent `markFollowUpDone` is neither missed nor undone. */
+/** Call it with the provider locked: a transaction that publishes a Done follow-up writes the provider. */
 async function hasDoneFollowUp(
   context: Context,
-  transaction: Transaction,
   providerId: string,
   customerId: string,
 ): Promise<boolean> {
@@ -30,7 +28,7 @@ async function hasDoneFollowUp(
     .where('providerId', '==', providerId)
     .where('state', '==', 'Done')
     .where('scheduledAt', '<=', context.clock.now());
-  return !(await transaction.get(doneFollowUps.select().limit(1))).empty;
+  return !(await doneFollowUps.select().limit(1).get()).empty;
 }
 
 function createReview(context: Context, submission: Submission): Review {
@@ -69,16 +67,16 @@ export const submitReview = defineUserCallable('submitReview', async (context, u
 
   return runQueuedTransaction(context, providerId, async transaction => {
     const author = await requireUser(context, user.id, transaction);
+    const provider = requireData(
+      await transaction.get(context.collections.providers.doc(providerId)),
+    );
     const submission: Submission = {
       ...input,
       authorId: user.id,
       authorName: requireDisplayName(author),
-      hasDoneFollowUp: await hasDoneFollowUp(context, transaction, providerId, user.id),
+      hasDoneFollowUp: await hasDoneFollowUp(context, providerId, user.id),
     };
     const previous = await findReviewByPhone(context, transaction, providerId, user);
-    const provider = requireData(
-      await transaction.get(context.collections.providers.doc(providerId)),
-    );
     const refusalReason = getRefusalReason(provider, user.id, hasContact);
     if (refusalReason) {
       throw new AppError(refusalReason, `The caller cannot review provider ${providerId}`);

@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import type {Review} from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
@@ -12,13 +13,16 @@ export async function updateAuthorReviews(
 ): Promise<void> {
   const {providers, reviews} = context.collections;
   const {docs} = await transaction.get(reviews.where('authorId', '==', authorId));
-  if (docs.length === 0) {
+  const outdatedReviews = docs.filter(
+    review => !isDeepStrictEqual(review.data(), {...review.data(), ...fields}),
+  );
+  if (outdatedReviews.length === 0) {
     return;
   }
   const reviewedProviders = await transaction.getAll(
-    ...docs.map(review => providers.doc(review.data().providerId)),
+    ...outdatedReviews.map(review => providers.doc(review.data().providerId)),
   );
-  docs.forEach(review => transaction.update(review.ref, fields));
+  outdatedReviews.forEach(review => transaction.update(review.ref, fields));
   // A provider's reviews outlive its document while its account is being deleted.
   for (const {id} of reviewedProviders.filter(provider => provider.exists)) {
     raiseProviderVersion(context, transaction, id);
