@@ -14,7 +14,7 @@ import {PHONE} from '../support/signInCodes';
 import {TEST_START_TIME} from '../support/testContext';
 
 const NAME = {fa: 'شیراز', en: 'Shiraz'};
-const POSITION = {lat: 35.7, lng: 51.4};
+const POSITION = {lat: 35.77, lng: 51.39};
 const REJECTION = {id: 'submission-1', decision: {status: 'Rejected', reason: 'Blurred photo'}};
 const FINGERPRINT = computeFingerprint(createProviderFixture());
 

@@ -3,9 +3,10 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {PERSISTED_STORES} from '../../src/store/persistedStores';
 import {useSettingsStore} from '../../src/store/settingsStore';
 import {createAppWithProvider} from '../app/directory';
-import {pressControl} from '../app/testApp';
+import {expectStoredDocuments, pressControl} from '../app/testApp';
 
 const UNREADABLE_TEXTS = ['{"state":{"dat', 'null', '[7]', '{"state":"7","version":1}'];
+const NON_SETTINGS_STORES = PERSISTED_STORES.filter(store => store !== useSettingsStore);
 
 /** Visits the plumbing list, rewrites its cache entry and restarts the app. */
 async function restartWithCorruptList(corruptEntry: (entry: {state: object}) => string) {
@@ -64,7 +65,7 @@ describe('a corrupt cache entry', () => {
 
 describe.each([
   ...UNREADABLE_TEXTS.map(text => [`the text ${text}`, () => text]),
-  ...[null, 'text', [null], {id: 7}].map(value => [
+  ...[null, 7, [null], {id: 7}].map(value => [
     `${JSON.stringify(value)} in every field`,
     store => serializeWithFieldValue(store, value),
   ]),
@@ -76,8 +77,7 @@ describe.each([
   });
 
   it('still records a call when every other store is affected', async () => {
-    const stores = PERSISTED_STORES.filter(store => store !== useSettingsStore);
-    const app = await launchWithCorruptStores(stores, getStoredText);
+    const app = await launchWithCorruptStores(NON_SETTINGS_STORES, getStoredText);
     await pressControl('Plumbing');
 
     await pressControl('Call Reza Ahmadi');
@@ -85,5 +85,26 @@ describe.each([
     await waitFor(async () =>
       expect(await app.backend.readCollection('contactEvents')).toHaveLength(1),
     );
+  });
+});
+
+describe('stored state with "text" in every field', () => {
+  const getStoredText = store => serializeWithFieldValue(store, 'text');
+
+  it('starts in Persian when the settings are affected', async () => {
+    await launchWithCorruptStores([useSettingsStore], getStoredText);
+
+    expect(await screen.findByText('تهران')).toBeOnTheScreen();
+  });
+
+  it('records a call as a guest, after reporting the sign-out of the unknown userId', async () => {
+    const app = await launchWithCorruptStores(NON_SETTINGS_STORES, getStoredText);
+    await screen.findByText('You have been signed out');
+    await pressControl('Got it');
+    await pressControl('Plumbing');
+
+    await pressControl('Call Reza Ahmadi');
+
+    await expectStoredDocuments(app, 'contactEvents', [{customerId: null}]);
   });
 });

@@ -62,7 +62,12 @@ export async function createInputContext() {
     .set(identityDocuments.doc(submission.id), submission)
     .set(licenses.doc(submission.id), submission)
     .set(profileChanges.doc(submission.id), {...submission, fields: provider})
-    .set(portfolio.doc('item-1'), {id: 'item-1', providerId: PROVIDER_ID, order: 0})
+    .set(portfolio.doc('item-1'), {
+      id: 'item-1',
+      providerId: PROVIDER_ID,
+      imageKey: 'portfolio/old',
+      order: 0,
+    })
     .set(reviews.doc('review-1'), createReviewFixture({id: 'review-1', providerId: PROVIDER_ID}));
   for (const [fileKey, {userId}] of Object.entries(UPLOAD_OWNERS)) {
     batch.set(getUploadReference(context, fileKey), {fileKey, userId, state: 'Pending'});
