@@ -1,4 +1,4 @@
-import {DAY_MS} from '@havali/domain';
+import {DAY_MS, HOUR_MS} from '@havali/domain';
 import {
   AGENDA_ENTRY_VALUES,
   CUSTOMER,
@@ -8,10 +8,11 @@ import {
   createContextWithParties,
 } from '../../../test/support/followUpContext';
 import {insertProvider} from '../../../test/support/insertFixtures';
+import {exhaustRateLimit} from '../../../test/support/rateLimits';
 import {runSmsSweeps} from '../../../test/support/smsSweeps';
 import {createCaller, readNotificationKinds} from '../../../test/support/testContext';
 import {getAgendaEntries} from './collection';
-import {deleteAgendaEntry, saveAgendaEntry} from './entries';
+import {AGENDA_CHANGE_LIMIT, deleteAgendaEntry, saveAgendaEntry} from './entries';
 import {dispatchAgendaReminders} from './reminders';
 
 jest.mock('firebase-functions/logger');
@@ -106,4 +107,24 @@ it.each([
   await expect(
     callHandler(context, createCaller(userId), AGENDA_ENTRY_VALUES),
   ).rejects.toMatchObject({code: 'forbidden'});
+});
+
+it('sets no second reminder when only the title is edited', async () => {
+  const values = {...AGENDA_ENTRY_VALUES, leadMinutes: 180};
+  const context = await createContextWithEntry(values);
+  context.clock.setTime(values.scheduledAt - 3 * HOUR_MS);
+  await dispatchAgendaReminders(context);
+
+  await saveAgendaEntry(context, PROVIDER, {...values, title: 'Install two radiators'});
+
+  expect(await readEntries(context)).toMatchObject([{reminderDueAt: null}]);
+});
+
+it('refuses a save above the hourly limit', async () => {
+  const context = await createContextWithParties();
+  await exhaustRateLimit(context, AGENDA_CHANGE_LIMIT, PROVIDER_USER_PHONE);
+
+  await expect(saveAgendaEntry(context, PROVIDER, AGENDA_ENTRY_VALUES)).rejects.toMatchObject({
+    code: 'rateLimited',
+  });
 });

@@ -14,7 +14,11 @@ import {assertValidSchedule} from '../followUps/guards';
 import {getNotifications} from '../notifications/collection';
 import {getAgendaEntries} from './collection';
 
-const AGENDA_CHANGE_LIMIT: RateLimit = {name: 'agendaChange', maxCount: 60, windowMs: HOUR_MS};
+export const AGENDA_CHANGE_LIMIT: RateLimit = {
+  name: 'agendaChange',
+  maxCount: 60,
+  windowMs: HOUR_MS,
+};
 
 async function readOwnEntry(
   context: Context,

@@ -5,12 +5,17 @@ import {
   FOLLOW_UP_ID,
   FORM_VALUES,
   PROVIDER,
+  PROVIDER_ID,
+  PROVIDER_USER_PHONE,
   REMINDER_TIME,
   createContextWithFollowUp,
   readFollowUp,
 } from '../../../test/support/followUpContext';
+import {exhaustRateLimit} from '../../../test/support/rateLimits';
 import {runSmsSweeps} from '../../../test/support/smsSweeps';
 import {readNotificationKinds} from '../../../test/support/testContext';
+import {blockCustomer} from '../moderation/blocks';
+import {FOLLOW_UP_CHANGE_LIMIT} from './changeRateLimit';
 import {dispatchReminders} from './dispatchReminders';
 import {editFollowUp} from './editFollowUp';
 import {acceptProposedTime, proposeFollowUpTime} from './proposals';
@@ -128,5 +133,44 @@ it.each([
 it('refuses a proposal for a closed follow-up', async () => {
   await expect(createContextWithProposal({state: 'Done'})).rejects.toMatchObject({
     code: 'invalidState',
+  });
+});
+
+it.each([
+  [{revision: 2}, 'staleRevision'],
+  [{proposedTime: Date.parse('2027-01-01T10:00+03:30')}, 'timeInPast'],
+  [{proposedTime: Date.parse('2027-06-01T10:00+03:30')}, 'timeTooFarAhead'],
+])('refuses a proposal of %j with %s', async (overrides, code) => {
+  const context = await createContextWithFollowUp();
+
+  await expect(
+    proposeFollowUpTime(context, PROVIDER, {...PROPOSAL, ...overrides}),
+  ).rejects.toMatchObject({code});
+});
+
+it('refuses a proposal by a Suspended provider', async () => {
+  const context = await createContextWithFollowUp();
+  await context.collections.providers.doc(PROVIDER_ID).update({status: 'Suspended'});
+
+  await expect(proposeFollowUpTime(context, PROVIDER, PROPOSAL)).rejects.toMatchObject({
+    code: 'providerUnavailable',
+  });
+});
+
+it('refuses a proposal above the hourly limit', async () => {
+  const context = await createContextWithFollowUp();
+  await exhaustRateLimit(context, FOLLOW_UP_CHANGE_LIMIT, PROVIDER_USER_PHONE);
+
+  await expect(proposeFollowUpTime(context, PROVIDER, PROPOSAL)).rejects.toMatchObject({
+    code: 'rateLimited',
+  });
+});
+
+it('refuses an acceptance by a customer who was blocked after the proposal', async () => {
+  const context = await createContextWithProposal({state: 'Confirmed'});
+  await blockCustomer(context, PROVIDER, {followUpId: FOLLOW_UP_ID});
+
+  await expect(acceptProposedTime(context, CUSTOMER, PROPOSAL)).rejects.toMatchObject({
+    code: 'blockedByProvider',
   });
 });
