@@ -4,10 +4,10 @@ import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {AppShell} from './AppShell';
 import {SyncProvider} from './hooks/useSync';
 import {i18n} from './i18n';
 import type {Sync} from './sync/startSync';
+import {ThemedRoot} from './ThemedRoot';
 
 export function App({sync}: {sync: Sync}): ReactElement {
   const [isHydrated, setIsHydrated] = useState(false);
@@ -22,7 +22,7 @@ export function App({sync}: {sync: Sync}): ReactElement {
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider>
-              <KeyboardProvider>{isHydrated && <AppShell />}</KeyboardProvider>
+              <KeyboardProvider>{isHydrated && <ThemedRoot />}</KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>

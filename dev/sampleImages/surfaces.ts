@@ -2,7 +2,7 @@ import {HIGHLIGHT, SHADOW, WHITE, drawRectangle, drawRepeated, strokePath} from 
 
 export const SCENE_WIDTH = 400;
 export const SCENE_HEIGHT = 300;
-export const FLOOR_Y = 232;
+const FLOOR_Y = 232;
 export const DARK_COLOR = '#2F3947';
 export const STEEL_COLOR = '#B9C2CE';
 export const GLASS_COLOR = '#CFE6F3';

@@ -19,7 +19,7 @@ function useSelectedTheme(): Theme {
 }
 
 /** Applies the stored theme, layout direction and catalogue, and contains render errors. */
-export function AppShell(): ReactElement {
+export function ThemedRoot(): ReactElement {
   const {crashReporter} = useServices();
   const queryClient = useQueryClient();
   const theme = useSelectedTheme();
