@@ -25,9 +25,9 @@ describe('createScheduledFunctions', () => {
       succeeding: {schedule, run: async () => {}},
     };
 
-    await expect(
-      createScheduledFunctions(context, tasks).tasksEvery5Minutes.run(),
-    ).rejects.toThrow();
+    await expect(createScheduledFunctions(context, tasks).tasksEvery5Minutes.run()).rejects.toThrow(
+      'A task with schedule "every 5 minutes" failed',
+    );
 
     expect(await readTaskRuns(context)).toMatchObject({
       failing: {isSuccessful: false},

@@ -14,7 +14,7 @@ jest.mock('firebase-functions/logger');
 
 async function failCodeRequest(context) {
   context.smsSender.failingPhones.add(PHONE);
-  await expect(callRequestCode(context)).rejects.toThrow();
+  await expect(callRequestCode(context)).rejects.toMatchObject({code: 'smsUnavailable'});
   context.smsSender.failingPhones.clear();
 }
 
@@ -151,7 +151,7 @@ describe('requestCode limits', () => {
     const context = createTestContext();
     const code = await receiveHourlyCodes(context);
 
-    await expect(callRequestCode(context)).rejects.toThrow();
+    await expect(callRequestCode(context)).rejects.toMatchObject({code: 'rateLimited'});
 
     await expect(callVerifyCode(context, code)).resolves.toHaveProperty('token');
   });
