@@ -4,6 +4,7 @@ import {NavigationContainer, createNavigationContainerRef} from '@react-navigati
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {QueryClientProvider, onlineManager} from '@tanstack/react-query';
 import {configure, render} from '@testing-library/react-native';
+import {deleteApp, getApps} from 'firebase/app';
 import {disableNetwork} from 'firebase/firestore';
 import type {ComponentType, ReactElement} from 'react';
 import {I18nextProvider} from 'react-i18next';
@@ -25,7 +26,7 @@ import {updateSettings} from '../../src/store/settingsStore';
 import {Outbox} from '../../src/sync/outbox/Outbox';
 import {THEMES, ThemeContext} from '../../src/theme';
 import {clearPhoneStorage} from './phoneStorage';
-import {createTestProject, deleteFirebaseApps} from './testBackend';
+import {TEST_BACKEND_PORT, createTestProject} from './testBackend';
 
 /** A handler returns the result, throws an `AppError` to refuse, or any other error to disconnect. */
 type CallableHandlers = Partial<Record<CallableName, (input: never) => unknown>>;
@@ -37,24 +38,35 @@ interface RenderOptions {
   callables?: CallableHandlers;
   /** Other routes of the stack, by name. The component is the route `Main`. */
   screens?: Record<string, ComponentType>;
+  /** Puts an empty route below `Main`, for a component that closes its screen. */
+  canGoBack?: boolean;
 }
 
 const Stack = createNativeStackNavigator();
 const originalFetch = globalThis.fetch;
+const projectIds = new Set<string>();
 
 configure({asyncUtilTimeout: 10_000});
 
 afterEach(async () => {
   globalThis.fetch = originalFetch;
-  await deleteFirebaseApps();
+  // A file can also have whole-app tests, whose projects are checked for indexes before deletion.
+  await Promise.all(
+    getApps()
+      .filter(app => projectIds.has(app.options.projectId))
+      .map(deleteApp),
+  );
   await clearPhoneStorage();
 });
 
 function stubCallables(handlers: CallableHandlers) {
-  globalThis.fetch = async (url, {body}) => {
+  globalThis.fetch = async (url, request) => {
+    if (!String(url).includes(`:${TEST_BACKEND_PORT}/`)) {
+      return originalFetch(url, request);
+    }
     const handleCall = handlers[String(url).split('/').at(-1)];
     try {
-      return Response.json({result: (await handleCall(JSON.parse(body).data)) ?? null});
+      return Response.json({result: (await handleCall(JSON.parse(request.body).data)) ?? null});
     } catch (error) {
       if (!(error instanceof AppError)) {
         throw error;
@@ -75,7 +87,7 @@ function CatalogProvider({children}: {children: ReactElement}) {
  */
 export function renderComponent(
   element: ReactElement,
-  {language = 'en', user, deviceState, callables = {}, screens = {}}: RenderOptions = {},
+  {language = 'en', user, deviceState, callables = {}, screens = {}, canGoBack}: RenderOptions = {},
 ) {
   PERSISTED_STORES.forEach(store => store.resetState());
   updateSettings({language, cityId: 'tehran'});
@@ -83,6 +95,7 @@ export function renderComponent(
   stubCallables(callables);
 
   const {firebase} = createTestProject();
+  projectIds.add(firebase.auth.app.options.projectId);
   [firebase.firestore, firebase.publicFirestore].forEach(disableNetwork);
   const device = createFakeDevice(deviceState);
   const services = createServices({
@@ -96,6 +109,7 @@ export function renderComponent(
   const outbox = new Outbox(outboxStorage, reportError);
   const sync = {services, outbox, queryClient: createQueryClient(), reportError};
   const navigation = createNavigationContainerRef();
+  const routes = canGoBack ? [{name: 'Previous'}, {name: 'Main'}] : [{name: 'Main'}];
 
   // Timers and responses update the component at any time, outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -106,10 +120,11 @@ export function renderComponent(
           <ThemeContext value={THEMES.light}>
             <CatalogProvider>
               <GestureHandlerRootView>
-                <NavigationContainer ref={navigation}>
+                <NavigationContainer ref={navigation} initialState={{routes}}>
                   <BottomSheetModalProvider>
                     <Stack.Navigator screenOptions={{headerShown: false}}>
                       <Stack.Screen name="Main">{() => element}</Stack.Screen>
+                      <Stack.Screen name="Previous">{() => null}</Stack.Screen>
                       {Object.entries(screens).map(([name, component]) => (
                         <Stack.Screen key={name} name={name} component={component} />
                       ))}

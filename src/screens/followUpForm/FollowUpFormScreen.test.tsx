@@ -1,3 +1,4 @@
+import {EMPTY_ADDRESS} from '@havali/domain';
 import {fireEvent, screen, userEvent, within} from '@testing-library/react-native';
 import {openProviderPage} from '../../../test/app/directory';
 import {
@@ -8,8 +9,11 @@ import {
   getTehranHour,
   launchOnFollowUp,
 } from '../../../test/app/followUps';
+import {renderComponent} from '../../../test/app/renderComponent';
 import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
+import {createProviderFixture} from '../../../test/support/fixtures';
 import {describeFullDate} from '../../i18n/describeSchedule';
+import {FollowUpForm} from './FollowUpForm';
 
 async function launchOnForm(followUps = []) {
   const app = await createAppWithFollowUps(followUps);
@@ -24,6 +28,26 @@ async function launchOnEditForm(followUp) {
   const app = await launchOnFollowUp(CUSTOMER_ID, followUp);
   await pressControl('Edit');
   return app;
+}
+
+function renderForm({scheduledAt = getTehranHour(1, 10), isOnline = true} = {}) {
+  renderComponent(
+    <FollowUpForm
+      followUpId={FOLLOW_UP_ID}
+      provider={createProviderFixture()}
+      defaultValues={{
+        title: 'Faucet installation',
+        note: '',
+        scheduledAt,
+        leadMinutes: 60,
+        address: EMPTY_ADDRESS,
+        amountToman: '',
+        recurrence: null,
+      }}
+      saveValues={jest.fn()}
+    />,
+    {deviceState: {isOnline}, canGoBack: true},
+  );
 }
 
 async function chooseTime(time) {
@@ -88,7 +112,7 @@ describe('creating', () => {
     ['Job title', 81, 'Use at most 80 characters'],
     ['Note (optional)', 501, 'Use at most 500 characters'],
   ])('rejects a %s of %i characters', async (label, length, expectedMessage) => {
-    await launchOnForm();
+    renderForm();
     await fillField(label, 'a'.repeat(length));
 
     await pressControl('Save follow-up');
@@ -120,16 +144,14 @@ describe('creating', () => {
   });
 
   it('disables saving with a message while offline', async () => {
-    const app = await launchOnForm();
+    renderForm({isOnline: false});
 
-    await app.updateDevice({isOnline: false});
-
-    expect(screen.getByText(/^Offline. Connect/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Offline. Connect/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Save follow-up'})).toBeDisabled();
   });
 
   it('asks before discarding typed text', async () => {
-    await launchOnForm();
+    renderForm();
     await fillField('Note (optional)', 'Third bell');
 
     await pressControl('Close');
@@ -209,7 +231,7 @@ describe('warnings', () => {
 
 describe('reminder line', () => {
   it('follows the lead time', async () => {
-    await launchOnForm();
+    renderForm();
 
     await pressControl('3 hours before', 'radio');
 
@@ -217,7 +239,7 @@ describe('reminder line', () => {
   });
 
   it('says when the reminder time has already passed', async () => {
-    await launchOnForm();
+    renderForm();
     await chooseTime('0:00');
 
     await pressControl('1 day before', 'radio');
@@ -229,7 +251,7 @@ describe('reminder line', () => {
 
 describe('month grid', () => {
   it('changes the day and keeps the time', async () => {
-    await launchOnForm();
+    renderForm();
     await pressControl(/choose a day$/);
     await pressControl('Next month');
 
@@ -239,7 +261,7 @@ describe('month grid', () => {
   });
 
   it('ends with the month of the 90th day', async () => {
-    await launchOnEditForm({scheduledAt: getTehranHour(90, 0)});
+    renderForm({scheduledAt: getTehranHour(90, 0)});
 
     await pressControl(/choose a day$/);
 

@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {failRequests} from '../../../test/app/interceptRequest';
 import {launchAsProvider, pressDashboardRow} from '../../../test/app/providerApp';
+import {renderComponent} from '../../../test/app/renderComponent';
 import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
+import {AddLicenseSheet} from './AddLicenseSheet';
 
 async function launchLicenses(licenseCount: number) {
   const app = await launchAsProvider();
@@ -81,8 +83,7 @@ describe('a sheet that is reopened after a lost response', () => {
 });
 
 it('requires an image', async () => {
-  await launchLicenses(0);
-  await pressControl('Add a license');
+  renderComponent(<AddLicenseSheet onClose={jest.fn()} />);
   await fillField('License title', 'Gas fitting');
 
   await pressControl('Send for review');

@@ -1,7 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {PROVIDER_ID, openProviderPage} from '../../../test/app/directory';
 import {launchAsProvider} from '../../../test/app/providerApp';
+import {renderComponent} from '../../../test/app/renderComponent';
 import {fillField, pressControl} from '../../../test/app/testApp';
+import {createProviderFixture} from '../../../test/support/fixtures';
+import {ProfileEditorForm} from './ProfileEditorForm';
 
 const NEW_DESCRIPTION = 'I now install water purifiers as well as faucets.';
 
@@ -22,6 +25,12 @@ async function launchEditorWithPendingName() {
   });
   await screen.findByText('New name: Ahmadi Plumbing');
   return app;
+}
+
+function renderEditor() {
+  renderComponent(<ProfileEditorForm provider={createProviderFixture()} change={null} />, {
+    canGoBack: true,
+  });
 }
 
 async function editAboutField(label: string, text: string) {
@@ -99,7 +108,7 @@ it('does not resubmit a name that was rejected during an edit of the description
 });
 
 it('asks for new districts after the city changes', async () => {
-  await launchEditor();
+  renderEditor();
   await pressControl(/^City/);
   await pressControl('Karaj', 'radio');
 
@@ -109,7 +118,7 @@ it('asks for new districts after the city changes', async () => {
 });
 
 it('returns from a step to the overview on Back', async () => {
-  await launchEditor();
+  renderEditor();
   await pressControl(/^Contact number/);
 
   await pressControl('Back');
@@ -118,7 +127,7 @@ it('returns from a step to the overview on Back', async () => {
 });
 
 it('asks before discarding unsaved changes', async () => {
-  await launchEditor();
+  renderEditor();
   await editAboutField('About your work', NEW_DESCRIPTION);
   await screen.findByText('Save changes');
 

@@ -1,8 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {launchOnDashboard} from '../../../test/app/dashboard';
 import {PROVIDER_ID} from '../../../test/app/directory';
+import {renderComponent} from '../../../test/app/renderComponent';
 import {fillField, pressControl} from '../../../test/app/testApp';
 import {createReviewFixture} from '../../../test/support/fixtures';
+import {ReplySheet} from './ReplySheet';
 
 async function launchOnReviews(reviews = [{id: 'review-1'}]) {
   const app = await launchOnDashboard();
@@ -12,6 +14,16 @@ async function launchOnReviews(reviews = [{id: 'review-1'}]) {
   );
   await pressControl(/^Reviews/);
   return app;
+}
+
+function renderReplySheet({reply = null} = {}) {
+  renderComponent(
+    <ReplySheet
+      review={createReviewFixture({reply})}
+      onDirtyChange={jest.fn()}
+      onClose={jest.fn()}
+    />,
+  );
 }
 
 async function typeReply(text) {
@@ -45,9 +57,7 @@ it.each([null, 'Thanks'])('replaces the reply %j with the posted one', async rep
 });
 
 it('starts an edit from the saved reply', async () => {
-  await launchOnReviews([{reply: 'Thanks'}]);
-
-  await pressControl('Edit reply');
+  renderReplySheet({reply: 'Thanks'});
 
   expect(await screen.findByLabelText('Your reply')).toHaveDisplayValue('Thanks');
 });
@@ -73,8 +83,8 @@ it('marks a reply whose review was edited while it was being typed', async () =>
 });
 
 it('rejects a blank reply', async () => {
-  await launchOnReviews();
-  await typeReply('  ');
+  renderReplySheet();
+  await fillField('Your reply', '  ');
 
   await pressControl('Post reply');
 

@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {PROVIDER_ID, createAppWithProvider, openProviderPage} from '../../../test/app/directory';
+import {renderComponent} from '../../../test/app/renderComponent';
 import {fillField, getRunningSync, pressControl} from '../../../test/app/testApp';
 import {createReviewFixture} from '../../../test/support/fixtures';
+import {ReviewForm} from './ReviewForm';
 
 const CUSTOMER_ID = 'customer-1';
 const CONTACT_EVENT = {id: 'call-1', customerId: CUSTOMER_ID, providerId: PROVIDER_ID};
@@ -27,6 +29,14 @@ async function launchOnForm(documents = {}) {
   await pressControl('Write review');
   await screen.findByLabelText('Your review');
   return app;
+}
+
+function renderForm({existingReview = null, isOnline = true} = {}) {
+  const eligibility = {refusalReason: null, existingReview};
+  renderComponent(<ReviewForm providerId={PROVIDER_ID} eligibility={eligibility} />, {
+    deviceState: {isOnline},
+    canGoBack: true,
+  });
 }
 
 async function postReview(text = REVIEW_TEXT) {
@@ -101,7 +111,7 @@ describe('saving', () => {
 
 describe('input', () => {
   it('requires a rating', async () => {
-    await launchOnForm();
+    renderForm();
 
     await pressControl('Post review');
 
@@ -112,7 +122,7 @@ describe('input', () => {
     [9, 'Write at least 10 characters'],
     [1001, /^Use at most 1,?000 characters$/],
   ])('rejects a text of %i characters', async (length, expectedMessage) => {
-    await launchOnForm();
+    renderForm();
 
     await postReview('a'.repeat(length));
 
@@ -127,13 +137,13 @@ describe('input', () => {
   });
 
   it('says that a hidden review stays hidden', async () => {
-    await launchOnForm({reviews: [{hidden: true}]});
+    renderForm({existingReview: createReviewFixture({hidden: true})});
 
-    expect(screen.getByText(/^Havali has hidden this review/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Havali has hidden this review/)).toBeOnTheScreen();
   });
 
   it('asks before discarding typed text', async () => {
-    await launchOnForm();
+    renderForm();
     await fillField('Your review', REVIEW_TEXT);
 
     await pressControl('Close');
@@ -144,11 +154,9 @@ describe('input', () => {
 
 describe('offline', () => {
   it('disables an open form', async () => {
-    const app = await launchOnForm();
+    renderForm({isOnline: false});
 
-    await app.updateDevice({isOnline: false});
-
-    expect(screen.getByRole('button', {name: 'Post review'})).toBeDisabled();
+    expect(await screen.findByRole('button', {name: 'Post review'})).toBeDisabled();
   });
 
   it('asks for a connection instead of opening the form', async () => {

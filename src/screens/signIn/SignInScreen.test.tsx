@@ -9,7 +9,9 @@ import {
   submitPhone,
 } from '../../../test/app/account';
 import {failNextRequest, failRequests} from '../../../test/app/interceptRequest';
+import {renderComponent} from '../../../test/app/renderComponent';
 import {fillField, pressControl} from '../../../test/app/testApp';
+import {SignInScreen} from './SignInScreen';
 
 async function launchOnSignIn() {
   const app = await launchWithRegisteredPhone();
@@ -39,7 +41,7 @@ describe('number step', () => {
   });
 
   it('translates a field error when the language changes', async () => {
-    await launchOnSignIn();
+    renderComponent(<SignInScreen route={{}} />);
     await pressControl('Send code');
     await screen.findByText('This is required');
 
@@ -49,7 +51,7 @@ describe('number step', () => {
   });
 
   it('names the expected format for a landline', async () => {
-    await launchOnSignIn();
+    renderComponent(<SignInScreen route={{}} />);
     await fillField('Mobile number', '02123456789');
 
     await pressControl('Send code');

@@ -1,14 +1,21 @@
 import {screen} from '@testing-library/react-native';
 import {launchOnDashboard} from '../../../test/app/dashboard';
-import {fillField, pressControl} from '../../../test/app/testApp';
+import {renderComponent} from '../../../test/app/renderComponent';
+import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
+import {createProviderFixture} from '../../../test/support/fixtures';
+import {WorkingHoursForm} from './WorkingHoursForm';
 
 const NINE_TO_FIVE = {opensAt: 540, closesAt: 1020};
 const SATURDAY_ONLY = [NINE_TO_FIVE, ...Array(6).fill(null)];
 
-async function launchOnEditor(workingHours = SATURDAY_ONLY) {
-  const app = await launchOnDashboard({workingHours});
-  await pressControl(/^Working hours/);
-  return app;
+function renderForm({workingHours = SATURDAY_ONLY, isOnline = true} = {}) {
+  const updateAvailability = jest.fn();
+  renderComponent(<WorkingHoursForm provider={createProviderFixture({workingHours})} />, {
+    callables: {updateAvailability},
+    deviceState: {isOnline},
+    canGoBack: true,
+  });
+  return updateAvailability;
 }
 
 async function pickSaturdayTime(rowName, time) {
@@ -18,28 +25,27 @@ async function pickSaturdayTime(rowName, time) {
   await pressControl('OK');
 }
 
-/** Presses Save and returns the stored provider. */
-async function saveForm(app) {
+/** Presses Save and returns the input that `updateAvailability` received. */
+async function saveForm(updateAvailability) {
   await pressControl('Save');
   await screen.findByText('Your working hours are saved');
-  const [provider] = await app.backend.readCollection('providers');
-  return provider;
+  return updateAvailability.mock.lastCall[0];
 }
 
 it('stores that the provider takes calls at night', async () => {
-  const app = await launchOnEditor();
+  const updateAvailability = renderForm();
 
   await pressControl(/^I take urgent calls at night/, 'switch');
 
-  expect((await saveForm(app)).acceptsNightCalls).toBe(true);
+  expect((await saveForm(updateAvailability)).acceptsNightCalls).toBe(true);
 });
 
 it('fills Saturday to Thursday from a preset', async () => {
-  const app = await launchOnEditor(null);
+  const updateAvailability = renderForm({workingHours: null});
 
   await pressControl('Sat to Thu, 8 to 18');
 
-  expect((await saveForm(app)).workingHours).toEqual([
+  expect((await saveForm(updateAvailability)).workingHours).toEqual([
     ...Array(6).fill({opensAt: 480, closesAt: 1080}),
     null,
   ]);
@@ -50,16 +56,16 @@ it.each([
   [/^Closes/, '2:00', {opensAt: 540, closesAt: 120}],
   [/^Closes/, '0:00', {opensAt: 540, closesAt: 1440}],
 ])('saves %s at %s as %j', async (rowName, time, expectedHours) => {
-  const app = await launchOnEditor();
+  const updateAvailability = renderForm();
 
   await pickSaturdayTime(rowName, time);
   await pressControl('Done');
 
-  expect((await saveForm(app)).workingHours[0]).toEqual(expectedHours);
+  expect((await saveForm(updateAvailability)).workingHours[0]).toEqual(expectedHours);
 });
 
 it('marks a closing time after midnight as the next day', async () => {
-  await launchOnEditor();
+  renderForm();
 
   await pickSaturdayTime(/^Closes/, '2:00');
 
@@ -67,7 +73,7 @@ it('marks a closing time after midnight as the next day', async () => {
 });
 
 it('shows an error on a day with equal opening and closing times', async () => {
-  await launchOnEditor();
+  renderForm();
 
   await pickSaturdayTime(/^Closes/, '9:00');
   await pressControl('Done');
@@ -78,52 +84,53 @@ it('shows an error on a day with equal opening and closing times', async () => {
 });
 
 it('opens Friday round the clock', async () => {
-  const app = await launchOnEditor();
+  const updateAvailability = renderForm();
 
   await pressControl(/^Friday/);
   await pressControl('24 hours', 'radio');
   await pressControl('Done');
 
-  expect((await saveForm(app)).workingHours[6]).toEqual({opensAt: 0, closesAt: 1440});
+  expect((await saveForm(updateAvailability)).workingHours[6]).toEqual({
+    opensAt: 0,
+    closesAt: 1440,
+  });
 });
 
 it('copies one day to all days', async () => {
-  const app = await launchOnEditor();
+  const updateAvailability = renderForm();
 
   await pressControl(/^Saturday/);
   await pressControl('Use for all days');
 
-  expect((await saveForm(app)).workingHours).toEqual(Array(7).fill(NINE_TO_FIVE));
+  expect((await saveForm(updateAvailability)).workingHours).toEqual(Array(7).fill(NINE_TO_FIVE));
 });
 
 it('removes the working hours when every day is closed', async () => {
-  const app = await launchOnEditor();
+  const updateAvailability = renderForm();
 
   await pressControl(/^Saturday/);
   await pressControl('Closed', 'radio');
   await pressControl('Done');
 
-  expect((await saveForm(app)).workingHours).toBeNull();
+  expect((await saveForm(updateAvailability)).workingHours).toBeNull();
 });
 
 it('saves the away switch', async () => {
-  const app = await launchOnEditor();
+  const updateAvailability = renderForm();
 
   await pressControl(/^I am away/, 'switch');
 
-  expect((await saveForm(app)).isAway).toBe(true);
+  expect((await saveForm(updateAvailability)).isAway).toBe(true);
 });
 
 it('disables Save offline', async () => {
-  const app = await launchOnEditor();
+  renderForm({isOnline: false});
 
-  await app.updateDevice({isOnline: false});
-
-  expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+  expect(await screen.findByRole('button', {name: 'Save'})).toBeDisabled();
 });
 
 it('asks before discarding changed hours', async () => {
-  await launchOnEditor();
+  renderForm();
   await pressControl('Round the clock');
 
   await pressControl('Back');
@@ -133,7 +140,8 @@ it('asks before discarding changed hours', async () => {
 
 describe('when the provider becomes away while the hours are being edited', () => {
   async function launchWithConcurrentChange() {
-    const app = await launchOnEditor();
+    const app = await launchOnDashboard({workingHours: SATURDAY_ONLY});
+    await pressControl(/^Working hours/);
     await pressControl('Round the clock');
     await app.backend.mergeDocument(`providers/${app.provider.id}`, {isAway: true});
     await screen.findByRole('switch', {name: /^I am away/, checked: true});
@@ -143,10 +151,11 @@ describe('when the provider becomes away while the hours are being edited', () =
   it('saves both changes', async () => {
     const app = await launchWithConcurrentChange();
 
-    expect(await saveForm(app)).toMatchObject({
-      isAway: true,
-      workingHours: Array(7).fill({opensAt: 0, closesAt: 1440}),
-    });
+    await pressControl('Save');
+
+    await expectStoredDocuments(app, 'providers', [
+      {isAway: true, workingHours: Array(7).fill({opensAt: 0, closesAt: 1440})},
+    ]);
   });
 
   it('still asks before discarding the hours', async () => {
