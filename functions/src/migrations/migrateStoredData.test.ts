@@ -1,3 +1,4 @@
+import {GrpcStatus} from 'firebase-admin/firestore';
 import {createTestContext} from '../../../test/support/testContext';
 import {migrateStoredData, readMigrationState} from './migrateStoredData';
 
@@ -29,6 +30,19 @@ beforeEach(async () => {
 
 it('visits every document once across pages', async () => {
   expect(await runMigration()).toEqual(DOCUMENT_IDS);
+});
+
+it('repeats a document whose transaction was aborted', async () => {
+  const migrateDocument = jest
+    .fn()
+    .mockRejectedValueOnce({code: GrpcStatus.ABORTED})
+    .mockResolvedValue(undefined);
+
+  await migrateStoredData(context, () => {}, [
+    {name: 'format2/items', collectionName: 'items', migrateDocument},
+  ]);
+
+  expect(migrateDocument.mock.calls.filter(([, {id}]) => id === '000')).toHaveLength(2);
 });
 
 it('records format 2', async () => {

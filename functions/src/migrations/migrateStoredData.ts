@@ -5,7 +5,7 @@ import type {Context} from '../core/context';
 import type {MigrationStep} from './migrationStep';
 import {CURRENT_FORMAT, MIGRATION_STEPS} from './steps';
 
-export const MIGRATION_PAGE_SIZE = 100;
+const MIGRATION_PAGE_SIZE = 100;
 const CONCURRENCY = 5;
 
 interface MigrationState {
@@ -26,6 +26,26 @@ export async function readMigrationState(context: Context): Promise<MigrationSta
   return {...INITIAL_STATE, ...(await getStateReference(context).get()).data()};
 }
 
+/** Concurrent transactions can abort each other, so a document that fails is repeated alone. */
+async function migratePage(
+  context: Context,
+  step: MigrationStep,
+  references: DocumentReference[],
+): Promise<void> {
+  const failedReferences: DocumentReference[] = [];
+  await pMap(
+    references,
+    reference =>
+      step.migrateDocument(context, reference).catch(() => failedReferences.push(reference)),
+    {concurrency: CONCURRENCY},
+  );
+  for (const reference of failedReferences) {
+    await step.migrateDocument(context, reference).catch((cause: unknown) => {
+      throw new Error(`Step ${step.name} failed at ${reference.path}: ${cause}`, {cause});
+    });
+  }
+}
+
 /** Returns the number of documents that this run processed. */
 async function runStep(
   context: Context,
@@ -40,13 +60,10 @@ async function runStep(
   let documentCount = 0;
   let page = await (cursor ? pageQuery.startAfter(cursor) : pageQuery).get();
   while (!page.empty) {
-    await pMap(
-      page.docs,
-      ({ref}) =>
-        step.migrateDocument(context, ref).catch((cause: unknown) => {
-          throw new Error(`Step ${step.name} failed at ${ref.path}: ${cause}`, {cause});
-        }),
-      {concurrency: CONCURRENCY},
+    await migratePage(
+      context,
+      step,
+      page.docs.map(({ref}) => ref),
     );
     const lastId = page.docs[page.size - 1].id;
     await getStateReference(context).set({cursorsByStepName: {[step.name]: lastId}}, {merge: true});

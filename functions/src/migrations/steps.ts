@@ -3,7 +3,7 @@ import {CITY_REQUEST_STEP} from './format2/cityRequests';
 import {DISPLAY_NAME_STEPS} from './format2/displayNames';
 import {DONE_FOLLOW_UP_COUNT_STEP} from './format2/doneFollowUpCounts';
 import {IMAGE_STEP, STAGING_OBJECT_STEP} from './format2/images';
-import {NAME_LISTING_STEP, SHARD_STEP} from './format2/listings';
+import {LISTING_ROW_STEP, NAME_LISTING_STEP, SHARD_STEP} from './format2/listings';
 import {PORTFOLIO_COUNT_STEP} from './format2/portfolioCounts';
 import {NOTIFICATION_STEPS} from './format2/notifications';
 import {OPEN_FOLLOW_UP_STEPS} from './format2/openFollowUps';
@@ -25,6 +25,7 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   CITY_REQUEST_STEP,
   ...DISPLAY_NAME_STEPS,
   ...POSITION_STEPS,
+  LISTING_ROW_STEP,
   ...NOTIFICATION_STEPS,
   ...OPEN_FOLLOW_UP_STEPS,
 ];

@@ -1,5 +1,6 @@
 import {FORMAT_1_IDS, insertFormat1Data} from '../../../../test/format1/serverFixture';
 import {runCommand} from '../../../../test/support/adminCommands';
+import {readListedNames} from '../../../../test/support/listingIndex';
 import {createTestContext, readDocuments} from '../../../../test/support/testContext';
 
 async function createFormat1Context() {
@@ -36,4 +37,15 @@ it.each([
   await runCommand(context, 'migrate');
 
   expect((await reference.get()).get('displayName')).toBe(expectedName);
+});
+
+it("converts a provider's name in lists and in name search", async () => {
+  const context = await createFormat1Context();
+  await context.collections.providers.doc(FORMAT_1_IDS.providerId).update({displayName: 'Reza ✅'});
+
+  await runCommand(context, 'migrate');
+
+  const nameListing = await context.firestore.doc(`nameListings/${FORMAT_1_IDS.providerId}`).get();
+  expect(nameListing.get('rowJson')).toContain('"Reza"');
+  expect(await readListedNames(context)).toContain('Reza');
 });

@@ -10,10 +10,12 @@ async function recountDoneFollowUps(
 ): Promise<void> {
   const {followUps, reviews} = context.collections;
   const now = context.clock.now();
-  const doneSnapshot = await transaction.get(
-    followUps.where('providerId', '==', provider.id).where('state', '==', 'Done'),
-  );
-  const reviewSnapshot = await transaction.get(reviews.where('providerId', '==', provider.id));
+  // These queries need no lock: whoever counts a follow-up or saves a review holds the provider's.
+  const doneSnapshot = await followUps
+    .where('providerId', '==', provider.id)
+    .where('state', '==', 'Done')
+    .get();
+  const reviewSnapshot = await reviews.where('providerId', '==', provider.id).get();
 
   // Latest first, so that the earliest follow-up of a week is the one that stays in the map.
   const doneFollowUps = doneSnapshot.docs

@@ -1,4 +1,5 @@
 import {writeNameListing} from '../../listings/nameListings';
+import {rebuildShards} from '../../listings/rebuildShards';
 import {
   SHARD_FILL_BYTE_COUNT,
   getShardAssignments,
@@ -46,4 +47,15 @@ export const SHARD_STEP: MigrationStep = {
         isOnlyShard: size === 1 && shard.byteCount < SHARD_FILL_BYTE_COUNT,
       });
     }),
+};
+
+/** Rewrites the rows of providers that earlier steps changed. It runs once, on `system/migration`. */
+export const LISTING_ROW_STEP: MigrationStep = {
+  name: 'format2/listingRows',
+  collectionName: 'system',
+  async migrateDocument(context, {id}) {
+    if (id === 'migration') {
+      await rebuildShards(context);
+    }
+  },
 };
