@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useLocale} from '../../hooks/useLocale';
 import {useUserId} from '../../store/sessionStore';
 import {QueryBoundary, type QueryState} from '../feedback/QueryBoundary';
@@ -8,8 +8,17 @@ import {ScrollScreen} from '../layout/Screen';
 import {GuestState} from './GuestState';
 import {MissingFollowUp} from './MissingFollowUp';
 
+interface VisitFallbackProps {
+  query: QueryState<unknown>;
+  /** Rendered when `query` has found no document. */
+  children?: ReactNode;
+}
+
 /** Replaces a `VisitScreen` for a guest, and while its document is loading, unreachable or missing. */
-export function VisitFallback({query}: {query: QueryState<unknown>}): ReactElement {
+export function VisitFallback({
+  query,
+  children = <MissingFollowUp />,
+}: VisitFallbackProps): ReactElement {
   const {t} = useLocale();
   return (
     <ScrollScreen header={<Header title={t('followUpDetail.title')} />}>
@@ -17,7 +26,7 @@ export function VisitFallback({query}: {query: QueryState<unknown>}): ReactEleme
         <GuestState />
       ) : (
         <QueryBoundary query={query} skeleton={<CardListSkeleton count={3} />}>
-          {() => <MissingFollowUp />}
+          {() => children}
         </QueryBoundary>
       )}
     </ScrollScreen>

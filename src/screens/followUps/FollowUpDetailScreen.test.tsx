@@ -110,6 +110,16 @@ it('shows another account’s follow-up as not available', async () => {
   expect(await screen.findByText('This follow-up is not available')).toBeOnTheScreen();
 });
 
+it('explains a follow-up that the provider’s account deletion removed', async () => {
+  const app = await createAppWithFollowUps([{state: 'Confirmed'}]);
+  await app.backend.callAsUser(PROVIDER_USER_ID, 'deleteAccount', {});
+  await app.launchSignedIn(CUSTOMER_ID);
+
+  await app.updateDevice({pendingLinkUrl: 'havali://follow-up/follow-up-1'});
+
+  expect(await screen.findByText('The specialist deleted their account')).toBeOnTheScreen();
+});
+
 it('opens offline from the cached list after a cold start', async () => {
   const app = await createAppWithFollowUps([{note: 'Third bell'}]);
   await app.launchSignedIn(CUSTOMER_ID);

@@ -5,6 +5,7 @@ import {useFollowUpController} from '../../hooks/followUps/useFollowUpController
 import {useFollowUp} from '../../hooks/followUps/useFollowUps';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useUserId} from '../../store/sessionStore';
+import {DeletedFollowUp} from '../system/DeletedFollowUp';
 import {FollowUpDetails} from './FollowUpDetails';
 
 export function FollowUpDetailScreen({route}: RootScreenProps<'FollowUpDetail'>): ReactElement {
@@ -13,7 +14,11 @@ export function FollowUpDetailScreen({route}: RootScreenProps<'FollowUpDetail'>)
   const query = useFollowUp(followUpId, listedFollowUp);
   const controller = useFollowUpController();
   if (isGuest || !query.data) {
-    return <VisitFallback query={query} />;
+    return (
+      <VisitFallback query={query}>
+        <DeletedFollowUp followUpId={followUpId} />
+      </VisitFallback>
+    );
   }
   return (
     <>
