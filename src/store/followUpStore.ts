@@ -7,6 +7,8 @@ const calendarLinkSchema = z.object({
   eventId: z.string(),
   /** The follow-up revision that the event shows. */
   revision: z.int(),
+  /** The name and number that the event shows, which change without a new `revision`. */
+  contact: z.string().optional(),
 });
 
 type CalendarLink = z.output<typeof calendarLinkSchema>;
@@ -17,7 +19,7 @@ const followUpStateSchema = z.object({
   shownNotificationIds: z.array(z.string()),
 });
 
-/** Holds random ids only, and outlives sign-out: a link is needed until its event is removed. */
+/** Outlives sign-out, because a link is needed until its event is removed. */
 export const useFollowUpStore = createPersistedStore('followUps', followUpStateSchema, {
   calendarLinks: {},
   shownNotificationIds: [],

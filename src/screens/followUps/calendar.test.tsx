@@ -71,6 +71,14 @@ it('moves the provider’s event when the customer edits the time', async () => 
   ]);
 });
 
+it('replaces the number in the event when the provider’s changes', async () => {
+  const app = await launchWithEvent(CUSTOMER_ID);
+
+  await app.backend.mergeDocument(`followUps/${FOLLOW_UP_ID}`, {providerPhone: '09350000000'});
+
+  await expectCalendarEvents(app, [{notes: '09350000000\nThird bell'}]);
+});
+
 it('removes the event of a follow-up that is cancelled after a restart', async () => {
   const app = await launchWithEvent(CUSTOMER_ID);
   await app.restartApp();

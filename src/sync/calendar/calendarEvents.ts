@@ -10,6 +10,11 @@ const EVENT_DURATION_MS = HOUR_MS;
 // Two overlapping writes for one follow-up would each create an event.
 const runSerially = pLimit(1);
 
+function serializeContact(followUp: FollowUp): string {
+  const {name, phone} = getOtherParty(followUp, getOwnRole(followUp));
+  return `${phone} ${name}`;
+}
+
 async function writeEvent(calendar: CalendarService, followUp: FollowUp): Promise<void> {
   const {id, title, note, scheduledAt, revision} = followUp;
   const {name, phone} = getOtherParty(followUp, getOwnRole(followUp));
@@ -22,7 +27,7 @@ async function writeEvent(calendar: CalendarService, followUp: FollowUp): Promis
     },
     getCalendarLink(id)?.eventId,
   );
-  setCalendarLink(id, {eventId, revision});
+  setCalendarLink(id, {eventId, revision, contact: serializeContact(followUp)});
 }
 
 /** Adds the event, or updates it if it exists. Returns false when permission is refused. */
@@ -53,7 +58,9 @@ export function syncCalendarEvent(
       removeCalendarLink(followUpId);
       return;
     }
-    if (followUp.revision > link.revision) {
+    const hasNewContact =
+      followUp.revision === link.revision && serializeContact(followUp) !== link.contact;
+    if (followUp.revision > link.revision || hasNewContact) {
       await writeEvent(calendar, followUp);
     }
     // Done and Missed are final, and their events stay in the calendar as history.
