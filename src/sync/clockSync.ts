@@ -21,7 +21,7 @@ export function recordServerTime(serverTime: EpochMs, requestedAt: EpochMs): voi
 }
 
 /** Also stores the minimum builds. Keeps the last known values when the server is unreachable. */
-export async function measureClockOffset({services, reportError}: SyncContext): Promise<void> {
+async function measureClockOffset({services, reportError}: SyncContext): Promise<void> {
   const requestedAt = Date.now();
   try {
     const {serverTime, minimumBuilds} = await callFunction(

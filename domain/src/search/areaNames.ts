@@ -24,7 +24,7 @@ const AMBIGUOUS_NAMES = new Set(
 const AREA_MARKERS = new Set(
   splitWords('محله محدوده خیابان میدان حوالی نزدیک اطراف سمت منطقه in near'),
 );
-/** A destination is not where the job is. */
+/** An area after one of these words is a destination, and not the customer's location. */
 const DESTINATION_MARKERS = new Set(['به', 'to']);
 
 /** Unifies the Latin spellings of the long vowels of a normalized name: "poonak" and "punak". */

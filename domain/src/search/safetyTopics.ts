@@ -16,8 +16,8 @@ function compilePatterns(...patterns: string[]): RegExp {
 /** Matches up to two words between two others. */
 const GAP = '( \\S+){0,2} ';
 
-/** Jobs whose names contain a hazard's words. */
-const ORDINARY_JOBS = compilePatterns(
+/** Names of services that contain a hazard's words. */
+const HARMLESS_PHRASES = compilePatterns(
   `(نصب|خرید|تعویض)${GAP}(من|مون)و? ?ا?کسید`,
   '(اعلام|اطفا|اطفای|هشدار|اژیر|ضد|سنسور|دتکتور|حسگر|بیمه|کپسول|بعد از|پس از) ?(حریق|دود|اتش ?سوزی|اتش ?نشانی|نشتی? گاز)',
   '(جلوگیری از|پیشگیری از|محافظ|ضد) (برق|اب) ?گرفتگی',
@@ -74,9 +74,9 @@ const PATTERNS_BY_TOPIC: Record<SafetyTopic, RegExp> = {
   ),
 };
 
-/** Returns the hazard that normalized `words` report, or null for an ordinary job. */
+/** Returns the hazard that normalized `words` report, or null if they report none. */
 export function findSafetyTopic(words: string[]): SafetyTopic | null {
-  const text = ` ${words.join(' ')} `.replace(new RegExp(ORDINARY_JOBS, 'g'), ' _');
+  const text = ` ${words.join(' ')} `.replace(new RegExp(HARMLESS_PHRASES, 'g'), ' _');
   const topics = Object.keys(PATTERNS_BY_TOPIC) as SafetyTopic[];
   const hasGasLeak = GAS_LEAK.test(text) && !COOLING_APPLIANCES.test(text);
   return (

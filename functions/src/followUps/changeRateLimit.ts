@@ -1,7 +1,7 @@
 import {HOUR_MS} from '@havali/domain';
 import type {RateLimit} from '../core/rateLimit';
 
-/** Counts one customer's creations and edits. A cancellation is never refused. */
+/** Counts one user's creations, edits and proposals. A cancellation is never refused. */
 export const FOLLOW_UP_CHANGE_LIMIT: RateLimit = {
   name: 'followUpChange',
   maxCount: 20,

@@ -17,7 +17,7 @@ const TREES_PATH =
   'M67 112c6 9 7 20 3 28h-6c-4-8-3-19 3-28ZM119 118c5 7 6 16 2 22h-4c-4-6-3-15 2-22ZM209 119c5 7 6 15 2 21h-4c-4-6-3-14 2-21ZM301 116c5 8 6 17 2 24h-4c-4-7-3-16 2-24ZM378 113c6 9 7 19 3 27h-6c-4-8-3-18 3-27Z';
 const GROUND_PATH = 'M0 139h390v11H0Z';
 
-/** Tehran below the Alborz range, as wide as its parent. */
+/** A decorative SVG of Tehran that scales to its parent's width. */
 export function Skyline({style}: {style?: StyleProp<ViewStyle>}): ReactElement {
   const {colors, scheme} = useTheme();
   return (

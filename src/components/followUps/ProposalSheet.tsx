@@ -7,7 +7,7 @@ import {describeFullTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
 import {OnlineSubmitButton} from '../forms/OnlineSubmitButton';
 import {Sheet} from '../overlays/Sheet';
-import {DayField, TimeField} from '../schedule/ScheduleFields';
+import {ScheduleFields} from '../schedule/ScheduleFields';
 import {Text} from '../text/Text';
 import {ConflictWarning} from './ConflictWarning';
 import type {FollowUpControlProps} from './ResponseButtons';
@@ -48,10 +48,9 @@ export function ProposalSheet(props: FollowUpControlProps): ReactElement {
           time: describeFullTime(t, language, scheduledAt),
         })}
       </Text>
-      <DayField scheduledAt={proposedTime} onChange={setProposedTime} />
-      <TimeField
+      <ScheduleFields
         scheduledAt={proposedTime}
-        errorMessage={scheduleError ? t(`errors.${scheduleError}`) : undefined}
+        errorCode={scheduleError}
         onChange={setProposedTime}
       />
       <ConflictWarning

@@ -28,7 +28,7 @@ const OVERSCROLL_HEIGHT = 600;
 interface VisitScreenProps {
   visit: Pick<AgendaItem, 'title' | 'scheduledAt'>;
   tone: Tone;
-  /** Follows the date. */
+  /** Rendered after the date. */
   subtitle?: string;
   headerButtons: ReactNode;
   progress?: ReactNode;

@@ -21,7 +21,7 @@ function FormSkeleton(): ReactElement {
   );
 }
 
-/** A loading or error screen in place of a form, until the user's own profile is at hand. */
+/** Renders a loading or error screen until the user's own profile has loaded, and then `children`. */
 export function OwnProviderBoundary({title, children}: OwnProviderBoundaryProps): ReactElement {
   const providerQuery = useOwnProvider();
   if (providerQuery.data) {

@@ -9,7 +9,7 @@ import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
 
 const MAX_DAY_FONT_SCALE = 1.3;
 
-/** A day is Tehran's midnight at its start. */
+/** `selectedDay` and `day` are timestamps of 0:00 in Tehran time. */
 export interface DaySelection {
   selectedDay: EpochMs;
   onSelect: (day: EpochMs) => void;

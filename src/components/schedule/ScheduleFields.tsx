@@ -4,6 +4,7 @@ import {
   formatTime,
   getTehranDayStart,
   type EpochMs,
+  type ScheduleErrorCode,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {FieldError} from '../forms/FieldError';
@@ -27,7 +28,7 @@ interface ScheduleFieldProps {
 }
 
 /** Changes the day of `scheduledAt` and keeps its time. */
-export function DayField({scheduledAt, onChange}: ScheduleFieldProps): ReactElement {
+function DayField({scheduledAt, onChange}: ScheduleFieldProps): ReactElement {
   const {t, language} = useLocale();
   const styles = useStyles();
   const monthSheet = useDisclosure();
@@ -61,7 +62,7 @@ export function DayField({scheduledAt, onChange}: ScheduleFieldProps): ReactElem
 }
 
 /** Changes the time of `scheduledAt` and keeps its day. */
-export function TimeField({
+function TimeField({
   scheduledAt,
   errorMessage,
   onChange,
@@ -105,6 +106,19 @@ export function TimeField({
         />
       )}
     </Column>
+  );
+}
+
+export function ScheduleFields({
+  errorCode,
+  ...fieldProps
+}: ScheduleFieldProps & {errorCode: ScheduleErrorCode | null}): ReactElement {
+  const {t} = useLocale();
+  return (
+    <>
+      <DayField {...fieldProps} />
+      <TimeField {...fieldProps} errorMessage={errorCode ? t(`errors.${errorCode}`) : undefined} />
+    </>
   );
 }
 

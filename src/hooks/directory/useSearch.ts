@@ -54,7 +54,7 @@ export function useCategorySearch(query: string): Category[] {
 }
 
 /**
- * `listings` is what the category's list opens with, and undefined until all of it is at hand.
+ * `listings` is what the category's list opens with, and undefined until every shard has loaded.
  * `alternatives` is the rest of the group when an urgent query matches nobody.
  */
 export function useCategoryListings(

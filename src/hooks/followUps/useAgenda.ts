@@ -22,7 +22,7 @@ import {
 } from './useFollowUps';
 
 /** The query is disabled for an account without a provider profile. */
-export function useAgendaEntries(
+function useAgendaEntries(
   tab: FollowUpTab,
   maxCount = FIRST_PAGE_SIZES[tab],
 ): UseQueryResult<AgendaEntry[]> {

@@ -19,7 +19,7 @@ import {Header} from '../../components/layout/Header';
 import {Row} from '../../components/layout/Layout';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {LeadTimeField} from '../../components/schedule/LeadTimeField';
-import {DayField, TimeField} from '../../components/schedule/ScheduleFields';
+import {ScheduleFields} from '../../components/schedule/ScheduleFields';
 import {Text} from '../../components/text/Text';
 import {useUpcomingAgendaItems} from '../../hooks/followUps/useAgenda';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
@@ -86,10 +86,9 @@ export function EntryForm({
         label={t('followUpForm.titleLabel')}
         returnKeyType="done"
       />
-      <DayField scheduledAt={scheduledAt} onChange={setScheduledAt} />
-      <TimeField
+      <ScheduleFields
         scheduledAt={scheduledAt}
-        errorMessage={scheduleError ? t(`errors.${scheduleError}`) : undefined}
+        errorCode={scheduleError}
         onChange={setScheduledAt}
       />
       <ConflictWarning scheduledAt={scheduledAt} conflictingItem={conflictingItem} />

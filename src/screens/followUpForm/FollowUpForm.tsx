@@ -2,7 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {Banner} from '../../components/feedback/Banner';
 import {FormAmountField} from '../../components/forms/FormAmountField';
 import {LeadTimeField} from '../../components/schedule/LeadTimeField';
-import {DayField, TimeField} from '../../components/schedule/ScheduleFields';
+import {ScheduleFields} from '../../components/schedule/ScheduleFields';
 import {useCatalog, useCity} from '../../hooks/directory/useCatalog';
 import type {FollowUpSaveResult} from '../../navigation/routes';
 import {rememberAddress} from '../../store/addressStore';
@@ -132,10 +132,9 @@ export function FollowUpForm({
         label={t('followUpForm.titleLabel')}
         returnKeyType="done"
       />
-      <DayField scheduledAt={scheduledAt} onChange={setScheduledAt} />
-      <TimeField
+      <ScheduleFields
         scheduledAt={scheduledAt}
-        errorMessage={scheduleError ? t(`errors.${scheduleError}`) : undefined}
+        errorCode={scheduleError}
         onChange={setScheduledAt}
       />
       <HoursWarning providerId={provider.id} scheduledAt={scheduledAt} />

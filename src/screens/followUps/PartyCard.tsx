@@ -19,7 +19,7 @@ import {useProviderRecord} from '../../store/providerRecordStore';
 import {getOwnRole} from '../../store/sessionStore';
 import {SPACE} from '../../theme';
 
-/** It has a Call button whenever `MainAction` is something else. */
+/** Renders a Call button unless `MainAction` does. */
 export function PartyCard({followUp, controller}: FollowUpControlProps): ReactElement {
   const {t, language} = useLocale();
   const party = useOtherParty(followUp);

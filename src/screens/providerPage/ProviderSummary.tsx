@@ -19,7 +19,7 @@ interface ProviderSummaryProps {
 
 const AVATAR_SIZE = 80;
 
-/** Who the provider is. It must directly follow `ProviderCover`, which its photo overlaps. */
+/** Must be rendered directly after `ProviderCover`, which its photo overlaps. */
 export function ProviderSummary({entry, isVerified}: ProviderSummaryProps): ReactElement {
   const {t} = useLocale();
   const styles = useStyles();

@@ -9,7 +9,7 @@ export const PRICE_UNITS = ['visit', 'hour', 'session', 'metre', 'squareMetre', 
 export type PriceUnit = (typeof PRICE_UNITS)[number];
 
 /** Six months. An older price leaves the cards, and the dashboard asks for a new one. */
-export const PRICE_TTL_MS = 183 * DAY_MS;
+const PRICE_TTL_MS = 183 * DAY_MS;
 
 /** The lowest price of a skill, as the provider states it. */
 export const startingPriceSchema = z.object({
