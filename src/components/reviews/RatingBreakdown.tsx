@@ -43,7 +43,7 @@ export function RatingBreakdown({summary}: {summary: RatingSummary}): ReactEleme
                 {formatNumber(rating, language)}
               </Text>
               <Column fill>
-                <ProgressBar fraction={total / reviewCount} color="star" />
+                <ProgressBar fraction={total / reviewCount} color="star" trackColor="cardBorder" />
               </Column>
               <Text
                 variant="caption"

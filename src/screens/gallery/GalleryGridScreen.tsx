@@ -25,7 +25,7 @@ export function GalleryGridScreen({
       header={
         <Header
           title={t('providerPage.portfolio')}
-          subtitle={t('providerPage.photoCount', {count: totalCount})}
+          subtitle={totalCount > 0 ? t('providerPage.photoCount', {count: totalCount}) : undefined}
         />
       }>
       {!query.isFetching && <ErrorBanner error={query.error} onRetry={() => query.refetch()} />}
