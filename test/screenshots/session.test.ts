@@ -27,6 +27,7 @@ test('deleted party', async ({page}) => {
     recipientId: user.id,
     recipientRole: 'customer',
     isAcknowledged: true,
+    createdAt: Date.now(),
     followUp: {
       id: 'deleted',
       title: 'تعویض شیر آشپزخانه',

@@ -5,12 +5,9 @@ import {Photo} from '../media/Photo';
 
 /** A third of the card on the widest phone. */
 const PHOTO_SIZE = {width: 130, height: 78};
-/** The whole card's width. */
-const SINGLE_PHOTO_SIZE = {width: 390, height: 120};
 
 export function WorkPhotoStrip({photoKeys}: {photoKeys: string[]}): ReactElement {
   const styles = useStyles();
-  const size = photoKeys.length === 1 ? SINGLE_PHOTO_SIZE : PHOTO_SIZE;
   return (
     <View style={styles.strip}>
       {photoKeys.map((fileKey, index) => (
@@ -19,8 +16,8 @@ export function WorkPhotoStrip({photoKeys}: {photoKeys: string[]}): ReactElement
           key={index}
           testID="work-photo"
           fileKey={fileKey}
-          size={size}
-          style={[styles.photo, {height: size.height}]}
+          size={PHOTO_SIZE}
+          style={styles.photo}
         />
       ))}
     </View>
@@ -29,5 +26,5 @@ export function WorkPhotoStrip({photoKeys}: {photoKeys: string[]}): ReactElement
 
 const useStyles = createThemedStyles(({colors}) => ({
   strip: {flexDirection: 'row', gap: 3, borderRadius: RADIUS.control, overflow: 'hidden'},
-  photo: {flex: 1, backgroundColor: colors.surfaceMuted},
+  photo: {flex: 1, height: PHOTO_SIZE.height, backgroundColor: colors.surfaceMuted},
 }));

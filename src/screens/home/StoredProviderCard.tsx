@@ -8,7 +8,7 @@ import {ListCard} from '../../components/layout/Card';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {ListRow} from '../../components/layout/ListRow';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
-import {TextLink} from '../../components/controls/TextLink';
+import {IconButton} from '../../components/controls/IconButton';
 import {ProviderCard} from '../../components/directory/ProviderCard';
 import type {StoredListName} from '../../navigation/routes';
 import {useProviderRecord} from '../../store/providerRecordStore';
@@ -56,7 +56,8 @@ export function StoredProviderCard({
         }
         subtitle={t('directory.noLongerListed')}
         trailing={
-          <TextLink
+          <IconButton
+            icon="close"
             label={t('common.remove')}
             disabled={isListShifting}
             onPress={() => removeProvider({listName, providerId})}

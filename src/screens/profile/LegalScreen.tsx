@@ -38,8 +38,8 @@ export function LegalScreen(): ReactElement {
         message={t(`legal.summaries.${documentName}.message`)}
       />
       <PlainList>
-        {sections.map(({title, paragraphs}) => (
-          <ExpandableRow key={title} title={title}>
+        {sections.map(({title, paragraphs}, index) => (
+          <ExpandableRow key={index} title={title}>
             <Column gap="md" style={styles.paragraphs}>
               {paragraphs.map(paragraph => (
                 <Text key={paragraph} selectable>

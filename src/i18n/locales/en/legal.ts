@@ -40,8 +40,9 @@ export const legalMessages = {
     terms: {title: 'Terms', sections: TERMS_SECTIONS},
     summaries: {
       privacy: {
-        title: 'Your calls stay private',
-        message: 'You can browse and call without an account, and we never hear your calls.',
+        title: 'We never hear your calls',
+        message:
+          'You can browse and call without an account. We record which specialist you call, and when.',
       },
       terms: {
         title: 'You deal with each other directly',
