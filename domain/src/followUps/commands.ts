@@ -61,12 +61,24 @@ export function listResponses(
   return responses[role][getFollowUpDisplayState(followUp, now)] ?? [];
 }
 
+/** Returns whether the series continues with the same provider after this cancelled visit. */
+function isSkippedVisit({series, closure}: FollowUp): boolean {
+  return (
+    closure?.isSeriesEnd === false && series !== undefined && series.visitNumber < series.visitCount
+  );
+}
+
 export function listContinuations(
   followUp: FollowUp,
   role: FollowUpRole,
   now: EpochMs,
 ): FollowUpCommand[] {
-  return role === 'customer' ? (CONTINUATIONS[getFollowUpDisplayState(followUp, now)] ?? []) : [];
+  if (role === 'provider') {
+    return [];
+  }
+  return isSkippedVisit(followUp)
+    ? ['bookAgain', 'findAnother']
+    : (CONTINUATIONS[getFollowUpDisplayState(followUp, now)] ?? []);
 }
 
 /** Returns what the party with `role` can do with `followUp`, destructive commands last. */
