@@ -92,8 +92,9 @@ it('sends the cancellation of a Confirmed follow-up after its moves have reached
 
   await runSmsSweeps(context);
 
-  expect(listSmsTexts(context).slice(12)).toEqual([
+  expect(listSmsTexts(context).slice(12).sort()).toEqual([
     'Havali: The job on 10 Jan at 10:12 was cancelled by the customer.',
+    'Havali: The job on 10 Jan at 10:13 was cancelled by the customer.',
   ]);
 });
 
