@@ -30,7 +30,7 @@ interface MessageListProps {
   pages: Pages<SupportMessage>;
 }
 
-const SCROLL_ANCHORING = {startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2};
+const SCROLL_ANCHORING = {startRenderingFromBottom: true};
 
 function getDistanceFromEnd({
   contentOffset,
@@ -78,13 +78,14 @@ export function MessageList({messages, pages}: MessageListProps): ReactElement {
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   useUnreadCountReset(pages.query.isSuccess && !isScrolledUp);
 
-  // FlashList's own autoscroll misses a reply that arrives while another screen covers the list.
-  const followLastMessage = useEffectEvent(() => {
+  // FlashList's own autoscroll misjudges the position while another screen covers the list.
+  function followLastMessage(): void {
     if (isFocused && !isScrolledUp) {
       listRef.current?.scrollToEnd({animated: false});
     }
-  });
-  useEffect(() => followLastMessage(), [isFocused, lastMessageId]);
+  }
+  const handleThreadChange = useEffectEvent(followLastMessage);
+  useEffect(() => handleThreadChange(), [isFocused, lastMessageId]);
 
   // Unlike a reply, the user's own message scrolls the list from any position.
   useEffect(() => {
@@ -93,7 +94,7 @@ export function MessageList({messages, pages}: MessageListProps): ReactElement {
     }
   }, [lastQueuedId]);
 
-  // FlashList drops its own autoscroll when the keyboard shrinks the list in one frame.
+  // The keyboard shrinks the list without changing its content size.
   useEffect(() => {
     const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
       listRef.current?.scrollToEnd(),
@@ -115,9 +116,13 @@ export function MessageList({messages, pages}: MessageListProps): ReactElement {
         onStartReached={pages.loadNextPage}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        onScroll={({nativeEvent}) =>
-          setIsScrolledUp(getDistanceFromEnd(nativeEvent) > SIZE.touchTarget)
-        }
+        onContentSizeChange={followLastMessage}
+        onScroll={({nativeEvent}) => {
+          // A hidden list has no height, so its last scroll event would read as the end.
+          if (nativeEvent.layoutMeasurement.height > 0) {
+            setIsScrolledUp(getDistanceFromEnd(nativeEvent) > SIZE.touchTarget);
+          }
+        }}
       />
       {isScrolledUp && hasUnreadReply && (
         <Button
