@@ -1,9 +1,9 @@
-import {formatTime, getOtherParty, listCommands} from '@havali/domain';
+import {formatTime, getOtherParty} from '@havali/domain';
 import type {ReactElement} from 'react';
+import {useFollowUpCommands} from '../../hooks/followUps/useFollowUpCommands';
 import type {FollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useLocale} from '../../hooks/useLocale';
 import {useOpenAppSettings} from '../../hooks/useSystem';
-import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
 import {ConfirmDialog} from '../overlays/ConfirmDialog';
 import {Column} from '../layout/Layout';
@@ -14,10 +14,11 @@ import {ProposalSheet} from './ProposalSheet';
 import type {FollowUpControlProps} from './ResponseButtons';
 
 function CommandMenu({followUp, controller}: FollowUpControlProps): ReactElement {
+  const {commands} = useFollowUpCommands(followUp);
   return (
     <Sheet isOpen title={followUp.title} onClose={controller.closeDialog}>
       <Column testID="follow-up-commands">
-        {listCommands(followUp, getOwnRole(followUp), useNow()).map(command => (
+        {commands.map(command => (
           <CommandRow key={command} command={command} followUp={followUp} controller={controller} />
         ))}
       </Column>

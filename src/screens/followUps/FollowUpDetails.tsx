@@ -2,7 +2,6 @@ import {
   findNextReminderTime,
   getFollowUpDisplayState,
   listCommands,
-  listContinuations,
   listResponses,
   type FollowUpCommand,
 } from '@havali/domain';
@@ -18,6 +17,7 @@ import {Column, Row} from '../../components/layout/Layout';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
 import {CollapsibleText} from '../../components/text/CollapsibleText';
 import {Text} from '../../components/text/Text';
+import {useFollowUpCommands} from '../../hooks/followUps/useFollowUpCommands';
 import {useOtherPartyRevalidation} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {describeSeries} from '../../i18n/describeSchedule';
@@ -45,17 +45,14 @@ interface FollowUpDetailsProps extends FollowUpControlProps {
 function Shortcuts({followUp, controller}: FollowUpControlProps): ReactElement {
   const now = useNow();
   const getAppearance = useCommandAppearance(followUp);
-  const role = getOwnRole(followUp);
-  const footerCommands = [
-    ...listResponses(followUp, role, now),
-    listContinuations(followUp, role, now).at(0),
-  ];
-  const commands = listCommands(followUp, role, now).filter(
+  const {commands, continuation} = useFollowUpCommands(followUp);
+  const footerCommands = [...listResponses(followUp, getOwnRole(followUp), now), continuation];
+  const shortcuts = commands.filter(
     command => SHORTCUT_COMMANDS.includes(command) && !footerCommands.includes(command),
   );
   return (
     <Row wrap gap="sm">
-      {commands.map(command => (
+      {shortcuts.map(command => (
         <Button
           key={command}
           isCompact

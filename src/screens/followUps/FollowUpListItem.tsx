@@ -1,4 +1,4 @@
-import {listCommands, listResponses, type FollowUpCommand} from '@havali/domain';
+import {listResponses, type FollowUpCommand} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {CallPartyButton} from '../../components/followUps/CallPartyButton';
@@ -13,6 +13,7 @@ import {
 import {IconButton} from '../../components/controls/IconButton';
 import {Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
+import {useFollowUpCommands} from '../../hooks/followUps/useFollowUpCommands';
 import {useOtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
@@ -32,7 +33,7 @@ function PartyRow({followUp, controller, isOnLead}: PartyRowProps): ReactElement
   const getAppearance = useCommandAppearance(followUp);
   const hasLargeFont = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const party = useOtherParty(followUp);
-  const shortcut = listCommands(followUp, getOwnRole(followUp), useNow()).find(command =>
+  const shortcut = useFollowUpCommands(followUp).commands.find(command =>
     SHORTCUT_COMMANDS.includes(command),
   );
   const buttonVariant = isOnLead ? 'lead' : 'surface';

@@ -1,4 +1,4 @@
-import {listContinuations, listResponses} from '@havali/domain';
+import {listResponses} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {useCommandAppearance} from '../../components/followUps/appearance';
@@ -7,6 +7,7 @@ import {
   type FollowUpControlProps,
 } from '../../components/followUps/ResponseButtons';
 import {useDialNumber} from '../../hooks/contacts/useDialNumber';
+import {useFollowUpCommands} from '../../hooks/followUps/useFollowUpCommands';
 import {useOtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
@@ -19,11 +20,11 @@ export function MainAction({followUp, controller}: FollowUpControlProps): ReactE
   const dialNumber = useDialNumber();
   const getAppearance = useCommandAppearance(followUp);
   const {name, phone} = useOtherParty(followUp);
+  const {continuation} = useFollowUpCommands(followUp);
   const role = getOwnRole(followUp);
   if (listResponses(followUp, role, now).length > 0) {
     return <ResponseButtons followUp={followUp} controller={controller} />;
   }
-  const continuation = listContinuations(followUp, role, now).at(0);
   if (continuation || phone === null) {
     const command = continuation ?? 'findAnother';
     const {icon, label} = getAppearance(command);

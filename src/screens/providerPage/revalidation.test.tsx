@@ -184,14 +184,17 @@ describe('the list behind a page', () => {
   });
 });
 
-it('offers no Call on a past follow-up with a suspended provider', async () => {
-  const app = await createAppWithFollowUps([{state: 'Done', scheduledAt: getTehranHour(-3, 10)}]);
-  await suspendProvider(app);
-  await app.launchSignedIn(CUSTOMER_ID);
-  await pressControl('Follow-ups', 'tab');
+it.each(['Call Reza Ahmadi', 'Book again'])(
+  'omits "%s" from a past follow-up with a suspended provider',
+  async name => {
+    const app = await createAppWithFollowUps([{state: 'Done', scheduledAt: getTehranHour(-3, 10)}]);
+    await suspendProvider(app);
+    await app.launchSignedIn(CUSTOMER_ID);
+    await pressControl('Follow-ups', 'tab');
 
-  await pressControl('Past (1)', 'tab');
+    await pressControl('Past (1)', 'tab');
 
-  await screen.findByText('Reza Ahmadi');
-  await waitFor(() => expect(screen.queryByRole('button', {name: 'Call Reza Ahmadi'})).toBeNull());
-});
+    await screen.findByText('Reza Ahmadi');
+    await waitFor(() => expect(screen.queryByRole('button', {name})).toBeNull());
+  },
+);
