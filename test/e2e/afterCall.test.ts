@@ -171,8 +171,10 @@ test('a call reaches the provider as a request although the system ended the app
   await providerPage.close();
 });
 
-test('an unanswered call leads to the next provider of the list', async ({page}) => {
-  await launchApp(page);
+test('an unanswered call leads to the next provider of the list', async ({page, browser}) => {
+  const {id: customerId} = await insertUser(backend, {displayName: 'Parisa Vahedi'});
+  const followUps = backend.collections.followUps.where('customerId', '==', customerId);
+  await launchApp(page, {userId: customerId});
   await pressControl(page, 'Cleaning');
   const secondLabel = await page
     .getByRole('button', {name: /^Call /})
@@ -185,13 +187,24 @@ test('an unanswered call leads to the next provider of the list', async ({page})
   await returnFromDialer(page);
 
   await expect(page.getByRole('dialog', {name: secondLabel.replace('Call ', '')})).toBeVisible();
+  await pressControl(page, 'We agreed on a time');
+  await pressControl(page, 'Save follow-up');
+  await expect.poll(async () => (await followUps.get()).size).toBe(1);
+
+  const providerPage = await browser.newPage();
+  await launchOnDashboard(providerPage, {
+    userId: (await followUps.get()).docs[0].data().providerUserId,
+  });
+  await expectText(providerPage, /Parisa Vahedi/);
+  await providerPage.close();
 });
 
 test('the form warns of an open request and of a time outside the working hours', async ({
   page,
+  browser,
 }) => {
   const {id: customerId} = await insertUser(backend);
-  const {id: providerId} = await insertProvider(backend, {
+  const {id: providerId, userId} = await insertProvider(backend, {
     workingHours: Array(7).fill({opensAt: 840, closesAt: 1080}),
   });
   await insertFollowUp({customerId, providerId, scheduledAt: Date.now() + DAY_MS});
@@ -201,6 +214,12 @@ test('the form warns of an open request and of a time outside the working hours'
 
   await expectText(page, /^You already have a follow-up/);
   await expectText(page, /^This is outside the specialist’s hours/);
+
+  await pressControl(page, 'Save follow-up');
+  const providerPage = await browser.newPage();
+  await launchOnDashboard(providerPage, {userId});
+  await expectText(providerPage, 'Waiting for your answer');
+  await providerPage.close();
 });
 
 test("a newcomer's dashboard has no zeros, and leads to the reason for a rejected license", async ({

@@ -36,7 +36,10 @@ describe('a first sign-in', () => {
     const {token, userId} = await signInWithCode(createTestContext(), {displayName: 'Maryam'});
 
     const {aud, exp, iat, iss, sub, ...userData} = decodeTokenPayload(token);
-    expect(userData).toEqual({uid: userId, claims: {sessionVersion: 0}});
+    expect(userData).toEqual({
+      uid: userId,
+      claims: {sessionId: expect.any(String), sessionVersion: 0},
+    });
   });
 
   it('creates one account when two run concurrently', async () => {
