@@ -81,7 +81,8 @@ export function MessageList({messages, pages}: MessageListProps): ReactElement {
   // FlashList's own autoscroll misjudges the position while another screen covers the list.
   function followLastMessage(): void {
     if (isFocused && !isScrolledUp) {
-      listRef.current?.scrollToEnd({animated: false});
+      // FlashList's scrollToEnd can finish 200 ms later, and would undo a scroll by the user.
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
     }
   }
   const handleThreadChange = useEffectEvent(followLastMessage);
@@ -117,12 +118,9 @@ export function MessageList({messages, pages}: MessageListProps): ReactElement {
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={followLastMessage}
-        onScroll={({nativeEvent}) => {
-          // A hidden list has no height, so its last scroll event would read as the end.
-          if (nativeEvent.layoutMeasurement.height > 0) {
-            setIsScrolledUp(getDistanceFromEnd(nativeEvent) > SIZE.touchTarget);
-          }
-        }}
+        onScroll={({nativeEvent}) =>
+          setIsScrolledUp(getDistanceFromEnd(nativeEvent) > SIZE.touchTarget)
+        }
       />
       {isScrolledUp && hasUnreadReply && (
         <Button
