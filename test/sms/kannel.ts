@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import {spawn, type ChildProcess} from 'node:child_process';
 import path from 'node:path';
 import pRetry from 'p-retry';
@@ -20,8 +19,11 @@ function startProcess(command: string, args: string[]) {
   child.stderr.on('data', chunk => (output += chunk));
   return (pattern: RegExp) =>
     pRetry(() => {
-      assert.match(output, pattern);
-      return output.match(pattern);
+      const match = output.match(pattern);
+      if (!match) {
+        throw new Error(`The output of ${command} does not match ${pattern}: ${output}`);
+      }
+      return match;
     }, RETRY_OPTIONS);
 }
 
