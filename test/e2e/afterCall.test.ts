@@ -245,3 +245,20 @@ test("a newcomer's dashboard has no zeros, and leads to the reason for a rejecte
 
   await expectText(page, 'The photo is blurred');
 });
+
+test("a newcomer's dashboard shows statistics once a customer has called", async ({
+  page,
+  browser,
+}) => {
+  const {id, userId} = await insertProvider(backend, {doneFollowUpCount: 0, reviewCount: 0});
+  await launchOnDashboard(page, {userId});
+  await expectText(page, 'Complete your page');
+  const customerPage = await browser.newPage();
+  await launchApp(customerPage);
+  await openLink(customerPage, createProviderLink(id));
+
+  await pressControl(customerPage, 'Call');
+
+  await expectText(page, 'call in 30 days');
+  await customerPage.close();
+});
