@@ -62,6 +62,14 @@ body {
   field-sizing: content;
 }
 
+/* fontScale.ts sets these. */
+.phone [style*='--scaled-font-size'] {
+  font-size: var(--scaled-font-size) !important;
+}
+.phone [style*='--scaled-line-height'] {
+  line-height: var(--scaled-line-height) !important;
+}
+
 .phone * {
   scrollbar-width: none;
 }

@@ -1,81 +1,51 @@
+import {mkdir} from 'node:fs/promises';
 import {expect, type Page} from '@playwright/test';
+import sharp from 'sharp';
 import {listSeriousViolations} from '../browser/accessibility';
 import {updateSettings} from '../browser/app';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+// Each list ends with the value in which a test continues.
 const VIEWPORTS = [
-  {width: 390, height: 844},
   {width: 320, height: 640},
+  {width: 390, height: 844},
 ];
+const LANGUAGES = ['fa', 'en'] as const;
 const VARIANTS = [
-  {language: 'fa', appearance: 'light'},
-  {language: 'fa', appearance: 'dark'},
-  {language: 'en', appearance: 'dark'},
-  {language: 'en', appearance: 'light'},
+  {name: 'dark', appearance: 'dark', fontScale: 1},
+  {name: 'large-font', appearance: 'light', fontScale: 2},
+  {name: 'light', appearance: 'light', fontScale: 1},
 ] as const;
 // Lists and sheets measure themselves again over several frames after a resize.
 const LAYOUT_DELAY_MS = 250;
 
-/** Approximates a phone's 200% font scale. Icons, avatars and the tab bar do not scale there either. */
-const LARGE_FONT_STYLE = `
-  .phone [style*='Vazirmatn']:not([aria-hidden] *, [style*='Vazirmatn'] *), .phone :is(input, textarea) { zoom: 2; }
-  .phone [style*='Vazirmatn'][style*='font-size: 26px'] { zoom: 1.3 !important; }
-  .phone [style*='Vazirmatn'][style*='font-size: 20px'] { zoom: 1.5 !important; }
-  .phone [style*='Vazirmatn'][style*='font-size: 17px'] { zoom: 1.75 !important; }
-  .phone [role='tab'] [style*='font-size: 12px'] { zoom: 1 !important; }`;
-
-async function saveScreenshot(page: Page, path: string) {
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
-  return page.screenshot({path: `${OUTPUT_DIRECTORY}/${path}.png`});
-}
-
-async function saveContactSheet(page: Page, name: string, imageRows: Buffer[][]) {
-  const sheet = await page
-    .context()
-    .browser()
-    .newPage({viewport: {width: 2010, height: 1510}});
-  const rows = imageRows.map(images =>
-    images
-      .map(
-        image =>
-          `<img hspace="5" vspace="3" src="data:image/png;base64,${image.toString('base64')}">`,
-      )
-      .join(''),
+async function saveContactSheet(path: string, images: Buffer[]) {
+  await mkdir(`${OUTPUT_DIRECTORY}/sheets`, {recursive: true});
+  await sharp(images, {join: {across: images.length, shim: 8, background: '#8793a5'}}).toFile(
+    `${OUTPUT_DIRECTORY}/sheets/${path}.png`,
   );
-  await sheet.setContent(`<body style="margin: 3px; background: #8793a5">${rows.join('<br>')}`);
-  await sheet.screenshot({path: `${OUTPUT_DIRECTORY}/sheets/${name}.png`});
-  await sheet.close();
 }
 
 /**
- * Captures the current state in both languages, themes and widths, and with large fonts, into one
- * contact sheet, and checks both themes with axe. It leaves the app in English and the light theme.
+ * Captures the current state in both widths, languages and themes, and at a 200% font scale, and
+ * checks both themes with axe. It leaves the app in English and the light theme.
  */
 export async function captureScreen(page: Page, name: string) {
-  const imageRows: Buffer[][] = [];
-  for (const viewport of [...VIEWPORTS].reverse()) {
+  for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    const images: Buffer[] = [];
-    for (const variant of VARIANTS) {
-      await updateSettings(page, variant);
-      images.push(
-        await saveScreenshot(
-          page,
-          `${name}/${variant.language}-${variant.appearance}-${viewport.width}`,
-        ),
-      );
-      if (variant.language === 'en' && viewport === VIEWPORTS[0]) {
-        expect
-          .soft(await listSeriousViolations(page), `${name} (${variant.appearance})`)
-          .toEqual([]);
+    for (const language of LANGUAGES) {
+      const images: Buffer[] = [];
+      for (const {name: variantName, appearance, fontScale} of VARIANTS) {
+        await updateSettings(page, {language, appearance});
+        await page.evaluate(scale => window.previewControls.setFontScale(scale), fontScale);
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
+        const path = `${OUTPUT_DIRECTORY}/${name}/${language}-${variantName}-${viewport.width}.png`;
+        images.unshift(await page.screenshot({path}));
+        if (viewport.width === 390 && language === 'en' && fontScale === 1) {
+          expect.soft(await listSeriousViolations(page), `${name} (${appearance})`).toEqual([]);
+        }
       }
+      await saveContactSheet(`${name}-${language}-${viewport.width}`, images);
     }
-    const largeFontStyle = await page.addStyleTag({content: LARGE_FONT_STYLE});
-    await page.evaluate(() => window.previewControls.setFontScale(2));
-    images.push(await saveScreenshot(page, `${name}/large-font-${viewport.width}`));
-    await largeFontStyle.evaluate(element => element.remove());
-    await page.evaluate(() => window.previewControls.setFontScale(1));
-    imageRows.unshift(images);
   }
-  await saveContactSheet(page, name, imageRows);
 }
