@@ -1,3 +1,4 @@
+import type {Coordinates} from '@havali/domain';
 import type {
   CalendarService,
   DeviceServices,
@@ -58,16 +59,19 @@ function createFakeImagePicker(device: FakeDevice): ImagePicker {
 }
 
 function createFakeLocation(device: FakeDevice): LocationService {
+  async function readPosition(maxErrorMeters: number): Promise<Coordinates> {
+    const {position, positionErrorMeters} = device.getState();
+    if (!position || positionErrorMeters > maxErrorMeters) {
+      throw new Error(`The fake device has no position within ${maxErrorMeters} m`);
+    }
+    return position;
+  }
+
   return {
     hasPermission: async () => device.getState().locationPermission === 'granted',
     requestPermission: () => requestFakePermission(device, 'locationPermission'),
-    async getPosition() {
-      const {position} = device.getState();
-      if (!position) {
-        throw new Error('The fake device has position null');
-      }
-      return position;
-    },
+    getPosition: () => readPosition(Infinity),
+    getPrecisePosition: readPosition,
   };
 }
 

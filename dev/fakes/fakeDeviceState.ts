@@ -24,6 +24,8 @@ export interface FakeDeviceState extends Record<PermissionName, FakePermission> 
   isInForeground: boolean;
   hasDialer: boolean;
   position: Coordinates | null;
+  /** The error radius of `position`. */
+  positionErrorMeters: number;
   imagePickStatus: ImagePickResult['status'];
   /** How many images a gallery selection returns, if the app allows that many. */
   pickedImageCount: number;
@@ -56,6 +58,7 @@ const DEFAULT_STATE: FakeDeviceState = {
   isInForeground: true,
   hasDialer: true,
   position: {lat: 35.73, lng: 51.41},
+  positionErrorMeters: 20,
   imagePickStatus: 'picked',
   pickedImageCount: 1,
   alarmRestrictions: [],

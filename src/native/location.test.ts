@@ -7,8 +7,8 @@ jest.mock('@react-native-community/geolocation', () => ({
   getCurrentPosition: jest.fn(),
 }));
 
-const TEHRAN = {latitude: 35.7, longitude: 51.4};
-const KARAJ = {latitude: 35.8, longitude: 51};
+const TEHRAN = {latitude: 35.7, longitude: 51.4, accuracy: 20};
+const KARAJ = {latitude: 35.8, longitude: 51, accuracy: 20};
 
 /** Selects a source and applies the default options as the library's Android module does. */
 function stubPositionSources({cached, network, gps}) {
@@ -40,4 +40,24 @@ it('rejects when no source has a position within its 15 s timeout', async () => 
   await expect(createLocationService().getPosition()).rejects.toThrow(
     'getCurrentPosition failed with code 3: No fix in 15000 ms',
   );
+});
+
+describe('getPrecisePosition', () => {
+  it.each([
+    ['network positioning within the limit', {network: {...TEHRAN, accuracy: 50}, gps: KARAJ}],
+    ['GPS when network positioning is coarse', {network: {...KARAJ, accuracy: 51}, gps: TEHRAN}],
+    ['a new position after a minute', {cached: {...KARAJ, ageMs: 60_000}, network: TEHRAN}],
+  ])('uses %s', async (_label, sources) => {
+    stubPositionSources(sources);
+
+    expect(await createLocationService().getPrecisePosition(50)).toEqual({lat: 35.7, lng: 51.4});
+  });
+
+  it('rejects when every source is coarse', async () => {
+    stubPositionSources({network: {...TEHRAN, accuracy: 2000}, gps: {...TEHRAN, accuracy: 80}});
+
+    await expect(createLocationService().getPrecisePosition(50)).rejects.toThrow(
+      'accuracy must be at most 50 m; received 80',
+    );
+  });
 });

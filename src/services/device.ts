@@ -14,6 +14,8 @@ export interface LocationService {
   requestPermission(): Promise<PermissionStatus>;
   /** Rejects when the phone has no position within the adapter's timeout. */
   getPosition(): Promise<Coordinates>;
+  /** Rejects unless the phone has a current position whose error radius is at most `maxErrorMeters`. */
+  getPrecisePosition(maxErrorMeters: number): Promise<Coordinates>;
 }
 
 export interface NetworkMonitor {
