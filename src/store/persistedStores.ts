@@ -6,6 +6,7 @@ import {useClockOffsetStore} from './clockStore';
 import {useContactStore} from './contactStore';
 import type {Persistence} from './createPersistedStore';
 import {useFollowUpStore} from './followUpStore';
+import {useFormDraftStore} from './formDraftStore';
 import {useFormImageStore} from './formImageStore';
 import {useLastCallStore} from './lastCallStore';
 import {useProviderDraftStore} from './providerDraftStore';
@@ -27,6 +28,7 @@ const DEVICE_STORES: Persistence[] = [
 const USER_STORES: Persistence[] = [
   useAddressStore,
   useContactStore,
+  useFormDraftStore,
   useFormImageStore,
   useLastCallStore,
   useProviderDraftStore,
