@@ -1,8 +1,11 @@
 import {accountMessages} from './account';
+import {agendaMessages} from './agenda';
 import {cityRequestMessages} from './cityRequest';
 import {commonMessages} from './common';
 import {dashboardMessages} from './dashboard';
 import {directoryMessages} from './directory';
+import {followUpDetailMessages} from './followUpDetail';
+import {followUpFormMessages} from './followUpForm';
 import {followUpsMessages} from './followUps';
 import {homeMessages} from './home';
 import {mediaMessages} from './media';
@@ -21,6 +24,9 @@ export const en = {
   ...commonMessages,
   ...dashboardMessages,
   ...directoryMessages,
+  ...agendaMessages,
+  ...followUpDetailMessages,
+  ...followUpFormMessages,
   ...followUpsMessages,
   ...homeMessages,
   ...mediaMessages,

@@ -1,9 +1,12 @@
 import type {en} from '../en';
 import {accountMessages} from './account';
+import {agendaMessages} from './agenda';
 import {cityRequestMessages} from './cityRequest';
 import {commonMessages} from './common';
 import {dashboardMessages} from './dashboard';
 import {directoryMessages} from './directory';
+import {followUpDetailMessages} from './followUpDetail';
+import {followUpFormMessages} from './followUpForm';
 import {followUpsMessages} from './followUps';
 import {homeMessages} from './home';
 import {mediaMessages} from './media';
@@ -22,6 +25,9 @@ export const fa: typeof en = {
   ...commonMessages,
   ...dashboardMessages,
   ...directoryMessages,
+  ...agendaMessages,
+  ...followUpDetailMessages,
+  ...followUpFormMessages,
   ...followUpsMessages,
   ...homeMessages,
   ...mediaMessages,

@@ -1,0 +1,47 @@
+export const agendaMessages = {
+  agenda: {
+    addFirstEntry: 'Add your next job',
+    showUpcoming: 'See upcoming jobs',
+    pastTitle: 'Past jobs',
+    dayLabel_one: '{{day}}, {{count, number}} job',
+    dayLabel_other: '{{day}}, {{count, number}} jobs',
+    freeDay: 'Nothing is planned for this day.',
+    ownEntry: 'added by you',
+    now: 'Now',
+    timeUntil: 'in {{duration}}',
+    directions: 'Directions',
+    noNavigationApp: 'This phone has no navigation app.',
+    noSmsApp: 'This phone cannot send text messages.',
+    conflicts: {
+      sameTime: 'You have another job at the same time.',
+      before: 'You have another job {{duration}} before.',
+      after: 'You have another job {{duration}} after.',
+    },
+  },
+  agendaEntry: {
+    create: {title: 'Add a job', submit: 'Save job'},
+    edit: {title: 'Edit job', submit: 'Save changes'},
+    subtitle: 'Agreed outside Havali',
+    visibility: 'Only you see this job',
+    customerName: 'Customer’s name (optional)',
+    customerPhone: 'Customer’s number (optional)',
+    unnamedCustomer: 'Customer',
+    reminder: 'Reminder for you',
+    reminderHint: 'We will remind you on {{time}}.',
+    reminderPassed: 'It is too late for a reminder.',
+    privacyNote: 'Only you see this job. Havali sends nothing to the customer.',
+    earlier: {title: 'Your last job was saved', open: 'View job', createAnother: 'Add another'},
+    invitation: {
+      title: 'Invite this customer',
+      message:
+        'Send the time and your page from your own number, so that they can find and review you.',
+      action: 'Invite by text message',
+      text: 'Hello, this is {{name}}. See you on {{time}}. My page on Havali:\n{{link}}',
+    },
+    deletion: {
+      title: 'Remove this job?',
+      message: 'Its reminder is removed too. Havali does not tell the customer.',
+      confirm: 'Yes, remove it',
+    },
+  },
+};

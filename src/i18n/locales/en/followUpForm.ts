@@ -1,0 +1,53 @@
+export const followUpFormMessages = {
+  followUpForm: {
+    create: {title: 'New follow-up', submit: 'Save follow-up', success: 'Sent to the specialist'},
+    edit: {title: 'Edit follow-up', submit: 'Save changes', success: 'Changes saved'},
+    withProvider: 'with {{name}}',
+    titleLabel: 'Job title',
+    day: 'Day',
+    chooseDay: 'Choose a day',
+    openMonth: '{{month}}, choose a day',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    weekdayInitials: ['Sa', 'Su', 'Mo', 'Tu', 'We', 'Th', 'Fr'],
+    dayLimit: 'You can choose up to {{dayCount, number}} days ahead.',
+    time: 'Time',
+    changeTime: 'Time, {{time}}',
+    reminder: 'Reminder',
+    note: 'Note (optional)',
+    notePlaceholder: 'What is wrong, or what to bring',
+    reminderAfterConfirmation:
+      'We will remind you both on {{time}}, if the specialist has confirmed by then.',
+    reminderScheduled: 'We will remind you both on {{time}}.',
+    leadShortened: 'It is too late for “{{leadTime}}”.',
+    reminderPassed:
+      'The reminder time has already passed, so there will be no reminder. We will still tell the specialist now.',
+    outsideHours:
+      'This is outside the specialist’s hours ({{weekday}}: {{hours}}). Save it if you agreed on it.',
+    openRequest: 'You already have a follow-up with this specialist on {{time}}.',
+    viewOpenRequest: 'View',
+    recurrence: {
+      label: 'Repeat',
+      once: 'Once',
+      visitCount: '{{visitCount, number}} visits',
+      lastVisit: 'Until {{day}}',
+      decrease: 'Fewer visits',
+      increase: 'More visits',
+    },
+    address: {
+      label: 'Address (optional)',
+      placeholder: 'Street, number and unit',
+      district: 'District',
+      chooseDistrict: 'Choose',
+      position: 'Attach my location',
+      positionHint: 'For directions, if you are there now',
+      positionAttached: 'Attached. Switch it off if the address changes.',
+      positionRefused: 'Location access is off. The written address is enough.',
+      positionUnavailable: 'Your phone found no location. Try again, or just write the address.',
+    },
+    amount: 'Agreed amount in toman (optional)',
+    privacyNote:
+      'The specialist will see your name, mobile number and district. They see the address and location only from confirming until the job is over.',
+    offline: 'Offline. Connect to the internet to save.',
+  },
+};

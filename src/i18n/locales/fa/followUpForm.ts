@@ -1,0 +1,53 @@
+export const followUpFormMessages = {
+  followUpForm: {
+    create: {title: 'ثبت قرار', submit: 'ثبت قرار', success: 'برای متخصص فرستاده شد'},
+    edit: {title: 'ویرایش قرار', submit: 'ذخیرهٔ تغییرات', success: 'تغییرات ذخیره شد'},
+    withProvider: 'با {{name}}',
+    titleLabel: 'عنوان کار',
+    day: 'روز',
+    chooseDay: 'انتخاب روز',
+    openMonth: '{{month}}، انتخاب روز',
+    previousMonth: 'ماه قبل',
+    nextMonth: 'ماه بعد',
+    weekdayInitials: ['ش', 'ی', 'د', 'س', 'چ', 'پ', 'ج'],
+    dayLimit: 'تا {{dayCount, number}} روز آینده را می‌توانید انتخاب کنید.',
+    time: 'ساعت',
+    changeTime: 'ساعت {{time}}',
+    reminder: 'یادآوری',
+    note: 'یادداشت (اختیاری)',
+    notePlaceholder: 'شرح مشکل یا وسیله‌ای که باید بیاورد',
+    reminderAfterConfirmation:
+      '{{time}} به هر دوی شما یادآوری می‌کنیم، اگر متخصص تا آن موقع تأیید کند.',
+    reminderScheduled: '{{time}} به هر دوی شما یادآوری می‌کنیم.',
+    leadShortened: 'برای «{{leadTime}}» دیر شده است.',
+    reminderPassed:
+      'وقتِ یادآوری گذشته و دیگر یادآوری نمی‌فرستیم؛ ولی همین حالا به متخصص خبر می‌دهیم.',
+    outsideHours:
+      'این زمان بیرون از ساعت کاری متخصص است ({{weekday}}: {{hours}}). اگر هماهنگ کرده‌اید، ثبتش کنید.',
+    openRequest: 'برای {{time}} هم با این متخصص قرار ثبت کرده‌اید.',
+    viewOpenRequest: 'دیدن',
+    recurrence: {
+      label: 'تکرار',
+      once: 'یک بار',
+      visitCount: '{{visitCount, number}} نوبت',
+      lastVisit: 'تا {{day}}',
+      decrease: 'نوبت کمتر',
+      increase: 'نوبت بیشتر',
+    },
+    address: {
+      label: 'نشانی (اختیاری)',
+      placeholder: 'خیابان، کوچه، پلاک و واحد',
+      district: 'محله',
+      chooseDistrict: 'انتخاب کنید',
+      position: 'پیوست موقعیت من',
+      positionHint: 'برای مسیریابی، اگر الان همان‌جا هستید',
+      positionAttached: 'پیوست شد. اگر نشانی عوض شد، خاموشش کنید.',
+      positionRefused: 'دسترسی به موقعیت خاموش است. نشانی نوشته‌شده هم کافی است.',
+      positionUnavailable: 'موقعیتتان پیدا نشد. دوباره امتحان کنید یا فقط نشانی را بنویسید.',
+    },
+    amount: 'مبلغ توافقی به تومان (اختیاری)',
+    privacyNote:
+      'متخصص نام، شمارهٔ موبایل و محلهٔ شما را می‌بیند. نشانی و موقعیت را فقط از تأیید قرار تا پایان کار می‌بیند.',
+    offline: 'آفلاین هستید. برای ثبت به اینترنت وصل شوید.',
+  },
+};
