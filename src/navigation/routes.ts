@@ -1,4 +1,4 @@
-import type {AgendaEntry, EpochMs, FollowUp, SearchPreferences} from '@havali/domain';
+import type {AgendaEntry, EpochMs, FollowUp, Review, SearchPreferences} from '@havali/domain';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
@@ -8,6 +8,8 @@ export type StoredListName = 'saved' | 'recent';
 export interface FollowUpSaveResult {
   mode: 'create' | 'edit';
   state: 'Pending' | 'Confirmed' | 'TimeChanged';
+  /** The revision that an edit produces. It is never stored if the edit changes nothing. */
+  revision?: number;
 }
 
 export type HomeStackParams = {
@@ -36,7 +38,7 @@ export type SignedInParams = {
   FollowUpForm: {providerId: string; followUpId?: string; categoryId?: string; title?: string};
   AgendaEntryForm: {entry?: AgendaEntry; day?: EpochMs};
   WriteReview: {providerId: string};
-  Report: {providerId: string; reviewId?: string};
+  Report: {providerId: string; reviewId?: string; review?: Review};
   ProviderWizard: undefined;
   EditProvider: undefined;
   PortfolioManager: undefined;

@@ -5,7 +5,7 @@ import {Sheet, type SheetState} from './Sheet';
 
 interface OptionSheetProps<Value> extends SheetState {
   title: string;
-  options: {value: Value; label: string; detail?: string}[];
+  options: {value: Value; label: string; detail?: string; description?: string}[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
 }
@@ -20,11 +20,12 @@ export function OptionSheet<Value extends string>({
   return (
     <Sheet {...sheetProps}>
       <View role="radiogroup">
-        {options.map(({value, label, detail}) => (
+        {options.map(({value, label, detail, description}) => (
           <ChoiceRow
             key={value}
             role="radio"
             title={label}
+            subtitle={description}
             value={detail}
             isSelected={value === selectedValue}
             onPress={() => {
