@@ -40,7 +40,11 @@ export function TabButton({name, isSelected, onPress}: TabButtonProps): ReactEle
       onPress={onPress}
       style={styles.tab}>
       <View>
-        <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']} color={color} />
+        <Icon
+          name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']}
+          color={color}
+          allowFontScaling={false}
+        />
         {unreadCount > 0 && (
           <View style={styles.badge}>
             <Text variant="caption" weight="bold" color="surface" allowFontScaling={false}>

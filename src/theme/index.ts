@@ -1,3 +1,4 @@
 export * from './colors';
+export * from './fontScale';
 export * from './theme';
 export * from './tokens';

@@ -27,13 +27,3 @@ export const TYPOGRAPHY = {
 } as const;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
-
-// Large variants grow less than body text, as under Android's non-linear font scaling.
-export const MAX_FONT_SCALES: Record<TextVariant, number> = {
-  display: 1.3,
-  title: 1.5,
-  heading: 1.75,
-  body: 2,
-  label: 2,
-  caption: 2,
-};

@@ -5,7 +5,7 @@ import {
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {useIsRtl} from '../../hooks/useLocale';
-import {HUES, useTheme, type ColorName, type Hue} from '../../theme';
+import {HUES, useMaxFontScale, useTheme, type ColorName, type Hue} from '../../theme';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -16,7 +16,13 @@ interface IconProps {
   color?: ColorName;
   /** Overrides `color`. */
   hue?: Hue;
+  /** Pass false in a container without room for the icon to grow. */
+  allowFontScaling?: boolean;
 }
+
+const MAX_FONT_SCALE = 1.5;
+// Font scaling enlarges no icon beyond this size.
+const MAX_SCALED_SIZE = 30;
 
 const DIRECTIONAL_ICONS: IconName[] = [
   'arrow-left',
@@ -30,14 +36,23 @@ const DIRECTIONAL_ICONS: IconName[] = [
   'star-half-full',
 ];
 
-export function Icon({name, size = 22, color = 'text', hue}: IconProps): ReactElement {
+export function Icon({
+  name,
+  size = 22,
+  color = 'text',
+  hue,
+  allowFontScaling = true,
+}: IconProps): ReactElement {
   const {colors, scheme} = useTheme();
   const isMirrored = useIsRtl() && DIRECTIONAL_ICONS.includes(name);
+  const maxFontScale = Math.min(MAX_FONT_SCALE, MAX_SCALED_SIZE / size, useMaxFontScale('body'));
   return (
     <MaterialDesignIcons
       aria-hidden
       name={name}
       size={size}
+      allowFontScaling={allowFontScaling && maxFontScale > 1}
+      maxFontSizeMultiplier={Math.max(1, maxFontScale)}
       color={hue ? HUES[hue][scheme] : colors[color]}
       style={isMirrored && styles.mirrored}
     />

@@ -15,7 +15,7 @@ export function IconTile({icon, hue, size = 40}: IconTileProps): ReactElement {
   return (
     <View
       style={[styles.tile, {width: size, height: size, borderRadius: size * 0.3, backgroundColor}]}>
-      <Icon name={icon} hue={hue} size={Math.round(size * 0.52)} />
+      <Icon name={icon} hue={hue} size={Math.round(size * 0.52)} allowFontScaling={false} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {RADIUS, SIZE, SPACE, useTheme, type ColorName} from '../../theme';
+import {RADIUS, SIZE, SPACE, useHasRoomForIcon, useTheme, type ColorName} from '../../theme';
 import {Icon, type IconName} from '../art/Icon';
 import {Text} from '../text/Text';
 import {Touchable, type TouchableProps} from './Touchable';
@@ -21,7 +21,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: keyof typeof VARIANTS;
   isCompact?: boolean;
   isLoading?: boolean;
-  /** Takes an equal share of a row. */
+  /** Sets `flex: 1`, so that the buttons of a row have equal widths. */
   fill?: boolean;
 }
 
@@ -37,6 +37,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const {colors} = useTheme();
+  const isIconShown = useHasRoomForIcon() && !isLoading;
   const {foreground, background, border} = VARIANTS[variant];
   return (
     <Touchable
@@ -52,7 +53,7 @@ export function Button({
         style,
       ]}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} size={20} color={foreground} />}
+      {isIconShown && icon && <Icon name={icon} size={20} color={foreground} />}
       <Text weight="bold" color={foreground} align="center">
         {label}
       </Text>

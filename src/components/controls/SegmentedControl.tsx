@@ -49,7 +49,7 @@ const useStyles = createThemedStyles(({colors, scheme, cardShadow}) => ({
     marginBottom: SPACE.md,
     padding: 3,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: scheme === 'dark' ? colors.background : colors.surfaceMuted,
   },
   segment: {
     flex: 1,
@@ -58,7 +58,7 @@ const useStyles = createThemedStyles(({colors, scheme, cardShadow}) => ({
     borderRadius: RADIUS.control - 3,
   },
   selected: {
-    backgroundColor: scheme === 'dark' ? colors.infoTint : colors.surface,
+    backgroundColor: scheme === 'dark' ? colors.border : colors.surface,
     boxShadow: cardShadow,
   },
 }));

@@ -1,12 +1,21 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle} from 'react-native';
-import {RADIUS, SIZE, SPACE, TONES, useTheme, type Tone} from '../../theme';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  RADIUS,
+  SIZE,
+  SPACE,
+  TONES,
+  useFontScale,
+  useHasRoomForIcon,
+  useTheme,
+  type Tone,
+} from '../../theme';
 import {Icon, type IconName} from '../art/Icon';
 import {Row} from '../layout/Layout';
 import {Text} from '../text/Text';
 import {TextLink, type LabelledAction} from '../controls/TextLink';
 
-interface BannerProps {
+export interface BannerProps {
   tone: Tone;
   icon: IconName;
   message: string;
@@ -20,10 +29,11 @@ const MIN_MESSAGE_WIDTH = 110;
 export function Banner({tone, icon, message, action, style}: BannerProps): ReactElement {
   const {colors} = useTheme();
   const {foreground, background} = TONES[tone];
-  const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_MESSAGE_WIDTH * useFontScale();
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <Row gap="sm" style={[styles.banner, {backgroundColor: colors[background]}, style]}>
-      <Icon name={icon} size={20} color={foreground} />
+      {hasRoomForIcon && <Icon name={icon} size={20} color={foreground} />}
       <Row fill wrap style={styles.content}>
         <Text variant="label" color={foreground} style={[styles.message, {flexBasis}]}>
           {message}

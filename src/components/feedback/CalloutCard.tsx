@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import type {Hue, Tone} from '../../theme';
+import {useHasRoomForIcon, type Hue, type Tone} from '../../theme';
 import {Card} from '../layout/Card';
 import type {IconName} from '../art/Icon';
 import {IconTile} from '../art/IconTile';
@@ -12,7 +12,7 @@ interface CalloutCardProps {
   hue: Hue;
   title: string;
   message: string;
-  /** Details and the next step. */
+  /** Rendered below the texts, at full width. */
   children?: ReactNode;
 }
 
@@ -24,10 +24,11 @@ export function CalloutCard({
   message,
   children,
 }: CalloutCardProps): ReactElement {
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <Card tone={tone}>
       <Row gap="md">
-        <IconTile icon={icon} hue={hue} size={48} />
+        {hasRoomForIcon && <IconTile icon={icon} hue={hue} size={48} />}
         <Column fill>
           <Text role="heading" weight="bold">
             {title}

@@ -14,7 +14,8 @@ interface EmptyStateProps {
   hue?: Hue;
   title: string;
   message?: string;
-  action?: LabelledAction;
+  /** `inFooter` where the screen's footer already holds the action. */
+  action?: LabelledAction | 'inFooter';
 }
 
 // Above this, the illustration would push the action out of the viewport.
@@ -49,7 +50,9 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} variant="secondary" style={styles.action} />}
+      {typeof action === 'object' && (
+        <Button {...action} variant="secondary" style={styles.action} />
+      )}
     </View>
   );
 }

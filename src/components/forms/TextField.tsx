@@ -9,12 +9,12 @@ import {
 import {useIsRtl, useLocale} from '../../hooks/useLocale';
 import {
   FONTS,
-  MAX_FONT_SCALES,
   RADIUS,
   SIZE,
   SPACE,
   TYPOGRAPHY,
   createThemedStyles,
+  useMaxFontScale,
   useTheme,
 } from '../../theme';
 import {FieldError} from './FieldError';
@@ -94,7 +94,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
+          maxFontSizeMultiplier={useMaxFontScale('body')}
           {...props}
           {...(needsWrapping && createWrappingProps(props))}
           onFocus={event => {

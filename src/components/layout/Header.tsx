@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLocale} from '../../hooks/useLocale';
-import {SPACE, createThemedStyles} from '../../theme';
+import {MAX_PINNED_FONT_SCALE, SPACE, createThemedStyles} from '../../theme';
 import {IconButton} from '../controls/IconButton';
 import {Column, Row} from './Layout';
 import {Text} from '../text/Text';
@@ -27,7 +27,7 @@ export function BackButton({kind = 'back', variant}: BackButtonProps): ReactElem
 }
 
 interface HeaderProps {
-  /** A string, or a control that takes its position. */
+  /** A string, or a control such as a search field. */
   title: string | ReactElement;
   subtitle?: string;
   /** `none` is for the first screen of a tab. */
@@ -37,8 +37,7 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
-// A header does not scroll, so its height must stay bounded.
-export const MAX_HEADER_FONT_SCALE = 1.4;
+export const MAX_HEADER_FONT_SCALE = MAX_PINNED_FONT_SCALE;
 
 export function Header({
   title,
@@ -55,22 +54,14 @@ export function Header({
         {!isTabRoot && <BackButton kind={backButton} />}
         <Column fill>
           {typeof title === 'string' ? (
-            <Text
-              role="heading"
-              variant={isTabRoot ? 'title' : 'heading'}
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            <Text role="heading" variant={isTabRoot ? 'title' : 'heading'} numberOfLines={2}>
               {title}
             </Text>
           ) : (
             title
           )}
           {subtitle ? (
-            <Text
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {subtitle}
             </Text>
           ) : null}

@@ -12,8 +12,9 @@ interface LeadBlockProps extends ViewProps {
  * `onLead`, and its buttons the variants `lead` and `leadSecondary`.
  */
 export function LeadBlock({tone, style, children, ...props}: LeadBlockProps): ReactElement {
+  const [backgroundColor] = LEAD_GRADIENTS[tone];
   return (
-    <View {...props} style={[styles.block, style]}>
+    <View {...props} style={[styles.block, {backgroundColor}, style]}>
       <GradientFill isDiagonal colors={LEAD_GRADIENTS[tone]} />
       {children}
     </View>

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SPACE, type ColorName} from '../../theme';
+import {SIZE, SPACE, useHasRoomForIcon, type ColorName} from '../../theme';
 import {Icon, type IconName} from '../art/Icon';
 import {Column, Row} from './Layout';
 import {Text} from '../text/Text';
@@ -25,17 +25,21 @@ export function ListRow({
   subtitle,
   value,
   icon,
-  leading = icon && <Icon name={icon} size={24} color={titleColor ?? 'textSecondary'} />,
+  leading,
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="textSecondary" />,
   ...props
 }: ListRowProps): ReactElement {
+  const hasRoomForIcon = useHasRoomForIcon();
   const content = (
     <>
-      {leading}
+      {leading ??
+        (icon && hasRoomForIcon && (
+          <Icon name={icon} size={24} color={titleColor ?? 'textSecondary'} />
+        ))}
       <Column fill>
         <Row wrap style={styles.titleLine}>
-          <Text weight={leading ? 'bold' : 'medium'} color={titleColor}>
+          <Text weight={leading || icon ? 'bold' : 'medium'} color={titleColor}>
             {title}
           </Text>
           {value ? (
@@ -72,7 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    minHeight: 52,
+    minHeight: SIZE.control,
     paddingVertical: SPACE.sm + 2,
   },
   titleLine: {justifyContent: 'space-between', columnGap: SPACE.md},

@@ -4,7 +4,7 @@ import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import type {PullToRefreshProps} from '../../hooks/usePullToRefresh';
-import {SPACE, createThemedStyles} from '../../theme';
+import {FontScaleLimitContext, MAX_PINNED_FONT_SCALE, SPACE, createThemedStyles} from '../../theme';
 import {SkyBackdrop} from '../art/SkyBackdrop';
 
 interface ScreenProps {
@@ -30,14 +30,14 @@ export function Screen({
   return (
     <View style={styles.screen}>
       {hasSky && <SkyBackdrop />}
-      {header}
+      <FontScaleLimitContext value={MAX_PINNED_FONT_SCALE}>{header}</FontScaleLimitContext>
       {children}
       {footer && (
         <KeyboardStickyView
           offset={{opened: bottom}}
           onLayout={event => onFooterHeightChange?.(event.nativeEvent.layout.height)}
           style={[styles.footer, {paddingBottom: bottom + SPACE.md}]}>
-          {footer}
+          <FontScaleLimitContext value={MAX_PINNED_FONT_SCALE}>{footer}</FontScaleLimitContext>
         </KeyboardStickyView>
       )}
     </View>

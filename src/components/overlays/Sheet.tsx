@@ -13,7 +13,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackPress} from '../../hooks/useBackPress';
 import {useLocale} from '../../hooks/useLocale';
 import {registerOpenSheet} from '../../store/sheetStore';
-import {MOTION_DURATION_MS, RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {MOTION_DURATION_MS, RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
 import {IconButton} from '../controls/IconButton';
 import {Row} from '../layout/Layout';
 import {Text} from '../text/Text';
@@ -102,7 +102,7 @@ function PresentedSheet({
           aria-label={title}
           style={[styles.content, {paddingBottom: Math.max(bottom, keyboardHeight) + SPACE.lg}]}>
           <Row style={styles.titleRow}>
-            <Row fill gap="md">
+            <Row fill gap="md" style={styles.title}>
               {leading}
               <Text role="heading" variant="heading">
                 {title}
@@ -147,6 +147,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.border,
   },
   content: {gap: SPACE.md, paddingHorizontal: SPACE.lg + SPACE.xs},
-  titleRow: {justifyContent: 'space-between'},
+  titleRow: {alignItems: 'flex-start'},
+  title: {minHeight: SIZE.touchTarget},
   closeButton: {marginEnd: -10},
 }));

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import {
   FONTS,
-  MAX_FONT_SCALES,
   TYPOGRAPHY,
+  useMaxFontScale,
   useTheme,
   type ColorName,
   type FontWeight,
@@ -33,7 +33,7 @@ export function Text({
   const {colors} = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={useMaxFontScale(variant)}
       {...props}
       style={[
         TYPOGRAPHY[variant],

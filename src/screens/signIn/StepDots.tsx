@@ -18,7 +18,7 @@ function StepDot({index, currentIndex}: {index: number; currentIndex: number}): 
   return (
     <View style={[styles.dot, isUpcoming && styles.upcoming]}>
       {index < currentIndex ? (
-        <Icon name="check-bold" size={14} color="onPrimary" />
+        <Icon name="check-bold" size={14} color="onPrimary" allowFontScaling={false} />
       ) : (
         <Text
           variant="caption"

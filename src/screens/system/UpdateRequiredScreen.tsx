@@ -49,6 +49,7 @@ export function UpdateRequiredScreen({updateUrl}: {updateUrl: string}): ReactEle
         icon="cellphone-arrow-down"
         title={t('appUpdate.title')}
         message={t('appUpdate.message')}
+        action="inFooter"
       />
       {entries.length > 0 && <SectionHeader title={t('appUpdate.contactsTitle')} />}
       {entries.map(entry => (
