@@ -52,8 +52,13 @@ body {
   text-align: left !important;
 }
 
+/* A phone skips isolated text when it detects a paragraph's direction; dir="auto" does not. */
+.phone div[dir='auto'] {
+  unicode-bidi: plaintext;
+}
+
 /* A phone takes an empty field's direction from its placeholder. */
-.phone [style*='text-align: right']:placeholder-shown {
+.phone [dir='rtl'] :placeholder-shown:not([inputmode='tel'], [inputmode='numeric']) {
   direction: rtl;
 }
 
