@@ -7,6 +7,10 @@ export function useSignedInNavigation(): (route: SignedInRoute) => void {
   const navigation = useNavigation();
   const hasAccount = useSessionStore(session => Boolean(session.user?.displayName));
   return route => {
+    // The second press of a double tap arrives after the first has opened a screen.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (hasAccount) {
       navigation.dispatch(StackActions.push(route.name, route.params));
     } else {
