@@ -21,7 +21,8 @@ export type CallableHost = CallableFunction<unknown, unknown>;
 
 // Each instance has one CPU. docs/deployment.md compares their sum with the regional quota.
 const HOST_OPTIONS: Record<CallableHostName, CallableOptions> = {
-  requestCode: {maxInstances: 1, memory: '512MiB', timeoutSeconds: 60},
+  // While registration is paused, a request is idle for 10 seconds.
+  requestCode: {maxInstances: 1, memory: '512MiB', timeoutSeconds: 60, concurrency: 400},
   verifyCode: {maxInstances: 1, memory: '512MiB', timeoutSeconds: 60},
   api: {maxInstances: 6, memory: '512MiB', timeoutSeconds: 540},
   // A request holds a decoded image or the whole listing index in memory.

@@ -82,7 +82,7 @@ describe('createFunctions', () => {
 
   it('identifies a caller by the last X-Forwarded-For address', async () => {
     const context = createTestContext();
-    await exhaustRateLimit(context, CODE_RATE_LIMITS.ipAddress, '192.0.2.2');
+    await exhaustRateLimit(context, CODE_RATE_LIMITS.network, '192.0.2.2');
 
     const result = runFunction(context, 'requestCode', {
       headers: {'x-forwarded-for': '192.0.2.1, 192.0.2.2'},

@@ -1,5 +1,6 @@
 import {DAY_MS, HOUR_MS, getErrorCode} from '@havali/domain';
 import type {Context} from '../core/context';
+import {getNetworkAddress} from '../core/networkAddress';
 import {
   BUDGET_SUBJECT,
   consumeBudget,
@@ -10,17 +11,19 @@ import {
 } from '../core/rateLimit';
 import {getPhoneAccountReference} from './phoneAccounts';
 
-/** A requester is one IP address asking for one number, so strangers cannot use up the owner's codes. */
+/** A requester is one network address asking for one number, so strangers cannot use up the owner's codes. */
 export const CODE_RATE_LIMITS = {
   // Mobile carriers put many subscribers behind one address.
-  ipAddress: {name: 'codesPerIpAddress', maxCount: 200, windowMs: HOUR_MS},
+  network: {name: 'codesPerIpAddress', maxCount: 200, windowMs: HOUR_MS},
   requester: {name: 'codesPerRequester', maxCount: 6, windowMs: HOUR_MS},
   /** Refuses nothing: above it, `throttledRequester` applies. */
   phoneDaily: {name: 'dailyCodesPerPhone', maxCount: 20, windowMs: DAY_MS},
   throttledRequester: {name: 'codesPerThrottledRequester', maxCount: 2, windowMs: HOUR_MS},
   registrationBudget: {name: 'registrationCodeBudget', maxCount: 20_000, windowMs: DAY_MS},
-  /** Refuses nothing: it only raises the budget alerts. */
+  /** Refuses nothing: above it, `throttledNetwork` replaces `network`. */
   accountBudget: {name: 'accountCodeBudget', maxCount: 20_000, windowMs: DAY_MS},
+  /** Applies to numbers without an account too, so that a refusal reveals none. */
+  throttledNetwork: {name: 'codesPerThrottledNetwork', maxCount: 5, windowMs: HOUR_MS},
 };
 
 interface CodeAllowance {
@@ -42,24 +45,26 @@ async function tryConsumeBudget(context: Context, budget: RateLimit): Promise<bo
   }
 }
 
-/** Throws `rateLimited` only for requests that came from `ipAddress` itself. */
+/** Throws `rateLimited` only for requests that came from the network of `ipAddress`. */
 export async function consumeCodeLimits(
   context: Context,
   phone: string,
   ipAddress: string,
 ): Promise<CodeAllowance> {
   const limits = CODE_RATE_LIMITS;
-  const [account, isThrottled, isRegistrationPaused] = await Promise.all([
+  const [account, isPhoneThrottled, isNetworkThrottled, isRegistrationPaused] = await Promise.all([
     getPhoneAccountReference(context, phone).get(),
     isRateLimitExhausted(context, limits.phoneDaily, phone),
+    isRateLimitExhausted(context, limits.accountBudget, BUDGET_SUBJECT),
     isRateLimitExhausted(context, limits.registrationBudget, BUDGET_SUBJECT),
   ]);
   const consumedAt = context.clock.now();
-  const requester = `${phone} ${ipAddress}`;
+  const network = getNetworkAddress(ipAddress);
+  const requester = `${phone} ${network}`;
   const counters: [limit: RateLimit, subject: string][] = [
-    [limits.ipAddress, ipAddress],
+    [isNetworkThrottled ? limits.throttledNetwork : limits.network, network],
     [limits.requester, requester],
-    isThrottled ? [limits.throttledRequester, requester] : [limits.phoneDaily, phone],
+    isPhoneThrottled ? [limits.throttledRequester, requester] : [limits.phoneDaily, phone],
   ];
   for (const [limit, subject] of counters) {
     await consumeRateLimit(context, limit, subject);

@@ -115,6 +115,16 @@ describe('requestCode, repeated', () => {
     expect(context.smsSender.messages).toHaveLength(1);
   });
 
+  it('counts concurrent requests as one code', async () => {
+    const context = createTestContext();
+    await Promise.all(Array.from({length: 6}, () => callRequestCode(context)));
+    context.clock.advanceBy(MINUTE_MS);
+
+    await callRequestCode(context);
+
+    expect(context.smsSender.messages).toHaveLength(2);
+  });
+
   it('invalidates the previous code', async () => {
     const context = createTestContext();
     const previousCode = await receiveCode(context);
@@ -156,9 +166,9 @@ describe('requestCode limits', () => {
     await expect(callVerifyCode(context, code)).resolves.toHaveProperty('token');
   });
 
-  it('sends nothing above the ipAddress limit', async () => {
+  it('sends nothing above the limit of its network', async () => {
     const context = createTestContext();
-    await exhaustRateLimit(context, CODE_RATE_LIMITS.ipAddress, GUEST_CALLER.ipAddress);
+    await exhaustRateLimit(context, CODE_RATE_LIMITS.network, GUEST_CALLER.ipAddress);
 
     await expect(callRequestCode(context)).rejects.toMatchObject({code: 'rateLimited'});
 

@@ -12,7 +12,7 @@ import {
 } from '@havali/domain';
 import {definePublicCallable} from '../core/callable';
 import type {Context} from '../core/context';
-import type {SmsMessage} from '../core/dependencies';
+import {SMS_SEND_TIMEOUT_MS, type SmsMessage} from '../core/dependencies';
 import {consumeCodeLimits} from './codeLimits';
 import {createCodeMessage, sendCodeMessage, type SendOutcome} from './codeMessage';
 import {
@@ -24,8 +24,8 @@ import {
   type SignInState,
 } from './signInState';
 
-/** Above a gateway's usual response time, which would otherwise reveal that a code was sent. */
-const PAUSED_RESPONSE_DELAY_MS = 2 * SECOND_MS;
+/** Covers the slowest send and the database requests before it. The app times out after 20 s. */
+const PAUSED_RESPONSE_TIME_MS = SMS_SEND_TIMEOUT_MS + 2 * SECOND_MS;
 
 function generateCode(): string {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -48,15 +48,19 @@ async function amendIssuedCode(
   }));
 }
 
-/** Only accounts get a `message` while registration is paused, so any other outcome would reveal one. */
+/**
+ * Only accounts get a `message` while registration is paused, so neither the outcome nor the duration
+ * may depend on it. The send is awaited, because Cloud Functions throttles the CPU after the response.
+ */
 async function sendWithHiddenOutcome(
   context: Context,
   message: SmsMessage | null,
+  requestedAt: EpochMs,
 ): Promise<SendOutcome> {
-  await Promise.all([
-    message && sendCodeMessage(context, message),
-    waitForDelay(PAUSED_RESPONSE_DELAY_MS),
-  ]);
+  if (message) {
+    await sendCodeMessage(context, message);
+  }
+  await waitForDelay(Math.max(0, requestedAt + PAUSED_RESPONSE_TIME_MS - context.clock.now()));
   return 'unknown';
 }
 
@@ -70,8 +74,8 @@ async function issueCode(
   language: Language,
   ipAddress: string,
 ): Promise<IssuedCode> {
-  const allowance = await consumeCodeLimits(context, phone, ipAddress);
   const now = context.clock.now();
+  const allowance = await consumeCodeLimits(context, phone, ipAddress);
   const code = generateCode();
   const newCode: IssuedCode = {
     hash: computeCodeHash(context, phone, code),
@@ -86,13 +90,14 @@ async function issueCode(
     return {nextState: {...state, ...codes}, previousState: state};
   });
   if (nextState.issuedCode !== newCode) {
+    await allowance.refundLimits();
     return nextState.issuedCode;
   }
 
   const {issuedCode, previousCode = null} = previousState;
   const message = createCodeMessage(phone, code, language);
   const outcome = allowance.isRegistrationPaused
-    ? await sendWithHiddenOutcome(context, allowance.canSend ? message : null)
+    ? await sendWithHiddenOutcome(context, allowance.canSend ? message : null, now)
     : await sendCodeMessage(context, message);
   switch (outcome) {
     case 'accepted':

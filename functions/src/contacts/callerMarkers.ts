@@ -1,4 +1,3 @@
-import {isIPv6} from 'node:net';
 import {
   CALL_STATISTICS_DAY_COUNT,
   getTehranDayKey,
@@ -8,6 +7,7 @@ import {
 import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 import {getCollection} from '../core/collections';
 import {computeKeyedHash, type Context} from '../core/context';
+import {getNetworkAddress} from '../core/networkAddress';
 
 /** Marks a caller as counted for one provider and day. Its id is a keyed hash of the three. */
 interface CallerMarker {
@@ -20,18 +20,6 @@ export interface CallOrigin {
   ipAddress: string;
   /** Null for a guest. */
   phone: string | null;
-}
-
-const IPV6_GROUP_COUNT = 8;
-
-/** An IPv6 subscriber chooses the second half of the address, so only the first identifies them. */
-function getNetworkAddress(ipAddress: string): string {
-  if (!isIPv6(ipAddress) || ipAddress.includes('.')) {
-    return ipAddress;
-  }
-  const [head, tail = []] = ipAddress.split('::').map(part => part.split(':').filter(Boolean));
-  const zeros = Array(IPV6_GROUP_COUNT - head.length - tail.length).fill('0');
-  return [...head, ...zeros, ...tail].slice(0, IPV6_GROUP_COUNT / 2).join(':');
 }
 
 /** A client chooses `installationId` freely, so each caller also has a key that it cannot choose. */

@@ -66,4 +66,13 @@ describe('logContactEvent', () => {
 
     await expect(logCall(context, GUEST_CALLER)).rejects.toMatchObject({code: 'rateLimited'});
   });
+
+  it('counts the addresses of one IPv6 network against one limit', async () => {
+    const context = await createContactContext();
+    await exhaustRateLimit(context, CONTACT_EVENT_RATE_LIMIT, '2001:db8:0:1');
+
+    const result = logCall(context, {...GUEST_CALLER, ipAddress: '2001:db8:0:1::7'});
+
+    await expect(result).rejects.toMatchObject({code: 'rateLimited'});
+  });
 });

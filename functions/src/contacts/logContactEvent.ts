@@ -2,6 +2,7 @@ import {HOUR_MS, type ContactEvent} from '@havali/domain';
 import {definePublicCallable} from '../core/callable';
 import {requireUser} from '../core/caller';
 import {requireData} from '../core/collections';
+import {getNetworkAddress} from '../core/networkAddress';
 import {consumeRateLimit} from '../core/rateLimit';
 import {countCaller} from './callStatistics';
 
@@ -19,7 +20,7 @@ export const CONTACT_EVENT_RATE_LIMIT = {
 export const logContactEvent = definePublicCallable(
   'logContactEvent',
   async (context, {userId, ipAddress}, {id, providerId, installationId, at}) => {
-    await consumeRateLimit(context, CONTACT_EVENT_RATE_LIMIT, ipAddress);
+    await consumeRateLimit(context, CONTACT_EVENT_RATE_LIMIT, getNetworkAddress(ipAddress));
     const provider = requireData(await context.collections.providers.doc(providerId).get());
     const reference = context.collections.contactEvents.doc(id);
     const event: ContactEvent = {

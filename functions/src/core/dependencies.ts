@@ -1,4 +1,4 @@
-import type {EpochMs, Language, NotificationContent} from '@havali/domain';
+import {SECOND_MS, type EpochMs, type Language, type NotificationContent} from '@havali/domain';
 import type {Auth} from 'firebase-admin/auth';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import type {ObjectStorage} from '../media/objectStorage';
@@ -15,10 +15,12 @@ export interface SmsMessage {
   idempotencyKey: string;
 }
 
+export const SMS_SEND_TIMEOUT_MS = 8 * SECOND_MS;
+
 export interface SmsSender {
   /**
-   * Rejects with `SmsRefusedError` when nothing was sent. Any other rejection, such as a timeout,
-   * leaves the outcome unknown, so the caller must bound its repeats.
+   * Settles within SMS_SEND_TIMEOUT_MS. Rejects with `SmsRefusedError` when nothing was sent. Any other
+   * rejection, such as a timeout, leaves the outcome unknown, so the caller must bound its repeats.
    */
   send(message: SmsMessage): Promise<void>;
 }

@@ -95,6 +95,12 @@ describe('createHttpSmsSender', () => {
     await expect(sender.send(MESSAGE)).rejects.toMatchObject({name: 'TimeoutError'});
   });
 
+  it('times out when the response body stalls', async () => {
+    const sender = await createSender((_, response) => response.writeHead(200).write('{'), 200);
+
+    await expect(sender.send(MESSAGE)).rejects.toMatchObject({name: 'TimeoutError'});
+  });
+
   it('reads no configuration before the first send', () => {
     const getConfig = jest.fn();
 

@@ -1,12 +1,9 @@
-import {SECOND_MS} from '@havali/domain';
-import type {SmsSender} from '../core/dependencies';
+import {SMS_SEND_TIMEOUT_MS, type SmsSender} from '../core/dependencies';
 import {assertAccepted} from './assertAccepted';
 import {buildGatewayRequest} from './buildGatewayRequest';
 import type {SmsGatewayConfig} from './gatewayConfig';
 import {createPlaceholderValues} from './placeholders';
 import {SmsRefusedError} from './SmsRefusedError';
-
-const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** Matches the codes of DNS, TCP and certificate errors that occur before a request is written. */
 const CONNECT_ERROR_PATTERN = /^(ENOTFOUND|EAI_AGAIN|ECONNREFUSED|E(HOST|NET)UNREACH)$|CERT/;
@@ -28,7 +25,7 @@ async function sendRequest(request: Request, timeoutMs: number): Promise<Respons
  */
 export function createHttpSmsSender(
   getConfig: () => SmsGatewayConfig,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
+  timeoutMs = SMS_SEND_TIMEOUT_MS,
 ): SmsSender {
   return {
     async send(message) {
