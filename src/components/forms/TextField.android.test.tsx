@@ -36,3 +36,14 @@ it('keeps a left-aligned field single-line', () => {
 it.each(['tel', 'numeric'])('lays out a field with inputMode %s left to right', inputMode => {
   expect(renderInput({inputMode})).toHaveStyle({direction: 'ltr', textAlign: 'left'});
 });
+
+it.each([
+  ['en', 'تعمیر کولر', 'right'],
+  ['fa', 'Cooler repair', 'left'],
+  ['fa', '', 'right'],
+])(
+  'in %s, aligns a multiline field with the value "%s" to the %s',
+  (language, value, textAlign) => {
+    expect(renderInput({multiline: true, value}, language)).toHaveStyle({textAlign});
+  },
+);

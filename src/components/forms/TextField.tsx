@@ -1,3 +1,4 @@
+import {findTextDirection} from '@havali/domain';
 import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {
   Platform,
@@ -62,7 +63,10 @@ export function TextField({
   const styles = useStyles();
   // Digits read left to right in both languages.
   const isNumeric = props.inputMode === 'tel' || props.inputMode === 'numeric';
-  const isRightToLeft = useIsRtl() && !isNumeric;
+  const layoutDirection = useIsRtl() ? 'rtl' : 'ltr';
+  // A paragraph follows its own script, as in `UserText`.
+  const textDirection = props.multiline ? findTextDirection(props.value ?? '') : null;
+  const isRightToLeft = (textDirection ?? layoutDirection) === 'rtl' && !isNumeric;
   const needsWrapping = Platform.OS === 'android' && isRightToLeft && !props.multiline;
   const [isFocused, setIsFocused] = useState(false);
   const length = props.value?.trim().length ?? 0;
@@ -84,6 +88,7 @@ export function TextField({
         style={[
           styles.frame,
           icon && styles.frameWithIcon,
+          props.multiline && styles.multilineFrame,
           isFocused && styles.focused,
           Boolean(errorMessage) && styles.invalid,
           frameStyle,
@@ -128,6 +133,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   frameWithIcon: {paddingStart: SPACE.md},
+  // The input's own padding scrolls with its text, which would then touch the border.
+  multilineFrame: {paddingVertical: SPACE.sm},
   focused: {borderColor: colors.primary},
   invalid: {borderColor: colors.danger},
   input: {
@@ -143,9 +150,9 @@ const useStyles = createThemedStyles(({colors}) => ({
   leftToRight: {direction: 'ltr', textAlign: 'left'},
   rightToLeft: {textAlign: 'right'},
   multiline: {
-    minHeight: 112,
-    maxHeight: 220,
-    paddingVertical: SPACE.md,
+    minHeight: 96,
+    maxHeight: 200,
+    paddingVertical: SPACE.xs,
     lineHeight: TYPOGRAPHY.body.lineHeight,
     verticalAlign: 'top',
   },
