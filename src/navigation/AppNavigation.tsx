@@ -44,7 +44,7 @@ export function AppNavigation(): ReactElement {
         </SheetUnderlay>
         <CopyNumberSheet />
         {!requiredUpdate && <AfterCallSheet />}
-        <SignedOutSheet />
+        {!requiredUpdate && <SignedOutSheet />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -69,8 +69,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   tab: {flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: 2},
   badge: {
     position: 'absolute',
-    top: -6,
-    start: 13,
+    top: -5,
+    start: 16,
     minWidth: 20,
     alignItems: 'center',
     paddingHorizontal: SPACE.xs,

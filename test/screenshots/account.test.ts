@@ -21,6 +21,19 @@ test('sign-in', async ({page}) => {
   await captureScreen(page, 'sign-in-name');
 });
 
+test('sign-in errors', async ({page}) => {
+  await launchApp(page);
+  await pressControl(page, 'Profile', 'tab');
+  await pressControl(page, 'Become a specialist');
+  await page.getByLabel('Mobile number').fill('0912345678');
+  await pressControl(page, 'Send code');
+  await captureScreen(page, 'sign-in-invalid-number');
+  const code = await submitPhone(page, createUniquePhone());
+  await page.getByLabel('Verification code').fill(code === '000000' ? '111111' : '000000');
+  await getVisibleText(page, 'Wrong code. 4 attempts left.').waitFor();
+  await captureScreen(page, 'sign-in-wrong-code');
+});
+
 test('guest profile', async ({page}) => {
   await launchApp(page);
   await pressControl(page, 'Profile', 'tab');
@@ -49,6 +62,7 @@ test('provider profile', async ({page}) => {
   await pressControl(page, 'Support', 'tab');
   await sendSupportMessage(page, 'سلام');
   await pressControl(page, 'Profile', 'tab');
+  await pressControl(page, /^Notifications/, 'switch');
   await captureScreen(page, 'profile-provider');
   await pressControl(page, 'Sign out');
   await captureScreen(page, 'sign-out');
@@ -59,4 +73,6 @@ test('account deletion', async ({page}) => {
   await pressControl(page, 'Profile', 'tab');
   await pressControl(page, 'Delete my data');
   await captureScreen(page, 'delete-account');
+  await updateDevice(page, {isOnline: false});
+  await captureScreen(page, 'delete-account-offline');
 });

@@ -9,10 +9,15 @@ interface ExpandableRowProps extends Pick<
   ListRowProps,
   'title' | 'subtitle' | 'value' | 'icon' | 'leading'
 > {
+  isIndented?: boolean;
   children: ReactNode;
 }
 
-export function ExpandableRow({children, ...props}: ExpandableRowProps): ReactElement {
+export function ExpandableRow({
+  isIndented = true,
+  children,
+  ...props
+}: ExpandableRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View>
@@ -23,7 +28,9 @@ export function ExpandableRow({children, ...props}: ExpandableRowProps): ReactEl
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
       />
       {isExpanded && (
-        <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.content}>
+        <Animated.View
+          entering={FadeIn.duration(MOTION_DURATION_MS)}
+          style={[styles.content, isIndented && styles.indented]}>
           {children}
         </Animated.View>
       )}
@@ -31,4 +38,7 @@ export function ExpandableRow({children, ...props}: ExpandableRowProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({content: {paddingStart: SPACE.md, paddingBottom: SPACE.xs}});
+const styles = StyleSheet.create({
+  content: {paddingBottom: SPACE.xs},
+  indented: {paddingStart: SPACE.md},
+});

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
 import {Button} from '../controls/Button';
+import {Banner} from '../feedback/Banner';
 import {ErrorBanner} from '../feedback/ErrorBanner';
 import {Sheet, type SheetState} from './Sheet';
 import {Text} from '../text/Text';
@@ -9,6 +10,8 @@ interface ConfirmDialogProps extends SheetState {
   title: string;
   /** States what `onConfirm` will change. */
   message: string;
+  /** Shown above `message`, for a loss that the user may not expect. */
+  warning?: string;
   confirmLabel: string;
   dismissLabel?: string;
   variant?: 'danger' | 'primary';
@@ -20,6 +23,7 @@ interface ConfirmDialogProps extends SheetState {
 
 export function ConfirmDialog({
   message,
+  warning,
   confirmLabel,
   dismissLabel,
   variant = 'danger',
@@ -31,6 +35,7 @@ export function ConfirmDialog({
   const {t} = useLocale();
   return (
     <Sheet {...sheetProps}>
+      {warning ? <Banner tone="warning" icon="alert-outline" message={warning} /> : null}
       <Text color="textSecondary">{message}</Text>
       <ErrorBanner error={error} />
       <Button label={confirmLabel} variant={variant} isLoading={isLoading} onPress={onConfirm} />

@@ -6,7 +6,7 @@ import {useServices} from '../useServices';
 
 export interface CodeRequest {
   phone: string;
-  /** By this phone's clock. */
+  /** In device time, not server time. */
   resendAt: EpochMs;
   warning?: CodeWarning;
 }

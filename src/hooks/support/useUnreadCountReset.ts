@@ -3,6 +3,7 @@ import {focusManager} from '@tanstack/react-query';
 import {useEffect, useSyncExternalStore} from 'react';
 import {useUser} from '../../store/sessionStore';
 import {enqueuePreference} from '../../sync/account/preferences';
+import {useIsOnline} from '../useIsOnline';
 import {useSync} from '../useSync';
 
 /** Keeps the unread count at 0 while the end of the loaded thread is on screen. */
@@ -11,10 +12,12 @@ export function useUnreadCountReset(isAtThreadEnd: boolean): void {
   const unreadCount = useUser()?.unreadSupportCount ?? 0;
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isThreadVisible = isAtThreadEnd && isScreenFocused && isAppActive;
+  // Offline, the cached thread may lack the reply that the count refers to.
+  const isOnline = useIsOnline();
+  const isLastReplyVisible = isAtThreadEnd && isScreenFocused && isAppActive && isOnline;
   useEffect(() => {
-    if (isThreadVisible && unreadCount > 0) {
+    if (isLastReplyVisible && unreadCount > 0) {
       enqueuePreference(sync, 'unreadSupportCount', 0).catch(sync.reportError);
     }
-  }, [isThreadVisible, unreadCount, sync]);
+  }, [isLastReplyVisible, unreadCount, sync]);
 }

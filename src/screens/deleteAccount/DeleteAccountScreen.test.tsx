@@ -2,7 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {screen} from '@testing-library/react-native';
 import {launchOnProfile} from '../../../test/app/account';
 import {dropNextResponse, failRequests} from '../../../test/app/interceptRequest';
+import {renderComponent} from '../../../test/app/renderComponent';
 import {pressControl} from '../../../test/app/testApp';
+import {createUserFixture} from '../../../test/support/fixtures';
+import {DeleteAccountScreen} from './DeleteAccountScreen';
 
 async function launchOnDeleteAccount(overrides = {}) {
   // Tests share the Auth emulator's users, so a deleted user needs a unique id.
@@ -55,16 +58,20 @@ it('does not confirm a failed deletion when a change of number ends the session'
   expect(await screen.findByText('This account has a new number')).toBeOnTheScreen();
 });
 
-it('is disabled offline', async () => {
-  const app = await launchOnDeleteAccount();
-
-  await app.updateDevice({isOnline: false});
+it('is disabled offline', () => {
+  renderComponent(<DeleteAccountScreen />, {
+    user: createUserFixture(),
+    deviceState: {isOnline: false},
+  });
 
   expect(screen.getByRole('button', {name: 'Delete my account'})).toBeDisabled();
 });
 
-it('lists the documents of a provider among the deleted data', async () => {
-  await launchOnDeleteAccount({providerId: 'provider-1'});
+it.each([/^Your identity documents/, /^Jobs you added yourself/])(
+  'lists %s among the deleted data of a provider',
+  expectedText => {
+    renderComponent(<DeleteAccountScreen />, {user: createUserFixture({providerId: 'provider-1'})});
 
-  expect(await screen.findByText('Your identity documents and licenses')).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);

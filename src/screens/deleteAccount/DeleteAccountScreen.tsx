@@ -1,16 +1,15 @@
 import type {ReactElement} from 'react';
+import {ConsequenceList} from '../../components/account/ConsequenceList';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
-import {Divider} from '../../components/layout/Card';
 import {LeadBlock} from '../../components/layout/LeadBlock';
 import {Header} from '../../components/layout/Header';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/layout/Screen';
-import {Text} from '../../components/text/Text';
+import {Banner} from '../../components/feedback/Banner';
 import {useDeleteAccount} from '../../hooks/session/useDeleteAccount';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
 import {useOwnProviderId} from '../../store/sessionStore';
-import {ConsequenceList} from './ConsequenceList';
 
 const CUSTOMER_DATA = [
   {name: 'account', icon: 'account-outline'},
@@ -20,6 +19,7 @@ const CUSTOMER_DATA = [
 
 const PROVIDER_DATA = [
   {name: 'providerPage', icon: 'toolbox-outline'},
+  {name: 'agendaEntries', icon: 'notebook-outline'},
   {name: 'documents', icon: 'card-account-details-outline'},
 ] as const;
 
@@ -54,7 +54,7 @@ export function DeleteAccountScreen(): ReactElement {
       }>
       <LeadBlock tone="danger">
         <ConsequenceList
-          color="onLead"
+          isOnLeadBlock
           title={t('deleteAccount.erasedTitle')}
           items={erasedData.map(({name, icon}) => ({
             icon,
@@ -62,15 +62,17 @@ export function DeleteAccountScreen(): ReactElement {
           }))}
         />
       </LeadBlock>
-      <Text weight="bold">{t('deleteAccount.introduction')}</Text>
-      <Divider />
       <ConsequenceList
-        color="text"
         title={t('deleteAccount.retainedTitle')}
         items={retainedData.map(({name, icon}) => ({
           icon,
           text: t(`deleteAccount.retained.${name}`),
         }))}
+      />
+      <Banner
+        tone="neutral"
+        icon="information-outline"
+        message={t('deleteAccount.newAccountHint')}
       />
       <ConfirmDialog
         {...dialog}

@@ -1,27 +1,22 @@
-import {formatPhoneNumber} from '@havali/domain';
+import {formatPhoneNumber, type User} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Avatar} from '../../components/media/Avatar';
 import {IconButton} from '../../components/controls/IconButton';
 import {Column, Row} from '../../components/layout/Layout';
-import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
-import {useUser} from '../../store/sessionStore';
-import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {RADIUS, SPACE, createThemedStyles, useHasRoomForIcon} from '../../theme';
 
-export function AccountSummary(): ReactElement {
+export function AccountSummary({user}: {user: User}): ReactElement {
   const {t, language} = useLocale();
   const styles = useStyles();
   const navigation = useNavigation();
-  const user = useUser();
-  if (!user) {
-    return <CardListSkeleton count={1} />;
-  }
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <Row gap="md" style={styles.summary}>
-      {user.displayName !== null && (
+      {user.displayName !== null && hasRoomForIcon && (
         <View style={styles.avatarRing}>
           <Avatar name={user.displayName} size={52} />
         </View>

@@ -1,11 +1,11 @@
 import {formatPhoneNumber, type User} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
+import {ConsequenceList} from '../../components/account/ConsequenceList';
 import {Header} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {usePhoneChange} from '../../hooks/session/usePhoneChange';
 import {useLocale} from '../../hooks/useLocale';
 import {useUser} from '../../store/sessionStore';
-import {ConsequenceList} from '../deleteAccount/ConsequenceList';
 import {PhoneFields, type PhoneStepProps} from '../signIn/PhoneFields';
 import {StepCard} from '../signIn/StepCard';
 import {VerificationSteps} from '../signIn/VerificationSteps';
@@ -24,7 +24,6 @@ function NewPhoneStep(props: PhoneStepProps & {currentPhone: string}): ReactElem
         <PhoneFields {...props} label={t('changePhone.phoneLabel')} />
       </StepCard>
       <ConsequenceList
-        color="text"
         title={t('changePhone.consequencesTitle')}
         items={[
           {icon: 'account-check-outline', text: t('changePhone.consequences.account')},

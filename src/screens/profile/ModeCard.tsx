@@ -6,16 +6,17 @@ import {SwitchRow} from '../../components/controls/SwitchRow';
 import {usePreferenceActions} from '../../hooks/session/usePreferenceActions';
 import {useLocale} from '../../hooks/useLocale';
 import {useIsProviderMode} from '../../store/sessionStore';
-import {SPACE} from '../../theme';
+import {SPACE, useHasRoomForIcon} from '../../theme';
 
 export function ModeCard(): ReactElement {
   const {t} = useLocale();
   const isProviderMode = useIsProviderMode();
   const {setProviderMode} = usePreferenceActions();
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <DarkLeadBlock style={styles.block}>
       <SwitchRow
-        leading={<Icon name="tools" size={32} color="primary" />}
+        leading={hasRoomForIcon && <Icon name="tools" size={32} color="primary" />}
         title={t('profile.providerMode')}
         subtitle={t(isProviderMode ? 'profile.providerModeOn' : 'profile.providerModeOff')}
         isOn={isProviderMode}

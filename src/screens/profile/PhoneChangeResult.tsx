@@ -3,7 +3,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {CalloutCard} from '../../components/feedback/CalloutCard';
-import {EmptyState} from '../../components/feedback/EmptyState';
+import {LeadCallout} from '../../components/feedback/LeadCallout';
 import {useOwnProvider} from '../../hooks/provider/useOwnProvider';
 import {useLocale} from '../../hooks/useLocale';
 
@@ -19,9 +19,9 @@ export function PhoneChangeResult({
   const isContactOutdated = useOwnProvider().data?.contactPhone === previousPhone;
   return (
     <>
-      <EmptyState
-        icon="cellphone-check"
-        hue="teal"
+      <LeadCallout
+        tone="primary"
+        icon="check-circle"
         title={t('changePhone.doneTitle')}
         message={t('changePhone.doneMessage', {phone: formatPhoneNumber(phone, language)})}
       />

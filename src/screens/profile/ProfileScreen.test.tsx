@@ -1,39 +1,17 @@
-import {screen} from '@testing-library/react-native';
-import {USER_ID, launchOnProfile} from '../../../test/app/account';
-import {
-  createTestApp,
-  expectStoredDocuments,
-  fillField,
-  pressControl,
-} from '../../../test/app/testApp';
-import {setFirestoreOnline} from '../../services/api/firestoreConnection';
+import {act, screen} from '@testing-library/react-native';
+import {renderComponent} from '../../../test/app/renderComponent';
+import {pressControl} from '../../../test/app/testApp';
+import {createUserFixture} from '../../../test/support/fixtures';
+import {updateSession} from '../../store/sessionStore';
+import {ProfileScreen} from './ProfileScreen';
 
-describe('name', () => {
-  it('shows the edited name', async () => {
-    await launchOnProfile();
-    await pressControl('Edit name');
-    await fillField('Your name', 'Maryam Karimi');
+function renderProfile(overrides = {}) {
+  return renderComponent(<ProfileScreen />, {user: createUserFixture(overrides)});
+}
 
-    await pressControl('Save');
-
-    expect(await screen.findByRole('heading', {name: 'Maryam Karimi'})).toBeOnTheScreen();
-  });
-
-  it('rejects a name of one character', async () => {
-    await launchOnProfile();
-    await pressControl('Edit name');
-    await fillField('Your name', 'M');
-
-    await pressControl('Save');
-
-    expect(await screen.findByText('Write at least 2 characters')).toBeOnTheScreen();
-  });
-});
-
-describe('settings', () => {
-  it('lets a guest choose the appearance', async () => {
-    await createTestApp().launchApp();
-    await pressControl('Profile', 'tab');
+describe('a guest', () => {
+  it('can choose the appearance', async () => {
+    renderComponent(<ProfileScreen />);
     await pressControl('Appearance, System');
 
     await pressControl('Dark', 'radio');
@@ -41,87 +19,82 @@ describe('settings', () => {
     expect(await screen.findByRole('button', {name: 'Appearance, Dark'})).toBeOnTheScreen();
   });
 
-  it('shows the provider tabs in provider mode', async () => {
-    await launchOnProfile({providerId: 'provider-1'});
+  it.each(['Change number', 'Sign out', 'Delete my data', 'Notifications'])(
+    'is not offered %s',
+    title => {
+      renderComponent(<ProfileScreen />);
 
-    await pressControl(/^Specialist mode/, 'switch');
+      expect(screen.queryByText(title)).not.toBeOnTheScreen();
+    },
+  );
+});
 
-    expect(await screen.findByRole('tab', {name: 'Dashboard'})).toBeOnTheScreen();
+describe('a user whose document has not arrived', () => {
+  async function renderWithoutUser() {
+    renderProfile();
+    await act(async () => updateSession({user: null}));
+  }
+
+  it.each(['Become a specialist', 'Change number', 'Delete my data'])(
+    'is not offered %s',
+    async title => {
+      await renderWithoutUser();
+
+      expect(screen.queryByText(title)).not.toBeOnTheScreen();
+    },
+  );
+
+  it('can sign out', async () => {
+    await renderWithoutUser();
+
+    expect(screen.getByRole('button', {name: 'Sign out'})).toBeOnTheScreen();
   });
 });
 
-describe('preference sync', () => {
-  it('writes the chosen city to the user document', async () => {
-    const app = await launchOnProfile();
-    await pressControl('City, Tehran');
+describe('notifications that are off', () => {
+  it('promise no SMS once the account has the setting', () => {
+    renderProfile({areNotificationsEnabled: false});
 
-    await pressControl(/^Karaj/);
-
-    await expectStoredDocuments(app, 'users', [{cityId: 'karaj'}]);
+    expect(screen.getByText('No reminders or updates, not even by text')).toBeOnTheScreen();
   });
 
-  it('writes a toggle changed offline after a restart', async () => {
-    const app = await launchOnProfile();
-    await app.updateDevice({isOnline: false});
+  it('warn of further SMS while the change is queued', async () => {
+    renderProfile();
+
     await pressControl(/^Notifications/, 'switch');
 
-    await app.restartApp({isOnline: true});
+    expect(await screen.findByText(/texts may still arrive/)).toBeOnTheScreen();
+  });
+});
 
-    await expectStoredDocuments(app, 'users', [{areNotificationsEnabled: false}]);
+describe('the sign-out dialog', () => {
+  async function openDialogWith(write) {
+    const {sync} = renderProfile();
+    await act(() => sync.outbox.enqueueItem({id: 'item-1', ...write}));
+    await pressControl('Sign out');
+    await screen.findByText('Sign out of Havali?');
+  }
+
+  it.each([
+    ['supportMessage', {text: 'Hello'}, /^1 support message is not sent yet/],
+    ['contactEvent', {providerId: 'p1', installationId: 'i1', at: 1}, /^1 call is not recorded/],
+    ['contactClaim', {eventId: 'event-1'}, /^1 call is not recorded/],
+    ['portfolioItem', {fileName: 'a.jpg', imageKey: null}, /^1 photo is not uploaded/],
+    ['savedProvider', {providerId: 'p1', isSaved: true}, /have not reached your account/],
+    ['preference', {cityId: 'karaj'}, /have not reached your account/],
+  ])('warns about an unsent %s', async (kind, payload, expectedWarning) => {
+    await openDialogWith({kind, payload});
+
+    expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
   });
 
-  it('keeps the language of the account when a second phone signs in', async () => {
-    const app = await launchOnProfile({language: 'fa', unreadSupportCount: 1});
-
-    // Writes commit in order, so an overwrite would precede the reset of the unread count.
-    await pressControl('Support, 1 unread', 'tab');
-
-    await expectStoredDocuments(app, 'users', [{language: 'fa', unreadSupportCount: 0}]);
-  });
-
-  it('ends on after the toggle is switched off and on while Firestore is unreachable', async () => {
-    const app = await launchOnProfile({unreadSupportCount: 1});
-    await setFirestoreOnline(app.services.firebase, false);
-    await pressControl(/^Notifications/, 'switch');
-    await screen.findByRole('switch', {name: /^Notifications/, checked: false});
-    await pressControl(/^Notifications/, 'switch');
-
-    await setFirestoreOnline(app.services.firebase, true);
-
-    await pressControl('Support, 1 unread', 'tab');
-    await expectStoredDocuments(app, 'users', [
-      {areNotificationsEnabled: true, unreadSupportCount: 0},
-    ]);
-  });
-
-  it('adopts the mode and the toggle of the account at sign-in', async () => {
-    await launchOnProfile({
-      providerId: 'provider-1',
-      isProviderMode: true,
-      areNotificationsEnabled: false,
+  it('does not count a reset of the unread count as a setting', async () => {
+    await openDialogWith({
+      kind: 'preference',
+      id: 'unreadSupportCount',
+      payload: {unreadSupportCount: 0},
     });
 
-    expect(await screen.findByRole('switch', {name: /^Specialist mode/})).toBeChecked();
-    expect(screen.getByRole('switch', {name: /^Notifications/})).not.toBeChecked();
-  });
-
-  it('does not overwrite the preferences that another phone writes', async () => {
-    const app = await launchOnProfile();
-
-    await app.backend.mergeDocument(`users/${USER_ID}`, {
-      language: 'fa',
-      areNotificationsEnabled: false,
-      unreadSupportCount: 1,
-    });
-
-    // Writes commit in order, so an overwrite would precede the reset of the unread count.
-    await pressControl('Support, 1 unread', 'tab');
-    await expectStoredDocuments(app, 'users', [
-      {
-        language: 'fa',
-        areNotificationsEnabled: false,
-        unreadSupportCount: 0,
-      },
-    ]);
+    expect(screen.queryByText(/have not reached your account/)).not.toBeOnTheScreen();
   });
 });

@@ -1,54 +1,39 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {FailedWrites} from '../../components/feedback/FailedWrites';
-import {PlainList} from '../../components/layout/Card';
+import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {SkyHeader} from '../../components/layout/Header';
-import {ListRow} from '../../components/layout/ListRow';
-import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
 import {ScrollScreen} from '../../components/layout/Screen';
-import {useLocale} from '../../hooks/useLocale';
-import {useOwnProviderId, useUserId} from '../../store/sessionStore';
+import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
+import {useUser, useUserId} from '../../store/sessionStore';
+import {AccountMenu} from './AccountMenu';
 import {AccountSummary} from './AccountSummary';
-import {BecomeProviderCard, GuestCard} from './InvitationCards';
+import {BecomeProviderCard} from './BecomeProviderCard';
+import {GuestIntroduction} from './GuestIntroduction';
 import {ModeCard} from './ModeCard';
 import {SettingsCard} from './SettingsCard';
-import {SignOutRow} from './SignOutRow';
+
+function AccountOverview(): ReactElement {
+  const user = useUser();
+  if (!user) {
+    return <CardListSkeleton count={2} />;
+  }
+  return (
+    <>
+      <AccountSummary user={user} />
+      {user.providerId === null ? <BecomeProviderCard /> : <ModeCard />}
+    </>
+  );
+}
 
 export function ProfileScreen(): ReactElement {
-  const {t} = useLocale();
-  const navigation = useNavigation();
-  const isSignedIn = useUserId() !== null;
-  const isProvider = useOwnProviderId() !== null;
+  const isGuest = useUserId() === null;
   return (
     <ScrollScreen hasSky header={<SkyHeader />}>
-      {isSignedIn ? <AccountSummary /> : <GuestCard />}
-      {isProvider ? <ModeCard /> : <BecomeProviderCard />}
+      {isGuest ? <GuestIntroduction /> : <AccountOverview />}
       <FailedWrites kind="preference" />
       <SettingsCard />
       <NotificationPermissionBanner isInSettings />
-      <PlainList>
-        {isSignedIn && (
-          <ListRow
-            icon="sim-outline"
-            title={t('changePhone.title')}
-            onPress={() => navigation.navigate('ChangePhone')}
-          />
-        )}
-        <ListRow
-          icon="shield-lock-outline"
-          title={t('legal.title')}
-          onPress={() => navigation.navigate('Legal')}
-        />
-        {isSignedIn && <SignOutRow />}
-        {isSignedIn && (
-          <ListRow
-            icon="trash-can-outline"
-            title={t('deleteAccount.title')}
-            titleColor="danger"
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        )}
-      </PlainList>
+      <AccountMenu />
     </ScrollScreen>
   );
 }

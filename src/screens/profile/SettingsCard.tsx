@@ -3,29 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {ListCard} from '../../components/layout/Card';
 import {ListRow} from '../../components/layout/ListRow';
-import {SwitchRow} from '../../components/controls/SwitchRow';
 import {useCity} from '../../hooks/directory/useCatalog';
-import {useAreNotificationsEnabled} from '../../hooks/notifications/useNotificationAccess';
 import {usePreferenceActions} from '../../hooks/session/usePreferenceActions';
 import {useLocale} from '../../hooks/useLocale';
 import {useSessionStore} from '../../store/sessionStore';
 import {APPEARANCES, updateSettings, useSettingsStore} from '../../store/settingsStore';
+import {NotificationRow} from './NotificationRow';
 import {OptionRow} from './OptionRow';
-
-function NotificationRow(): ReactElement {
-  const {t} = useLocale();
-  const areNotificationsEnabled = useAreNotificationsEnabled();
-  const {setNotificationsEnabled} = usePreferenceActions();
-  return (
-    <SwitchRow
-      icon="bell-outline"
-      title={t('profile.notifications')}
-      subtitle={areNotificationsEnabled ? undefined : t('profile.notificationsOff')}
-      isOn={areNotificationsEnabled}
-      onChange={setNotificationsEnabled}
-    />
-  );
-}
 
 export function SettingsCard(): ReactElement {
   const {t, language} = useLocale();

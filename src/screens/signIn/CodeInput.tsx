@@ -4,7 +4,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {useIsRtl, useLocale} from '../../hooks/useLocale';
-import {RADIUS, SIZE, createThemedStyles} from '../../theme';
+import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
 import {parseCodeInput} from './parseCodeInput';
 
 interface CodeInputProps {
@@ -26,6 +26,7 @@ export function CodeInput({code, isInvalid, onChange}: CodeInputProps): ReactEle
             key={index}
             style={[
               styles.box,
+              index < code.length && styles.filled,
               index === code.length && styles.active,
               isInvalid && styles.invalid,
             ]}>
@@ -54,12 +55,13 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: SIZE.control,
-    borderRadius: RADIUS.control,
+    borderRadius: RADIUS.control - SPACE.xs,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  active: {borderWidth: 2, borderColor: colors.primary},
+  filled: {borderColor: colors.textSecondary, backgroundColor: colors.surface},
+  active: {borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.surface},
   invalid: {borderColor: colors.danger},
   // iOS sends no touches to a view with an opacity of 0.01 or less, which would disable Paste.
   input: {opacity: 0.02, color: 'transparent'},

@@ -16,7 +16,7 @@ import {useLocale} from '../../hooks/useLocale';
 import {useCreateId} from '../../hooks/useSystem';
 import {CodeInput} from './CodeInput';
 import {ResendButton} from './ResendButton';
-import {SignInError} from './SignInError';
+import {VerificationError} from './VerificationError';
 import {StepCard} from './StepCard';
 
 export interface CodeSubmissionProps {
@@ -92,12 +92,12 @@ export function CodeStep({
           onPress={onEditPhone}
         />
       }>
+      <CodeInput code={code} isInvalid={submission.isError && code === ''} onChange={changeCode} />
+      <VerificationError error={submission.error} onRetry={() => submitCode(code)} />
+      <VerificationError error={resend.error} onRetry={resendCode} />
       {warning && (
         <Banner tone="warning" icon="clock-outline" message={t(`codeWarnings.${warning}`)} />
       )}
-      <CodeInput code={code} isInvalid={submission.isError && code === ''} onChange={changeCode} />
-      <SignInError error={submission.error} onRetry={() => submitCode(code)} />
-      <SignInError error={resend.error} onRetry={resendCode} />
       <Button
         label={submitLabel}
         disabled={code.length < SIGN_IN_CODE_LENGTH}

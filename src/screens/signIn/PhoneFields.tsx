@@ -1,11 +1,13 @@
 import {ACCOUNT_CALLABLE_SCHEMAS} from '@havali/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {useRequestCode, type CodeRequest} from '../../hooks/session/useRequestCode';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {SignInError} from './SignInError';
+import {FONTS, TYPOGRAPHY, useMaxFontScale} from '../../theme';
+import {VerificationError} from './VerificationError';
 
 export interface PhoneStepProps {
   initialPhone: string;
@@ -42,10 +44,16 @@ export function PhoneFields({
         autoFocus
         inputMode="tel"
         autoComplete="tel"
-        onSubmitEditing={submitPhone}
+        maxFontSizeMultiplier={useMaxFontScale('title')}
+        style={styles.input}
+        onSubmitEditing={request.isPending ? undefined : submitPhone}
       />
-      <SignInError error={request.error} onRetry={submitPhone} />
+      <VerificationError error={request.error} onRetry={submitPhone} />
       <Button label={t('signIn.sendCode')} isLoading={request.isPending} onPress={submitPhone} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  input: {fontSize: TYPOGRAPHY.title.fontSize, fontFamily: FONTS.medium, letterSpacing: 1},
+});

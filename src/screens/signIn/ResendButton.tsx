@@ -15,7 +15,7 @@ interface ResendButtonProps {
   onPress: () => void;
 }
 
-/** Shows a countdown until `resendAt`. */
+/** Renders a countdown instead of the button until `resendAt`. */
 export function ResendButton({resendAt, ...props}: ResendButtonProps): ReactElement {
   const {t} = useLocale();
   const secondCount = useCountdown(resendAt);

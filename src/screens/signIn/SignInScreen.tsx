@@ -8,22 +8,23 @@ import {ScrollScreen} from '../../components/layout/Screen';
 import {useCodeSignIn} from '../../hooks/session/useCodeSignIn';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useLocale} from '../../hooks/useLocale';
-import type {RootScreenProps} from '../../navigation/routes';
+import type {RootScreenProps, SignedInRoute} from '../../navigation/routes';
 import {useUser, useUserId} from '../../store/sessionStore';
 import {SPACE} from '../../theme';
 import {AccountLoadingStep} from './AccountLoadingStep';
 import {NameStep} from './NameStep';
 import {PhoneStep} from './PhoneStep';
+import {SignInBrand} from './SignInBrand';
 import {VerificationSteps} from './VerificationSteps';
 
-function GuestSteps(): ReactElement {
+function GuestSteps({nextRoute}: {nextRoute?: SignedInRoute}): ReactElement {
   const {t} = useLocale();
   const signIn = useCodeSignIn();
   return (
     <VerificationSteps
       submission={signIn}
       submitLabel={t('common.signIn')}
-      renderPhoneStep={props => <PhoneStep {...props} />}
+      renderPhoneStep={props => <PhoneStep {...props} nextRouteName={nextRoute?.name} />}
     />
   );
 }
@@ -56,7 +57,8 @@ export function SignInScreen({navigation, route}: RootScreenProps<'SignIn'>): Re
           <BackButton kind="close" variant="surface" />
         </SkyHeader>
       }>
-      {isGuest ? <GuestSteps /> : <AccountSteps />}
+      <SignInBrand />
+      {isGuest ? <GuestSteps nextRoute={nextRoute} /> : <AccountSteps />}
       <Skyline style={[styles.skyline, {marginBottom}]} />
     </ScrollScreen>
   );

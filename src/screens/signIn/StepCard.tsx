@@ -1,7 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
-import {Logo} from '../../components/art/Logo';
 import {Card} from '../../components/layout/Card';
 import {Column, Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
@@ -18,16 +16,9 @@ interface StepCardProps {
 }
 
 export function StepCard({step, title, message, link, children}: StepCardProps): ReactElement {
-  // Without the logo, the field and its button fit above the keyboard.
-  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   return (
     <Card style={styles.card}>
       <StepDots currentStep={step} />
-      {!isKeyboardVisible && (
-        <Row style={styles.centeredRow}>
-          <Logo size={60} />
-        </Row>
-      )}
       <Column>
         <Text role="heading" variant="title" align="center">
           {title}

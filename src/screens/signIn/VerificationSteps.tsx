@@ -7,7 +7,7 @@ interface VerificationStepsProps extends CodeSubmissionProps {
   renderPhoneStep: (props: PhoneStepProps) => ReactElement;
 }
 
-/** Asks for a phone number, and then passes the code that it received to `submission`. */
+/** Requests a code for a phone number, and then passes the entered code to `submission`. */
 export function VerificationSteps({
   renderPhoneStep,
   ...submissionProps

@@ -1,6 +1,6 @@
 import {SUPPORT_MESSAGE_LENGTH, supportTextSchema} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {type StyleProp, type ViewStyle} from 'react-native';
 import {FieldError} from '../../components/forms/FieldError';
 import {IconButton} from '../../components/controls/IconButton';
 import {Column, Row} from '../../components/layout/Layout';
@@ -9,26 +9,36 @@ import {TextField} from '../../components/forms/TextField';
 import {useSendDraft} from '../../hooks/support/useSendDraft';
 import {useLocale} from '../../hooks/useLocale';
 import {setDraftText, useSupportStore} from '../../store/supportStore';
-import {SIZE, SPACE} from '../../theme';
+import {
+  FontScaleLimitContext,
+  MAX_PINNED_FONT_SCALE,
+  SIZE,
+  SPACE,
+  createThemedStyles,
+} from '../../theme';
 
 const MAX_LENGTH = SUPPORT_MESSAGE_LENGTH.max;
 const COUNTER_THRESHOLD_LENGTH = 0.8 * MAX_LENGTH;
 
 function LengthCounter({length}: {length: number}): ReactElement {
   const {t} = useLocale();
+  const styles = useStyles();
   const isTooLong = length > MAX_LENGTH;
   return (
-    <Row wrap style={styles.counter}>
-      <Text variant="caption" color={isTooLong ? 'danger' : 'textSecondary'}>
-        {t('common.fraction', {value: length, total: MAX_LENGTH})}
-      </Text>
-      {isTooLong && <FieldError message={t('validation.tooLong', {limit: MAX_LENGTH})} />}
-    </Row>
+    <FontScaleLimitContext value={MAX_PINNED_FONT_SCALE}>
+      <Row wrap style={styles.counter}>
+        {isTooLong && <FieldError message={t('validation.tooLong', {limit: MAX_LENGTH})} />}
+        <Text variant="caption" color={isTooLong ? 'danger' : 'textSecondary'}>
+          {t('common.fraction', {value: length, total: MAX_LENGTH})}
+        </Text>
+      </Row>
+    </FontScaleLimitContext>
   );
 }
 
 export function Composer({style}: {style: StyleProp<ViewStyle>}): ReactElement {
   const {t} = useLocale();
+  const styles = useStyles();
   const sendDraft = useSendDraft();
   const draftText = useSupportStore(state => state.draftText);
   const text = draftText.trim();
@@ -45,7 +55,8 @@ export function Composer({style}: {style: StyleProp<ViewStyle>}): ReactElement {
             placeholder={t('support.messageLabel')}
             value={draftText}
             onChangeText={setDraftText}
-            frameStyle={styles.frame}
+            hitSlop={SPACE.sm}
+            frameStyle={[styles.frame, text.length > MAX_LENGTH && styles.invalidFrame]}
             style={styles.input}
           />
         </Column>
@@ -61,10 +72,22 @@ export function Composer({style}: {style: StyleProp<ViewStyle>}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  composer: {paddingHorizontal: SIZE.tabBarMargin, paddingTop: SPACE.sm, paddingBottom: SPACE.md},
-  counter: {columnGap: SPACE.md, paddingHorizontal: SPACE.sm},
+const useStyles = createThemedStyles(({colors}) => ({
+  composer: {
+    paddingHorizontal: SIZE.tabBarMargin,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
+  counter: {justifyContent: 'space-between', columnGap: SPACE.md, paddingHorizontal: SPACE.sm},
   controls: {alignItems: 'flex-end'},
   frame: {borderRadius: SIZE.control / 2},
-  input: {minHeight: SIZE.control - 2, maxHeight: 120, paddingHorizontal: SPACE.lg},
-});
+  invalidFrame: {borderColor: colors.danger},
+  // With the frame's padding and border, one line is as high as the Send button.
+  input: {
+    minHeight: SIZE.control - 2 * (SPACE.sm + 1),
+    maxHeight: 104,
+    paddingHorizontal: SPACE.lg,
+  },
+}));

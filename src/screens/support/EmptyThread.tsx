@@ -33,7 +33,7 @@ export function EmptyThread({query}: {query: UseQueryResult}): ReactElement {
     <>
       <LeadCallout
         tone="info"
-        icon="forum"
+        icon="headset"
         title={t('support.emptyTitle')}
         message={t('support.emptyMessage')}
       />

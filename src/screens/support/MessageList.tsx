@@ -16,7 +16,7 @@ import type {Pages} from '../../hooks/usePagination';
 import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
 import {useUser} from '../../store/sessionStore';
-import {SIZE, SPACE} from '../../theme';
+import {RADIUS, SIZE, SPACE, THEMES} from '../../theme';
 import {MessageBubble} from './MessageBubble';
 
 interface MessageRowProps {
@@ -115,6 +115,7 @@ export function MessageList({messages, pages}: MessageListProps): ReactElement {
         ListHeaderComponent={<OlderPageStatus {...pages} />}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={pages.loadNextPage}
+        contentContainerStyle={styles.content}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={followLastMessage}
@@ -137,6 +138,14 @@ export function MessageList({messages, pages}: MessageListProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: {gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs},
-  newReplyButton: {position: 'absolute', bottom: SPACE.sm, alignSelf: 'center'},
+  newReplyButton: {
+    position: 'absolute',
+    bottom: SPACE.sm,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.full,
+    boxShadow: THEMES.light.floatingShadow,
+  },
   status: {minHeight: SPACE.xxl},
+  content: {paddingBottom: SPACE.xs},
 });

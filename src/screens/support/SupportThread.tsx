@@ -29,11 +29,14 @@ export function SupportThread({backButton}: {backButton: 'back' | 'none'}): Reac
   );
   return (
     <Screen
-      header={<Header title={t('support.title')} backButton={backButton} trailing={helpButton} />}>
-      <ThreadBanner
-        hasRefreshFailed={hasMessages && pages.query.isError}
-        onRetry={() => pages.query.refetch()}
-      />
+      header={
+        <Header title={t('support.title')} backButton={backButton} trailing={helpButton}>
+          <ThreadBanner
+            hasRefreshFailed={hasMessages && pages.query.isError}
+            onRetry={() => pages.query.refetch()}
+          />
+        </Header>
+      }>
       {/* The keyboard covers the area that bottomInset reserves. */}
       <KeyboardAvoidingView
         behavior="padding"

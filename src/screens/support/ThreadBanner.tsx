@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/feedback/Banner';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
+import {useUserId} from '../../store/sessionStore';
 import {SPACE} from '../../theme';
 
 interface ThreadBannerProps {
@@ -14,10 +15,11 @@ interface ThreadBannerProps {
 export function ThreadBanner({hasRefreshFailed, onRetry}: ThreadBannerProps): ReactElement | null {
   const {t} = useLocale();
   const isOnline = useIsOnline();
+  const isGuest = useUserId() === null;
   if (!isOnline) {
-    return (
-      <Banner tone="warning" icon="wifi-off" message={t('support.offline')} style={styles.banner} />
-    );
+    // A guest's text stays a draft, which reconnecting does not send.
+    const message = t(isGuest ? 'support.offlineGuest' : 'support.offline');
+    return <Banner tone="warning" icon="wifi-off" message={message} style={styles.banner} />;
   }
   return hasRefreshFailed ? (
     <Banner

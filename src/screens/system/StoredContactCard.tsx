@@ -7,16 +7,20 @@ import {Avatar} from '../../components/media/Avatar';
 import {useCallProvider} from '../../hooks/contacts/useCallProvider';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useLocale} from '../../hooks/useLocale';
+import {useHasRoomForIcon} from '../../theme';
 
 /** A provider with Call only, because an outdated build cannot open a provider's page. */
 export function StoredContactCard({entry}: {entry: ListingEntry}): ReactElement {
   const {t} = useLocale();
   const {getSkillNames} = useCatalogNames();
   const callProvider = useCallProvider();
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <ListCard>
       <ListRow
-        leading={<Avatar name={entry.displayName} photoKey={entry.photoKey} size={48} />}
+        leading={
+          hasRoomForIcon && <Avatar name={entry.displayName} photoKey={entry.photoKey} size={48} />
+        }
         title={entry.displayName}
         subtitle={getSkillNames(entry.categoryIds)}
         trailing={

@@ -8,6 +8,13 @@ export const accountMessages = {
     steps: {phone: 'Number', code: 'Code', name: 'Name'},
     phoneTitle: 'Sign in or register',
     phoneMessage: 'We will text you a sign-in code.',
+    reasons: {
+      FollowUpForm:
+        'Confirm your number, so that the specialist can call you and we can remind you.',
+      WriteReview: 'Confirm your number to write a review. It is not shown with the review.',
+      Report: 'Confirm your number to send a report. The specialist is not told who sent it.',
+      ProviderWizard: 'Confirm your number to create your free specialist page.',
+    },
     phoneLabel: 'Mobile number',
     phonePlaceholder: '09XXXXXXXXX',
     sendCode: 'Send code',
@@ -27,7 +34,12 @@ export const accountMessages = {
   nameForm: {
     label: 'Your name',
     visibility: 'Specialists see your name on follow-ups, and it appears on your reviews.',
-    providerHint: 'To change the name on your specialist page, edit it from the dashboard.',
+    usesTitle: 'Where your name appears',
+    uses: {
+      followUps: 'On your follow-ups, for the specialist',
+      reviews: 'On your reviews, for everyone',
+      providerPage: 'Not on your specialist page; edit that name from the dashboard',
+    },
     offline: 'Offline. Connect to the internet to save your name.',
     saved: 'Name saved',
   },
@@ -48,6 +60,7 @@ export const accountMessages = {
     appearances: {system: 'System', light: 'Light', dark: 'Dark'},
     notifications: 'Notifications',
     notificationsOff: 'No reminders or updates, not even by text',
+    notificationsOffQueued: 'Not saved to your account yet, so texts may still arrive',
   },
   signOut: {
     action: 'Sign out',
@@ -67,14 +80,14 @@ export const accountMessages = {
   },
   deleteAccount: {
     title: 'Delete my data',
-    introduction:
-      'This closes your account for good. You can register again with the same number, as a new user.',
-    erasedTitle: 'What is deleted',
+    newAccountHint: 'You can register again with the same number, as a new user.',
+    erasedTitle: 'What is deleted for good',
     erased: {
       account: 'Your name, number and saved specialists',
       followUps: 'Your follow-ups; open ones are cancelled and the other person is told',
       messages: 'Your support messages and notifications',
       providerPage: 'Your specialist page, its portfolio and the reviews it received',
+      agendaEntries: 'Jobs you added yourself, with their customers’ details',
       documents: 'Your identity documents and licenses',
     },
     retainedTitle: 'What stays',

@@ -18,6 +18,7 @@ export const sessionMessages = {
     contactMessage: 'Change your contact number too, so that customers can reach you.',
   },
   signedOut: {
+    signInAgain: 'Sign in again',
     accountDeleted: {
       title: 'This account was deleted',
       message:
@@ -26,12 +27,11 @@ export const sessionMessages = {
     phoneChanged: {
       title: 'This account has a new number',
       message:
-        'Its number was changed, so this phone is signed out. Sign in with the new number. If you did not ask for this, message support.',
+        'Its number was changed, so this phone is signed out. Sign in with the new number. If you did not ask for this, register with your own number and message support.',
     },
     credentialRejected: {
       title: 'You have been signed out',
-      message:
-        'This usually means that the account was deleted on another phone. If it was not, sign in again.',
+      message: 'This usually means that the account was deleted. If it was not, sign in again.',
     },
   },
   deletedFollowUp: {

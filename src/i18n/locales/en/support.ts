@@ -14,7 +14,8 @@ export const supportMessages = {
       sent: 'Sent · {{time}}',
       reply: 'Support · {{time}}',
     },
-    offline: 'Offline. Messages are sent when you reconnect.',
+    offline: 'Offline. Messages are sent when the app reconnects.',
+    offlineGuest: 'Offline. Connect and sign in to send a message.',
     refreshFailed: 'Could not check for new replies.',
     help: 'Help topics',
     topics: {
