@@ -1,4 +1,4 @@
-import {decodeNameListing, type ListingEntry, type NameListing} from '@havali/domain';
+import {SECOND_MS, decodeNameListing, type ListingEntry, type NameListing} from '@havali/domain';
 import {
   Timestamp,
   collection,
@@ -34,26 +34,63 @@ const EMPTY_REPLICA: IndexReplica = {
   updatedAt: {seconds: 0, nanoseconds: 0},
 };
 
-async function fetchNextShard(
+/** The length of a filled shard's `rowsJson`. */
+const FULL_SHARD_LENGTH = 120_000;
+/** A fifth of READ_TIMEOUT_MS, so that a page still arrives if the link slows down. */
+const TARGET_PAGE_DURATION_MS = 3 * SECOND_MS;
+const MAX_SHARD_PAGE_SIZE = 20;
+
+interface ShardPage {
+  replica: IndexReplica;
+  isLastPage: boolean;
+  nextPageSize: number;
+}
+
+/** Returns how many shards a link can carry in one request, from its last response. */
+export function calculateShardPageSize(receivedLength: number, durationMs: number): number {
+  const expectedLength = (receivedLength * TARGET_PAGE_DURATION_MS) / Math.max(durationMs, 1);
+  return Math.min(Math.max(Math.floor(expectedLength / FULL_SHARD_LENGTH), 1), MAX_SHARD_PAGE_SIZE);
+}
+
+function addShard(replica: IndexReplica, shard: QueryDocumentSnapshot): IndexReplica {
+  const {rowsJson, updatedAt} = shard.data();
+  return {
+    rowsJsonByShardId: {...replica.rowsJsonByShardId, [shard.id]: rowsJson},
+    updatedAt: {seconds: updatedAt.seconds, nanoseconds: updatedAt.nanoseconds},
+    cursorShardId: shard.id,
+  };
+}
+
+async function fetchShardPage(
   firestore: Firestore,
   indexKey: string,
-  {updatedAt, cursorShardId}: IndexReplica,
-): Promise<QueryDocumentSnapshot | undefined> {
+  replica: IndexReplica,
+  pageSize: number,
+): Promise<ShardPage> {
+  const {updatedAt, cursorShardId} = replica;
   const cursorTime = new Timestamp(updatedAt.seconds, updatedAt.nanoseconds);
-  const nextShard = query(
+  const changedShards = query(
     collection(firestore, 'listingShards'),
     where('indexKey', '==', indexKey),
     orderBy('updatedAt'),
     orderBy(documentId()),
     cursorShardId ? startAfter(cursorTime, cursorShardId) : startAfter(cursorTime),
-    limit(1),
+    limit(pageSize),
   );
-  return (await awaitServerResponse(firestore, getDocsFromServer(nextShard))).docs[0];
+  const startTime = performance.now();
+  const {docs} = await awaitServerResponse(firestore, getDocsFromServer(changedShards));
+  const receivedLength = docs.reduce((sum, shard) => sum + shard.get('rowsJson').length, 0);
+  return {
+    replica: docs.reduce(addShard, replica),
+    isLastPage: docs.length < pageSize || docs[0].get('isOnlyShard'),
+    nextPageSize: calculateShardPageSize(receivedLength, performance.now() - startTime),
+  };
 }
 
 /**
- * Downloads the shards that changed since `cachedReplica` was fetched. Each has a request and a
- * timeout of its own, and a replica that `onProgress` received resumes the download after a failure.
+ * Downloads the shards that changed since `cachedReplica` was fetched. The first request asks for
+ * one, so that a list appears at once. A replica that `onProgress` received resumes the download
+ * after a failure.
  */
 export async function fetchIndexReplica(
   {publicFirestore}: FirebaseClients,
@@ -61,24 +98,14 @@ export async function fetchIndexReplica(
   cachedReplica = EMPTY_REPLICA,
   onProgress?: (partialReplica: IndexReplica) => Promise<void>,
 ): Promise<IndexReplica> {
-  let replica = cachedReplica;
-  let shard = await fetchNextShard(publicFirestore, indexKey, replica);
-  while (shard) {
-    const {rowsJson, updatedAt, isOnlyShard} = shard.data();
-    replica = {
-      rowsJsonByShardId: {...replica.rowsJsonByShardId, [shard.id]: rowsJson},
-      updatedAt: {seconds: updatedAt.seconds, nanoseconds: updatedAt.nanoseconds},
-      cursorShardId: shard.id,
-    };
-    if (isOnlyShard) {
-      break;
-    }
-    [shard] = await Promise.all([
-      fetchNextShard(publicFirestore, indexKey, replica),
-      onProgress?.(replica),
+  let page = await fetchShardPage(publicFirestore, indexKey, cachedReplica, 1);
+  while (!page.isLastPage) {
+    [page] = await Promise.all([
+      fetchShardPage(publicFirestore, indexKey, page.replica, page.nextPageSize),
+      onProgress?.(page.replica),
     ]);
   }
-  return {rowsJsonByShardId: replica.rowsJsonByShardId, updatedAt: replica.updatedAt};
+  return {rowsJsonByShardId: page.replica.rowsJsonByShardId, updatedAt: page.replica.updatedAt};
 }
 
 /** Returns the city's providers whose name matches one of `nameKeys`, the highest rated first. */
