@@ -67,6 +67,11 @@ export function listReminderNotifications(followUp: FollowUp): FollowUpNotificat
   }
 }
 
+/** Once `scheduledAt` has passed, only a proposed time can still take place. */
+function getExpectedTime({scheduledAt, proposedTime}: FollowUpSnapshot, now: EpochMs): EpochMs {
+  return scheduledAt <= now && proposedTime && proposedTime > now ? proposedTime : scheduledAt;
+}
+
 /** Describes the change from `previous` to `followUp`. Returns null when the recipient need not know. */
 export function createChangeNotification(
   change: Omit<FollowUpNotificationContent, 'kind'>,
@@ -81,14 +86,19 @@ export function createChangeNotification(
     return {...change, kind: 'followUpProposalAccepted'};
   }
   const isExpiredRequest =
-    recipientRole === 'provider' && previous?.state === 'Pending' && previous.scheduledAt <= now;
+    recipientRole === 'provider' &&
+    previous?.state === 'Pending' &&
+    getExpectedTime(previous, now) <= now;
   if (previous === null || isExpiredRequest) {
     return followUp.state === 'Pending'
       ? {...change, kind: 'followUpRequested', previous: null}
       : null;
   }
   // The recipient recognizes a closed follow-up by the title and time that they know.
-  const closure = {...change, followUp: {...previous, state: followUp.state}};
+  const closure = {
+    ...change,
+    followUp: {...previous, scheduledAt: getExpectedTime(previous, now), state: followUp.state},
+  };
   switch (followUp.state) {
     case 'Cancelled':
       return {...closure, kind: followUp.isSeriesEnd ? 'followUpSeriesEnded' : 'followUpCancelled'};

@@ -44,6 +44,8 @@ export interface FollowUpNotificationContent {
   followUp: FollowUpSnapshot;
   /** What the recipient last learned; null for a request, a reminder and a nudge. */
   previous: FollowUpSnapshot | null;
+  /** The times in the notifications that this one replaced, which the recipient may have seen. */
+  supersededTimes?: EpochMs[];
 }
 
 export interface AgendaNotificationContent {

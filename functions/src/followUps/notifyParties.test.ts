@@ -16,6 +16,7 @@ import {readNotificationKinds} from '../../../test/support/testContext';
 import {createFollowUp} from './createFollowUp';
 import {dispatchReminders} from './dispatchReminders';
 import {editFollowUp} from './editFollowUp';
+import {proposeFollowUpTime} from './proposals';
 import {cancelFollowUp, confirmFollowUp, markFollowUpDone} from './transitions';
 
 jest.mock('firebase-functions/logger');
@@ -33,6 +34,11 @@ const STEPS = {
   moveTo10Jan: context => applyEdit(context, {scheduledAt: INPUT.scheduledAt}),
   moveTo12Jan: context => applyEdit(context, {scheduledAt: INPUT.scheduledAt + 2 * DAY_MS}),
   moveTo14Jan: context => applyEdit(context, {scheduledAt: INPUT.scheduledAt + 4 * DAY_MS}),
+  propose12Jan: async context =>
+    proposeFollowUpTime(context, PROVIDER, {
+      ...(await readFollowUp(context)),
+      proposedTime: INPUT.scheduledAt + 2 * DAY_MS,
+    }),
   cancel: context => cancelFollowUp(context, CUSTOMER, INPUT),
   cancelAsProvider: context => cancelFollowUp(context, PROVIDER, INPUT),
   markDone: context => markFollowUpDone(context, CUSTOMER, INPUT),
@@ -116,6 +122,38 @@ it('cancels both times after the SMS of a move has timed out', async () => {
 
   expect(listSmsTexts(context).slice(1).sort()).toEqual([
     'Havali: The job on 10 Jan at 10:00 was cancelled by the customer.',
+    'Havali: The job on 12 Jan at 10:00 was cancelled by the customer.',
+  ]);
+});
+
+it('cancels all three times after two moves that were not acknowledged', async () => {
+  const context = await createContextWithFollowUp({state: 'Confirmed'});
+
+  await applySteps(context, ['moveTo12Jan', 'moveTo14Jan', 'cancel', 'sendSms']);
+
+  expect(listSmsTexts(context).sort()).toEqual([
+    'Havali: The job on 10 Jan at 10:00 was cancelled by the customer.',
+    'Havali: The job on 12 Jan at 10:00 was cancelled by the customer.',
+    'Havali: The job on 14 Jan at 10:00 was cancelled by the customer.',
+  ]);
+});
+
+it("cancels a request's first time after its SMS timed out and it was moved", async () => {
+  const context = await createContextWithParties();
+
+  await applySteps(context, ['request', 'sendSmsWithTimeout', 'moveTo12Jan', 'cancel', 'sendSms']);
+
+  expect(listSmsTexts(context).at(-1)).toBe(
+    'Havali: The job on 10 Jan at 10:00 was cancelled by the customer.',
+  );
+});
+
+it('cancels the proposed time of a request whose own time has passed', async () => {
+  const context = await createContextWithFollowUp({state: 'Pending'});
+
+  await applySteps(context, ['propose12Jan', 'reachScheduledTime', 'cancel', 'sendSms']);
+
+  expect(listSmsTexts(context)).toEqual([
     'Havali: The job on 12 Jan at 10:00 was cancelled by the customer.',
   ]);
 });

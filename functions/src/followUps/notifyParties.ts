@@ -4,9 +4,10 @@ import {
   createFollowUpSnapshot,
   getPartyUserId,
   isReminderKind,
+  type EpochMs,
   type FollowUp,
   type FollowUpActor,
-  type FollowUpSnapshot,
+  type FollowUpNotificationContent,
 } from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
@@ -21,6 +22,8 @@ interface FollowUpChange {
   followUp: FollowUp;
   actor: FollowUpActor;
 }
+
+type KnownVersion = Pick<FollowUpNotificationContent, 'previous' | 'supersededTimes'>;
 
 /** Returns whether a reminder or nudge that was dispatched before the change still applies. */
 function isReminderValid({previous, followUp}: FollowUpChange): boolean {
@@ -37,27 +40,42 @@ function isReplacedByChange({kind}: FollowUpNotificationDocument, change: Follow
 }
 
 /**
- * Returns what a party may have learned last; null is nothing. A move can be shown although its
- * acknowledgement is lost, and an SMS that timed out can arrive. A follow-up that closes afterwards
- * is therefore announced under both times.
+ * Returns the times, oldest first, that a party may know although no delivery confirmed them. A move
+ * can be shown although its acknowledgement is lost, and an SMS that timed out can arrive.
+ */
+function listUnconfirmedTimes(undeliveredChange: FollowUpNotificationDocument): EpochMs[] {
+  const {previous, followUp, supersededTimes = [], smsAttemptCount} = undeliveredChange;
+  // A request counts only once its SMS was attempted, so that withdrawing it at once sends nothing.
+  const sentTimes = previous || smsAttemptCount > 0 ? [followUp.scheduledAt] : [];
+  return [...new Set([...supersededTimes, ...sentTimes])].filter(
+    time => time !== previous?.scheduledAt,
+  );
+}
+
+/**
+ * Returns the versions from which a party is told the change; a null `previous` is none. A follow-up
+ * that closes is announced under every time that the party may know.
  */
 function listKnownVersions(
   {previous, followUp}: FollowUpChange,
   undeliveredChange?: FollowUpNotificationDocument,
-): (FollowUpSnapshot | null)[] {
+): KnownVersion[] {
   if (!undeliveredChange) {
-    return [previous ? createFollowUpSnapshot(previous) : null];
+    return [{previous: previous ? createFollowUpSnapshot(previous) : null}];
   }
-  const {previous: deliveredVersion, followUp: sentVersion, smsAttemptCount} = undeliveredChange;
-  // A request counts only once its SMS was attempted, so that withdrawing it at once sends nothing.
-  const mayKnowOtherTime = deliveredVersion
-    ? sentVersion.scheduledAt !== deliveredVersion.scheduledAt
-    : smsAttemptCount > 0;
-  if (mayKnowOtherTime && !followUp.isUpcoming) {
-    return [deliveredVersion, sentVersion];
+  const {previous: deliveredVersion, followUp: sentVersion} = undeliveredChange;
+  const unconfirmedTimes = listUnconfirmedTimes(undeliveredChange);
+  if (!followUp.isUpcoming) {
+    return [
+      {previous: deliveredVersion},
+      ...unconfirmedTimes.map(scheduledAt => ({previous: {...sentVersion, scheduledAt}})),
+    ];
   }
-  const isMovedBack = mayKnowOtherTime && followUp.scheduledAt === deliveredVersion?.scheduledAt;
-  return [isMovedBack ? sentVersion : deliveredVersion];
+  const isMovedBack =
+    unconfirmedTimes.length > 0 && followUp.scheduledAt === deliveredVersion?.scheduledAt;
+  return [
+    {previous: isMovedBack ? sentVersion : deliveredVersion, supersededTimes: unconfirmedTimes},
+  ];
 }
 
 /**
@@ -92,7 +110,7 @@ export async function notifyParties(
           recipientRole: role,
           actor,
           followUp: createFollowUpSnapshot(followUp),
-          previous: knownVersion,
+          ...knownVersion,
         },
         clock.now(),
       );
