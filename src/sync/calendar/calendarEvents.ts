@@ -1,8 +1,16 @@
-import {HOUR_MS, OPEN_FOLLOW_UP_STATES, getOtherParty, type FollowUp} from '@havali/domain';
+import {
+  HOUR_MS,
+  OPEN_FOLLOW_UP_STATES,
+  createFollowUpLink,
+  getOtherParty,
+  type FollowUp,
+} from '@havali/domain';
 import pLimit from 'p-limit';
+import {i18n} from '../../i18n';
 import type {CalendarService} from '../../services/device';
 import {getCalendarLink, removeCalendarLink, setCalendarLink} from '../../store/followUpStore';
 import {getOwnRole} from '../../store/sessionStore';
+import {useSettingsStore} from '../../store/settingsStore';
 
 // A follow-up has no end time, and a calendar event requires one.
 const EVENT_DURATION_MS = HOUR_MS;
@@ -15,13 +23,20 @@ function serializeContact(followUp: FollowUp): string {
   return `${phone} ${name}`;
 }
 
+/** A closed iPhone cannot update the event, so its notes link to the current details. */
+function describeNotes(followUp: FollowUp, phone: string): string {
+  const t = i18n.getFixedT(useSettingsStore.getState().language);
+  const details = `${phone}\n${followUp.note}`.trim();
+  return `${details}\n\n${t('notifications.calendarHint')}\n${createFollowUpLink(followUp.id)}`;
+}
+
 async function writeEvent(calendar: CalendarService, followUp: FollowUp): Promise<void> {
-  const {id, title, note, scheduledAt, revision} = followUp;
+  const {id, title, scheduledAt, revision} = followUp;
   const {name, phone} = getOtherParty(followUp, getOwnRole(followUp));
   const eventId = await calendar.saveEvent(
     {
       title: `${title} (${name})`,
-      notes: `${phone}\n${note}`.trim(),
+      notes: describeNotes(followUp, phone),
       startsAt: scheduledAt,
       endsAt: scheduledAt + EVENT_DURATION_MS,
     },

@@ -45,6 +45,7 @@ export const notificationsMessages = {
     },
     seriesEndTime: 'Cancelled from: {{time}}',
     movedTime: 'Now: {{time}}\nWas: {{previousTime}}',
+    calendarHint: 'Changes may show here only after you open Havali. Current details:',
     check: {
       running: {title: 'Checking your jobs', text: 'This takes a moment.'},
       failed: {

@@ -47,6 +47,7 @@ export const notificationsMessages = {
     },
     seriesEndTime: 'از {{time}} به بعد',
     movedTime: 'زمان تازه: {{time}}\nزمان قبلی: {{previousTime}}',
+    calendarHint: 'تغییرها شاید تا حوالی را باز نکنید اینجا دیده نشود. آخرین وضعیت قرار:',
     check: {
       running: {title: 'در حال بررسی قرارها', text: 'چند لحظه بیشتر طول نمی‌کشد.'},
       failed: {
