@@ -8,7 +8,8 @@ import {insertAdminCaller} from '../support/insertFixtures';
 
 export {writeCatalog} from '../../functions/src/admin/writeCatalog';
 export {rebuildShards} from '../../functions/src/listings/rebuildShards';
-export {insertMigratedData} from '../format1/serverFixture';
+export {insertMigratedFormat1Data} from '../format1/serverFixture';
+export {insertMigratedFormat2Data} from '../format2/serverFixture';
 export {insertProvider, insertUser} from '../support/insertFixtures';
 
 export async function insertDocuments(

@@ -6,6 +6,15 @@ export async function clearPhoneStorage() {
   await Promise.all(DATABASE_NAMES.map(name => createAsyncStorage(name).clear()));
 }
 
+/** Writes the databases of a release's `phone.json`. */
+export async function writePhoneFixture({databases}) {
+  for (const [databaseName, valuesByKey] of Object.entries(databases)) {
+    for (const [key, value] of Object.entries(valuesByKey)) {
+      await createAsyncStorage(databaseName).setItem(key, JSON.stringify(value));
+    }
+  }
+}
+
 /** Returns the keys and values of every database as one string. */
 export async function serializePhoneStorage() {
   const databases = await Promise.all(

@@ -2,7 +2,7 @@ import {
   FORMAT_1_DOCUMENTS,
   FORMAT_1_IDS,
   insertFormat1Data,
-  insertMigratedData,
+  insertMigratedFormat1Data,
 } from '../../../test/format1/serverFixture';
 import {runCommand} from '../../../test/support/adminCommands';
 import {createTestContext} from '../../../test/support/testContext';
@@ -11,7 +11,7 @@ const PROVIDER_PATH = `providers/${FORMAT_1_IDS.providerId}`;
 
 async function createMigratedContext() {
   const context = createTestContext();
-  await insertMigratedData(context);
+  await insertMigratedFormat1Data(context);
   return context;
 }
 

@@ -1,6 +1,6 @@
 import {createFakeDevice} from '../../../dev/fakes/fakeDeviceState';
 import {createFakeNotifier} from '../../../dev/fakes/fakeNotifier';
-import {FORMAT_1_DEVICE_STATE} from '../../../test/format1/phoneFixture';
+import {alarms} from '../../../test/format1/phone.json';
 import {capturedAt} from '../../../test/format1/server.json';
 import {createPushService} from '../../services/pushService';
 import {migrateFormat1Alarms} from './format1Alarms';
@@ -12,7 +12,7 @@ it.each([
   ['ios', []],
 ])('replaces a ringing alarm on %s with %j', async (platform, expectedAlarms) => {
   jest.spyOn(Date, 'now').mockReturnValue(capturedAt);
-  const device = createFakeDevice({...FORMAT_1_DEVICE_STATE, platform});
+  const device = createFakeDevice({alarms, platform});
   const notifier = createFakeNotifier(device);
 
   await migrateFormat1Alarms({

@@ -1,5 +1,10 @@
-import {clearPhoneStorage, serializePhoneStorage} from '../../../test/app/phoneStorage';
+import {
+  clearPhoneStorage,
+  serializePhoneStorage,
+  writePhoneFixture,
+} from '../../../test/app/phoneStorage';
 import {FORMAT_1_STATES} from '../../../test/format1/storeSamples';
+import format2Phone from '../../../test/format2/phone.json';
 import {outboxStorage, stateStorage} from '../../services/storage';
 import {PERSISTED_STORES, connectStores} from '../../store/persistedStores';
 import {Outbox} from '../outbox/Outbox';
@@ -96,4 +101,24 @@ it('records format 2 on a new installation', async () => {
   await migratePhoneStorage();
 
   expect(await stateStorage.getItem('format')).toBe('2');
+});
+
+describe('format 2', () => {
+  const {format, saved, ...statesByKey} = format2Phone.databases.state;
+
+  it.each(Object.entries(statesByKey))('restores the %s store', async (storageKey, state) => {
+    await writePhoneFixture(format2Phone);
+
+    await migratePhoneStorage();
+
+    expect(await loadState(storageKey)).toMatchObject(state);
+  });
+
+  it('restores every queued write', async () => {
+    await writePhoneFixture(format2Phone);
+
+    await migratePhoneStorage();
+
+    expect(await loadOutboxItems()).toMatchObject(Object.values(format2Phone.databases.outbox));
+  });
 });

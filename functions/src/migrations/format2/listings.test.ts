@@ -1,4 +1,4 @@
-import {FORMAT_1_IDS, insertMigratedData} from '../../../../test/format1/serverFixture';
+import {FORMAT_1_IDS, insertMigratedFormat1Data} from '../../../../test/format1/serverFixture';
 import {createTestContext, readDocuments} from '../../../../test/support/testContext';
 import {findStaleProviders} from '../../listings/findStaleProviders';
 import {getNameListings} from '../../listings/nameListings';
@@ -8,7 +8,7 @@ let context;
 
 beforeEach(async () => {
   context = createTestContext();
-  await insertMigratedData(context);
+  await insertMigratedFormat1Data(context);
 });
 
 it('gives a Verified provider a name listing', async () => {
