@@ -9,7 +9,7 @@ import {DEV_HOST} from '../../dev/ports';
 
 export const FAULTS = ['refused', 'stalled', 'cutAfterCommit', 'html403'] as const;
 
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 const FORBIDDEN_PAGE = '<!DOCTYPE html><title>Error 403 (Forbidden)</title>';
 

@@ -25,7 +25,7 @@ export const SHARD_FILL_BYTE_COUNT = 200_000;
 export const MAX_SHARD_BYTE_COUNT = 2 * SHARD_FILL_BYTE_COUNT;
 
 /** Shards are emptied but never deleted, because the app downloads only those that changed. */
-export interface Shard {
+interface Shard {
   indexKey: string;
   rowsJson: string;
   /** The size of the rows as plain JSON, to which each row adds independently of the others. */

@@ -24,12 +24,12 @@ export function getNotificationAccessQuery(
   };
 }
 
-export function isToggleOn({outbox}: SyncContext): boolean {
+export function isNotificationToggleOn({outbox}: SyncContext): boolean {
   return areNotificationsEnabled(useSessionStore.getState().user, outbox.store.getState());
 }
 
 /** Returns whether `userId` is signed in, and both the system and the app's toggle allow notifications. */
 export async function canNotifyUser(sync: SyncContext, userId: string): Promise<boolean> {
   const permission = await sync.services.notifier.getPermissionStatus();
-  return permission === 'granted' && getUserId() === userId && isToggleOn(sync);
+  return permission === 'granted' && getUserId() === userId && isNotificationToggleOn(sync);
 }

@@ -11,15 +11,15 @@ import {useSettingsStore} from '../../store/settingsStore';
 import {combineSubscriptions, watchSelection} from '../subscriptions';
 import type {SyncContext} from '../syncContext';
 import {deliverNotifications} from './deliverNotifications';
-import {getNotificationAccessQuery, isToggleOn} from './notificationAccess';
+import {getNotificationAccessQuery, isNotificationToggleOn} from './notificationAccess';
 import {reconcileAlarms} from './reconcileAlarms';
 
 /** Calls `listener` when the toggle changes, and after each reading of the system's settings. */
 function watchAccess(sync: SyncContext, listener: () => void): Unsubscribe {
   const query = getNotificationAccessQuery(sync.services.notifier);
   return combineSubscriptions([
-    watchSelection(useSessionStore, () => isToggleOn(sync), listener),
-    watchSelection(sync.outbox.store, () => isToggleOn(sync), listener),
+    watchSelection(useSessionStore, () => isNotificationToggleOn(sync), listener),
+    watchSelection(sync.outbox.store, () => isNotificationToggleOn(sync), listener),
     new QueryObserver(sync.queryClient, query).subscribe(({isFetching}) => {
       if (!isFetching) {
         listener();
@@ -73,7 +73,7 @@ function watchAlarms(sync: SyncContext, userId: string, isProvider: boolean): Un
 
   function updateAlarms(): void {
     // Until the server has answered for every source, the alarms of the previous run stay.
-    if (itemsBySource.size === sources.length || !isToggleOn(sync)) {
+    if (itemsBySource.size === sources.length || !isNotificationToggleOn(sync)) {
       const items = [...itemsBySource.values()].flat();
       reconcileAlarms(sync, userId, items, getServerTime()).catch(sync.reportError);
     }
