@@ -5,7 +5,6 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {QueryClientProvider, onlineManager} from '@tanstack/react-query';
 import {configure, render} from '@testing-library/react-native';
 import {deleteApp, getApps} from 'firebase/app';
-import {disableNetwork} from 'firebase/firestore';
 import type {ComponentType, ReactElement} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -17,6 +16,7 @@ import {ToastHost} from '../../src/components/overlays/ToastHost';
 import {CatalogContext, useMergedCatalog} from '../../src/hooks/directory/useCatalog';
 import {SyncProvider} from '../../src/hooks/useSync';
 import {i18n} from '../../src/i18n';
+import {setFirestoreOnline} from '../../src/services/api/firestoreConnection';
 import {createServices} from '../../src/services/createServices';
 import {createQueryClient} from '../../src/services/queryCache';
 import {outboxStorage} from '../../src/services/storage';
@@ -96,7 +96,7 @@ export function renderComponent(
 
   const {firebase} = createTestProject();
   projectIds.add(firebase.auth.app.options.projectId);
-  [firebase.firestore, firebase.publicFirestore].forEach(disableNetwork);
+  setFirestoreOnline(firebase, false);
   const device = createFakeDevice(deviceState);
   const services = createServices({
     firebase,
