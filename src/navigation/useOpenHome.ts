@@ -4,7 +4,7 @@ import type {RootStackParams} from './routes';
 
 /**
  * Returns a function that opens the first tab of the current mode: Home or the dashboard. With
- * `keepsHomeStack`, a list or search that is open in the Home tab stays.
+ * `keepsHomeStack`, the Home tab keeps its current route.
  */
 export function useOpenHome({keepsHomeStack = false} = {}): () => void {
   const navigation = useNavigation();

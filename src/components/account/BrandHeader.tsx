@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
+import {FontScaleLimitContext, MAX_PINNED_FONT_SCALE} from '../../theme';
 import {Logo} from '../art/Logo';
 import {Column, Row} from '../layout/Layout';
 import {Text} from '../text/Text';
@@ -12,8 +13,10 @@ export function BrandHeader({style}: {style?: StyleProp<ViewStyle>}): ReactEleme
     <Row gap="md" style={style}>
       <Logo size={58} />
       <Column style={styles.texts}>
-        <Text variant="title">{t('common.appName')}</Text>
-        <Text variant="label">{t('common.tagline')}</Text>
+        <FontScaleLimitContext value={MAX_PINNED_FONT_SCALE}>
+          <Text variant="title">{t('common.appName')}</Text>
+          <Text variant="label">{t('common.tagline')}</Text>
+        </FontScaleLimitContext>
       </Column>
     </Row>
   );

@@ -3,7 +3,7 @@ import {usePreferenceActions} from '../../hooks/session/usePreferenceActions';
 import {useLocale} from '../../hooks/useLocale';
 import {Chip} from './Chip';
 
-/** Switches to the other language, which it names in that language. */
+/** Selects the other language. Its label is that language's native name. */
 export function LanguageButton(): ReactElement {
   const {t, language} = useLocale();
   const {setLanguage} = usePreferenceActions();

@@ -17,7 +17,7 @@ const THUMB_SIZE = 20;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * (TRACK_BORDER_WIDTH + TRACK_PADDING);
 const TIMING_CONFIG = {duration: MOTION_DURATION_MS};
 
-/** Not the native Switch, which on iOS takes its direction from the system's language. */
+/** Replaces the native Switch, which on iOS takes its direction from the system's language. */
 function SwitchIndicator({isOn}: {isOn: boolean}): ReactElement {
   const styles = useStyles();
   const onOffsetX = useIsRtl() ? -THUMB_TRAVEL : THUMB_TRAVEL;

@@ -10,7 +10,7 @@ import {TextLink} from '../controls/TextLink';
 import {Row} from '../layout/Layout';
 import {Text} from '../text/Text';
 
-/** Why `item` is not sent yet, with Remove, and with Retry once it has failed permanently. */
+/** Renders the last error of `item` with Remove, and with Retry once it has failed permanently. */
 export function WriteFailure({item}: {item: OutboxItem}): ReactElement | null {
   const {t} = useLocale();
   const {error: transientError, retryItem, removeItem} = useOutboxItemControls(item);
@@ -35,7 +35,7 @@ export function WriteFailure({item}: {item: OutboxItem}): ReactElement | null {
   );
 }
 
-/** The user's permanently failed writes of a kind that has no row of its own. The parent supplies the gaps. */
+/** Renders the permanently failed writes of `kind` as siblings, so the parent sets their gap. */
 export function FailedWrites({
   kind,
 }: {

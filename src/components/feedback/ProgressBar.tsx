@@ -9,7 +9,7 @@ interface ProgressBarProps {
   trackColor?: ColorName;
 }
 
-/** Decorative: the parent states the value for screen readers. */
+/** Has no accessibility role; the parent must provide the value to screen readers. */
 export function ProgressBar({
   fraction,
   color = 'primary',

@@ -12,7 +12,7 @@ interface FormAmountFieldProps<Input extends FieldValues, Output> extends TextFi
   name: FieldPath<Input>;
 }
 
-/** The field for an `amountTextSchema` value. It repeats the amount in words, to expose a missing zero. */
+/** The field for an `amountTextSchema` value. It spells the amount, so that a mistyped digit count is visible. */
 export function FormAmountField<Input extends FieldValues, Output>(
   props: FormAmountFieldProps<Input, Output>,
 ): ReactElement {

@@ -78,7 +78,10 @@ export function TextField({
             {label}
           </Text>
           {lengthLimit !== undefined && length > 0 && (
-            <Text variant="caption" color={length > lengthLimit ? 'danger' : 'textSecondary'}>
+            <Text
+              variant="caption"
+              color={length > lengthLimit ? 'danger' : 'textSecondary'}
+              style={styles.counter}>
               {t('common.fraction', {value: length, total: lengthLimit})}
             </Text>
           )}
@@ -126,6 +129,7 @@ export function TextField({
 
 const useStyles = createThemedStyles(({colors}) => ({
   labelRow: {justifyContent: 'space-between'},
+  counter: {flexShrink: 0},
   frame: {
     borderRadius: RADIUS.control,
     borderWidth: 1,

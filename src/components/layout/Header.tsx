@@ -30,7 +30,7 @@ interface HeaderProps {
   /** A string, or a control such as a search field. */
   title: string | ReactElement;
   subtitle?: string;
-  /** `none` is for the first screen of a tab. */
+  /** Pass `none` on the root screen of a tab. */
   backButton?: 'back' | 'close' | 'none';
   trailing?: ReactNode;
   /** Filters or a progress bar below the title. */

@@ -4,7 +4,7 @@ import {SPACE} from '../../theme';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof SPACE;
-  /** Takes the remaining space of the parent. */
+  /** Sets `flex: 1`. */
   fill?: boolean;
 }
 

@@ -39,7 +39,7 @@ export function ListRow({
         ))}
       <Column fill>
         <Row wrap style={styles.titleLine}>
-          <Text weight={leading || icon ? 'bold' : 'medium'} color={titleColor}>
+          <Text weight={leading !== undefined || icon ? 'bold' : 'medium'} color={titleColor}>
             {title}
           </Text>
           {value ? (

@@ -10,7 +10,7 @@ interface OptionSheetProps<Value> extends SheetState {
   onSelect: (value: Value) => void;
 }
 
-/** A single choice that closes on selection. */
+/** A sheet of radio rows that closes on selection. */
 export function OptionSheet<Value extends string>({
   options,
   selectedValue,

@@ -6,7 +6,7 @@ import {SPACE} from '../../theme';
 import {TextLink} from '../controls/TextLink';
 import {UserText, type UserTextProps} from './UserText';
 
-/** More characters than a line holds on a phone, so that More always reveals some text. */
+/** Exceeds the character count of any rendered line, so that More always reveals text. */
 const MAX_LINE_LENGTH = 73;
 
 function estimateLineCount(text: string): number {

@@ -8,19 +8,18 @@ import {ListCard} from '../../components/layout/Card';
 import {ListRow} from '../../components/layout/ListRow';
 import {useSignedInNavigation} from '../../hooks/session/useSignedInNavigation';
 import {useLocale} from '../../hooks/useLocale';
-import {SPACE, useHasRoomForIcon} from '../../theme';
+import {SPACE} from '../../theme';
 
 export function GuestIntroduction(): ReactElement {
   const {t} = useLocale();
   const navigation = useNavigation();
   const openSignedInRoute = useSignedInNavigation();
-  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <>
-      {hasRoomForIcon && <BrandHeader style={styles.brand} />}
+      <BrandHeader style={styles.brand} />
       <LeadCallout
         tone="primary"
-        icon="home-map-marker"
+        icon="bell-ring"
         title={t('profile.guestTitle')}
         message={t('profile.guestMessage')}>
         <Button

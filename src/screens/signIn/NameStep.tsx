@@ -9,7 +9,7 @@ export function NameStep({user}: {user: User}): ReactElement {
   const {t} = useLocale();
   const form = useNameForm(user);
   return (
-    <StepCard step="name" title={t('signIn.nameTitle')} message={t('nameForm.visibility')}>
+    <StepCard step="name" title={t('signIn.nameTitle')} message={t('signIn.nameMessage')}>
       <NameFields form={form} submitLabel={t('common.continue')} />
     </StepCard>
   );

@@ -7,7 +7,7 @@ import {Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {useCountdown} from '../../hooks/session/useCountdown';
 import {useLocale} from '../../hooks/useLocale';
-import {SIZE} from '../../theme';
+import {SIZE, useHasRoomForIcon} from '../../theme';
 
 interface ResendButtonProps {
   resendAt: EpochMs;
@@ -18,6 +18,7 @@ interface ResendButtonProps {
 /** Renders a countdown instead of the button until `resendAt`. */
 export function ResendButton({resendAt, ...props}: ResendButtonProps): ReactElement {
   const {t} = useLocale();
+  const hasRoomForIcon = useHasRoomForIcon();
   const secondCount = useCountdown(resendAt);
   if (secondCount === 0) {
     return (
@@ -26,8 +27,8 @@ export function ResendButton({resendAt, ...props}: ResendButtonProps): ReactElem
   }
   return (
     <Row gap="xs" style={styles.countdown}>
-      <Icon name="timer-outline" size={18} color="textSecondary" />
-      <Text variant="label" color="textSecondary">
+      {hasRoomForIcon && <Icon name="timer-outline" size={18} color="textSecondary" />}
+      <Text variant="label" color="textSecondary" align="center">
         {t('signIn.resendCountdown', {count: secondCount})}
       </Text>
     </Row>

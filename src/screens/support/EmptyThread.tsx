@@ -24,7 +24,7 @@ function ThreadSkeleton(): ReactElement {
   );
 }
 
-/** The thread while it has no message to show: loading, failed, or not started. */
+/** Renders the loading, error or empty state of a thread without messages. */
 export function EmptyThread({query}: {query: UseQueryResult}): ReactElement {
   const {t} = useLocale();
   const isGuest = useUserId() === null;

@@ -30,10 +30,10 @@ export const accountMessages = {
     loadingMessage: 'Opening your account…',
     loadingOffline: 'Offline. Your account will open when you reconnect.',
     nameTitle: 'What is your name?',
+    nameMessage: 'It appears on your follow-ups and reviews.',
   },
   nameForm: {
     label: 'Your name',
-    visibility: 'Specialists see your name on follow-ups, and it appears on your reviews.',
     usesTitle: 'Where your name appears',
     uses: {
       followUps: 'On your follow-ups, for the specialist',
