@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View, useWindowDimensions} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {RADIUS, SPACE, createThemedStyles, useTheme, type Hue} from '../../theme';
 import {GradientFill} from '../art/GradientFill';
 import {Skyline} from '../art/Skyline';
@@ -18,7 +19,7 @@ interface EmptyStateProps {
   action?: LabelledAction | 'inFooter';
 }
 
-// Above this, the illustration would push the action out of the viewport.
+// Above this, or with the keyboard open, the illustration would push the action out of the viewport.
 const MAX_ILLUSTRATION_FONT_SCALE = 1.5;
 
 export function EmptyState({
@@ -30,7 +31,9 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
-  const hasIllustration = useWindowDimensions().fontScale <= MAX_ILLUSTRATION_FONT_SCALE;
+  const {fontScale} = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const hasIllustration = fontScale <= MAX_ILLUSTRATION_FONT_SCALE && !isKeyboardVisible;
   return (
     <View style={styles.container}>
       {hasIllustration && (
