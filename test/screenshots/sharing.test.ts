@@ -1,12 +1,14 @@
 import {AxeBuilder} from '@axe-core/playwright';
-import {expect, test} from '@playwright/test';
+import {expect, test, type Page} from '@playwright/test';
 import {DEV_PAGES_URL} from '../../dev/ports';
 import {TEST_LOGINS, getTestProviderId} from '../../dev/testLogins';
-import {launchApp, pressControl} from '../browser/app';
+import {backend, launchApp, pressControl} from '../browser/app';
 import {launchOnDashboard} from '../browser/dashboard';
+import {insertProvider} from '../support/insertFixtures';
 import {captureScreen} from './captureScreen';
 
 const PAGE_PATHS = {
+  home: '',
   provider: `provider/${getTestProviderId(TEST_LOGINS.provider)}`,
   'not-found': 'provider/unknown',
   privacy: 'privacy',
@@ -34,17 +36,28 @@ test('city request', async ({page}) => {
   await captureScreen(page, 'city-request-served');
 });
 
-for (const [name, path] of Object.entries(PAGE_PATHS)) {
-  test(`public ${name} page`, async ({page}) => {
-    for (const [language, colorScheme, width] of PAGE_VARIANTS) {
-      await page.setViewportSize({width, height: 760});
-      await page.emulateMedia({colorScheme});
-      await page.goto(`${DEV_PAGES_URL}/${path}?lang=${language}`, {waitUntil: 'networkidle'});
-      await page.screenshot({
-        path: `screenshots/page-${name}/${language}-${colorScheme}-${width}.png`,
-        fullPage: true,
-      });
-    }
-    expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
-  });
+async function capturePublicPage(page: Page, name: string, path: string) {
+  for (const [language, colorScheme, width] of PAGE_VARIANTS) {
+    await page.setViewportSize({width, height: 760});
+    await page.emulateMedia({colorScheme});
+    await page.goto(`${DEV_PAGES_URL}/${path}?lang=${language}`, {waitUntil: 'networkidle'});
+    await page.screenshot({
+      path: `screenshots/page-${name}/${language}-${colorScheme}-${width}.png`,
+      fullPage: true,
+    });
+  }
+  expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
 }
+
+for (const [name, path] of Object.entries(PAGE_PATHS)) {
+  test(`public ${name} page`, ({page}) => capturePublicPage(page, name, path));
+}
+
+test('public page of a new provider who is away', async ({page}) => {
+  const {id} = await insertProvider(backend, {
+    displayName: 'خدمات فنی و تأسیساتی برادران میرمحمدصادقی و پسران',
+    photoKey: 'profile/sample-m3',
+    isAway: true,
+  });
+  await capturePublicPage(page, 'new-provider', `provider/${id}`);
+});

@@ -1,4 +1,4 @@
-import {PRIVACY_POLICY} from '@havali/domain';
+import {PRIVACY_POLICY, summarizeRatings} from '@havali/domain';
 import sharp from 'sharp';
 import {setUpProvider} from '../../../test/support/providerFixtures';
 import {createPagesApp} from './createPagesApp';
@@ -50,6 +50,27 @@ describe("a provider's page", () => {
 
     expect(body).toContain('&quot;&gt;&lt;b&gt;Ali &amp; Sons');
     expect(body).not.toContain('<b>');
+  });
+
+  it('isolates a phone number in a Persian description as left to right', async () => {
+    const body = await readBody('/provider/p1', {description: 'تلفن 0912 345 6789'});
+
+    expect(body).toContain('تلفن \u20660912\u00a0345\u00a06789\u2069');
+  });
+
+  it('shows no count of zero for a new provider', async () => {
+    const body = await readBody('/provider/p1', {createdAt: Date.parse('2027-01-10')});
+
+    expect(body.match(/(?<=<dd>)[^<]+/g)).toEqual(['تازه‌وارد', '۱۴۰۵']);
+  });
+
+  it('shows the rating, the review count and the count of done follow-ups', async () => {
+    const body = await readBody('/provider/p1?lang=en', {
+      ...summarizeRatings([0, 0, 0, 1, 1]),
+      doneFollowUpCount: 7,
+    });
+
+    expect(body.match(/(?<=<dd>)[^<]+/g)).toEqual(['4.5', '2', '7']);
   });
 
   it('forbids scripts', async () => {

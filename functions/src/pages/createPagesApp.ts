@@ -59,7 +59,7 @@ async function createPageContext(context: Context, request: HonoRequest): Promis
   return {language, text: PAGE_TEXT[language], settings, url: settings.url + request.path};
 }
 
-/** The public pages. They hold no script, and load nothing from another origin. */
+/** Serves the public pages, which contain no script and load no cross-origin resource. */
 export function createPagesApp(context: Context): Hono {
   const app = new Hono({strict: false});
   app.use(

@@ -14,7 +14,7 @@ export interface PageContext {
 
 interface Page {
   title: string;
-  /** For search engines and link previews, as is `imageUrl`. */
+  /** `description` and `imageUrl` appear only in meta tags. */
   description: string;
   imageUrl?: string;
   content: Markup;

@@ -1,8 +1,12 @@
 import {
   createProviderLink,
+  formatBidirectionalText,
   formatNumber,
   formatPhoneNumber,
+  getCalendarDate,
   idSchema,
+  localizeDigits,
+  normalizeUserText,
   type LocalizedText,
   type ProviderProfile,
 } from '@havali/domain';
@@ -17,7 +21,7 @@ interface CatalogNames {
   areas: LocalizedText[];
 }
 
-/** Returns null alike for an unknown id and for a provider that is not Verified. */
+/** Returns null both for an unknown `providerId` and for a provider that is not Verified. */
 export async function findPublicProvider(
   context: Context,
   providerId: string,
@@ -44,23 +48,33 @@ export async function readCatalogNames(
   };
 }
 
+function renderStatistic(label: string, value: Markup | string): Markup {
+  return html`<div>
+    <dt>${label}</dt>
+    <dd>${value}</dd>
+  </div>`;
+}
+
+/** Omits a count of 0, because the Persian zero looks like a dot. */
 function renderStatistics({language, text}: PageContext, provider: ProviderProfile): Markup {
-  const rating =
-    provider.reviewCount > 0
-      ? html`${renderIcon('star')}${formatNumber(provider.ratingAvg, language, 1)}`
-      : text.provider.notRated;
-  const entries = [
-    [text.provider.rating, rating],
-    [text.provider.reviews, formatNumber(provider.reviewCount, language)],
-    [text.provider.jobsDone, formatNumber(provider.doneFollowUpCount, language)],
-  ].map(
-    ([label, value]) =>
-      html`<div>
-        <dt>${label}</dt>
-        <dd>${value}</dd>
-      </div>`,
-  );
-  return html`<dl>${entries}</dl>`;
+  const {ratingAvg, reviewCount, doneFollowUpCount, createdAt} = provider;
+  const labels = text.provider;
+  const statistics =
+    reviewCount > 0
+      ? [
+          renderStatistic(
+            labels.rating,
+            html`${formatNumber(ratingAvg, language, 1)}${renderIcon('star')}`,
+          ),
+          renderStatistic(labels.reviews, formatNumber(reviewCount, language)),
+        ]
+      : [renderStatistic(labels.notRated, labels.newProvider)];
+  const registrationYear = String(getCalendarDate(createdAt, language).year);
+  const history =
+    doneFollowUpCount > 0
+      ? renderStatistic(labels.followUpsDone, formatNumber(doneFollowUpCount, language))
+      : renderStatistic(labels.registrationYear, localizeDigits(registrationYear, language));
+  return html`<dl>${statistics}${history}</dl>`;
 }
 
 export function renderProviderPage(
@@ -69,7 +83,8 @@ export function renderProviderPage(
   names: CatalogNames,
 ): Markup {
   const {language, text} = page;
-  const {id, displayName, contactPhone, description, isAway} = provider;
+  const {id, displayName, contactPhone, isAway} = provider;
+  const description = formatBidirectionalText(normalizeUserText(provider.description));
   const skills = names.skills.map(name => name[language]);
   const area = names.areas.map(name => name[language]).join(text.listSeparator);
   const subtitle = [...skills.slice(0, 1), area].join(text.listSeparator);

@@ -15,7 +15,6 @@ const FONT_RULES = FONT_FACES.map(
 }`,
 );
 
-/** Uses the app's own colours and shapes. */
 export const STYLESHEET = `${FONT_RULES.join('\n')}
 :root { color-scheme: light dark; ${declareColors(COLORS.light)} }
 @media (prefers-color-scheme: dark) { :root { ${declareColors(COLORS.dark)} } }
@@ -48,14 +47,14 @@ section {
   background: var(--surface);
 }
 dl { display: flex; padding: 8px 0; border-radius: ${RADIUS.control}px; background: var(--surfaceMuted); }
-dl div { display: flex; flex: 1; flex-direction: column-reverse; align-items: center; }
+dl div { display: flex; flex: 1; flex-direction: column-reverse; justify-content: flex-end; align-items: center; text-align: center; }
 dl div + div { border-inline-start: 1px solid var(--border); }
 dt { font-size: 0.8125rem; }
 dd { display: flex; align-items: center; gap: 4px; font-size: 1.125rem; font-weight: 700; }
 dd svg { color: var(--star); }
 .brand { font-size: 1.25rem; }
 .language { padding: 0 16px; border-radius: ${RADIUS.full}px; background: var(--surface); font-size: 0.875rem; }
-.summary { justify-items: center; gap: 6px; text-align: center; }
+.summary { justify-items: center; gap: 6px; text-align: center; text-wrap: balance; }
 .summary img { border-radius: 50%; background: var(--infoTint); }
 .button {
   flex-wrap: wrap; justify-content: center; gap: 0 8px; min-height: ${SIZE.control}px; padding: 4px 12px;
