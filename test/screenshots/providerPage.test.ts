@@ -90,6 +90,21 @@ test('longest texts', async ({page}) => {
   await captureScreen(page, 'provider-page-long');
 });
 
+test('page that fails to load', async ({page}) => {
+  await launchApp(page, {device: {isOnline: false}});
+  await openLink(page, createProviderLink(getTestProviderId(TEST_LOGINS.provider)));
+  await expect(getVisibleText(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'provider-page-offline');
+});
+
+test('own page under review', async ({page}) => {
+  const {id, userId} = await insertProvider(backend, {status: 'PendingVerification'});
+  await launchApp(page, {userId});
+  await openLink(page, createProviderLink(id));
+  await expect(getVisibleText(page, /^Under review/)).toBeVisible();
+  await captureScreen(page, 'provider-page-own');
+});
+
 test('verification sheet', async ({page}) => {
   await openProviderPage(page);
   await pressControl(page, 'Identity verified');

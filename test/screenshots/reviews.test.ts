@@ -44,6 +44,13 @@ test('report form', async ({page}) => {
   await captureScreen(page, 'report-invalid-offline');
 });
 
+test('report of a review', async ({page}) => {
+  await openCleanerPage(page);
+  await pressControl(page, 'Report this review');
+  await pressControl(page, 'False information', 'radio');
+  await captureScreen(page, 'report-review');
+});
+
 test('received reviews', async ({page}) => {
   await launchOnDashboard(page, TEST_LOGINS.provider);
   await pressControl(page, /^Reviews/);
@@ -51,6 +58,17 @@ test('received reviews', async ({page}) => {
   await captureScreen(page, 'provider-reviews');
   await pressControl(page, 'Reply');
   await captureScreen(page, 'provider-reviews-reply');
+  await page.getByLabel('Your reply').fill('ممنون که نوشتید. هزینهٔ قطعه جدا حساب شده بود.');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Continue draft');
+  await captureScreen(page, 'provider-reviews-draft');
+});
+
+test('no received reviews', async ({page}) => {
+  await launchOnDashboard(page, await insertProvider(backend));
+  await pressControl(page, /^Reviews/);
+  await expect(getVisibleText(page, /^After a job/)).toBeVisible();
+  await captureScreen(page, 'provider-reviews-empty');
 });
 
 test('outdated reply', async ({page}) => {

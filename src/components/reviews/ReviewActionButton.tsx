@@ -5,12 +5,9 @@ import {useLocale} from '../../hooks/useLocale';
 import {useUserId} from '../../store/sessionStore';
 import {IconButton} from '../controls/IconButton';
 
-/** Edit for the review's author; Report for everyone else. */
-export function ReviewActionButton({
-  review: {id, providerId, authorId},
-}: {
-  review: Review;
-}): ReactElement {
+/** Renders Edit for the author of `review`, and Report for any other user. */
+export function ReviewActionButton({review}: {review: Review}): ReactElement {
+  const {providerId, authorId} = review;
   const {t} = useLocale();
   const openSignedInRoute = useSignedInNavigation();
   const userId = useUserId();
@@ -26,7 +23,7 @@ export function ReviewActionButton({
       icon="flag-outline"
       color="textSecondary"
       label={t('providerPage.reportReview')}
-      onPress={() => openSignedInRoute({name: 'Report', params: {providerId, reviewId: id}})}
+      onPress={() => openSignedInRoute({name: 'Report', params: {providerId, review}})}
     />
   );
 }

@@ -1,11 +1,23 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {renderComponent} from '../../../test/app/renderComponent';
+import {createReviewFixture} from '../../../test/support/fixtures';
 import {ReviewCard} from './ReviewCard';
 
 function renderReview(text: string) {
-  const review = {authorName: 'Sara', rating: 1, text, reply: null, createdAt: Date.now()};
-  renderComponent(<ReviewCard review={review} />);
+  renderComponent(<ReviewCard review={createReviewFixture({text})} />);
 }
+
+it.each([
+  [{authorId: null, authorName: null}, 'Former user'],
+  [{hasDoneFollowUp: true}, 'Job done through Havali'],
+  [{isEdited: true}, /\(edited\)$/],
+  [{reply: 'Thank you'}, 'Thank you'],
+  [{reply: 'Thank you', isReplyOutdated: true}, 'Written before the review was edited'],
+])('renders a review with %j as %s', (fields, expectedText) => {
+  renderComponent(<ReviewCard review={createReviewFixture(fields)} />);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
 
 it('collapses the blank lines of a stored review', () => {
   renderReview(`Bad${'\n'.repeat(900)}work`);
@@ -16,7 +28,7 @@ it('collapses the blank lines of a stored review', () => {
 it.each([
   ['many lines', 'Bad\n'.repeat(50)],
   ['one long paragraph', 'Bad work. '.repeat(90)],
-])('folds a review of %s', (_description, text) => {
+])('truncates a review of %s', (_description, text) => {
   renderReview(text);
 
   expect(screen.getByText(/^Bad/)).toHaveProp('numberOfLines', 6);

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
 import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
-import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {RADIUS, SPACE, createThemedStyles, useHasRoomForIcon} from '../../theme';
 import {Icon} from '../art/Icon';
 import {Avatar} from '../media/Avatar';
 import {Badge} from '../feedback/Badge';
@@ -25,22 +25,23 @@ interface ReviewCardProps {
 export function ReviewCard({review, trailing, children}: ReviewCardProps): ReactElement {
   const {t, language} = useLocale();
   const styles = useStyles();
+  const hasRoomForAvatar = useHasRoomForIcon();
   const authorName = review.authorName ?? t('providerPage.formerUser');
   const day = describeDay(t, language, review.createdAt, useNow());
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={authorName} size={40} />
+        {hasRoomForAvatar && <Avatar name={authorName} size={40} />}
         <Column fill>
           <Text weight="bold">{authorName}</Text>
-          <Row wrap gap="sm">
+          <Row wrap style={styles.ratingLine}>
             <Stars rating={review.rating} />
             <Text variant="caption" color="textSecondary">
               {review.isEdited ? t('providerPage.editedOn', {day}) : day}
             </Text>
           </Row>
         </Column>
-        {trailing}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </Row>
       {review.text !== '' && <CollapsibleText>{review.text}</CollapsibleText>}
       {review.hasDoneFollowUp && (
@@ -70,5 +71,8 @@ export function ReviewCard({review, trailing, children}: ReviewCardProps): React
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  ratingLine: {columnGap: SPACE.sm},
+  // The negative margin aligns the icon, not its touch target, with the card's padding.
+  trailing: {alignSelf: 'flex-start', marginEnd: -SPACE.sm},
   reply: {padding: SPACE.md, borderRadius: RADIUS.control, backgroundColor: colors.surfaceMuted},
 }));

@@ -8,7 +8,7 @@ import {listQueuedItems, type OutboxState} from '../../sync/outbox/outboxState';
 import {useOutboxState} from '../useOutbox';
 import {useSync} from '../useSync';
 
-/** A claim does not name its provider, so every queued claim counts. */
+/** A claim's payload has no `providerId`, so every queued claim counts. */
 function hasPendingCall(state: OutboxState, providerId: string): boolean {
   return (
     listQueuedItems(state, 'contactClaim').length > 0 ||

@@ -1,3 +1,4 @@
+import {setFormDraft} from '../../store/formDraftStore';
 import {revalidateProvider} from '../../sync/providers/providerPages';
 import {useCallable, type CallableMutation} from '../useCallable';
 import {useLocale} from '../useLocale';
@@ -6,13 +7,18 @@ import {useToast} from '../useToast';
 
 export function useSubmitReview(): CallableMutation<'submitReview'> {
   const {t} = useLocale();
-  const {showSuccess} = useToast();
+  const {showSuccess, showWarning} = useToast();
   const sync = useSync();
   return useCallable('submitReview', {
-    onSuccess: ({providerId}) => {
+    onSuccess: ({providerId, hidden}) => {
+      setFormDraft('review', providerId, undefined);
       // If this request fails, each screen still revalidates when it gains focus.
       Promise.allSettled([revalidateProvider(sync, providerId)]);
-      showSuccess(t('writeReview.saved'));
+      if (hidden) {
+        showWarning(t('writeReview.savedHidden'));
+      } else {
+        showSuccess(t('writeReview.saved'));
+      }
     },
   });
 }
@@ -20,7 +26,12 @@ export function useSubmitReview(): CallableMutation<'submitReview'> {
 export function useReplyToReview(): CallableMutation<'replyToReview'> {
   const {t} = useLocale();
   const {showSuccess} = useToast();
-  return useCallable('replyToReview', {onSuccess: () => showSuccess(t('providerReviews.saved'))});
+  return useCallable('replyToReview', {
+    onSuccess: (_result, {reviewId}) => {
+      setFormDraft('reply', reviewId, undefined);
+      showSuccess(t('providerReviews.saved'));
+    },
+  });
 }
 
 export function useDeleteReply(): CallableMutation<'deleteReply'> {

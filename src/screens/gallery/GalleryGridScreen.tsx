@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {EmptyState} from '../../components/feedback/EmptyState';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {Skeleton} from '../../components/feedback/Skeleton';
 import {Header} from '../../components/layout/Header';
@@ -10,12 +9,10 @@ import {usePortfolio} from '../../hooks/directory/usePortfolio';
 import {useLocale} from '../../hooks/useLocale';
 import type {RootScreenProps} from '../../navigation/routes';
 import {RADIUS, SPACE, useTheme} from '../../theme';
+import {EmptyGallery} from './EmptyGallery';
 import {PhotoTile, SMALL_PHOTO_SIZE} from './PhotoTile';
 
-export function GalleryGridScreen({
-  navigation,
-  route,
-}: RootScreenProps<'GalleryGrid'>): ReactElement {
+export function GalleryGridScreen({route}: RootScreenProps<'GalleryGrid'>): ReactElement {
   const {t} = useLocale();
   const {colors} = useTheme();
   const {query, loadedItems, totalCount} = usePortfolio(route.params.providerId);
@@ -48,15 +45,7 @@ export function GalleryGridScreen({
           </View>
         ))}
       </View>
-      {totalCount === 0 && (
-        <EmptyState
-          icon="image-off-outline"
-          hue="brown"
-          title={t('providerPage.noPhotosTitle')}
-          message={t('providerPage.noPhotosMessage')}
-          action={{label: t('providerPage.backToPage'), onPress: () => navigation.goBack()}}
-        />
-      )}
+      {totalCount === 0 && <EmptyGallery />}
     </ScrollScreen>
   );
 }

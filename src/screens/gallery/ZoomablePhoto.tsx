@@ -1,5 +1,5 @@
 import type {PortfolioItem} from '@havali/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -13,6 +13,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {Photo} from '../../components/media/Photo';
 import {useIsRtl} from '../../hooks/useLocale';
 import {MOTION_DURATION_MS} from '../../theme';
+import {clampOffset} from './clampOffset';
 
 interface ZoomablePhotoProps {
   item: PortfolioItem;
@@ -21,36 +22,41 @@ interface ZoomablePhotoProps {
 }
 
 const MAX_SCALE = 4;
+const DOUBLE_TAP_SCALE = 2.5;
 const MIN_SWIPE_DISTANCE = 60;
 const TIMING_CONFIG = {duration: MOTION_DURATION_MS};
 
-/** Pinch to zoom. Dragging pans a zoomed photo, and otherwise changes the page. */
+/** A pinch or a double tap zooms. A drag pans a zoomed photo, and otherwise calls `onSwipe`. */
 export function ZoomablePhoto({item, onSwipe}: ZoomablePhotoProps): ReactElement {
-  const nextPageSign = useIsRtl() ? 1 : -1;
+  const nextPhotoSign = useIsRtl() ? 1 : -1;
+  const [{width, height}, setViewportSize] = useState({width: 0, height: 0});
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
+  function animateToScale(nextScale: number): void {
+    'worklet';
+    scale.set(withTiming(nextScale, TIMING_CONFIG));
+    offsetX.set(withTiming(clampOffset(offsetX.get(), nextScale, width), TIMING_CONFIG));
+    offsetY.set(withTiming(clampOffset(offsetY.get(), nextScale, height), TIMING_CONFIG));
+  }
+
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onStart(() => animateToScale(scale.get() === 1 ? DOUBLE_TAP_SCALE : 1));
   const pinch = Gesture.Pinch()
     .onChange(({scaleChange}) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
-    .onEnd(() => {
-      if (scale.get() === 1) {
-        offsetX.set(withTiming(0, TIMING_CONFIG));
-        offsetY.set(withTiming(0, TIMING_CONFIG));
-      }
-    });
+    .onEnd(() => animateToScale(scale.get()));
   const pan = Gesture.Pan()
     .maxPointers(1)
     .onChange(({changeX, changeY}) => {
       offsetX.set(offsetX.get() + changeX);
-      offsetY.set(scale.get() === 1 ? 0 : offsetY.get() + changeY);
+      offsetY.set(clampOffset(offsetY.get() + changeY, scale.get(), height));
     })
     .onEnd(({translationX}) => {
-      if (scale.get() === 1) {
-        offsetX.set(withTiming(0, TIMING_CONFIG));
-        if (Math.abs(translationX) > MIN_SWIPE_DISTANCE) {
-          scheduleOnRN(onSwipe, Math.sign(translationX) * nextPageSign);
-        }
+      offsetX.set(withTiming(clampOffset(offsetX.get(), scale.get(), width), TIMING_CONFIG));
+      if (scale.get() === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE) {
+        scheduleOnRN(onSwipe, Math.sign(translationX) * nextPhotoSign);
       }
     });
   const transformStyle = useAnimatedStyle(() => ({
@@ -58,8 +64,11 @@ export function ZoomablePhoto({item, onSwipe}: ZoomablePhotoProps): ReactElement
   }));
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
-      <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.viewport}>
+    <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
+      <Animated.View
+        entering={FadeIn.duration(MOTION_DURATION_MS)}
+        onLayout={event => setViewportSize(event.nativeEvent.layout)}
+        style={styles.viewport}>
         <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
           <Photo
             fileKey={item.imageKey}

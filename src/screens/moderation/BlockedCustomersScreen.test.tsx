@@ -1,21 +1,39 @@
 import {screen} from '@testing-library/react-native';
 import {launchOnDashboard} from '../../../test/app/dashboard';
+import {renderComponent} from '../../../test/app/renderComponent';
 import {pressControl} from '../../../test/app/testApp';
+import {createUserFixture} from '../../../test/support/fixtures';
+import {BlockedCustomersScreen} from './BlockedCustomersScreen';
+
+/** The last name has the newest block. */
+function createBlockFixtures(providerUserId, customerNames) {
+  return customerNames.map((customerName, index) => ({
+    id: `block-${index}`,
+    providerUserId,
+    customerName,
+    createdAt: Date.parse('2027-01-01T08:30Z') + index,
+  }));
+}
 
 async function launchWithBlocks(customerNames) {
   const app = await launchOnDashboard();
   await app.backend.insertDocuments(
     'blocks',
-    customerNames.map((customerName, index) => ({
-      id: `block-${index}`,
-      providerUserId: app.provider.userId,
-      customerName,
-      createdAt: Date.parse('2027-01-01T08:30Z') + index,
-    })),
+    createBlockFixtures(app.provider.userId, customerNames),
   );
   await pressControl('Blocked customers');
-  await screen.findByText('These customers cannot register a follow-up with you.');
-  return app;
+  await screen.findByText(/^These customers cannot/);
+}
+
+async function renderCachedBlocks(customerNames, deviceState = {}) {
+  const user = createUserFixture();
+  const {sync} = renderComponent(<BlockedCustomersScreen />, {
+    user,
+    deviceState,
+    callables: {unblockCustomer: () => null},
+  });
+  sync.queryClient.setQueryData(['blocks', user.id], createBlockFixtures(user.id, customerNames));
+  await screen.findByText(/^These customers cannot/);
 }
 
 it('leads from an empty list to Jobs', async () => {
@@ -36,7 +54,7 @@ it('lists the newest block first', async () => {
 });
 
 it('shows a deleted account as "Former user"', async () => {
-  await launchWithBlocks([null]);
+  await renderCachedBlocks([null]);
 
   expect(screen.getByText('Former user')).toBeOnTheScreen();
 });
@@ -50,15 +68,13 @@ it('is empty after the last customer is unblocked', async () => {
 });
 
 it('disables Unblock offline', async () => {
-  const app = await launchWithBlocks(['Sara']);
-
-  await app.updateDevice({isOnline: false});
+  await renderCachedBlocks(['Sara'], {isOnline: false});
 
   expect(screen.getByRole('button', {name: 'Unblock Sara'})).toBeDisabled();
 });
 
-it('disables the row that moves into the place of an unblocked customer', async () => {
-  await launchWithBlocks(['Sara', 'Nima']);
+it('disables the other rows while an unblocked customer is removed', async () => {
+  await renderCachedBlocks(['Sara', 'Nima']);
 
   await pressControl('Unblock Nima');
   await screen.findByText('Nima is no longer blocked');

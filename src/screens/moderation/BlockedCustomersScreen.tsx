@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Avatar} from '../../components/media/Avatar';
 import {Button} from '../../components/controls/Button';
 import {PlainList} from '../../components/layout/Card';
+import {Banner} from '../../components/feedback/Banner';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Header} from '../../components/layout/Header';
 import {Column, Row} from '../../components/layout/Layout';
@@ -22,30 +23,34 @@ import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useToast} from '../../hooks/useToast';
 import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
-import {SPACE} from '../../theme';
+import {SPACE, useFontScale} from '../../theme';
 
 interface BlockRowProps {
   block: Block;
-  unblocking: CallableMutation<'unblockCustomer'>;
+  unblockMutation: CallableMutation<'unblockCustomer'>;
 }
 
-function BlockRow({block, unblocking}: BlockRowProps): ReactElement {
+/** With less width for the avatar and the name, the button wraps to its own line. */
+const MIN_CUSTOMER_WIDTH = 156;
+
+function BlockRow({block, unblockMutation}: BlockRowProps): ReactElement {
   const {t, language} = useLocale();
   const {showSuccess, showError} = useToast();
   const isOnline = useIsOnline();
   const name = block.customerName ?? t('providerPage.formerUser');
   const day = describeDay(t, language, block.createdAt, useNow());
-  const isListShifting = useIsListShifting(unblocking);
+  const flexBasis = MIN_CUSTOMER_WIDTH * useFontScale();
+  const isListShifting = useIsListShifting(unblockMutation);
 
   function unblockCustomer(): void {
-    unblocking
+    unblockMutation
       .mutateAsync({blockId: block.id})
       .then(() => showSuccess(t('blockedCustomers.unblocked', {name})), showError);
   }
 
   return (
     <Row wrap gap="sm" style={styles.row}>
-      <Row gap="md" style={styles.customer}>
+      <Row gap="md" style={[styles.customer, {flexBasis}]}>
         <Avatar name={name} size={48} />
         <Column fill>
           <Text weight="bold">{name}</Text>
@@ -60,7 +65,7 @@ function BlockRow({block, unblocking}: BlockRowProps): ReactElement {
         label={t('blockedCustomers.unblock')}
         aria-label={t('blockedCustomers.unblockCustomer', {name})}
         disabled={!isOnline || isListShifting}
-        isLoading={unblocking.isPending && unblocking.variables.blockId === block.id}
+        isLoading={unblockMutation.isPending && unblockMutation.variables.blockId === block.id}
         onPress={unblockCustomer}
       />
     </Row>
@@ -70,7 +75,7 @@ function BlockRow({block, unblocking}: BlockRowProps): ReactElement {
 function BlockList({blocks}: {blocks: Block[]}): ReactElement {
   const {t} = useLocale();
   const navigation = useNavigation();
-  const unblocking = useCallable('unblockCustomer');
+  const unblockMutation = useCallable('unblockCustomer');
   if (blocks.length === 0) {
     return (
       <EmptyState
@@ -88,10 +93,10 @@ function BlockList({blocks}: {blocks: Block[]}): ReactElement {
   }
   return (
     <>
-      <Text color="textSecondary">{t('blockedCustomers.explanation')}</Text>
+      <Banner tone="info" icon="information-outline" message={t('blockedCustomers.explanation')} />
       <PlainList>
         {blocks.map(block => (
-          <BlockRow key={block.id} block={block} unblocking={unblocking} />
+          <BlockRow key={block.id} block={block} unblockMutation={unblockMutation} />
         ))}
       </PlainList>
     </>
@@ -116,5 +121,5 @@ export function BlockedCustomersScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   row: {justifyContent: 'flex-end', paddingVertical: SPACE.md},
-  customer: {flexGrow: 1, flexBasis: '56%'},
+  customer: {flexGrow: 1, flexShrink: 1},
 });

@@ -10,31 +10,34 @@ import {Header} from '../../components/layout/Header';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {LeadCallout} from '../../components/feedback/LeadCallout';
-import {useCallable} from '../../hooks/useCallable';
+import {RestoredDraftBanner} from '../../components/reviews/RestoredDraftBanner';
+import {ReviewQuote} from '../../components/reviews/ReviewQuote';
+import {useSubmitReport} from '../../hooks/moderation/useSubmitReport';
+import {useFormWithDraft} from '../../hooks/reviews/useFormWithDraft';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
-import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {useToast} from '../../hooks/useToast';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useProviderRecord} from '../../store/providerRecordStore';
 
-/** Reports the review `reviewId`, or without it the provider. */
+/** Reports `params.review` or, if that is undefined, the provider. */
 export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
   const {t} = useLocale();
-  const {showSuccess} = useToast();
-  const {providerId, reviewId} = route.params;
+  const {providerId, review} = route.params;
   const providerName = useProviderRecord(providerId)?.entry?.displayName;
-  const {control, formState, handleSubmit} = useSchemaForm(reportFormSchema, {text: ''});
+  const targetId = review?.id ?? providerId;
+  const {form, draft} = useFormWithDraft({
+    kind: 'report',
+    targetId,
+    schema: reportFormSchema,
+    savedValues: {reason: undefined, text: ''},
+  });
+  const {control, handleSubmit} = form;
   const reasonInput = useController({control, name: 'reason'});
-  const submission = useCallable('submitReport', {onSuccess: () => showSuccess(t('report.sent'))});
+  const submission = useSubmitReport();
   useCloseOnSuccess(submission);
 
   const submitReport = handleSubmit(fields =>
-    submission.mutate({
-      ...fields,
-      targetKind: reviewId ? 'review' : 'provider',
-      targetId: reviewId ?? providerId,
-    }),
+    submission.mutate({...fields, targetKind: review ? 'review' : 'provider', targetId}),
   );
 
   return (
@@ -42,18 +45,24 @@ export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
       header={
         <Header
           backButton="close"
-          title={t(reviewId ? 'providerPage.reportReview' : 'providerPage.reportProvider')}
-          subtitle={reviewId ? undefined : providerName}
+          title={t(review ? 'providerPage.reportReview' : 'providerPage.reportProvider')}
+          subtitle={review ? (review.authorName ?? t('providerPage.formerUser')) : providerName}
         />
       }
       footer={
-        <OnlineSubmitButton
-          label={t('report.submit')}
-          offlineMessage={t('report.offline')}
-          mutation={submission}
-          onPress={submitReport}
-        />
+        <>
+          {/* Below the reasons, the error would be out of view on a small screen. */}
+          {reasonInput.fieldState.invalid && <FieldError message={t('report.reasonRequired')} />}
+          <OnlineSubmitButton
+            label={t('report.submit')}
+            offlineMessage={t('report.offline')}
+            mutation={submission}
+            onPress={submitReport}
+          />
+        </>
       }>
+      <RestoredDraftBanner draft={draft} />
+      {review && <ReviewQuote review={review} />}
       <LeadCallout
         tone="info"
         icon="shield-lock"
@@ -71,7 +80,6 @@ export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
           />
         ))}
       </ListCard>
-      {reasonInput.fieldState.invalid && <FieldError message={t('report.reasonRequired')} />}
       <FormTextField
         control={control}
         name="text"
@@ -80,7 +88,8 @@ export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
         lengthLimit={REPORT_TEXT_LENGTH.max}
       />
       <DiscardChangesDialog
-        hasChanges={Boolean(formState.dirtyFields.text) && !submission.isSuccess}
+        hasChanges={draft.hasDraft && !submission.isSuccess}
+        onDiscard={draft.discardDraft}
       />
     </ScrollScreen>
   );

@@ -4,13 +4,13 @@ import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useLocale} from '../../hooks/useLocale';
 import {useSettingsStore} from '../../store/settingsStore';
 
-/** Renders nothing for a provider in the chosen city, and before the user has chosen one. */
+/** Renders nothing when `cityId` is the selected city, or no city is selected. */
 export function OtherCityBanner({cityId}: {cityId: string}): ReactElement | null {
   const {t, language} = useLocale();
   const {citiesById} = useCatalog();
   const providerCity = citiesById.get(cityId);
-  const chosenCity = citiesById.get(useSettingsStore(settings => settings.cityId) ?? cityId);
-  if (!providerCity || !chosenCity || providerCity === chosenCity) {
+  const selectedCity = citiesById.get(useSettingsStore(settings => settings.cityId) ?? cityId);
+  if (!providerCity || !selectedCity || providerCity === selectedCity) {
     return null;
   }
   return (
@@ -19,7 +19,7 @@ export function OtherCityBanner({cityId}: {cityId: string}): ReactElement | null
       icon="map-marker-alert-outline"
       message={t('providerPage.otherCity', {
         providerCity: providerCity.name[language],
-        chosenCity: chosenCity.name[language],
+        selectedCity: selectedCity.name[language],
       })}
     />
   );

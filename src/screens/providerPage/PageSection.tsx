@@ -8,7 +8,7 @@ import {SPACE} from '../../theme';
 interface PageSectionProps {
   title: string;
   note?: string;
-  /** Rows, which dividers separate. */
+  /** A divider is inserted between each two children. */
   children: ReactNode;
 }
 

@@ -41,5 +41,5 @@ export function ProviderActions({entry}: {entry: ListingEntry}): ReactElement {
   );
 }
 
-// With large text the buttons stack, instead of breaking a word.
+// `flex: 1` would break a label at a large font scale; `minWidth` lets the row wrap instead.
 const styles = StyleSheet.create({button: {flexGrow: 1, minWidth: '48%'}});

@@ -10,17 +10,17 @@ import {Row} from '../../components/layout/Layout';
 import {Photo} from '../../components/media/Photo';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
-import {RADIUS, SPACE, createThemedStyles, useTheme} from '../../theme';
+import {MAX_PINNED_FONT_SCALE, RADIUS, SPACE, createThemedStyles, useTheme} from '../../theme';
 import {LARGE_PHOTO_SIZE} from '../gallery/PhotoTile';
 
 interface ProviderCoverProps {
   providerId: string;
-  /** Without it, the cover is the city's skyline. */
+  /** When undefined, the cover shows the skyline. */
   imageKey: string | undefined;
   photoCount: number;
 }
 
-/** From the status bar to the page's rounded top edge. */
+/** The distance between the status bar and the page's rounded top edge. */
 export const COVER_HEIGHT = 164;
 
 export function ProviderCover({
@@ -47,7 +47,11 @@ export function ProviderCover({
           <GradientFill fadesOut colors={[colors.scrim, colors.scrim]} style={styles.scrim} />
           <Row gap="xs" style={styles.photoCount}>
             <Icon name="image-multiple-outline" size={16} color="onLead" />
-            <Text variant="caption" weight="bold" color="onLead">
+            <Text
+              variant="caption"
+              weight="bold"
+              color="onLead"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
               {photoCountText}
             </Text>
           </Row>

@@ -12,7 +12,6 @@ interface ProviderDetailsProps {
   portfolio: PortfolioItem[] | undefined;
 }
 
-/** Everything between the statistics and the reviews. */
 export function ProviderDetails({provider, portfolio = []}: ProviderDetailsProps): ReactElement {
   return (
     <>

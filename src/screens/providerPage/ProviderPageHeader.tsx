@@ -5,7 +5,7 @@ import {StatusBar, StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/controls/IconButton';
-import {BackButton, MAX_HEADER_FONT_SCALE} from '../../components/layout/Header';
+import {BackButton} from '../../components/layout/Header';
 import {Column, Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {useShareProvider} from '../../hooks/directory/useShareProvider';
@@ -23,10 +23,10 @@ interface ProviderPageHeaderProps {
   hasCoverPhoto: boolean;
 }
 
-/** Without the status bar. */
+/** Excludes the status bar. */
 export const PAGE_HEADER_HEIGHT = 60;
 
-/** Floats above the page. */
+/** Positioned absolutely, so that the cover extends behind it. */
 export function ProviderPageHeader({
   entry,
   isListed,
@@ -52,7 +52,7 @@ export function ProviderPageHeader({
         <BackButton variant={variant} />
         <Column fill>
           {isCollapsed && entry && (
-            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            <Text variant="heading" numberOfLines={1}>
               {entry.displayName}
             </Text>
           )}

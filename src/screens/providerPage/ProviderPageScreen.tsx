@@ -1,7 +1,6 @@
 import {EMPTY_REVIEW_FILTER, isReviewFilterActive} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {View, useWindowDimensions} from 'react-native';
-import {EmptyState} from '../../components/feedback/EmptyState';
 import {FailedWrites} from '../../components/feedback/FailedWrites';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
@@ -13,10 +12,8 @@ import {NoMatchingReviews} from '../../components/reviews/NoMatchingReviews';
 import {ReviewActionButton} from '../../components/reviews/ReviewActionButton';
 import {ReviewCard} from '../../components/reviews/ReviewCard';
 import {useProviderPage} from '../../hooks/directory/useProviderPage';
-import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {RootScreenProps} from '../../navigation/routes';
-import {useOpenHome} from '../../navigation/useOpenHome';
 import {createThemedStyles} from '../../theme';
 import {OtherCityBanner} from './OtherCityBanner';
 import {ProviderActions} from './ProviderActions';
@@ -27,19 +24,18 @@ import {ProviderStatistics} from './ProviderStatistics';
 import {ProviderSummary} from './ProviderSummary';
 import {ReviewOverview} from './ReviewOverview';
 import {StatusBanner} from './StatusBanner';
+import {UnlistedProviderState} from './UnlistedProviderState';
 
 const COLLAPSE_SCROLL_OFFSET = COVER_HEIGHT - PAGE_HEADER_HEIGHT;
 
 function ProviderPage({route}: RootScreenProps<'ProviderPage'>): ReactElement {
-  const {t} = useLocale();
   const styles = useStyles();
-  const window = useWindowDimensions();
+  const windowHeight = useWindowDimensions().height;
   const {providerId} = route.params;
   const [reviewFilter, setReviewFilter] = useState(EMPTY_REVIEW_FILTER);
   const [isHeaderCollapsed, setIsHeaderCollapsed] = useState(false);
   const {query, provider, entry, portfolio, reviews} = useProviderPage(providerId, reviewFilter);
   const pullToRefresh = usePullToRefresh(query.refetch);
-  const openHome = useOpenHome({keepsHomeStack: true});
 
   if (provider === null) {
     return (
@@ -49,17 +45,7 @@ function ProviderPage({route}: RootScreenProps<'ProviderPage'>): ReactElement {
             <BackButton variant="surface" />
           </SkyHeader>
         }>
-        <EmptyState
-          icon="account-off-outline"
-          hue="brown"
-          title={t('directory.noLongerListed')}
-          message={t('providerPage.unlistedMessage')}
-          action={{
-            label: t('providerPage.findAnother'),
-            icon: 'magnify',
-            onPress: openHome,
-          }}
-        />
+        <UnlistedProviderState />
       </ScrollScreen>
     );
   }
@@ -128,8 +114,8 @@ function ProviderPage({route}: RootScreenProps<'ProviderPage'>): ReactElement {
           }
           ListFooterComponent={
             provider && provider.reviewCount > 0 ? (
-              // The height keeps the filters from moving while the list below them is empty.
-              <View style={isFilterLoading && {minHeight: window.height}}>
+              // Without `minHeight`, the emptied list would shrink and change the scroll offset.
+              <View style={isFilterLoading && {minHeight: windowHeight}}>
                 <PageFooter query={reviews?.query ?? {...query, data: undefined}} />
               </View>
             ) : null

@@ -6,12 +6,11 @@ import {
   type ProviderProfile,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {Icon} from '../../components/art/Icon';
 import {Column, Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
-import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {RADIUS, SPACE, createThemedStyles, useFontScale} from '../../theme';
 
 interface StatisticProps {
   value: string;
@@ -24,7 +23,7 @@ const MIN_STATISTIC_WIDTH = 64;
 
 function Statistic({value, label, hasStar}: StatisticProps): ReactElement {
   const styles = useStyles();
-  const flexBasis = MIN_STATISTIC_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_STATISTIC_WIDTH * useFontScale();
   return (
     <Column accessible style={[styles.statistic, {flexBasis}]}>
       <Row gap="xs">

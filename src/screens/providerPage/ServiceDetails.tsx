@@ -21,6 +21,8 @@ import {useOwnProviderId} from '../../store/sessionStore';
 import {SPACE} from '../../theme';
 import {PageSection} from './PageSection';
 
+const MAX_INLINE_AREA_COUNT = 8;
+
 function WorkingDay({
   weekdayIndex,
   hours,
@@ -55,13 +57,31 @@ function WorkingHoursRow({workingHours}: {workingHours: WorkingHours}): ReactEle
   );
 }
 
-/** The provider's number, and when and where they work. */
+function ServiceAreaRow({provider}: {provider: ProviderProfile}): ReactElement {
+  const {t} = useLocale();
+  const {getAreaName, getAreaNames} = useCatalogNames();
+  const {cityId, baseDistrictId, districts} = provider;
+  const icon = 'map-marker-radius-outline';
+  const title = t('providerPage.basedIn', {district: getAreaName(cityId, baseDistrictId)});
+  const areas = getAreaNames(cityId, districts);
+  if (districts.length <= MAX_INLINE_AREA_COUNT) {
+    return <ListRow icon={icon} title={title} subtitle={t('providerPage.serviceAreas', {areas})} />;
+  }
+  return (
+    <ExpandableRow
+      icon={icon}
+      title={title}
+      subtitle={t('providerPage.serviceAreaCount', {total: districts.length})}>
+      <Text color="textSecondary">{areas}</Text>
+    </ExpandableRow>
+  );
+}
+
 export function ServiceDetails({provider}: {provider: ProviderProfile}): ReactElement {
   const {t, language} = useLocale();
-  const {getAreaName, getAreaNames} = useCatalogNames();
   const callProvider = useCallProvider();
   const isOwner = useOwnProviderId() === provider.id;
-  const {cityId, baseDistrictId, districts, workingHours, contactPhone, gender} = provider;
+  const {workingHours, contactPhone, gender} = provider;
   return (
     <PageSection title={t('providerPage.details')}>
       <ListRow
@@ -74,11 +94,7 @@ export function ServiceDetails({provider}: {provider: ProviderProfile}): ReactEl
       {provider.acceptsNightCalls && (
         <ListRow icon="weather-night" title={t('providerPage.acceptsNightCalls')} />
       )}
-      <ListRow
-        icon="map-marker-radius-outline"
-        title={t('providerPage.basedIn', {district: getAreaName(cityId, baseDistrictId)})}
-        subtitle={t('providerPage.serviceAreas', {areas: getAreaNames(cityId, districts)})}
-      />
+      <ServiceAreaRow provider={provider} />
       {gender && (
         <ListRow
           icon="account-outline"

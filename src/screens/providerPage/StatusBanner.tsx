@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Banner} from '../../components/feedback/Banner';
 import {useLocale} from '../../hooks/useLocale';
 
-/** Tells the owner of an unlisted page that customers cannot see it. */
+/** Only the owner can load a provider whose `status` is not Verified. */
 export function StatusBanner({status}: {status: ProviderStatus}): ReactElement | null {
   const {t} = useLocale();
   if (status === 'Verified') {

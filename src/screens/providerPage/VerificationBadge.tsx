@@ -1,16 +1,17 @@
 import type {LicenseType} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {IconName} from '../../components/art/Icon';
-import {IconTile} from '../../components/art/IconTile';
 import {Button} from '../../components/controls/Button';
 import {Touchable} from '../../components/controls/Touchable';
 import {Badge} from '../../components/feedback/Badge';
+import {LeadCallout} from '../../components/feedback/LeadCallout';
+import {PlainList} from '../../components/layout/Card';
 import {ListRow} from '../../components/layout/ListRow';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
-import {SIZE} from '../../theme';
+import {SIZE, SPACE} from '../../theme';
 
 type VerifiedSubject = 'identity' | LicenseType;
 
@@ -22,10 +23,10 @@ const SUBJECT_ICONS: Record<VerifiedSubject, IconName> = {
   other: 'file-check',
 };
 
-const COMMON_TOPICS = [
-  {name: 'notChecked', icon: 'help-circle-outline', hue: 'amber'},
-  {name: 'price', icon: 'handshake-outline', hue: 'green'},
-  {name: 'deposit', icon: 'cash-remove', hue: 'red'},
+const ADVICE_TOPICS = [
+  {name: 'notChecked', icon: 'help-circle-outline'},
+  {name: 'price', icon: 'handshake-outline'},
+  {name: 'deposit', icon: 'cash-remove'},
 ] as const;
 
 /** The badge of an approved document, which opens an explanation of what was checked. */
@@ -42,21 +43,22 @@ export function VerificationBadge({subject}: {subject: VerifiedSubject}): ReactE
         <Badge tone="info" icon={icon} label={label} />
       </Touchable>
       <Sheet {...sheet} title={t('verification.title')}>
-        <View>
-          <ListRow
-            leading={<IconTile icon={icon} hue="blue" />}
-            title={t('verification.checked.title')}
-            subtitle={t(`verification.checked.${subject}`)}
-          />
-          {COMMON_TOPICS.map(topic => (
+        <LeadCallout
+          tone="info"
+          icon={icon}
+          title={t('verification.checked.title')}
+          message={t(`verification.checked.${subject}`)}
+        />
+        <PlainList>
+          {ADVICE_TOPICS.map(topic => (
             <ListRow
               key={topic.name}
-              leading={<IconTile icon={topic.icon} hue={topic.hue} />}
+              icon={topic.icon}
               title={t(`verification.${topic.name}.title`)}
               subtitle={t(`verification.${topic.name}.text`)}
             />
           ))}
-        </View>
+        </PlainList>
         <Button label={t('common.understood')} onPress={sheet.onClose} />
       </Sheet>
     </>
@@ -64,5 +66,10 @@ export function VerificationBadge({subject}: {subject: VerifiedSubject}): ReactE
 }
 
 const styles = StyleSheet.create({
-  button: {justifyContent: 'center', minHeight: SIZE.touchTarget, maxWidth: '100%'},
+  button: {
+    justifyContent: 'center',
+    minHeight: SIZE.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: SPACE.xs,
+  },
 });

@@ -5,22 +5,23 @@ import {IconButton} from '../../components/controls/IconButton';
 import {Row} from '../../components/layout/Layout';
 import {ReviewActionButton} from '../../components/reviews/ReviewActionButton';
 import {ReviewCard} from '../../components/reviews/ReviewCard';
+import {useHasDraft} from '../../hooks/reviews/useFormWithDraft';
 import {useLocale} from '../../hooks/useLocale';
+import {getReplyDraftOptions} from './replyDraft';
 
 interface ReceivedReviewCardProps {
   review: Review;
-  hasDraft: boolean;
   onReply: () => void;
   onDeleteReply: () => void;
 }
 
 export function ReceivedReviewCard({
   review,
-  hasDraft,
   onReply,
   onDeleteReply,
 }: ReceivedReviewCardProps): ReactElement {
   const {t} = useLocale();
+  const hasDraft = useHasDraft(getReplyDraftOptions(review));
   const hasReply = review.reply !== null;
   const replyLabel = t(hasReply ? 'providerReviews.editReply' : 'providerReviews.reply');
   return (

@@ -7,7 +7,6 @@ import {
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {CardList} from '../../components/layout/CardList';
-import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {DarkLeadBlock} from '../../components/layout/LeadBlock';
 import {PageFooter} from '../../components/layout/PageFooter';
@@ -53,15 +52,7 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
   const {query, loadedItems, loadNextPage} = useOwnReviews(filter);
   const pullToRefresh = usePullToRefresh(query.refetch);
   const [selectedReview, setSelectedReview] = useState<Review | null>(null);
-  const [draftsByReviewId, setDraftsByReviewId] = useState<Partial<Record<string, string>>>({});
-  const [isReplyDirty, setIsReplyDirty] = useState(false);
   const [deletionReviewId, setDeletionReviewId] = useState<string | null>(null);
-
-  /** A draft also counts while a filter hides its review. */
-  function hasDraft(reviewId: string): boolean {
-    const draft = draftsByReviewId[reviewId];
-    return draft !== undefined && draft !== loadedItems.find(({id}) => id === reviewId)?.reply;
-  }
 
   const emptyList = isReviewFilterActive(filter) ? (
     <NoMatchingReviews onClear={() => setFilter(EMPTY_REVIEW_FILTER)} />
@@ -78,7 +69,6 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
         renderItem={({item}) => (
           <ReceivedReviewCard
             review={item}
-            hasDraft={hasDraft(item.id)}
             onReply={() => setSelectedReview(item)}
             onDeleteReply={() => setDeletionReviewId(item.id)}
           />
@@ -105,22 +95,11 @@ export function ReceivedReviewList({provider}: {provider: ProviderProfile}): Rea
         ListFooterComponent={<PageFooter query={query} />}
       />
       {selectedReview && (
-        <ReplySheet
-          review={selectedReview}
-          draft={draftsByReviewId[selectedReview.id]}
-          onDirtyChange={setIsReplyDirty}
-          onClose={draft => {
-            setDraftsByReviewId({...draftsByReviewId, [selectedReview.id]: draft});
-            setSelectedReview(null);
-          }}
-        />
+        <ReplySheet review={selectedReview} onClose={() => setSelectedReview(null)} />
       )}
       {deletionReviewId !== null && (
         <DeleteReplyDialog reviewId={deletionReviewId} onClose={() => setDeletionReviewId(null)} />
       )}
-      <DiscardChangesDialog
-        hasChanges={isReplyDirty || Object.keys(draftsByReviewId).some(hasDraft)}
-      />
     </>
   );
 }

@@ -13,7 +13,7 @@ interface RefusalCalloutProps {
   provider: ListingEntry | undefined;
 }
 
-/** Says why the form is disabled, and offers Call when a call would enable it. */
+/** Renders the text of `reason`, with a Call button for `contactRequired`. */
 export function RefusalCallout({reason, providerId, provider}: RefusalCalloutProps): ReactElement {
   const {t} = useLocale();
   const callProvider = useCallProvider();
@@ -27,7 +27,9 @@ export function RefusalCallout({reason, providerId, provider}: RefusalCalloutPro
       icon="phone-lock"
       hue="blue"
       title={t('writeReview.contactRequiredTitle')}
-      message={t(hasPendingCall ? 'writeReview.callPending' : 'errors.contactRequired')}>
+      message={t(
+        hasPendingCall ? 'writeReview.callPending' : 'writeReview.contactRequiredMessage',
+      )}>
       {provider && (
         <Button
           icon="phone"

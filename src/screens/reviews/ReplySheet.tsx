@@ -1,34 +1,31 @@
-import {REVIEW_REPLY_LENGTH, replyFormSchema, type Review} from '@havali/domain';
-import {useEffect, type ReactElement} from 'react';
+import {REVIEW_REPLY_LENGTH, type Review} from '@havali/domain';
+import type {ReactElement} from 'react';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
-import {ReviewCard} from '../../components/reviews/ReviewCard';
+import {RestoredDraftBanner} from '../../components/reviews/RestoredDraftBanner';
+import {ReviewQuote} from '../../components/reviews/ReviewQuote';
 import {Sheet} from '../../components/overlays/Sheet';
+import {useFormWithDraft} from '../../hooks/reviews/useFormWithDraft';
 import {useReplyToReview} from '../../hooks/reviews/useReviewMutations';
 import {useLocale} from '../../hooks/useLocale';
-import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {getReplyDraftOptions} from './replyDraft';
 
 interface ReplySheetProps {
   review: Review;
-  draft: string | undefined;
-  /** Reports whether the field differs from its initial text. */
-  onDirtyChange: (isDirty: boolean) => void;
-  /** Receives the field's text, if any, because a swipe dismisses a sheet without confirmation. */
-  onClose: (draft?: string) => void;
+  onClose: () => void;
 }
 
-export function ReplySheet({review, draft, onDirtyChange, onClose}: ReplySheetProps): ReactElement {
+/** It closes without confirmation, because its text is stored as a draft. */
+export function ReplySheet({review, onClose}: ReplySheetProps): ReactElement {
   const {t} = useLocale();
-  const {control, formState, getValues, handleSubmit} = useSchemaForm(replyFormSchema, {
-    reply: draft ?? review.reply ?? '',
-  });
+  const {form, draft} = useFormWithDraft(getReplyDraftOptions(review));
   const submission = useReplyToReview();
-
-  const {isDirty} = formState;
-  useEffect(() => {
-    onDirtyChange(isDirty);
-    return () => onDirtyChange(false);
-  }, [isDirty, onDirtyChange]);
+  const submitReply = form.handleSubmit(({reply}) =>
+    submission.mutate(
+      {reviewId: review.id, reply, seenEditedAt: review.editedAt ?? null},
+      {onSuccess: onClose},
+    ),
+  );
 
   return (
     <Sheet
@@ -37,27 +34,23 @@ export function ReplySheet({review, draft, onDirtyChange, onClose}: ReplySheetPr
       title={t('providerReviews.replyTo', {
         name: review.authorName ?? t('providerPage.formerUser'),
       })}
-      onClose={() => onClose(getValues('reply').trim() || undefined)}>
+      onClose={onClose}>
+      <ReviewQuote review={review} />
       <FormTextField
-        control={control}
+        control={form.control}
         name="reply"
         multiline
         label={t('providerReviews.replyLabel')}
         placeholder={t('providerReviews.replyPlaceholder')}
         lengthLimit={REVIEW_REPLY_LENGTH.max}
       />
+      <RestoredDraftBanner draft={draft} />
       <OnlineSubmitButton
         label={t('providerReviews.submit')}
         offlineMessage={t('providerReviews.offline')}
         mutation={submission}
-        onPress={handleSubmit(({reply}) =>
-          submission.mutate(
-            {reviewId: review.id, reply, seenEditedAt: review.editedAt ?? null},
-            {onSuccess: () => onClose()},
-          ),
-        )}
+        onPress={submitReply}
       />
-      <ReviewCard review={{...review, reply: null}} />
     </Sheet>
   );
 }

@@ -6,23 +6,24 @@ import {
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {Keyboard} from 'react-native';
 import {Avatar} from '../../components/media/Avatar';
 import {Banner} from '../../components/feedback/Banner';
 import {Divider} from '../../components/layout/Card';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {Header} from '../../components/layout/Header';
-import {Column} from '../../components/layout/Layout';
+import {Column, Row} from '../../components/layout/Layout';
 import {DarkLeadBlock} from '../../components/layout/LeadBlock';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/layout/Screen';
+import {RestoredDraftBanner} from '../../components/reviews/RestoredDraftBanner';
 import {Text} from '../../components/text/Text';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
+import {useFormWithDraft} from '../../hooks/reviews/useFormWithDraft';
 import {useSubmitReview} from '../../hooks/reviews/useReviewMutations';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
-import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useTheme} from '../../theme';
 import {RatingInput} from './RatingInput';
 import {RefusalCallout} from './RefusalCallout';
@@ -40,13 +41,22 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
   const {getSkillNames} = useCatalogNames();
   const {refusalReason, existingReview} = eligibility;
   const isDisabled = refusalReason !== null;
-  const {control, formState, handleSubmit} = useSchemaForm(reviewFormSchema, {
-    rating: existingReview?.rating ?? 0,
-    text: existingReview?.text ?? '',
+  const {form, draft} = useFormWithDraft({
+    kind: 'review',
+    targetId: providerId,
+    schema: reviewFormSchema,
+    savedValues: {rating: existingReview?.rating ?? 0, text: existingReview?.text ?? ''},
   });
+  const {control, handleSubmit} = form;
   const rating = useController({control, name: 'rating'});
   const submission = useSubmitReview();
   useCloseOnSuccess(submission);
+
+  const submitReview = handleSubmit(
+    fields => submission.mutate({...fields, providerId}),
+    // While the keyboard is open, the rating and its error are scrolled out of view.
+    errors => errors.rating && !errors.text && Keyboard.dismiss(),
+  );
 
   return (
     <ScrollScreen
@@ -62,7 +72,7 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
           offlineMessage={t('writeReview.offline')}
           mutation={submission}
           disabled={isDisabled}
-          onPress={handleSubmit(fields => submission.mutate({...fields, providerId}))}
+          onPress={submitReview}
         />
       }>
       {refusalReason && (
@@ -71,18 +81,19 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
       {existingReview?.hidden && (
         <Banner tone="warning" icon="eye-off-outline" message={t('writeReview.hidden')} />
       )}
+      <RestoredDraftBanner draft={draft} />
       <DarkLeadBlock>
         {provider && (
           <>
-            <Column style={styles.provider}>
-              <Avatar name={provider.displayName} photoKey={provider.photoKey} size={72} />
-              <Text variant="heading" align="center">
-                {provider.displayName}
-              </Text>
-              <Text variant="label" color="textSecondary" align="center">
-                {getSkillNames(provider.categoryIds.slice(0, 1))}
-              </Text>
-            </Column>
+            <Row gap="md">
+              <Avatar name={provider.displayName} photoKey={provider.photoKey} size={56} />
+              <Column fill>
+                <Text variant="heading">{provider.displayName}</Text>
+                <Text variant="label" color="textSecondary">
+                  {getSkillNames(provider.categoryIds.slice(0, 1))}
+                </Text>
+              </Column>
+            </Row>
             <Divider />
           </>
         )}
@@ -103,12 +114,15 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
         placeholder={t('writeReview.textPlaceholder')}
         lengthLimit={REVIEW_TEXT_LENGTH.max}
       />
-      <Text variant="caption" color="textSecondary">
-        {t('writeReview.publicHint')}
-      </Text>
-      <DiscardChangesDialog hasChanges={formState.isDirty && !submission.isSuccess} />
+      {!existingReview?.hidden && (
+        <Text variant="caption" color="textSecondary">
+          {t('writeReview.publicHint')}
+        </Text>
+      )}
+      <DiscardChangesDialog
+        hasChanges={draft.hasDraft && !submission.isSuccess}
+        onDiscard={draft.discardDraft}
+      />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({provider: {alignItems: 'center', gap: 2}});

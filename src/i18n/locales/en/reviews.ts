@@ -11,11 +11,15 @@ export const reviewsMessages = {
     publicHint: 'Everyone can see your review and your name. You can edit it later.',
     submit: 'Post review',
     saved: 'Your review is saved. Thank you!',
+    savedHidden: 'Your review is saved, but Havali keeps it hidden.',
     offline: 'Connect to the internet to write a review.',
     contactRequiredTitle: 'Call first, then review',
+    contactRequiredMessage:
+      'You can write a review after you have called this specialist from the Havali app.',
     callPending: 'Recording your call. You can write as soon as it reaches Havali.',
     hidden: 'Havali has hidden this review. Editing it does not make it visible again.',
   },
+  formDraft: {restored: 'This is the draft you started earlier.', discard: 'Discard draft'},
   reviewFilter: {
     all: 'All',
     doneFollowUp: 'Done through Havali',
@@ -59,7 +63,8 @@ export const reviewsMessages = {
   },
   blockedCustomers: {
     title: 'Blocked customers',
-    explanation: 'These customers cannot register a follow-up with you.',
+    explanation:
+      'These customers cannot register a follow-up with you. They can still call you and write a review.',
     emptyTitle: 'You have not blocked anyone',
     emptyMessage: 'If someone sends unwanted requests, open their follow-up and block them there.',
     blockedOn: 'Blocked: {{day}}',

@@ -8,7 +8,7 @@ export const providerPageMessages = {
     unsave: 'برداشتن نشان',
     savedListFull: 'تا {{limit, number}} متخصص را می‌توانید نشان کنید. اول یکی را بردارید.',
     share: 'معرفی به دیگران',
-    shareText: '{{name}}\n{{skill}}\n{{phone}}\nنظر مشتری‌هایش را در حوالی ببینید:\n{{link}}',
+    shareText: '{{name}}\n{{skill}}\n{{phone}}\nاطلاعات بیشتر در حوالی:\n{{link}}',
     reportProvider: 'گزارش این متخصص',
     reportReview: 'گزارش این نظر',
     notRated: 'بدون امتیاز',
@@ -17,7 +17,7 @@ export const providerPageMessages = {
     registrationYear: 'سال عضویت',
     menu: 'گزینه‌های بیشتر',
     districtWithDistance: '{{district}}، {{distanceKm, decimal}} کیلومتر تا شما',
-    otherCity: 'این متخصص در {{providerCity}} کار می‌کند، نه در {{chosenCity}}.',
+    otherCity: 'این متخصص در {{providerCity}} کار می‌کند، نه در {{selectedCity}}.',
     yearCount_one: '{{count, number}} سال',
     yearCount_other: '{{count, number}} سال',
     monthCount_one: '{{count, number}} ماه',
@@ -39,8 +39,7 @@ export const providerPageMessages = {
     photoCount_one: '{{count, number}} عکس',
     photoCount_other: '{{count, number}} عکس',
     noPhotosTitle: 'عکسی برای نمایش نیست',
-    noPhotosMessage: 'این عکس‌ها برداشته شده‌اند.',
-    backToPage: 'برگشت به صفحهٔ متخصص',
+    noPhotosMessage: 'این عکس‌ها دیگر در دسترس نیستند.',
     photoNumber: 'عکس {{photoNumber, number}}',
     previousPhoto: 'عکس قبلی',
     nextPhoto: 'عکس بعدی',
@@ -48,6 +47,7 @@ export const providerPageMessages = {
     licensePending: 'بررسی‌نشده',
     basedIn: 'مستقر در {{district}}',
     serviceAreas: 'محدودهٔ کار: {{areas}}',
+    serviceAreaCount: 'در {{total, number}} محدوده کار می‌کند',
     directNumber: 'شمارهٔ مستقیم، بدون واسطه',
     reviews: 'نظر مشتری‌ها',
     writeReview: 'نوشتن نظر',
@@ -71,7 +71,7 @@ export const providerPageMessages = {
   verification: {
     title: 'نشان تأیید یعنی چه؟',
     checked: {
-      title: 'چه چیزی را بررسی کرده‌ایم',
+      title: 'آنچه بررسی کرده‌ایم',
       identity:
         'حوالی مدرک شناسایی این فرد را دیده است. از مجوزها فقط آن‌هایی بررسی شده‌اند که برچسب «تأیید شده» دارند.',
       trade: 'حوالی تصویر پروانهٔ کسب این متخصص را دیده است. پروانهٔ کسب را اتحادیهٔ صنف صادر می‌کند.',
@@ -82,8 +82,8 @@ export const providerPageMessages = {
       other: 'حوالی تصویر هر مدرکی را که در این صفحه برچسب «تأیید شده» دارد دیده است.',
     },
     notChecked: {
-      title: 'چه چیزی را بررسی نکرده‌ایم',
-      text: 'کیفیت کار را؛ پس نظر مشتری‌ها را بخوانید. قیمت، سابقه، ضمانت و جنسیت گفتهٔ خود متخصص است. حوالی خودش استعلام سوءپیشینه نمی‌گیرد.',
+      title: 'آنچه بررسی نکرده‌ایم',
+      text: 'کیفیت کار؛ پس نظر مشتری‌ها را بخوانید. قیمت، سابقه، ضمانت و جنسیت گفتهٔ خود متخصص است. حوالی خودش استعلام سوءپیشینه نمی‌گیرد.',
     },
     price: {
       title: 'اول سر قیمت توافق کنید',
