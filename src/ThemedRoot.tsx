@@ -29,7 +29,7 @@ export function ThemedRoot(): ReactElement {
   function handleRenderError(error: unknown): void {
     crashReporter.reportError(error);
     // A cached result may be the cause, in which case a restart alone would fail again.
-    clearQueryCache(queryClient);
+    clearQueryCache(queryClient).catch(crashReporter.reportError);
   }
 
   return (

@@ -48,3 +48,33 @@ it('discards the items of a corrupt index', async () => {
 
   expect((await database.getAllKeys()).sort()).toEqual(['index', 'third']);
 });
+
+it('keeps the items when the index cannot be read', async () => {
+  const {database} = await createFullStorage();
+  jest.spyOn(database, 'getItem').mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await Promise.allSettled([createCappedStorage(database, LIMITS).setItem('third', '3')]);
+
+  expect(await database.getMany(['first', 'second'])).toEqual({first: '11111', second: '22222'});
+});
+
+it('writes again once the index can be read', async () => {
+  const {database} = await createFullStorage();
+  jest.spyOn(database, 'getItem').mockRejectedValueOnce(new Error('disk I/O error'));
+  jest.spyOn(database, 'clear').mockRejectedValueOnce(new Error('disk I/O error'));
+  const storage = createCappedStorage(database, LIMITS);
+  await Promise.allSettled([storage.setItem('third', '3')]);
+
+  await storage.setItem('third', '3');
+
+  expect(await storage.getItem('third')).toBe('3');
+});
+
+it('clears the items although the index cannot be read', async () => {
+  const {database} = await createFullStorage();
+  jest.spyOn(database, 'getItem').mockRejectedValue(new Error('disk I/O error'));
+
+  await createCappedStorage(database, LIMITS).clear();
+
+  expect(await database.getAllKeys()).toEqual([]);
+});

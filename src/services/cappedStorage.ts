@@ -1,7 +1,8 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import {z} from 'zod';
+import {parseJson} from './parseJson';
 
-export interface StorageLimits {
+interface StorageLimits {
   maxTotalLength: number;
   maxItemLength: number;
 }
@@ -13,13 +14,12 @@ const indexSchema = z.array(z.tuple([z.string(), z.number()]));
 
 /** Returns each item's length by key, least recently written first. */
 async function loadIndex(storage: AsyncStorage): Promise<Map<string, number>> {
-  try {
-    return new Map(indexSchema.parse(JSON.parse((await storage.getItem(INDEX_KEY)) ?? '[]')));
-  } catch {
+  const index = indexSchema.safeParse(parseJson((await storage.getItem(INDEX_KEY)) ?? '[]'));
+  if (!index.success) {
     // Items that a corrupt index no longer lists would never be evicted.
     await storage.clear();
-    return new Map();
   }
+  return new Map(index.data);
 }
 
 /** Wraps `storage` so that it evicts the least recently written items above the limits. */
@@ -27,10 +27,19 @@ export function createCappedStorage(
   storage: AsyncStorage,
   {maxTotalLength, maxItemLength}: StorageLimits,
 ): CappedStorage {
-  const loadedIndex = loadIndex(storage);
+  let loadedIndex: Promise<Map<string, number>> | undefined;
+
+  /** A failed read changes nothing in `storage`, and the next call repeats it. */
+  function getIndex(): Promise<Map<string, number>> {
+    loadedIndex ??= loadIndex(storage).catch(error => {
+      loadedIndex = undefined;
+      throw error;
+    });
+    return loadedIndex;
+  }
 
   async function removeItem(key: string): Promise<void> {
-    (await loadedIndex).delete(key);
+    (await getIndex()).delete(key);
     await storage.removeItem(key);
   }
 
@@ -38,7 +47,7 @@ export function createCappedStorage(
     if (value.length > maxItemLength) {
       return removeItem(key);
     }
-    const index = await loadedIndex;
+    const index = await getIndex();
     index.delete(key);
     let totalLength = [...index.values()].reduce((sum, length) => sum + length, value.length);
     const evictedKeys: string[] = [];
@@ -58,7 +67,9 @@ export function createCappedStorage(
   }
 
   async function clearItems(): Promise<void> {
-    (await loadedIndex).clear();
+    // Waits for a pending `setItem`. An unreadable index must not prevent the deletion.
+    const index = await getIndex().catch(() => undefined);
+    index?.clear();
     await storage.clear();
   }
 

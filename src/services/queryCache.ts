@@ -52,7 +52,11 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Clears the results in memory even if the storage fails. */
 export async function clearQueryCache(queryClient: QueryClient): Promise<void> {
-  await Promise.all([directoryCache.clearEntries(), accountCache.clearEntries()]);
-  await queryClient.resetQueries();
+  try {
+    await Promise.all([directoryCache.clearEntries(), accountCache.clearEntries()]);
+  } finally {
+    await queryClient.resetQueries();
+  }
 }

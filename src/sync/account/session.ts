@@ -3,7 +3,7 @@ import {callFunction} from '../../services/api/callFunction';
 import {signOutUser, watchUser, watchUserId} from '../../services/api/sessionApi';
 import {subscribeWithRetry} from '../../services/api/subscriptions';
 import type {Unsubscribe} from '../../services/deviceTypes';
-import {clearQueryCache} from '../../services/queryCache';
+import {accountCache, clearQueryCache} from '../../services/queryCache';
 import {eraseUserStores} from '../../store/persistedStores';
 import {getUserId, updateSession, useSessionStore} from '../../store/sessionStore';
 import {updateSettings, useSettingsStore, type SignOutReason} from '../../store/settingsStore';
@@ -28,7 +28,7 @@ export async function endSession(
   }
 }
 
-/** Asks the server, because a fault in the deployed rules also denies reads. Unsent writes stay. */
+/** Confirms with a callable, because faulty rules also deny reads. Keeps the outbox items. */
 async function signOutIfRevoked({services}: SyncContext, userId: string): Promise<void> {
   const outcome = await callFunction(services.firebase, 'getServerStatus', {}).catch(getErrorCode);
   if (outcome === 'sessionRevoked' && userId === getUserId()) {
@@ -44,9 +44,9 @@ function applyAuthState(sync: SyncContext, userId: string | null): void {
   if (hasSessionEnded) {
     Promise.all([eraseUserStores(), clearQueryCache(queryClient)]).catch(reportError);
   }
-  // An alarm can outlive its session if the app is killed during sign-out.
+  // Alarms and cached documents can outlive their session if the app is killed during sign-out.
   if (hasSessionEnded || userId === null) {
-    clearNotifier(sync).catch(reportError);
+    Promise.all([clearNotifier(sync), accountCache.clearEntries()]).catch(reportError);
   }
   if (userId !== previousUserId) {
     const reason = useSettingsStore.getState().signOutReason ?? 'credentialRejected';
@@ -76,7 +76,10 @@ function watchAccount(sync: SyncContext, userId: string | null): Unsubscribe | u
   // A missing user document means that the account was deleted, possibly on another phone.
   return subscribeWithRetry(
     watchUser(sync.services.firebase, userId),
-    user => (user ? storeUser(sync, user) : endSession(sync, userId, 'accountDeleted')),
+    user =>
+      user
+        ? storeUser(sync, user)
+        : endSession(sync, userId, 'accountDeleted').catch(sync.reportError),
     ({code}) => code === 'forbidden' && signOutIfRevoked(sync, userId).catch(sync.reportError),
   );
 }

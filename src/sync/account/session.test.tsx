@@ -1,0 +1,27 @@
+import {waitFor} from '@testing-library/react-native';
+import {createAppWithUser} from '../../../test/app/account';
+import {failStorageCalls, serializePhoneStorage} from '../../../test/app/phoneStorage';
+import {createTestApp, getRunningSync} from '../../../test/app/testApp';
+import {accountCacheStorage} from '../../services/storage';
+import {endSession} from './session';
+
+it('erases the cached documents that an interrupted sign-out has left', async () => {
+  const app = createTestApp();
+  await accountCacheStorage.setItem('tanstack-query-["sharedAddresses","user-1"]', '13th Street');
+
+  await app.launchApp();
+
+  await waitFor(async () => expect(await serializePhoneStorage()).not.toContain('13th Street'));
+});
+
+it('erases the results in memory at sign-out although the storage fails', async () => {
+  const app = await createAppWithUser();
+  await app.launchSignedIn(app.user.id);
+  const sync = getRunningSync();
+  sync.queryClient.setQueryData(['ownReview'], 'Arrived on time.');
+  failStorageCalls(['clear']);
+
+  await endSession(sync, app.user.id);
+
+  await waitFor(() => expect(sync.queryClient.getQueryData(['ownReview'])).toBeUndefined());
+});
