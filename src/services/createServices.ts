@@ -37,8 +37,9 @@ export function createServices({
     firebase,
     pagesUrl,
     mediaStore: createHttpMediaStore({
-      createUpload: kind => callFunction(firebase, 'createUpload', {kind}),
-      completeUpload: fileKey => callFunction(firebase, 'completeUpload', {fileKey}),
+      createUpload: (kind, signal) => callFunction(firebase, 'createUpload', {kind}, signal),
+      completeUpload: (fileKey, signal) =>
+        callFunction(firebase, 'completeUpload', {fileKey}, signal),
       readUploadFile,
       mediaBaseUrl,
     }),

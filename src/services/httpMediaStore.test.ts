@@ -51,7 +51,7 @@ it('completes only the attempt that succeeds', async () => {
 
   await mediaStore.upload(IMAGE, 'profile');
 
-  expect(completeUpload.mock.calls).toEqual([['profile/attempt-2']]);
+  expect(completeUpload.mock.calls.map(([fileKey]) => fileKey)).toEqual(['profile/attempt-2']);
 });
 
 it('rejects with uploadFailed after 3 retries', async () => {

@@ -13,8 +13,8 @@ import type {MediaStore} from './mediaStore';
 import type {UploadFileReader} from './uploadFile';
 
 interface HttpMediaStoreOptions {
-  createUpload: (kind: MediaKind) => Promise<CallableResult<'createUpload'>>;
-  completeUpload: (fileKey: string) => Promise<void>;
+  createUpload: (kind: MediaKind, signal?: AbortSignal) => Promise<CallableResult<'createUpload'>>;
+  completeUpload: (fileKey: string, signal?: AbortSignal) => Promise<void>;
   readUploadFile: UploadFileReader;
   mediaBaseUrl: string;
   /** The delay before the first retry; it doubles for each later one. */
@@ -46,9 +46,9 @@ export function createHttpMediaStore({
       // Each attempt requests a new form, because the previous one may have expired.
       async function attemptUpload(): Promise<string> {
         options.onProgress?.(0);
-        const {fileKey, form} = await createUpload(kind);
+        const {fileKey, form} = await createUpload(kind, options.signal);
         await postUploadForm(form, file, options);
-        await completeUpload(fileKey);
+        await completeUpload(fileKey, options.signal);
         return fileKey;
       }
 
@@ -56,7 +56,8 @@ export function createHttpMediaStore({
         return await pRetry(attemptUpload, {
           retries: MAX_UPLOAD_RETRY_COUNT,
           minTimeout: retryDelayMs,
-          shouldRetry: isTransientError,
+          // p-retry ignores a signal that was aborted before the first attempt.
+          shouldRetry: error => isTransientError(error) && !options.signal?.aborted,
           signal: options.signal,
         });
       } catch (error) {
