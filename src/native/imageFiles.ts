@@ -1,4 +1,5 @@
 import {File, Paths} from 'expo-file-system';
+import {Platform} from 'react-native';
 import type {LocalImage} from '../services/device';
 
 function getImageFile(fileName: string): File {
@@ -20,5 +21,15 @@ export async function deleteImage(fileName: string): Promise<void> {
   const file = getImageFile(fileName);
   if (file.exists) {
     file.delete();
+  }
+}
+
+/**
+ * Deletes the full-size copy, with its GPS metadata, that the picker writes to a temporary directory.
+ * On Android, a gallery app that answers with a file:// URI yields the user's original, which stays.
+ */
+export async function deletePickerCopy(uri: string): Promise<void> {
+  if (Platform.OS === 'ios' || uri.startsWith(Paths.cache.uri)) {
+    new File(uri).delete();
   }
 }

@@ -1,4 +1,6 @@
+import {File, Paths} from 'expo-file-system';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {encodeImage} from './imageEncoder';
 import {imagePicker} from './imagePicker';
 
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
@@ -6,26 +8,61 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
-jest.mock('./imageEncoder', () => ({encodeImage: async uri => ({uri: `${uri}.encoded`})}));
-jest.mock('./imageFiles', () => ({persistImage: async image => image.uri}));
+jest.mock('./imageEncoder', () => ({encodeImage: jest.fn()}));
+
+function createCachedImage(fileName) {
+  const file = new File(Paths.cache, fileName);
+  file.create();
+  return {uri: file.uri};
+}
+
+function stubSelection(launchPicker, fileNames) {
+  launchPicker.mockResolvedValue({assets: fileNames.map(createCachedImage)});
+}
+
+function listFileNames(directory) {
+  return directory.list().map(({name}) => name);
+}
+
+beforeEach(() => {
+  [...Paths.cache.list(), ...Paths.document.list()].forEach(file => file.delete());
+  encodeImage.mockImplementation(async uri => createCachedImage(`encoded-${new File(uri).name}`));
+});
 
 describe('pickImages', () => {
   it('returns the encoded photo from the camera', async () => {
-    launchCamera.mockResolvedValue({assets: [{uri: 'photo'}]});
+    stubSelection(launchCamera, ['photo.jpg']);
 
     expect(await imagePicker.pickImages('camera', 1)).toEqual({
       status: 'picked',
-      fileNames: ['photo.encoded'],
+      fileNames: ['encoded-photo.jpg'],
     });
   });
 
-  it('returns at most maxCount images from the gallery', async () => {
-    launchImageLibrary.mockResolvedValue({assets: [{uri: 'a'}, {uri: 'b'}, {uri: 'c'}]});
+  it('stores at most maxCount images from the gallery', async () => {
+    stubSelection(launchImageLibrary, ['a.jpg', 'b.jpg', 'c.jpg']);
 
-    expect(await imagePicker.pickImages('gallery', 2)).toEqual({
-      status: 'picked',
-      fileNames: ['a.encoded', 'b.encoded'],
-    });
+    await imagePicker.pickImages('gallery', 2);
+
+    expect(listFileNames(Paths.document)).toEqual(['encoded-a.jpg', 'encoded-b.jpg']);
+  });
+
+  it("deletes the picker's copies, including those beyond maxCount", async () => {
+    stubSelection(launchImageLibrary, ['card.jpg', 'other.jpg']);
+
+    await imagePicker.pickImages('gallery', 1);
+
+    expect(listFileNames(Paths.cache)).toEqual([]);
+  });
+
+  it('stores no image when a later one cannot be decoded', async () => {
+    stubSelection(launchImageLibrary, ['a.jpg', 'corrupt.jpg']);
+    encodeImage
+      .mockResolvedValueOnce(createCachedImage('encoded-a.jpg'))
+      .mockRejectedValueOnce(new Error('Could not load the image'));
+
+    await expect(imagePicker.pickImages('gallery', 2)).rejects.toThrow('Could not load the image');
+    expect(listFileNames(Paths.document)).toEqual([]);
   });
 
   it.each([

@@ -1,9 +1,9 @@
 import {Platform} from 'react-native';
-import {type Asset, launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {PERMISSIONS, request} from 'react-native-permissions';
-import type {ImagePicker} from '../services/device';
+import type {ImagePicker, LocalImage} from '../services/device';
 import {encodeImage} from './imageEncoder';
-import {deleteImage, getImageUri, persistImage} from './imageFiles';
+import {deleteImage, deletePickerCopy, getImageUri, persistImage} from './imageFiles';
 
 /**
  * The picker does not check camera access on iOS and would show a black viewfinder.
@@ -13,15 +13,14 @@ async function isCameraBlocked(): Promise<boolean> {
   return Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== 'granted';
 }
 
-/** Returns the file names. Encodes in sequence, because one decoded 12-megapixel photo occupies 48 MB. */
-async function encodeAssets(assets: Asset[]): Promise<string[]> {
-  const fileNames: string[] = [];
-  for (const {uri} of assets) {
-    if (uri) {
-      fileNames.push(await persistImage(await encodeImage(uri)));
-    }
+/** Returns the file names. If one of `sourceUris` cannot be decoded, it rejects and persists none. */
+async function importImages(sourceUris: string[]): Promise<string[]> {
+  const images: LocalImage[] = [];
+  // In sequence, because one decoded 12-megapixel photo occupies 48 MB.
+  for (const uri of sourceUris) {
+    images.push(await encodeImage(uri));
   }
-  return fileNames;
+  return Promise.all(images.map(persistImage));
 }
 
 export const imagePicker: ImagePicker = {
@@ -39,8 +38,13 @@ export const imagePicker: ImagePicker = {
     if (!response.assets?.length) {
       return {status: 'cancelled'};
     }
-    // Android's document picker, the fallback for the photo picker, ignores selectionLimit.
-    return {status: 'picked', fileNames: await encodeAssets(response.assets.slice(0, maxCount))};
+    const sourceUris = response.assets.flatMap(({uri}) => uri ?? []);
+    try {
+      // Android's document picker, the fallback for the photo picker, ignores selectionLimit.
+      return {status: 'picked', fileNames: await importImages(sourceUris.slice(0, maxCount))};
+    } finally {
+      await Promise.allSettled(sourceUris.map(deletePickerCopy));
+    }
   },
   getImageUri,
   deleteImage,
