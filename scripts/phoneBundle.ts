@@ -9,7 +9,7 @@ export const NATIVE_OUTPUT_DIRECTORY = 'build/native';
 const HERMES_HOST = process.platform === 'darwin' ? 'osx' : 'linux64';
 const HERMES_COMPILER_PATH = `node_modules/hermes-compiler/hermesc/${HERMES_HOST}-bin/hermesc`;
 
-export interface PhoneBundle {
+interface PhoneBundle {
   bundlePath: string;
   modulePaths: string[];
 }

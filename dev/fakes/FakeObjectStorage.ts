@@ -7,7 +7,7 @@ import type {
 } from '../../functions/src/media/objectStorage';
 
 export class FakeObjectStorage implements ObjectStorage {
-  /** The private bucket's keys. Adding a file key stands for a completed upload. */
+  /** The private bucket's keys. Adding a file key simulates a completed upload. */
   readonly fileKeys = new Set<string>();
   readonly publicKeys = new Set<string>();
   private readonly objectsByPath = new Map<string, {content: Buffer; modifiedAt: number}>();

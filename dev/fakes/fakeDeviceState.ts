@@ -15,7 +15,7 @@ export type PermissionName = (typeof PERMISSION_NAMES)[number];
 /** `prompt` is not granted until the app requests it. */
 export type FakePermission = PermissionStatus | 'prompt';
 
-/** How the stand-in phone behaves, followed by a record of what the app did with it. */
+/** The stand-in phone's settings, followed by the recorded calls of the app. */
 export interface FakeDeviceState extends Record<PermissionName, FakePermission> {
   platform: 'android' | 'ios';
   /** `FakeAppProcess` ends the app's process when this is cleared. */

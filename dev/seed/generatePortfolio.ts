@@ -11,7 +11,7 @@ import {getSkill, getTrade} from './skills';
 const MAX_ITEM_COUNT = 12;
 const DONE_FOLLOW_UPS_PER_ITEM = 4;
 
-/** A provider with more Done follow-ups has more photos. In a visual group, one fills the card. */
+/** A provider with more Done follow-ups has more photos. A visual group has at least PREVIEW_PHOTO_COUNT. */
 export function getPortfolioCount({doneFollowUpCount, groupIds}: ProviderProfile): number {
   const minCount = doneFollowUpCount > 0 && groupIds.some(isVisualGroup) ? PREVIEW_PHOTO_COUNT : 0;
   const count = Math.round(doneFollowUpCount / DONE_FOLLOW_UPS_PER_ITEM);

@@ -23,7 +23,7 @@ import {
 import {SKILLS, WEIGHTED_SKILLS, listGroupIds, pickGender, pickSkills, type Skill} from './skills';
 import {generateStatedDetails, pickAcceptsNightCalls} from './statedDetails';
 
-export interface GeneratorOptions {
+interface GeneratorOptions {
   seed: number;
   count: number;
   /** Every `createdAt` and `statedAt` precedes this time; no other field depends on it. */
@@ -42,7 +42,7 @@ const PHONE_PREFIXES = ['0912', '0919', '0935', '0936', '0910', '0921'];
 
 const [TEHRAN, KARAJ] = CITIES;
 
-/** Karaj has no provider in the electrical group, so that the empty list can be seen. */
+/** Karaj has no provider in the electrical group, which exercises the empty state of a list. */
 const KARAJ_WEIGHTED_SKILLS = WEIGHTED_SKILLS.filter(({value}) => value.parentId !== 'electrical');
 
 const WEIGHTED_STATUSES: {weight: number; value: ProviderStatus}[] = [

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-/** Has the screen reader speak `message` when it changes. `aria-live` works on Android only. */
+/** Announces `message` to the screen reader when it changes. `aria-live` works on Android only. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
     if (message) {

@@ -12,11 +12,11 @@ const POSSIBLY_COMMITTED_CODES: ErrorCode[] = ['outcomeUnknown', 'serverError'];
 interface DocumentCreation<Data> {
   /** The same for every attempt, so that a double tap or a retry creates one document. */
   id: string;
-  /** What an earlier opening of the form stored without learning of it, or null. */
+  /** The document that an earlier instance of the form created without a response, or null. */
   earlierDocumentQuery: UseQueryResult<Data | null>;
   /** Keeps `id` on the phone until the outcome of `sendRequest` is known. */
   createDocument(sendRequest: () => Promise<void>): Promise<void>;
-  /** Call it when the user has seen the earlier document. */
+  /** Generates a new `id`. Call it once the earlier document has been shown. */
   replaceId(): void;
 }
 

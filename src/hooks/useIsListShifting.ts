@@ -1,12 +1,12 @@
 import type {UseMutationResult} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 
-/** Covers a listener's delay after the response, and a second tap that is already under way. */
+/** Exceeds a listener's latency after the response, plus the interval of a double tap. */
 const SHIFT_DURATION_MS = 1500;
 
 /**
  * True while `mutation` removes an item from a list, and shortly after. The list's buttons must be
- * disabled meanwhile, because the next item's button moves to where the user has just tapped.
+ * disabled meanwhile, because the next item's button moves to the position of the last tap.
  */
 export function useIsListShifting({
   status,

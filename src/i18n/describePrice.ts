@@ -1,13 +1,6 @@
-import {
-  getCalendarDate,
-  getMonthName,
-  localizeDigits,
-  type Language,
-  type StartingPrice,
-} from '@havali/domain';
+import type {Language, StartingPrice} from '@havali/domain';
+import {describeMonth} from './describeSchedule';
 
-/** Formats as "Dec 2026" or «آذر ۱۴۰۵». */
 export function describePriceMonth({statedAt}: StartingPrice, language: Language): string {
-  const {year, month} = getCalendarDate(statedAt, language);
-  return localizeDigits(`${getMonthName(month, language)} ${year}`, language);
+  return describeMonth(language, statedAt);
 }

@@ -32,7 +32,7 @@ export function describeFullDate(language: Language, instant: EpochMs): string {
   return `${describeWeekday(language, instant)} ${formatDate(instant, language)}`;
 }
 
-/** Returns "Sunday 10 Jan at 10:00", which stays true whenever it is read. */
+/** Returns "Sunday 10 Jan at 10:00", which does not depend on the current time. */
 export function describeFullTime(t: TFunction, language: Language, instant: EpochMs): string {
   return t('followUps.dayAndTime', {
     day: describeFullDate(language, instant),

@@ -2,7 +2,7 @@ import type {Unsubscribe} from '../services/deviceTypes';
 
 type LinkListener = (url: string) => void;
 
-export interface LinkDispatcher {
+interface LinkDispatcher {
   dispatchLink(url: string): void;
   /** The first listener also receives the last link that arrived before it was added. */
   addListener(listener: LinkListener): Unsubscribe;

@@ -28,6 +28,9 @@ import {createLinkDispatcher} from './linkDispatcher';
 import {createChannel, type ChannelId} from './notificationChannels';
 import {convertPermissionStatus} from './permissions';
 
+/** What every notification stores in `data.alarm`. For a displayed one, `at` is its display time. */
+type Payload = Alarm;
+
 const ALERT_CHANNEL_ID: ChannelId = 'updates';
 const ALARM_CHANNEL_ID: ChannelId = 'checks';
 
@@ -47,13 +50,13 @@ function escapeText(text: string): string {
     : text;
 }
 
-function buildNotification(alarm: Alarm, androidOptions: NotificationAndroid): Notification {
-  const body = escapeText(formatBidirectionalText(alarm.body));
+function buildNotification(payload: Payload, androidOptions: NotificationAndroid): Notification {
+  const body = escapeText(formatBidirectionalText(payload.body));
   return {
-    id: alarm.id,
-    title: escapeText(formatBidirectionalText(alarm.title)),
+    id: payload.id,
+    title: escapeText(formatBidirectionalText(payload.title)),
     body,
-    data: {alarm: JSON.stringify(alarm)},
+    data: {alarm: JSON.stringify(payload)},
     android: {
       ...androidOptions,
       smallIcon: 'ic_notification',
@@ -64,7 +67,7 @@ function buildNotification(alarm: Alarm, androidOptions: NotificationAndroid): N
   };
 }
 
-function readAlarm(notification: Notification): Alarm {
+function readPayload(notification: Notification): Payload {
   return JSON.parse(String(notification.data?.alarm));
 }
 
@@ -112,7 +115,7 @@ async function scheduleAlarm(alarm: Alarm): Promise<void> {
 
 async function listAlarms(): Promise<Alarm[]> {
   const triggers = await notifee.getTriggerNotifications();
-  return triggers.map(({notification}) => readAlarm(notification));
+  return triggers.map(({notification}) => readPayload(notification));
 }
 
 async function listAlarmRestrictions(): Promise<AlarmRestriction[]> {
@@ -143,7 +146,7 @@ export function createNotifier(): Notifier {
     if (!notification) {
       return;
     }
-    const {id, at, url} = readAlarm(notification);
+    const {id, at, url} = readPayload(notification);
     const pressId = `${id}@${at}`;
     if (!handledPressIds.has(pressId)) {
       handledPressIds.add(pressId);
@@ -157,7 +160,7 @@ export function createNotifier(): Notifier {
     }
     // Notifee reports DELIVERED for every displayed notification, not only for a trigger.
     if (type === EventType.DELIVERED && notification?.android?.channelId === ALARM_CHANNEL_ID) {
-      const alarm = readAlarm(notification);
+      const alarm = readPayload(notification);
       await alarmHandler?.(alarm);
       // cancelNotification would also remove a new trigger that the handler has set under this id.
       await notifee.cancelDisplayedNotification(alarm.id);

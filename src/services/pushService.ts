@@ -29,7 +29,7 @@ export interface PushService {
   /** Returns the ids of the alarms that have not fired. */
   listAlarmIds(): Promise<string[]>;
   cancelAlarm(alarmId: string): Promise<void>;
-  /** Asks the server what is due. */
+  /** Fetches the due notifications, the upcoming items and the follow-ups in `linkedFollowUpIds`. */
   checkNotifications(linkedFollowUpIds: string[]): Promise<NotificationCheck>;
   /** Removes the notifications from `onMessage` and cancels their SMS. */
   acknowledgeNotifications(ids: string[], signal: AbortSignal): Promise<void>;

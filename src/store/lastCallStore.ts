@@ -10,16 +10,16 @@ const lastCallSchema = z.object({
   nextCandidate: z.object({providerId: z.string(), distanceKm: z.number().nullable()}).optional(),
 });
 
-export type LastCall = z.output<typeof lastCallSchema>;
+type LastCall = z.output<typeof lastCallSchema>;
 
 const lastCallStateSchema = z.object({
-  /** Null once the user has said how the call went. */
+  /** Null once the user has selected the call's outcome. */
   lastCall: lastCallSchema.nullable(),
-  /** What the app has done since the dialer was requested. */
+  /** The app's foreground transitions since the last `startDialing`. */
   phase: z.enum(['dialing', 'inBackground', 'returned']),
 });
 
-/** Persisted, because a phone with little memory ends the app's process during a call. */
+/** Persisted, because the system can end the app's process during a call. */
 export const useLastCallStore = createPersistedStore('lastCall', lastCallStateSchema, {
   lastCall: null,
   phase: 'dialing',

@@ -9,7 +9,7 @@ const cityValuesSchema = z.object({
   position: coordinatesSchema.nullable(),
 });
 
-export type CityValues = z.output<typeof cityValuesSchema>;
+type CityValues = z.output<typeof cityValuesSchema>;
 
 /** The form's values as entered, valid or not. */
 const draftValuesSchema = z
@@ -29,7 +29,7 @@ const providerDraftSchema = z.object({
   step: z.enum([...REGISTRATION_STEPS, 'summary']),
   /** Null until the first change. */
   values: draftValuesSchema.nullable(),
-  /** What the wizard or Edit profile held for a city when another was selected. */
+  /** The values of each deselected city, which are restored when it is selected again. */
   valuesByCityId: z.record(z.string(), cityValuesSchema),
 });
 

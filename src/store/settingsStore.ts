@@ -22,7 +22,7 @@ const settingsSchema = z.object({
   installationId: idSchema.nullable(),
   /** The operator's setting, as last received from the server. */
   minimumBuilds: minimumBuildsSchema,
-  /** Why the last session ended; null once the user has read it or has signed in again. */
+  /** The cause of the last sign-out; null after it is dismissed and after a sign-in. */
   signOutReason: z.enum(SIGN_OUT_REASONS).nullable(),
 });
 

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {createPersistedStore} from './createPersistedStore';
 
 const submissionStateSchema = z.object({
-  /** The id of the document that a form has sent without learning the outcome. */
+  /** The id of each sent document whose outcome is unknown. */
   unconfirmedIdsByFormKey: z.record(z.string(), idSchema.optional()),
 });
 

@@ -1,4 +1,4 @@
-// What a screen test can do to its backend. Each function runs in the backend server's process.
+// A screen test's remote procedures on its backend. Each function runs in the backend server's process.
 import type {CallableName} from '@havali/domain';
 import type {FakeSmsSender} from '../../dev/fakes/FakeSmsSender';
 import type {FakeObjectStorage} from '../../dev/fakes/FakeObjectStorage';

@@ -44,7 +44,7 @@ afterEach(async () => {
 
 /**
  * The whole app on a stand-in phone and an empty backend, in English with Tehran chosen. Arrange
- * data through `backend`, and replace a member of `services` if needed, before `launch`.
+ * data through `backend`, and replace a member of `services` if needed, before `launchApp`.
  */
 export function createTestApp(
   deviceState: Partial<FakeDeviceState> = {},

@@ -1,4 +1,4 @@
-import {AppError, SECOND_MS} from '@havali/domain';
+import {AppError, SECOND_MS, getErrorCode} from '@havali/domain';
 import {
   getDocFromServer,
   getDocsFromServer,
@@ -15,8 +15,8 @@ import pTimeout from 'p-timeout';
 import type {Unsubscribe} from '../deviceTypes';
 import {resetConnection} from './firestoreConnection';
 
-// Offline, the SDK answers from its empty memory cache, which looks like "no results". Every
-// function here therefore reports only what the server has confirmed.
+// Offline, the SDK answers from its empty memory cache, which is indistinguishable from an empty
+// result. Every function here therefore reports only what the server has confirmed.
 
 export const READ_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -30,6 +30,14 @@ export type Subscribe<Data> = (
 
 function convertToAppError({code, message}: FirestoreError): AppError {
   return new AppError(code === 'permission-denied' ? 'forbidden' : 'unreachable', message);
+}
+
+/** A rejection handler for a read that the rules also deny when its document does not exist. */
+export function convertDenialToNull(error: unknown): null {
+  if (getErrorCode(error) !== 'forbidden') {
+    throw error;
+  }
+  return null;
 }
 
 /** Awaits a Firestore request. It rejects only with an `AppError`, within `timeoutMs`. */

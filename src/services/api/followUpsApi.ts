@@ -38,7 +38,7 @@ export function watchFollowUps(
   );
 }
 
-/** Reports null for a document that is deleted or belongs to others; the rules deny both alike. */
+/** Reports null for a document that is deleted or belongs to another user; the rules deny both. */
 export function watchPrivateDocument<Data>(
   {firestore}: FirebaseClients,
   collectionName: string,

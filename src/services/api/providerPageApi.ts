@@ -1,7 +1,6 @@
 import {
   EMPTY_REVIEW_FILTER,
   PREVIEW_PHOTO_COUNT,
-  getErrorCode,
   listReviewConditions,
   type PortfolioItem,
   type ProviderProfile,
@@ -19,7 +18,7 @@ import {
   type Query,
 } from 'firebase/firestore';
 import type {FirebaseClients} from '../firebaseClients';
-import {fetchDocument, fetchDocuments} from './firestoreReads';
+import {convertDenialToNull, fetchDocument, fetchDocuments} from './firestoreReads';
 
 export const REVIEW_PAGE_SIZE = 10;
 // With the photos, the provider and the rules' two lookups of the provider, a page costs 10 reads.
@@ -56,14 +55,6 @@ export function buildReviewQuery(
     orderBy('createdAt', 'desc'),
     limit(maxCount),
   );
-}
-
-/** The rules deny a read of a provider that does not exist or is not listed. */
-function convertDenialToNull(error: unknown): null {
-  if (getErrorCode(error) !== 'forbidden') {
-    throw error;
-  }
-  return null;
 }
 
 /** Returns null for a provider that is not listed. */

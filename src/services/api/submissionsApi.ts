@@ -1,20 +1,12 @@
-import {getErrorCode} from '@havali/domain';
 import {doc} from 'firebase/firestore';
 import type {FirebaseClients} from '../firebaseClients';
-import {fetchDocument} from './firestoreReads';
+import {convertDenialToNull, fetchDocument} from './firestoreReads';
 
-/** Returns null for a missing document, which the rules deny like one of another user. */
-export async function fetchOwnDocument<Data>(
+/** Returns null for a document that does not exist or belongs to another user. */
+export function fetchOwnDocument<Data>(
   {firestore}: FirebaseClients,
   collectionName: string,
   id: string,
 ): Promise<Data | null> {
-  try {
-    return await fetchDocument<Data>(doc(firestore, collectionName, id));
-  } catch (error) {
-    if (getErrorCode(error) === 'forbidden') {
-      return null;
-    }
-    throw error;
-  }
+  return fetchDocument<Data>(doc(firestore, collectionName, id)).catch(convertDenialToNull);
 }

@@ -9,7 +9,7 @@ import {getRetryDelayMs} from './retryPolicy';
  * Must be idempotent, and must start no request once `signal` is aborted, because another account
  * may be signed in by then.
  */
-export type OutboxSender<Kind extends OutboxKind = OutboxKind> = (
+type OutboxSender<Kind extends OutboxKind = OutboxKind> = (
   item: OutboxItem<Kind>,
   signal: AbortSignal,
 ) => Promise<void>;
@@ -90,7 +90,7 @@ export function startOutboxDelivery(
         : findSendableItem(outbox.store.getState(), kind);
       const activeDelivery = deliveriesByKind.get(kind);
       if (activeDelivery && activeDelivery.item.sequenceNumber !== item?.sequenceNumber) {
-        // The next item starts when this request has settled, so that it cannot overtake it.
+        // The next item starts when this request has settled, which preserves their order.
         activeDelivery.controller.abort();
       } else if (!activeDelivery && item) {
         const delivery = {item, controller: new AbortController()};

@@ -1,6 +1,6 @@
 import {isItemOfAccount, type OutboxItem, type OutboxKind} from './outboxItems';
 
-/** How the item that is being sent is faring. It is not stored. */
+/** The state of an active delivery. It is not persisted. */
 export interface SendStatus {
   /** The transient failure after which the item is being retried. */
   error?: unknown;

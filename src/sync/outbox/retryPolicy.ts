@@ -7,7 +7,7 @@ const MAX_ATTEMPT_COUNTS: Partial<Record<ErrorCode, number>> = {
   unreachable: Infinity,
   rateLimited: Infinity,
   storageUnavailable: Infinity,
-  // The session is about to end, and the item must then wait for its author's next sign-in.
+  // A sign-out follows these codes, and the item must stay queued until its author's next sign-in.
   signInRequired: Infinity,
   sessionRevoked: Infinity,
   // A crash can be caused by lock contention, or by the payload itself.

@@ -5,12 +5,12 @@ import type {SyncContext} from '../syncContext';
 import {readStoredGroupEntries} from './listingIndex';
 import {applyProviderRecords, recordListAnswer} from './providerRecords';
 
-export interface StoredName {
+interface StoredName {
   entry: ListingEntry;
   nameKeys: string[];
 }
 
-/** Asks the server, and applies its answer to the provider records. */
+/** Fetches the matching providers, and applies them to the provider records. */
 export async function loadProvidersByName(
   sync: SyncContext,
   cityId: string,

@@ -12,7 +12,7 @@ export function getProviderPageQueryKey(providerId: string): QueryKey {
   return ['providerPage', providerId];
 }
 
-/** Applies a newer list answer to a cached page. Returns undefined when no page is at hand. */
+/** Applies a newer list answer to a cached page. Returns undefined when `page` is absent. */
 export function applyRecordToPage(
   page: ProviderPage | null | undefined,
   record: ProviderRecord | undefined,
@@ -72,7 +72,7 @@ export function loadProviderPage(
   return fetchProviderPage(services.firebase, providerId, cachedPage, provider => {
     recordProvider(sync, providerId, provider);
     const page = updatePage(cachedPage, provider);
-    // The outdated content leaves the screen now, also if the next request fails.
+    // Removes the outdated content now, because the request for its replacement can fail.
     if (cachedPage?.content && page?.content === null) {
       queryClient.setQueryData(queryKey, page);
     }

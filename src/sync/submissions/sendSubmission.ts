@@ -3,10 +3,10 @@ import {onlineManager} from '@tanstack/react-query';
 import pRetry from 'p-retry';
 import {getUserId} from '../../store/sessionStore';
 
-/** The user is waiting, so a request that times out is repeated only once. */
+/** `maxRetryTime` limits a request that times out to one retry, because the form blocks meanwhile. */
 const RETRY_OPTIONS = {retries: 2, minTimeout: SECOND_MS, maxRetryTime: 25 * SECOND_MS};
 
-/** These say nothing about whether an earlier request was committed. */
+/** These codes do not show whether an earlier request was committed. */
 const INCONCLUSIVE_CODES: ErrorCode[] = ['unreachable', 'rateLimited', 'serverError', 'unknown'];
 
 /**
