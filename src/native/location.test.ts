@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import {stubFixes} from '../../test/native/geolocation';
 import {createLocationService} from './location';
 
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
@@ -19,7 +20,9 @@ function stubPositionSources({cached, network, gps}) {
     const {enableHighAccuracy, maximumAge = Infinity, timeout = 600_000} = options;
     const currentCoords = enableHighAccuracy ? gps : network;
     const coords = cached?.ageMs < maximumAge ? cached : currentCoords;
-    return coords ? onSuccess({coords}) : onError({code: 3, message: `No fix in ${timeout} ms`});
+    return coords
+      ? onSuccess({coords, timestamp: Date.now()})
+      : onError({code: 3, message: `No fix in ${timeout} ms`});
   });
 }
 
@@ -43,6 +46,9 @@ it('rejects when no source has a position within its 15 s timeout', async () => 
 });
 
 describe('getPrecisePosition', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   it.each([
     ['network positioning within the limit', {network: {...TEHRAN, accuracy: 50}, gps: KARAJ}],
     ['GPS when network positioning is coarse', {network: {...KARAJ, accuracy: 51}, gps: TEHRAN}],
@@ -53,11 +59,26 @@ describe('getPrecisePosition', () => {
     expect(await createLocationService().getPrecisePosition(50)).toEqual({lat: 35.7, lng: 51.4});
   });
 
+  it('waits for GPS to converge', async () => {
+    stubFixes([
+      {...KARAJ, accuracy: 2000},
+      {...KARAJ, accuracy: 300},
+      {...KARAJ, accuracy: 80},
+      TEHRAN,
+    ]);
+
+    const position = createLocationService().getPrecisePosition(50);
+    jest.runAllTimersAsync();
+
+    expect(await position).toEqual({lat: 35.7, lng: 51.4});
+  });
+
   it('rejects when every source is coarse', async () => {
     stubPositionSources({network: {...TEHRAN, accuracy: 2000}, gps: {...TEHRAN, accuracy: 80}});
 
-    await expect(createLocationService().getPrecisePosition(50)).rejects.toThrow(
-      'accuracy must be at most 50 m; received 80',
-    );
+    const position = createLocationService().getPrecisePosition(50);
+    jest.runAllTimersAsync();
+
+    await expect(position).rejects.toThrow('accuracy must be at most 50 m; received 80');
   });
 });

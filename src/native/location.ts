@@ -1,5 +1,9 @@
 import {type Coordinates, MINUTE_MS, SECOND_MS} from '@havali/domain';
-import Geolocation, {type GeolocationOptions} from '@react-native-community/geolocation';
+import Geolocation, {
+  type GeolocationOptions,
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
+import pRetry from 'p-retry';
 import {Platform} from 'react-native';
 import {check, PERMISSIONS, requestMultiple} from 'react-native-permissions';
 import type {LocationService} from '../services/device';
@@ -16,6 +20,19 @@ const OPTIONAL_PERMISSIONS = Platform.OS === 'ios' ? [] : [ACCESS_FINE_LOCATION]
 const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
 const MAX_POSITION_AGE_MS = 5 * MINUTE_MS;
 const MAX_PRECISE_POSITION_AGE_MS = 10 * SECOND_MS;
+const GPS_RETRY_OPTIONS = {
+  retries: 8,
+  factor: 1,
+  minTimeout: SECOND_MS,
+  maxRetryTime: POSITION_TIMEOUT_MS,
+};
+
+interface FixLimits {
+  maxAgeMs: number;
+  maxErrorMeters: number;
+}
+
+class InvalidFixError extends Error {}
 
 async function hasPermission(): Promise<boolean> {
   return convertPermissionStatus(await check(REQUIRED_PERMISSION)) === 'granted';
@@ -26,13 +43,10 @@ async function requestPermission(): Promise<PermissionStatus> {
   return convertPermissionStatus(statuses[REQUIRED_PERMISSION]);
 }
 
-function readPosition(options: GeolocationOptions, maxErrorMeters: number): Promise<Coordinates> {
+function requestFix(options: GeolocationOptions): Promise<GeolocationResponse> {
   return new Promise((resolve, reject) => {
     Geolocation.getCurrentPosition(
-      ({coords: {latitude, longitude, accuracy}}) =>
-        accuracy > maxErrorMeters
-          ? reject(new Error(`accuracy must be at most ${maxErrorMeters} m; received ${accuracy}`))
-          : resolve({lat: latitude, lng: longitude}),
+      resolve,
       ({code, message}) =>
         reject(new Error(`getCurrentPosition failed with code ${code}: ${message}`)),
       {timeout: POSITION_TIMEOUT_MS, ...options},
@@ -40,14 +54,40 @@ function readPosition(options: GeolocationOptions, maxErrorMeters: number): Prom
   });
 }
 
-/** Network positioning needs a connection. GPS does not, but is slow and needs precise access. */
-function readNetworkOrGpsPosition(
-  maximumAge: number,
-  maxErrorMeters = Infinity,
-): Promise<Coordinates> {
-  return readPosition({maximumAge, enableHighAccuracy: false}, maxErrorMeters).catch(() =>
-    readPosition({maximumAge, enableHighAccuracy: true}, maxErrorMeters),
+function validateFix(
+  {coords, timestamp}: GeolocationResponse,
+  {maxAgeMs, maxErrorMeters}: FixLimits,
+): Coordinates {
+  if (coords.accuracy > maxErrorMeters) {
+    throw new InvalidFixError(
+      `accuracy must be at most ${maxErrorMeters} m; received ${coords.accuracy}`,
+    );
+  }
+  // On iOS the library returns the system's cached fix at any age. On Android it applies
+  // `maximumAge` itself, and `timestamp` can be satellite time, which a wrong clock would reject.
+  const ageMs = Date.now() - timestamp;
+  if (Platform.OS === 'ios' && ageMs > maxAgeMs) {
+    throw new InvalidFixError(`The fix must be at most ${maxAgeMs} ms old; its age is ${ageMs} ms`);
+  }
+  return {lat: coords.latitude, lng: coords.longitude};
+}
+
+/** A request ends with its first fix, whatever its accuracy, so this repeats it while GPS converges. */
+function readGpsPosition(limits: FixLimits): Promise<Coordinates> {
+  return pRetry(
+    async attemptNumber => {
+      const maximumAge = attemptNumber === 1 ? limits.maxAgeMs : 0;
+      return validateFix(await requestFix({maximumAge, enableHighAccuracy: true}), limits);
+    },
+    {...GPS_RETRY_OPTIONS, shouldRetry: error => error instanceof InvalidFixError},
   );
+}
+
+/** Network positioning needs a connection. GPS does not, but is slow and needs precise access. */
+function readPosition(limits: FixLimits): Promise<Coordinates> {
+  return requestFix({maximumAge: limits.maxAgeMs, enableHighAccuracy: false})
+    .then(fix => validateFix(fix, limits))
+    .catch(() => readGpsPosition(limits));
 }
 
 export function createLocationService(): LocationService {
@@ -56,8 +96,8 @@ export function createLocationService(): LocationService {
   return {
     hasPermission,
     requestPermission,
-    getPosition: () => readNetworkOrGpsPosition(MAX_POSITION_AGE_MS),
+    getPosition: () => readPosition({maxAgeMs: MAX_POSITION_AGE_MS, maxErrorMeters: Infinity}),
     getPrecisePosition: maxErrorMeters =>
-      readNetworkOrGpsPosition(MAX_PRECISE_POSITION_AGE_MS, maxErrorMeters),
+      readPosition({maxAgeMs: MAX_PRECISE_POSITION_AGE_MS, maxErrorMeters}),
   };
 }
