@@ -1,7 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {createCappedStorage} from './cappedStorage';
 
-const LIMITS = {maxTotalLength: 10, maxItemLength: 5};
+const LIMITS = {maxTotalLength: 10, maxPartLength: 5};
 
 async function createFullStorage() {
   const database = createAsyncStorage(crypto.randomUUID());
@@ -32,10 +32,43 @@ it('counts the items written before a restart', async () => {
   expect(await database.getItem('first')).toBeNull();
 });
 
-it('drops an item above maxItemLength', async () => {
+describe('an item above maxPartLength', () => {
+  async function createStorageWithLongItem() {
+    const database = createAsyncStorage(crypto.randomUUID());
+    const storage = createCappedStorage(database, LIMITS);
+    await storage.setItem('long', '12345678');
+    return {database, storage};
+  }
+
+  it('is stored in parts', async () => {
+    const {database} = await createStorageWithLongItem();
+
+    expect(await database.getMany(['long', 'long#1'])).toEqual({long: '12345', 'long#1': '678'});
+  });
+
+  it('is read whole after a restart', async () => {
+    const {database} = await createStorageWithLongItem();
+
+    expect(await createCappedStorage(database, LIMITS).getItem('long')).toBe('12345678');
+  });
+
+  it.each([
+    ['replaced by a short value', storage => storage.setItem('long', '1')],
+    ['evicted', storage => storage.setItem('other', '12345')],
+    ['removed', storage => storage.removeItem('long')],
+  ])('leaves no second part once it is %s', async (_description, changeStorage) => {
+    const {database, storage} = await createStorageWithLongItem();
+
+    await changeStorage(storage);
+
+    expect(await database.getItem('long#1')).toBeNull();
+  });
+});
+
+it('drops an item above maxTotalLength', async () => {
   const {storage} = await createFullStorage();
 
-  await storage.setItem('first', '111111');
+  await storage.setItem('first', '12345678901');
 
   expect(await storage.getItem('first')).toBeNull();
 });

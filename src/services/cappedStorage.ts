@@ -4,7 +4,8 @@ import {parseJson} from './parseJson';
 
 interface StorageLimits {
   maxTotalLength: number;
-  maxItemLength: number;
+  /** A longer item is stored in several parts. */
+  maxPartLength: number;
 }
 
 type CappedStorage = Pick<AsyncStorage, 'getItem' | 'setItem' | 'removeItem' | 'clear'>;
@@ -25,7 +26,7 @@ async function loadIndex(storage: AsyncStorage): Promise<Map<string, number>> {
 /** Wraps `storage` so that it evicts the least recently written items above the limits. */
 export function createCappedStorage(
   storage: AsyncStorage,
-  {maxTotalLength, maxItemLength}: StorageLimits,
+  {maxTotalLength, maxPartLength}: StorageLimits,
 ): CappedStorage {
   let loadedIndex: Promise<Map<string, number>> | undefined;
 
@@ -38,31 +39,52 @@ export function createCappedStorage(
     return loadedIndex;
   }
 
+  function listPartKeys(key: string, length = 0): string[] {
+    const partCount = Math.max(Math.ceil(length / maxPartLength), 1);
+    return Array.from({length: partCount}, (_, index) => (index === 0 ? key : `${key}#${index}`));
+  }
+
+  /** Returns the keys of the item's parts, which the caller must remove from `storage`. */
+  function removeFromIndex(index: Map<string, number>, key: string): string[] {
+    const partKeys = listPartKeys(key, index.get(key));
+    index.delete(key);
+    return partKeys;
+  }
+
+  async function getItem(key: string): Promise<string | null> {
+    const partKeys = listPartKeys(key, (await getIndex()).get(key));
+    const partsByKey = await storage.getMany(partKeys);
+    const parts = partKeys.map(partKey => partsByKey[partKey]);
+    return parts.includes(null) ? null : parts.join('');
+  }
+
   async function removeItem(key: string): Promise<void> {
-    (await getIndex()).delete(key);
-    await storage.removeItem(key);
+    await storage.removeMany(removeFromIndex(await getIndex(), key));
   }
 
   async function setItem(key: string, value: string): Promise<void> {
-    if (value.length > maxItemLength) {
+    if (value.length > maxTotalLength) {
       return removeItem(key);
     }
     const index = await getIndex();
-    index.delete(key);
+    const partKeys = listPartKeys(key, value.length);
+    const obsoleteKeys = removeFromIndex(index, key).slice(partKeys.length);
     let totalLength = [...index.values()].reduce((sum, length) => sum + length, value.length);
-    const evictedKeys: string[] = [];
     for (const [oldestKey, length] of index) {
       if (totalLength <= maxTotalLength) {
         break;
       }
       totalLength -= length;
-      index.delete(oldestKey);
-      evictedKeys.push(oldestKey);
+      obsoleteKeys.push(...removeFromIndex(index, oldestKey));
     }
     index.set(key, value.length);
+    const parts = partKeys.map((partKey, partIndex) => [
+      partKey,
+      value.slice(partIndex * maxPartLength, (partIndex + 1) * maxPartLength),
+    ]);
     await Promise.all([
-      storage.removeMany(evictedKeys),
-      storage.setMany({[key]: value, [INDEX_KEY]: JSON.stringify([...index])}),
+      storage.removeMany(obsoleteKeys),
+      storage.setMany({...Object.fromEntries(parts), [INDEX_KEY]: JSON.stringify([...index])}),
     ]);
   }
 
@@ -73,5 +95,5 @@ export function createCappedStorage(
     await storage.clear();
   }
 
-  return {getItem: key => storage.getItem(key), setItem, removeItem, clear: clearItems};
+  return {getItem, setItem, removeItem, clear: clearItems};
 }

@@ -1,4 +1,3 @@
-import {DAY_MS} from '@havali/domain';
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import {experimental_createQueryPersister} from '@tanstack/query-persist-client-core';
 import {QueryClient} from '@tanstack/react-query';
@@ -6,7 +5,7 @@ import {createCappedStorage} from './cappedStorage';
 import {accountCacheStorage, directoryCacheStorage} from './storage';
 
 /** In UTF-16 code units. Android cannot read a stored value above about 2 MB. */
-const MAX_ITEM_LENGTH = 900_000;
+const MAX_PART_LENGTH = 900_000;
 
 /** An entry of another format is dropped, so a new format needs a migration. */
 const CACHE_FORMAT_VERSION = '2';
@@ -17,12 +16,12 @@ export interface DiskCache {
 }
 
 function createDiskCache(database: AsyncStorage, maxTotalLength: number): DiskCache {
-  const storage = createCappedStorage(database, {maxTotalLength, maxItemLength: MAX_ITEM_LENGTH});
+  const storage = createCappedStorage(database, {maxTotalLength, maxPartLength: MAX_PART_LENGTH});
   return {
     persister: experimental_createQueryPersister({
       storage,
       buster: CACHE_FORMAT_VERSION,
-      maxAge: 365 * DAY_MS,
+      maxAge: Infinity,
     }),
     clearEntries: storage.clear,
   };
