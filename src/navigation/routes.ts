@@ -38,7 +38,7 @@ export type SignedInParams = {
   FollowUpForm: {providerId: string; followUpId?: string; categoryId?: string; title?: string};
   AgendaEntryForm: {entry?: AgendaEntry; day?: EpochMs};
   WriteReview: {providerId: string};
-  Report: {providerId: string; reviewId?: string; review?: Review};
+  Report: {providerId: string; review?: Review};
   ProviderWizard: undefined;
   EditProvider: undefined;
   PortfolioManager: undefined;
