@@ -80,8 +80,8 @@ describe('the sign-out dialog', () => {
     ['contactEvent', {providerId: 'p1', installationId: 'i1', at: 1}, /^1 call is not recorded/],
     ['contactClaim', {eventId: 'event-1'}, /^1 call is not recorded/],
     ['portfolioItem', {fileName: 'a.jpg', imageKey: null}, /^1 photo is not uploaded/],
-    ['savedProvider', {providerId: 'p1', isSaved: true}, /have not reached your account/],
-    ['preference', {cityId: 'karaj'}, /have not reached your account/],
+    ['savedProvider', {providerId: 'p1', isSaved: true}, /has not reached your account/],
+    ['preference', {cityId: 'karaj'}, /has not reached your account/],
   ])('warns about an unsent %s', async (kind, payload, expectedWarning) => {
     await openDialogWith({kind, payload});
 
@@ -95,6 +95,6 @@ describe('the sign-out dialog', () => {
       payload: {unreadSupportCount: 0},
     });
 
-    expect(screen.queryByText(/have not reached your account/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/has not reached your account/)).not.toBeOnTheScreen();
   });
 });

@@ -14,10 +14,12 @@ import {
   MAX_PINNED_FONT_SCALE,
   SIZE,
   SPACE,
+  TYPOGRAPHY,
   createThemedStyles,
 } from '../../theme';
 
 const MAX_LENGTH = SUPPORT_MESSAGE_LENGTH.max;
+const MAX_LINE_COUNT = 4;
 const COUNTER_THRESHOLD_LENGTH = 0.8 * MAX_LENGTH;
 
 function LengthCounter({length}: {length: number}): ReactElement {
@@ -87,7 +89,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   // With the frame's padding and border, one line is as high as the Send button.
   input: {
     minHeight: SIZE.control - 2 * (SPACE.sm + 1),
-    maxHeight: 104,
+    maxHeight: MAX_LINE_COUNT * TYPOGRAPHY.body.lineHeight + SPACE.xs,
     paddingHorizontal: SPACE.lg,
   },
 }));

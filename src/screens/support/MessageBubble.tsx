@@ -31,14 +31,15 @@ export function MessageBubble({message}: {message: ThreadMessage}): ReactElement
   const {t, language} = useLocale();
   const styles = useStyles();
   const variant = getVariant(message);
+  const statusColor = variant === 'failed' ? 'danger' : 'textSecondary';
   return (
     <View style={[styles.bubble, !message.fromSupport && styles.own, styles[variant]]}>
       <CollapsibleText selectable collapsedLineCount={12}>
         {message.text}
       </CollapsibleText>
       <Row gap="xs">
-        <Icon name={STATUS_ICONS[variant]} size={14} color="textSecondary" />
-        <Text variant="caption" color="textSecondary">
+        <Icon name={STATUS_ICONS[variant]} size={14} color={statusColor} />
+        <Text variant="caption" color={statusColor}>
           {t(`support.statuses.${variant}`, {time: formatTime(message.sentAt, language)})}
         </Text>
       </Row>

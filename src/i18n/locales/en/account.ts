@@ -75,7 +75,8 @@ export const accountMessages = {
       '{{count, number}} calls are not recorded yet and will not count towards writing a review.',
     unsentPhotos_one: '{{count, number}} photo is not uploaded yet and will not be added.',
     unsentPhotos_other: '{{count, number}} photos are not uploaded yet and will not be added.',
-    unsentChanges: 'Your latest settings and saved specialists have not reached your account yet.',
+    unsentChanges:
+      'A change to your settings or saved specialists has not reached your account yet.',
     confirm: 'Yes, sign out',
   },
   deleteAccount: {

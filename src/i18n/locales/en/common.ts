@@ -55,7 +55,7 @@ export const commonMessages = {
   },
   system: {
     crashTitle: 'Something went wrong',
-    crashMessage: 'Restart Havali to carry on. Your follow-ups and unsent messages are safe.',
+    crashMessage: 'Your follow-ups and unsent messages are safe.',
     restart: 'Restart',
     invalidLinkTitle: 'This link does not work',
     invalidLinkMessage:

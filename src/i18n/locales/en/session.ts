@@ -39,7 +39,8 @@ export const sessionMessages = {
       customer: 'The specialist deleted their account',
       provider: 'The customer deleted their account',
     },
-    cancelled: 'The job “{{title}}” on {{time}} is cancelled, and its details were removed.',
-    removed: 'The details of “{{title}}” on {{time}} were removed.',
+    cancelled:
+      'The job “{{title, isolate}}” on {{time}} is cancelled, and its details were removed.',
+    removed: 'The details of “{{title, isolate}}” on {{time}} were removed.',
   },
 };

@@ -61,7 +61,7 @@ export const accountMessages = {
     appearances: {system: 'مثل گوشی', light: 'روشن', dark: 'تیره'},
     notifications: 'اعلان‌ها',
     notificationsOff: 'یادآوری و خبری نمی‌گیرید، حتی با پیامک',
-    notificationsOffQueued: 'هنوز در حسابتان ثبت نشده و شاید پیامک بیاید',
+    notificationsOffQueued: 'هنوز ثبت نشده و شاید پیامک بیاید',
   },
   signOut: {
     action: 'خروج از حساب',
@@ -74,7 +74,7 @@ export const accountMessages = {
     unsentCalls_other: '{{count, number}} تماس هنوز ثبت نشده و برای نوشتن نظر حساب نمی‌شود.',
     unsentPhotos_one: '{{count, number}} عکس هنوز بارگذاری نشده و اضافه نمی‌شود.',
     unsentPhotos_other: '{{count, number}} عکس هنوز بارگذاری نشده و اضافه نمی‌شود.',
-    unsentChanges: 'آخرین تنظیمات و متخصص‌های ذخیره‌شده هنوز در حسابتان ثبت نشده است.',
+    unsentChanges: 'آخرین تغییر تنظیمات یا متخصص‌های ذخیره‌شده هنوز در حسابتان ثبت نشده.',
     confirm: 'بله، خارج می‌شوم',
   },
   deleteAccount: {

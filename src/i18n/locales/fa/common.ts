@@ -55,8 +55,7 @@ export const commonMessages = {
   },
   system: {
     crashTitle: 'مشکلی پیش آمد',
-    crashMessage:
-      'حوالی را دوباره راه‌اندازی کنید. قرارها و پیام‌های ارسال‌نشده‌تان سر جایشان هستند.',
+    crashMessage: 'قرارها و پیام‌های ارسال‌نشده‌تان سر جایشان هستند.',
     restart: 'راه‌اندازی دوباره',
     invalidLinkTitle: 'این لینک باز نمی‌شود',
     invalidLinkMessage:

@@ -6,7 +6,7 @@ export const supportMessages = {
     messageLabel: 'پیام شما',
     send: 'ارسال',
     newReply: 'پاسخ تازه',
-    unreadReply: 'پشتیبانی به پیامتان پاسخ داده است.',
+    unreadReply: 'پشتیبانی جوابتان را داد.',
     readReply: 'دیدن پاسخ',
     statuses: {
       queued: 'در انتظار ارسال',
