@@ -5,6 +5,8 @@ it.each([
   ['۱۲ Sara سلام', 'ltr'],
   ['12 «سلام»', 'rtl'],
   ['۰۹۱۲', null],
+  ['\u2067سارا\u2069, Vanak', 'ltr'],
+  ['\u2067سارا \u2066Sara\u2069 کمالی\u2069, Vanak', 'ltr'],
 ])('finds the direction of %s as %s', (text, expectedDirection) => {
   expect(findTextDirection(text)).toBe(expectedDirection);
 });

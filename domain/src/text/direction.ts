@@ -6,6 +6,7 @@ const NO_BREAK_SPACE = '\u00a0';
 
 const ARABIC_SCRIPT_LETTER = /[\u0620-\u064a\u066e-\u06d3]/;
 const LATIN_LETTER = /[A-Za-z]/;
+const INNERMOST_ISOLATED_RUN = /[\u2066-\u2068][^\u2066-\u2069]*\u2069/g;
 
 /** Such as "0912 345 6789", "+98 912-345-6789" or "(021) 8877 6655", in any digits. */
 const DIGIT_GROUPS = /\+?(?:(?:\([\d۰-۹٠-٩]{1,4}\) ?|[\d۰-۹٠-٩]+(?: - |[ -])))+[\d۰-۹٠-٩]+/g;
@@ -15,13 +16,19 @@ const MIN_GROUPED_DIGIT_COUNT = 7;
 
 export type TextDirection = 'ltr' | 'rtl';
 
-/** Returns the direction of the first Latin or Arabic-script letter, or null without one. */
+function removeIsolatedRuns(text: string): string {
+  const remainder = text.replace(INNERMOST_ISOLATED_RUN, '');
+  return remainder === text ? text : removeIsolatedRuns(remainder);
+}
+
+/** Returns the direction of the first Latin or Arabic-script letter outside an isolate, or null. */
 export function findTextDirection(text: string): TextDirection | null {
-  const [textBeforeLatin] = text.split(LATIN_LETTER, 1);
+  const outerText = removeIsolatedRuns(text);
+  const [textBeforeLatin] = outerText.split(LATIN_LETTER, 1);
   if (ARABIC_SCRIPT_LETTER.test(textBeforeLatin)) {
     return 'rtl';
   }
-  return textBeforeLatin === text ? null : 'ltr';
+  return textBeforeLatin === outerText ? null : 'ltr';
 }
 
 /** Keeps the groups on one line and in left-to-right order inside Persian text. */
