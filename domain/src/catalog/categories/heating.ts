@@ -115,7 +115,7 @@ export const HEATING: GroupDefinition = {
     },
     'chimney-service': {
       name: {fa: 'نصب و بازدید دودکش', en: 'Chimney and flue service'},
-      iconKey: 'smoke',
+      iconKey: 'fireplace',
       synonyms: `
         گرفتگی دودکش، کلاهک، لوله بخاری، مونوکسید کربن، مکش دودکش، پس زدن دود
         chimney sweep, blocked flue, carbon monoxide, flue pipe`,
