@@ -18,7 +18,17 @@ export interface CallSummary {
   recentDays: DailyCallerCount[];
 }
 
-/** `statistics` is null for a provider whom nobody has called yet. */
+/** Returns the key of the oldest day that the statistics include at `now`. */
+export function getFirstStatisticsDayKey(now: EpochMs): string {
+  return getTehranDayKey(getTehranDayStart(now, 1 - CALL_STATISTICS_DAY_COUNT));
+}
+
+/** Returns when the day that contains `instant` leaves the statistics. */
+export function getStatisticsExpiryTime(instant: EpochMs): EpochMs {
+  return getTehranDayStart(instant, CALL_STATISTICS_DAY_COUNT);
+}
+
+/** `statistics` is null for a provider without a recent call. */
 export function summarizeCallStatistics(
   statistics: CallStatistics | null,
   now: EpochMs,

@@ -8,7 +8,7 @@ export interface ContactEvent {
   customerId: string | null;
   providerId: string;
   at: EpochMs;
-  /** Present on a guest's call until it is claimed; a deleted account's call has no owner either. */
+  /** Present on a guest's call until it is claimed; distinguishes it from a deleted account's call. */
   isClaimable?: true;
 }
 
@@ -16,4 +16,6 @@ export interface ContactEvent {
 export interface CallStatistics {
   /** Distinct callers, keyed by `getTehranDayKey`. */
   callerCountsByDay: Record<string, number>;
+  /** A Firestore TTL policy deletes the document after this time, when its last day has expired. */
+  expiresAt?: Date;
 }

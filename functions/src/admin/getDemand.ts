@@ -1,10 +1,4 @@
-import {
-  CALL_STATISTICS_DAY_COUNT,
-  getTehranDayKey,
-  getTehranDayStart,
-  normalizeSearchText,
-  type Demand,
-} from '@havali/domain';
+import {getFirstStatisticsDayKey, normalizeSearchText, type Demand} from '@havali/domain';
 import {writeAuditEntry} from '../core/auditLog';
 import {defineAdminCallable} from '../core/callable';
 import type {Context} from '../core/context';
@@ -31,11 +25,10 @@ async function readCityDemand(context: Context): Promise<Demand['cities']> {
     .sort((first, second) => second.userCount - first.userCount);
 }
 
+/** Reads one document per provider who was called in the period, because the others expire. */
 async function readCallCounts({collections, clock}: Context): Promise<Map<string, number>> {
   const {docs} = await collections.callStatistics.get();
-  const firstDayKey = getTehranDayKey(
-    getTehranDayStart(clock.now(), 1 - CALL_STATISTICS_DAY_COUNT),
-  );
+  const firstDayKey = getFirstStatisticsDayKey(clock.now());
   return new Map(
     docs.map(snapshot => [
       snapshot.id,

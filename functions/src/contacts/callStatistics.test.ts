@@ -2,7 +2,7 @@ import {HOUR_MS} from '@havali/domain';
 import {CUSTOMER_CALLER, createContactContext, logCall} from '../../../test/support/contactEvents';
 import {insertProvider} from '../../../test/support/insertFixtures';
 import {serializeDatabase} from '../../../test/support/serializeDatabase';
-import {GUEST_CALLER, createCaller} from '../../../test/support/testContext';
+import {GUEST_CALLER, createCaller, readDocuments} from '../../../test/support/testContext';
 
 const DISTANT_GUEST = {...GUEST_CALLER, ipAddress: '192.0.2.1'};
 
@@ -106,6 +106,15 @@ describe('call statistics', () => {
     await logCall(context, GUEST_CALLER);
 
     expect(await readCallerCounts(context)).toEqual({'2026-12-11': 3, '2027-01-09': 1});
+  });
+
+  it('expire when the day of the last call leaves the 30 days', async () => {
+    const context = await createContactContext();
+
+    await logCall(context, GUEST_CALLER);
+
+    const [{expiresAt}] = await readDocuments(context.collections.callStatistics);
+    expect(expiresAt.toMillis()).toBe(Date.parse('2027-02-08T00:00+03:30'));
   });
 
   it('store no user id, installation id or IP address', async () => {

@@ -1,17 +1,16 @@
 import {
-  CALL_STATISTICS_DAY_COUNT,
+  getFirstStatisticsDayKey,
+  getStatisticsExpiryTime,
   getTehranDayKey,
-  getTehranDayStart,
   type ContactEvent,
 } from '@havali/domain';
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
 import {isCallerMarked, markCaller, type CallOrigin} from './callerMarkers';
 
+/** Returns whether `dayKey` precedes the CALL_STATISTICS_DAY_COUNT days that end with today. */
 function isDayExpired(context: Context, dayKey: string): boolean {
-  return (
-    dayKey <= getTehranDayKey(getTehranDayStart(context.clock.now(), -CALL_STATISTICS_DAY_COUNT))
-  );
+  return dayKey < getFirstStatisticsDayKey(context.clock.now());
 }
 
 /** Also removes the expired days, which bounds the document's size. */
@@ -28,7 +27,8 @@ async function incrementCallerCount(
     ...Object.fromEntries(expiredDayKeys.map(dayKey => [dayKey, FieldValue.delete()])),
     [getTehranDayKey(at)]: FieldValue.increment(1),
   };
-  transaction.set(reference, {callerCountsByDay}, {merge: true});
+  const expiresAt = new Date(getStatisticsExpiryTime(context.clock.now()));
+  transaction.set(reference, {callerCountsByDay, expiresAt}, {merge: true});
 }
 
 /** Counts the caller of `event` at most once per Tehran day. Call it before `transaction` writes. */

@@ -1,9 +1,4 @@
-import {
-  CALL_STATISTICS_DAY_COUNT,
-  getTehranDayKey,
-  getTehranDayStart,
-  type ContactEvent,
-} from '@havali/domain';
+import {getStatisticsExpiryTime, getTehranDayKey, type ContactEvent} from '@havali/domain';
 import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 import {getCollection} from '../core/collections';
 import {computeKeyedHash, type Context} from '../core/context';
@@ -64,7 +59,7 @@ export function markCaller(
 ): void {
   const callerKeys = [...listCallerKeys(origin), ...listCallerKeys({...origin, phone: null})];
   // A call that was queued offline can arrive for as long as its day is in the statistics.
-  const expiresAt = new Date(getTehranDayStart(context.clock.now(), CALL_STATISTICS_DAY_COUNT));
+  const expiresAt = new Date(getStatisticsExpiryTime(context.clock.now()));
   for (const reference of listMarkerReferences(context, event, callerKeys)) {
     transaction.set(reference, {expiresAt});
   }
