@@ -1,6 +1,6 @@
 import {normalizePhoneNumber} from '@havali/domain';
 import type {UserRecord} from 'firebase-admin/auth';
-import {getPhoneAccountReference} from '../functions/src/accounts/phoneAccounts';
+import {findUserByPhone, getPhoneAccountReference} from '../functions/src/accounts/phoneAccounts';
 import type {Caller} from '../functions/src/core/caller';
 import type {Context} from '../functions/src/core/context';
 
@@ -14,11 +14,11 @@ export function parsePhoneNumber(phoneInput: string): string {
 
 async function requireAuthUser(context: Context, phoneInput: string): Promise<UserRecord> {
   const phone = parsePhoneNumber(phoneInput);
-  const users = await context.collections.users.where('phone', '==', phone).get();
-  if (users.empty) {
+  const user = await findUserByPhone(context, phone);
+  if (!user) {
     throw new Error(`No account has phone ${phone}; sign in to the app with it first`);
   }
-  return context.auth.getUser(users.docs[0].id);
+  return context.auth.getUser(user.id);
 }
 
 export async function setAdminClaim(

@@ -20,7 +20,7 @@ export function addAppBuildCommands(program: Command, {context, printLine}: Comm
       if (error) {
         throw new Error(z.prettifyError(error));
       }
-      // A mistyped number would lock everyone out with no update to install.
+      // A buildNumber above the latest release would block every installation.
       if (minimumBuild.buildNumber > appManifest.buildNumber) {
         throw new Error(
           `buildNumber must be at most ${appManifest.buildNumber}, as in app.json; received ${buildNumber}`,

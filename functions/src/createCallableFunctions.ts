@@ -12,6 +12,7 @@ import {
   type CallableRequest,
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
+import {ignoreMissingUser} from './core/authErrors';
 import type {Caller} from './core/caller';
 import type {Context} from './core/context';
 import {convertToHttpsError} from './core/httpsError';
@@ -29,12 +30,24 @@ const HOST_OPTIONS: Record<CallableHostName, CallableOptions> = {
   processing: {maxInstances: 3, memory: '2GiB', timeoutSeconds: 540, concurrency: 4},
 };
 
-function getCaller({auth, rawRequest}: CallableRequest): Caller {
+/** An ID token keeps its `admin` claim for up to an hour after `revoke-admin` has stored false. */
+async function isAdminToken(context: Context, auth: CallableRequest['auth']): Promise<boolean> {
+  if (auth?.token.admin !== true) {
+    return false;
+  }
+  const user = await context.auth.getUser(auth.uid).catch(ignoreMissingUser);
+  return user?.customClaims?.admin !== false;
+}
+
+async function resolveCaller(
+  context: Context,
+  {auth, rawRequest}: CallableRequest,
+): Promise<Caller> {
   // Google's front end appends the connecting address; earlier entries are client-controlled.
   const forwardedAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
   return {
     userId: auth?.uid ?? null,
-    isAdmin: auth?.token.admin === true,
+    isAdmin: await isAdminToken(context, auth),
     ipAddress: forwardedAddress ?? rawRequest.ip ?? 'unknown',
     // A session that release 1.0.0 began has neither custom claim.
     session: auth && {
@@ -65,7 +78,7 @@ function createCallableHost(
   return onCall({...options, region: FUNCTIONS_REGION}, async request => {
     try {
       const name = resolveCallableName(hostName, request.rawRequest.path);
-      return await CALLABLES[name](context, getCaller(request), request.data);
+      return await CALLABLES[name](context, await resolveCaller(context, request), request.data);
     } catch (error) {
       if (error instanceof AppError) {
         throw convertToHttpsError(error);

@@ -6,6 +6,8 @@ import {createTestContext} from '../../test/support/testContext';
 import {CODE_RATE_LIMITS} from './accounts/codeLimits';
 import {createFunctions} from './createFunctions';
 
+jest.mock('firebase-functions/logger');
+
 /** Runs a Cloud Function on a request whose ID token, if any, is already verified. */
 function runFunction(context, name, {auth = undefined, headers = {}, data = {}}) {
   const rawRequest = {path: `/${name}`, get: headerName => headers[headerName]};
@@ -49,6 +51,17 @@ describe('createFunctions', () => {
     const result = runFunction(context, 'listReports', {auth: {uid, token: {admin: true}}});
 
     await expect(result).resolves.toEqual([]);
+  });
+
+  it('refuses a token whose admin claim has been revoked since it was issued', async () => {
+    const context = createTestContext();
+    const {id: uid} = await insertUser(context);
+    await context.auth.createUser({uid});
+    await context.auth.setCustomUserClaims(uid, {admin: false});
+
+    const result = runFunction(context, 'listReports', {auth: {uid, token: {admin: true}}});
+
+    await expect(result).rejects.toMatchObject({code: 'permission-denied'});
   });
 
   it.each([{}, {admin: false}])('does not treat the token %j as an admin', async token => {

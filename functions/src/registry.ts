@@ -1,6 +1,6 @@
 import type {CallableName} from '@havali/domain';
 import {ACCOUNT_CALLABLES} from './accounts';
-import {ADMIN_CALLABLES} from './admin';
+import {ADMIN_CALLABLES, ADMIN_TASKS} from './admin';
 import {AGENDA_CALLABLES, AGENDA_TASKS} from './agenda';
 import {CONTACT_CALLABLES} from './contacts';
 import type {Callable} from './core/callable';
@@ -32,6 +32,7 @@ export const CALLABLES: {[Name in CallableName]: Callable<Name>} = {
 };
 
 export const SCHEDULED_TASKS: Record<string, ScheduledTask> = {
+  ...ADMIN_TASKS,
   ...AGENDA_TASKS,
   ...DELETION_TASKS,
   ...FOLLOW_UP_TASKS,

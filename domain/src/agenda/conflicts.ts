@@ -1,7 +1,7 @@
 import {HOUR_MS} from '../time/durations';
 import {isAgendaEntry, type AgendaItem} from './models';
 
-/** Returns `item` at each time that the provider has promised. A proposal needs no further answer from them. */
+/** Returns one copy of `item` per committed time. `proposedTime` counts, because accepting it confirms it. */
 function listCommitments(item: AgendaItem): AgendaItem[] {
   if (isAgendaEntry(item)) {
     return [item];

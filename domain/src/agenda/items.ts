@@ -40,7 +40,7 @@ export function groupEntriesByTab(
   };
 }
 
-/** Returns the agreed visit that the provider goes to next. One that has begun counts for half an hour. */
+/** Returns the earliest entry or acknowledged Confirmed follow-up that began at most 30 minutes before `now`. */
 export function findNextAgendaItem(items: AgendaItem[], now: EpochMs): AgendaItem | undefined {
   return sortAgendaItems(items, 'upcoming')
     .filter(item => isAgendaEntry(item) || (item.state === 'Confirmed' && !item.isTimeChanged))

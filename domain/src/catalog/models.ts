@@ -13,7 +13,7 @@ export interface Category {
   iconKey: string;
 }
 
-/** The services that people most often need at once. */
+/** The categories that the app offers for an urgent need. */
 export const URGENT_CATEGORY_IDS = ['plumbing', 'electrical', 'locksmith', 'heating'];
 
 export interface District {

@@ -29,7 +29,7 @@ export type ResponseCommand = FollowUpAction | 'propose' | 'acceptProposal' | 's
 
 type ByDisplayState<Value> = Partial<Record<FollowUpDisplayState, Value>>;
 
-/** What a customer most likely wants once a follow-up is over. */
+/** The commands offered to the customer of a past follow-up, the primary one first. */
 const CONTINUATIONS: ByDisplayState<FollowUpCommand[]> = {
   Done: ['review', 'bookAgain'],
   Missed: ['bookAgain', 'findAnother'],
@@ -42,7 +42,7 @@ function getCancelCommand(followUp: FollowUp, now: EpochMs): 'cancel' | 'skipVis
   return findNextVisitTime(followUp, now) === null ? 'cancel' : 'skipVisit';
 }
 
-/** Returns the answers to choose from, the usual one first, while `followUp` is waiting for `role`. */
+/** Returns the commands that resolve a state which awaits `role`, the primary one first. */
 export function listResponses(
   followUp: FollowUp,
   role: FollowUpRole,

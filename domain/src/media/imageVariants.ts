@@ -22,7 +22,7 @@ const VARIANT_SIZES: Record<MediaKind, ImageSize[]> = {
   license: [],
 };
 
-/** A photograph looks sharp at 2 pixels per dp; 3 would nearly double its bytes. */
+/** Pixels per dp. A ratio of 3 would nearly double a photo's bytes without a visible gain. */
 const MAX_PIXEL_RATIO = 2;
 
 export function listVariantSizes(fileKey: string): ImageSize[] {

@@ -59,7 +59,7 @@ export const dailyHoursSchema = z
 export const availabilitySchema = z.object({
   workingHours: z.array(dailyHoursSchema.nullable()).length(WORKING_HOURS_DAY_COUNT).nullable(),
   isAway: z.boolean(),
-  /** Without it, the stored value stays. */
+  /** Omitting it keeps the stored value. */
   acceptsNightCalls: z.boolean().nullish(),
 });
 
@@ -67,7 +67,7 @@ const priceInputSchema = z.object({
   skillId: idSchema,
   amountToman: tomanAmountSchema,
   unit: z.enum(PRICE_UNITS),
-  /** Dates an unchanged price today. A new or changed price always is. */
+  /** Resets `statedAt` of an unchanged price. A new or changed price always resets it. */
   isRenewed: z.boolean(),
 });
 

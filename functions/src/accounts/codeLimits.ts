@@ -11,7 +11,7 @@ import {
 } from '../core/rateLimit';
 import {getPhoneAccountReference} from './phoneAccounts';
 
-/** A requester is one network address asking for one number, so strangers cannot use up the owner's codes. */
+/** A requester is one network address asking for one number, so no other address can exhaust the owner's limit. */
 export const CODE_RATE_LIMITS = {
   // Mobile carriers put many subscribers behind one address.
   network: {name: 'codesPerIpAddress', maxCount: 200, windowMs: HOUR_MS},

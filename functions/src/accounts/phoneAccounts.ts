@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {NEW_USER_FIELDS, type User} from '@havali/domain';
-import type {DocumentReference} from 'firebase-admin/firestore';
+import {AppError, NEW_USER_FIELDS, type User} from '@havali/domain';
+import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 import {getCollection} from '../core/collections';
 import {computeKeyedHash, type Context} from '../core/context';
 
 /** Enforces one account per phone number, since Firestore has no unique constraint. */
-export interface PhoneAccount {
+interface PhoneAccount {
   userId: string;
 }
 
@@ -18,6 +18,28 @@ export function getPhoneAccountReference(
   return getCollection<PhoneAccount>(context.firestore, 'phoneAccounts').doc(
     computeKeyedHash(context, 'phoneAccount', phone),
   );
+}
+
+/** With `transaction`, the account cannot change before the commit. */
+export async function findUserByPhone(
+  context: Context,
+  phone: string,
+  transaction?: Transaction,
+): Promise<User | undefined> {
+  const query = context.collections.users.where('phone', '==', phone);
+  return (await (transaction ? transaction.get(query) : query.get())).docs.at(0)?.data();
+}
+
+export async function requireUserByPhone(
+  context: Context,
+  phone: string,
+  transaction?: Transaction,
+): Promise<User> {
+  const user = await findUserByPhone(context, phone, transaction);
+  if (!user) {
+    throw new AppError('notFound', `No account has phone ${phone}`);
+  }
+  return user;
 }
 
 function buildUser(context: Context, registration: Registration): User {

@@ -11,7 +11,7 @@ import {
 } from '../../../test/support/reviews';
 import {PHONE} from '../../../test/support/signInCodes';
 import {readDocuments} from '../../../test/support/testContext';
-import {isRateLimitExhausted} from '../core/rateLimit';
+import {consumeRateLimit, isRateLimitExhausted} from '../core/rateLimit';
 import {deleteAccount} from '../deletion/deleteAccount';
 import {blockCustomer, getBlocks, isCustomerBlocked, unblockCustomer} from '../moderation/blocks';
 import {getProviderHistoryReference} from '../moderation/providerHistory';
@@ -42,6 +42,18 @@ describe('a review', () => {
 
   it('is edited from the new number', async () => {
     await changePhoneWithCode(context, caller);
+
+    await callSubmitReview(context, caller, {rating: 2});
+
+    expect(await readRatingSummary(context)).toMatchObject({reviewCount: 1, ratingAvg: 2});
+  });
+
+  it('is edited by a request that started before the change of number', async () => {
+    const {firestore} = context;
+    jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(async (...parameters) => {
+      await changePhoneWithCode(context, caller);
+      return firestore.runTransaction(...parameters);
+    });
 
     await callSubmitReview(context, caller, {rating: 2});
 
@@ -107,6 +119,15 @@ it.each([
 
 it('keeps an exhausted rate limit', async () => {
   await exhaustRateLimit(context, EDIT_RATE_LIMIT, PHONE);
+
+  await changePhoneWithCode(context, caller);
+
+  expect(await isRateLimitExhausted(context, EDIT_RATE_LIMIT, NEW_PHONE)).toBe(true);
+});
+
+it('does not lower a rate limit counter of the new number', async () => {
+  await exhaustRateLimit(context, EDIT_RATE_LIMIT, NEW_PHONE);
+  await consumeRateLimit(context, EDIT_RATE_LIMIT, PHONE);
 
   await changePhoneWithCode(context, caller);
 

@@ -82,6 +82,15 @@ describe('verifyCode after a lost response', () => {
     await expect(callVerifyCode(context, code, ATTEMPT)).resolves.toMatchObject({userId});
   });
 
+  it('rejects the same attemptId with another code', async () => {
+    const {context, code} = await createContextWithCode();
+    await callVerifyCode(context, code, ATTEMPT);
+
+    await expect(callVerifyCode(context, createWrongCode(code), ATTEMPT)).rejects.toMatchObject({
+      code: 'codeExpired',
+    });
+  });
+
   it.each([
     ['attempt-2', 0],
     ['attempt-1', 300_000],

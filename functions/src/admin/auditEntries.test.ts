@@ -2,7 +2,7 @@ import {insertAdminCaller} from '../../../test/support/insertFixtures';
 import {setUpProvider} from '../../../test/support/providerFixtures';
 import {readDocuments} from '../../../test/support/testContext';
 import {getAuditLog} from '../core/auditLog';
-import {ADMIN_CALLABLES} from '.';
+import {CALLABLES} from '../registry';
 
 const NAME = {fa: 'یزد', en: 'Yazd'};
 
@@ -10,6 +10,7 @@ describe('admin callables', () => {
   it.each([
     ['addCity', {id: 'yazd', name: NAME, districts: [{id: 'center', name: NAME}]}],
     ['listPendingApprovals', {}],
+    ['listPublicContent', {providerId: 'p1'}],
     ['publishCatalog', {}],
     ['findProviders', {query: '09123456789'}],
     ['getDemand', {}],
@@ -20,7 +21,7 @@ describe('admin callables', () => {
     const {context} = await setUpProvider({status: 'Suspended'});
     const admin = await insertAdminCaller(context);
 
-    await ADMIN_CALLABLES[action](context, admin, input);
+    await CALLABLES[action](context, admin, input);
 
     expect(await readDocuments(getAuditLog(context))).toMatchObject([
       {adminId: admin.userId, action},

@@ -12,6 +12,7 @@ import {
 } from '../../../test/support/providerFixtures';
 import {readDocuments, readNotificationKinds} from '../../../test/support/testContext';
 import {getAuditLog} from '../core/auditLog';
+import {submitIdentityDocument} from '../providers/submitIdentityDocument';
 import {updateProviderProfile} from '../providers/updateProviderProfile';
 import {decideIdentityDocument, decideLicense, decideProfileChange} from './decisions';
 import {listPendingApprovals} from './listPendingApprovals';
@@ -124,6 +125,16 @@ describe('decideIdentityDocument', () => {
     expect(await readDocuments(context.collections.identityDocuments)).toMatchObject([
       {status: 'Rejected', rejectReason: 'The image is blurred'},
     ]);
+  });
+
+  it('rejects an approval of an image that was submitted after the listing', async () => {
+    const {context, caller, submitDecision} = await setUpIdentityDecision();
+    await submitDecision(REJECTION);
+    const [{id}] = await readDocuments(context.collections.identityDocuments);
+    const fileKey = await uploadImage(context, caller, 'identity');
+    await submitIdentityDocument(context, caller, {id, fileKey});
+
+    await expect(submitDecision(APPROVAL)).rejects.toMatchObject({code: 'staleRevision'});
   });
 
   it('requires a reason for a rejection', async () => {

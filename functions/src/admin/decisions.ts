@@ -9,7 +9,7 @@ import {defineAdminCallable} from '../core/callable';
 import {requireData} from '../core/collections';
 import {saveProvider} from '../listings/saveProvider';
 import {applyProfileChange} from './applyProfileChange';
-import {requireFingerprint} from './fingerprint';
+import {assertFingerprint} from './fingerprint';
 import {recordProviderAction} from './recordProviderAction';
 import {requireProvider} from './requireProvider';
 
@@ -41,9 +41,9 @@ export const decideIdentityDocument = defineAdminCallable(
   (context, admin, {id, fingerprint, decision}) =>
     context.firestore.runTransaction(async transaction => {
       const reference = context.collections.identityDocuments.doc(id);
-      const {providerId} = await requirePendingSubmission(transaction, reference);
+      const {providerId, fileKey} = await requirePendingSubmission(transaction, reference);
       const provider = await requireProvider(context, transaction, providerId);
-      requireFingerprint(provider, fingerprint);
+      assertFingerprint({...provider, fileKey}, fingerprint);
 
       const isApproved = decision.status === 'Approved';
       const decisionFields = getDecisionFields(decision);
@@ -70,7 +70,7 @@ export const decideLicense = defineAdminCallable(
       const reference = context.collections.licenses.doc(id);
       const license = await requirePendingSubmission(transaction, reference);
       const provider = await requireProvider(context, transaction, license.providerId);
-      requireFingerprint(license, fingerprint);
+      assertFingerprint(license, fingerprint);
 
       const {status} = decision;
       const licenses =
@@ -96,7 +96,7 @@ export const decideProfileChange = defineAdminCallable(
       const reference = context.collections.profileChanges.doc(id);
       const {providerId, fields} = await requirePendingSubmission(transaction, reference);
       const provider = await requireProvider(context, transaction, providerId);
-      requireFingerprint(fields, fingerprint);
+      assertFingerprint(fields, fingerprint);
 
       const isApproved = decision.status === 'Approved';
       if (isApproved) {

@@ -1,5 +1,6 @@
 import {normalizeContactNumber, normalizeSearchText, type CallableResult} from '@havali/domain';
 import type {Query} from 'firebase-admin/firestore';
+import {findUserByPhone} from '../accounts/phoneAccounts';
 import {writeAuditEntry} from '../core/auditLog';
 import {defineAdminCallable} from '../core/callable';
 import type {Context} from '../core/context';
@@ -14,10 +15,10 @@ async function readSummaries(query: Query): Promise<ProviderSummaries> {
   return docs.map(snapshot => snapshot.data()) as ProviderSummaries;
 }
 
-async function findByNumber({collections}: Context, phone: string): Promise<ProviderSummaries> {
-  const {providers, users} = collections;
+async function findByNumber(context: Context, phone: string): Promise<ProviderSummaries> {
+  const {providers} = context.collections;
   const matches = await readSummaries(providers.where('contactPhone', '==', phone));
-  const account = (await users.where('phone', '==', phone).get()).docs.at(0);
+  const account = await findUserByPhone(context, phone);
   const ownedProviders = account
     ? await readSummaries(providers.where('userId', '==', account.id))
     : [];

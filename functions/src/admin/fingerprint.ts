@@ -3,18 +3,18 @@ import {AppError, REVIEWED_FIELD_NAMES, type License, type ReviewedFields} from 
 
 const FINGERPRINT_LENGTH = 32;
 
-/** What an admin judges: a provider's reviewed fields, or a license. */
-type JudgedFields = Partial<ReviewedFields & Pick<License, 'type' | 'title' | 'fileKey'>>;
+/** A provider's reviewed fields, an identity document's image, or a license. */
+type FingerprintedFields = Partial<ReviewedFields & Pick<License, 'type' | 'title' | 'fileKey'>>;
 
-const JUDGED_FIELD_NAMES = [...REVIEWED_FIELD_NAMES, 'type', 'title', 'fileKey'] as const;
+const FINGERPRINTED_FIELD_NAMES = [...REVIEWED_FIELD_NAMES, 'type', 'title', 'fileKey'] as const;
 
-export function computeFingerprint(fields: JudgedFields): string {
-  const values = JSON.stringify(JUDGED_FIELD_NAMES.map(name => fields[name] ?? null));
+export function computeFingerprint(fields: FingerprintedFields): string {
+  const values = JSON.stringify(FINGERPRINTED_FIELD_NAMES.map(name => fields[name] ?? null));
   return createHash('sha256').update(values).digest('hex').slice(0, FINGERPRINT_LENGTH);
 }
 
-/** Throws `staleRevision` unless `fields` are the values that the admin saw. */
-export function requireFingerprint(fields: JudgedFields, fingerprint: string): void {
+/** Throws `staleRevision` unless `fields` have the values that were listed with `fingerprint`. */
+export function assertFingerprint(fields: FingerprintedFields, fingerprint: string): void {
   if (computeFingerprint(fields) !== fingerprint) {
     throw new AppError(
       'staleRevision',

@@ -6,7 +6,7 @@ import {findProviders} from './findProviders';
 import {getDemand} from './getDemand';
 import {listPendingApprovals} from './listPendingApprovals';
 import {rebuildListingIndex} from './rebuildListingIndex';
-import {reinstateProvider, suspendProvider} from './suspension';
+import {reinstateProvider, resumeSuspensions, suspendProvider} from './suspension';
 
 export const ADMIN_CALLABLES = {
   addCity,
@@ -22,4 +22,8 @@ export const ADMIN_CALLABLES = {
   rebuildListingIndex,
   reinstateProvider,
   suspendProvider,
+};
+
+export const ADMIN_TASKS = {
+  resumeSuspensions: {schedule: 'every 1 minutes', run: resumeSuspensions},
 };

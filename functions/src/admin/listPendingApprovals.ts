@@ -69,9 +69,9 @@ export const listPendingApprovals = defineAdminCallable(
     });
     const {identityDocuments, licenses, profileChanges} = context.collections;
     const approvals = await Promise.all([
-      readPendingApprovals(context, identityDocuments, (_document, provider) => ({
+      readPendingApprovals(context, identityDocuments, ({fileKey}, provider) => ({
         kind: 'identity',
-        fingerprint: computeFingerprint(provider),
+        fingerprint: computeFingerprint({...provider, fileKey}),
       })),
       readPendingApprovals(context, licenses, license => ({
         kind: 'license',

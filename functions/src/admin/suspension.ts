@@ -25,8 +25,8 @@ async function finishSuspension(context: Context, providerId: string): Promise<v
   await getPendingSuspensions(context).doc(providerId).delete();
 }
 
-export async function resumeSuspensions(context: Context): Promise<void> {
-  await sweepDocuments(getPendingSuspensions(context), ({id}) => finishSuspension(context, id));
+export function resumeSuspensions(context: Context): Promise<number> {
+  return sweepDocuments(getPendingSuspensions(context), ({id}) => finishSuspension(context, id));
 }
 
 /** A repeated call replaces the reason and cancels any follow-up that the first call left open. */

@@ -77,6 +77,15 @@ it.each([
   expect(await readNotificationKinds(context, PROVIDER.userId)).toEqual([]);
 });
 
+it('sends no reminder once the time of the entry has passed', async () => {
+  const context = await createContextWithEntry();
+  context.clock.setTime(AGENDA_ENTRY_VALUES.scheduledAt);
+
+  await dispatchAgendaReminders(context);
+
+  expect(await readNotificationKinds(context, PROVIDER.userId)).toEqual([]);
+});
+
 it('sends one provider at most 12 agenda SMS a day', async () => {
   const context = await createContextWithParties();
   for (let index = 0; index < 13; index++) {

@@ -42,9 +42,9 @@ export async function checkAgendaEntries(context: Context, userId: string): Prom
   );
 }
 
-export async function dispatchAgendaReminders(context: Context): Promise<void> {
+export function dispatchAgendaReminders(context: Context): Promise<number> {
   const dueEntries = getAgendaEntries(context)
     .where('reminderDueAt', '<=', context.clock.now())
     .orderBy('reminderDueAt');
-  await sweepDocuments(dueEntries, ({id}) => dispatchAgendaReminder(context, id));
+  return sweepDocuments(dueEntries, ({id}) => dispatchAgendaReminder(context, id));
 }

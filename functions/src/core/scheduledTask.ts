@@ -3,5 +3,6 @@ import type {Context} from './context';
 export interface ScheduledTask {
   /** A Cloud Scheduler expression, such as `every 1 minutes`. */
   schedule: string;
-  run(context: Context): Promise<void>;
+  /** Resolves to the number of documents that failed, as `sweepDocuments` does. */
+  run(context: Context): Promise<number | void>;
 }

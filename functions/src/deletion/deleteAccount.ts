@@ -1,7 +1,7 @@
 import {AppError, MINUTE_MS, type EpochMs} from '@havali/domain';
-import {FirebaseAuthError} from 'firebase-admin/auth';
 import type {CollectionReference, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 import {getPhoneAccountReference} from '../accounts/phoneAccounts';
+import {ignoreMissingUser} from '../core/authErrors';
 import {definePublicCallable} from '../core/callable';
 import {getCollection, requireData} from '../core/collections';
 import type {Context} from '../core/context';
@@ -9,9 +9,9 @@ import {sweepDocuments} from '../core/sweepDocuments';
 import {deleteProvider} from '../listings/saveProvider';
 import {deleteUserUploads} from '../media/deleteUserUploads';
 import {computeProviderHistory, getProviderHistoryReference} from '../moderation/providerHistory';
-import {anonymiseSharedData, eraseProviderData, eraseUserData} from './eraseData';
+import {anonymizeSharedData, eraseProviderData, eraseUserData} from './eraseData';
 
-/** Leaves a recent deletion to its running `deleteAccount`. A longer one may overlap the scheduled task safely. */
+/** `resumeDeletions` skips a newer deletion, whose `deleteAccount` is probably running. An overlap is safe. */
 const RESUME_DELAY_MS = 2 * MINUTE_MS;
 
 /** Exists from the commit that closes an account until all of its data is erased. */
@@ -52,28 +52,18 @@ async function closeAccount(context: Context, userId: string): Promise<void> {
   });
 }
 
-async function deleteAuthUser(context: Context, userId: string): Promise<void> {
-  try {
-    await context.auth.deleteUser(userId);
-  } catch (error) {
-    if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) {
-      throw error;
-    }
-  }
-}
-
 /** Every step is idempotent, so an interrupted deletion restarts from the first. */
 async function finishDeletion(
   context: Context,
   deletion: QueryDocumentSnapshot<PendingDeletion>,
 ): Promise<void> {
   const {userId, providerId} = deletion.data();
-  await anonymiseSharedData(context, userId);
+  await anonymizeSharedData(context, userId);
   if (providerId !== null) {
     await eraseProviderData(context, providerId);
   }
   await eraseUserData(context, userId);
-  await deleteAuthUser(context, userId);
+  await context.auth.deleteUser(userId).catch(ignoreMissingUser);
   await deleteUserUploads(context, userId);
   await deletion.ref.delete();
 }
@@ -94,9 +84,9 @@ export const deleteAccount = definePublicCallable('deleteAccount', async (contex
   await deleteUserAccount(context, userId);
 });
 
-export async function resumeDeletions(context: Context): Promise<void> {
+export function resumeDeletions(context: Context): Promise<number> {
   const latestRequestTime = context.clock.now() - RESUME_DELAY_MS;
-  await sweepDocuments(
+  return sweepDocuments(
     getPendingDeletions(context).where('requestedAt', '<=', latestRequestTime),
     deletion => finishDeletion(context, deletion),
   );

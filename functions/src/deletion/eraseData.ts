@@ -13,7 +13,7 @@ import {getSupportThreads} from '../support/supportThreads';
 import {deleteDocuments, unlinkDocuments} from './pagedWrites';
 
 /** Removes the user from documents that other users and admins still need. No rating changes. */
-export async function anonymiseSharedData(context: Context, userId: string): Promise<void> {
+export async function anonymizeSharedData(context: Context, userId: string): Promise<void> {
   const {contactEvents} = context.collections;
   const auditLog = getAuditLog(context);
   await context.firestore.runTransaction(transaction =>

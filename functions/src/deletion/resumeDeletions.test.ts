@@ -5,7 +5,8 @@ import {requestFollowUp} from '../../../test/support/populatedAccount';
 import {OWNER_CALLER, createReviewContext} from '../../../test/support/reviews';
 import {serializeDatabase} from '../../../test/support/serializeDatabase';
 import {createCaller, readNotificationKinds} from '../../../test/support/testContext';
-import {CALLABLES} from '../registry';
+import {CALLABLES, SCHEDULED_TASKS} from '../registry';
+import {runScheduledTask} from '../system/taskRuns';
 import {deleteAccount, resumeDeletions} from './deleteAccount';
 
 jest.mock('firebase-functions/logger');
@@ -74,5 +75,15 @@ describe('an interrupted deletion', () => {
     await Promise.all([resumeDeletions(context), resumeDeletions(context)]);
 
     expect(await readNotificationKinds(context, customer.userId)).toEqual(['followUpCancelled']);
+  });
+
+  it('makes the run of resumeDeletions unsuccessful while it keeps failing', async () => {
+    jest.spyOn(context.objectStorage, 'deleteObject').mockRejectedValue(new Error('Access denied'));
+    await deleteAccount(context, OWNER_CALLER, {});
+    context.clock.advanceBy(2 * MINUTE_MS);
+
+    const run = await runScheduledTask(context, 'resumeDeletions', SCHEDULED_TASKS.resumeDeletions);
+
+    expect(run.isSuccessful).toBe(false);
   });
 });

@@ -2,7 +2,7 @@ import {defineUserCallable} from '../core/callable';
 import {requireAvailableProvider} from './guards';
 import {assertBelowRequestLimits} from './requestLimits';
 
-/** Rejects as `createFollowUp` would for any form values, so that the app can say so before the form. */
+/** Rejects as `createFollowUp` would for any form values, so that the app can report the error early. */
 export const checkFollowUpEligibility = defineUserCallable(
   'checkFollowUpEligibility',
   (context, user, {providerId}) =>

@@ -27,7 +27,7 @@ async function expireFollowUp(
 }
 
 /** Stores Missed on overdue Confirmed items, and moves unanswered Pending items to the Past tab. */
-export async function expireFollowUps(context: Context): Promise<void> {
+export async function expireFollowUps(context: Context): Promise<number> {
   const now = context.clock.now();
   const followUps = context.collections.followUps.orderBy('scheduledAt');
   const missedFollowUps = followUps
@@ -37,9 +37,11 @@ export async function expireFollowUps(context: Context): Promise<void> {
     .where('state', '==', 'Pending')
     .where('isUpcoming', '==', true)
     .where('scheduledAt', '<=', now);
+  let failureCount = 0;
   for (const query of [missedFollowUps, unansweredFollowUps]) {
-    await sweepFollowUps(context, query, (transaction, followUp) =>
+    failureCount += await sweepFollowUps(context, query, (transaction, followUp) =>
       expireFollowUp(context, transaction, followUp),
     );
   }
+  return failureCount;
 }

@@ -1,4 +1,3 @@
-import {resumeSuspensions} from '../admin/suspension';
 import {checkFollowUpEligibility} from './checkFollowUpEligibility';
 import {createFollowUp} from './createFollowUp';
 import {dispatchReminders} from './dispatchReminders';
@@ -31,5 +30,4 @@ export const FOLLOW_UP_TASKS = {
   continueSeries: {schedule: 'every 1 minutes', run: continueSeries},
   dispatchReminders: {schedule: 'every 1 minutes', run: dispatchReminders},
   expireFollowUps: {schedule: 'every 1 minutes', run: expireFollowUps},
-  resumeSuspensions: {schedule: 'every 1 minutes', run: resumeSuspensions},
 };

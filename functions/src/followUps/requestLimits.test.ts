@@ -87,6 +87,14 @@ describe('a block', () => {
     expect(followUps.map(({id}) => id)).toEqual(['confirmed', 'other-customer', 'other-provider']);
   });
 
+  it('leaves a request whose time has passed Pending', async () => {
+    const context = await createContextWithFollowUp(NotAnswered);
+
+    await blockCustomer(context, PROVIDER, {followUpId: FOLLOW_UP_ID});
+
+    expect(await readDocuments(context.collections.followUps)).toMatchObject([{state: 'Pending'}]);
+  });
+
   it('is reported by checkFollowUpEligibility', async () => {
     const context = await createContextWithFollowUp();
     await blockCustomer(context, PROVIDER, {followUpId: FOLLOW_UP_ID});

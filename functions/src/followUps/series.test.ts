@@ -101,6 +101,17 @@ it('applies a recurrence that was corrected after a lost response', async () => 
   expect(await readFollowUp(context)).not.toHaveProperty('series');
 });
 
+it('keeps the recurrence that the provider confirmed', async () => {
+  const context = await createContextWithSeries();
+
+  await createFollowUp(context, CUSTOMER, {
+    ...FIRST_VISIT,
+    recurrence: {intervalDayCount: 7, visitCount: 12},
+  });
+
+  expect((await readFollowUp(context)).series.visitCount).toBe(3);
+});
+
 it('keeps the regular time after one visit is moved', async () => {
   const context = await createContextWithSeries();
   await editFollowUp(context, CUSTOMER, {...FIRST_VISIT, scheduledAt: FIRST_TIME + DAY_MS});
@@ -193,6 +204,11 @@ it.each([
     'a suspension',
     'Cancelled +0',
     context => cancelOpenFollowUps(context, {providerId: PROVIDER_ID}, 'system'),
+  ],
+  [
+    'an interrupted suspension',
+    'Confirmed +0',
+    context => context.collections.providers.doc(PROVIDER_ID).update({status: 'Suspended'}),
   ],
   [
     'an interrupted deletion',

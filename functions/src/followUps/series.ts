@@ -51,13 +51,13 @@ export async function createNextVisit(
 }
 
 /** Creates the next visit of each series whose current visit has passed. */
-export async function continueSeries(context: Context): Promise<void> {
+export function continueSeries(context: Context): Promise<number> {
   const now = context.clock.now();
   const {followUps} = context.collections;
   const passedVisits = followUps
     .where('series.nextVisitDueAt', '<=', now)
     .orderBy('series.nextVisitDueAt');
-  await sweepFollowUps(context, passedVisits, async (transaction, visit) => {
+  return sweepFollowUps(context, passedVisits, async (transaction, visit) => {
     await createNextVisit(context, transaction, visit);
     transaction.update(followUps.doc(visit.id), {'series.nextVisitDueAt': null, updatedAt: now});
   });

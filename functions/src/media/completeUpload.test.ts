@@ -1,9 +1,10 @@
 import {createGpsTaggedJpeg, createImage, postImage} from '../../../test/support/imageFixtures';
 import {insertUser} from '../../../test/support/insertFixtures';
 import {listRetainedFileKeys, setUpUser} from '../../../test/support/providerFixtures';
-import {createCaller} from '../../../test/support/testContext';
+import {exhaustRateLimit} from '../../../test/support/rateLimits';
+import {createCaller, readDocuments} from '../../../test/support/testContext';
 import {deleteAccount} from '../deletion/deleteAccount';
-import {completeUpload} from './completeUpload';
+import {PROCESSING_RATE_LIMIT, completeUpload} from './completeUpload';
 import {deleteUserUploads} from './deleteUserUploads';
 
 async function setUpPostedForm(content?: Buffer) {
@@ -74,6 +75,16 @@ it('rejects a key for which nothing was posted', async () => {
 
   await expect(completeUpload(context, caller, {fileKey})).rejects.toMatchObject({
     code: 'invalidFileKey',
+  });
+});
+
+it('processes no image above the daily limit', async () => {
+  const {context, caller, fileKey} = await setUpPostedForm();
+  const [{phone}] = await readDocuments(context.collections.users);
+  await exhaustRateLimit(context, PROCESSING_RATE_LIMIT, phone);
+
+  await expect(completeUpload(context, caller, {fileKey})).rejects.toMatchObject({
+    code: 'rateLimited',
   });
 });
 

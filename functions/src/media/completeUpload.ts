@@ -9,7 +9,7 @@ import {processImage} from './processImage';
 import {getStagingKey, getUploadReference, requireOwnUpload, writeImageObjects} from './uploads';
 
 // One form can be posted and completed many times while its content is refused.
-const PROCESSING_RATE_LIMIT: RateLimit = {...UPLOAD_RATE_LIMIT, name: 'completeUpload'};
+export const PROCESSING_RATE_LIMIT: RateLimit = {...UPLOAD_RATE_LIMIT, name: 'completeUpload'};
 
 /** The transaction's read locks keep an account deletion or an attachment from overtaking the write. */
 function storeImageOnce(

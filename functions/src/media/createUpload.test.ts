@@ -1,7 +1,8 @@
 import {insertUser} from '../../../test/support/insertFixtures';
 import {setUpUser} from '../../../test/support/providerFixtures';
+import {exhaustRateLimit} from '../../../test/support/rateLimits';
 import {createCaller, createTestContext} from '../../../test/support/testContext';
-import {createUpload} from './createUpload';
+import {UPLOAD_RATE_LIMIT, createUpload} from './createUpload';
 
 describe('createUpload', () => {
   it('returns a random key of the requested kind, and a form for its staging key', async () => {
@@ -13,12 +14,9 @@ describe('createUpload', () => {
     expect(form.fields.key).toMatch(/^staging\/license-[\w-]{16}$/);
   });
 
-  it('keeps the quota of a phone number that registers again', async () => {
+  it('applies the quota of a phone number to its new account', async () => {
     const context = createTestContext();
-    await insertUser(context, {id: 'first-account', phone: '09121110000'});
-    await createUpload(context, createCaller('first-account'), {kind: 'profile'});
-    const [counter] = await context.firestore.collection('rateLimits').listDocuments();
-    await counter.update({count: 200});
+    await exhaustRateLimit(context, UPLOAD_RATE_LIMIT, '09121110000');
     await insertUser(context, {id: 'second-account', phone: '09121110000'});
 
     await expect(

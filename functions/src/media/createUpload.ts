@@ -7,7 +7,7 @@ import {getStagingKey, getUploadReference} from './uploads';
 
 // Allows every image of a full profile to use all of its retries.
 export const UPLOAD_RATE_LIMIT: RateLimit = {name: 'createUpload', maxCount: 200, windowMs: DAY_MS};
-// A wizard draft keeps its file keys, so an unattached upload must outlast a pause of several days.
+// A wizard draft keeps its file keys, so an unattached upload must stay valid for several days.
 const PENDING_UPLOAD_TTL_MS = 7 * DAY_MS;
 // Encodes to 16 base64url characters.
 const FILE_KEY_RANDOM_BYTE_COUNT = 12;

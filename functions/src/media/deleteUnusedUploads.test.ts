@@ -1,4 +1,5 @@
 import {DAY_MS, MINUTE_MS} from '@havali/domain';
+import {Query} from 'firebase-admin/firestore';
 import {postImage} from '../../../test/support/imageFixtures';
 import {
   listRetainedFileKeys,
@@ -8,7 +9,11 @@ import {
 } from '../../../test/support/providerFixtures';
 import {readDocuments} from '../../../test/support/testContext';
 import {deleteUnusedUploads} from './deleteUnusedUploads';
-import {getUploads} from './uploads';
+import {attachUpload, getUploads} from './uploads';
+
+jest.mock('firebase-functions/logger');
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('deleteUnusedUploads', () => {
   it.each([
@@ -39,5 +44,20 @@ describe('deleteUnusedUploads', () => {
     const {context, input} = await setUpPendingProvider();
 
     expect(await listRetainedFileKeys(context)).toEqual([input.photoKey, input.identityFileKey]);
+  });
+
+  it('keeps an expired upload that is attached after the query has read it', async () => {
+    const {context, caller} = await setUpUser();
+    const fileKey = await uploadImage(context, caller, 'identity');
+    context.clock.advanceBy(7 * DAY_MS);
+    const stalePage = await getUploads(context).get();
+    await context.firestore.runTransaction(transaction =>
+      attachUpload(context, transaction, fileKey),
+    );
+    jest.spyOn(Query.prototype, 'get').mockResolvedValueOnce(stalePage);
+
+    await deleteUnusedUploads(context);
+
+    expect([...context.objectStorage.fileKeys]).toEqual([fileKey]);
   });
 });

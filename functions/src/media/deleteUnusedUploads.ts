@@ -15,13 +15,14 @@ async function deleteExpiredStagingObjects({objectStorage, clock}: Context): Pro
 }
 
 /** Deletes the objects that were replaced, removed, never completed or never attached. */
-export async function deleteUnusedUploads(context: Context): Promise<void> {
+export async function deleteUnusedUploads(context: Context): Promise<number> {
   const unusedUploads = getUploads(context).where('deleteAt', '<=', context.clock.now());
-  await sweepDocuments(unusedUploads, async snapshot => {
+  const failureCount = await sweepDocuments(unusedUploads, async snapshot => {
     // The precondition fails if the upload was attached after the query read it.
     await snapshot.ref.update({state: 'Released'}, {lastUpdateTime: snapshot.updateTime});
     await deleteUploadObjects(context, snapshot.data().fileKey);
     await snapshot.ref.delete();
   });
   await deleteExpiredStagingObjects(context);
+  return failureCount;
 }

@@ -14,10 +14,10 @@ import type {StoredObject} from './objectStorage';
 const MAX_PIXEL_COUNT = 4096 * 4096;
 const VARIANT_WEBP_QUALITY = 70;
 
-// A decoded image occupies up to 64 MB, and an instance with 512 MB serves many requests at once.
+// A decoded image occupies up to 64 MB, and an instance serves several requests at once.
 const limitConcurrency = pLimit(2);
 
-// Keeps users' bytes away from every other decoder, such as those of SVG and TIFF.
+// Disables every other decoder, such as those of SVG and TIFF, because the input is untrusted.
 sharp.block({operation: ['VipsForeignLoad']});
 sharp.unblock({
   operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],

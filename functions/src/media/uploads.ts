@@ -23,7 +23,7 @@ export interface Upload {
   deleteAt: EpochMs | null;
 }
 
-export interface UploadClaim {
+interface UploadClaim {
   userId: string;
   kind: MediaKind;
   fileKey: string;

@@ -6,7 +6,8 @@ import {requireProvider} from '../admin/requireProvider';
 import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
 import {saveProvider} from '../listings/saveProvider';
-import {attachUpload, releaseUpload} from '../media/uploads';
+import {attachUpload} from '../media/uploads';
+import {removeLicense} from '../providers/licenses';
 import {removePortfolioItem} from '../providers/portfolio';
 import {raiseProviderVersion} from '../providers/raiseProviderVersion';
 import {uploadNeutralPhoto} from './neutralPhoto';
@@ -56,13 +57,9 @@ export const CONTENT_REMOVERS: Record<ContentKind, ContentRemover> = {
   },
 
   async license(context, transaction, id) {
-    const reference = context.collections.licenses.doc(id);
-    const {providerId, fileKey} = requireData(await transaction.get(reference));
-    const provider = await requireProvider(context, transaction, providerId);
-    const licenses = provider.licenses.filter(summary => summary.id !== id);
-    await saveProvider(context, transaction, provider, {...provider, licenses});
-    transaction.delete(reference);
-    releaseUpload(context, transaction, provider.userId, fileKey);
+    const license = requireData(await transaction.get(context.collections.licenses.doc(id)));
+    const provider = await requireProvider(context, transaction, license.providerId);
+    await removeLicense(context, transaction, provider, license);
     return {authorId: provider.userId};
   },
 

@@ -3,6 +3,11 @@ import {createAdminRunner} from '../../../test/support/adminCommands';
 import {insertProvider, insertUser} from '../../../test/support/insertFixtures';
 import {createCatalogContext, prepareRegistration} from '../../../test/support/providerFixtures';
 import {
+  OWNER_CALLER,
+  createReviewContext,
+  submitReviewAsNewAuthor,
+} from '../../../test/support/reviews';
+import {
   TEST_START_TIME,
   createCaller,
   createTestContext,
@@ -71,4 +76,18 @@ it('keeps nothing of a profile without a suspension, report or review', async ()
   await insertAndDeleteProvider(context, {}, 0);
 
   expect(await readHistories(context)).toEqual([]);
+});
+
+it("does not count a report of a review as one of the review's provider", async () => {
+  const context = await createReviewContext();
+  const review = await submitReviewAsNewAuthor(context);
+  await CALLABLES.submitReport(context, OWNER_CALLER, {
+    targetKind: 'review',
+    targetId: review.id,
+    reason: 'spam',
+  });
+
+  await CALLABLES.deleteAccount(context, OWNER_CALLER, {});
+
+  expect(await readHistories(context)).toMatchObject([{reportCount: 0}]);
 });

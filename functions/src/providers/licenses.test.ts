@@ -43,7 +43,7 @@ describe('addLicense', () => {
   it('returns a decided license to Pending when its title is corrected', async () => {
     const {context, caller} = await setUpProvider();
     const input = await submitLicense(context, caller, 'l1');
-    await context.collections.licenses.doc('l1').update({status: 'Verified'});
+    await context.collections.licenses.doc('l1').update({status: 'Approved'});
 
     await addLicense(context, caller, {...input, title: 'Gas piping'});
 

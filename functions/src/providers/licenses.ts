@@ -1,5 +1,7 @@
-import {AppError, MAX_LICENSE_COUNT} from '@havali/domain';
+import {AppError, MAX_LICENSE_COUNT, type License, type ProviderProfile} from '@havali/domain';
+import type {Transaction} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
+import type {Context} from '../core/context';
 import {saveProvider} from '../listings/saveProvider';
 import {attachUpload, releaseUpload, requirePendingUpload} from '../media/uploads';
 import {readOwnDocument, runProviderTransaction} from './ownership';
@@ -51,16 +53,26 @@ export const addLicense = defineUserCallable(
     }),
 );
 
+/** It reads and then writes, like `saveProvider`. */
+export async function removeLicense(
+  context: Context,
+  transaction: Transaction,
+  provider: ProviderProfile,
+  {id, fileKey}: License,
+): Promise<void> {
+  const licenses = provider.licenses.filter(summary => summary.id !== id);
+  await saveProvider(context, transaction, provider, {...provider, licenses});
+  transaction.delete(context.collections.licenses.doc(id));
+  releaseUpload(context, transaction, provider.userId, fileKey);
+}
+
 /** Succeeds when the license does not exist. */
 export const deleteLicense = defineUserCallable('deleteLicense', (context, user, {id}) =>
   runProviderTransaction(context, user, async (transaction, provider) => {
     const reference = context.collections.licenses.doc(id);
     const license = await readOwnDocument(transaction, provider, reference);
     if (license) {
-      const licenses = provider.licenses.filter(summary => summary.id !== id);
-      await saveProvider(context, transaction, provider, {...provider, licenses});
-      transaction.delete(reference);
-      releaseUpload(context, transaction, user.id, license.fileKey);
+      await removeLicense(context, transaction, provider, license);
     }
   }),
 );

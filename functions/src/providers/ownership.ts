@@ -6,7 +6,7 @@ import type {Context} from '../core/context';
 import {runQueuedTransaction} from '../core/queuedTransaction';
 
 /** Returns the caller's provider. `transaction` then cannot commit after an account deletion starts. */
-export async function requireOwnProvider(
+async function requireOwnProvider(
   context: Context,
   transaction: Transaction,
   user: User,

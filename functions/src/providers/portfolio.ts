@@ -25,7 +25,7 @@ export async function readPortfolio(
 }
 
 /**
- * Updates what the provider's document and listings say of its portfolio. `items` is the whole new
+ * Updates `portfolioCount` and `previewImageKeys` of the provider and its listings. `items` is the whole new
  * portfolio, in order. It reads and then writes, like `saveProvider`.
  */
 export async function savePortfolioSummary(

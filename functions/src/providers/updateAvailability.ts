@@ -1,16 +1,14 @@
 import {defineUserCallable} from '../core/callable';
-import {runQueuedTransaction} from '../core/queuedTransaction';
 import {consumeRateLimit} from '../core/rateLimit';
 import {saveProvider} from '../listings/saveProvider';
 import {EDIT_RATE_LIMIT} from './editRateLimit';
-import {requireOwnProvider} from './ownership';
+import {runProviderTransaction} from './ownership';
 
 export const updateAvailability = defineUserCallable(
   'updateAvailability',
   async (context, user, {workingHours, isAway, acceptsNightCalls}) => {
     await consumeRateLimit(context, EDIT_RATE_LIMIT, user.phone);
-    await runQueuedTransaction(context, user.providerId, async transaction => {
-      const provider = await requireOwnProvider(context, transaction, user);
+    await runProviderTransaction(context, user, async (transaction, provider) => {
       await saveProvider(context, transaction, provider, {
         ...provider,
         workingHours,

@@ -6,11 +6,10 @@ import {
   type StartingPrice,
 } from '@havali/domain';
 import {defineUserCallable} from '../core/callable';
-import {runQueuedTransaction} from '../core/queuedTransaction';
 import {consumeRateLimit} from '../core/rateLimit';
 import {saveProvider} from '../listings/saveProvider';
 import {EDIT_RATE_LIMIT} from './editRateLimit';
-import {requireOwnProvider} from './ownership';
+import {runProviderTransaction} from './ownership';
 
 function resolvePrice(
   provider: ProviderProfile,
@@ -30,8 +29,7 @@ export const updateStatedDetails = defineUserCallable(
   'updateStatedDetails',
   async (context, user, details) => {
     await consumeRateLimit(context, EDIT_RATE_LIMIT, user.phone);
-    await runQueuedTransaction(context, user.providerId, async transaction => {
-      const provider = await requireOwnProvider(context, transaction, user);
+    await runProviderTransaction(context, user, async (transaction, provider) => {
       const prices = details.prices.map(price =>
         resolvePrice(provider, price, context.clock.now()),
       );

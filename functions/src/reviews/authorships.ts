@@ -7,7 +7,7 @@ import {computeKeyedHash, type Context} from '../core/context';
  * Enforces one review per phone number and provider. It outlives the author's account, so that
  * registering again edits the anonymised review instead of adding one.
  */
-export interface ReviewAuthorship {
+interface ReviewAuthorship {
   providerId: string;
   reviewId: string;
 }

@@ -118,6 +118,16 @@ describe('doneFollowUpCount', () => {
     expect(await readPublicCount()).toBe(1);
   });
 
+  it('omits a Pending follow-up that has taken the id of a deleted one', async () => {
+    await completeFollowUp(HOUR_MS);
+    const [followUp] = await readDocuments(context.collections.followUps);
+    await insertFollowUp(context, {...followUp, state: 'Pending'});
+
+    await runTaskAfter(HOUR_MS);
+
+    expect(await readPublicCount()).toBe(0);
+  });
+
   it('omits a follow-up that was deleted before its time', async () => {
     await completeFollowUp(HOUR_MS);
     await CALLABLES.deleteAccount(context, CUSTOMER, {});

@@ -111,7 +111,7 @@ async function countDueFollowUp(
 }
 
 /** Counts the follow-ups that were marked done early, and whose time has now passed. */
-export async function countDueFollowUps(context: Context): Promise<void> {
+export function countDueFollowUps(context: Context): Promise<number> {
   const dueMarkers = getDoneMarkers(context).where('dueAt', '<=', context.clock.now());
-  await sweepDocuments(dueMarkers.orderBy('dueAt'), marker => countDueFollowUp(context, marker));
+  return sweepDocuments(dueMarkers.orderBy('dueAt'), marker => countDueFollowUp(context, marker));
 }

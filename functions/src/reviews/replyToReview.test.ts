@@ -79,4 +79,10 @@ describe('replyToReview', () => {
   ])('rejects %s', async (_title, reply) => {
     await expect(sendReply(OWNER_CALLER, reply)).rejects.toMatchObject({code: 'invalidInput'});
   });
+
+  it('rejects a review that has been hidden', async () => {
+    await context.collections.reviews.doc(review.id).update({hidden: true});
+
+    await expect(sendReply(OWNER_CALLER, 'Thanks')).rejects.toMatchObject({code: 'notFound'});
+  });
 });

@@ -27,7 +27,10 @@ function updateReceivedReview(
 export const replyToReview = defineUserCallable(
   'replyToReview',
   (context, user, {reviewId, reply, seenEditedAt}) =>
-    updateReceivedReview(context, user, reviewId, ({editedAt = null}) => {
+    updateReceivedReview(context, user, reviewId, ({hidden, editedAt = null}) => {
+      if (hidden) {
+        throw new AppError('notFound', `Review ${reviewId} is hidden`);
+      }
       const hasUnseenEdit = seenEditedAt !== undefined && seenEditedAt !== editedAt;
       return {reply, isReplyOutdated: hasUnseenEdit ? true : FieldValue.delete()};
     }),

@@ -76,7 +76,7 @@ export const submitReview = defineUserCallable('submitReview', async (context, u
       authorName: requireDisplayName(author),
       hasDoneFollowUp: await hasDoneFollowUp(context, providerId, user.id),
     };
-    const previous = await findReviewByPhone(context, transaction, providerId, user);
+    const previous = await findReviewByPhone(context, transaction, providerId, author);
     const refusalReason = getRefusalReason(provider, user.id, hasContact);
     if (refusalReason) {
       throw new AppError(refusalReason, `The caller cannot review provider ${providerId}`);
@@ -87,7 +87,7 @@ export const submitReview = defineUserCallable('submitReview', async (context, u
       : createReview(context, submission);
     await saveReview(context, transaction, provider, previous, review);
     if (!previous) {
-      transaction.create(getAuthorshipReference(context, providerId, user), {
+      transaction.create(getAuthorshipReference(context, providerId, author), {
         providerId,
         reviewId: review.id,
       });

@@ -94,6 +94,18 @@ describe('sendSupportMessage', () => {
     expect(sentAt).toBe(TEST_START_TIME + 1);
   });
 
+  it('keeps the five latest requested cities', async () => {
+    const context = await createContextWithUser();
+
+    for (const requestedCity of ['Qom', 'Yazd', 'Rasht', 'Sari', 'Arak', 'Ilam']) {
+      await sendSupportMessage(context, CALLER, {...INPUT, id: requestedCity, requestedCity});
+    }
+
+    expect(await readDocuments(getSupportThreads(context))).toMatchObject([
+      {requestedCities: ['Yazd', 'Rasht', 'Sari', 'Arak', 'Ilam']},
+    ]);
+  });
+
   it('accepts 1000 characters', async () => {
     const context = await createContextWithUser();
 

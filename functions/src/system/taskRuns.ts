@@ -5,7 +5,7 @@ import {getCollection} from '../core/collections';
 import type {Context} from '../core/context';
 import type {ScheduledTask} from '../core/scheduledTask';
 
-export interface TaskRun {
+interface TaskRun {
   startedAt: EpochMs;
   finishedAt: EpochMs;
   isSuccessful: boolean;
@@ -22,20 +22,24 @@ export async function readTaskRuns(context: Context): Promise<TaskRuns> {
   return (await getTaskRunsReference(context).get()).data() ?? {};
 }
 
-/** Runs `task` and records the run. An error of the task is logged instead of thrown. */
+async function attemptTask(context: Context, name: string, task: ScheduledTask): Promise<boolean> {
+  try {
+    const failureCount = await task.run(context);
+    return !failureCount;
+  } catch (error) {
+    logger.error(`Scheduled task ${name} failed`, error);
+    return false;
+  }
+}
+
+/** Runs `task` and records the run, which is unsuccessful if `task` throws or a document fails. */
 export async function runScheduledTask(
   context: Context,
   name: string,
   task: ScheduledTask,
 ): Promise<TaskRun> {
   const startedAt = context.clock.now();
-  let isSuccessful = true;
-  try {
-    await task.run(context);
-  } catch (error) {
-    logger.error(`Scheduled task ${name} failed`, error);
-    isSuccessful = false;
-  }
+  const isSuccessful = await attemptTask(context, name, task);
   const run = {startedAt, finishedAt: context.clock.now(), isSuccessful};
   await getTaskRunsReference(context).set({[name]: run}, {merge: true});
   return run;

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {DAY_MS, type EpochMs} from '../../time/durations';
 
-/** People say "300 toman" for 300,000, so a smaller amount is not what its author meant. */
+/** `min` rejects the colloquial short form, in which "300 toman" means 300,000. */
 export const TOMAN_AMOUNT_RANGE = {min: 1000, max: 10_000_000_000};
 
 /** Listing rows store the index of a unit: append a new one, and never reorder. */
