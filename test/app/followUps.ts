@@ -3,7 +3,7 @@ import {screen, userEvent, within} from '@testing-library/react-native';
 import type {FakeDeviceState} from '../../dev/fakes/fakeDeviceState';
 import {createFollowUpFixture} from '../support/followUpFixtures';
 import {PROVIDER_ID, createAppWithProvider} from './directory';
-import {pressControl} from './testApp';
+import {fillField, pressControl} from './testApp';
 
 export const CUSTOMER_ID = 'customer-1';
 export const PROVIDER_USER_ID = 'provider-user-1';
@@ -15,7 +15,7 @@ export function getTehranHour(dayOffset: number, hour: number) {
 }
 
 /** By default, a Pending follow-up for tomorrow at 10:00. */
-function createTestFollowUp(overrides: Partial<FollowUp> = {}) {
+export function createTestFollowUp(overrides: Partial<FollowUp> = {}) {
   return createFollowUpFixture(
     {
       id: FOLLOW_UP_ID,
@@ -48,11 +48,17 @@ export async function launchOnFollowUp(
   const app = await createAppWithFollowUps([followUp], deviceState);
   await app.launchSignedIn(userId);
   await app.updateDevice({pendingLinkUrl: createFollowUpLink(FOLLOW_UP_ID)});
-  await screen.findByLabelText(/^Progress: /);
+  await screen.findByRole('button', {name: 'More actions'});
   return app;
 }
 
 export async function pressMenuCommand(label: string) {
   await pressControl('More actions');
   await userEvent.press(within(await screen.findByTestId('follow-up-commands')).getByText(label));
+}
+
+export async function chooseTime(time: string) {
+  await pressControl(/^Time, /);
+  await fillField('HH:MM', time);
+  await pressControl('OK');
 }

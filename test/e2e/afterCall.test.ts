@@ -70,6 +70,7 @@ test('a call becomes a visit with an address, a proposed time, directions and a 
 
   await test.step('the customer accepts and shares the visit', async () => {
     await pressControl(page, 'Accept new time');
+    await expectText(page, 'Confirmed');
     await expectText(page, 'Tomorrow at 16:30');
     await pressControl(page, 'Share this visit');
     expect((await readDevice(page)).sharedTexts).toEqual([expect.stringContaining('at 16:30')]);

@@ -55,7 +55,7 @@ for (const isAppOpen of [true, false]) {
     await launchApp(providerPage, {userId: providerUserId});
 
     await openFollowUpForm(customerPage, providerId);
-    await pressControl(customerPage, '1 hour before', 'radio');
+    await pressControl(customerPage, '1 hour', 'radio');
     await pressControl(customerPage, 'Save follow-up');
     await tapNotification(providerPage, 'New job request');
     await pressControl(providerPage, 'Confirm');

@@ -46,7 +46,7 @@ function renderCandidates(options = {}) {
   });
 }
 
-async function callAndHangUp({device}, buttonName: string) {
+async function completeCall({device}, buttonName: string) {
   await pressButton(buttonName);
   await act(async () => device.setState({isInForeground: false}));
   await act(async () => device.setState({isInForeground: true}));
@@ -63,24 +63,24 @@ it('stays closed until the app has returned from the dialer', async () => {
 });
 
 it('offers the next provider of the list who is not away', async () => {
-  await callAndHangUp(renderCandidates(), 'Dial Mehdi');
+  await completeCall(renderCandidates(), 'Dial Mehdi');
 
   expect(await screen.findByRole('button', {name: 'Call Nima'})).toBeOnTheScreen();
 });
 
 it('continues from the top of the list, without a provider who was already called', async () => {
   const phone = renderCandidates();
-  await callAndHangUp(phone, 'Dial Reza');
+  await completeCall(phone, 'Dial Reza');
   await pressButton('Not now');
 
-  await callAndHangUp(phone, 'Dial Nima');
+  await completeCall(phone, 'Dial Nima');
 
   expect(await screen.findByRole('button', {name: 'Call Mehdi'})).toBeOnTheScreen();
 });
 
 it('offers no call to a next provider who is no longer listed', async () => {
   const phone = renderCandidates();
-  await callAndHangUp(phone, 'Dial Mehdi');
+  await completeCall(phone, 'Dial Mehdi');
 
   await act(async () => recordProviderAnswer(phone.sync, 'Nima', null));
 
@@ -88,7 +88,7 @@ it('offers no call to a next provider who is no longer listed', async () => {
 });
 
 it('does not ask about a call after 12 hours', async () => {
-  await callAndHangUp(renderCandidates(), 'Dial Reza');
+  await completeCall(renderCandidates(), 'Dial Reza');
 
   await act(async () => setClockOffset(12 * HOUR_MS));
 
@@ -97,7 +97,7 @@ it('does not ask about a call after 12 hours', async () => {
 
 it('sends a guest to the form by way of sign-in', async () => {
   const phone = renderCandidates();
-  await callAndHangUp(phone, 'Dial Reza');
+  await completeCall(phone, 'Dial Reza');
 
   await pressButton('We agreed on a time');
 
@@ -116,7 +116,7 @@ it('saves a follow-up for tomorrow at 10:00 in two taps while the eligibility ch
       checkFollowUpEligibility: () => new Promise(() => {}),
     },
   });
-  await callAndHangUp(phone, 'Dial Reza');
+  await completeCall(phone, 'Dial Reza');
 
   await pressButton('We agreed on a time');
   await pressButton('Save follow-up');

@@ -1,8 +1,13 @@
 import type {ReactElement} from 'react';
-import {IconButton} from '../controls/IconButton';
 import {useDialNumber} from '../../hooks/contacts/useDialNumber';
 import type {OtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
+import {useFontScale} from '../../theme';
+import {Button} from '../controls/Button';
+import {IconButton} from '../controls/IconButton';
+
+// The label length that fits one line on a narrow phone at a font scale of 1.
+const MAX_LABEL_LENGTH = 30;
 
 interface CallPartyButtonProps {
   party: OtherParty;
@@ -22,6 +27,29 @@ export function CallPartyButton({
       variant={variant}
       color="primary"
       label={t('directory.callProvider', {name})}
+      onPress={() => dialNumber(phone)}
+    />
+  );
+}
+
+interface CallFooterButtonProps {
+  name: string;
+  phone: string;
+  disabled?: boolean;
+}
+
+/** The full-width form of `CallPartyButton`. It omits a `name` that would wrap. */
+export function CallFooterButton({name, phone, disabled}: CallFooterButtonProps): ReactElement {
+  const {t} = useLocale();
+  const dialNumber = useDialNumber();
+  const fullLabel = t('directory.callProvider', {name});
+  const isLabelLong = fullLabel.length * useFontScale() > MAX_LABEL_LENGTH;
+  return (
+    <Button
+      icon="phone"
+      label={isLabelLong ? t('followUps.call') : fullLabel}
+      aria-label={fullLabel}
+      disabled={disabled}
       onPress={() => dialNumber(phone)}
     />
   );

@@ -1,47 +1,82 @@
-import {CLOSURE_REASONS, getOtherParty, type ClosureReason} from '@havali/domain';
-import {useState, type ReactElement} from 'react';
+import {
+  CLOSURE_REASONS,
+  getFollowUpDisplayState,
+  hasPlannedVisits,
+  type ClosureReason,
+} from '@havali/domain';
+import {useEffect, useState, type ReactElement} from 'react';
+import {useOtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
+import {describeFullTime} from '../../i18n/describeSchedule';
+import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
 import {Button} from '../controls/Button';
-import {ChoiceRow} from '../controls/ChoiceRow';
 import {ErrorBanner} from '../feedback/ErrorBanner';
+import {ChipField} from '../forms/ChipField';
 import {Column} from '../layout/Layout';
 import {Sheet} from '../overlays/Sheet';
 import {Text} from '../text/Text';
 import type {FollowUpControlProps} from './ResponseButtons';
 
+/** The confirm button can open where the user has just tapped, so it ignores a second tap. */
+const DOUBLE_TAP_TIMEOUT_MS = 500;
+
 interface ClosureSheetProps extends FollowUpControlProps {
   command: 'decline' | 'cancel' | 'skipVisit' | 'endSeries';
 }
 
-/** Confirms a command that closes a follow-up, and asks for a reason to show to the other party. */
-export function ClosureSheet({command, followUp, controller}: ClosureSheetProps): ReactElement {
+function useHasElapsed(durationMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasElapsed(true), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs]);
+  return hasElapsed;
+}
+
+function useClosureMessage({command, followUp}: ClosureSheetProps): string {
   const {t} = useLocale();
-  const [reason, setReason] = useState<ClosureReason | null>(null);
+  const {name} = useOtherParty(followUp);
+  if (getFollowUpDisplayState(followUp, useNow()) === 'NotAnswered') {
+    return t('followUps.expiredRequestClosure');
+  }
+  const message = t(`followUps.dialogs.${command}.message`, {name});
+  const isSeriesEndImplied =
+    (command === 'decline' || command === 'cancel') && hasPlannedVisits(followUp);
+  return isSeriesEndImplied ? `${message} ${t('followUpDetail.seriesEnded')}` : message;
+}
+
+/** Confirms a command that closes a follow-up, with an optional reason for the other party. */
+export function ClosureSheet(props: ClosureSheetProps): ReactElement {
+  const {command, followUp, controller} = props;
   const {mutation, closeDialog} = controller;
-  const role = getOwnRole(followUp);
-  const {name} = getOtherParty(followUp, role);
+  const {t, language} = useLocale();
+  const message = useClosureMessage(props);
+  const canConfirm = useHasElapsed(DOUBLE_TAP_TIMEOUT_MS);
+  const [reason, setReason] = useState<ClosureReason | null>(null);
   return (
     <Sheet isOpen title={t(`followUps.dialogs.${command}.title`)} onClose={closeDialog}>
-      <Text color="textSecondary">{t(`followUps.dialogs.${command}.message`, {name})}</Text>
-      <Column role="radiogroup" aria-label={t('followUps.reasonLabel')}>
-        <Text variant="label" weight="bold">
-          {t('followUps.reasonLabel')}
+      <Column>
+        <Text weight="bold" numberOfLines={2}>
+          {followUp.title}
         </Text>
-        {CLOSURE_REASONS[role].map(option => (
-          <ChoiceRow
-            key={option}
-            role="radio"
-            title={t(`followUps.reasons.${option}`)}
-            isSelected={option === reason}
-            onPress={() => setReason(option === reason ? null : option)}
-          />
-        ))}
+        <Text variant="label">{describeFullTime(t, language, followUp.scheduledAt)}</Text>
       </Column>
+      <Text color="textSecondary">{message}</Text>
+      <ChipField
+        label={t('followUps.reasonLabel')}
+        options={CLOSURE_REASONS[getOwnRole(followUp)].map(value => ({
+          value,
+          label: t(`followUps.reasons.${value}`),
+        }))}
+        selectedValue={reason}
+        onSelect={value => setReason(value === reason ? null : value)}
+      />
       <ErrorBanner error={mutation.error} />
       <Button
         variant="danger"
         label={t(`followUps.dialogs.${command}.confirm`)}
+        disabled={!canConfirm}
         isLoading={mutation.isPending}
         onPress={() => mutation.mutate({command, followUp, reason})}
       />

@@ -15,13 +15,13 @@ import {FollowUpSummary} from './FollowUpSummary';
 
 interface FollowUpCardProps {
   followUp: FollowUp;
-  /** Names the other party after the time. */
+  /** Adds a line with the other party's name. */
   hasPartyName?: boolean;
   isBadgeHidden?: boolean;
   children?: ReactNode;
 }
 
-/** A card in the tint of its state, whose summary opens the detail screen. */
+/** A card with the tone of the follow-up's status. Pressing its summary opens the detail screen. */
 export function FollowUpCard({
   followUp,
   hasPartyName,
@@ -47,7 +47,7 @@ export function FollowUpCard({
         }>
         <FollowUpSummary
           followUp={followUp}
-          subtitle={subtitleLines.filter(Boolean).join('\n')}
+          subtitleLines={subtitleLines.flatMap(line => line || [])}
           isBadgeHidden={isBadgeHidden}
         />
       </Touchable>

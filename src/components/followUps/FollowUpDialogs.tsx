@@ -1,10 +1,14 @@
-import {formatTime, getOtherParty} from '@havali/domain';
+import {formatTime} from '@havali/domain';
 import type {ReactElement} from 'react';
+import {useCloseOutdatedDialog} from '../../hooks/followUps/useCloseOutdatedDialog';
 import {useFollowUpCommands} from '../../hooks/followUps/useFollowUpCommands';
-import type {FollowUpController} from '../../hooks/followUps/useFollowUpController';
+import type {
+  CommandDialogKind,
+  FollowUpController,
+} from '../../hooks/followUps/useFollowUpController';
+import {useOtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {useOpenAppSettings} from '../../hooks/useSystem';
-import {getOwnRole} from '../../store/sessionStore';
 import {ConfirmDialog} from '../overlays/ConfirmDialog';
 import {Column} from '../layout/Layout';
 import {Sheet} from '../overlays/Sheet';
@@ -34,13 +38,14 @@ interface QuestionProps extends FollowUpControlProps {
 function Question({name, followUp, controller, onConfirm}: QuestionProps): ReactElement {
   const {t, language} = useLocale();
   const {mutation} = controller;
+  const party = useOtherParty(followUp);
   const conflictingItem = controller.findConflict(followUp) ?? followUp;
   return (
     <ConfirmDialog
       isOpen
       title={t(`followUps.dialogs.${name}.title`)}
       message={t(`followUps.dialogs.${name}.message`, {
-        name: getOtherParty(followUp, getOwnRole(followUp)).name,
+        name: party.name,
         title: conflictingItem.title,
         time: formatTime(conflictingItem.scheduledAt, language),
       })}
@@ -55,20 +60,13 @@ function Question({name, followUp, controller, onConfirm}: QuestionProps): React
   );
 }
 
-/** Renders the menu, confirmation or offer that `controller` has open. */
-export function FollowUpDialogs({
-  controller,
-}: {
-  controller: FollowUpController;
-}): ReactElement | null {
-  const openAppSettings = useOpenAppSettings();
-  const {dialog, mutation, runCommand, closeDialog} = controller;
-  if (!dialog) {
-    return null;
-  }
+interface CommandDialogProps extends FollowUpControlProps {
+  kind: CommandDialogKind;
+}
 
-  const {kind, followUp} = dialog;
-  const props = {followUp, controller};
+function CommandDialog({kind, ...props}: CommandDialogProps): ReactElement {
+  const {followUp, controller} = props;
+  useCloseOutdatedDialog(followUp, controller);
   switch (kind) {
     case 'menu':
       return <CommandMenu {...props} />;
@@ -81,22 +79,33 @@ export function FollowUpDialogs({
       return <ClosureSheet {...props} command={kind} />;
     case 'confirm':
     case 'acknowledgeTimeChange':
-      return (
-        <Question
-          {...props}
-          name="conflict"
-          onConfirm={() => mutation.mutate({command: kind, followUp})}
-        />
-      );
     case 'block':
     case 'markDone':
       return (
         <Question
           {...props}
-          name={kind}
-          onConfirm={() => mutation.mutate({command: kind, followUp})}
+          name={kind === 'block' || kind === 'markDone' ? kind : 'conflict'}
+          onConfirm={() => controller.mutation.mutate({command: kind, followUp})}
         />
       );
+  }
+}
+
+/** Renders the menu, confirmation or offer that `controller` has open. */
+export function FollowUpDialogs({
+  controller,
+}: {
+  controller: FollowUpController;
+}): ReactElement | null {
+  const openAppSettings = useOpenAppSettings();
+  const {dialog, runCommand, closeDialog} = controller;
+  if (!dialog) {
+    return null;
+  }
+
+  const {kind, followUp} = dialog;
+  const props = {followUp, controller};
+  switch (kind) {
     case 'reviewOffer':
       return <Question {...props} name={kind} onConfirm={() => runCommand('review', followUp)} />;
     case 'calendarDenied':
@@ -110,5 +119,7 @@ export function FollowUpDialogs({
           }}
         />
       );
+    default:
+      return <CommandDialog {...props} kind={kind} />;
   }
 }

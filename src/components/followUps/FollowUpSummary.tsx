@@ -16,7 +16,7 @@ import {STATE_APPEARANCES, getFollowUpStatus} from './appearance';
 import {StatusBadge} from './StatusBadge';
 
 const MAX_TILE_FONT_SCALE = 1.3;
-// With less room for the texts, the badge wraps to its own line.
+// With less width for the texts, the badge wraps below them.
 const MIN_TEXT_WIDTH = 130;
 
 function DateTile({instant, tone}: {instant: EpochMs; tone: Tone}): ReactElement {
@@ -38,14 +38,15 @@ function DateTile({instant, tone}: {instant: EpochMs; tone: Tone}): ReactElement
 
 interface FollowUpSummaryProps {
   followUp: FollowUp;
-  subtitle: string;
+  /** Each is its own paragraph, so that its direction does not depend on the others. */
+  subtitleLines: string[];
   isBadgeHidden?: boolean;
 }
 
 /** The date, title and state of a follow-up. */
 export function FollowUpSummary({
   followUp,
-  subtitle,
+  subtitleLines,
   isBadgeHidden,
 }: FollowUpSummaryProps): ReactElement {
   const {fontScale} = useWindowDimensions();
@@ -58,9 +59,11 @@ export function FollowUpSummary({
           <Text weight="bold" numberOfLines={2}>
             {followUp.title}
           </Text>
-          <Text variant="label" color="textSecondary">
-            {subtitle}
-          </Text>
+          {subtitleLines.map(line => (
+            <Text key={line} variant="label" color="textSecondary">
+              {line}
+            </Text>
+          ))}
         </Column>
         {!isBadgeHidden && <StatusBadge followUp={followUp} />}
       </Row>

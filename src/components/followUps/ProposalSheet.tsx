@@ -1,8 +1,6 @@
 import {HOUR_MS, findOpenProposal, findScheduleError, type EpochMs} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
-import {useCallable} from '../../hooks/useCallable';
 import {useLocale} from '../../hooks/useLocale';
-import {useToast} from '../../hooks/useToast';
 import {describeFullTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
 import {OnlineSubmitButton} from '../forms/OnlineSubmitButton';
@@ -12,7 +10,7 @@ import {Text} from '../text/Text';
 import {ConflictWarning} from './ConflictWarning';
 import type {FollowUpControlProps} from './ResponseButtons';
 
-/** Returns the first time, in steps of an hour after the current one, that is ahead and free. */
+/** Returns the first future time without a conflict, in steps of an hour from `scheduledAt`. */
 function suggestTime(
   {followUp: {id, scheduledAt}, controller}: FollowUpControlProps,
   now: EpochMs,
@@ -26,20 +24,14 @@ function suggestTime(
 
 export function ProposalSheet(props: FollowUpControlProps): ReactElement {
   const {t, language} = useLocale();
-  const toast = useToast();
   const now = useNow();
-  const {id, revision, scheduledAt, customerName} = props.followUp;
-  const {closeDialog, findConflict} = props.controller;
+  const {followUp, controller} = props;
+  const {id, scheduledAt, customerName} = followUp;
+  const {mutation, closeDialog, findConflict} = controller;
   const [proposedTime, setProposedTime] = useState(
-    () => findOpenProposal(props.followUp, now) ?? suggestTime(props, now),
+    () => findOpenProposal(followUp, now) ?? suggestTime(props, now),
   );
   const scheduleError = findScheduleError(proposedTime, now);
-  const proposal = useCallable('proposeFollowUpTime', {
-    onSuccess() {
-      closeDialog();
-      toast.showSuccess(t('proposal.sent'));
-    },
-  });
   return (
     <Sheet isOpen title={t('followUps.commands.propose')} onClose={closeDialog}>
       <Text color="textSecondary">
@@ -60,9 +52,9 @@ export function ProposalSheet(props: FollowUpControlProps): ReactElement {
       <OnlineSubmitButton
         label={t('proposal.submit')}
         offlineMessage={t('followUpForm.offline')}
-        mutation={proposal}
+        mutation={mutation}
         disabled={scheduleError !== null || proposedTime === scheduledAt}
-        onPress={() => proposal.mutate({id, revision, proposedTime})}
+        onPress={() => mutation.mutate({command: 'propose', followUp, proposedTime})}
       />
     </Sheet>
   );

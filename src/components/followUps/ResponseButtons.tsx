@@ -1,9 +1,8 @@
-import {findOpenProposal, listResponses, type FollowUp} from '@havali/domain';
+import {listResponses, type FollowUp} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {FollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useLocale} from '../../hooks/useLocale';
-import {describeFullTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
 import {SIZE} from '../../theme';
@@ -18,13 +17,12 @@ export interface FollowUpControlProps {
 }
 
 export function ResponseButtons({followUp, controller}: FollowUpControlProps): ReactElement | null {
-  const {t, language} = useLocale();
+  const {t} = useLocale();
   const now = useNow();
   const responses = listResponses(followUp, getOwnRole(followUp), now);
   if (responses.length === 0) {
     return null;
   }
-  const proposedTime = findOpenProposal(followUp, now);
   const conflictingItem = responses.includes('propose')
     ? controller.findConflict(followUp)
     : undefined;
@@ -35,11 +33,6 @@ export function ResponseButtons({followUp, controller}: FollowUpControlProps): R
   return (
     <Column gap="sm">
       {primaryResponse === 'markDone' && <Text weight="bold">{t('followUps.wasItDone')}</Text>}
-      {proposedTime !== null && (
-        <Text weight="bold">
-          {t('followUps.proposedTime', {time: describeFullTime(t, language, proposedTime)})}
-        </Text>
-      )}
       <ConflictWarning scheduledAt={followUp.scheduledAt} conflictingItem={conflictingItem} />
       <Row wrap gap="sm">
         {[primaryResponse, ...otherResponses].map((response, index) => (
@@ -51,7 +44,7 @@ export function ResponseButtons({followUp, controller}: FollowUpControlProps): R
             disabled={controller.isListShifting}
             isLoading={isBusy && variables.command === response}
             onPress={() => controller.runCommand(response, followUp)}
-            style={[styles.button, index < 2 && styles.wideButton]}
+            style={[styles.button, index === 0 && styles.primaryButton]}
           />
         ))}
       </Row>
@@ -61,5 +54,5 @@ export function ResponseButtons({followUp, controller}: FollowUpControlProps): R
 
 const styles = StyleSheet.create({
   button: {flexGrow: 1, minWidth: SIZE.touchTarget, maxWidth: '100%'},
-  wideButton: {flexGrow: 12, minWidth: '30%'},
+  primaryButton: {flexGrow: 4, minWidth: '30%'},
 });

@@ -6,19 +6,15 @@ import {CardListSkeleton} from '../feedback/Skeleton';
 import {Header} from '../layout/Header';
 import {ScrollScreen} from '../layout/Screen';
 import {GuestState} from './GuestState';
-import {MissingFollowUp} from './MissingFollowUp';
 
 interface VisitFallbackProps {
   query: QueryState<unknown>;
   /** Rendered when `query` has found no document. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 /** Replaces a `VisitScreen` for a guest, and while its document is loading, unreachable or missing. */
-export function VisitFallback({
-  query,
-  children = <MissingFollowUp />,
-}: VisitFallbackProps): ReactElement {
+export function VisitFallback({query, children}: VisitFallbackProps): ReactElement {
   const {t} = useLocale();
   return (
     <ScrollScreen header={<Header title={t('followUpDetail.title')} />}>

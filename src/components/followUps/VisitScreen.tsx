@@ -1,64 +1,53 @@
-import {getDayOffset, type AgendaItem} from '@havali/domain';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLocale} from '../../hooks/useLocale';
 import {
-  describeDayAndTime,
-  describeFullDate,
-  describeWeekday,
-  isPhoneInOtherZone,
-} from '../../i18n/describeSchedule';
-import {joinTexts} from '../../i18n/joinTexts';
-import {useNow} from '../../store/clockStore';
-import {LEAD_GRADIENTS, RADIUS, SPACE, type Tone} from '../../theme';
+  FontScaleLimitContext,
+  LEAD_GRADIENTS,
+  MAX_PINNED_FONT_SCALE,
+  RADIUS,
+  SPACE,
+  type Tone,
+} from '../../theme';
 import {GradientFill} from '../art/GradientFill';
 import {IconButton} from '../controls/IconButton';
 import {OfflineBanner} from '../feedback/OfflineBanner';
-import {MAX_HEADER_FONT_SCALE} from '../layout/Header';
 import {Column, Row} from '../layout/Layout';
 import {ScrollScreen} from '../layout/Screen';
 import {Text} from '../text/Text';
 
-// A longer title is shown whole below the time, where it scrolls.
+// At a font scale of 1. A longer title is rendered in the lead block, which does not truncate it.
 const MAX_HEADER_TITLE_LENGTH = 30;
+// Keeps body text smaller than the `display` variant, whose own limit is lower.
+const MAX_LEAD_FONT_SCALE = 1.5;
 const OVERSCROLL_HEIGHT = 600;
 
 interface VisitScreenProps {
-  visit: Pick<AgendaItem, 'title' | 'scheduledAt'>;
+  title: string;
   tone: Tone;
-  /** Rendered after the date. */
-  subtitle?: string;
   headerButtons: ReactNode;
-  progress?: ReactNode;
+  /** The content of the lead block, in the colour `onLead`. */
+  lead: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
 
-/** The frame of a follow-up or an agenda entry, whose header continues into a lead block with its time. */
+/** The frame of a follow-up or an agenda entry, whose header and lead block share one gradient. */
 export function VisitScreen({
-  visit: {title, scheduledAt},
+  title,
   tone,
-  subtitle,
   headerButtons,
-  progress,
+  lead,
   footer,
   children,
 }: VisitScreenProps): ReactElement {
-  const {t, language} = useLocale();
+  const {t} = useLocale();
   const navigation = useNavigation();
-  const now = useNow();
   const [backgroundColor] = LEAD_GRADIENTS[tone];
-  const isTitleLong = title.length > MAX_HEADER_TITLE_LENGTH;
-  const dayOffset = getDayOffset(scheduledAt, now);
-  const dateLine = joinTexts(t, [
-    Math.abs(dayOffset) <= 1
-      ? describeFullDate(language, scheduledAt)
-      : describeWeekday(language, scheduledAt),
-    dayOffset > 1 && t('agenda.timeUntil', {duration: t('common.dayCount', {count: dayOffset})}),
-    isPhoneInOtherZone(scheduledAt) && t('followUps.tehranTime'),
-  ]);
+  const headerFontScale = Math.min(useWindowDimensions().fontScale, MAX_PINNED_FONT_SCALE);
+  const isTitleLong = title.length * headerFontScale > MAX_HEADER_TITLE_LENGTH;
   const header = (
     <Row
       gap="xs"
@@ -71,12 +60,7 @@ export function VisitScreen({
         onPress={() => navigation.goBack()}
       />
       <Column fill>
-        <Text
-          role="heading"
-          variant="heading"
-          color="onLead"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        <Text role="heading" variant="heading" color="onLead" numberOfLines={2}>
           {isTitleLong ? t('followUpDetail.title') : title}
         </Text>
       </Column>
@@ -88,19 +72,14 @@ export function VisitScreen({
       <View style={[styles.overscrollFill, {backgroundColor}]} />
       <Column gap="lg" style={styles.lead}>
         <GradientFill colors={LEAD_GRADIENTS[tone]} />
-        <Column>
-          <Text variant="display" color="onLead">
-            {describeDayAndTime(t, language, scheduledAt, now)}
-          </Text>
-          <Text color="onLead">{dateLine}</Text>
-          {subtitle ? <Text color="onLead">{subtitle}</Text> : null}
-        </Column>
-        {isTitleLong && (
-          <Text weight="bold" color="onLead">
-            {title}
-          </Text>
-        )}
-        {progress}
+        <FontScaleLimitContext value={MAX_LEAD_FONT_SCALE}>
+          {isTitleLong && (
+            <Text weight="bold" color="onLead" style={styles.longTitle}>
+              {title}
+            </Text>
+          )}
+          {lead}
+        </FontScaleLimitContext>
       </Column>
       <OfflineBanner message={t('followUpDetail.offline')} />
       {children}
@@ -110,7 +89,7 @@ export function VisitScreen({
 
 const styles = StyleSheet.create({
   header: {paddingHorizontal: SPACE.xs, paddingBottom: SPACE.sm},
-  // iOS bounces, which would otherwise open a gap below the header.
+  // Fills the gap that overscroll opens below the header on iOS.
   overscrollFill: {
     position: 'absolute',
     top: -OVERSCROLL_HEIGHT,
@@ -118,6 +97,7 @@ const styles = StyleSheet.create({
     end: 0,
     height: OVERSCROLL_HEIGHT,
   },
+  longTitle: {marginBottom: -SPACE.md},
   lead: {
     marginTop: -SPACE.md,
     marginHorizontal: -SPACE.lg,

@@ -14,10 +14,13 @@ import type {IconName} from '../art/Icon';
 /** A display state, or `Proposed` while the customer can accept another time. */
 export type FollowUpStatus = FollowUpDisplayState | 'Proposed';
 
+/** A moved time that the provider never acknowledged stays `TimeChanged` after it has passed. */
 export function getFollowUpStatus(followUp: FollowUp, now: EpochMs): FollowUpStatus {
-  return findOpenProposal(followUp, now) === null
-    ? getFollowUpDisplayState(followUp, now)
-    : 'Proposed';
+  if (findOpenProposal(followUp, now) !== null) {
+    return 'Proposed';
+  }
+  const state = getFollowUpDisplayState(followUp, now);
+  return state === 'AwaitingDone' && followUp.isTimeChanged ? 'TimeChanged' : state;
 }
 
 export const STATE_APPEARANCES: Record<FollowUpStatus, {tone: Tone; icon: IconName}> = {

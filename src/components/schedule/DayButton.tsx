@@ -7,7 +7,7 @@ import {describeFullDate} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
 import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
 
-const MAX_DAY_FONT_SCALE = 1.3;
+export const MAX_DAY_FONT_SCALE = 1.3;
 
 /** `selectedDay` and `day` are timestamps of 0:00 in Tehran time. */
 export interface DaySelection {

@@ -12,7 +12,7 @@ import {Text} from '../text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {describeMonth} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
-import {DayButton, type DaySelection} from './DayButton';
+import {DayButton, MAX_DAY_FONT_SCALE, type DaySelection} from './DayButton';
 
 export function MonthPicker(selection: DaySelection): ReactElement {
   const {t, language} = useLocale();
@@ -51,7 +51,11 @@ export function MonthPicker(selection: DaySelection): ReactElement {
         <Row aria-hidden>
           {t('followUpForm.weekdayInitials', {returnObjects: true}).map(initial => (
             <Column key={initial} fill>
-              <Text variant="label" color="textSecondary" align="center">
+              <Text
+                variant="label"
+                color="textSecondary"
+                align="center"
+                maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
                 {initial}
               </Text>
             </Column>

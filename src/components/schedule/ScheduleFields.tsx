@@ -18,7 +18,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
 import {useTimePicker} from '../../hooks/useSystem';
 import {describeMonth, isPhoneInOtherZone} from '../../i18n/describeSchedule';
-import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
+import {MAX_PINNED_FONT_SCALE, RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
 import {DayStrip} from './DayStrip';
 import {MonthPicker} from './MonthPicker';
 
@@ -92,7 +92,7 @@ function TimeField({
           {time}
         </Text>
         {isPhoneInOtherZone(scheduledAt) && (
-          <Text variant="label" color="textSecondary">
+          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {t('followUps.tehranTime')}
           </Text>
         )}

@@ -1,20 +1,38 @@
 import type {Coordinates} from '@havali/domain';
-import {useMutation, type UseMutationResult} from '@tanstack/react-query';
-import type {PermissionStatus} from '../../services/deviceTypes';
+import {useMutation} from '@tanstack/react-query';
 import {useServices} from '../useServices';
 
-/** Reads the phone's exact position on request. `data` is the permission's status. */
-export function useAddressPosition(
-  onLocated: (position: Coordinates) => void,
-): UseMutationResult<PermissionStatus, Error, void> {
+/** About the distance between two alleys. A larger error can lead directions to another street. */
+const MAX_POSITION_ERROR_METERS = 50;
+
+export interface AddressPositionRequest {
+  isPending: boolean;
+  /** Whether the last request found a position. */
+  isLocated: boolean;
+  /** Why the last request found no position. */
+  failure: 'positionRefused' | 'positionUnavailable' | null;
+  requestPosition(onLocated: (position: Coordinates) => void): void;
+  /** Discards the result of a pending request, and clears `failure`. */
+  cancelRequest(): void;
+}
+
+/** Reads a position that is precise enough for directions, after asking for permission. */
+export function useAddressPosition(): AddressPositionRequest {
   const {location} = useServices();
-  return useMutation({
-    async mutationFn() {
-      const permission = await location.requestPermission();
-      if (permission === 'granted') {
-        onLocated(await location.getPosition());
-      }
-      return permission;
-    },
+  const {data, isPending, isError, mutate, reset} = useMutation({
+    mutationFn: async () =>
+      (await location.requestPermission()) === 'granted'
+        ? location.getPrecisePosition(MAX_POSITION_ERROR_METERS)
+        : null,
   });
+  const refusal = data === null ? 'positionRefused' : null;
+  return {
+    isPending,
+    isLocated: Boolean(data),
+    failure: isError ? 'positionUnavailable' : refusal,
+    // A callback that is passed to `mutate` does not run after `reset`.
+    requestPosition: onLocated =>
+      mutate(undefined, {onSuccess: position => position && onLocated(position)}),
+    cancelRequest: reset,
+  };
 }

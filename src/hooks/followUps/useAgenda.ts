@@ -29,7 +29,7 @@ function useAgendaEntries(
   const {firebase} = useServices();
   const now = useNow();
   const filter = useFollowUpFilter('provider', tab);
-  // The key omits `now`, so that yesterday's cached entries open offline.
+  // The key omits `now`, so that the cache of an earlier day is available offline.
   return useLiveQuery(
     ['agendaEntries', filter, maxCount],
     filter && watchAgendaEntries(firebase, filter, now, maxCount),

@@ -12,7 +12,7 @@ import {useToast} from '../useToast';
 
 interface ExternalApps {
   openDirections(destination: Destination): void;
-  /** Opens the share sheet with who is coming and when. */
+  /** Opens the share sheet with the provider's contact details and the time. */
   shareVisit(followUp: FollowUp): void;
   /** Opens a draft in the provider's own SMS app. Havali sends nothing to the entry's number. */
   inviteCustomer(entry: AgendaEntry, provider: ProviderProfile): void;

@@ -3,19 +3,21 @@ import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
 import {useOtherParty} from './useOtherParty';
 
+/** The server refuses these for a provider that is not listed. */
+const LISTED_PROVIDER_COMMANDS: FollowUpCommand[] = ['bookAgain', 'review'];
+
 interface FollowUpCommands {
   commands: FollowUpCommand[];
-  /** The next step after a closed follow-up. */
+  /** The first of `commands` that continues from a closed follow-up. */
   continuation: FollowUpCommand | undefined;
 }
 
-/** The signed-in user's commands. `bookAgain` is omitted for a provider that is no longer listed. */
 export function useFollowUpCommands(followUp: FollowUp): FollowUpCommands {
   const now = useNow();
   const role = getOwnRole(followUp);
   const isListed = useOtherParty(followUp).phone !== null;
   const commands = listCommands(followUp, role, now).filter(
-    command => isListed || command !== 'bookAgain',
+    command => isListed || !LISTED_PROVIDER_COMMANDS.includes(command),
   );
   return {
     commands,

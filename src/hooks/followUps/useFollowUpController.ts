@@ -1,6 +1,7 @@
 import {
   findConflictingItem,
   type AgendaItem,
+  type EpochMs,
   type FollowUp,
   type FollowUpCommand,
   type ServerCommand,
@@ -8,32 +9,34 @@ import {
 import {useNavigation} from '@react-navigation/native';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useState} from 'react';
+import {callFunction} from '../../services/api/callFunction';
 import {sendCommand, type CommandRequest} from '../../services/api/followUpsApi';
 import {getServerTime} from '../../store/clockStore';
+import {addCalendarEvent} from '../../sync/calendar/calendarEvents';
 import {useIsListShifting} from '../useIsListShifting';
 import {useLocale} from '../useLocale';
 import {useServices} from '../useServices';
 import {useSubmission} from '../useSubmission';
 import {useToast} from '../useToast';
-import {addCalendarEvent} from '../../sync/calendar/calendarEvents';
 import {useUpcomingAgendaItems} from './useAgenda';
 import {useExternalApps} from './useExternalApps';
 import {useFindAnotherProvider} from './useFindAnotherProvider';
 
+type FollowUpRequest =
+  CommandRequest | {command: 'propose'; followUp: FollowUp; proposedTime: EpochMs};
+
+/** A command selects its confirmation; `confirm` and `acknowledgeTimeChange` a conflict warning. */
+export type CommandDialogKind = 'menu' | 'propose' | Exclude<ServerCommand, 'acceptProposal'>;
+
 interface FollowUpDialog {
-  /** A command's dialog is its confirmation. For the two that accept a time, it warns of a conflict. */
-  kind:
-    | 'menu'
-    | 'propose'
-    | 'reviewOffer'
-    | 'calendarDenied'
-    | Exclude<ServerCommand, 'acceptProposal'>;
+  kind: CommandDialogKind | 'reviewOffer' | 'calendarDenied';
+  /** The version that the user saw when the dialog opened. */
   followUp: FollowUp;
 }
 
 export interface FollowUpController {
   dialog: FollowUpDialog | null;
-  mutation: UseMutationResult<void, Error, CommandRequest>;
+  mutation: UseMutationResult<void, Error, FollowUpRequest>;
   /** Disables the response buttons of every card; see `useIsListShifting`. */
   isListShifting: boolean;
   /** Opens a confirmation first where `command` needs one. */
@@ -41,6 +44,10 @@ export interface FollowUpController {
   findConflict(visit: Pick<FollowUp, 'id' | 'scheduledAt'>): AgendaItem | undefined;
   openMenu(followUp: FollowUp): void;
   closeDialog(): void;
+}
+
+function isDialogOfRequest(dialog: FollowUpDialog | null, request: FollowUpRequest): boolean {
+  return dialog?.kind === request.command && dialog.followUp.id === request.followUp.id;
 }
 
 /**
@@ -57,22 +64,30 @@ export function useFollowUpController(): FollowUpController {
   const findAnotherProvider = useFindAnotherProvider();
   const [dialog, setDialog] = useState<FollowUpDialog | null>(null);
 
-  function sendRequest(request: CommandRequest): Promise<void> {
-    return sendCommand(firebase, request);
+  function sendRequest(request: FollowUpRequest): Promise<void> {
+    const {id, revision} = request.followUp;
+    return request.command === 'propose'
+      ? callFunction(firebase, 'proposeFollowUpTime', {
+          id,
+          revision,
+          proposedTime: request.proposedTime,
+        })
+      : sendCommand(firebase, request);
   }
 
   const mutation = useSubmission(sendRequest, {
-    onSuccess(_result, {command, followUp}) {
+    onSuccess(_result, request) {
+      const {command, followUp} = request;
       if (command === 'markDone') {
         setDialog({kind: 'reviewOffer', followUp});
       } else {
-        setDialog(openDialog => (openDialog?.kind === command ? null : openDialog));
+        setDialog(openDialog => (isDialogOfRequest(openDialog, request) ? null : openDialog));
         toast.showSuccess(t(`followUps.results.${command}`));
       }
     },
-    onError(error, {command}) {
+    onError(error, request) {
       // An open confirmation shows the error itself.
-      if (dialog?.kind !== command) {
+      if (!isDialogOfRequest(dialog, request)) {
         toast.showError(error);
       }
     },
@@ -89,7 +104,7 @@ export function useFollowUpController(): FollowUpController {
     onError: error => toast.showError(error),
   });
 
-  function requestConfirmation(kind: FollowUpDialog['kind'], followUp: FollowUp): void {
+  function requestConfirmation(kind: CommandDialogKind, followUp: FollowUp): void {
     mutation.reset();
     setDialog({kind, followUp});
   }

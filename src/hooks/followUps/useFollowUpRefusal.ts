@@ -22,7 +22,7 @@ async function fetchRefusal(
     await callFunction(firebase, 'checkFollowUpEligibility', {providerId});
     return null;
   } catch (error) {
-    // Without an answer the form stays usable, because saving runs the same checks.
+    // Any other error leaves the form enabled, because `createFollowUp` runs the same checks.
     return REFUSAL_CODES.find(code => code === getErrorCode(error)) ?? null;
   }
 }

@@ -30,7 +30,7 @@ export function useFollowUpFilter(role: FollowUpRole, tab: FollowUpTab): FollowU
   return userId !== null && (role === 'customer' || isProvider) ? {userId, role, tab} : null;
 }
 
-export function useFollowUps(
+function useFollowUps(
   role: FollowUpRole,
   tab: FollowUpTab,
   maxCount = FIRST_PAGE_SIZES[tab],

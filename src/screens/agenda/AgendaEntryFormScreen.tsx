@@ -47,7 +47,6 @@ function CreateEntry({navigation, route}: ScreenProps): ReactElement {
   }
   return (
     <EntryForm
-      mode="create"
       entryId={id}
       defaultValues={{
         title: '',
@@ -66,9 +65,9 @@ function EditEntry({entry}: {entry: AgendaEntry}): ReactElement {
   const {mutateAsync: saveEntry} = useCallable('saveAgendaEntry');
   return (
     <EntryForm
-      mode="edit"
       entryId={entry.id}
       defaultValues={entry}
+      storedEntry={entry}
       saveValues={values => saveEntry({...values, id: entry.id})}
     />
   );

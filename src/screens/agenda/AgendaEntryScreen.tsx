@@ -9,13 +9,17 @@ import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {IconButton} from '../../components/controls/IconButton';
 import {CalloutCard} from '../../components/feedback/CalloutCard';
+import {CallFooterButton} from '../../components/followUps/CallPartyButton';
 import {DirectionsButton} from '../../components/followUps/DirectionsButton';
 import {FactList} from '../../components/followUps/FactList';
+import {MissingFollowUp} from '../../components/followUps/MissingFollowUp';
 import {VisitFallback} from '../../components/followUps/VisitFallback';
 import {VisitScreen} from '../../components/followUps/VisitScreen';
+import {VisitTime} from '../../components/followUps/VisitTime';
+import {Column} from '../../components/layout/Layout';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
-import {useDialNumber} from '../../hooks/contacts/useDialNumber';
+import {Text} from '../../components/text/Text';
 import {useAgendaEntry} from '../../hooks/followUps/useAgenda';
 import {useExternalApps} from '../../hooks/followUps/useExternalApps';
 import {useEntryCustomer} from '../../hooks/followUps/useOtherParty';
@@ -61,14 +65,18 @@ function EntryDetails({entry, onDelete}: {entry: AgendaEntry; onDelete: () => vo
   const {t, language} = useLocale();
   const navigation = useNavigation();
   const now = useNow();
-  const dialNumber = useDialNumber();
   const {name, phone} = useEntryCustomer(entry);
   const {addressText, customerName, reminderDueAt, scheduledAt} = entry;
   return (
     <VisitScreen
-      visit={entry}
+      title={entry.title}
       tone={getDayOffset(scheduledAt, now) < 0 ? 'neutral' : 'primary'}
-      subtitle={t('agendaEntry.visibility')}
+      lead={
+        <Column>
+          <VisitTime hasCountdown instant={scheduledAt} />
+          <Text color="onLead">{t('agendaEntry.visibility')}</Text>
+        </Column>
+      }
       headerButtons={
         <>
           <IconButton
@@ -85,15 +93,7 @@ function EntryDetails({entry, onDelete}: {entry: AgendaEntry; onDelete: () => vo
           />
         </>
       }
-      footer={
-        phone !== null && (
-          <Button
-            icon="phone"
-            label={t('directory.callProvider', {name})}
-            onPress={() => dialNumber(phone)}
-          />
-        )
-      }>
+      footer={phone !== null && <CallFooterButton name={name} phone={phone} />}>
       <FactList
         facts={[
           (customerName !== '' || phone !== null) && {
@@ -111,7 +111,7 @@ function EntryDetails({entry, onDelete}: {entry: AgendaEntry; onDelete: () => vo
             trailing: <DirectionsButton destination={{text: addressText, position: null}} />,
           },
           reminderDueAt === null
-            ? {
+            ? scheduledAt > now && {
                 icon: 'bell-off-outline',
                 value: t('followUpDetail.noReminder'),
                 label: t('followUpDetail.noReminderReason'),
@@ -141,7 +141,9 @@ export function AgendaEntryScreen({route}: RootScreenProps<'AgendaEntry'>): Reac
       {query.data ? (
         <EntryDetails entry={query.data} onDelete={confirmation.onOpen} />
       ) : (
-        <VisitFallback query={query} />
+        <VisitFallback query={query}>
+          <MissingFollowUp title={t('agendaEntry.missingTitle')} />
+        </VisitFallback>
       )}
       <ConfirmDialog
         {...confirmation}

@@ -59,6 +59,12 @@ it('warns before confirming a request within an hour of an entry', async () => {
   expect(await screen.findByText(/^At 9:30 you have “Install a radiator”/)).toBeOnTheScreen();
 });
 
+it('shows the time that the provider has proposed', async () => {
+  await launchOnAgenda([{proposedTime: getTehranHour(1, 16)}]);
+
+  expect(await screen.findByText('You proposed: Tomorrow at 16:00')).toBeOnTheScreen();
+});
+
 it('stores an entry that has only a title', async () => {
   const app = await launchOnAgenda();
   await pressControl('Add a job');

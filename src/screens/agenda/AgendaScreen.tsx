@@ -16,7 +16,7 @@ import {CardListSkeleton} from '../../components/feedback/Skeleton';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {FollowUpDialogs} from '../../components/followUps/FollowUpDialogs';
 import {CardList} from '../../components/layout/CardList';
-import {Header, MAX_HEADER_FONT_SCALE} from '../../components/layout/Header';
+import {Header} from '../../components/layout/Header';
 import {Screen} from '../../components/layout/Screen';
 import {SectionHeader} from '../../components/layout/SectionHeader';
 import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
@@ -26,14 +26,19 @@ import {useFollowUpController} from '../../hooks/followUps/useFollowUpController
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {describeAgendaDay} from '../../i18n/describeSchedule';
+import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
+import {MAX_PINNED_FONT_SCALE} from '../../theme';
 import {EntryRow, FollowUpRow} from './AgendaRow';
 import {WeekStrip} from './WeekStrip';
 
-/** A day's start is the heading of the items that follow it. */
-type ListEntry = EpochMs | AgendaItem;
+/** A timestamp of 0:00 in Tehran time renders as the heading of the items that follow it. */
+type ListRowData = EpochMs | AgendaItem;
 
-function insertDayHeadings(items: AgendaItem[]): ListEntry[] {
+// In points at a font scale of 1. On a narrower screen, a heading omits the weekday.
+const MIN_WIDTH_FOR_FULL_HEADING = 240;
+
+function insertDayHeadings(items: AgendaItem[]): ListRowData[] {
   const days = items.map(({scheduledAt}) => getTehranDayStart(scheduledAt));
   return items.flatMap((item, index) =>
     days[index] === days[index - 1] ? [item] : [days[index], item],
@@ -43,7 +48,7 @@ function insertDayHeadings(items: AgendaItem[]): ListEntry[] {
 function AddEntryButton({onPress}: {onPress: () => void}): ReactElement {
   const {t} = useLocale();
   const props = {icon: 'plus', label: t('agendaEntry.create.title'), onPress} as const;
-  return useWindowDimensions().fontScale > MAX_HEADER_FONT_SCALE ? (
+  return useWindowDimensions().fontScale > MAX_PINNED_FONT_SCALE ? (
     <IconButton {...props} variant="tinted" />
   ) : (
     <Button {...props} isCompact variant="secondary" />
@@ -62,32 +67,37 @@ export function AgendaScreen(): ReactElement {
     Promise.all(sources.map(source => source.query.refetch())),
   );
 
+  const {width, fontScale} = useWindowDimensions();
+  const describeHeading =
+    width / fontScale >= MIN_WIDTH_FOR_FULL_HEADING ? describeAgendaDay : describeDay;
+
   const isUpcoming = tab === 'upcoming';
   const today = getTehranDayStart(now);
-  const selectedDay = Math.max(chosenDay, today);
+  const selectedDay = items.length > 0 ? Math.max(chosenDay, today) : today;
   const isLaterDay = isUpcoming && selectedDay > today;
   const visibleItems = isLaterDay
     ? items.filter(({scheduledAt}) => scheduledAt >= selectedDay)
     : items;
-  const listEntries = insertDayHeadings(visibleItems);
+  const rows = insertDayHeadings(visibleItems);
   const firstItemDay = getTehranDayStart(visibleItems.at(0)?.scheduledAt ?? selectedDay);
-  // Yesterday's visit stays upcoming, above today, until it is marked done.
+  // An AwaitingDone follow-up of the previous day is still upcoming, and precedes `selectedDay`.
   const firstDay = isUpcoming ? Math.min(firstItemDay, selectedDay) : firstItemDay;
   const {query} = sources.find(source => source.query.data === undefined) ?? sources[0];
+  const isEmpty = query.data !== undefined && items.length === 0;
   const otherTab = isUpcoming ? 'past' : 'upcoming';
 
   function openEntryForm(): void {
     navigation.navigate('AgendaEntryForm', isLaterDay ? {day: selectedDay} : {});
   }
 
-  function renderListEntry(entry: ListEntry): ReactElement {
-    if (typeof entry === 'number') {
-      return <SectionHeader title={describeAgendaDay(t, language, entry, now)} />;
+  function renderRow(row: ListRowData): ReactElement {
+    if (typeof row === 'number') {
+      return <SectionHeader title={describeHeading(t, language, row, now)} />;
     }
-    return isAgendaEntry(entry) ? (
-      <EntryRow entry={entry} />
+    return isAgendaEntry(row) ? (
+      <EntryRow entry={row} />
     ) : (
-      <FollowUpRow followUp={entry} controller={controller} />
+      <FollowUpRow followUp={row} controller={controller} />
     );
   }
 
@@ -98,7 +108,7 @@ export function AgendaScreen(): ReactElement {
           backButton="none"
           title={t(isUpcoming ? 'followUps.titles.provider' : 'agenda.pastTitle')}
           trailing={<AddEntryButton onPress={openEntryForm} />}>
-          {isUpcoming && (
+          {isUpcoming && !isEmpty && (
             <WeekStrip items={items} selectedDay={selectedDay} onSelect={setChosenDay} />
           )}
         </Header>
@@ -107,10 +117,10 @@ export function AgendaScreen(): ReactElement {
         key={`${tab}/${selectedDay}`}
         {...pullToRefresh}
         testID="agenda"
-        data={listEntries.filter(entry => entry !== firstDay)}
-        keyExtractor={entry => (typeof entry === 'number' ? String(entry) : entry.id)}
-        getItemType={entry => typeof entry}
-        renderItem={({item}) => renderListEntry(item)}
+        data={rows.filter(row => row !== firstDay)}
+        keyExtractor={row => (typeof row === 'number' ? String(row) : row.id)}
+        getItemType={row => typeof row}
+        renderItem={({item}) => renderRow(item)}
         onEndReached={() => sources.forEach(source => source.loadNextPage())}
         header={
           <>
@@ -119,12 +129,12 @@ export function AgendaScreen(): ReactElement {
             <SectionHeader
               title={
                 isUpcoming || items.length > 0
-                  ? describeAgendaDay(t, language, firstDay, now)
+                  ? describeHeading(t, language, firstDay, now)
                   : t('followUps.tabs.past')
               }
               action={{label: t(`followUps.tabs.${otherTab}`), onPress: () => setTab(otherTab)}}
             />
-            {items.length > 0 && !listEntries.includes(firstDay) && (
+            {query.data !== undefined && items.length > 0 && !rows.includes(firstDay) && (
               <Text color="textSecondary">{t('agenda.freeDay')}</Text>
             )}
           </>
@@ -132,7 +142,7 @@ export function AgendaScreen(): ReactElement {
         ListFooterComponent={
           <QueryBoundary query={query} skeleton={<CardListSkeleton count={3} />}>
             {() =>
-              items.length === 0 && (
+              isEmpty && (
                 <EmptyState
                   icon={isUpcoming ? 'calendar-blank' : 'history'}
                   hue="green"

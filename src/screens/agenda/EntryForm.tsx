@@ -3,6 +3,8 @@ import {
   findConflictingItem,
   findReminderTime,
   findScheduleError,
+  isSameSchedule,
+  type AgendaEntry,
   type AgendaEntryFormValues,
 } from '@havali/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
@@ -29,16 +31,17 @@ import {describeFullTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
 
 interface EntryFormProps {
-  mode: 'create' | 'edit';
   entryId: string;
   defaultValues: AgendaEntryFormValues;
+  /** The entry that is being edited. */
+  storedEntry?: AgendaEntry;
   saveValues: (values: AgendaEntryFormValues) => Promise<void>;
 }
 
 export function EntryForm({
-  mode,
   entryId,
   defaultValues,
+  storedEntry,
   saveValues,
 }: EntryFormProps): ReactElement {
   const {t, language} = useLocale();
@@ -53,9 +56,14 @@ export function EntryForm({
     control,
     name: 'leadMinutes',
   }).field;
-  const keepsTime = mode === 'edit' && scheduledAt === defaultValues.scheduledAt;
-  const scheduleError = keepsTime ? null : findScheduleError(scheduledAt, now);
-  const reminderTime = findReminderTime({scheduledAt, leadMinutes}, now);
+  const mode = storedEntry ? 'edit' : 'create';
+  const scheduleError =
+    scheduledAt === storedEntry?.scheduledAt ? null : findScheduleError(scheduledAt, now);
+  // The server sets another reminder only for a new time or lead.
+  const reminderTime =
+    storedEntry && isSameSchedule({scheduledAt, leadMinutes}, storedEntry)
+      ? storedEntry.reminderDueAt
+      : findReminderTime({scheduledAt, leadMinutes}, now);
   const conflictingItem = findConflictingItem({id: entryId, scheduledAt}, useUpcomingAgendaItems());
   const mutation = useMutation({mutationFn: saveValues});
   useCloseOnSuccess(mutation, () =>

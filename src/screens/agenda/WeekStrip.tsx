@@ -18,7 +18,7 @@ import {useNow} from '../../store/clockStore';
 import {RADIUS, SPACE, createThemedStyles, useTheme} from '../../theme';
 
 const DAY_COUNT = 7;
-// Seven days must fit across a narrow phone.
+// DAY_COUNT buttons must fit a width of 320 points.
 const MAX_DAY_FONT_SCALE = 1.2;
 
 interface WeekStripProps extends DaySelection {

@@ -1,5 +1,5 @@
 import type {City} from '@havali/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {SwitchRow} from '../../components/controls/SwitchRow';
@@ -11,17 +11,14 @@ import {Column} from '../../components/layout/Layout';
 import {ListRow} from '../../components/layout/ListRow';
 import {Sheet} from '../../components/overlays/Sheet';
 import {useDistrictName} from '../../hooks/followUps/useAddress';
-import {useAddressPosition} from '../../hooks/followUps/useAddressPosition';
+import type {AddressPositionRequest} from '../../hooks/followUps/useAddressPosition';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
 import {useOpenAppSettings} from '../../hooks/useSystem';
 import type {FormFieldProps} from './formSchema';
 
-interface AddressFieldsProps extends FormFieldProps {
+interface DistrictRowProps extends FormFieldProps {
   city: City;
-}
-
-interface DistrictRowProps extends AddressFieldsProps {
   /** Called when a chosen district is replaced or removed. */
   onReplace: () => void;
 }
@@ -56,15 +53,53 @@ function DistrictRow({control, city, onReplace}: DistrictRowProps): ReactElement
   );
 }
 
-export function AddressFields({control, city}: AddressFieldsProps): ReactElement {
+interface AddressFieldsProps extends FormFieldProps {
+  city: City;
+  positionRequest: AddressPositionRequest;
+  /** Whether the form opened with a street address. */
+  hasStoredText: boolean;
+}
+
+export function AddressFields({
+  control,
+  city,
+  positionRequest,
+  hasStoredText,
+}: AddressFieldsProps): ReactElement {
   const {t} = useLocale();
   const openAppSettings = useOpenAppSettings();
   const {value: position, onChange: setPosition} = useController({
     control,
     name: 'address.position',
   }).field;
-  const positionRequest = useAddressPosition(setPosition);
-  const isRefused = positionRequest.isSuccess && positionRequest.data !== 'granted';
+  const [isDetached, setIsDetached] = useState(false);
+  const {isPending, isLocated, failure, requestPosition, cancelRequest} = positionRequest;
+  const positionStatus = position ? 'positionAttached' : 'positionHint';
+
+  function detachPosition(): void {
+    if (position) {
+      setPosition(null);
+      setIsDetached(true);
+    }
+  }
+
+  /** A stored position belongs to the stored text; one that was requested in this form is kept. */
+  function detachStoredPosition(): void {
+    if (hasStoredText && !isLocated) {
+      detachPosition();
+    }
+  }
+
+  function togglePosition(isOn: boolean): void {
+    setIsDetached(false);
+    if (isOn) {
+      requestPosition(setPosition);
+    } else {
+      cancelRequest();
+      setPosition(null);
+    }
+  }
+
   return (
     <Column gap="sm">
       <FormTextField
@@ -76,39 +111,35 @@ export function AddressFields({control, city}: AddressFieldsProps): ReactElement
         autoComplete="street-address"
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
+        onChange={detachStoredPosition}
         style={styles.text}
       />
       <ListCard>
-        <DistrictRow control={control} city={city} onReplace={() => setPosition(null)} />
+        <DistrictRow control={control} city={city} onReplace={detachPosition} />
         <SwitchRow
           title={t('followUpForm.address.position')}
-          subtitle={t(
-            position
-              ? 'followUpForm.address.positionAttached'
-              : 'followUpForm.address.positionHint',
-          )}
-          isOn={position !== null || positionRequest.isPending}
-          disabled={positionRequest.isPending}
-          onChange={isOn => (isOn ? positionRequest.mutate() : setPosition(null))}
+          subtitle={t(`followUpForm.address.${isPending ? 'positionPending' : positionStatus}`)}
+          isOn={position !== null || isPending}
+          onChange={togglePosition}
         />
       </ListCard>
-      {isRefused && (
+      {isDetached && (
         <Banner
-          tone="warning"
+          tone="info"
           icon="map-marker-off-outline"
-          message={t('followUpForm.address.positionRefused')}
-          action={{label: t('common.openSettings'), onPress: openAppSettings}}
+          message={t('followUpForm.address.positionDetached')}
         />
       )}
-      {positionRequest.isError && (
+      {failure && (
         <Banner
           tone="warning"
           icon="map-marker-off-outline"
-          message={t('followUpForm.address.positionUnavailable')}
+          message={t(`followUpForm.address.${failure}`)}
+          action={{label: t('common.openSettings'), onPress: openAppSettings}}
         />
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({text: {minHeight: 72}});
+const styles = StyleSheet.create({text: {minHeight: 56}});

@@ -44,7 +44,7 @@ export function CreateFollowUp({navigation, route}: RootScreenProps<'FollowUpFor
   const {providerId} = route.params;
   const refusalCode = useFollowUpRefusal(providerId);
   const query = useProviderEntry(providerId);
-  // The form stays open, with its text, if the provider is unlisted while the user types.
+  // Keeps the form and its input mounted when the provider is unlisted.
   const [provider, setProvider] = useState(query.data);
   if (query.data && query.data !== provider) {
     setProvider(query.data);

@@ -1,4 +1,4 @@
-import type {FollowUp} from '@havali/domain';
+import {isFollowUpUpcoming, type FollowUp} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {CalloutCard} from '../../components/feedback/CalloutCard';
@@ -6,6 +6,7 @@ import {FollowUpCard} from '../../components/followUps/FollowUpCard';
 import {Header} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {useLocale} from '../../hooks/useLocale';
+import {useNow} from '../../store/clockStore';
 
 interface EarlierFollowUpProps {
   followUp: FollowUp;
@@ -20,6 +21,7 @@ export function EarlierFollowUp({
   onCreateAnother,
 }: EarlierFollowUpProps): ReactElement {
   const {t} = useLocale();
+  const isUpcoming = isFollowUpUpcoming(followUp, useNow());
   return (
     <ScrollScreen
       header={<Header backButton="close" title={t('followUpForm.create.title')} />}
@@ -38,7 +40,7 @@ export function EarlierFollowUp({
         icon="calendar-check"
         hue="green"
         title={t('earlierFollowUp.title')}
-        message={t('earlierFollowUp.message')}
+        message={t(isUpcoming ? 'earlierFollowUp.message' : 'followUpForm.earlierIsOver')}
       />
       <FollowUpCard hasPartyName followUp={followUp} />
     </ScrollScreen>

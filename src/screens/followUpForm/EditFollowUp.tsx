@@ -1,4 +1,4 @@
-import {formatAmount, getAddressValues, type FollowUp} from '@havali/domain';
+import {formatAmount, getAddressValues, listAllowedActions, type FollowUp} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {FormFallback} from '../../components/followUps/FormFallback';
 import {MissingFollowUp} from '../../components/followUps/MissingFollowUp';
@@ -6,6 +6,7 @@ import {useOwnAddress} from '../../hooks/followUps/useAddress';
 import {useFollowUp} from '../../hooks/followUps/useFollowUps';
 import {useCallable} from '../../hooks/useCallable';
 import {useLocale} from '../../hooks/useLocale';
+import {useNow} from '../../store/clockStore';
 import {useProviderRecord} from '../../store/providerRecordStore';
 import {FollowUpForm} from './FollowUpForm';
 
@@ -14,8 +15,9 @@ function StoredFollowUpForm({followUp}: {followUp: FollowUp}): ReactElement {
   const {id, revision, providerId, title, note, scheduledAt, leadMinutes, amountToman} = followUp;
   const {mutateAsync: editFollowUp} = useCallable('editFollowUp');
   const cityId = useProviderRecord(providerId)?.entry?.cityId;
+  const isEditable = listAllowedActions(followUp, 'customer', useNow()).includes('edit');
   const addressQuery = useOwnAddress(followUp);
-  // The form stays open while the address that it has just added loads.
+  // Keeps the form mounted while a newly added address is loading.
   const [address, setAddress] = useState(addressQuery.data);
   if (addressQuery.data !== undefined && addressQuery.data !== address) {
     setAddress(addressQuery.data);
@@ -43,6 +45,7 @@ function StoredFollowUpForm({followUp}: {followUp: FollowUp}): ReactElement {
         recurrence: null,
       }}
       storedFollowUp={followUp}
+      refusalMessage={isEditable ? undefined : t('followUpForm.closedMeanwhile')}
       saveValues={values => editFollowUp({...values, id, revision})}
     />
   );

@@ -1,37 +1,39 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
-import {Banner} from '../../components/feedback/Banner';
-import {FormAmountField} from '../../components/forms/FormAmountField';
-import {LeadTimeField} from '../../components/schedule/LeadTimeField';
-import {ScheduleFields} from '../../components/schedule/ScheduleFields';
-import {useCatalog, useCity} from '../../hooks/directory/useCatalog';
-import type {FollowUpSaveResult} from '../../navigation/routes';
-import {rememberAddress} from '../../store/addressStore';
-import {AddressFields} from './AddressFields';
-import {formSchema, type FormInput, type FormOutput} from './formSchema';
 import {
   FOLLOW_UP_NOTE_LENGTH,
   findScheduleError,
   type FollowUp,
   type ListingEntry,
 } from '@havali/domain';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {Avatar} from '../../components/media/Avatar';
-import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
-import {FormTextField} from '../../components/forms/FormTextField';
-import {Header} from '../../components/layout/Header';
 import {Icon} from '../../components/art/Icon';
-import {Row} from '../../components/layout/Layout';
+import {Banner} from '../../components/feedback/Banner';
+import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
+import {FormAmountField} from '../../components/forms/FormAmountField';
+import {FormTextField} from '../../components/forms/FormTextField';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
+import {Header} from '../../components/layout/Header';
+import {Row} from '../../components/layout/Layout';
 import {ScrollScreen} from '../../components/layout/Screen';
+import {Avatar} from '../../components/media/Avatar';
+import {LeadTimeField} from '../../components/schedule/LeadTimeField';
+import {ScheduleFields} from '../../components/schedule/ScheduleFields';
 import {Text} from '../../components/text/Text';
+import {useCatalog, useCity} from '../../hooks/directory/useCatalog';
+import {useAddressPosition} from '../../hooks/followUps/useAddressPosition';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import type {FollowUpSaveResult} from '../../navigation/routes';
+import {rememberAddress} from '../../store/addressStore';
 import {useNow} from '../../store/clockStore';
+import {AddressFields} from './AddressFields';
+import {formSchema, type FormInput, type FormOutput} from './formSchema';
 import {HoursWarning, OpenRequestWarning} from './FormWarnings';
 import {RecurrenceField} from './RecurrenceField';
+import {RememberedAddress} from './RememberedAddress';
 import {ReminderHint} from './ReminderHint';
 
 interface FollowUpFormProps {
@@ -45,16 +47,17 @@ interface FollowUpFormProps {
   saveValues: (values: FormOutput) => Promise<void>;
 }
 
-function getSavedState(
-  {scheduledAt}: FormOutput,
-  storedFollowUp?: FollowUp,
-): FollowUpSaveResult['state'] {
-  if (storedFollowUp?.state !== 'Confirmed') {
-    return 'Pending';
+function getSaveResult({scheduledAt}: FormOutput, storedFollowUp?: FollowUp): FollowUpSaveResult {
+  if (!storedFollowUp) {
+    return {mode: 'create', state: 'Pending'};
   }
-  return storedFollowUp.isTimeChanged || storedFollowUp.scheduledAt !== scheduledAt
-    ? 'TimeChanged'
-    : 'Confirmed';
+  const isTimeChanged = storedFollowUp.isTimeChanged || storedFollowUp.scheduledAt !== scheduledAt;
+  const confirmedState = isTimeChanged ? 'TimeChanged' : 'Confirmed';
+  return {
+    mode: 'edit',
+    state: storedFollowUp.state === 'Confirmed' ? confirmedState : 'Pending',
+    revision: storedFollowUp.revision + 1,
+  };
 }
 
 export function FollowUpForm({
@@ -84,10 +87,13 @@ export function FollowUpForm({
     name: 'leadMinutes',
   }).field;
   const scheduleError = findScheduleError(scheduledAt, useNow());
+  const isRefused = refusalMessage !== undefined;
+  const canSaveTime = scheduleError === null && !isRefused;
+  const positionRequest = useAddressPosition();
   const mutation = useMutation({
     async mutationFn(values: FormOutput): Promise<FollowUpSaveResult> {
       await saveValues(values);
-      return {mode, state: getSavedState(values, storedFollowUp)};
+      return getSaveResult(values, storedFollowUp);
     },
     onSuccess: (_result, {address}) => {
       if (mode === 'create' || address.text !== defaultValues.address.text) {
@@ -113,14 +119,17 @@ export function FollowUpForm({
       }
       footer={
         <>
-          {refusalMessage !== undefined && (
+          {isRefused && (
             <Banner tone="danger" icon="calendar-remove-outline" message={refusalMessage} />
+          )}
+          {mode === 'create' && !isRefused && (
+            <RememberedAddress control={control} prefilledAddress={defaultValues.address} />
           )}
           <OnlineSubmitButton
             label={t(`followUpForm.${mode}.submit`)}
             offlineMessage={t('followUpForm.offline')}
             mutation={mutation}
-            disabled={scheduleError !== null || refusalMessage !== undefined}
+            disabled={!canSaveTime || positionRequest.isPending}
             onPress={handleSubmit(values => mutation.mutate(values))}
           />
         </>
@@ -137,13 +146,18 @@ export function FollowUpForm({
         errorCode={scheduleError}
         onChange={setScheduledAt}
       />
-      <HoursWarning providerId={provider.id} scheduledAt={scheduledAt} />
+      {canSaveTime && <HoursWarning providerId={provider.id} scheduledAt={scheduledAt} />}
       {mode === 'create' && <RecurrenceField control={control} scheduledAt={scheduledAt} />}
       <LeadTimeField leadMinutes={leadMinutes} onChange={setLeadMinutes} />
-      {!scheduleError && (
+      {canSaveTime && (
         <ReminderHint schedule={{scheduledAt, leadMinutes}} storedFollowUp={storedFollowUp} />
       )}
-      <AddressFields control={control} city={city} />
+      <AddressFields
+        control={control}
+        city={city}
+        positionRequest={positionRequest}
+        hasStoredText={defaultValues.address.text !== ''}
+      />
       <FormAmountField control={control} name="amountToman" label={t('followUpForm.amount')} />
       <FormTextField
         multiline

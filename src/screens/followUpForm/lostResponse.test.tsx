@@ -1,8 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {openProviderPage} from '../../../test/app/directory';
-import {CUSTOMER_ID, createAppWithFollowUps} from '../../../test/app/followUps';
+import {CUSTOMER_ID, createAppWithFollowUps, createTestFollowUp} from '../../../test/app/followUps';
 import {failRequests} from '../../../test/app/interceptRequest';
+import {renderComponent} from '../../../test/app/renderComponent';
 import {expectStoredDocuments, pressControl} from '../../../test/app/testApp';
+import {EarlierFollowUp} from './EarlierFollowUp';
 
 async function openForm(app) {
   await openProviderPage(app);
@@ -28,6 +30,12 @@ it('shows the follow-up that was saved instead of an empty form', async () => {
 
   expect(await screen.findByText('Your follow-up was saved')).toBeOnTheScreen();
   expect(screen.queryByText('Save follow-up')).toBeNull();
+});
+
+it('does not advise against a new request when the saved one was declined', () => {
+  renderComponent(<EarlierFollowUp followUp={createTestFollowUp({state: 'Declined'})} />);
+
+  expect(screen.getByText(/it is no longer open/)).toBeOnTheScreen();
 });
 
 it('stores a second follow-up when the user asks for another', async () => {

@@ -1,59 +1,16 @@
 import {screen, within} from '@testing-library/react-native';
 import {
   CUSTOMER_ID,
+  FOLLOW_UP_ID,
   PROVIDER_USER_ID,
   createAppWithFollowUps,
   getTehranHour,
   launchOnFollowUp,
   pressMenuCommand,
 } from '../../../test/app/followUps';
+import {dropNextResponse} from '../../../test/app/interceptRequest';
 import {expectStoredDocuments, pressControl} from '../../../test/app/testApp';
 import {updateSession} from '../../store/sessionStore';
-
-it.each([
-  [
-    CUSTOMER_ID,
-    'Pending',
-    ['Edit', 'Add to calendar', 'Share this visit', 'View specialist’s page', 'Cancel job'],
-  ],
-  [
-    CUSTOMER_ID,
-    'Confirmed',
-    [
-      'Mark done',
-      'Edit',
-      'Add to calendar',
-      'Share this visit',
-      'View specialist’s page',
-      'Cancel job',
-    ],
-  ],
-  [CUSTOMER_ID, 'Done', ['Write review', 'Book again', 'View specialist’s page']],
-  [
-    PROVIDER_USER_ID,
-    'Confirmed',
-    ['Propose another time', 'Add to calendar', 'Cancel job', 'Block customer'],
-  ],
-  [PROVIDER_USER_ID, 'Cancelled', ['Block customer']],
-])('offers %s only the commands of a %s follow-up', async (userId, state, expectedLabels) => {
-  await launchOnFollowUp(userId, {state});
-  await pressControl('More actions');
-
-  const buttons = within(await screen.findByTestId('follow-up-commands')).getAllByRole('button');
-
-  expect(buttons.map(button => button.props.accessibilityLabel)).toEqual(expectedLabels);
-});
-
-it.each([
-  [CUSTOMER_ID, 'Call Reza Ahmadi', '09123456789'],
-  [PROVIDER_USER_ID, 'Call Maryam Sadeghi', '09351112233'],
-])('lets %s call the other party', async (userId, label, expectedPhone) => {
-  const app = await launchOnFollowUp(userId);
-
-  await pressControl(label);
-
-  expect(app.device.getState().dialedNumbers).toEqual([expectedPhone]);
-});
 
 it.each([
   ['Declined', PROVIDER_USER_ID, 'Pending', 'Decline request', 'Yes, decline'],
@@ -78,6 +35,53 @@ it('shows the server’s refusal in the confirmation', async () => {
   expect(
     await within(screen.getByLabelText('Cancel this job?')).findByText(/no longer possible/),
   ).toBeOnTheScreen();
+});
+
+describe('while a dialog is open', () => {
+  function moveAsCustomer(app) {
+    return app.backend.callAsUser(CUSTOMER_ID, 'editFollowUp', {
+      id: FOLLOW_UP_ID,
+      revision: 1,
+      title: 'Boiler',
+      note: '',
+      scheduledAt: getTehranHour(3, 16),
+      leadMinutes: 60,
+    });
+  }
+
+  it.each([
+    ['Decline', 'Yes, decline'],
+    ['Other time', 'Send proposal'],
+  ])('closes "%s" when the customer edits the follow-up', async (label, submitLabel) => {
+    const app = await launchOnFollowUp(PROVIDER_USER_ID);
+    await pressControl(label);
+    await screen.findByText(submitLabel);
+
+    await moveAsCustomer(app);
+
+    expect(await screen.findByText(/^This follow-up has just changed/)).toBeOnTheScreen();
+    expect(screen.queryByText(submitLabel)).toBeNull();
+  });
+
+  it('closes the cancellation when the provider cancels first', async () => {
+    const app = await launchOnFollowUp(CUSTOMER_ID, {state: 'Confirmed'});
+    await pressMenuCommand('Cancel job');
+
+    await app.backend.callAsUser(PROVIDER_USER_ID, 'cancelFollowUp', {id: FOLLOW_UP_ID});
+
+    expect(await screen.findByText(/^This follow-up has just changed/)).toBeOnTheScreen();
+  });
+
+  it('stays open when the listener reports its own command before the response', async () => {
+    await launchOnFollowUp(CUSTOMER_ID, {state: 'Confirmed'});
+    dropNextResponse('cancelFollowUp');
+    await pressMenuCommand('Cancel job');
+
+    await pressControl('Yes, cancel it');
+    await screen.findByText('You cancelled this job.', {includeHiddenElements: true});
+
+    expect(screen.getByText('Yes, cancel it')).toBeOnTheScreen();
+  });
 });
 
 it('acknowledges a changed time', async () => {

@@ -1,48 +1,8 @@
-import {HOUR_MS, getTehranDayStart} from '@havali/domain';
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
-import {renderComponent} from '../../../test/app/renderComponent';
-import {createUserFixture} from '../../../test/support/fixtures';
-import {createFollowUpFixture} from '../../../test/support/followUpFixtures';
+import {HOUR_MS, formatTime} from '@havali/domain';
+import {screen} from '@testing-library/react-native';
+import {CUSTOMER_ID, PROVIDER_USER_ID, getTehranHour} from '../../../test/app/followUps';
+import {renderFollowUpDetail} from '../../../test/app/renderFollowUp';
 import {applyUserChange} from '../../store/sessionStore';
-import {FollowUpDetailScreen} from './FollowUpDetailScreen';
-
-const CUSTOMER_ID = 'customer-1';
-const PROVIDER_USER_ID = 'provider-user-1';
-const SERIES = {
-  id: 'follow-up-1',
-  intervalDayCount: 7,
-  visitCount: 12,
-  visitNumber: 2,
-  nextVisitDueAt: Date.now() + HOUR_MS,
-};
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', {name, disabled: false}));
-}
-
-function renderDetails(userId: string, overrides, callables = {}) {
-  const followUp = createFollowUpFixture(
-    {
-      id: 'follow-up-1',
-      customerId: CUSTOMER_ID,
-      providerUserId: PROVIDER_USER_ID,
-      scheduledAt: getTehranDayStart(Date.now(), 1) + 10 * HOUR_MS,
-      ...overrides,
-    },
-    Date.now(),
-  );
-  const route = {params: {followUpId: followUp.id, listedFollowUp: followUp}};
-  return renderComponent(<FollowUpDetailScreen route={route} />, {
-    user: createUserFixture({id: userId}),
-    callables,
-  });
-}
-
-function expectCall(handleCall, expectedFields: object) {
-  return waitFor(() =>
-    expect(handleCall).toHaveBeenCalledWith(expect.objectContaining(expectedFields)),
-  );
-}
 
 it.each([
   [
@@ -62,86 +22,17 @@ it.each([
 ])(
   'explains a follow-up that is %s by the %s with the reason %s',
   (state, actor, reason, expectedText) => {
-    renderDetails(CUSTOMER_ID, {state, closure: {actor, reason, isSeriesEnd: false}});
+    renderFollowUpDetail(CUSTOMER_ID, {state, closure: {actor, reason, isSeriesEnd: false}});
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
 
-it('sends the chosen reason with a decline', async () => {
-  const handleCall = jest.fn();
-  renderDetails(PROVIDER_USER_ID, {}, {declineFollowUp: handleCall});
-  await pressButton('Decline');
-  await userEvent.press(await screen.findByRole('radio', {name: 'Fully booked'}));
-
-  await pressButton('Yes, decline');
-
-  await expectCall(handleCall, {reason: 'fullyBooked'});
-});
-
-it('proposes the next hour by default', async () => {
-  const handleCall = jest.fn();
-  renderDetails(PROVIDER_USER_ID, {state: 'Confirmed'}, {proposeFollowUpTime: handleCall});
-  await pressButton('Propose another time');
-
-  await pressButton('Send proposal');
-
-  await expectCall(handleCall, {proposedTime: getTehranDayStart(Date.now(), 1) + 11 * HOUR_MS});
-});
-
-it('accepts a proposal in one tap', async () => {
-  const handleCall = jest.fn();
-  const proposedTime = getTehranDayStart(Date.now(), 2) + 16 * HOUR_MS;
-  renderDetails(CUSTOMER_ID, {proposedTime}, {acceptProposedTime: handleCall});
-
-  await pressButton('Accept new time');
-
-  await expectCall(handleCall, {proposedTime});
-});
-
-it.each([
-  ['Skip this visit', 'Yes, skip it', {}],
-  ['End the series', 'Yes, end it', {isSeriesEnd: true}],
-])(
-  'sends "%s" after "%s" as a cancellation with %j',
-  async (label, confirmLabel, expectedFields) => {
-    const handleCall = jest.fn();
-    renderDetails(CUSTOMER_ID, {state: 'Confirmed', series: SERIES}, {cancelFollowUp: handleCall});
-    await pressButton('More actions');
-    await pressButton(label);
-
-    await pressButton(confirmLabel);
-
-    await waitFor(() =>
-      expect(handleCall).toHaveBeenCalledWith({id: 'follow-up-1', reason: null, ...expectedFields}),
-    );
-  },
-);
-
-it.each([
-  ['Confirmed', /^A specialist is coming on .* at 10:00\.\nName: Reza Ahmadi/],
-  ['Pending', /^I have asked a specialist to come/],
-])('shares a %s visit as %s', async (state, expectedText) => {
-  const {device} = renderDetails(CUSTOMER_ID, {state});
-
-  await pressButton('Share this visit');
-
-  expect(device.getState().sharedTexts).toEqual([expect.stringMatching(expectedText)]);
-});
-
-it('shares a moved time that the provider has not confirmed as a request', async () => {
-  const {device} = renderDetails(CUSTOMER_ID, {state: 'Confirmed', isTimeChanged: true});
-
-  await pressButton('Share this visit');
-
-  expect(device.getState().sharedTexts).toEqual([expect.stringMatching(/^I have asked/)]);
-});
-
 it.each([
   [CUSTOMER_ID, /^The time that the specialist proposed has passed/],
   [PROVIDER_USER_ID, /^The customer did not answer your proposal/],
 ])('explains an expired proposal to %s', (userId, expectedText) => {
-  renderDetails(userId, {
+  renderFollowUpDetail(userId, {
     scheduledAt: Date.now() - 2 * HOUR_MS,
     proposedTime: Date.now() - HOUR_MS,
   });
@@ -149,8 +40,56 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it('leads with the proposed time for the customer', () => {
+  renderFollowUpDetail(CUSTOMER_ID, {proposedTime: getTehranHour(1, 16)});
+
+  expect(screen.getByText('Tomorrow at 16:00')).toBeOnTheScreen();
+  expect(screen.getByText(/^Instead of .* at 10:00$/)).toBeOnTheScreen();
+});
+
+it.each(['Cancelled', 'Done'])('counts no days until a %s follow-up', state => {
+  renderFollowUpDetail(CUSTOMER_ID, {state, scheduledAt: getTehranHour(4, 10)});
+
+  expect(screen.queryByText(/in 4 days/)).toBeNull();
+});
+
+it.each([
+  [1, 'Progress: Time changed'],
+  [25, 'Progress: Missed'],
+])('says %i h after a moved time that it was never confirmed', (hourCount, expectedLabel) => {
+  renderFollowUpDetail(CUSTOMER_ID, {
+    state: 'Confirmed',
+    isTimeChanged: true,
+    scheduledAt: Date.now() - hourCount * HOUR_MS,
+  });
+
+  expect(screen.getByText(/^The specialist never confirmed the new time/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(expectedLabel)).not.toHaveTextContent(/Confirmed/);
+});
+
+it('tells the provider of an address that is not on the phone', () => {
+  renderFollowUpDetail(PROVIDER_USER_ID, {state: 'Confirmed', hasAddress: true});
+
+  expect(screen.getByText(/has not reached this phone yet/)).toBeOnTheScreen();
+});
+
+it('shows the shorter lead that a confirmation after the nudge gets', () => {
+  const scheduledAt = Date.now() + 5 * HOUR_MS;
+
+  renderFollowUpDetail(PROVIDER_USER_ID, {scheduledAt, leadMinutes: 1440, reminderDueAt: null});
+
+  const expectedTime = formatTime(scheduledAt - 3 * HOUR_MS, 'en');
+  expect(screen.getByText(new RegExp(`at ${expectedTime}$`))).toBeOnTheScreen();
+});
+
+it('promises the provider no reminder when no lead fits', () => {
+  renderFollowUpDetail(PROVIDER_USER_ID, {scheduledAt: Date.now() + HOUR_MS / 2});
+
+  expect(screen.getByText(/It is too late for a reminder/)).toBeOnTheScreen();
+});
+
 it('warns that no reminder comes while the app’s toggle is off', async () => {
-  renderDetails(CUSTOMER_ID, {state: 'Confirmed'});
+  renderFollowUpDetail(CUSTOMER_ID, {state: 'Confirmed'});
 
   applyUserChange(CUSTOMER_ID, {areNotificationsEnabled: false});
 
@@ -169,7 +108,7 @@ describe('time zone', () => {
     jest.spyOn(Date.prototype, 'getHours').mockReturnValue(hour);
     jest.spyOn(Date.prototype, 'getMinutes').mockReturnValue(0);
 
-    renderDetails(CUSTOMER_ID, {});
+    renderFollowUpDetail(CUSTOMER_ID, {});
 
     expect(screen.queryByText(/Tehran time/) !== null).toBe(isExpected);
   });

@@ -1,6 +1,5 @@
 import {
   findNextReminderTime,
-  getFollowUpDisplayState,
   listCommands,
   listResponses,
   type FollowUpCommand,
@@ -9,7 +8,11 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {IconButton} from '../../components/controls/IconButton';
-import {STATE_APPEARANCES, useCommandAppearance} from '../../components/followUps/appearance';
+import {
+  STATE_APPEARANCES,
+  getFollowUpStatus,
+  useCommandAppearance,
+} from '../../components/followUps/appearance';
 import type {FollowUpControlProps} from '../../components/followUps/ResponseButtons';
 import {VisitScreen} from '../../components/followUps/VisitScreen';
 import {Card} from '../../components/layout/Card';
@@ -20,14 +23,13 @@ import {Text} from '../../components/text/Text';
 import {useFollowUpCommands} from '../../hooks/followUps/useFollowUpCommands';
 import {useOtherPartyRevalidation} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
-import {describeSeries} from '../../i18n/describeSchedule';
 import type {FollowUpSaveResult} from '../../navigation/routes';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
 import {FollowUpFacts} from './FollowUpFacts';
+import {FollowUpLead} from './FollowUpLead';
 import {MainAction} from './MainAction';
 import {PartyCard} from './PartyCard';
-import {ProgressSteps} from './ProgressSteps';
 import {StatusExplanation} from './StatusExplanation';
 
 const SHORTCUT_COMMANDS: FollowUpCommand[] = [
@@ -72,7 +74,6 @@ export function FollowUpDetails({saveResult, ...props}: FollowUpDetailsProps): R
   const {t} = useLocale();
   const now = useNow();
   useOtherPartyRevalidation([followUp]);
-  const state = getFollowUpDisplayState(followUp, now);
   const headerButtons = (
     <>
       {listCommands(followUp, getOwnRole(followUp), now).includes('share') && (
@@ -93,16 +94,15 @@ export function FollowUpDetails({saveResult, ...props}: FollowUpDetailsProps): R
   );
   return (
     <VisitScreen
-      visit={followUp}
-      tone={STATE_APPEARANCES[state].tone}
-      subtitle={followUp.series && describeSeries(t, followUp.series)}
+      title={followUp.title}
+      tone={STATE_APPEARANCES[getFollowUpStatus(followUp, now)].tone}
       headerButtons={headerButtons}
-      progress={<ProgressSteps state={state} />}
+      lead={<FollowUpLead followUp={followUp} />}
       footer={<MainAction {...props} />}>
       <StatusExplanation followUp={followUp} saveResult={saveResult} />
-      {findNextReminderTime(followUp, now) !== null && <NotificationPermissionBanner />}
       <PartyCard {...props} />
       <FollowUpFacts followUp={followUp} />
+      {findNextReminderTime(followUp, now) !== null && <NotificationPermissionBanner />}
       {followUp.note ? (
         <Card>
           <Column gap="xs">

@@ -1,4 +1,9 @@
-import {findNextReminderTime, formatAmount, type FollowUp} from '@havali/domain';
+import {
+  findNextReminderTime,
+  formatAmount,
+  isFollowUpUpcoming,
+  type FollowUp,
+} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {DirectionsButton} from '../../components/followUps/DirectionsButton';
 import {FactList, type Fact} from '../../components/followUps/FactList';
@@ -10,14 +15,33 @@ import {getOwnRole} from '../../store/sessionStore';
 
 function useAddressFact(followUp: FollowUp): Fact | false {
   const {t} = useLocale();
+  const now = useNow();
   const {text, destination} = useVisibleAddress(followUp);
   const role = getOwnRole(followUp);
-  const isWithheld = Boolean(followUp.hasAddress) && followUp.state === 'Pending';
+  const hasOpenAddress = Boolean(followUp.hasAddress) && isFollowUpUpcoming(followUp, now);
+
+  function describeAccess(): string {
+    if (!hasOpenAddress) {
+      return t('followUpDetail.address');
+    }
+    if (followUp.state === 'Pending') {
+      return t(`followUpDetail.addressWithheld.${role}`);
+    }
+    if (destination === null) {
+      return t('followUpDetail.addressUnavailable');
+    }
+    return t(
+      destination.position
+        ? `followUpDetail.addressWithPosition.${role}`
+        : 'followUpDetail.address',
+    );
+  }
+
   return (
-    (text !== '' || destination !== null || isWithheld) && {
+    (text !== '' || destination !== null || hasOpenAddress) && {
       icon: 'map-marker-outline',
       value: text || t(destination ? 'followUpDetail.positionOnly' : 'followUpDetail.address'),
-      label: t(isWithheld ? `followUpDetail.addressWithheld.${role}` : 'followUpDetail.address'),
+      label: describeAccess(),
       trailing: role === 'provider' && destination && (
         <DirectionsButton destination={destination} />
       ),

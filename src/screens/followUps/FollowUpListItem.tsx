@@ -1,4 +1,4 @@
-import {listResponses, type FollowUpCommand} from '@havali/domain';
+import {findOpenProposal, listResponses, type FollowUpCommand} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {CallPartyButton} from '../../components/followUps/CallPartyButton';
@@ -16,12 +16,13 @@ import {Text} from '../../components/text/Text';
 import {useFollowUpCommands} from '../../hooks/followUps/useFollowUpCommands';
 import {useOtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
+import {describeFullTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
 import {NextVisitBlock} from './NextVisitBlock';
 
 const SHORTCUT_COMMANDS: FollowUpCommand[] = ['addToCalendar', 'bookAgain'];
-// Above this, the name needs a line of its own.
+// Above this font scale, the buttons wrap below the name.
 const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface PartyRowProps extends FollowUpControlProps {
@@ -74,7 +75,10 @@ export function FollowUpListItem({
   controller,
   isNext,
 }: FollowUpListItemProps): ReactElement {
-  const responses = listResponses(followUp, getOwnRole(followUp), useNow());
+  const {t, language} = useLocale();
+  const now = useNow();
+  const responses = listResponses(followUp, getOwnRole(followUp), now);
+  const proposedTime = findOpenProposal(followUp, now);
   if (isNext && responses.length === 0) {
     return (
       <NextVisitBlock followUp={followUp}>
@@ -86,6 +90,11 @@ export function FollowUpListItem({
     <FollowUpCard followUp={followUp}>
       <Divider />
       <PartyRow followUp={followUp} controller={controller} />
+      {proposedTime !== null && (
+        <Text weight="bold">
+          {t('followUps.proposedTime', {time: describeFullTime(t, language, proposedTime)})}
+        </Text>
+      )}
       <ResponseButtons followUp={followUp} controller={controller} />
     </FollowUpCard>
   );

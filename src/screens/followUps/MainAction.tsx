@@ -2,22 +2,19 @@ import {listResponses} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {useCommandAppearance} from '../../components/followUps/appearance';
+import {CallFooterButton} from '../../components/followUps/CallPartyButton';
 import {
   ResponseButtons,
   type FollowUpControlProps,
 } from '../../components/followUps/ResponseButtons';
-import {useDialNumber} from '../../hooks/contacts/useDialNumber';
 import {useFollowUpCommands} from '../../hooks/followUps/useFollowUpCommands';
 import {useOtherParty} from '../../hooks/followUps/useOtherParty';
-import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
 
-/** The awaited answer, or the next step after a closed follow-up, or else a call to the other party. */
+/** The footer: the response buttons, the continuation of a closed follow-up, or else Call. */
 export function MainAction({followUp, controller}: FollowUpControlProps): ReactElement {
-  const {t} = useLocale();
   const now = useNow();
-  const dialNumber = useDialNumber();
   const getAppearance = useCommandAppearance(followUp);
   const {name, phone} = useOtherParty(followUp);
   const {continuation} = useFollowUpCommands(followUp);
@@ -33,12 +30,5 @@ export function MainAction({followUp, controller}: FollowUpControlProps): ReactE
     );
   }
   // This button replaces Confirm, so a double tap on that must not dial.
-  return (
-    <Button
-      icon="phone"
-      label={t('directory.callProvider', {name})}
-      disabled={controller.isListShifting}
-      onPress={() => dialNumber(phone)}
-    />
-  );
+  return <CallFooterButton name={name} phone={phone} disabled={controller.isListShifting} />;
 }

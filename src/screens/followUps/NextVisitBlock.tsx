@@ -11,42 +11,49 @@ import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {describeDayAndTime, describeSeries} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
+import {THEMES, ThemeContext} from '../../theme';
 
 interface NextVisitBlockProps {
   followUp: FollowUp;
   children: ReactNode;
 }
 
-/** The lead block of My Follow-ups, whose summary opens the detail screen. */
+/** The lead block of My Follow-ups. Pressing its summary opens the detail screen. */
 export function NextVisitBlock({followUp, children}: NextVisitBlockProps): ReactElement {
   const {t, language} = useLocale();
   const navigation = useNavigation();
   const now = useNow();
   return (
     <LeadBlock tone={STATE_APPEARANCES[getFollowUpStatus(followUp, now)].tone}>
-      <Touchable
-        onPress={() =>
-          navigation.navigate('FollowUpDetail', {followUpId: followUp.id, listedFollowUp: followUp})
-        }>
-        <Row wrap gap="xs" style={styles.heading}>
-          <Text variant="label" weight="bold" color="onLead">
-            {t('followUps.nextVisit')}
+      {/* The gradient is the same in both themes, so its badge and buttons are too. */}
+      <ThemeContext value={THEMES.light}>
+        <Touchable
+          onPress={() =>
+            navigation.navigate('FollowUpDetail', {
+              followUpId: followUp.id,
+              listedFollowUp: followUp,
+            })
+          }>
+          <Row wrap gap="xs" style={styles.heading}>
+            <Text variant="label" weight="bold" color="onLead">
+              {t('followUps.nextVisit')}
+            </Text>
+            <StatusBadge followUp={followUp} />
+          </Row>
+          <Text variant="display" color="onLead">
+            {describeDayAndTime(t, language, followUp.scheduledAt, now)}
           </Text>
-          <StatusBadge followUp={followUp} />
-        </Row>
-        <Text variant="display" color="onLead">
-          {describeDayAndTime(t, language, followUp.scheduledAt, now)}
-        </Text>
-        <Text weight="bold" color="onLead" numberOfLines={2}>
-          {followUp.title}
-        </Text>
-        {followUp.series && (
-          <Text variant="label" color="onLead">
-            {describeSeries(t, followUp.series)}
+          <Text weight="bold" color="onLead" numberOfLines={2}>
+            {followUp.title}
           </Text>
-        )}
-      </Touchable>
-      {children}
+          {followUp.series && (
+            <Text variant="label" color="onLead">
+              {describeSeries(t, followUp.series)}
+            </Text>
+          )}
+        </Touchable>
+        {children}
+      </ThemeContext>
     </LeadBlock>
   );
 }

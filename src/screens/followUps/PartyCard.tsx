@@ -17,14 +17,16 @@ import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
 import {useProviderRecord} from '../../store/providerRecordStore';
 import {getOwnRole} from '../../store/sessionStore';
-import {SPACE} from '../../theme';
+import {SPACE, useHasRoomForIcon} from '../../theme';
 
 /** Renders a Call button unless `MainAction` does. */
 export function PartyCard({followUp, controller}: FollowUpControlProps): ReactElement {
   const {t, language} = useLocale();
   const party = useOtherParty(followUp);
   const entry = useProviderRecord(followUp.providerId)?.entry;
-  const avatar = <Avatar name={party.name} photoKey={party.photoKey} size={56} />;
+  const avatar = useHasRoomForIcon() && (
+    <Avatar name={party.name} photoKey={party.photoKey} size={56} />
+  );
   const phoneText = party.phone
     ? formatPhoneNumber(party.phone, language)
     : t('directory.noLongerListed');
@@ -55,7 +57,9 @@ export function PartyCard({followUp, controller}: FollowUpControlProps): ReactEl
             ) : (
               <Text weight="bold">{party.name}</Text>
             )}
-            {entry && <RatingLabel ratingAvg={entry.ratingAvg} reviewCount={entry.reviewCount} />}
+            {entry && (
+              <RatingLabel isCompact ratingAvg={entry.ratingAvg} reviewCount={entry.reviewCount} />
+            )}
             <Text variant="label" color="textSecondary">
               {phoneText}
             </Text>

@@ -2,12 +2,16 @@ import type {FollowUpDisplayState} from '@havali/domain';
 import {Fragment, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../../components/art/Icon';
+import type {FollowUpStatus} from '../../components/followUps/appearance';
 import {Column, Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 
-type StepName = FollowUpDisplayState | 'registered' | 'completion';
+/** The display states of a follow-up that was or can still be confirmed. */
+export type ProgressState = Exclude<FollowUpDisplayState, 'NotAnswered' | 'Declined' | 'Cancelled'>;
+
+type StepName = ProgressState | 'registered' | 'completion';
 type Step = [name: StepName, progress: keyof typeof STEP_ICONS];
 
 const STEP_ICONS = {
@@ -23,27 +27,41 @@ const CONFIRMED_STEP: Step = ['Confirmed', 'complete'];
 const COMPLETION_STEP: Step = ['completion', 'remaining'];
 
 /** The steps that follow the registration. */
-const STEPS: Record<FollowUpDisplayState, Step[]> = {
+const STEPS: Record<ProgressState, [confirmation: Step, completion: Step]> = {
   Pending: [['Pending', 'current'], COMPLETION_STEP],
   Confirmed: [CONFIRMED_STEP, COMPLETION_STEP],
   TimeChanged: [['TimeChanged', 'current'], COMPLETION_STEP],
   AwaitingDone: [CONFIRMED_STEP, ['completion', 'current']],
   Done: [CONFIRMED_STEP, ['Done', 'complete']],
   Missed: [CONFIRMED_STEP, ['Missed', 'failed']],
-  NotAnswered: [['NotAnswered', 'failed']],
-  Declined: [['Declined', 'failed']],
-  Cancelled: [['Cancelled', 'failed']],
 };
 
-export function ProgressSteps({state}: {state: FollowUpDisplayState}): ReactElement {
+interface ProgressStepsProps {
+  state: ProgressState;
+  /** The status for screen readers. */
+  status: FollowUpStatus;
+  /** The time passed without the provider's acknowledgement of a move. */
+  isTimeChangeNotAnswered: boolean;
+}
+
+export function ProgressSteps({
+  state,
+  status,
+  isTimeChangeNotAnswered,
+}: ProgressStepsProps): ReactElement {
   const {t} = useLocale();
   const styles = useStyles();
-  const steps: Step[] = [['registered', 'complete'], ...STEPS[state]];
+  const [confirmationStep, completionStep] = STEPS[state];
+  const steps: Step[] = [
+    ['registered', 'complete'],
+    isTimeChangeNotAnswered ? ['TimeChanged', 'failed'] : confirmationStep,
+    completionStep,
+  ];
   return (
     <Row
       accessible
       role="group"
-      aria-label={t('followUpDetail.progress', {state: t(`followUps.states.${state}`)})}
+      aria-label={t('followUpDetail.progress', {state: t(`followUps.states.${status}`)})}
       style={styles.steps}>
       {steps.map(([name, progress], index) => (
         <Fragment key={name}>
@@ -51,7 +69,7 @@ export function ProgressSteps({state}: {state: FollowUpDisplayState}): ReactElem
             <View style={[styles.line, progress === 'remaining' && styles.remainingLine]} />
           )}
           <Column gap="xs" style={styles.step}>
-            <Icon name={STEP_ICONS[progress]} size={24} color="onLead" />
+            <Icon name={STEP_ICONS[progress]} size={24} color="onLead" allowFontScaling={false} />
             <Text
               variant="caption"
               color="onLead"

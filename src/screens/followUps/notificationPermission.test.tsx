@@ -1,9 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {CUSTOMER_ID, launchOnFollowUp} from '../../../test/app/followUps';
+import {renderFollowUpDetail} from '../../../test/app/renderFollowUp';
 import {pressControl} from '../../../test/app/testApp';
 
-it('disappears once the user allows notifications', async () => {
-  await launchOnFollowUp(CUSTOMER_ID, {}, {notificationPermission: 'prompt'});
+it('removes the banner once the user allows notifications', async () => {
+  renderFollowUpDetail(CUSTOMER_ID, {}, {deviceState: {notificationPermission: 'prompt'}});
 
   await pressControl('Allow');
 
@@ -11,23 +12,27 @@ it('disappears once the user allows notifications', async () => {
 });
 
 it('opens the app’s settings when permission is blocked', async () => {
-  const app = await launchOnFollowUp(CUSTOMER_ID, {}, {notificationPermission: 'blocked'});
-
-  await pressControl('Open settings');
-
-  expect(app.device.getState().settingsOpenCount).toBe(1);
-});
-
-it('opens the setting of the first alarm restriction', async () => {
-  const app = await launchOnFollowUp(
+  const {device} = renderFollowUpDetail(
     CUSTOMER_ID,
     {},
-    {alarmRestrictions: ['exactAlarms', 'batteryOptimization']},
+    {deviceState: {notificationPermission: 'blocked'}},
   );
 
   await pressControl('Open settings');
 
-  expect(app.device.getState().alarmRestrictions).toEqual(['batteryOptimization']);
+  expect(device.getState().settingsOpenCount).toBe(1);
+});
+
+it('opens the setting of the first alarm restriction', async () => {
+  const {device} = renderFollowUpDetail(
+    CUSTOMER_ID,
+    {},
+    {deviceState: {alarmRestrictions: ['exactAlarms', 'batteryOptimization']}},
+  );
+
+  await pressControl('Open settings');
+
+  expect(device.getState().alarmRestrictions).toEqual(['batteryOptimization']);
 });
 
 it('gives battery advice in Profile only', async () => {

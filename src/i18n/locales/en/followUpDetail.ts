@@ -4,7 +4,19 @@ export const followUpDetailMessages = {
     moreActions: 'More actions',
     progress: 'Progress: {{state}}',
     steps: {registered: 'Registered', completion: 'The job'},
+    outcomes: {
+      Declined: 'Request was declined',
+      Cancelled: 'Job was cancelled',
+      NotAnswered: 'No answer in time',
+    },
+    proposedTime: 'The specialist proposes',
+    replacedTime: 'Instead of {{time}}',
     address: 'Address',
+    addressWithPosition: {
+      customer: 'Address, with your location for directions',
+      provider: 'Directions lead to where the customer’s phone was. If in doubt, call.',
+    },
+    addressUnavailable: 'The full address has not reached this phone yet',
     positionOnly: 'Location attached',
     addressWithheld: {
       customer: 'The specialist sees the full address after confirming',
@@ -28,6 +40,10 @@ export const followUpDetailMessages = {
         'The time that the specialist proposed has passed. Call them, or choose a new time.',
       provider: 'The customer did not answer your proposal in time.',
     },
+    timeChangeNotAnswered: {
+      customer: 'The specialist never confirmed the new time.',
+      provider: 'The customer moved this job, and you never confirmed the new time.',
+    },
     editAnnounced: 'We will tell the specialist. The time stays confirmed.',
     reminder: 'Reminder for you both',
     reminderIfConfirmed: 'Reminder, if confirmed by then',
@@ -41,7 +57,7 @@ export const followUpDetailMessages = {
     missingMessage: 'It was deleted, or it belongs to another account.',
     explanations: {
       Proposed: {
-        customer: 'The specialist proposes another time. Nothing changes until you accept.',
+        customer: 'Nothing changes until you accept.',
         provider: 'You proposed {{time}}. Nothing changes until the customer accepts.',
       },
       Pending: {

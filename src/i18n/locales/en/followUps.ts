@@ -8,11 +8,7 @@ export const followUpsMessages = {
     textPair: '{{first, isolate}}, {{second}}',
     nextVisit: 'Next visit',
     tehranTime: 'Tehran time',
-    leadTimes: {
-      minutes60: '1 hour before',
-      minutes180: '3 hours before',
-      minutes1440: '1 day before',
-    },
+    leadTimes: {minutes60: '1 hour', minutes180: '3 hours', minutes1440: '1 day'},
     intervals: {days7: 'Every week', days14: 'Every 2 weeks'},
     visitNumber: 'visit {{visitNumber, number}} of {{visitCount, number}}',
     call: 'Call',
@@ -21,12 +17,12 @@ export const followUpsMessages = {
       'A specialist is coming on {{time}}.\nName: {{name}}\nJob: {{title}}\nPhone: {{phone}}\n{{link}}',
     sharedRequest:
       'I have asked a specialist to come on {{time}}.\nName: {{name}}\nJob: {{title}}\nPhone: {{phone}}\n{{link}}',
-    reasonLabel: 'Reason (optional)',
+    reasonLabel: 'Reason, which they will see (optional)',
     reasons: {
       noLongerNeeded: 'No longer needed',
-      timeUnsuitable: 'The time does not suit',
-      foundAnother: 'Someone else is doing it',
-      priceNotAgreed: 'No agreement on the price',
+      timeUnsuitable: 'Wrong time',
+      foundAnother: 'Found another',
+      priceNotAgreed: 'Price not agreed',
       fullyBooked: 'Fully booked',
       outsideArea: 'Too far away',
       outsideSkills: 'Needs another skill',
@@ -36,6 +32,8 @@ export const followUpsMessages = {
     moreRequests_one: '{{count, number}} more request',
     moreRequests_other: '{{count, number}} more requests',
     moreActions: 'More actions for {{title}}',
+    changedMeanwhile: 'This follow-up has just changed. Check it again.',
+    expiredRequestClosure: 'Its time has passed, so this only closes it. This cannot be undone.',
     wasItDone: 'Was the job done?',
     guestTitle: 'Never miss an agreed time',
     guestMessage: 'Sign in to see your follow-ups. We remind both you and the specialist.',
@@ -50,7 +48,7 @@ export const followUpsMessages = {
       provider: {
         upcoming: {
           title: 'No upcoming jobs',
-          message: 'When a customer registers the time you agreed on, it appears here to confirm.',
+          message: 'Customers’ requests arrive here for you to confirm.',
         },
         past: {title: 'No past jobs', message: 'Finished and cancelled jobs are kept here.'},
       },
@@ -99,6 +97,7 @@ export const followUpsMessages = {
       edit: 'Reschedule',
     },
     results: {
+      propose: 'Sent to the customer',
       acceptProposal: 'New time confirmed',
       skipVisit: 'Visit skipped',
       endSeries: 'Series ended',
@@ -174,12 +173,11 @@ export const followUpsMessages = {
     title: 'How did the call go?\n{{name}}',
     agreed: 'We agreed on a time',
     agreedHint: 'Save the time, and we will remind you both.',
-    noAnswer: 'No answer? Try the next one:',
+    noAnswer: 'No answer? Try the next:',
     dismiss: 'Not now',
   },
   proposal: {
     message: 'The time stays {{time}} until {{name}} accepts.',
     submit: 'Send proposal',
-    sent: 'Sent to the customer',
   },
 };

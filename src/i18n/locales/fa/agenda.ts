@@ -1,12 +1,13 @@
 export const agendaMessages = {
   agenda: {
-    addFirstEntry: 'کار بعدی‌تان را ثبت کنید',
+    addFirstEntry: 'ثبت کار بعدی',
     showUpcoming: 'دیدن کارهای پیش رو',
     pastTitle: 'کارهای گذشته',
     dayLabel_one: '{{day}}، {{count, number}} کار',
     dayLabel_other: '{{day}}، {{count, number}} کار',
     freeDay: 'برای این روز کاری ندارید.',
-    ownEntry: 'خودتان ثبت کرده‌اید',
+    ownEntry: 'ثبت خودتان',
+    ownProposal: 'پیشنهاد شما: {{time}}',
     now: 'همین حالا',
     timeUntil: '{{duration}} دیگر',
     directions: 'مسیریابی',
@@ -28,8 +29,9 @@ export const agendaMessages = {
     unnamedCustomer: 'مشتری',
     reminder: 'یادآوری برای شما',
     reminderHint: '{{time}} به شما یادآوری می‌کنیم.',
-    reminderPassed: 'دیگر فرصتی برای یادآوری نمانده.',
+    reminderPassed: 'وقتِ یادآوری گذشته و دیگر یادآوری نمی‌فرستیم.',
     privacyNote: 'این کار را فقط خودتان می‌بینید. حوالی چیزی برای مشتری نمی‌فرستد.',
+    missingTitle: 'این کار در دسترس نیست',
     earlier: {
       title: 'کار قبلی‌تان ثبت شده است',
       open: 'دیدن کار',
@@ -37,7 +39,7 @@ export const agendaMessages = {
     },
     invitation: {
       title: 'این مشتری را دعوت کنید',
-      message: 'زمان قرار و صفحه‌تان را از شمارهٔ خودتان بفرستید تا پیدایتان کند و نظر بدهد.',
+      message: 'زمان قرار و صفحه‌تان را از شمارهٔ خودتان بفرستید تا دفعهٔ بعد راحت پیدایتان کند.',
       action: 'دعوت با پیامک',
       text: 'سلام، {{name}} هستم. قرارمان: {{time}}. صفحهٔ من در حوالی:\n{{link}}',
     },

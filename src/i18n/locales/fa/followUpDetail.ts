@@ -4,7 +4,19 @@ export const followUpDetailMessages = {
     moreActions: 'گزینه‌های بیشتر',
     progress: 'وضعیت: {{state}}',
     steps: {registered: 'ثبت شده', completion: 'انجام کار'},
+    outcomes: {
+      Declined: 'درخواست رد شده',
+      Cancelled: 'قرار لغو شده',
+      NotAnswered: 'درخواست بی‌پاسخ ماند',
+    },
+    proposedTime: 'پیشنهاد متخصص',
+    replacedTime: 'به‌جای {{time}}',
     address: 'نشانی',
+    addressWithPosition: {
+      customer: 'نشانی، همراه موقعیت شما برای مسیریابی',
+      provider: 'مسیریابی شما را به جایی می‌برد که گوشی مشتری بوده. اگر شک دارید، تماس بگیرید.',
+    },
+    addressUnavailable: 'نشانی کامل هنوز به این گوشی نرسیده',
     positionOnly: 'موقعیت پیوست شده',
     addressWithheld: {
       customer: 'متخصص نشانی کامل را بعد از تأیید می‌بیند',
@@ -27,6 +39,10 @@ export const followUpDetailMessages = {
       customer: 'زمانی که متخصص پیشنهاد داده بود گذشت. تماس بگیرید یا زمان تازه‌ای انتخاب کنید.',
       provider: 'مشتری به‌موقع به پیشنهادتان جواب نداد.',
     },
+    timeChangeNotAnswered: {
+      customer: 'متخصص زمان تازه را تأیید نکرد.',
+      provider: 'مشتری قرار را جابه‌جا کرد و شما زمان تازه را تأیید نکردید.',
+    },
     editAnnounced: 'به متخصص خبر می‌دهیم. زمان قرار سر جایش است.',
     reminder: 'یادآوری برای هر دوی شما',
     reminderIfConfirmed: 'یادآوری، اگر تا آن موقع تأیید شود',
@@ -39,7 +55,7 @@ export const followUpDetailMessages = {
     missingMessage: 'یا حذف شده، یا مال حساب دیگری است.',
     explanations: {
       Proposed: {
-        customer: 'متخصص زمان دیگری پیشنهاد داده. تا قبول نکنید، چیزی عوض نمی‌شود.',
+        customer: 'تا قبول نکنید، چیزی عوض نمی‌شود.',
         provider: '{{time}} را پیشنهاد داده‌اید. تا مشتری قبول نکند، چیزی عوض نمی‌شود.',
       },
       Pending: {

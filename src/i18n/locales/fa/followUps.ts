@@ -12,15 +12,15 @@ export const followUpsMessages = {
     intervals: {days7: 'هر هفته', days14: 'هر دو هفته'},
     visitNumber: 'نوبت {{visitNumber, number}} از {{visitCount, number}}',
     call: 'تماس',
-    proposedTime: 'پیشنهاد متخصص: {{time}}',
+    proposedTime: 'پیشنهاد: {{time}}',
     sharedVisit: '{{time}} متخصص می‌آید.\nنام: {{name}}\nکار: {{title}}\nتلفن: {{phone}}\n{{link}}',
     sharedRequest:
       'از متخصص خواسته‌ام {{time}} بیاید.\nنام: {{name}}\nکار: {{title}}\nتلفن: {{phone}}\n{{link}}',
-    reasonLabel: 'دلیل (اختیاری)',
+    reasonLabel: 'دلیلی که به او نشان می‌دهیم (اختیاری)',
     reasons: {
       noLongerNeeded: 'دیگر نیازی نیست',
       timeUnsuitable: 'زمانش مناسب نیست',
-      foundAnother: 'کار به کس دیگری سپرده شد',
+      foundAnother: 'به دیگری سپرده شد',
       priceNotAgreed: 'سرِ قیمت توافق نشد',
       fullyBooked: 'وقت خالی نیست',
       outsideArea: 'مسیر دور است',
@@ -31,6 +31,8 @@ export const followUpsMessages = {
     moreRequests_one: '{{count, number}} درخواست دیگر',
     moreRequests_other: '{{count, number}} درخواست دیگر',
     moreActions: 'گزینه‌های بیشتر برای {{title}}',
+    changedMeanwhile: 'این قرار همین حالا تغییر کرد. دوباره نگاهش کنید.',
+    expiredRequestClosure: 'وقتِ این درخواست گذشته و فقط بسته می‌شود. این کار برگشت ندارد.',
     wasItDone: 'کار انجام شد؟',
     guestTitle: 'هیچ قراری یادتان نمی‌رود',
     guestMessage:
@@ -46,7 +48,7 @@ export const followUpsMessages = {
       provider: {
         upcoming: {
           title: 'فعلاً کاری پیش رو ندارید',
-          message: 'وقتی مشتری قرارتان را ثبت کند، همین‌جا می‌بینید و تأییدش می‌کنید.',
+          message: 'درخواست مشتری‌ها را همین‌جا می‌بینید و تأیید می‌کنید.',
         },
         past: {title: 'هنوز سابقه‌ای ندارید', message: 'کارهای تمام‌شده و لغوشده اینجا می‌مانند.'},
       },
@@ -95,6 +97,7 @@ export const followUpsMessages = {
       edit: 'تغییر زمان',
     },
     results: {
+      propose: 'برای مشتری فرستاده شد',
       acceptProposal: 'زمان تازه قطعی شد',
       skipVisit: 'این نوبت لغو شد',
       endSeries: 'همهٔ نوبت‌ها لغو شد',
@@ -166,7 +169,7 @@ export const followUpsMessages = {
     },
   },
   afterCall: {
-    title: 'تماس با {{name}} چه شد؟',
+    title: 'تماس با {{name}} چه\u00a0شد؟',
     agreed: 'قرار گذاشتیم',
     agreedHint: 'زمانش را ثبت کنید تا به هر دوی شما یادآوری کنیم.',
     noAnswer: 'جواب نداد؟ نفر بعدی:',
@@ -175,6 +178,5 @@ export const followUpsMessages = {
   proposal: {
     message: 'تا وقتی {{name}} قبول نکند، زمان قرار همان {{time}} می‌ماند.',
     submit: 'فرستادن پیشنهاد',
-    sent: 'برای مشتری فرستاده شد',
   },
 };

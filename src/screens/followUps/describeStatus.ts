@@ -1,0 +1,69 @@
+import {
+  findNextReminderTime,
+  findOpenProposal,
+  getFollowUpDisplayState,
+  type EpochMs,
+  type FollowUp,
+  type FollowUpClosure,
+  type Language,
+} from '@havali/domain';
+import type {TFunction} from 'i18next';
+import {describeFullTime} from '../../i18n/describeSchedule';
+import {getOwnRole} from '../../store/sessionStore';
+
+/** Returns whether `scheduledAt` passed without the provider's acknowledgement of a move. */
+export function isTimeChangeNotAnswered(followUp: FollowUp, now: EpochMs): boolean {
+  const state = getFollowUpDisplayState(followUp, now);
+  return followUp.isTimeChanged && (state === 'AwaitingDone' || state === 'Missed');
+}
+
+function describeClosure(
+  t: TFunction,
+  followUp: FollowUp,
+  {actor, reason, isSeriesEnd}: FollowUpClosure,
+): string {
+  const role = getOwnRole(followUp);
+  const {state, series} = followUp;
+  const sentences = [
+    state === 'Declined'
+      ? t(`followUpDetail.explanations.Declined.${role}`)
+      : t(`followUpDetail.cancelledBy.${actor === role ? 'self' : actor}`),
+    series &&
+      series.visitNumber < series.visitCount &&
+      t(isSeriesEnd ? 'followUpDetail.seriesEnded' : 'followUpDetail.visitSkipped'),
+    reason && t('followUpDetail.reason', {reason: t(`followUps.reasons.${reason}`)}),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** Returns the status and the next step for the user's role; null for Confirmed, which has none. */
+export function describeStatus(
+  t: TFunction,
+  language: Language,
+  followUp: FollowUp,
+  now: EpochMs,
+): string | null {
+  const role = getOwnRole(followUp);
+  const state = getFollowUpDisplayState(followUp, now);
+  const proposedTime = findOpenProposal(followUp, now);
+  if (proposedTime !== null) {
+    const time = describeFullTime(t, language, proposedTime);
+    return t(`followUpDetail.explanations.Proposed.${role}`, {time});
+  }
+  if (state === 'Confirmed') {
+    return null;
+  }
+  if (followUp.closure) {
+    return describeClosure(t, followUp, followUp.closure);
+  }
+  if (state === 'NotAnswered' && followUp.proposedTime) {
+    return t(`followUpDetail.proposalExpired.${role}`);
+  }
+  if (state === 'Pending' && role === 'provider' && findNextReminderTime(followUp, now) === null) {
+    return t('followUpDetail.confirmWithoutReminder');
+  }
+  const explanation = t(`followUpDetail.explanations.${state}.${role}`);
+  return isTimeChangeNotAnswered(followUp, now)
+    ? `${t(`followUpDetail.timeChangeNotAnswered.${role}`)} ${explanation}`
+    : explanation;
+}
