@@ -1,6 +1,7 @@
 import {readIndexRows} from '../../../test/support/listingIndex';
 import {
   createCatalogContext,
+  listRetainedFileKeys,
   prepareRegistration,
   readProvider,
   setUpPendingProvider,
@@ -135,6 +136,13 @@ describe('registerProvider', () => {
     expect(await registerProvider(context, caller, input)).toEqual({providerId: 'p1'});
   });
 
+  it('accepts a retry that arrives after the approval', async () => {
+    const {context, caller, input} = await setUpPendingProvider();
+    await context.collections.providers.doc('p1').update({status: 'Verified'});
+
+    expect(await registerProvider(context, caller, input)).toEqual({providerId: 'p1'});
+  });
+
   it('stores one identity document after a retry', async () => {
     const {context, caller, input} = await setUpPendingProvider();
 
@@ -144,21 +152,70 @@ describe('registerProvider', () => {
       {providerId: 'p1', fileKey: input.identityFileKey, status: 'Pending'},
     ]);
   });
+});
 
-  it('rejects a second profile for the account', async () => {
+describe('a registration that is corrected after a lost response', () => {
+  it('updates the existing profile', async () => {
     const {context, caller, input} = await setUpPendingProvider();
-    const photoKey = await uploadImage(context, caller, 'profile');
 
-    await expect(registerProvider(context, caller, {...input, photoKey})).rejects.toMatchObject({
-      code: 'providerExists',
-    });
+    await registerProvider(context, caller, {...input, displayName: 'Reza Amini'});
+
+    expect(await readDocuments(context.collections.providers)).toMatchObject([
+      {id: 'p1', displayName: 'Reza Amini', status: 'PendingVerification'},
+    ]);
   });
 
-  it('does not report success for a repeated registration with another name', async () => {
+  it('replaces the identity document', async () => {
     const {context, caller, input} = await setUpPendingProvider();
+    const identityFileKey = await uploadImage(context, caller, 'identity');
 
-    const registration = registerProvider(context, caller, {...input, displayName: 'Reza Amini'});
+    await registerProvider(context, caller, {...input, identityFileKey});
 
-    await expect(registration).rejects.toMatchObject({code: 'providerExists'});
+    expect(await readDocuments(context.collections.identityDocuments)).toMatchObject([
+      {providerId: 'p1', fileKey: identityFileKey, status: 'Pending'},
+    ]);
+  });
+
+  it('gives the replacement an id that an admin has not seen', async () => {
+    const {context, caller, input} = await setUpPendingProvider();
+    const [firstDocument] = await readDocuments(context.collections.identityDocuments);
+    const identityFileKey = await uploadImage(context, caller, 'identity');
+
+    await registerProvider(context, caller, {...input, identityFileKey});
+
+    expect((await context.collections.identityDocuments.doc(firstDocument.id).get()).exists).toBe(
+      false,
+    );
+  });
+
+  it('retains only the new images', async () => {
+    const {context, caller, input} = await setUpPendingProvider();
+    const photoKey = await uploadImage(context, caller, 'profile');
+    const identityFileKey = await uploadImage(context, caller, 'identity');
+
+    await registerProvider(context, caller, {...input, photoKey, identityFileKey});
+
+    expect(await listRetainedFileKeys(context)).toEqual([photoKey, identityFileKey]);
+  });
+
+  it.each(['photoKey', 'identityFileKey'])("rejects another user's %s", async fieldName => {
+    const {context, caller, input} = await setUpPendingProvider();
+    const {input: otherInput} = await prepareRegistration(context);
+
+    const correction = registerProvider(context, caller, {
+      ...input,
+      [fieldName]: otherInput[fieldName],
+    });
+
+    await expect(correction).rejects.toMatchObject({code: 'invalidFileKey'});
+  });
+
+  it.each(['Verified', 'Rejected', 'Suspended'])('is refused for a %s provider', async status => {
+    const {context, caller, input} = await setUpPendingProvider();
+    await context.collections.providers.doc('p1').update({status});
+
+    const correction = registerProvider(context, caller, {...input, displayName: 'Reza Amini'});
+
+    await expect(correction).rejects.toMatchObject({code: 'providerExists'});
   });
 });

@@ -7,23 +7,107 @@ import {
   type ProviderProfile,
   type ProviderRegistration,
 } from '@havali/domain';
+import type {Transaction} from 'firebase-admin/firestore';
 import {defineUserCallable} from '../core/callable';
 import {requireUser} from '../core/caller';
+import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
 import {saveProvider} from '../listings/saveProvider';
-import {attachUpload, requirePendingUpload} from '../media/uploads';
+import {attachUpload, releaseUpload, requirePendingUpload} from '../media/uploads';
 import {createPendingDocument} from './pendingDocument';
 import {resolveProfileFields} from './resolveProfileFields';
 
-/** Returns `id`, or the existing profile's id when `registration` repeats the one that created it. */
+/** Each call generates a new id, so an admin's decision on a replaced document fails. */
+async function insertIdentityDocument(
+  context: Context,
+  transaction: Transaction,
+  provider: ProviderProfile,
+  fileKey: string,
+): Promise<void> {
+  const reference = context.collections.identityDocuments.doc();
+  transaction.create(
+    reference,
+    createPendingDocument(context, provider, {id: reference.id, fileKey}),
+  );
+  await attachUpload(context, transaction, fileKey);
+}
+
+async function insertRegistration(
+  context: Context,
+  transaction: Transaction,
+  provider: ProviderProfile,
+  identityFileKey: string,
+): Promise<void> {
+  const {id, userId, photoKey} = provider;
+  await requirePendingUpload(context, transaction, {userId, kind: 'profile', fileKey: photoKey});
+  await requirePendingUpload(context, transaction, {
+    userId,
+    kind: 'identity',
+    fileKey: identityFileKey,
+  });
+
+  await saveProvider(context, transaction, null, provider);
+  transaction.update(context.collections.users.doc(userId), {providerId: id});
+  await attachUpload(context, transaction, photoKey);
+  await insertIdentityDocument(context, transaction, provider, identityFileKey);
+}
+
+/** Replaces `provider` with `correctedProvider`. Throws `providerExists` once an admin has decided. */
+async function correctRegistration(
+  context: Context,
+  transaction: Transaction,
+  provider: ProviderProfile,
+  correctedProvider: ProviderProfile,
+  identityFileKey: string,
+): Promise<void> {
+  const {id, userId, photoKey, status} = correctedProvider;
+  const {docs: documents} = await transaction.get(
+    context.collections.identityDocuments.where('providerId', '==', id),
+  );
+  const isDocumentNew = documents.every(document => document.data().fileKey !== identityFileKey);
+  const isPhotoNew = photoKey !== provider.photoKey;
+  if (!isDocumentNew && isDeepStrictEqual(provider, correctedProvider)) {
+    return;
+  }
+  if (status !== 'PendingVerification') {
+    throw new AppError('providerExists', `The caller already owns ${status} provider ${id}`);
+  }
+  if (isPhotoNew) {
+    await requirePendingUpload(context, transaction, {userId, kind: 'profile', fileKey: photoKey});
+  }
+  if (isDocumentNew) {
+    await requirePendingUpload(context, transaction, {
+      userId,
+      kind: 'identity',
+      fileKey: identityFileKey,
+    });
+  }
+
+  await saveProvider(context, transaction, provider, correctedProvider);
+  if (isPhotoNew) {
+    releaseUpload(context, transaction, userId, provider.photoKey);
+    await attachUpload(context, transaction, photoKey);
+  }
+  if (isDocumentNew) {
+    for (const document of documents) {
+      transaction.delete(document.ref);
+      releaseUpload(context, transaction, userId, document.data().fileKey);
+    }
+    await insertIdentityDocument(context, transaction, provider, identityFileKey);
+  }
+}
+
+/**
+ * Returns `id`, or the id of the user's existing profile. In that case the call is a retry, or a
+ * form that was corrected after a lost response.
+ */
 export async function createProvider(
   context: Context,
   {id, userId}: Pick<ProviderProfile, 'id' | 'userId'>,
   {identityFileKey, ...fields}: ProviderRegistration,
 ): Promise<string> {
-  const {identityDocuments, providers, users} = context.collections;
   const profileFields = await resolveProfileFields(context, fields);
-  const provider: ProviderProfile = {
+  const newProvider: ProviderProfile = {
     id,
     userId,
     ...OPTIONAL_PROFILE_DEFAULTS,
@@ -42,35 +126,17 @@ export async function createProvider(
 
   return context.firestore.runTransaction(async transaction => {
     const {providerId} = await requireUser(context, userId, transaction);
-    if (providerId !== null) {
-      const existingProvider = (await transaction.get(providers.doc(providerId))).data();
-      // With other values, a success would claim that they were stored.
-      if (isDeepStrictEqual(existingProvider, {...existingProvider, ...profileFields})) {
-        return providerId;
-      }
-      throw new AppError('providerExists', `The caller already owns provider ${providerId}`);
+    if (providerId === null) {
+      await insertRegistration(context, transaction, newProvider, identityFileKey);
+      return id;
     }
-    await requirePendingUpload(context, transaction, {
-      userId,
-      kind: 'profile',
-      fileKey: provider.photoKey,
-    });
-    await requirePendingUpload(context, transaction, {
-      userId,
-      kind: 'identity',
-      fileKey: identityFileKey,
-    });
-
-    await saveProvider(context, transaction, null, provider);
-    const document = identityDocuments.doc();
-    transaction.create(
-      document,
-      createPendingDocument(context, provider, {id: document.id, fileKey: identityFileKey}),
+    const provider = requireData(
+      await transaction.get(context.collections.providers.doc(providerId)),
     );
-    transaction.update(users.doc(userId), {providerId: id});
-    await attachUpload(context, transaction, provider.photoKey);
-    await attachUpload(context, transaction, identityFileKey);
-    return id;
+    const prices = provider.prices.filter(({skillId}) => fields.categoryIds.includes(skillId));
+    const correctedProvider = {...provider, ...profileFields, prices};
+    await correctRegistration(context, transaction, provider, correctedProvider, identityFileKey);
+    return providerId;
   });
 }
 
