@@ -1,4 +1,3 @@
-import type {FakeDeviceState} from '../../dev/fakes/fakeDeviceState';
 import {updateProviderDraft, type WizardStep} from '../../src/store/providerDraftStore';
 import {installFakeMediaStore} from './providerApp';
 import {createTestApp, pressControl} from './testApp';
@@ -8,16 +7,16 @@ export async function openWizard() {
   await pressControl('Become a specialist');
 }
 
-async function createCustomerApp(deviceState: Partial<FakeDeviceState> = {}) {
-  const app = createTestApp(deviceState);
+async function createCustomerApp() {
+  const app = createTestApp();
   const {id: userId} = await app.backend.insertUser({phone: '09351112233'});
   return {...app, userId, mediaStore: installFakeMediaStore(app, userId)};
 }
 
-/** Opens the wizard on a draft at `step`. Fields that `values` omits have their defaults. */
-export async function launchWizardAt(step: WizardStep, values = {}, deviceState = {}) {
-  const app = await createCustomerApp(deviceState);
-  updateProviderDraft({step, values});
+/** Opens the wizard on a draft at `step`, with the default values. */
+export async function launchWizardAt(step: WizardStep) {
+  const app = await createCustomerApp();
+  updateProviderDraft({step});
   await app.launchSignedIn(app.userId);
   await openWizard();
   return app;

@@ -1,6 +1,7 @@
+import {createProviderLink} from '@havali/domain';
 import {expect, test} from '@playwright/test';
 import {callAsAdmin} from '../../dev/devServerClient';
-import {backend, getVisibleText, launchApp, pressControl, updateDevice} from '../browser/app';
+import {backend, getVisibleText, launchApp, openLink, pressControl, readDevice, updateDevice} from '../browser/app';
 import {insertCity} from '../browser/insertCity';
 import {insertPortfolio, launchAsNewProvider} from '../browser/providerAccount';
 import {completeWizard, launchWizard, uploadPhoto} from '../browser/providerWizard';
@@ -23,6 +24,12 @@ async function readDocumentsWhere(collectionName: string, fieldName: string, val
   return docs.map(snapshot => snapshot.data());
 }
 
+async function approveSubmission(callableName, providerId: string) {
+  const approvals = await callAsAdmin('listPendingApprovals', {});
+  const {id, fingerprint} = approvals.find(approval => approval.providerId === providerId);
+  await callAsAdmin(callableName, {id, fingerprint, decision: {status: 'Approved'}});
+}
+
 test('acceptance 2: a new provider is findable only after an admin approves', async ({
   page,
   browser,
@@ -40,9 +47,7 @@ test('acceptance 2: a new provider is findable only after an admin approves', as
   await expect(pageBeforeApproval.getByText(/only the names on this phone/)).toBeHidden();
   await pageBeforeApproval.close();
 
-  const approvals = await callAsAdmin('listPendingApprovals', {});
-  const {id, fingerprint} = approvals.find(({providerId}) => providerId === provider.id);
-  await callAsAdmin('decideIdentityDocument', {id, fingerprint, decision: {status: 'Approved'}});
+  await approveSubmission('decideIdentityDocument', provider.id);
 
   const pageAfterApproval = await searchAsGuest(browser, cityId, 'Daneshvar');
   const result = pageAfterApproval.getByRole('button', {name: /Kaveh Daneshvar/});
@@ -107,4 +112,44 @@ test('a Rejected provider sends a new identity document', async ({page}) => {
   await expect
     .poll(() => readDocumentsWhere('providers', 'userId', userId))
     .toMatchObject([{status: 'PendingVerification'}]);
+});
+
+test('an approval that arrives while the app is closed shows at the next connection', async ({page}) => {
+  test.slow();
+  const cityId = await insertCity();
+  const userId = await launchWizard(page, 'Kaveh Daneshvar', cityId);
+  await completeWizard(page, 'Test City');
+  await expect(getVisibleText(page, 'We are checking your document')).toBeVisible();
+  const [provider] = await readDocumentsWhere('providers', 'userId', userId);
+  await updateDevice(page, {isAppOpen: false});
+  await approveSubmission('decideIdentityDocument', provider.id);
+
+  await updateDevice(page, {isAppOpen: true, isOnline: false});
+  await expect(getVisibleText(page, /^Offline\. Last updated/)).toBeVisible();
+  await updateDevice(page, {isOnline: true});
+
+  await expect(getVisibleText(page, 'Your page is live in Test City')).toBeVisible();
+  await expect
+    .poll(async () => (await readDevice(page)).notifications)
+    .toMatchObject([{title: 'Your identity is verified'}]);
+});
+
+test("an approved license shows its chosen type on a customer's phone", async ({page, browser}) => {
+  test.slow();
+  const {id} = await launchAsNewProvider(page, {status: 'Verified', cityId: await insertCity()});
+  await pressControl(page, /^Licenses/);
+  await pressControl(page, 'Add a license');
+  await pressControl(page, 'Vocational certificate', 'radio');
+  await page.getByLabel('License title').fill('Gas fitting');
+  await uploadPhoto(page);
+  await pressControl(page, 'Send for review');
+  await expect(getVisibleText(page, 'Under review')).toBeVisible();
+
+  await approveSubmission('decideLicense', id);
+
+  const customerPage = await browser.newPage();
+  await launchApp(customerPage);
+  await openLink(customerPage, createProviderLink(id));
+  await expect(getVisibleText(customerPage, /Vocational certificate/)).toBeVisible();
+  await customerPage.close();
 });

@@ -16,7 +16,7 @@ export interface ImageUpload {
   fileKey: string | undefined;
   startUpload: (fileName: string) => void;
   /** Must be called when the form is sent or discarded; until then the image outlives a restart. */
-  clearUpload: () => void;
+  clearUpload: () => Promise<void>;
 }
 
 /** `onUploaded` is also called on mounting, if the field already has an uploaded image. */

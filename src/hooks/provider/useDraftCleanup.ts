@@ -1,16 +1,21 @@
+import type {ProviderStatus} from '@havali/domain';
 import {useEffect} from 'react';
 import {clearProviderDraft} from '../../store/providerDraftStore';
 import {clearFormImage} from '../../sync/media/formImages';
 import {useSync} from '../useSync';
 
-/** Deletes the wizard's draft and its images once the account has a provider profile. */
-export function useDraftCleanup(hasProfile: boolean): void {
+/**
+ * Deletes the drafts and identity images that a provider with `status` can no longer submit. The
+ * forms cannot do this themselves, because the app may be closed before their response arrives.
+ */
+export function useDraftCleanup(status: ProviderStatus): void {
   const sync = useSync();
   useEffect(() => {
-    if (hasProfile) {
-      clearProviderDraft();
-      clearFormImage(sync, 'wizardPhoto');
-      clearFormImage(sync, 'wizardIdentity');
+    clearProviderDraft();
+    clearFormImage(sync, 'wizardPhoto');
+    clearFormImage(sync, 'wizardIdentity');
+    if (status !== 'Rejected') {
+      clearFormImage(sync, 'identity');
     }
-  }, [hasProfile, sync]);
+  }, [status, sync]);
 }

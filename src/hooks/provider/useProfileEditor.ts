@@ -10,7 +10,7 @@ import {
   type ProviderProfile,
   type ProviderProfileFields,
 } from '@havali/domain';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {useCatalog} from '../directory/useCatalog';
 import {useImageUpload, type ImageUpload} from '../media/useImageUpload';
@@ -56,6 +56,21 @@ export function useProfileEditor(
   const photoUpload = useImageUpload('profilePhoto', fileKey =>
     form.setValue('photoKey', fileKey, {shouldDirty: true}),
   );
+  // After a lost response the upload remains on the phone, and Save would submit it again.
+  const isUploadSubmitted =
+    photoUpload.fileKey !== undefined &&
+    !photoUpload.isUnsent &&
+    [provider.photoKey, change?.fields.photoKey].includes(photoUpload.fileKey);
+  const discardUpload = useEffectEvent(() => {
+    photoUpload.clearUpload();
+    form.setValue('photoKey', savedFields.photoKey, {shouldDirty: true});
+  });
+  useEffect(() => {
+    if (isUploadSubmitted) {
+      discardUpload();
+    }
+  }, [isUploadSubmitted]);
+
   const update = useCallable('updateProviderProfile', {
     onSuccess({hasPendingChange}) {
       photoUpload.clearUpload();

@@ -4,6 +4,7 @@ import {
   findInvalidStep,
   type ProviderRegistration,
 } from '@havali/domain';
+import {useState} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {isUploadExpired} from '../../services/api/uploadsApi';
 import {
@@ -11,7 +12,7 @@ import {
   useProviderDraftStore,
   type WizardStep,
 } from '../../store/providerDraftStore';
-import {useSessionStore} from '../../store/sessionStore';
+import {useOwnProviderId, useSessionStore} from '../../store/sessionStore';
 import {useImageUpload, type ImageUpload} from '../media/useImageUpload';
 import {useCallable, type CallableMutation} from '../useCallable';
 import {useLocale} from '../useLocale';
@@ -25,6 +26,8 @@ export interface ProviderWizard {
   stepIndex: number;
   uploads: Record<'photo' | 'identity', ImageUpload>;
   registration: CallableMutation<'registerProvider'>;
+  /** True once the account has a profile and no correction of it is unsent. */
+  isFinished: boolean;
   openStep: (step: WizardStep) => void;
   openPreviousStep: () => void;
   /** Validates the step and opens the next one; on the summary, sends the registration. */
@@ -39,6 +42,9 @@ export function useProviderWizard(): ProviderWizard {
   const toast = useToast();
   const form = useDraftForm();
   const step = useProviderDraftStore(draft => draft.step);
+  const hasProfile = useOwnProviderId() !== null;
+  // After a lost response, the profile can appear while the user is changing its values.
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const stepIndex = WIZARD_STEPS.indexOf(step);
   const uploads = {
     photo: useImageUpload('wizardPhoto', fileKey => form.setValue('photoKey', fileKey)),
@@ -49,13 +55,24 @@ export function useProviderWizard(): ProviderWizard {
   const registration = useCallable('registerProvider', {
     onSuccess({providerId}) {
       toast.showSuccess(t('providerWizard.submitted'));
+      setIsCorrecting(false);
       // On a slow connection, the user document's listener reports this much later.
       useSessionStore.setState(({user}) => ({user: user && {...user, providerId}}));
     },
-    onError: ({code}) => code === 'invalidFileKey' && discardExpiredUploads(),
+    async onError({code}) {
+      if (code === 'invalidFileKey') {
+        await discardExpiredUploads();
+      } else if (code === 'providerExists') {
+        toast.showWarning(t('providerWizard.alreadyDecided'));
+        setIsCorrecting(false);
+      }
+    },
   });
 
   function openStep(nextStep: WizardStep): void {
+    if (registration.error?.code === 'outcomeUnknown') {
+      setIsCorrecting(true);
+    }
     updateProviderDraft({step: nextStep});
   }
 
@@ -83,7 +100,7 @@ export function useProviderWizard(): ProviderWizard {
       await form.handleSubmit(values => registration.mutate(values), openInvalidStep)();
     } else if (await form.trigger(STEP_FIELD_NAMES[step], {shouldFocus: true})) {
       registration.reset();
-      // A correction that started from the summary returns straight to it.
+      // An edit that was opened from the summary skips the remaining steps.
       const isComplete = findInvalidStep(REGISTRATION_STEPS, form.getValues()) === undefined;
       openStep(isComplete ? 'summary' : WIZARD_STEPS[stepIndex + 1]);
     }
@@ -95,6 +112,7 @@ export function useProviderWizard(): ProviderWizard {
     stepIndex,
     uploads,
     registration,
+    isFinished: hasProfile && !isCorrecting,
     openStep,
     openPreviousStep: () => openStep(WIZARD_STEPS[stepIndex - 1]),
     submitStep,

@@ -3,6 +3,17 @@ import {renderComponent} from '../../../test/app/renderComponent';
 import {createProviderFixture} from '../../../test/support/fixtures';
 import {DashboardHeader} from './DashboardHeader';
 
+it.each([
+  ['Verified', 'Your page is live in Tehran'],
+  ['PendingVerification', 'Under review'],
+  ['Rejected', 'Not approved'],
+  ['Suspended', 'Suspended'],
+])('describes %s as "%s"', (status, expectedText) => {
+  renderComponent(<DashboardHeader provider={createProviderFixture({status})} />);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 it('does not truncate a long Persian name in the English greeting', () => {
   const provider = createProviderFixture({displayName: 'سیده فاطمه میرمحمدصادقی طباطبایی'});
 

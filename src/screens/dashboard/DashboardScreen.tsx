@@ -7,12 +7,13 @@ import {ScrollScreen} from '../../components/layout/Screen';
 import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useCallStatistics} from '../../hooks/dashboard/useCallStatistics';
+import {useDraftCleanup} from '../../hooks/provider/useDraftCleanup';
 import {useOwnProvider} from '../../hooks/provider/useOwnProvider';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useNow} from '../../store/clockStore';
 import {ExpiredPriceCard} from '../statedDetails/ExpiredPriceCard';
 import {NextVisit} from './NextVisit';
-import {OpenStatusCard} from './OpenStatusCard';
+import {AvailabilityCard} from './AvailabilityCard';
 import {DashboardHeader} from './DashboardHeader';
 import {DashboardMenu} from './DashboardMenu';
 import {IncomingRequests} from './IncomingRequests';
@@ -43,6 +44,7 @@ function DashboardContent({provider}: {provider: ProviderProfile}): ReactElement
   const {status, statusReason} = provider;
   const isVerified = status === 'Verified';
   const hasActivity = useHasActivity(provider);
+  useDraftCleanup(status);
   return (
     <>
       {!isVerified && <StatusCard status={status} reason={statusReason} />}
@@ -55,7 +57,7 @@ function DashboardContent({provider}: {provider: ProviderProfile}): ReactElement
       {isVerified && hasActivity && <Statistics provider={provider} />}
       {status !== 'Suspended' && <ProfileChecklist provider={provider} />}
       {isVerified && !hasActivity && <SharePanel provider={provider} />}
-      {isVerified && <OpenStatusCard provider={provider} />}
+      {isVerified && <AvailabilityCard provider={provider} />}
       <DashboardMenu provider={provider} />
       {isVerified && hasActivity && <SharePanel provider={provider} />}
     </>

@@ -21,6 +21,8 @@ export function IdentityResubmission(): ReactElement {
       upload.clearUpload();
       toast.showSuccess(t('identityDocument.sent'));
     },
+    // The upload has expired, or is the rejected document of an unconfirmed submission.
+    onError: ({code}) => code === 'invalidFileKey' && upload.clearUpload(),
   });
   const {fileKey = ''} = upload;
   return (
@@ -34,13 +36,12 @@ export function IdentityResubmission(): ReactElement {
         upload={upload}
         fileKey={fileKey}
       />
-      {fileKey !== '' && (
-        <OnlineSubmitButton
-          label={t('media.sendForReview')}
-          mutation={submission}
-          onPress={() => submission.mutate({id: documentId, fileKey})}
-        />
-      )}
+      <OnlineSubmitButton
+        label={t('media.sendForReview')}
+        mutation={submission}
+        disabled={fileKey === '' || upload.isUnsent}
+        onPress={() => submission.mutate({id: documentId, fileKey})}
+      />
     </Column>
   );
 }

@@ -31,7 +31,7 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
     'licenses',
     'license',
   );
-  const {control, formState, handleSubmit} = useSchemaForm(licenseFormSchema, {
+  const {control, formState, handleSubmit, reset} = useSchemaForm(licenseFormSchema, {
     type: 'other',
     title: '',
     fileKey: '',
@@ -50,6 +50,13 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
     }
     upload.clearUpload();
     onClose();
+  }
+
+  /** The restored upload belongs to the earlier license. */
+  async function startAnotherLicense(): Promise<void> {
+    await upload.clearUpload();
+    reset();
+    replaceId();
   }
 
   const form = (
@@ -92,12 +99,12 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
   return (
     <FormSheet
       title={t('licenseManager.add')}
-      hasChanges={formState.isDirty || upload.isUnsent}
+      hasChanges={!earlierDocumentQuery.data && (formState.isDirty || upload.isUnsent)}
       onClose={closeSheet}>
       <QueryBoundary query={earlierDocumentQuery} skeleton={<CardListSkeleton count={1} />}>
         {earlierLicense =>
           earlierLicense ? (
-            <EarlierLicense license={earlierLicense} onAddAnother={replaceId} />
+            <EarlierLicense license={earlierLicense} onAddAnother={startAnotherLicense} />
           ) : (
             form
           )

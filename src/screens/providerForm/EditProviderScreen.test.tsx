@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {PROVIDER_ID, openProviderPage} from '../../../test/app/directory';
+import {failRequests} from '../../../test/app/interceptRequest';
 import {launchAsProvider} from '../../../test/app/providerApp';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {fillField, pressControl} from '../../../test/app/testApp';
@@ -147,6 +148,25 @@ it('does not save the previous photo after its replacement fails', async () => {
   await pressControl('Back');
 
   expect(await screen.findByRole('button', {name: 'Save changes'})).toBeDisabled();
+});
+
+it('does not restore a rejected photo whose submission had no response', async () => {
+  const app = await launchEditor();
+  await pressControl(/^Profile photo/);
+  await pressControl('Gallery');
+  await screen.findByText('Uploaded');
+  await pressControl('Continue');
+  failRequests('updateProviderProfile', {isHandledByServer: true});
+  await pressControl('Save changes');
+  await screen.findByText(/^We could not confirm this/);
+  await app.backend.mergeDocument(`profileChanges/${PROVIDER_ID}`, {status: 'Rejected'});
+
+  await app.restartApp();
+  await openProviderPage(app);
+  await pressControl('Edit profile');
+
+  // The card offers this button only while the form has no unsaved change.
+  expect(await screen.findByRole('button', {name: 'Got it'})).toBeOnTheScreen();
 });
 
 it('saves a photo that was chosen before a restart', async () => {

@@ -31,7 +31,7 @@ interface ProfileEditorFormProps {
 
 function EditorStep({editor, step}: {editor: ProfileEditor; step: ProfileStep}): ReactElement {
   const {t} = useLocale();
-  // Every way of going back leads to the overview, with the entered values kept.
+  // Any back action opens the overview instead of closing the screen, so the form keeps its values.
   usePreventRemove(true, () => editor.openStep(undefined));
   return (
     <ScrollScreen

@@ -1,10 +1,8 @@
 import {useEffect, type ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {ScrollScreen} from '../../components/layout/Screen';
-import {useDraftCleanup} from '../../hooks/provider/useDraftCleanup';
 import {useProviderWizard, type ProviderWizard} from '../../hooks/provider/useProviderWizard';
 import type {RootScreenProps} from '../../navigation/routes';
-import {useOwnProviderId} from '../../store/sessionStore';
 import {ContactVisibilityBanner} from './fields/ContactVisibilityBanner';
 import {IdentityField} from './fields/IdentityField';
 import {ProfileStepFields} from './fields/ProfileStepFields';
@@ -34,32 +32,31 @@ function StepContent({wizard}: {wizard: ProviderWizard}): ReactElement {
   }
 }
 
-function WizardForm(): ReactElement {
-  const wizard = useProviderWizard();
-  return (
-    <FormProvider {...wizard.form}>
-      {/* The key resets the scroll offset at each step. */}
-      <ScrollScreen
-        key={wizard.step}
-        header={<WizardHeader stepIndex={wizard.stepIndex} />}
-        footer={<WizardFooter wizard={wizard} />}>
-        <StepHeading step={wizard.step} />
-        <StepContent wizard={wizard} />
-      </ScrollScreen>
-    </FormProvider>
-  );
-}
-
 /** Redirects to the dashboard as soon as the account has a profile, new or existing. */
 export function ProviderWizardScreen({
   navigation,
 }: RootScreenProps<'ProviderWizard'>): ReactElement | null {
-  const hasProfile = useOwnProviderId() !== null;
-  useDraftCleanup(hasProfile);
+  const wizard = useProviderWizard();
+  const {form, step, stepIndex, isFinished} = wizard;
   useEffect(() => {
-    if (hasProfile) {
+    if (isFinished) {
       navigation.replace('DashboardLink');
     }
-  }, [hasProfile, navigation]);
-  return hasProfile ? null : <WizardForm />;
+  }, [isFinished, navigation]);
+
+  if (isFinished) {
+    return null;
+  }
+  return (
+    <FormProvider {...form}>
+      {/* The key resets the scroll offset at each step. */}
+      <ScrollScreen
+        key={step}
+        header={<WizardHeader stepIndex={stepIndex} />}
+        footer={<WizardFooter wizard={wizard} />}>
+        <StepHeading step={step} />
+        <StepContent wizard={wizard} />
+      </ScrollScreen>
+    </FormProvider>
+  );
 }

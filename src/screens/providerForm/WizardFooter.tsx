@@ -9,13 +9,14 @@ import {Row} from '../../components/layout/Layout';
 import {UploadStatus} from '../../components/media/UploadStatus';
 import {OfflineBanner} from '../../components/feedback/OfflineBanner';
 import {Text} from '../../components/text/Text';
+import {useIsInDoubleTapInterval} from '../../hooks/provider/useIsInDoubleTapInterval';
 import type {ProviderWizard} from '../../hooks/provider/useProviderWizard';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useBackPress} from '../../hooks/useBackPress';
 import {useLocale} from '../../hooks/useLocale';
 import {StepErrorHint} from './StepErrorHint';
 
-/** Android's back button acts like this one while it is enabled. */
+/** While it is enabled, it also handles Android's back press. */
 function PreviousStepButton({
   disabled,
   onPress,
@@ -39,6 +40,7 @@ function PreviousStepButton({
 export function WizardFooter({wizard}: {wizard: ProviderWizard}): ReactElement {
   const {t} = useLocale();
   const isOnline = useIsOnline();
+  const isInDoubleTapInterval = useIsInDoubleTapInterval();
   const {form, step, uploads, registration} = wizard;
   const skillIds = useWatch({control: form.control, name: 'categoryIds'});
   const isSummary = step === 'summary';
@@ -71,7 +73,7 @@ export function WizardFooter({wizard}: {wizard: ProviderWizard}): ReactElement {
         <Button
           label={t(isSummary ? 'media.sendForReview' : 'common.continue')}
           isLoading={registration.isPending}
-          disabled={hasUnsentImage || (isSummary && !isOnline)}
+          disabled={hasUnsentImage || (isSummary && (!isOnline || isInDoubleTapInterval))}
           onPress={wizard.submitStep}
           style={styles.primary}
         />

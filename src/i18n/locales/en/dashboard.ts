@@ -19,7 +19,7 @@ export const dashboardMessages = {
       },
       Suspended: {
         title: 'Your page is suspended',
-        message: 'Customers cannot find you for now. Write to support to resolve this.',
+        message: 'Customers cannot find you for now, and their open follow-ups with you are cancelled.',
       },
     },
     nextVisit: 'Next job',
@@ -70,7 +70,7 @@ export const dashboardMessages = {
     },
     share: {
       title: 'Spread the word',
-      message: 'Send your page to past customers, so that they can review and recommend you.',
+      message: 'Send your page to past customers, so that they can call you again and recommend you.',
       action: 'Share my page',
     },
   },

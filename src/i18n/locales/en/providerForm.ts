@@ -86,12 +86,14 @@ export const providerFormMessages = {
     documentPrivacy: 'Who sees it',
     offline: 'You are offline. Your answers are saved; send them once you are connected.',
     uploadExpired: 'We keep an unsent photo for only a few days. Add this one again.',
+    alreadyDecided:
+      'We have already reviewed your registration, so these changes were not saved. Make them in Edit profile.',
     submitted: 'Your profile was sent for review',
   },
   editProvider: {
     title: 'Edit profile',
     approvalRule:
-      'A new name, photo or number appears after we approve it. Other changes appear at once.',
+      'A new name, photo or number appears after we approve it. Other changes apply at once.',
     offline: 'You are offline. Connect to the internet to save changes.',
     save: 'Save changes',
     saved: 'Your changes are saved',
@@ -99,7 +101,7 @@ export const providerFormMessages = {
     change: {
       Pending: {
         title: 'Waiting for approval',
-        message: 'Until then, customers see your previous details.',
+        message: 'Until then, your page keeps its previous details.',
       },
       Rejected: {
         title: 'Your change was not approved',

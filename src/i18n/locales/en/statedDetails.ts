@@ -28,7 +28,7 @@ export const statedDetailsMessages = {
   },
   nightCalls: {
     title: 'I take urgent calls at night',
-    hint: 'You show as open every night from {{hours}}.',
+    hint: 'Unless you are away, you show as open every night from {{hours}}.',
   },
   skillPresets: {
     hint: 'Start from your trade, or choose skills one by one.',

@@ -2,7 +2,7 @@ export const dashboardMessages = {
   dashboard: {
     greeting: 'سلام، {{name}}',
     statusLine: {
-      Verified: 'صفحهٔ شما در {{city}} فعال است',
+      Verified: 'صفحه‌تان در {{city}} فعال است',
       PendingVerification: 'در حال بررسی',
       Rejected: 'تأیید نشده',
       Suspended: 'تعلیق شده',
@@ -19,7 +19,7 @@ export const dashboardMessages = {
       },
       Suspended: {
         title: 'صفحهٔ شما تعلیق شده است',
-        message: 'فعلاً مشتری‌ها شما را نمی‌بینند. برای حل مشکل به پشتیبانی پیام بدهید.',
+        message: 'فعلاً مشتری‌ها شما را نمی‌بینند و قرارهای بازشان با شما لغو شده است.',
       },
     },
     nextVisit: 'کار بعدی',
@@ -70,7 +70,7 @@ export const dashboardMessages = {
     },
     share: {
       title: 'خودتان را معرفی کنید',
-      message: 'صفحه‌تان را برای مشتری‌های قبلی بفرستید تا نظر بدهند و معرفی‌تان کنند.',
+      message: 'صفحه‌تان را برای مشتری‌های قبلی بفرستید تا دوباره سراغتان بیایند و معرفی‌تان کنند.',
       action: 'فرستادن صفحهٔ من',
     },
   },

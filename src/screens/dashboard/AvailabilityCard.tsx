@@ -15,7 +15,7 @@ import {SPACE} from '../../theme';
 
 const BADGE_TONES = {open: 'primary', closed: 'neutral', away: 'warning'} as const;
 
-export function OpenStatusCard({provider}: {provider: ProviderProfile}): ReactElement {
+export function AvailabilityCard({provider}: {provider: ProviderProfile}): ReactElement {
   const {t} = useLocale();
   const {showError} = useToast();
   const isOnline = useIsOnline();
