@@ -1,7 +1,15 @@
 import {createProviderLink} from '@havali/domain';
 import {expect, test} from '@playwright/test';
 import {callAsAdmin} from '../../dev/devServerClient';
-import {backend, getVisibleText, launchApp, openLink, pressControl, readDevice, updateDevice} from '../browser/app';
+import {
+  backend,
+  getVisibleText,
+  launchApp,
+  openLink,
+  pressControl,
+  readDevice,
+  updateDevice,
+} from '../browser/app';
 import {insertCity} from '../browser/insertCity';
 import {insertPortfolio, launchAsNewProvider} from '../browser/providerAccount';
 import {completeWizard, launchWizard, uploadPhoto} from '../browser/providerWizard';
@@ -44,7 +52,7 @@ test('acceptance 2: a new provider is findable only after an admin approves', as
   expect(provider.status).toBe('PendingVerification');
   const pageBeforeApproval = await searchAsGuest(browser, cityId, 'Daneshvar');
   await expect(getVisibleText(pageBeforeApproval, 'No match — try another word')).toBeVisible();
-  await expect(pageBeforeApproval.getByText(/only the names on this phone/)).toBeHidden();
+  await expect(pageBeforeApproval.getByText(/Names come only from lists/)).toBeHidden();
   await pageBeforeApproval.close();
 
   await approveSubmission('decideIdentityDocument', provider.id);
@@ -114,7 +122,9 @@ test('a Rejected provider sends a new identity document', async ({page}) => {
     .toMatchObject([{status: 'PendingVerification'}]);
 });
 
-test('an approval that arrives while the app is closed shows at the next connection', async ({page}) => {
+test('an approval that arrives while the app is closed shows at the next connection', async ({
+  page,
+}) => {
   test.slow();
   const cityId = await insertCity();
   const userId = await launchWizard(page, 'Kaveh Daneshvar', cityId);

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {DAY_MS, getTehranDayKey} from '@havali/domain';
 import {expect, test} from '@playwright/test';
 import {TEST_LOGINS} from '../../dev/testLogins';
 import {getBlocks} from '../../functions/src/moderation/blocks';
@@ -11,7 +12,7 @@ test('verified dashboard', async ({page}) => {
   await launchOnDashboard(page, TEST_LOGINS.provider);
   await expect(getVisibleText(page, 'Calls in the last 7 days')).toBeVisible();
   await captureScreen(page, 'dashboard');
-  await getVisibleText(page, 'Your availability').evaluate(element => element.scrollIntoView());
+  await getVisibleText(page, 'Your page').evaluate(element => element.scrollIntoView());
   await captureScreen(page, 'dashboard-menu');
 });
 
@@ -23,6 +24,26 @@ test('dashboard of a new provider', async ({page}) => {
   await pressControl(page, 'Jobs', 'tab');
   await expect(getVisibleText(page, 'Add your next job')).toBeVisible();
   await captureScreen(page, 'agenda-empty');
+});
+
+test('dashboard without a next job', async ({page}) => {
+  const provider = await insertProvider(backend, {
+    doneFollowUpCount: 12,
+    ratingAvg: 4.7,
+    reviewCount: 9,
+  });
+  const callerCountsByDay = Object.fromEntries(
+    [2, 0, 3, 1, 4].map((count, dayCount) => [
+      getTehranDayKey(Date.now() - dayCount * DAY_MS),
+      count,
+    ]),
+  );
+  await backend.firestore.doc(`callStatistics/${provider.id}`).set({callerCountsByDay});
+  await launchOnDashboard(page, provider);
+  await expect(getVisibleText(page, 'Calls in the last 7 days')).toBeVisible();
+  await captureScreen(page, 'dashboard-statistics');
+  await pressControl(page, /^Working hours/);
+  await captureScreen(page, 'working-hours-empty');
 });
 
 for (const status of ['pending', 'rejected', 'suspended'] as const) {

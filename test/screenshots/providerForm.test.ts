@@ -7,6 +7,7 @@ import {captureScreen} from './captureScreen';
 test('provider wizard', async ({page}) => {
   test.slow();
   await launchWizard(page, 'کاوه دانشور', 'karaj');
+  await captureScreen(page, 'wizard-start');
   await pressControl(page, 'Plumbing');
   await pressControl(page, 'Faucet installation', 'checkbox');
   await getVisibleText(page, 'What work do you do?').scrollIntoViewIfNeeded();

@@ -1,7 +1,7 @@
 import {expect, test} from '@playwright/test';
 import {DEV_SERVER_URL} from '../../dev/ports';
 import {TEST_LOGINS} from '../../dev/testLogins';
-import {getVisibleText, pressControl, updateDevice} from '../browser/app';
+import {backend, getVisibleText, pressControl, updateDevice} from '../browser/app';
 import {launchOnDashboard} from '../browser/dashboard';
 import {launchAsNewProvider} from '../browser/providerAccount';
 import {captureScreen} from './captureScreen';
@@ -11,6 +11,8 @@ test('portfolio manager', async ({page}) => {
   await pressControl(page, /^Portfolio/);
   await expect(getVisibleText(page, 'Add photos')).toBeVisible();
   await captureScreen(page, 'portfolio-manager');
+  await pressControl(page, 'Edit');
+  await captureScreen(page, 'portfolio-editing');
   await pressControl(page, /^Photo 1:/);
   await captureScreen(page, 'portfolio-caption');
 });
@@ -50,4 +52,24 @@ test('license form', async ({page}) => {
   await captureScreen(page, 'licenses-empty');
   await pressControl(page, 'Add a license');
   await captureScreen(page, 'license-form');
+});
+
+test('rejected license, also offline', async ({page}) => {
+  const {id: providerId, userId} = await launchAsNewProvider(page, {status: 'Verified'});
+  await backend.collections.licenses.doc(providerId).set({
+    id: providerId,
+    providerId,
+    userId,
+    type: 'trade',
+    title: 'پروانهٔ کسب لوله‌کشی',
+    fileKey: 'license/sample-1',
+    status: 'Rejected',
+    rejectReason: 'اعتبار این پروانه تمام شده است.',
+    createdAt: Date.now(),
+  });
+  await expect(getVisibleText(page, 'See why')).toBeVisible();
+  await updateDevice(page, {isOnline: false});
+  await captureScreen(page, 'dashboard-offline');
+  await pressControl(page, 'See why');
+  await captureScreen(page, 'licenses-rejected');
 });

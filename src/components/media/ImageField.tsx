@@ -4,10 +4,10 @@ import {StyleSheet} from 'react-native';
 import type {ImageUpload} from '../../hooks/media/useImageUpload';
 import {usePickedImageUri} from '../../hooks/media/usePickedImageUri';
 import {useLocale} from '../../hooks/useLocale';
-import {useUploadedFileName} from '../../store/formImageStore';
+import {useUploadedFileName, type ImageFieldName} from '../../store/formImageStore';
 import {Badge} from '../feedback/Badge';
 import {FieldError} from '../forms/FieldError';
-import {Icon} from '../art/Icon';
+import {Icon, type IconName} from '../art/Icon';
 import {Column, Row} from '../layout/Layout';
 import {Photo} from './Photo';
 import {ImageFrame, PORTRAIT_SIZE} from './ImageFrame';
@@ -18,17 +18,20 @@ import {UploadStatus} from './UploadStatus';
 interface ImageFieldProps {
   /** The accessible name of the image. */
   label: string;
-  shape: keyof typeof PLACEHOLDER_ICONS;
+  shape: 'portrait' | 'document';
   upload: ImageUpload;
   /** The field's value; an empty string until an image is uploaded. */
   fileKey: string;
   errorMessage?: string;
 }
 
-const PLACEHOLDER_ICONS = {
-  portrait: 'account-outline',
-  document: 'card-account-details-outline',
-} as const;
+const PLACEHOLDER_ICONS: Record<ImageFieldName, IconName> = {
+  wizardPhoto: 'account-outline',
+  profilePhoto: 'account-outline',
+  wizardIdentity: 'card-account-details-outline',
+  identity: 'card-account-details-outline',
+  license: 'certificate-outline',
+};
 
 /** Chooses one image, uploads it at once, and shows its preview, progress and failure. */
 export function ImageField({
@@ -45,6 +48,9 @@ export function ImageField({
   const contentFit = shape === 'portrait' ? 'cover' : 'contain';
 
   function renderPreview(): ReactElement {
+    if (unsentItem?.failureCode === 'invalidImage') {
+      return <Icon name="image-off-outline" size={56} color="textSecondary" />;
+    }
     if (localUri) {
       return (
         <Image
@@ -57,7 +63,7 @@ export function ImageField({
       );
     }
     if (fileKey === '') {
-      return <Icon name={PLACEHOLDER_ICONS[shape]} size={64} color="info" />;
+      return <Icon name={PLACEHOLDER_ICONS[upload.fieldName]} size={56} color="info" />;
     }
     // Only Edit profile starts from a published image.
     return upload.fieldName === 'profilePhoto' ? (
@@ -84,7 +90,7 @@ export function ImageField({
         </Row>
       )}
       {!isUnsent && <FieldError message={errorMessage} />}
-      <ImageSourceButtons maxCount={1} onPicked={([pickedImage]) => startUpload(pickedImage)} />
+      <ImageSourceButtons maxCount={1} onPicked={([fileName]) => startUpload(fileName)} />
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {RADIUS, createThemedStyles} from '../../theme';
 
 interface ImageFrameProps {
-  shape: 'portrait' | 'document' | 'square';
+  shape: 'portrait' | 'document' | 'landscape' | 'square';
   isEmpty?: boolean;
   children: ReactNode;
 }
@@ -12,7 +12,12 @@ export const PORTRAIT_SIZE = {width: 168, height: 168};
 
 export function ImageFrame({shape, isEmpty, children}: ImageFrameProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.frame, styles[shape], isEmpty && styles.empty]}>{children}</View>;
+  const isShort = isEmpty && shape === 'document';
+  return (
+    <View style={[styles.frame, styles[shape], isEmpty && styles.empty, isShort && styles.short]}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
@@ -23,9 +28,17 @@ const useStyles = createThemedStyles(({colors}) => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,
   },
-  portrait: {...PORTRAIT_SIZE, borderRadius: RADIUS.full},
+  portrait: {
+    ...PORTRAIT_SIZE,
+    borderRadius: RADIUS.full,
+    borderWidth: 4,
+    borderColor: colors.surface,
+  },
   document: {width: '100%', aspectRatio: 1.75, borderRadius: RADIUS.compactCard},
+  landscape: {width: '100%', aspectRatio: 4 / 3, borderRadius: RADIUS.compactCard},
   square: {width: '100%', aspectRatio: 1, borderRadius: RADIUS.compactCard},
+  // A full-height placeholder would push the Camera button out of the viewport.
+  short: {aspectRatio: 3},
   empty: {
     borderWidth: 1.5,
     borderStyle: 'dashed',

@@ -11,7 +11,6 @@ import {OfflineBanner} from '../feedback/OfflineBanner';
 
 interface ImageSourceButtonsProps {
   maxCount: number;
-  disabled?: boolean;
   onPicked: (fileNames: string[]) => void;
 }
 
@@ -20,29 +19,22 @@ const SOURCES = [
   {source: 'gallery', icon: 'image-multiple-outline'},
 ] as const;
 
-/** Camera and Gallery buttons, with the reason whenever one of them cannot deliver a photo. */
-export function ImageSourceButtons({
-  maxCount,
-  disabled,
-  onPicked,
-}: ImageSourceButtonsProps): ReactElement {
+/** The Camera and Gallery buttons, below the error of the last attempt. */
+export function ImageSourceButtons({maxCount, onPicked}: ImageSourceButtonsProps): ReactElement {
   const {t} = useLocale();
   const openAppSettings = useOpenAppSettings();
   const isOnline = useIsOnline();
   const {status, activeSource, pickImages} = useImagePicker(maxCount, onPicked);
+  const settingsAction = {label: t('common.openSettings'), onPress: () => openAppSettings()};
   return (
     <Column gap="md">
       <OfflineBanner message={t('media.offline')} />
       {(status === 'blocked' || status === 'unavailable' || status === 'unreadable') && (
-        <Banner tone="warning" icon="image-off-outline" message={t(`media.${status}`)} />
-      )}
-      {status === 'blocked' && (
-        <Button
-          isCompact
-          variant="outline"
-          icon="cog-outline"
-          label={t('common.openSettings')}
-          onPress={() => openAppSettings()}
+        <Banner
+          tone="warning"
+          icon="image-off-outline"
+          message={t(`media.${status}`)}
+          action={status === 'blocked' ? settingsAction : undefined}
         />
       )}
       <Row wrap gap="sm">
@@ -53,7 +45,7 @@ export function ImageSourceButtons({
             icon={icon}
             variant="secondary"
             isLoading={source === activeSource}
-            disabled={disabled || !isOnline || activeSource !== undefined}
+            disabled={!isOnline || activeSource !== undefined}
             onPress={() => pickImages(source)}
             style={styles.button}
           />

@@ -11,7 +11,7 @@ const SMALLEST_SIZE = {width: 0, height: 0};
 
 /**
  * A public image from the media store, cached on the phone. Decorative unless it has a label.
- * A full image shows its smallest variant until it has arrived, and a variant its background.
+ * With `size` "full", the smallest variant is the placeholder during the download.
  */
 export function Photo({fileKey, size, ...props}: PhotoProps): ReactElement {
   const uri = useImageUrl(fileKey, size);

@@ -15,7 +15,7 @@ import {ProgressBar} from '../feedback/ProgressBar';
 import {Text} from '../text/Text';
 import {Touchable} from '../controls/Touchable';
 
-/** Sending the same file again cannot succeed. */
+/** Errors for which a retry with the same file fails again. */
 const FILE_ERROR_CODES: ErrorCode[] = ['fileTooLarge', 'invalidImage'];
 
 /** `progress` is the sent fraction, from 0 to 1. */

@@ -16,11 +16,12 @@ import {Text} from '../text/Text';
 
 function CopyLinkButton({url}: {url: string}): ReactElement {
   const {t} = useLocale();
+  const styles = useStyles();
   const copyText = useCopyText();
   const [isCopied, setIsCopied] = useState(false);
   return (
     <Button
-      fill
+      style={styles.button}
       variant="outline"
       icon={isCopied ? 'check' : 'link-variant'}
       label={t(isCopied ? 'shareQr.copied' : 'shareQr.copy')}
@@ -58,9 +59,9 @@ export function ShareQrButton({provider}: {provider: ProviderProfile}): ReactEle
         <Text color="textSecondary" align="center">
           {t('shareQr.message')}
         </Text>
-        <Row gap="sm">
+        <Row wrap gap="sm">
           <Button
-            fill
+            style={styles.button}
             icon="share-variant-outline"
             label={t('shareQr.send')}
             onPress={() => shareProvider(provider)}
@@ -73,6 +74,7 @@ export function ShareQrButton({provider}: {provider: ProviderProfile}): ReactEle
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  button: {flexGrow: 1, minWidth: '48%'},
   card: {
     alignItems: 'center',
     gap: SPACE.md,

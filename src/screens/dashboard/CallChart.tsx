@@ -1,7 +1,7 @@
 import {convertToTehranTime, getWeekdayName, type DailyCallerCount} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Card} from '../../components/layout/Card';
+import {Divider} from '../../components/layout/Card';
 import {Column, Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
@@ -48,13 +48,14 @@ function Bar({day: {dayStart, callerCount}, maxCallerCount, isToday}: BarProps):
   );
 }
 
-/** `days` ends with today. */
+/** The last section of a card, which supplies the gaps. The last of `days` is today. */
 export function CallChart({days}: {days: DailyCallerCount[]}): ReactElement {
   const {t} = useLocale();
   const styles = useStyles();
   const maxCallerCount = Math.max(...days.map(day => day.callerCount));
   return (
-    <Card>
+    <>
+      <Divider />
       <View>
         <Text role="heading" weight="bold">
           {t('dashboard.chart.title', {dayCount: days.length})}
@@ -73,7 +74,7 @@ export function CallChart({days}: {days: DailyCallerCount[]}): ReactElement {
           />
         ))}
       </Row>
-    </Card>
+    </>
   );
 }
 
@@ -85,7 +86,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     marginBottom: SPACE.xs,
     borderRadius: SPACE.sm,
     backgroundColor: colors.info,
-    opacity: 0.25,
+    opacity: 0.35,
   },
   todayBar: {opacity: 1},
 }));

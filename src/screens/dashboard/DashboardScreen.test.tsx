@@ -140,18 +140,18 @@ describe('statistics', () => {
   });
 });
 
-  it('shows a new request without a refresh', async () => {
-    const app = await launchOnDashboard();
-    const fields = {
-      providerId: PROVIDER_ID,
-      providerUserId: app.provider.userId,
-      scheduledAt: Date.now() + DAY_MS,
-    };
+it('shows a new request without a refresh', async () => {
+  const app = await launchOnDashboard();
+  const fields = {
+    providerId: PROVIDER_ID,
+    providerUserId: app.provider.userId,
+    scheduledAt: Date.now() + DAY_MS,
+  };
 
-    await app.backend.insertDocuments('followUps', [createFollowUpFixture(fields, Date.now())]);
+  await app.backend.insertDocuments('followUps', [createFollowUpFixture(fields, Date.now())]);
 
-    expect(await screen.findByText('Fix the kitchen faucet')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText('Fix the kitchen faucet')).toBeOnTheScreen();
+});
 
 describe('away switch', () => {
   it('marks the provider as away and keeps the working hours', async () => {

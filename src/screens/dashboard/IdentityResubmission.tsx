@@ -27,15 +27,15 @@ export function IdentityResubmission(): ReactElement {
   const {fileKey = ''} = upload;
   return (
     <Column gap="md">
-      <Text variant="label" color="textSecondary">
-        {t('identityDocument.accepted')} {t('identityDocument.privacy')}
-      </Text>
       <ImageField
         label={t('identityDocument.label')}
         shape="document"
         upload={upload}
         fileKey={fileKey}
       />
+      <Text variant="label" color="textSecondary">
+        {t('identityDocument.accepted')} {t('identityDocument.privacy')}
+      </Text>
       <OnlineSubmitButton
         label={t('media.sendForReview')}
         mutation={submission}

@@ -13,7 +13,7 @@ import {useNow} from '../../store/clockStore';
 
 const MAX_CARD_COUNT = 3;
 
-/** The earliest follow-ups that are waiting for the provider's answer. The parent supplies the gaps. */
+/** The earliest follow-ups that await the provider's response. The parent supplies the gaps. */
 export function IncomingRequests(): ReactElement {
   const {t} = useLocale();
   const navigation = useNavigation();

@@ -1,5 +1,4 @@
 import {
-  findNextAgendaItem,
   formatTime,
   getOtherParty,
   isAgendaEntry,
@@ -18,14 +17,16 @@ import {LeadBlock} from '../../components/layout/LeadBlock';
 import {Text} from '../../components/text/Text';
 import {useDialNumber} from '../../hooks/contacts/useDialNumber';
 import {useVisibleAddress} from '../../hooks/followUps/useAddress';
-import {useUpcomingAgendaItems} from '../../hooks/followUps/useAgenda';
 import {useExternalApps} from '../../hooks/followUps/useExternalApps';
 import {useEntryCustomer, type OtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import {describeTimeUntil} from '../../i18n/describeSchedule';
 import type {Destination} from '../../services/externalUrls';
 import {useNow} from '../../store/clockStore';
-import {SPACE} from '../../theme';
+import {SPACE, useFontScale} from '../../theme';
+
+// With less width, the title wraps below the time.
+const MIN_TITLE_WIDTH = 110;
 
 interface VisitBlockProps {
   visit: AgendaItem;
@@ -45,6 +46,7 @@ function VisitBlock({
   const {t, language} = useLocale();
   const dialNumber = useDialNumber();
   const {openDirections} = useExternalApps();
+  const titleWidth = MIN_TITLE_WIDTH * useFontScale();
   return (
     <LeadBlock tone="primary" testID="next-visit">
       <Touchable onPress={onPress} style={styles.summary}>
@@ -56,11 +58,11 @@ function VisitBlock({
             {describeTimeUntil(t, language, visit.scheduledAt, useNow())}
           </Text>
         </Row>
-        <Row gap="md">
+        <Row wrap style={styles.details}>
           <Text variant="display" color="onLead" style={styles.time}>
             {formatTime(visit.scheduledAt, language)}
           </Text>
-          <Column fill>
+          <Column style={[styles.title, {flexBasis: titleWidth}]}>
             <Text weight="bold" color="onLead" numberOfLines={2}>
               {visit.title}
             </Text>
@@ -135,17 +137,15 @@ function NextEntry({entry}: {entry: AgendaEntry}): ReactElement {
   );
 }
 
-export function NextVisit(): ReactElement | null {
-  const item = findNextAgendaItem(useUpcomingAgendaItems(), useNow());
-  if (!item) {
-    return null;
-  }
-  return isAgendaEntry(item) ? <NextEntry entry={item} /> : <NextFollowUp followUp={item} />;
+export function NextVisit({visit}: {visit: AgendaItem}): ReactElement {
+  return isAgendaEntry(visit) ? <NextEntry entry={visit} /> : <NextFollowUp followUp={visit} />;
 }
 
 const styles = StyleSheet.create({
   summary: {gap: SPACE.sm},
   heading: {justifyContent: 'space-between', columnGap: SPACE.md},
+  details: {columnGap: SPACE.md},
+  title: {flexGrow: 1},
   time: {flexShrink: 0},
   button: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'},
 });

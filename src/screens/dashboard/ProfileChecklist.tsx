@@ -91,5 +91,11 @@ export function ProfileChecklist({provider}: {provider: ProviderProfile}): React
 
 const styles = StyleSheet.create({
   title: {flex: 1},
-  step: {flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: SIZE.touchTarget},
+  step: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: SIZE.touchTarget,
+    paddingVertical: SPACE.sm,
+  },
 });

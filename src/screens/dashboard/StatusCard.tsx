@@ -14,7 +14,7 @@ interface StatusCardProps {
   reason: string | null;
 }
 
-/** Says why the page is not listed, and offers the next step. */
+/** The lead block of an unlisted provider, with the admin's reason and the action for `status`. */
 export function StatusCard({status, reason}: StatusCardProps): ReactElement {
   const {t} = useLocale();
   const navigation = useNavigation();
@@ -23,20 +23,21 @@ export function StatusCard({status, reason}: StatusCardProps): ReactElement {
       <LeadCallout
         {...STATUS_APPEARANCES[status]}
         title={t(`dashboard.statusCard.${status}.title`)}
-        message={t(`dashboard.statusCard.${status}.message`)}
-      />
-      <DecisionReason label={t('dashboard.statusReason')} reason={reason} />
+        message={t(`dashboard.statusCard.${status}.message`)}>
+        <DecisionReason reason={reason} />
+        {status === 'Suspended' && (
+          <Button
+            variant="outline"
+            icon="message-text-outline"
+            label={t('common.messageSupport')}
+            onPress={() => navigation.navigate('SupportChat')}
+          />
+        )}
+      </LeadCallout>
       {status === 'Rejected' && (
         <Card>
           <IdentityResubmission />
         </Card>
-      )}
-      {status === 'Suspended' && (
-        <Button
-          icon="message-text-outline"
-          label={t('common.messageSupport')}
-          onPress={() => navigation.navigate('SupportChat')}
-        />
       )}
     </>
   );

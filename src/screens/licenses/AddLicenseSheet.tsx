@@ -1,6 +1,5 @@
 import {
   LICENSE_TITLE_LENGTH,
-  LICENSE_TYPES,
   licenseFormSchema,
   type CallableInput,
   type License,
@@ -10,7 +9,6 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
-import {FormChipGroup} from '../../components/forms/FormChipGroup';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {ImageField} from '../../components/media/ImageField';
@@ -23,6 +21,7 @@ import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useToast} from '../../hooks/useToast';
 import {EarlierLicense} from './EarlierLicense';
+import {LicenseTypeField} from './LicenseTypeField';
 
 export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement {
   const {t} = useLocale();
@@ -36,8 +35,9 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
     title: '',
     fileKey: '',
   });
-  const {field, fieldState} = useController({control, name: 'fileKey'});
-  const upload = useImageUpload('license', field.onChange);
+  const {field: typeField} = useController({control, name: 'type'});
+  const {field: imageField, fieldState: imageState} = useController({control, name: 'fileKey'});
+  const upload = useImageUpload('license', imageField.onChange);
   const {mutateAsync: addLicense} = useCallable('addLicense');
   const addition = useMutation({
     mutationFn: (input: CallableInput<'addLicense'>) => createDocument(() => addLicense(input)),
@@ -61,12 +61,7 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
 
   const form = (
     <>
-      <FormChipGroup
-        control={control}
-        name="type"
-        label={t('licenseManager.typeLabel')}
-        options={LICENSE_TYPES.map(value => ({value, label: t(`licenseTypes.${value}`)}))}
-      />
+      {/* First, so that the keyboard cannot cover it. */}
       <FormTextField
         control={control}
         name="title"
@@ -74,6 +69,7 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
         placeholder={t('licenseManager.titlePlaceholder')}
         lengthLimit={LICENSE_TITLE_LENGTH.max}
       />
+      <LicenseTypeField selectedType={typeField.value} onSelect={typeField.onChange} />
       <Text variant="label" weight="bold">
         {t('licenseManager.imageLabel')}
       </Text>
@@ -81,8 +77,8 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
         label={t('licenseManager.imageLabel')}
         shape="document"
         upload={upload}
-        fileKey={field.value}
-        errorMessage={fieldState.error?.message}
+        fileKey={imageField.value}
+        errorMessage={imageState.error?.message}
       />
       <Text variant="label" color="textSecondary">
         {t('licenseManager.hint')}

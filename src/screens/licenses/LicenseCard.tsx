@@ -44,7 +44,7 @@ export function LicenseCard({license}: {license: License}): ReactElement {
         </Row>
         <Text variant="heading">{title}</Text>
       </Column>
-      <DecisionReason label={t('media.rejectReason')} reason={rejectReason} />
+      <DecisionReason reason={rejectReason} />
       {status === 'Rejected' && (
         <Text variant="label" color="textSecondary">
           {t('licenseManager.rejectedHint')}
@@ -64,6 +64,7 @@ export function LicenseCard({license}: {license: License}): ReactElement {
           label={t('licenseManager.deleteLabel', {title})}
           disabled={!isOnline}
           onPress={deleteDialog.onOpen}
+          style={styles.deleteButton}
         />
       </Row>
       <Sheet {...imageSheet} title={title}>
@@ -86,5 +87,10 @@ export function LicenseCard({license}: {license: License}): ReactElement {
 
 const styles = StyleSheet.create({
   typeRow: {justifyContent: 'space-between'},
-  actions: {justifyContent: 'space-between', marginTop: -SPACE.sm, marginBottom: -SPACE.md},
+  deleteButton: {marginEnd: -SPACE.md},
+  actions: {
+    justifyContent: 'space-between',
+    marginTop: -SPACE.sm,
+    marginBottom: -SPACE.md,
+  },
 });

@@ -52,6 +52,7 @@ function LicenseList({licenses}: {licenses: License[]}): ReactElement {
         hue="amber"
         title={t('licenseManager.emptyTitle')}
         message={t('licenseManager.emptyMessage')}
+        action="inFooter"
       />
     );
   }

@@ -35,9 +35,9 @@ export function AddPhotosButton({remainingCount, onPicked}: AddPhotosButtonProps
             </Text>
             <ImageSourceButtons
               maxCount={remainingCount}
-              onPicked={images => {
+              onPicked={fileNames => {
                 sheet.onClose();
-                onPicked(images);
+                onPicked(fileNames);
               }}
             />
           </>

@@ -42,8 +42,8 @@ export function CaptionSheet({
         offlineMessage={t('portfolioManager.offline')}
         onPress={form.handleSubmit(input => update.mutate(input, {onSuccess: onClose}))}
       />
-      {/* Last, so that the keyboard covers the photo instead of the field. */}
-      <ImageFrame shape="document">
+      {/* Below the field, so that the keyboard covers only the photo. */}
+      <ImageFrame shape="landscape">
         <Photo
           fileKey={item.imageKey}
           size="full"

@@ -6,7 +6,7 @@ import {createPortfolioFixtures} from '../../../test/support/portfolioFixtures';
 import {PortfolioGrid} from './PortfolioGrid';
 
 function renderGrid(reorderPortfolio) {
-  renderComponent(<PortfolioGrid items={createPortfolioFixtures('p1', 3)} />, {
+  renderComponent(<PortfolioGrid isEditing items={createPortfolioFixtures('p1', 3)} />, {
     callables: {reorderPortfolio},
   });
 }

@@ -89,6 +89,7 @@ it('saves a caption', async () => {
 
 it('stores a new order', async () => {
   const app = await launchManager(3);
+  await pressControl('Edit');
 
   await pressControl('Move photo 3 earlier');
 
@@ -97,6 +98,7 @@ it('stores a new order', async () => {
 
 it('deletes a photo after confirmation', async () => {
   await launchManager(2);
+  await pressControl('Edit');
   await pressControl('Delete photo 1');
 
   await pressControl('Delete photo');

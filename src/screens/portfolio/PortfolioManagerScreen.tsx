@@ -1,5 +1,6 @@
 import {MAX_PORTFOLIO_ITEM_COUNT} from '@havali/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
+import {Chip} from '../../components/controls/Chip';
 import {ListCard} from '../../components/layout/Card';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Header} from '../../components/layout/Header';
@@ -35,7 +36,8 @@ export function PortfolioManagerScreen(): ReactElement {
   const query = useOwnPortfolio();
   const pullToRefresh = usePullToRefresh(query.refetch);
   const {uploads, addImages} = usePortfolioUploads(query.data ?? []);
-  const total = MAX_PORTFOLIO_ITEM_COUNT;
+  const [isEditing, setIsEditing] = useState(false);
+  const itemCount = query.data?.length ?? 0;
   return (
     <ScrollScreen
       pullToRefresh={pullToRefresh}
@@ -43,9 +45,22 @@ export function PortfolioManagerScreen(): ReactElement {
         <Header
           title={t('portfolioManager.title')}
           subtitle={
-            query.data?.length
-              ? t('portfolioManager.photoCount', {value: query.data.length, total})
+            itemCount > 0
+              ? t('portfolioManager.photoCount', {
+                  value: itemCount,
+                  total: MAX_PORTFOLIO_ITEM_COUNT,
+                })
               : undefined
+          }
+          trailing={
+            itemCount > 0 && (
+              <Chip
+                icon={isEditing ? 'check' : 'pencil-outline'}
+                label={t(isEditing ? 'portfolioManager.finishEditing' : 'portfolioManager.edit')}
+                isSelected={isEditing}
+                onPress={() => setIsEditing(!isEditing)}
+              />
+            )
           }
         />
       }
@@ -58,7 +73,7 @@ export function PortfolioManagerScreen(): ReactElement {
               </Text>
             )}
             <AddPhotosButton
-              remainingCount={total - query.data.length - uploads.length}
+              remainingCount={MAX_PORTFOLIO_ITEM_COUNT - itemCount - uploads.length}
               onPicked={addImages}
             />
           </>
@@ -75,7 +90,7 @@ export function PortfolioManagerScreen(): ReactElement {
       <QueryBoundary query={query} skeleton={<PortfolioSkeleton />}>
         {items =>
           items.length > 0 ? (
-            <PortfolioGrid items={items} />
+            <PortfolioGrid items={items} isEditing={isEditing} />
           ) : (
             uploads.length === 0 && (
               <EmptyState
@@ -83,6 +98,7 @@ export function PortfolioManagerScreen(): ReactElement {
                 hue="teal"
                 title={t('portfolioManager.emptyTitle')}
                 message={t('portfolioManager.emptyMessage')}
+                action="inFooter"
               />
             )
           )

@@ -7,7 +7,7 @@ import {DecisionReason} from '../../components/provider/DecisionReason';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 
-const STATUS_STYLES = {
+const STATUS_APPEARANCES = {
   Pending: {tone: 'warning', icon: 'clock-outline', hue: 'amber'},
   Rejected: {tone: 'danger', icon: 'close-circle-outline', hue: 'red'},
 } as const;
@@ -24,22 +24,24 @@ export function ProfileChangeCard({
   const {displayName, photoKey, contactPhone} = change.fields;
   return (
     <CalloutCard
-      {...STATUS_STYLES[change.status]}
+      {...STATUS_APPEARANCES[change.status]}
       title={t(`editProvider.change.${change.status}.title`)}
       message={t(`editProvider.change.${change.status}.message`)}>
-      <Row gap="md">
-        <Column fill>
-          {displayName ? <Text>{t('editProvider.newName', {name: displayName})}</Text> : null}
-          {contactPhone ? (
-            <Text>
-              {t('editProvider.newPhone', {phone: formatPhoneNumber(contactPhone, language)})}
-            </Text>
-          ) : null}
-          {photoKey ? <Text>{t('editProvider.newPhoto')}</Text> : null}
-        </Column>
-        {photoKey ? <Avatar name="" photoKey={photoKey} size={56} /> : null}
-      </Row>
-      <DecisionReason label={t('media.rejectReason')} reason={change.rejectReason} />
+      <DecisionReason reason={change.rejectReason} />
+      <Column gap="xs">
+        {displayName ? <Text>{t('editProvider.newName', {name: displayName})}</Text> : null}
+        {contactPhone ? (
+          <Text>
+            {t('editProvider.newPhone', {phone: formatPhoneNumber(contactPhone, language)})}
+          </Text>
+        ) : null}
+        {photoKey ? (
+          <Row gap="sm">
+            <Avatar name="" photoKey={photoKey} size={44} />
+            <Text>{t('editProvider.newPhoto')}</Text>
+          </Row>
+        ) : null}
+      </Column>
       {children}
     </CalloutCard>
   );

@@ -1,16 +1,15 @@
 import type {ProviderProfileFields} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {GradientFill} from '../../components/art/GradientFill';
 import {Icon} from '../../components/art/Icon';
-import {Skyline} from '../../components/art/Skyline';
 import {Touchable} from '../../components/controls/Touchable';
 import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Layout';
 import {Avatar} from '../../components/media/Avatar';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
-import {RADIUS, SPACE, createThemedStyles, useTheme} from '../../theme';
+import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {SKY_COVER_HEIGHT, SkyCover} from './SkyCover';
 
 interface ProfilePreviewProps {
   values: Pick<ProviderProfileFields, 'displayName' | 'description' | 'photoKey'>;
@@ -23,15 +22,11 @@ const AVATAR_SIZE = 88;
 /** The photo, name and description as on the provider's page. Each opens its step. */
 export function ProfilePreview({values, disabled, onPressStep}: ProfilePreviewProps): ReactElement {
   const {t} = useLocale();
-  const {colors} = useTheme();
   const styles = useStyles();
   const name = values.displayName.trim();
   return (
     <Card style={styles.card}>
-      <View style={styles.cover}>
-        <GradientFill colors={[colors.skyTop, colors.skyMiddle]} />
-        <Skyline style={styles.skyline} />
-      </View>
+      <SkyCover />
       <Touchable
         aria-label={t('providerForm.steps.photo.label')}
         disabled={disabled}
@@ -39,7 +34,7 @@ export function ProfilePreview({values, disabled, onPressStep}: ProfilePreviewPr
         style={styles.photo}>
         <Avatar name={name} photoKey={values.photoKey} size={AVATAR_SIZE} />
         <View style={styles.cameraBadge}>
-          <Icon name="camera" size={16} color="onPrimary" />
+          <Icon name="camera" size={16} color="onPrimary" allowFontScaling={false} />
         </View>
       </Touchable>
       <Touchable
@@ -63,16 +58,9 @@ export function ProfilePreview({values, disabled, onPressStep}: ProfilePreviewPr
 
 const useStyles = createThemedStyles(({colors}) => ({
   card: {gap: SPACE.xs, padding: 0},
-  cover: {
-    height: 116,
-    overflow: 'hidden',
-    borderTopStartRadius: RADIUS.card - 1,
-    borderTopEndRadius: RADIUS.card - 1,
-  },
-  skyline: {position: 'absolute', bottom: -SPACE.md, width: '100%'},
   photo: {
     alignSelf: 'center',
-    marginTop: -0.75 * AVATAR_SIZE,
+    marginTop: SKY_COVER_HEIGHT - 0.75 * AVATAR_SIZE,
     padding: SPACE.xs,
     borderRadius: RADIUS.full,
     backgroundColor: colors.surface,

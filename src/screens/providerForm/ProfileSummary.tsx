@@ -4,7 +4,7 @@ import {
   type ProfileStep,
   type ProviderProfileFields,
 } from '@havali/domain';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Icon, type IconName} from '../../components/art/Icon';
 import {PlainList} from '../../components/layout/Card';
@@ -25,11 +25,13 @@ const STEP_ICONS = {
 interface StepRowProps {
   step: keyof typeof STEP_ICONS;
   value: string;
+  /** Replaces the step's label below `value`. */
+  detail?: string;
   disabled: boolean;
   onPress: () => void;
 }
 
-function StepRow({step, value, ...props}: StepRowProps): ReactElement {
+function StepRow({step, value, detail, ...props}: StepRowProps): ReactElement {
   const {t} = useLocale();
   const label = t(`providerForm.steps.${step}.label`);
   return (
@@ -37,8 +39,8 @@ function StepRow({step, value, ...props}: StepRowProps): ReactElement {
       {...props}
       icon={STEP_ICONS[step]}
       title={value}
-      subtitle={label}
-      aria-label={`${label}, ${value}`}
+      subtitle={detail ?? label}
+      aria-label={[label, value, detail].filter(Boolean).join(', ')}
       trailing={<Icon name="pencil-outline" size={20} color="textSecondary" />}
     />
   );
@@ -49,6 +51,8 @@ interface ProfileSummaryProps {
   onPressStep: (step: ProfileStep) => void;
   /** Adds the row of the identity document, which only a registration has. */
   onPressIdentity?: () => void;
+  /** Rendered between the preview and the contact number. */
+  children?: ReactNode;
 }
 
 /** The form's current values, each of which opens its step. */
@@ -56,6 +60,7 @@ export function ProfileSummary({
   disabled,
   onPressStep,
   onPressIdentity,
+  children,
 }: ProfileSummaryProps): ReactElement {
   const {t, language} = useLocale();
   const {citiesById} = useCatalog();
@@ -63,23 +68,22 @@ export function ProfileSummary({
   const values = useWatch({compute: (fields: ProviderProfileFields) => fields});
   const {cityId, contactPhone} = values;
   const rows = [
+    {
+      step: 'contact',
+      value: formatPhoneNumber(normalizeContactNumber(contactPhone) ?? contactPhone, language),
+    },
     {step: 'skills', value: getSkillNames(values.categoryIds)},
     {step: 'city', value: citiesById.get(cityId)?.name[language] ?? ''},
     {
       step: 'districts',
-      value: t('providerForm.districtSummary', {
-        district: getAreaName(cityId, values.baseDistrictId),
-        areas: getAreaNames(cityId, values.districts),
-      }),
-    },
-    {
-      step: 'contact',
-      value: formatPhoneNumber(normalizeContactNumber(contactPhone) ?? contactPhone, language),
+      value: getAreaName(cityId, values.baseDistrictId),
+      detail: t('providerForm.serviceAreas', {areas: getAreaNames(cityId, values.districts)}),
     },
   ] as const;
   return (
     <>
       <ProfilePreview values={values} disabled={disabled} onPressStep={onPressStep} />
+      {children}
       <PlainList>
         {rows.map(row => (
           <StepRow

@@ -16,14 +16,12 @@ function StepContent({wizard}: {wizard: ProviderWizard}): ReactElement {
   switch (step) {
     case 'summary':
       return (
-        <>
+        <ProfileSummary
+          disabled={registration.isPending}
+          onPressStep={openStep}
+          onPressIdentity={() => openStep('identity')}>
           <ContactVisibilityBanner />
-          <ProfileSummary
-            disabled={registration.isPending}
-            onPressStep={openStep}
-            onPressIdentity={() => openStep('identity')}
-          />
-        </>
+        </ProfileSummary>
       );
     case 'identity':
       return <IdentityField upload={uploads.identity} />;

@@ -57,6 +57,15 @@ describe('steps', () => {
     expect(screen.getAllByRole('button', {name: /^Remove/})).toHaveLength(5);
   });
 
+  it('keeps the presets above the list when its first skill is checked', async () => {
+    await renderWizard('skills');
+    await pressControl('Plumbing');
+
+    await pressControl('Faucet installation', 'checkbox');
+
+    expect(screen.getByRole('button', {name: 'General plumber'})).toBeOnTheScreen();
+  });
+
   it('rejects a sixth skill', async () => {
     await renderWizard('skills', {categoryIds: ['s1', 's2', 's3', 's4', 's5']});
     await fillField('Search skills', 'faucet');
@@ -154,7 +163,9 @@ describe('photo', () => {
   it('disables uploads offline, with a message', async () => {
     await renderWizard('photo', {}, {isOnline: false});
 
-    expect(screen.getByText(/^You are offline. Connect to the internet to upload/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^You are offline. Connect to the internet to upload/),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Camera'})).toBeDisabled();
   });
 });

@@ -5,9 +5,11 @@ import {
   type StatedDetailsFormValues,
   type StatedDetailsInput,
 } from '@havali/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useController, useWatch, type Control} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {ChoiceRow} from '../../components/controls/ChoiceRow';
+import {TextLink} from '../../components/controls/TextLink';
 import {Banner} from '../../components/feedback/Banner';
 import {FormAmountField} from '../../components/forms/FormAmountField';
 import {FormChipGroup} from '../../components/forms/FormChipGroup';
@@ -15,6 +17,10 @@ import {Card} from '../../components/layout/Card';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useLocale} from '../../hooks/useLocale';
 import {describePriceMonth} from '../../i18n/describePrice';
+import {SPACE, useFontScale} from '../../theme';
+
+// Above this, a unit inside the field would clip the amount.
+const MAX_INLINE_UNIT_FONT_SCALE = 1.3;
 
 export interface PriceRow {
   index: number;
@@ -40,14 +46,30 @@ export function PriceFields({
   const {field: renewalField} = useController({control, name: `prices.${index}.isRenewed`});
   const isUnchanged =
     storedPrice?.unit === unit && storedPrice.amountToman === parseTomanAmount(amountText);
+  const [isUnitExpanded, setIsUnitExpanded] = useState(false);
+  const hasRoomForUnit = useFontScale() <= MAX_INLINE_UNIT_FONT_SCALE;
+  const isUnitCollapsed = isUnchanged && hasRoomForUnit && !isUnitExpanded;
   return (
-    <Card>
+    <Card
+      tone={isUnchanged && isExpired ? 'warning' : undefined}
+      style={isUnchanged && styles.cardWithRenewal}>
       <FormAmountField
         control={control}
         name={`prices.${index}.amountToman`}
         label={getSkillNames([skillId])}
+        trailing={
+          isUnitCollapsed && (
+            <TextLink
+              icon="chevron-down"
+              label={t(`prices.units.${unit}`)}
+              aria-expanded={false}
+              onPress={() => setIsUnitExpanded(true)}
+              style={styles.unitLink}
+            />
+          )
+        }
       />
-      {amountText !== '' && (
+      {amountText !== '' && !isUnitCollapsed && (
         <FormChipGroup
           control={control}
           name={`prices.${index}.unit`}
@@ -70,3 +92,8 @@ export function PriceFields({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  cardWithRenewal: {gap: SPACE.sm, paddingBottom: SPACE.xs},
+  unitLink: {paddingEnd: SPACE.md},
+});

@@ -1,9 +1,13 @@
 import {AppError, DAY_MS} from '@havali/domain';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {createProviderFixture} from '../../../test/support/fixtures';
 import {ExpiredPriceCard} from './ExpiredPriceCard';
 import {StatedDetailsForm} from './StatedDetailsForm';
+
+// Jest's default font scale is 2, at which a stored price never collapses its units.
+beforeAll(() => Dimensions.set({window: {width: 390, height: 844, scale: 2, fontScale: 1}}));
 
 function createProviderWithPrice(ageDayCount: number) {
   const statedAt = Date.now() - ageDayCount * DAY_MS;
@@ -51,6 +55,15 @@ describe('StatedDetailsForm', () => {
     expect((await submitForm(updateStatedDetails)).prices).toEqual([
       {skillId: 'drain-unblocking', amountToman: 450_000, unit: 'visit', isRenewed: false},
     ]);
+  });
+
+  it('changes the unit of a stored price', async () => {
+    const updateStatedDetails = await renderForm();
+    fireEvent.press(screen.getByRole('button', {name: 'per visit'}));
+
+    fireEvent.press(await screen.findByRole('radio', {name: 'per hour'}));
+
+    expect((await submitForm(updateStatedDetails)).prices).toMatchObject([{unit: 'hour'}]);
   });
 
   it('sends the experience, warranty and gender', async () => {

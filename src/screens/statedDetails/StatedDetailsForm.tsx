@@ -8,7 +8,7 @@ import {
   type ProviderProfile,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Banner} from '../../components/feedback/Banner';
+import {LeadCallout} from '../../components/feedback/LeadCallout';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {FormChipGroup} from '../../components/forms/FormChipGroup';
 import {FormTextField} from '../../components/forms/FormTextField';
@@ -26,7 +26,7 @@ import {useToast} from '../../hooks/useToast';
 import {useNow} from '../../store/clockStore';
 import {PriceFields, type PriceRow} from './PriceFields';
 
-/** Expired prices come first, since the dashboard sends the provider here to replace them. */
+/** Sorts expired prices first, because `ExpiredPriceCard` links here to replace them. */
 function listPriceRows({categoryIds, prices}: ProviderProfile, now: EpochMs): PriceRow[] {
   const rows = categoryIds.map((skillId, index) => {
     const storedPrice = prices.find(price => price.skillId === skillId);
@@ -65,8 +65,12 @@ export function StatedDetailsForm({provider}: {provider: ProviderProfile}): Reac
           )}
         />
       }>
-      <Banner tone="info" icon="information-outline" message={t('statedDetails.hint')} />
-      <SectionHeader title={t('statedDetails.pricesHeading')} />
+      <LeadCallout
+        tone="navy"
+        icon="tag"
+        title={t('statedDetails.pricesHeading')}
+        message={t('statedDetails.hint')}
+      />
       {listPriceRows(provider, now).map(row => (
         <PriceFields key={row.skillId} control={control} {...row} />
       ))}

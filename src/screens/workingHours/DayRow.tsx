@@ -3,12 +3,15 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../../components/art/Icon';
 import {Touchable} from '../../components/controls/Touchable';
-import {Column, Row} from '../../components/layout/Layout';
+import {Column} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {describeDailyHours} from '../../i18n/describeTime';
-import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
+import {RADIUS, SIZE, SPACE, createThemedStyles, useFontScale} from '../../theme';
 import {splitAtMidnight} from './weeklyHours';
+
+// Above this, the longest weekday and its hours do not fit on one line.
+const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 function convertToDayPercentage(minuteCount: number): `${number}%` {
   return `${(100 * minuteCount) / END_OF_DAY_MINUTE}%`;
@@ -46,6 +49,7 @@ interface DayRowProps {
 export function DayRow({weekdayIndex, hours, errorMessage, onPress}: DayRowProps): ReactElement {
   const {t, language} = useLocale();
   const styles = useStyles();
+  const isStacked = useFontScale() > MAX_SINGLE_LINE_FONT_SCALE;
   const weekday = getWeekdayName(weekdayIndex, language);
   const hoursText = describeDailyHours(t, language, hours);
   return (
@@ -54,14 +58,14 @@ export function DayRow({weekdayIndex, hours, errorMessage, onPress}: DayRowProps
       onPress={onPress}
       style={styles.row}>
       <Column fill gap="xs">
-        <Row wrap style={styles.texts}>
+        <View style={!isStacked && styles.textRow}>
           <Text weight="bold" color={errorMessage ? 'danger' : 'text'}>
             {weekday}
           </Text>
           <Text variant="label" color={hours ? 'text' : 'textSecondary'}>
             {hoursText}
           </Text>
-        </Row>
+        </View>
         <HoursTrack hours={hours} />
         {errorMessage ? (
           <Text variant="label" color="danger">
@@ -82,7 +86,12 @@ const useStyles = createThemedStyles(({colors}) => ({
     minHeight: SIZE.touchTarget,
     paddingVertical: SPACE.sm,
   },
-  texts: {justifyContent: 'space-between', columnGap: SPACE.md},
+  textRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
   track: {height: 6, borderRadius: RADIUS.full, backgroundColor: colors.leadControl},
   range: {
     position: 'absolute',

@@ -1,5 +1,6 @@
 import {getWeekdayName, type WorkingHours} from '@havali/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {Chip} from '../../components/controls/Chip';
 import {FieldError} from '../../components/forms/FieldError';
@@ -57,6 +58,7 @@ export function DaySheet({
             label={t(`workingHours.dayModes.${mode}`)}
             isSelected={mode === selectedMode}
             onPress={() => selectMode(mode)}
+            style={styles.chip}
           />
         ))}
       </Row>
@@ -78,3 +80,5 @@ export function DaySheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({chip: {flexGrow: 1}});

@@ -1,9 +1,31 @@
 import {END_OF_DAY_MINUTE, formatMinuteOfDay, type DailyHours} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
-import {ListCard} from '../../components/layout/Card';
-import {ListRow} from '../../components/layout/ListRow';
+import {Row} from '../../components/layout/Layout';
+import {Tile} from '../../components/provider/Tile';
+import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {useTimePicker} from '../../hooks/useSystem';
+
+interface TimeTileProps {
+  label: string;
+  time: string;
+  onPress: () => void;
+}
+
+function TimeTile({label, time, onPress}: TimeTileProps): ReactElement {
+  return (
+    <Tile
+      aria-label={`${label}, ${time}`}
+      leading={
+        <Text variant="display" color="primary">
+          {time}
+        </Text>
+      }
+      title={label}
+      onPress={onPress}
+    />
+  );
+}
 
 interface TimeRangeInputProps {
   hours: DailyHours;
@@ -14,7 +36,6 @@ export function TimeRangeInput({hours, onChange}: TimeRangeInputProps): ReactEle
   const {t, language} = useLocale();
   const TimePicker = useTimePicker();
   const [editedField, setEditedField] = useState<keyof DailyHours | null>(null);
-  const closingTime = formatMinuteOfDay(hours.closesAt, language);
 
   function applyTime(field: keyof DailyHours, minuteOfDay: number): void {
     const closesAtMidnight = field === 'closesAt' && minuteOfDay === 0;
@@ -24,24 +45,20 @@ export function TimeRangeInput({hours, onChange}: TimeRangeInputProps): ReactEle
 
   return (
     <>
-      <ListCard>
-        <ListRow
-          icon="weather-sunset-up"
-          title={t('workingHours.opensAt')}
-          subtitle={formatMinuteOfDay(hours.opensAt, language)}
+      <Row wrap gap="sm">
+        <TimeTile
+          label={t('workingHours.opensAt')}
+          time={formatMinuteOfDay(hours.opensAt, language)}
           onPress={() => setEditedField('opensAt')}
         />
-        <ListRow
-          icon="weather-night"
-          title={t('workingHours.closesAt')}
-          subtitle={
-            hours.closesAt < hours.opensAt
-              ? t('workingHours.nextDay', {time: closingTime})
-              : closingTime
-          }
+        <TimeTile
+          label={t(
+            hours.closesAt < hours.opensAt ? 'workingHours.closesNextDay' : 'workingHours.closesAt',
+          )}
+          time={formatMinuteOfDay(hours.closesAt, language)}
           onPress={() => setEditedField('closesAt')}
         />
-      </ListCard>
+      </Row>
       {editedField && (
         <TimePicker
           minuteOfDay={hours[editedField] % END_OF_DAY_MINUTE}

@@ -10,10 +10,8 @@ import {StyleSheet} from 'react-native';
 import {SwitchRow} from '../../components/controls/SwitchRow';
 import {Banner} from '../../components/feedback/Banner';
 import {PlainList} from '../../components/layout/Card';
-import {Chip} from '../../components/controls/Chip';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {Header} from '../../components/layout/Header';
-import {Row} from '../../components/layout/Layout';
 import {DarkLeadBlock} from '../../components/layout/LeadBlock';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {AwaySwitch} from '../../components/provider/AwaySwitch';
@@ -29,7 +27,8 @@ import {describeDailyHours} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
 import {DayRow} from './DayRow';
 import {DaySheet} from './DaySheet';
-import {WEEK_PRESETS, fillWeek} from './weeklyHours';
+import {fillWeek} from './weeklyHours';
+import {WeekPresets} from './WeekPresets';
 
 export function WorkingHoursForm({provider}: {provider: ProviderProfile}): ReactElement {
   const {t, language} = useLocale();
@@ -72,9 +71,7 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
           )}
         />
       }>
-      {hoursField.value === null && (
-        <Banner tone="info" icon="information-outline" message={t('workingHours.noOpenDay')} />
-      )}
+      {workingHours === null && <WeekPresets onSelect={changeWeek} />}
       <DarkLeadBlock style={styles.week}>
         <Text role="heading" variant="title">
           {t(isPhoneInOtherZone(useNow()) ? 'workingHours.weekInTehranTime' : 'workingHours.week')}
@@ -89,18 +86,10 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
           />
         ))}
       </DarkLeadBlock>
-      <Text role="heading" weight="bold">
-        {t('workingHours.quickFill')}
-      </Text>
-      <Row wrap gap="sm">
-        {WEEK_PRESETS.map(preset => (
-          <Chip
-            key={preset.name}
-            label={t(`workingHours.presets.${preset.name}`)}
-            onPress={() => changeWeek(preset.week)}
-          />
-        ))}
-      </Row>
+      {hoursField.value === null && (
+        <Banner tone="info" icon="information-outline" message={t('workingHours.noOpenDay')} />
+      )}
+      {workingHours !== null && <WeekPresets onSelect={changeWeek} />}
       <PlainList>
         <AwaySwitch isOn={awayField.value} onChange={awayField.onChange} />
         <SwitchRow

@@ -69,7 +69,7 @@ it('marks a closing time after midnight as the next day', async () => {
 
   await pickSaturdayTime(/^Closes/, '2:00');
 
-  expect(await screen.findByText('2:00 (next day)')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Closes next day, 2:00')).toBeOnTheScreen();
 });
 
 it('shows an error on a day with equal opening and closing times', async () => {

@@ -11,7 +11,7 @@ export const dashboardMessages = {
       PendingVerification: {
         title: 'We are checking your document',
         message:
-          'Customers can find you as soon as it is approved. Check back here for the result, and meanwhile get your page ready.',
+          'Customers can find you once it is approved. The result will appear here; meanwhile, get your page ready.',
       },
       Rejected: {
         title: 'Your document was not approved',
@@ -19,7 +19,8 @@ export const dashboardMessages = {
       },
       Suspended: {
         title: 'Your page is suspended',
-        message: 'Customers cannot find you for now, and their open follow-ups with you are cancelled.',
+        message:
+          'Customers cannot find you for now, and their open follow-ups with you are cancelled.',
       },
     },
     nextVisit: 'Next job',
@@ -59,7 +60,9 @@ export const dashboardMessages = {
       doneStep: '{{title}}, done',
     },
     menu: {
-      licenses: 'Licenses',
+      title: 'Your page',
+      profileFields: 'Skills, areas, photo',
+      noPhotos: 'No photos yet',
       noLicenses: 'None on your page',
       confirmedLicenseCount: '{{value, number}} of {{total, number}} confirmed',
       rejectedLicenseCount: '{{value, number}} not approved',
@@ -70,53 +73,9 @@ export const dashboardMessages = {
     },
     share: {
       title: 'Spread the word',
-      message: 'Send your page to past customers, so that they can call you again and recommend you.',
-      action: 'Share my page',
-    },
-  },
-  agenda: {
-    addFirstEntry: 'Add your next job',
-    showUpcoming: 'See upcoming jobs',
-    pastTitle: 'Past jobs',
-    dayLabel_one: '{{day}}, {{count, number}} job',
-    dayLabel_other: '{{day}}, {{count, number}} jobs',
-    freeDay: 'Nothing is planned for this day.',
-    ownEntry: 'added by you',
-    now: 'Now',
-    timeUntil: 'in {{duration}}',
-    directions: 'Directions',
-    noNavigationApp: 'This phone has no navigation app.',
-    noSmsApp: 'This phone cannot send text messages.',
-    conflicts: {
-      sameTime: 'You have another job at the same time.',
-      before: 'You have another job {{duration}} before.',
-      after: 'You have another job {{duration}} after.',
-    },
-  },
-  agendaEntry: {
-    create: {title: 'Add a job', submit: 'Save job'},
-    edit: {title: 'Edit job', submit: 'Save changes'},
-    subtitle: 'Agreed outside Havali',
-    visibility: 'Only you see this job',
-    customerName: 'Customer’s name (optional)',
-    customerPhone: 'Customer’s number (optional)',
-    unnamedCustomer: 'Customer',
-    reminder: 'Reminder for you',
-    reminderHint: 'We will remind you on {{time}}.',
-    reminderPassed: 'It is too late for a reminder.',
-    privacyNote: 'Only you see this job. Havali sends nothing to the customer.',
-    earlier: {title: 'Your last job was saved', open: 'View job', createAnother: 'Add another'},
-    invitation: {
-      title: 'Invite this customer',
       message:
-        'Send the time and your page from your own number, so that they can find and review you.',
-      action: 'Invite by text message',
-      text: 'Hello, this is {{name}}. See you on {{time}}. My page on Havali:\n{{link}}',
-    },
-    deletion: {
-      title: 'Remove this job?',
-      message: 'Its reminder is removed too. Havali does not tell the customer.',
-      confirm: 'Yes, remove it',
+        'Send your page to past customers, so that they can call you again and recommend you.',
+      action: 'Share my page',
     },
   },
   workingHours: {
@@ -134,7 +93,7 @@ export const dashboardMessages = {
     dayModes: {timeRange: 'Set hours', allDay: '24 hours', closed: 'Closed'},
     opensAt: 'Opens',
     closesAt: 'Closes',
-    nextDay: '{{time}} (next day)',
+    closesNextDay: 'Closes next day',
     copyToAllDays: 'Use for all days',
     done: 'Done',
     saved: 'Your working hours are saved',

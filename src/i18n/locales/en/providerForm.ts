@@ -9,7 +9,7 @@ export const providerFormMessages = {
       city: {
         label: 'City',
         title: 'Which city do you work in?',
-        hint: 'Your page is listed across the whole city and never expires.',
+        hint: 'Your page covers the whole city and never expires.',
       },
       districts: {
         label: 'Districts',
@@ -34,7 +34,7 @@ export const providerFormMessages = {
       identity: {
         label: 'Identity document',
         title: 'Verify your identity',
-        hint: 'Photograph the whole document, with its text easy to read.',
+        hint: 'Photograph the whole document, clearly.',
       },
       summary: {
         label: 'Final check',
@@ -56,16 +56,17 @@ export const providerFormMessages = {
     noSkillMatch: 'No match — try another word',
     skillLimit: 'You can choose up to {{limit, number}} skills. Remove one first.',
     chooseBaseDistrict: 'Choose where you are based',
-    districtSummary: 'Based in {{district}}. Serves: {{areas}}',
+    serviceAreas: 'Serves: {{areas}}',
+    contactPreview: 'What customers will see',
     position: {
       center: 'The centre of {{district}}',
       none: 'No location',
       current: 'Where I am now',
       saved: 'My saved location',
-      rounding: 'Rounded to about 500 m, so your address stays private.',
+      rounding: 'Rounded to 500 metres to hide your address.',
       pending: 'Finding your location…',
       denied: 'Havali needs your permission to read the location. Try again and allow it.',
-      blocked: 'Location access is off. Allow it in your phone’s settings.',
+      blocked: 'Location access is off.',
       unavailable: 'We could not find you. Turn on your phone’s location and try again.',
       tooFar:
         'You are far from {{district}} now. Try again when you are there, or change your district.',

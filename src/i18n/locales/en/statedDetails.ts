@@ -31,7 +31,8 @@ export const statedDetailsMessages = {
     hint: 'Unless you are away, you show as open every night from {{hours}}.',
   },
   skillPresets: {
-    hint: 'Start from your trade, or choose skills one by one.',
+    title: 'Start from your trade',
+    alternative: 'Or choose skills one by one',
     names: {
       plumber: 'General plumber',
       electrician: 'General electrician',

@@ -11,7 +11,7 @@ export const dashboardMessages = {
       PendingVerification: {
         title: 'داریم مدرکتان را بررسی می‌کنیم',
         message:
-          'به‌محض تأیید، مشتری‌ها شما را پیدا می‌کنند. برای دیدن نتیجه به همین‌جا سر بزنید و تا آن موقع صفحه‌تان را آماده کنید.',
+          'به‌محض تأیید، مشتری‌ها شما را پیدا می‌کنند. نتیجه را همین‌جا می‌بینید؛ تا آن موقع صفحه‌تان را آماده کنید.',
       },
       Rejected: {
         title: 'مدرک شما تأیید نشد',
@@ -46,7 +46,7 @@ export const dashboardMessages = {
       empty: 'این چند روز تماسی نداشته‌اید. صفحه‌تان را برای دیگران بفرستید تا بیشتر دیده شوید.',
     },
     availability: {
-      title: 'وضعیت شما برای مشتری‌ها',
+      title: 'وضعیت کاری شما',
       noHours: 'بدون ساعت کاری',
     },
     checklist: {
@@ -59,7 +59,9 @@ export const dashboardMessages = {
       doneStep: '{{title}}، انجام شده',
     },
     menu: {
-      licenses: 'مجوزها',
+      title: 'صفحهٔ شما',
+      profileFields: 'مهارت، محله و عکس',
+      noPhotos: 'هنوز عکسی ندارید',
       noLicenses: 'مجوزی در صفحه‌تان نیست',
       confirmedLicenseCount: '{{value, number}} از {{total, number}} مجوز تأیید شده',
       rejectedLicenseCount: '{{value, number}} رد شده',
@@ -72,54 +74,6 @@ export const dashboardMessages = {
       title: 'خودتان را معرفی کنید',
       message: 'صفحه‌تان را برای مشتری‌های قبلی بفرستید تا دوباره سراغتان بیایند و معرفی‌تان کنند.',
       action: 'فرستادن صفحهٔ من',
-    },
-  },
-  agenda: {
-    addFirstEntry: 'کار بعدی‌تان را ثبت کنید',
-    showUpcoming: 'دیدن کارهای پیش رو',
-    pastTitle: 'کارهای گذشته',
-    dayLabel_one: '{{day}}، {{count, number}} کار',
-    dayLabel_other: '{{day}}، {{count, number}} کار',
-    freeDay: 'برای این روز کاری ندارید.',
-    ownEntry: 'خودتان ثبت کرده‌اید',
-    now: 'همین حالا',
-    timeUntil: '{{duration}} دیگر',
-    directions: 'مسیریابی',
-    noNavigationApp: 'روی این گوشی برنامهٔ مسیریاب نیست.',
-    noSmsApp: 'این گوشی نمی‌تواند پیامک بفرستد.',
-    conflicts: {
-      sameTime: 'همین ساعت کار دیگری دارید.',
-      before: '{{duration}} قبلش کار دیگری دارید.',
-      after: '{{duration}} بعدش کار دیگری دارید.',
-    },
-  },
-  agendaEntry: {
-    create: {title: 'ثبت کار', submit: 'ذخیرهٔ کار'},
-    edit: {title: 'ویرایش کار', submit: 'ذخیرهٔ تغییرات'},
-    subtitle: 'کاری که بیرون از حوالی گرفته‌اید',
-    visibility: 'این کار را فقط خودتان می‌بینید',
-    customerName: 'نام مشتری (اختیاری)',
-    customerPhone: 'شمارهٔ مشتری (اختیاری)',
-    unnamedCustomer: 'مشتری',
-    reminder: 'یادآوری برای شما',
-    reminderHint: '{{time}} به شما یادآوری می‌کنیم.',
-    reminderPassed: 'دیگر فرصتی برای یادآوری نمانده.',
-    privacyNote: 'این کار را فقط خودتان می‌بینید. حوالی چیزی برای مشتری نمی‌فرستد.',
-    earlier: {
-      title: 'کار قبلی‌تان ثبت شده است',
-      open: 'دیدن کار',
-      createAnother: 'ثبت یک کار دیگر',
-    },
-    invitation: {
-      title: 'این مشتری را دعوت کنید',
-      message: 'زمان قرار و صفحه‌تان را از شمارهٔ خودتان بفرستید تا پیدایتان کند و نظر بدهد.',
-      action: 'دعوت با پیامک',
-      text: 'سلام، {{name}} هستم. قرارمان: {{time}}. صفحهٔ من در حوالی:\n{{link}}',
-    },
-    deletion: {
-      title: 'این کار حذف شود؟',
-      message: 'یادآوری‌اش هم حذف می‌شود. حوالی به مشتری خبر نمی‌دهد.',
-      confirm: 'بله، حذف شود',
     },
   },
   workingHours: {
@@ -137,7 +91,7 @@ export const dashboardMessages = {
     dayModes: {timeRange: 'ساعت مشخص', allDay: 'شبانه‌روزی', closed: 'تعطیل'},
     opensAt: 'شروع کار',
     closesAt: 'پایان کار',
-    nextDay: '{{time}} (روز بعد)',
+    closesNextDay: 'پایان کار، روز بعد',
     copyToAllDays: 'همین برای همهٔ روزها',
     done: 'تأیید',
     saved: 'ساعت کاری‌تان ذخیره شد',

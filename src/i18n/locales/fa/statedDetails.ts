@@ -32,7 +32,8 @@ export const statedDetailsMessages = {
     hint: 'هر شب از {{hours}} «باز» دیده می‌شوید، مگر وقتی کار نمی‌گیرید.',
   },
   skillPresets: {
-    hint: 'از شغلتان شروع کنید، یا مهارت‌ها را یکی‌یکی انتخاب کنید.',
+    title: 'از شغلتان شروع کنید',
+    alternative: 'یا مهارت‌ها را یکی‌یکی انتخاب کنید',
     names: {
       plumber: 'لوله‌کش عمومی',
       electrician: 'برق‌کار ساختمان',

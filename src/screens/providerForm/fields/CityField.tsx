@@ -1,11 +1,15 @@
 import type {ProviderProfileFields} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
-import {ListCard} from '../../../components/layout/Card';
-import {ChoiceRow} from '../../../components/controls/ChoiceRow';
+import {StyleSheet} from 'react-native';
+import {IconTile} from '../../../components/art/IconTile';
+import {Skyline} from '../../../components/art/Skyline';
+import {Row} from '../../../components/layout/Layout';
+import {Tile} from '../../../components/provider/Tile';
 import {useCatalog} from '../../../hooks/directory/useCatalog';
 import {useLocale} from '../../../hooks/useLocale';
 import {getCityValues, storeCityValues} from '../../../store/providerDraftStore';
+import {SPACE} from '../../../theme';
 import {useProfileField} from './useProfileField';
 
 export function CityField(): ReactElement {
@@ -25,17 +29,27 @@ export function CityField(): ReactElement {
   }
 
   return (
-    <ListCard role="radiogroup">
-      {activeCities.map(({id, name}) => (
-        <ChoiceRow
-          key={id}
-          role="radio"
-          icon="city-variant-outline"
-          title={name[language]}
-          isSelected={id === field.value}
-          onPress={() => selectCity(id)}
-        />
-      ))}
-    </ListCard>
+    <>
+      <Row wrap gap="sm" role="radiogroup">
+        {activeCities.map(({id, name}) => (
+          <Tile
+            key={id}
+            role="radio"
+            leading={
+              <IconTile icon="city-variant" hue={id === field.value ? 'green' : 'blue'} size={56} />
+            }
+            title={name[language]}
+            isSelected={id === field.value}
+            onPress={() => selectCity(id)}
+          />
+        ))}
+      </Row>
+      <Skyline style={styles.skyline} />
+    </>
   );
 }
+
+// The negative margins cancel the page padding.
+const styles = StyleSheet.create({
+  skyline: {marginTop: 'auto', marginHorizontal: -SPACE.lg, marginBottom: -SPACE.lg},
+});

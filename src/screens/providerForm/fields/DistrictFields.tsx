@@ -6,6 +6,7 @@ import {
 } from '@havali/domain';
 import {useRef, type ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
+import {IconTile} from '../../../components/art/IconTile';
 import {ListCard} from '../../../components/layout/Card';
 import {AreaPicker} from '../../../components/directory/AreaPicker';
 import {FieldError} from '../../../components/forms/FieldError';
@@ -26,10 +27,12 @@ function BaseDistrictField({city}: {city: City}): ReactElement {
   const {field, fieldState} = useProfileField('baseDistrictId');
   const sheet = useDisclosure();
   const baseDistrict = city.districts.find(({id}) => id === field.value);
+  const label = t('providerForm.fields.baseDistrictId');
+  const value = baseDistrict?.name[language] ?? t('providerForm.chooseBaseDistrict');
   const {getValues, setValue} = useFormContext<ProviderProfileFields>();
   const positionsRef = useRef(new Map<string, Coordinates | null>());
 
-  /** A position belongs to the district that it was taken for. */
+  /** Clears `position`, or restores the one that was read for `districtId`. */
   function selectDistrict(districtId: string): void {
     positionsRef.current.set(getValues('baseDistrictId'), getValues('position'));
     setValue('position', positionsRef.current.get(districtId) ?? null, {shouldDirty: true});
@@ -41,9 +44,10 @@ function BaseDistrictField({city}: {city: City}): ReactElement {
     <>
       <ListCard>
         <ListRow
-          icon="home-map-marker"
-          title={t('providerForm.fields.baseDistrictId')}
-          subtitle={baseDistrict?.name[language] ?? t('providerForm.chooseBaseDistrict')}
+          leading={<IconTile icon="home-map-marker" hue="blue" size={48} />}
+          title={value}
+          subtitle={label}
+          aria-label={`${label}, ${value}`}
           onPress={sheet.onOpen}
         />
       </ListCard>
@@ -51,7 +55,7 @@ function BaseDistrictField({city}: {city: City}): ReactElement {
       {baseDistrict && (
         <PositionField key={baseDistrict.id} city={city} baseDistrict={baseDistrict} />
       )}
-      <Sheet {...sheet} isFullHeight title={t('providerForm.fields.baseDistrictId')}>
+      <Sheet {...sheet} isFullHeight title={label}>
         <AreaPicker
           isDistrictOnly
           city={city}
@@ -90,7 +94,7 @@ function ServiceAreasField({city}: {city: City}): ReactElement {
 export function DistrictFields(): ReactElement {
   const cityId = useProfileField('cityId').field.value;
   const city = useCatalog().citiesById.get(cityId);
-  // A profile can name a city that this phone has not downloaded yet.
+  // `cityId` can be missing from a catalogue that has not been refreshed.
   if (!city) {
     return <CityField />;
   }

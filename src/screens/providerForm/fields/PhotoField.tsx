@@ -4,6 +4,7 @@ import {Card} from '../../../components/layout/Card';
 import {ImageField} from '../../../components/media/ImageField';
 import type {ImageUpload} from '../../../hooks/media/useImageUpload';
 import {useLocale} from '../../../hooks/useLocale';
+import {SkyCover} from '../SkyCover';
 import {useProfileField} from './useProfileField';
 
 export function PhotoField({upload}: {upload: ImageUpload}): ReactElement {
@@ -12,6 +13,7 @@ export function PhotoField({upload}: {upload: ImageUpload}): ReactElement {
   return (
     <>
       <Card>
+        <SkyCover />
         <ImageField
           label={t('providerForm.steps.photo.label')}
           shape="portrait"

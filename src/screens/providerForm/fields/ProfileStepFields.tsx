@@ -5,12 +5,13 @@ import {
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {Banner} from '../../../components/feedback/Banner';
 import {FormTextField} from '../../../components/forms/FormTextField';
 import type {ImageUpload} from '../../../hooks/media/useImageUpload';
 import {useLocale} from '../../../hooks/useLocale';
 import {CityField} from './CityField';
-import {ContactVisibilityBanner} from './ContactVisibilityBanner';
+import {ContactField} from './ContactField';
 import {DistrictFields} from './DistrictFields';
 import {PhotoField} from './PhotoField';
 import {SkillsField} from './SkillsField';
@@ -36,29 +37,13 @@ function AboutFields(): ReactElement {
         label={t('providerForm.fields.description')}
         placeholder={t('providerForm.descriptionPlaceholder')}
         lengthLimit={PROVIDER_DESCRIPTION_LENGTH.max}
+        style={styles.description}
       />
       <Banner
         tone="info"
         icon="lightbulb-on-outline"
         message={t('providerForm.descriptionTip', {limit: PROVIDER_DESCRIPTION_LENGTH.min})}
       />
-    </>
-  );
-}
-
-function ContactField(): ReactElement {
-  const {t} = useLocale();
-  const {control} = useFormContext<ProviderProfileFields>();
-  return (
-    <>
-      <FormTextField
-        control={control}
-        name="contactPhone"
-        label={t('providerForm.fields.contactPhone')}
-        inputMode="tel"
-        autoComplete="tel"
-      />
-      <ContactVisibilityBanner />
     </>
   );
 }
@@ -85,3 +70,5 @@ export function ProfileStepFields({
       return <ContactField />;
   }
 }
+
+const styles = StyleSheet.create({description: {minHeight: 144}});

@@ -1,26 +1,32 @@
 import {SKILL_PRESETS} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {Chip} from '../../../components/controls/Chip';
-import {Column, Row} from '../../../components/layout/Layout';
-import {Text} from '../../../components/text/Text';
+import {CategoryIcon} from '../../../components/directory/CategoryIcon';
+import {Row} from '../../../components/layout/Layout';
+import {SectionHeader} from '../../../components/layout/SectionHeader';
+import {Tile} from '../../../components/provider/Tile';
+import {useCatalog} from '../../../hooks/directory/useCatalog';
 import {useLocale} from '../../../hooks/useLocale';
 
 export function SkillPresets({onSelect}: {onSelect: (skillIds: string[]) => void}): ReactElement {
   const {t} = useLocale();
+  const {categoriesById} = useCatalog();
   return (
-    <Column gap="sm">
-      <Text variant="label" color="textSecondary">
-        {t('skillPresets.hint')}
-      </Text>
+    <>
+      <SectionHeader title={t('skillPresets.title')} />
       <Row wrap gap="sm">
-        {SKILL_PRESETS.map(({name, skillIds}) => (
-          <Chip
-            key={name}
-            label={t(`skillPresets.names.${name}`)}
-            onPress={() => onSelect([...skillIds])}
-          />
-        ))}
+        {SKILL_PRESETS.map(({name, skillIds}) => {
+          const group = categoriesById.get(categoriesById.get(skillIds[0])?.parentId ?? '');
+          return (
+            <Tile
+              key={name}
+              leading={group && <CategoryIcon category={group} />}
+              title={t(`skillPresets.names.${name}`)}
+              onPress={() => onSelect([...skillIds])}
+            />
+          );
+        })}
       </Row>
-    </Column>
+      <SectionHeader title={t('skillPresets.alternative')} />
+    </>
   );
 }

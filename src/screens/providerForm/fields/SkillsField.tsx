@@ -23,9 +23,16 @@ export function SkillsField(): ReactElement {
   const {getSkillNames} = useCatalogNames();
   const {field, fieldState} = useProfileField('categoryIds');
   const [text, setText] = useState('');
+  // Hiding the presets at the first checked skill would move the list under the user's finger.
+  const [arePresetsShown, setArePresetsShown] = useState(field.value.length === 0);
   const query = useDeferredValue(text.trim());
   const matches = useCategorySearch(query);
   const listedCategories = query.length < SEARCH_QUERY_LENGTH.min ? groups : matches;
+
+  function selectPreset(skillIds: string[]): void {
+    field.onChange(skillIds);
+    setArePresetsShown(false);
+  }
 
   function toggleSkill(skillId: string): void {
     if (field.value.includes(skillId)) {
@@ -63,13 +70,13 @@ export function SkillsField(): ReactElement {
   return (
     <>
       <SearchField label={t('providerForm.searchSkills')} value={text} onChangeText={setText} />
-      {field.value.length === 0 && query === '' && <SkillPresets onSelect={field.onChange} />}
       <SelectionChips
         ids={field.value}
         getName={id => getSkillNames([id])}
         onRemove={toggleSkill}
       />
       <FieldError message={fieldState.error?.message} />
+      {arePresetsShown && query === '' && <SkillPresets onSelect={selectPreset} />}
       {listedCategories.length > 0 ? (
         <ListCard>
           {listedCategories.map(category =>
