@@ -39,7 +39,7 @@ describe('searchCategories', () => {
     ['a wrong letter', 'یخجال', 'refrigerator-repair'],
     ['a wrong first letter', 'غالیشویی', 'carpet-cleaning'],
     ['a missing first letter', 'lectrician', 'electrical'],
-    ['an extra first letter', 'وماساژ', 'massage'],
+    ['a joined conjunction', 'وماساژ', 'massage'],
     ['an object marker', 'تانکر آب رو بشورن', 'water-tank-cleaning'],
     ['a model name for its subject', 'کولر پراید', 'car-ac-service'],
     ['a missing letter', 'تلوزیون', 'tv-repair'],
@@ -101,6 +101,14 @@ describe('searchCategories', () => {
   });
 
   it.each(['عباس کاظمی', 'آقای کریمی', 'karimi', 'fvr;hv'])('guesses no category for %s', query => {
+    expect(findIds(query)).toEqual([]);
+  });
+
+  it.each(['حسینی', 'فرزین', 'افشار'])('does not drop the first letter of the name %s', query => {
+    expect(findIds(query)).toEqual([]);
+  });
+
+  it.each(['امینی', 'شیرازی', 'رسول', 'نظری'])('does not correct or stem the name %s', query => {
     expect(findIds(query)).toEqual([]);
   });
 

@@ -19,3 +19,12 @@ it.each([
     expectedValue,
   );
 });
+
+it.each([
+  ['زیبا', true],
+  ['زیب', false],
+])('reports whether %s is a complete word of a name: %s', (query, expectedValue) => {
+  expect(rankNameMatches([{displayName: 'زیبا کریمی'}], query, true).hasWholeWordMatch).toBe(
+    expectedValue,
+  );
+});

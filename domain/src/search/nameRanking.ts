@@ -6,6 +6,8 @@ interface RankedNames<Entry> {
   entries: Entry[];
   /** The query is the whole name of one of `entries`. */
   hasFullNameMatch: boolean;
+  /** Each word of the query is a complete word in the name of one of `entries`. */
+  hasWholeWordMatch: boolean;
 }
 
 /**
@@ -27,6 +29,7 @@ export function rankNameMatches<Entry extends {displayName: string}>(
         isSpelledAsTyped: queryWords.every(word =>
           nameWords.some(nameWord => nameWord.startsWith(word)),
         ),
+        hasWholeWords: queryWords.every(word => nameWords.includes(word)),
         isFullName: queryWords.length > 1 && queryKeys.includes(listNameKeys(entry.displayName)[0]),
       };
     })
@@ -39,5 +42,6 @@ export function rankNameMatches<Entry extends {displayName: string}>(
   return {
     entries: matches.map(match => match.entry),
     hasFullNameMatch: matches.some(match => match.isFullName),
+    hasWholeWordMatch: matches.some(match => match.hasWholeWords),
   };
 }

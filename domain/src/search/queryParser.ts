@@ -2,7 +2,7 @@ import {createAreaKey} from './areaNames';
 import type {CategoryIndex} from './categoryIndex';
 import {isStopWord} from './lexicon';
 import {PERSIAN_OBJECT_MARKER} from './lexicon/persian';
-import {GIVEN_NAMES, precedesSurname} from './lexicon/personNames';
+import {CONFUSABLE_NAMES, GIVEN_NAMES, precedesSurname} from './lexicon/personNames';
 import {splitQueryWords} from './normalization';
 import {findCorrections} from './spelling';
 import {findHomophones, transliterateWords} from './transliteration';
@@ -22,24 +22,33 @@ const MIN_MISSPELLED_COMPOUND_LENGTH = 6;
 
 /** Returns the words of `query` that describe the service, spaced as the catalogue spaces them. */
 export function parseQuery(index: CategoryIndex, query: string): string[] {
-  const {vocabulary, phoneticIndex, locationNames} = index;
+  const {vocabulary, phoneticIndex} = index;
   const typedWords = splitQueryWords(query.slice(0, SEARCH_QUERY_LENGTH.max));
   const persianWords = transliterateWords(vocabulary, phoneticIndex, typedWords);
   const words = joinCompounds(index, persianWords)
     .filter(
       (word, wordIndex, allWords) =>
-        vocabulary.words.has(word) ||
-        !(
-          locationNames.has(createAreaKey(word)) ||
-          precedesSurname(word) ||
-          precedesSurname(allWords[wordIndex - 1])
-        ),
+        vocabulary.words.has(word) || !isProperName(index, word, allWords[wordIndex - 1]),
     )
     .filter(word => word.length >= MIN_WORD_LENGTH)
     .map(word => correctHomophone(index, word))
     .flatMap(word => splitUnknownWord(vocabulary, word));
   // A single stop word may be the start of another word: "to", "toilet".
   return words.length === 1 ? words : words.filter(word => !isStopWord(word));
+}
+
+/** False when every match of `query` is a completion or a spelling correction. */
+export function hasCatalogWord(index: CategoryIndex, query: string): boolean {
+  return parseQuery(index, query).some(word => isKnownWord(index.vocabulary, word));
+}
+
+function isProperName({locationNames}: CategoryIndex, word: string, previousWord?: string): boolean {
+  return (
+    locationNames.has(createAreaKey(word)) ||
+    CONFUSABLE_NAMES.has(word) ||
+    precedesSurname(word) ||
+    precedesSurname(previousWord)
+  );
 }
 
 function correctHomophone({vocabulary, phoneticIndex}: CategoryIndex, word: string): string {

@@ -1,4 +1,5 @@
 import Fuse from 'fuse.js';
+import {PERSIAN_CONJUNCTION} from './lexicon/persian';
 import type {Vocabulary} from './vocabulary';
 
 // One edit turns a shorter word into too many other words.
@@ -12,7 +13,7 @@ const MIN_FREELY_CORRECTABLE_LENGTH = 7;
 const ADJACENT_LETTERS =
   'ضصثقفغعهخحجچ شسیبلاتنمکگ ظطژزرذدپو qwertyuiop asdfghjkl zxcvbnm بپ تد قغ حچ aeiy ao sck';
 
-/** In a short word, accepts an omitted letter, and a wrong or extra one that is adjacent to the intended. */
+/** Accepts any edit in a long `word`. In a short one, a wrong or extra letter must be in ADJACENT_LETTERS. */
 function isPlausibleTypo(word: string, candidate: string): boolean {
   if (word.length >= MIN_FREELY_CORRECTABLE_LENGTH) {
     return true;
@@ -25,10 +26,10 @@ function isPlausibleTypo(word: string, candidate: string): boolean {
   }
   const intendedLetters =
     candidate.length === word.length ? [candidate[index]] : [word[index - 1], word[index + 1]];
-  const isExtraFirstLetter = word.slice(1) === candidate;
+  const hasJoinedConjunction = word === PERSIAN_CONJUNCTION + candidate;
   const isDoubledLetter = word[index] === word[index - 1];
   return (
-    isExtraFirstLetter ||
+    hasJoinedConjunction ||
     isDoubledLetter ||
     intendedLetters.some(letter => areAdjacent(letter, word[index]))
   );

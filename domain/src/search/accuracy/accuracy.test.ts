@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
+import {fa} from '@faker-js/faker';
 import {createCategoryIndex, searchCategories} from '..';
 import {CATEGORIES} from '../../catalog/categories';
 
@@ -57,5 +58,12 @@ describe('category search accuracy', () => {
 
   it('ranks no other group in the top three for 85% of held-out phrases', () => {
     expect(calculateCleanShare(readPhrases('heldOutPhrases.tsv'), 3)).toBeGreaterThanOrEqual(0.85);
+  });
+
+  it("suggests no category for 91% of Faker's Persian given names and surnames", () => {
+    const names = [fa.person.first_name, fa.person.last_name].flatMap(Object.values).flat();
+    const phrases = [...new Set(names)].map(query => ({query, expectedIds: ['none']}));
+
+    expect(calculateCleanShare(phrases, 1)).toBeGreaterThanOrEqual(0.91);
   });
 });

@@ -5,6 +5,7 @@ export const PERSIAN_LIGHT_VERB =
   /^((ن?می|ن|ب)?(کن|کرد|شد|داد|زد|دار|داشت|خوا|خواه|خواست|تون|توان|باش|بود|هست|اومد|امد|خورد)|(ن?می)(ش|شو|د|ده|زن|ر|رو|ا|ای|خور|خا|گیر|نداز|گرد))(م|ی|د|ه|یم|ید|ین|ن|ند)?$/;
 
 export const PERSIAN_OBJECT_MARKER = 'رو';
+export const PERSIAN_CONJUNCTION = 'و';
 
 /** Rewrites of a colloquial spelling, each a pattern and its replacement. */
 export const PERSIAN_COLLOQUIAL_RULES: [RegExp, string][] = [

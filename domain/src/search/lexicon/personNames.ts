@@ -22,6 +22,19 @@ export const GIVEN_NAMES = new Set(
     پارسا پرهام ساسان سروش مانی ماهان هرمز آیدا بهاره توران سیما شهره شیدا فرنگیس مهتاب مهوش نگین ویدا`),
 );
 
+/**
+ * Given names and surnames that stemming or spelling correction would turn into a catalogue word.
+ * A name that is also an ordinary word, or the start of a catalogue word, does not belong here.
+ */
+export const CONFUSABLE_NAMES = new Set(
+  splitWords(`
+    بنیامین رسول ستار صالح عارف کسری بامداد داور سپند تارا دیبا رعنا رزا زرین سونیا شیده عفت گلسا
+    لیدا هنگامه آرتام ایراندخت تابان تاجی شهرنوش قدسی لقا ماری مستان نیشا پژوا گلرو
+    آراه بارمان بویان جریره دایان ساهی سوبار سورن شهربانو مانا ماکان نگاره وهرز پاکان پرتو
+    امینی نظری کرمی خانی ناظری وکیلی کاملی علوی گودرزی نوروزی اصفهانی شیرازی تبریزی قمی مشهدی آقایی
+    بابایی خرمی زندی ساعدی قهرمانی`),
+);
+
 const SURNAME_ENDING = /([^چ]ی|زاده|پور|نژاد|یان|i|zadeh)$/;
 const SURNAME_TITLES = new Set(splitWords('آقای mr mrs ms'));
 
