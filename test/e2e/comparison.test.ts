@@ -34,7 +34,7 @@ test('a provider replaces an expired price, and a customer sees it', async ({pag
   await launchApp(customerPage, {settings: {cityId}});
   await openListFromSearch(customerPage, 'faucet installation', /^Faucet installation,/);
 
-  await expect(getVisibleText(customerPage, 'From 300,000 toman per item')).toBeVisible();
+  await expect(getVisibleText(customerPage, 'Quotes from 300,000 toman per item')).toBeVisible();
   await customerPage.close();
 });
 
@@ -46,12 +46,28 @@ test('a license filter lists as many providers as its count', async ({page}) => 
   await openListFromSearch(page, 'plumber', /^Plumbing,/);
 
   await pressControl(page, 'Filters');
-  await pressControl(page, 'Trade license, 1', 'checkbox');
+  await pressControl(page, 'Trade license (1)', 'checkbox');
   await pressControl(page, /^Service/);
   await pressControl(page, 'Faucet installation, 1', 'radio');
   await pressControl(page, 'Show 1 specialist');
 
   await expect(getVisibleText(page, '1 specialist in Test City')).toBeVisible();
+});
+
+test('the gender filter lists the other providers below its matches', async ({page}) => {
+  await launchInCity(page, [
+    {displayName: 'Ali Karimi', gender: 'male', ratingAvg: 5, reviewCount: 1},
+    {displayName: 'Sara Moradi', gender: 'female'},
+  ]);
+  await openListFromSearch(page, 'plumber', /^Plumbing,/);
+
+  await pressControl(page, 'Filters');
+  await pressControl(page, 'Woman (1)', 'checkbox');
+  await pressControl(page, 'Show 1 specialist');
+
+  await expect(
+    page.getByText(/^(Ali Karimi|Sara Moradi|Others in Plumbing)$/).filter({visible: true}),
+  ).toHaveText(['Sara Moradi', 'Others in Plumbing', 'Ali Karimi']);
 });
 
 test('Recommended ranks 4.9 from 128 reviews above 5.0 from one', async ({page}) => {
@@ -62,7 +78,7 @@ test('Recommended ranks 4.9 from 128 reviews above 5.0 from one', async ({page})
   await openListFromSearch(page, 'plumber', /^Plumbing,/);
 
   await pressControl(page, /^Sort by/);
-  await pressControl(page, 'Recommended', 'radio');
+  await pressControl(page, /^Recommended/, 'radio');
 
   await expect(getListedNames(page)).toHaveText(['Many reviews', 'One review']);
 });

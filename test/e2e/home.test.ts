@@ -1,5 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {backend, getVisibleText, launchApp, pressControl} from '../browser/app';
+import {saveAndCallNewProvider} from '../browser/directory';
 import {insertUser} from '../support/insertFixtures';
 
 for (const controlName of ['Urgent: Locks', /^This season/]) {
@@ -31,4 +32,17 @@ test('a double tap on Remove in My specialists removes one row', async ({page}) 
 
   await expect(removeButtons).toHaveCount(1);
   await expect(removeButtons).toBeEnabled();
+});
+
+test('a provider that is removed from Saved stays in Recently called', async ({page}) => {
+  await launchApp(page);
+  await saveAndCallNewProvider(page);
+  await pressControl(page, 'My specialists');
+
+  await pressControl(page, /^Remove .*Bahram Tavakoli/);
+  await pressControl(page, 'Remove');
+  await expect(getVisibleText(page, 'Nobody saved yet')).toBeVisible();
+  await pressControl(page, 'Recently called', 'tab');
+
+  await expect(getVisibleText(page, 'Bahram Tavakoli')).toBeVisible();
 });

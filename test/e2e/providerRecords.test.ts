@@ -8,20 +8,20 @@ test('a saved and recently called provider follows a suspension and a reinstatem
   page,
 }) => {
   const admin = await insertAdminCaller(backend);
-  const callButtons = page.getByRole('button', {name: 'Call Bahram Tavakoli'});
+  const callButton = page.getByRole('button', {name: 'Call Bahram Tavakoli'});
   await launchApp(page);
   const providerId = await saveAndCallNewProvider(page);
-  await expect(callButtons).toHaveCount(2);
+  await expect(callButton).toHaveCount(1);
 
   await CALLABLES.suspendProvider(backend, admin, {providerId, reason: 'Complaints'});
   await page.reload();
-  await expect(page.getByText('No longer listed')).toHaveCount(2);
-  await expect(callButtons).toHaveCount(0);
+  await expect(page.getByText('No longer listed')).toHaveCount(1);
+  await expect(callButton).toHaveCount(0);
 
   await pressControl(page, 'Profile', 'tab');
   await CALLABLES.reinstateProvider(backend, admin, {providerId});
   await pressControl(page, 'Home', 'tab');
-  await expect(callButtons).toHaveCount(2);
-  await callButtons.first().click();
+  await expect(callButton).toHaveCount(1);
+  await callButton.click();
   expect((await readDevice(page)).dialedNumbers).toEqual(['09123456789', '09123456789']);
 });

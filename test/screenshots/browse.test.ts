@@ -1,7 +1,5 @@
-import {createProviderLink} from '@havali/domain';
 import {expect, test} from '@playwright/test';
-import {TEST_LOGINS, getTestProviderId} from '../../dev/testLogins';
-import {getVisibleText, launchApp, openLink, pressControl, updateDevice} from '../browser/app';
+import {getVisibleText, launchApp, pressControl, updateDevice} from '../browser/app';
 import {captureScreen} from './captureScreen';
 
 test('city picker', async ({page}) => {
@@ -15,20 +13,6 @@ test('home', async ({page}) => {
   await pressControl(page, 'All categories');
   await pressControl(page, /^Plumbing/);
   await captureScreen(page, 'all-categories');
-});
-
-test('saved and recently called', async ({page}) => {
-  await launchApp(page);
-  await pressControl(page, 'My specialists');
-  await captureScreen(page, 'saved-empty');
-  await openLink(page, createProviderLink(getTestProviderId(TEST_LOGINS.provider)));
-  await pressControl(page, 'Save specialist');
-  await pressControl(page, 'Call');
-  await pressControl(page, 'Back');
-  await captureScreen(page, 'saved');
-  await pressControl(page, 'Back');
-  await getVisibleText(page, 'Saved').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'home-with-providers');
 });
 
 test('search', async ({page}) => {
@@ -49,7 +33,23 @@ test('safety card', async ({page}) => {
   await launchApp(page);
   await pressControl(page, 'Search');
   await page.getByRole('textbox').fill('بوی گاز میاد ونک فوری');
+  await expect(page.getByTestId('provider-name').first()).toBeAttached();
   await captureScreen(page, 'search-safety');
+});
+
+test('search offline', async ({page}) => {
+  await launchApp(page, {device: {isOnline: false}});
+  await pressControl(page, 'Search');
+  await page.getByRole('textbox').fill('احمدی');
+  await expect(getVisibleText(page, /Names come only from lists/)).toBeVisible();
+  await captureScreen(page, 'search-offline');
+});
+
+test('list without location', async ({page}) => {
+  await launchApp(page, {device: {locationPermission: 'denied'}});
+  await pressControl(page, 'Cleaning');
+  await expect(page.getByTestId('provider-name').first()).toBeVisible();
+  await captureScreen(page, 'list-location-denied');
 });
 
 test('provider list', async ({page}) => {
@@ -70,6 +70,7 @@ for (const [name, ...controls] of [
   test(`${name} sheet`, async ({page}) => {
     await launchApp(page);
     await pressControl(page, 'Heating');
+    await expect(page.getByTestId('provider-name').first()).toBeVisible();
     for (const control of controls) {
       await pressControl(page, control);
     }

@@ -37,12 +37,16 @@ export function parseQuery(index: CategoryIndex, query: string): string[] {
   return words.length === 1 ? words : words.filter(word => !isStopWord(word));
 }
 
-/** False when every match of `query` is a completion or a spelling correction. */
+/** True when the catalogue contains a word of `query`, or that word's stem. */
 export function hasCatalogWord(index: CategoryIndex, query: string): boolean {
-  return parseQuery(index, query).some(word => isKnownWord(index.vocabulary, word));
+  return parseQuery(index, query).some(word => findBaseWord(index.vocabulary, word) !== undefined);
 }
 
-function isProperName({locationNames}: CategoryIndex, word: string, previousWord?: string): boolean {
+function isProperName(
+  {locationNames}: CategoryIndex,
+  word: string,
+  previousWord?: string,
+): boolean {
   return (
     locationNames.has(createAreaKey(word)) ||
     CONFUSABLE_NAMES.has(word) ||

@@ -24,19 +24,45 @@ interface AreaPickerProps {
   /** Omits the whole-city and whole-zone choices. */
   isDistrictOnly?: boolean;
   selectedIds: string[];
+  /** Returns the formatted number of providers in an area. It runs only for mounted rows. */
+  formatAreaCount?: (areaId: string) => string | undefined;
   onPressArea: (areaId: string) => void;
+}
+
+interface AreaRowProps extends Omit<AreaPickerProps, 'city' | 'isDistrictOnly'> {
+  /** The row's own area, followed by the areas that contain it. */
+  areaIds: string[];
+  title: string;
+  subtitle?: string;
 }
 
 const MAX_RESULT_COUNT = 20;
 
-/** A searchable list of a city's districts, grouped by zone. It scrolls with its parent. */
-export function AreaPicker({
-  city,
+function AreaRow({
+  areaIds,
+  title,
+  subtitle,
   role,
-  isDistrictOnly,
   selectedIds,
+  formatAreaCount,
   onPressArea,
-}: AreaPickerProps): ReactElement {
+}: AreaRowProps): ReactElement {
+  const [areaId] = areaIds;
+  const selectingIds = role === 'checkbox' ? areaIds : [areaId];
+  return (
+    <ChoiceRow
+      role={role}
+      title={title}
+      subtitle={subtitle}
+      value={formatAreaCount?.(areaId)}
+      isSelected={selectingIds.some(id => selectedIds.includes(id))}
+      onPress={() => onPressArea(areaId)}
+    />
+  );
+}
+
+/** A searchable list of a city's districts, grouped by zone. It scrolls with its parent. */
+export function AreaPicker({city, isDistrictOnly, ...rowProps}: AreaPickerProps): ReactElement {
   const {t, language} = useLocale();
   const [query, setQuery] = useState('');
   const index = useMemo(
@@ -45,21 +71,9 @@ export function AreaPicker({
   );
   const matches = query.trim() === '' ? null : searchNames(index, query, MAX_RESULT_COUNT);
 
-  /** `areaIds` is the row's own area, followed by the areas that contain it. */
-  function renderArea(areaIds: string[], title: string, value?: string): ReactElement {
-    const [areaId] = areaIds;
-    const isSelected = (role === 'checkbox' ? areaIds : [areaId]).some(id =>
-      selectedIds.includes(id),
-    );
+  function renderArea(areaIds: string[], title: string, subtitle?: string): ReactElement {
     return (
-      <ChoiceRow
-        key={areaId}
-        role={role}
-        title={title}
-        value={value}
-        isSelected={isSelected}
-        onPress={() => onPressArea(areaId)}
-      />
+      <AreaRow key={areaIds[0]} {...rowProps} areaIds={areaIds} title={title} subtitle={subtitle} />
     );
   }
 
@@ -89,7 +103,10 @@ export function AreaPicker({
           {!isDistrictOnly &&
             renderArea([WHOLE_CITY_AREA_ID], t('areas.wholeCity', {city: city.name[language]}))}
           {listZoneNumbers(city).map(zoneNumber => (
-            <ExpandableRow key={zoneNumber} title={t('areas.zone', {zoneNumber})}>
+            <ExpandableRow
+              key={zoneNumber}
+              title={t('areas.zone', {zoneNumber})}
+              value={rowProps.formatAreaCount?.(getZoneAreaId(zoneNumber))}>
               {!isDistrictOnly &&
                 renderArea(
                   [getZoneAreaId(zoneNumber), WHOLE_CITY_AREA_ID],

@@ -3,12 +3,18 @@ import type {ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
 import {Text} from '../text/Text';
 
-/** Reads "From 9 million toman per metre", with the amount emphasized. */
-export function PriceLabel({price}: {price: StartingPrice}): ReactElement {
+interface PriceLabelProps {
+  price: StartingPrice;
+  /** Marks the price as the provider's own statement, where no heading does. */
+  isAttributed?: boolean;
+}
+
+/** Renders "From 9 million toman per metre", with the amount emphasized. */
+export function PriceLabel({price, isAttributed}: PriceLabelProps): ReactElement {
   const {t, language} = useLocale();
   return (
     <Text variant="label" color="textSecondary">
-      {t('prices.from')}{' '}
+      {t(isAttributed ? 'prices.quotedFrom' : 'prices.from')}{' '}
       <Text variant="label" weight="bold">
         {formatAmount(price.amountToman, language)}
       </Text>{' '}

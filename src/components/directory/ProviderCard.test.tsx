@@ -38,16 +38,22 @@ async function renderCard(overrides, categoryId = 'cabinet-making') {
 }
 
 describe('price', () => {
-  it('is that of the listed skill', async () => {
+  it('is that of the listed skill, marked as the provider’s quote', async () => {
     await renderCard({prices: [REPAIR_PRICE, MAKING_PRICE]});
 
-    expect(screen.getByText('From 9 million toman per metre')).toBeOnTheScreen();
+    expect(screen.getByText('Quotes from 9 million toman per metre')).toBeOnTheScreen();
   });
 
   it('names its skill in the list of a group', async () => {
     await renderCard({prices: [REPAIR_PRICE]}, 'carpentry');
 
     expect(screen.getByText('Cabinet repair:')).toBeOnTheScreen();
+  });
+
+  it('does not repeat the only skill of a provider', async () => {
+    await renderCard({prices: [REPAIR_PRICE], categoryIds: ['cabinet-repair']}, 'carpentry');
+
+    expect(screen.getAllByText(/Cabinet repair/)).toHaveLength(1);
   });
 
   it.each([
@@ -82,7 +88,14 @@ it.each([
   );
 });
 
-it('says when the provider was last called', async () => {
+it('names only the skills of the listed group', async () => {
+  await renderCard({}, 'plumbing');
+
+  expect(screen.queryByText(/Cabinet/)).toBeNull();
+  expect(screen.getByText(/^Sink/)).toBeOnTheScreen();
+});
+
+it('shows the time since the last call', async () => {
   await renderCard({});
 
   addRecentCall({providerId: 'provider-1', calledAt: Date.now() - 5 * MINUTE_MS});

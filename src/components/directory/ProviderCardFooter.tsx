@@ -1,18 +1,18 @@
 import {isPriceExpired, type Category, type ListingEntry, type StartingPrice} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {useLastCallTime} from '../../hooks/contacts/useLastCallTime';
 import {useAvailabilityText} from '../../hooks/directory/useAvailabilityText';
 import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useLocale} from '../../hooks/useLocale';
-import {describeAge} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
-import {useContactStore} from '../../store/contactStore';
 import {SPACE} from '../../theme';
 import {Badge} from '../feedback/Badge';
 import {Row} from '../layout/Layout';
 import {Text} from '../text/Text';
 import {AvailabilityLabel} from './AvailabilityLabel';
+import {LastCallLabel} from './LastCallLabel';
 import {PriceLabel} from './PriceLabel';
 
 interface ProviderCardFooterProps {
@@ -44,15 +44,11 @@ export function ProviderCardFooter({
   entry,
   category,
 }: ProviderCardFooterProps): ReactElement | null {
-  const {t} = useLocale();
   const {getSkillNames} = useCatalogNames();
-  const now = useNow();
   const hasAvailability = useAvailabilityText(entry) !== null;
   const price = useListedPrice(entry, category);
   const badgeLabels = useBadgeLabels(entry);
-  const calledAt = useContactStore(
-    ({recentCalls}) => recentCalls.find(call => call.providerId === entry.id)?.calledAt ?? null,
-  );
+  const calledAt = useLastCallTime(entry.id);
   const hasStatus = hasAvailability || calledAt !== null || badgeLabels.length > 0;
   if (!hasStatus && !price) {
     return null;
@@ -65,21 +61,17 @@ export function ProviderCardFooter({
           {badgeLabels.map(label => (
             <Badge key={label} tone="info" label={label} />
           ))}
-          {calledAt !== null && (
-            <Text variant="label" color="textSecondary">
-              {t('directory.lastCall', {age: describeAge(t, now - calledAt)})}
-            </Text>
-          )}
+          {calledAt !== null && <LastCallLabel calledAt={calledAt} />}
         </Row>
       )}
       {price && (
         <Row wrap style={styles.price}>
-          {price.skillId !== category?.id && (
+          {price.skillId !== category?.id && entry.categoryIds.length > 1 && (
             <Text
               variant="label"
               color="textSecondary">{`${getSkillNames([price.skillId])}:`}</Text>
           )}
-          <PriceLabel price={price} />
+          <PriceLabel isAttributed price={price} />
         </Row>
       )}
     </Row>

@@ -1,26 +1,21 @@
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
-import {SPACE} from '../../theme';
 import {Chip} from '../controls/Chip';
+import {Row} from '../layout/Layout';
 
 export interface RemovableChip {
   label: string;
   onRemove: () => void;
 }
 
-/** The row of applied filters or search preferences below a header. */
+/** The applied filters of a list, or the preferences of a search query. */
 export function RemovableChips({chips}: {chips: RemovableChip[]}): ReactElement | null {
   const {t} = useLocale();
   if (chips.length === 0) {
     return null;
   }
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}>
+    <Row wrap gap="sm">
       {chips.map(({label, onRemove}) => (
         <Chip
           key={label}
@@ -31,10 +26,6 @@ export function RemovableChips({chips}: {chips: RemovableChip[]}): ReactElement 
           onPress={onRemove}
         />
       ))}
-    </ScrollView>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md},
-});

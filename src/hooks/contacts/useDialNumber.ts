@@ -2,7 +2,7 @@ import {useRef} from 'react';
 import {setUndialedPhone} from '../../store/dialerStore';
 import {useServices} from '../useServices';
 
-/** A slow phone takes this long to cover the app with its dialer. */
+/** The upper bound on the dialer's launch time, during which the button can be tapped again. */
 const DOUBLE_TAP_INTERVAL_MS = 2000;
 
 /**

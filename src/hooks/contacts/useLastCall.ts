@@ -1,5 +1,6 @@
 import {HOUR_MS, type ListingEntry} from '@havali/domain';
-import {useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect} from 'react';
 import {setOpenList, type CallCandidate} from '../../store/candidateListStore';
 import {useNow} from '../../store/clockStore';
 import {recordForegroundChange, useLastCallStore} from '../../store/lastCallStore';
@@ -15,12 +16,15 @@ export interface EndedCall {
   nextCandidate: CallCandidate | null;
 }
 
-/** Publishes a list's order while it is open, so that an unanswered call can offer its next provider. */
+/**
+ * Publishes the order of the most recently focused list, so that an unanswered call can offer its
+ * next provider. It stays published while a provider's page covers the list.
+ */
 export function useCallCandidates(categoryId: string, candidates: CallCandidate[]): void {
-  useEffect(() => {
-    setOpenList({categoryId, candidates});
-    return () => setOpenList(null);
-  }, [categoryId, candidates]);
+  useFocusEffect(
+    useCallback(() => setOpenList({categoryId, candidates}), [categoryId, candidates]),
+  );
+  useEffect(() => () => setOpenList(null), []);
 }
 
 /** The recent call from which the user has returned to the app, without providers who are no longer listed. */

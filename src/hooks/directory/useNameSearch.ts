@@ -11,8 +11,9 @@ import {useSync} from '../useSync';
 import {useCatalog, useCity} from './useCatalog';
 
 export interface NameSearch {
-  /** The server's answer, or without one the matches that the phone holds. */
   pages: Pages<ListingEntry>;
+  /** False while `pages` holds only the matches in the phone's caches. */
+  hasServerAnswer: boolean;
   isAwaitingServer: boolean;
 }
 
@@ -28,7 +29,7 @@ function useStoredPages(
     queryKey: ['storedNames', cityId],
     queryFn: () => readStoredNames(sync, cityId, groupIds),
     enabled: isEnabled,
-    // Read again on each visit to the screen, but not after each pause in typing.
+    // Reads the caches once per mount, and at most once a minute while the user types.
     gcTime: 0,
     staleTime: MINUTE_MS,
     structuralSharing: false,
@@ -49,7 +50,7 @@ function useStoredPages(
   };
 }
 
-/** Searches nothing until `isTypingPaused`. */
+/** Sends no request and reads no cache unless `isTypingPaused` is true. */
 export function useNameSearch(query: string, isTypingPaused: boolean): NameSearch {
   const sync = useSync();
   const cityId = useCity().id;
@@ -66,10 +67,12 @@ export function useNameSearch(query: string, isTypingPaused: boolean): NameSearc
   );
   const storedPages = useStoredPages(queryKeys, isEnabled);
   const records = useProviderRecordStore(state => state.recordsByProviderId);
-  const hasAnswer = serverPages.query.data !== undefined || serverPages.loadedItems.length > 0;
-  const pages = hasAnswer ? serverPages : {...storedPages, query: serverPages.query};
+  const hasServerAnswer =
+    serverPages.query.data !== undefined || serverPages.loadedItems.length > 0;
+  const pages = hasServerAnswer ? serverPages : {...storedPages, query: serverPages.query};
   return {
     pages: {...pages, loadedItems: applyProviderRecords(pages.loadedItems, records)},
+    hasServerAnswer,
     isAwaitingServer: queryKeys.length > 0 && serverPages.query.isPending,
   };
 }

@@ -33,7 +33,7 @@ export function useProviderRevalidation(providerIds: string[]): Revalidation {
   return revalidation;
 }
 
-/** The provider's newest card. `data` is null when the provider is not listed. */
+/** The entry of the provider's record. `data` is null when the provider is not listed. */
 export function useProviderEntry(
   providerId: string,
 ): Revalidation & {data: ListingEntry | null | undefined} {

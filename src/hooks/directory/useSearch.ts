@@ -13,7 +13,7 @@ import {useEffect, useMemo, useState} from 'react';
 import {useTehranTime} from '../../store/clockStore';
 import {useCatalog, useCity} from './useCatalog';
 import {useDevicePosition} from './useDevicePosition';
-import {useListingEntries, type ListingQuery} from './useListingIndex';
+import {useListingEntries, type ListingQuery} from './useListingEntries';
 
 interface EditableInterpretation {
   safetyTopic: SafetyTopic | null;
@@ -21,7 +21,7 @@ interface EditableInterpretation {
   removePreference: (name: keyof SearchPreferences) => void;
 }
 
-/** A removed preference stays removed until the query stops stating it. */
+/** `removePreference` overrides a preference until `query` yields another value for it. */
 export function useQueryInterpretation(query: string): EditableInterpretation {
   const city = useCity();
   const interpretation = useMemo(() => interpretQuery(query, city), [query, city]);

@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {renderComponent} from '../../../test/app/renderComponent';
 import {createTestApp, pressControl} from '../../../test/app/testApp';
+import {CityPickerScreen} from './CityPickerScreen';
 
 const FIRST_LAUNCH_SETTINGS = {cityId: null, language: 'fa'} as const;
 
@@ -7,7 +9,7 @@ function createCity(id: string, active: boolean) {
   return {id, name: {fa: id, en: id}, active, districts: [], updatedAt: Date.now()};
 }
 
-it('remembers the city chosen on a first launch offline', async () => {
+it('stores the city chosen on a first launch offline', async () => {
   const app = createTestApp({isOnline: false}, FIRST_LAUNCH_SETTINGS);
   await app.launchApp();
   await pressControl(/^کرج/);
@@ -18,7 +20,7 @@ it('remembers the city chosen on a first launch offline', async () => {
 });
 
 it('switches to English without a restart', async () => {
-  await createTestApp({}, FIRST_LAUNCH_SETTINGS).launchApp();
+  renderComponent(<CityPickerScreen />, {language: 'fa'});
 
   await pressControl('English');
 

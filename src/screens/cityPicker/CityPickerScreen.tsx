@@ -19,7 +19,13 @@ import {usePreferenceActions} from '../../hooks/session/usePreferenceActions';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useLocale} from '../../hooks/useLocale';
 import {useSettingsStore} from '../../store/settingsStore';
-import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {
+  MAX_PINNED_FONT_SCALE,
+  RADIUS,
+  SPACE,
+  createThemedStyles,
+  useHasRoomForIcon,
+} from '../../theme';
 import {CityRequestLink} from './CityRequestLink';
 import {UnreadReplyBanner} from '../support/UnreadReplyBanner';
 
@@ -29,20 +35,20 @@ const BENEFITS = [
   {name: 'noMiddleman', icon: 'handshake'},
 ] as const;
 
+const ZONED_CITY_ICON = {icon: 'city-variant', hue: 'blue'} as const;
+const OTHER_CITY_ICON = {icon: 'image-filter-hdr', hue: 'teal'} as const;
+
 function CityCard({city, onPress}: {city: City; onPress: () => void}): ReactElement {
   const {t, language} = useLocale();
+  const styles = useStyles();
+  const hasRoomForIcon = useHasRoomForIcon();
   const isSelected = useSettingsStore(settings => settings.cityId === city.id);
   const zoneCount = listZoneNumbers(city).length;
+  const iconProps = zoneCount > 0 ? ZONED_CITY_ICON : OTHER_CITY_ICON;
   return (
-    <ListCard style={useStyles().cityCard}>
+    <ListCard style={styles.cityCard}>
       <ListRow
-        leading={
-          zoneCount > 0 ? (
-            <IconTile icon="city-variant" hue="blue" size={52} />
-          ) : (
-            <IconTile icon="image-filter-hdr" hue="teal" size={52} />
-          )
-        }
+        leading={hasRoomForIcon && <IconTile {...iconProps} size={52} />}
         title={city.name[language]}
         subtitle={
           zoneCount > 0 ? t('cityPicker.allZones', {zoneCount}) : t('cityPicker.allDistricts')
@@ -86,7 +92,9 @@ export function CityPickerScreen(): ReactElement {
           <Text role="heading" variant="display">
             {t('common.appName')}
           </Text>
-          <Text align="center">{t('common.tagline')}</Text>
+          <Text align="center" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            {t('common.tagline')}
+          </Text>
         </View>
         <Skyline />
         <View style={[styles.panel, {paddingBottom}]}>
@@ -116,9 +124,14 @@ export function CityPickerScreen(): ReactElement {
 
 const useStyles = createThemedStyles(({colors}) => ({
   content: {flexGrow: 1},
-  brand: {alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.lg},
-  panel: {
+  brand: {
     flexGrow: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+  },
+  panel: {
     gap: SPACE.md,
     marginTop: -SPACE.sm,
     paddingHorizontal: SPACE.lg + SPACE.xs,
@@ -128,5 +141,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   cityCard: {paddingVertical: 6},
-  benefits: {justifyContent: 'space-around', marginTop: 'auto', paddingTop: SPACE.md},
+  benefits: {justifyContent: 'space-around', paddingTop: SPACE.xs},
 }));

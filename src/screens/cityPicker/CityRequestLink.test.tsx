@@ -1,32 +1,30 @@
 import {screen} from '@testing-library/react-native';
 import {launchWithRegisteredPhone, signInBySms} from '../../../test/app/account';
-import {
-  createTestApp,
-  expectStoredDocuments,
-  fillField,
-  pressControl,
-} from '../../../test/app/testApp';
+import {renderComponent} from '../../../test/app/renderComponent';
+import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
+import {useSettingsStore} from '../../store/settingsStore';
+import {CityPickerScreen} from './CityPickerScreen';
 
-async function launchWithTypedCity(cityName: string) {
-  await createTestApp({}, {cityId: null, language: 'en'}).launchApp();
+async function renderWithTypedCity(cityName: string) {
+  renderComponent(<CityPickerScreen />);
   await pressControl('Request my city');
   await fillField('Your city', cityName);
 }
 
 it('refuses a request without a city', async () => {
-  await launchWithTypedCity(' ');
+  await renderWithTypedCity(' ');
 
   await pressControl('Send request');
 
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
 });
 
-it('offers a city that is already served', async () => {
-  await launchWithTypedCity('كرج');
+it('selects a typed city that is already served', async () => {
+  await renderWithTypedCity('كرج');
 
   await pressControl(/^Choose .?Karaj/);
 
-  expect(await screen.findByRole('button', {name: /Karaj.*change city/i})).toBeOnTheScreen();
+  expect(useSettingsStore.getState().cityId).toBe('karaj');
 });
 
 it("stores a guest's request after sign-in", async () => {

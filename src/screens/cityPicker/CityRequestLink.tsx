@@ -17,7 +17,7 @@ interface CityRequestLinkProps {
   onSelectCity: (cityId: string) => void;
 }
 
-/** Holds the form outside its sheet, so that the name outlasts a swipe and a guest's sign-in. */
+/** The form's state is outside the sheet, which unmounts when it is dismissed and during sign-in. */
 export function CityRequestLink({onSelectCity}: CityRequestLinkProps): ReactElement {
   const {t, language} = useLocale();
   const navigation = useNavigation();

@@ -12,9 +12,9 @@ import {Text} from '../../components/text/Text';
 import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useLocale} from '../../hooks/useLocale';
-import {SPACE} from '../../theme';
+import {MAX_PINNED_FONT_SCALE, SPACE} from '../../theme';
 
-// Above this, the name of a skill needs the full width of its row.
+// Above this font scale, a skill's name needs the full row width.
 const MAX_ICON_FONT_SCALE = 1.3;
 
 function SkillRow({skill, onPress}: {skill: Category; onPress: () => void}): ReactElement {
@@ -45,11 +45,11 @@ export function GroupSkillList({group, onSelect}: GroupSkillListProps): ReactEle
     <ScrollView style={styles.list} contentContainerStyle={[styles.content, {paddingBottom}]}>
       <Touchable aria-label={groupLabel} onPress={() => onSelect(group.id)}>
         <LeadBlock tone="primary" style={styles.groupBlock}>
-          <Text variant="heading" color="onLead">
+          <Text variant="heading" color="onLead" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {groupLabel}
           </Text>
           <Row style={styles.countRow}>
-            <Text variant="label" color="onLead">
+            <Text variant="label" color="onLead" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
               {t('home.serviceCount', {count: skills.length})}
             </Text>
             <Icon name="arrow-right" color="onLead" />

@@ -5,6 +5,7 @@ import {
   getListedNames,
   openProviderPage,
 } from '../../../test/app/directory';
+import {renderHome} from '../../../test/app/renderHome';
 import {createTestApp, pressControl} from '../../../test/app/testApp';
 
 async function launchAndPressOnProviderPage(controlName: string) {
@@ -25,8 +26,7 @@ it('changes the city', async () => {
 });
 
 it('opens a skill through All categories', async () => {
-  const app = await createAppWithProvider();
-  await app.launchApp();
+  renderHome();
 
   await pressControl('All categories');
   await pressControl(/^Plumbing/);
@@ -52,6 +52,7 @@ it('omits a provider that was saved and then removed', async () => {
   await pressControl('Remove from saved');
   await pressControl('Back');
 
+  await screen.findByText('Popular services');
   expect(getListedNames()).toEqual([]);
 });
 

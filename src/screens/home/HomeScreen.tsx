@@ -11,15 +11,14 @@ import {SectionHeader} from '../../components/layout/SectionHeader';
 import {Text} from '../../components/text/Text';
 import {Touchable} from '../../components/controls/Touchable';
 import {useCatalog, useCity} from '../../hooks/directory/useCatalog';
-import {useProviderRemoval} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
 import type {HomeScreenProps, StoredListName} from '../../navigation/routes';
-import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {MAX_PINNED_FONT_SCALE, RADIUS, SPACE, createThemedStyles} from '../../theme';
 import {CategoryGrid} from './CategoryGrid';
 import {NextFollowUpCard} from './NextFollowUpCard';
 import {ProviderInvitation} from './ProviderInvitation';
 import {SeasonalSuggestion} from './SeasonalSuggestion';
-import {StoredProvidersSection} from './StoredProvidersSection';
+import {StoredProviderPreviews} from './StoredProviderPreviews';
 import {UrgentBlock} from './UrgentBlock';
 
 const GRID_ITEM_COUNT = 8;
@@ -28,7 +27,6 @@ export function HomeScreen({navigation}: HomeScreenProps<'Home'>): ReactElement 
   const {t, language} = useLocale();
   const styles = useStyles();
   const {groups} = useCatalog();
-  const removal = useProviderRemoval();
   const cityName = useCity().name[language];
 
   function openCategory(categoryId: string): void {
@@ -71,7 +69,7 @@ export function HomeScreen({navigation}: HomeScreenProps<'Home'>): ReactElement 
           onPress={() => navigation.navigate('Search')}
           style={styles.searchButton}>
           <Icon name="magnify" size={26} color="primary" />
-          <Text color="textSecondary" numberOfLines={1}>
+          <Text color="textSecondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {t('search.placeholder')}
           </Text>
         </Touchable>
@@ -91,8 +89,7 @@ export function HomeScreen({navigation}: HomeScreenProps<'Home'>): ReactElement 
       />
       <CategoryGrid categories={groups.slice(0, GRID_ITEM_COUNT)} onSelect={openCategory} />
       <SeasonalSuggestion onSelect={openCategory} />
-      <StoredProvidersSection listName="recent" removal={removal} onShowAll={openStoredList} />
-      <StoredProvidersSection listName="saved" removal={removal} onShowAll={openStoredList} />
+      <StoredProviderPreviews onShowAll={openStoredList} />
       <SectionHeader title={t('home.moreServices')} />
       <CategoryGrid
         categories={groups.slice(GRID_ITEM_COUNT, 2 * GRID_ITEM_COUNT)}
@@ -104,14 +101,15 @@ export function HomeScreen({navigation}: HomeScreenProps<'Home'>): ReactElement 
 }
 
 const useStyles = createThemedStyles(({colors, cardShadow}) => ({
-  skyline: {position: 'absolute', bottom: 40, start: -SPACE.lg, end: -SPACE.lg, opacity: 0.6},
-  headline: {marginBottom: 52},
+  skyline: {position: 'absolute', bottom: 42, start: -SPACE.lg, end: -SPACE.lg, opacity: 0.6},
+  headline: {marginBottom: 72},
   searchButton: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
     minHeight: 56,
     paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.compactCard,
     borderWidth: 1,
     borderColor: colors.cardBorder,

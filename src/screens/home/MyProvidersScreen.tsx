@@ -1,22 +1,41 @@
 import type {ReactElement} from 'react';
+import {Banner} from '../../components/feedback/Banner';
 import {FailedWrites} from '../../components/feedback/FailedWrites';
 import {CardList} from '../../components/layout/CardList';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {Header} from '../../components/layout/Header';
 import {Screen} from '../../components/layout/Screen';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
-import {useProviderRevalidation} from '../../hooks/directory/useProviderEntry';
+import {useProviderRevalidation, type Revalidation} from '../../hooks/directory/useProviderEntry';
 import {useProviderRemoval, useStoredProviderIds} from '../../hooks/saved/useStoredProviders';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {HomeScreenProps, StoredListName} from '../../navigation/routes';
-import {StoredProviderCard} from './StoredProviderCard';
+import {StoredProviderItem} from './StoredProviderItem';
 
 const LIST_NAMES: StoredListName[] = ['saved', 'recent'];
 const EMPTY_STATE_ICONS = {
   saved: {icon: 'heart', hue: 'red'},
   recent: {icon: 'phone-log', hue: 'green'},
 } as const;
+
+function OutdatedBanner({revalidation}: {revalidation: Revalidation}): ReactElement | null {
+  const {t} = useLocale();
+  if (!useIsOnline()) {
+    return <Banner tone="warning" icon="wifi-off" message={t('myProviders.offline')} />;
+  }
+  return (
+    revalidation.error && (
+      <Banner
+        tone="warning"
+        icon="cloud-alert-outline"
+        message={t('myProviders.refreshFailed')}
+        action={{label: t('common.retry'), onPress: () => revalidation.refetch()}}
+      />
+    )
+  );
+}
 
 export function MyProvidersScreen({
   navigation,
@@ -45,7 +64,8 @@ export function MyProvidersScreen({
         data={providerIds}
         keyExtractor={providerId => providerId}
         renderItem={({item}) => (
-          <StoredProviderCard
+          <StoredProviderItem
+            hasActions
             providerId={item}
             revalidation={revalidation}
             listName={listName}
@@ -54,6 +74,7 @@ export function MyProvidersScreen({
         )}
         header={
           <>
+            {providerIds.length > 0 && <OutdatedBanner revalidation={revalidation} />}
             <FailedWrites kind="contactEvent" />
             <FailedWrites kind="savedProvider" />
           </>

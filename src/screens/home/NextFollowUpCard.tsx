@@ -3,7 +3,7 @@ import {FollowUpCard} from '../../components/followUps/FollowUpCard';
 import {useUpcomingFollowUps} from '../../hooks/followUps/useFollowUps';
 import {useNow} from '../../store/clockStore';
 
-/** The customer's next follow-up or, when none is ahead, the latest that is not yet marked done. */
+/** The customer's next follow-up or, when none is in the future, the latest open one. */
 export function NextFollowUpCard(): ReactElement | null {
   const now = useNow();
   const followUps = useUpcomingFollowUps('customer');

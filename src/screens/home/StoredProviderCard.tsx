@@ -1,69 +1,48 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import type {ListingEntry} from '@havali/domain';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {AvailabilityLabel} from '../../components/directory/AvailabilityLabel';
+import {CallableCard} from '../../components/directory/CallableCard';
+import {LastCallLabel} from '../../components/directory/LastCallLabel';
+import {RatingLabel} from '../../components/directory/RatingLabel';
+import {Row} from '../../components/layout/Layout';
+import {Text} from '../../components/text/Text';
+import {useLastCallTime} from '../../hooks/contacts/useLastCallTime';
+import {useAvailabilityText} from '../../hooks/directory/useAvailabilityText';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
-import type {Revalidation} from '../../hooks/directory/useProviderEntry';
-import type {ProviderRemoval} from '../../hooks/saved/useStoredProviders';
-import {useLocale} from '../../hooks/useLocale';
-import {ListCard} from '../../components/layout/Card';
-import {ErrorBanner} from '../../components/feedback/ErrorBanner';
-import {ListRow} from '../../components/layout/ListRow';
-import {CardListSkeleton} from '../../components/feedback/Skeleton';
-import {IconButton} from '../../components/controls/IconButton';
-import {ProviderCard} from '../../components/directory/ProviderCard';
-import type {StoredListName} from '../../navigation/routes';
-import {useProviderRecord} from '../../store/providerRecordStore';
+import {SPACE} from '../../theme';
 
 interface StoredProviderCardProps {
-  providerId: string;
-  revalidation: Revalidation;
-  listName: StoredListName;
-  removal: ProviderRemoval;
+  entry: ListingEntry;
+  actions?: ReactNode;
 }
 
-/** A saved or recently called provider, drawn from its record. */
-export function StoredProviderCard({
-  providerId,
-  revalidation,
-  listName,
-  removal: {removeProvider, isListShifting},
-}: StoredProviderCardProps): ReactElement {
-  const {t} = useLocale();
+/** Omits the prices, licenses and distance by which a list compares providers. */
+export function StoredProviderCard({entry, actions}: StoredProviderCardProps): ReactElement {
   const {getSkillNames} = useCatalogNames();
-  const record = useProviderRecord(providerId);
-  // A provider that was saved on another phone has no record until the first answer.
-  if (!record) {
-    return revalidation.error ? (
-      <ErrorBanner error={revalidation.error} onRetry={() => revalidation.refetch()} />
-    ) : (
-      <CardListSkeleton count={1} />
-    );
-  }
-  if (record.entry) {
-    return (
-      <View style={{pointerEvents: isListShifting ? 'none' : 'auto'}}>
-        <ProviderCard entry={record.entry} showsSkills />
-      </View>
-    );
-  }
+  const calledAt = useLastCallTime(entry.id);
+  const hasAvailability = useAvailabilityText(entry) !== null;
   return (
-    <ListCard>
-      <ListRow
-        icon="account-off-outline"
-        title={
-          record.skillId
-            ? t('directory.providerWithSkill', {skill: getSkillNames([record.skillId])})
-            : t('directory.provider')
-        }
-        subtitle={t('directory.noLongerListed')}
-        trailing={
-          <IconButton
-            icon="close"
-            label={t('common.remove')}
-            disabled={isListShifting}
-            onPress={() => removeProvider({listName, providerId})}
-          />
-        }
-      />
-    </ListCard>
+    <CallableCard
+      entry={entry}
+      actions={actions}
+      details={
+        <Row wrap style={styles.details}>
+          <RatingLabel isCompact ratingAvg={entry.ratingAvg} reviewCount={entry.reviewCount} />
+          <Text variant="label">{getSkillNames(entry.categoryIds.slice(0, 1))}</Text>
+        </Row>
+      }>
+      {(hasAvailability || calledAt !== null) && (
+        <Row wrap style={styles.status}>
+          <AvailabilityLabel provider={entry} />
+          {calledAt !== null && <LastCallLabel calledAt={calledAt} />}
+        </Row>
+      )}
+    </CallableCard>
   );
 }
+
+const styles = StyleSheet.create({
+  details: {columnGap: SPACE.sm},
+  status: {justifyContent: 'space-between', columnGap: SPACE.md},
+});

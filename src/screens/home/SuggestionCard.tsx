@@ -2,12 +2,17 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/layout/Card';
 import {ListRow, type ListRowProps} from '../../components/layout/ListRow';
-import {SPACE, type Tone} from '../../theme';
+import {SPACE, useHasRoomForIcon, type Tone} from '../../theme';
 
-export function SuggestionCard({tone, ...rowProps}: ListRowProps & {tone: Tone}): ReactElement {
+export function SuggestionCard({
+  tone,
+  leading,
+  ...rowProps
+}: ListRowProps & {tone: Tone}): ReactElement {
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <Card tone={tone} style={styles.card}>
-      <ListRow {...rowProps} />
+      <ListRow {...rowProps} leading={hasRoomForIcon && leading} />
     </Card>
   );
 }

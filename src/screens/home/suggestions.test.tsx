@@ -1,5 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {renderComponent} from '../../../test/app/renderComponent';
+import {renderHome} from '../../../test/app/renderHome';
 import {createUserFixture} from '../../../test/support/fixtures';
 import {setClockOffset} from '../../store/clockStore';
 import {HomeScreen} from './HomeScreen';
@@ -15,12 +16,14 @@ it.each([
   ['Locks', 'locksmith'],
   ['Heating', 'heating'],
 ])('opens an urgent list from %s', async (label, categoryId) => {
-  const navigate = jest.fn();
-  renderComponent(<HomeScreen navigation={{navigate}} />);
+  const {navigation} = renderHome([]);
 
   await userEvent.press(screen.getByRole('button', {name: `Urgent: ${label}`}));
 
-  expect(navigate).toHaveBeenCalledWith('ProviderList', {categoryId, isUrgent: true});
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ProviderList',
+    params: {categoryId, isUrgent: true},
+  });
 });
 
 it.each([

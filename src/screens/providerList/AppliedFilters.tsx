@@ -7,7 +7,10 @@ import {useLocale} from '../../hooks/useLocale';
 import type {FilterProps} from './FilterSheet';
 
 /** The filters that neither the title nor the bar shows. */
-export function AppliedFilters({filters, onChangeFilters}: FilterProps): ReactElement {
+export function AppliedFilters({
+  filters,
+  onChangeFilters,
+}: Pick<FilterProps, 'filters' | 'onChangeFilters'>): ReactElement {
   const {t} = useLocale();
   const city = useCity();
   const {getAreaName} = useCatalogNames();

@@ -1,9 +1,4 @@
-import {
-  clearExcludingFilters,
-  hasExcludingFilter,
-  type Category,
-  type ListingFilters,
-} from '@havali/domain';
+import type {Category} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import type {LabelledAction} from '../../components/controls/TextLink';
@@ -15,8 +10,9 @@ import {useLocale} from '../../hooks/useLocale';
 
 interface NoMatchBannerProps {
   category: Category;
-  filters: ListingFilters;
-  onChangeFilters: (filters: ListingFilters) => void;
+  /** False when no provider has the listed skill, so that clearing the filters would list nobody. */
+  hasFilteredProviders: boolean;
+  onClearFilters: () => void;
 }
 
 function useSupportAction(category: Category): LabelledAction {
@@ -49,20 +45,17 @@ export function EmptyProviderList({category}: {category: Category}): ReactElemen
 /** For a list without matches, above the group's other providers. */
 export function NoMatchBanner({
   category,
-  filters,
-  onChangeFilters,
+  hasFilteredProviders,
+  onClearFilters,
 }: NoMatchBannerProps): ReactElement {
   const {t} = useLocale();
   const supportAction = useSupportAction(category);
-  return hasExcludingFilter(filters) ? (
+  return hasFilteredProviders ? (
     <Banner
       tone="warning"
       icon="filter-off-outline"
       message={t('providerList.noFilterMatch')}
-      action={{
-        label: t('providerList.clearFilters'),
-        onPress: () => onChangeFilters(clearExcludingFilters(filters)),
-      }}
+      action={{label: t('providerList.clearFilters'), onPress: onClearFilters}}
     />
   ) : (
     <Banner

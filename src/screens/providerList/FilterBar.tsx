@@ -1,19 +1,21 @@
-import {SORT_ORDERS, type SortOrder} from '@havali/domain';
+import {SORT_ORDERS, hasExcludingFilter, type SortOrder} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Chip} from '../../components/controls/Chip';
 import {Row} from '../../components/layout/Layout';
 import {OptionSheet} from '../../components/overlays/OptionSheet';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
-import {SPACE} from '../../theme';
-import {AppliedFilters} from './AppliedFilters';
+import {SPACE, useFontScale} from '../../theme';
 import {FilterSheet, type FilterProps} from './FilterSheet';
 
 interface FilterBarProps extends FilterProps {
   sortOrder: SortOrder;
   onSelectSortOrder: (sortOrder: SortOrder) => void;
 }
+
+// Below this ratio of window width to font scale, chips with icons do not fit in one row.
+const MIN_WIDTH_FOR_ICONS = 360;
 
 export function FilterBar({
   sortOrder,
@@ -24,6 +26,7 @@ export function FilterBar({
   const {t} = useLocale();
   const sortSheet = useDisclosure();
   const filterSheet = useDisclosure();
+  const hasIcons = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_ICONS;
   const sortName = t(`providerList.sortOrders.${sortOrder}`);
 
   return (
@@ -38,24 +41,28 @@ export function FilterBar({
         />
         <Chip
           role="checkbox"
-          icon="clock-outline"
+          icon={hasIcons ? 'clock-outline' : undefined}
           label={t('providerList.openNow')}
           isSelected={filters.isOpenNow}
           onPress={() => onChangeFilters({...filters, isOpenNow: !filters.isOpenNow})}
           style={styles.chip}
         />
         <Chip
-          icon="tune-variant"
+          icon={hasIcons ? 'tune-variant' : undefined}
           label={t('providerList.filters')}
+          isSelected={hasExcludingFilter({...filters, isOpenNow: false})}
           onPress={filterSheet.onOpen}
           style={styles.chip}
         />
       </Row>
-      <AppliedFilters {...filterProps} />
       <OptionSheet
         {...sortSheet}
         title={t('providerList.sortBy')}
-        options={SORT_ORDERS.map(value => ({value, label: t(`providerList.sortOrders.${value}`)}))}
+        options={SORT_ORDERS.map(value => ({
+          value,
+          label: t(`providerList.sortOrders.${value}`),
+          description: value === 'recommended' ? t('providerList.recommendedHint') : undefined,
+        }))}
         selectedValue={sortOrder}
         onSelect={onSelectSortOrder}
       />

@@ -9,9 +9,9 @@ import {
   type ListingFilters,
   type ProviderGender,
 } from '@havali/domain';
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button';
-import {ChoiceRow} from '../../components/controls/ChoiceRow';
 import {TextLink} from '../../components/controls/TextLink';
 import {AreaPicker} from '../../components/directory/AreaPicker';
 import {ListCard} from '../../components/layout/Card';
@@ -25,13 +25,28 @@ import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useLocale} from '../../hooks/useLocale';
 import {formatCount} from '../../i18n/formatCount';
 import {useTehranTime} from '../../store/clockStore';
+import {SPACE} from '../../theme';
+import {FilterChip} from './FilterChip';
 
 export interface FilterProps {
   groupId: string;
-  /** The whole group; undefined until it has loaded. */
+  /** The whole group; undefined until every shard has loaded. */
   entries: ListingEntry[] | undefined;
   filters: ListingFilters;
   onChangeFilters: (filters: ListingFilters) => void;
+}
+
+function ChipSection({title, children}: {title: string; children: ReactNode}): ReactElement {
+  return (
+    <Column gap="sm" style={styles.section}>
+      <Text role="heading" weight="bold">
+        {title}
+      </Text>
+      <Row wrap gap="sm">
+        {children}
+      </Row>
+    </Column>
+  );
 }
 
 /** Open while mounted. Each count is the length of the list with that choice and the other filters. */
@@ -67,11 +82,10 @@ export function FilterSheet({
     const otherTypes = filters.licenseTypes.filter(otherType => otherType !== type);
     const isSelected = filters.licenseTypes.includes(type);
     return (
-      <ChoiceRow
+      <FilterChip
         key={type}
-        role="checkbox"
         title={t(`licenseTypes.${type}`)}
-        value={formatMatchCount({licenseTypes: [...otherTypes, type]})}
+        matchCount={countMatches({licenseTypes: [...otherTypes, type]})}
         isSelected={isSelected}
         onPress={() => applyChange({licenseTypes: isSelected ? otherTypes : [...otherTypes, type]})}
       />
@@ -81,11 +95,10 @@ export function FilterSheet({
   function renderGender(gender: ProviderGender): ReactElement {
     const isSelected = filters.gender === gender;
     return (
-      <ChoiceRow
+      <FilterChip
         key={gender}
-        role="checkbox"
-        title={t(`search.genders.${gender}`)}
-        value={formatMatchCount({gender})}
+        title={t(`genders.${gender}`)}
+        matchCount={countMatches({gender})}
         isSelected={isSelected}
         onPress={() => applyChange({gender: isSelected ? null : gender})}
       />
@@ -129,6 +142,7 @@ export function FilterSheet({
           city={city}
           role="radio"
           selectedIds={[filters.areaId]}
+          formatAreaCount={areaId => formatMatchCount({areaId})}
           onPressArea={areaId => applyChange({areaId})}
         />
       </Sheet>
@@ -140,46 +154,40 @@ export function FilterSheet({
     <Sheet key="filters" isOpen title={t('providerList.filters')} onClose={onClose}>
       <ListCard>
         <ListRow
+          icon="toolbox-outline"
           title={t('providerList.service')}
           value={filters.skillId ? getSkillNames([filters.skillId]) : t('providerList.allServices')}
           onPress={() => setPickerName('skill')}
         />
         <ListRow
+          icon="map-marker-outline"
           title={t('providerList.district')}
           value={getAreaName(city.id, filters.areaId)}
           onPress={() => setPickerName('area')}
         />
       </ListCard>
-      <Column>
-        <Text role="heading" variant="label" color="textSecondary">
-          {t('providerList.documentsHeading')}
-        </Text>
-        <ChoiceRow
-          role="checkbox"
+      <ChipSection title={t('providerList.documentsHeading')}>
+        <FilterChip
           title={t('providerList.anyLicense')}
-          value={formatMatchCount({isLicensed: true})}
+          matchCount={countMatches({isLicensed: true})}
           isSelected={filters.isLicensed}
           onPress={() => applyChange({isLicensed: !filters.isLicensed})}
         />
         {LICENSE_TYPES.filter(type => type !== 'other').map(renderLicenseType)}
-      </Column>
-      <Column>
-        <Text role="heading" variant="label" color="textSecondary">
-          {t('providerList.genderHeading')}
-        </Text>
+      </ChipSection>
+      <ChipSection title={t('providerList.genderHeading')}>
         {PROVIDER_GENDERS.map(renderGender)}
-      </Column>
-      <Row gap="lg">
-        <Column fill>
-          <Button
-            label={
-              matchCount
-                ? t('providerList.showMatches', {count: matchCount})
-                : t('providerList.showList')
-            }
-            onPress={onClose}
-          />
-        </Column>
+      </ChipSection>
+      <Row wrap style={styles.actions}>
+        <Button
+          label={
+            matchCount
+              ? t('providerList.showMatches', {count: matchCount})
+              : t('providerList.showList')
+          }
+          onPress={onClose}
+          style={styles.showButton}
+        />
         <TextLink
           label={t('providerList.clearFilters')}
           disabled={!hasExcludingFilter(filters)}
@@ -189,3 +197,9 @@ export function FilterSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  section: {marginTop: SPACE.xs},
+  actions: {justifyContent: 'center', columnGap: SPACE.lg, marginTop: SPACE.sm},
+  showButton: {flexGrow: 1, maxWidth: '100%'},
+});

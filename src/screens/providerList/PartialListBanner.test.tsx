@@ -46,6 +46,14 @@ it('shows the first shard while the second downloads', async () => {
   expect(getListedNames()).toEqual(['Ali', 'Omid']);
 });
 
+it('states no total while a shard is missing', async () => {
+  await openListOfTwoShards(failRequest);
+
+  await screen.findByText('Only part of this list has loaded.');
+
+  expect(screen.queryByText(/specialists in Tehran/)).toBeNull();
+});
+
 it('downloads only the missing shard after a failure and a restart', async () => {
   const app = await openListOfTwoShards(failRequest);
   await screen.findByText('Only part of this list has loaded.');

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Banner} from '../../components/feedback/Banner';
-import type {ListingQuery} from '../../hooks/directory/useListingIndex';
+import type {ListingQuery} from '../../hooks/directory/useListingEntries';
 import {useLocale} from '../../hooks/useLocale';
 
 interface PartialListBannerProps {

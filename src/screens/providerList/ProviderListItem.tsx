@@ -17,16 +17,8 @@ interface ProviderListItemProps {
 export function ProviderListItem({item, category, group}: ProviderListItemProps): ReactElement {
   const {t, language} = useLocale();
   switch (item.type) {
-    case 'card': {
-      const cardCategory = item.hasListedSkill ? category : group;
-      return (
-        <ProviderCard
-          {...item.listing}
-          category={cardCategory}
-          showsSkills={cardCategory.id === group.id}
-        />
-      );
-    }
+    case 'card':
+      return <ProviderCard {...item.listing} category={item.hasListedSkill ? category : group} />;
     case 'availabilityHeading':
       return (
         <Text role="heading" variant="heading">

@@ -1,4 +1,5 @@
 import {
+  clearExcludingFilters,
   createListingFilters,
   selectAlternatives,
   selectListings,
@@ -16,11 +17,12 @@ import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useCallCandidates} from '../../hooks/contacts/useLastCall';
 import {useCategory, useCity} from '../../hooks/directory/useCatalog';
 import {useDevicePosition} from '../../hooks/directory/useDevicePosition';
-import {useListingEntries} from '../../hooks/directory/useListingIndex';
+import {useListingEntries} from '../../hooks/directory/useListingEntries';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {HomeScreenProps} from '../../navigation/routes';
 import {useTehranTime} from '../../store/clockStore';
+import {AppliedFilters} from './AppliedFilters';
 import {EmptyProviderList, NoMatchBanner} from './EmptyProviderList';
 import {FilterBar} from './FilterBar';
 import {createAlternativeItems, createCardItems, createUrgentItems} from './listItems';
@@ -45,14 +47,15 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
 
   const query = useListingEntries(city.id, groupId);
   const tehranTime = useTehranTime();
-  const {listings, items} = useMemo(() => {
+  const {listings, items, hasFilteredProviders} = useMemo(() => {
     const entries = query.data ?? [];
     const criteria = {filters, sortOrder, position, city, tehranTime};
     const matches = selectListings(entries, criteria);
-    // A shard that has yet to arrive may hold more matches.
+    // A shard that has not been downloaded may hold more matches.
     const alternatives = selectAlternatives(query.isPartial ? [] : entries, matches, criteria);
     return {
       listings: matches,
+      hasFilteredProviders: alternatives.filteredOut.length > 0,
       items: [
         ...(filters.isUrgent ? createUrgentItems(matches, tehranTime) : createCardItems(matches)),
         ...createAlternativeItems(alternatives),
@@ -70,6 +73,7 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
     }
   }
 
+  const isGroupEmpty = query.data?.length === 0;
   const cityName = city.name[language];
   return (
     <Screen
@@ -77,7 +81,7 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
         <Header
           title={category.name[language]}
           subtitle={
-            matchCount > 0
+            matchCount > 0 && !query.isPartial
               ? t('providerList.countInCity', {count: matchCount, city: cityName})
               : cityName
           }
@@ -88,10 +92,10 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
               onPress={() => navigation.navigate('Search')}
             />
           }>
-          {query.data?.length !== 0 && (
+          {!isGroupEmpty && (
             <FilterBar
               groupId={groupId}
-              entries={query.data}
+              entries={query.isPartial ? undefined : query.data}
               filters={filters}
               onChangeFilters={setFilters}
               sortOrder={sortOrder}
@@ -101,7 +105,7 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
         </Header>
       }>
       <CardList
-        // A new order or filter starts from the top.
+        // Resets the scroll position when the order or a filter changes.
         key={JSON.stringify([selectedSortOrder, filters])}
         {...pullToRefresh}
         data={items}
@@ -110,6 +114,7 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
         renderItem={({item}) => <ProviderListItem item={item} category={category} group={group} />}
         header={
           <>
+            {!isGroupEmpty && <AppliedFilters filters={filters} onChangeFilters={setFilters} />}
             {query.isPartial ? (
               <PartialListBanner query={query} count={matchCount} />
             ) : (
@@ -118,7 +123,11 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
             <FailedWrites kind="contactEvent" />
             {matchCount > 0 && <LocationBanner devicePosition={devicePosition} />}
             {matchCount === 0 && items.length > 0 && (
-              <NoMatchBanner category={category} filters={filters} onChangeFilters={setFilters} />
+              <NoMatchBanner
+                category={category}
+                hasFilteredProviders={hasFilteredProviders}
+                onClearFilters={() => setFilters(clearExcludingFilters(filters))}
+              />
             )}
           </>
         }
@@ -138,7 +147,7 @@ export function ProviderListScreen({
 }: HomeScreenProps<'ProviderList'>): ReactElement {
   const cityId = useCity().id;
   const [openedCityId] = useState(cityId);
-  // A district belongs to one city, so another city drops it, and the key resets the filters.
+  // `areaId` is valid only in `openedCityId`. The key resets the other filters when `cityId` changes.
   const params = cityId === openedCityId ? route.params : {...route.params, areaId: null};
   return <ProviderList key={cityId} navigation={navigation} route={{...route, params}} />;
 }

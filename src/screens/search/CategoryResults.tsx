@@ -11,9 +11,10 @@ import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useCategoryListings} from '../../hooks/directory/useSearch';
 import {useLocale} from '../../hooks/useLocale';
 import type {HomeScreenProps} from '../../navigation/routes';
+import {useHasRoomForIcon} from '../../theme';
 
 const PREVIEW_PROVIDER_COUNT = 3;
-/** The categories after these follow the providers, which would otherwise start below the screen. */
+/** Further categories render after the providers, which keeps the first provider in the viewport. */
 const LEADING_CATEGORY_COUNT = 3;
 
 interface CategoryResultsProps {
@@ -33,6 +34,7 @@ export function CategoryResults({
   const {t, language} = useLocale();
   const navigation = useNavigation<HomeScreenProps<'Search'>['navigation']>();
   const {getSkillNames} = useCatalogNames();
+  const hasRoomForIcon = useHasRoomForIcon();
   const [topCategory] = categories;
   const {listings, alternatives, query} = useCategoryListings(
     topCategory,
@@ -77,7 +79,7 @@ export function CategoryResults({
     return (
       <ListRow
         key={category.id}
-        leading={<CategoryIcon category={category} size={44} />}
+        leading={hasRoomForIcon && <CategoryIcon category={category} size={44} />}
         title={category.name[language]}
         subtitle={describeCategory(category)}
         onPress={() => openCategory(category.id)}
@@ -89,20 +91,19 @@ export function CategoryResults({
     <>
       <SectionHeader title={t('search.categories')} />
       <ListCard>{categories.slice(0, LEADING_CATEGORY_COUNT).map(renderCategory)}</ListCard>
+      {listings && <StaleDataBanner query={query} />}
       {listings && listings.length > 0 && (
         <>
           <SectionHeader
             title={t('search.providers')}
-            action={{label: t('search.seeAll'), onPress: () => openCategory(topCategory.id)}}
+            action={{label: t('common.seeAll'), onPress: () => openCategory(topCategory.id)}}
           />
-          <StaleDataBanner query={query} />
           {listings.slice(0, PREVIEW_PROVIDER_COUNT).map(listing => (
             <ProviderCard
               key={listing.entry.id}
               {...listing}
               category={topCategory}
-              showsSkills={topCategory.parentId === null}
-              onOpen={onSelectResult}
+              onSelect={onSelectResult}
             />
           ))}
         </>
@@ -114,9 +115,8 @@ export function CategoryResults({
               category: getSkillNames([topCategory.parentId ?? topCategory.id]),
             })}
           />
-          <StaleDataBanner query={query} />
           {alternatives.slice(0, PREVIEW_PROVIDER_COUNT).map(listing => (
-            <ProviderCard key={listing.entry.id} {...listing} showsSkills onOpen={onSelectResult} />
+            <ProviderCard key={listing.entry.id} {...listing} onSelect={onSelectResult} />
           ))}
         </>
       )}

@@ -3,37 +3,40 @@ import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {ProviderCard} from '../../components/directory/ProviderCard';
 import {Banner} from '../../components/feedback/Banner';
+import {ErrorBanner} from '../../components/feedback/ErrorBanner';
 import {SectionHeader} from '../../components/layout/SectionHeader';
 import {useDevicePosition} from '../../hooks/directory/useDevicePosition';
+import type {NameSearch} from '../../hooks/directory/useNameSearch';
 import {useLocale} from '../../hooks/useLocale';
-import type {Pages} from '../../hooks/usePagination';
 
 interface NameResultsProps {
   entries: ListingEntry[];
-  pages: Pages<ListingEntry>;
+  nameSearch: NameSearch;
   onSelectResult: () => void;
 }
 
 export function NameResults({
   entries,
-  pages: {query, hasNextPage, loadNextPage},
+  nameSearch: {pages, hasServerAnswer},
   onSelectResult,
 }: NameResultsProps): ReactElement {
   const {t} = useLocale();
   const {position} = useDevicePosition();
+  const {query, hasNextPage, loadNextPage} = pages;
+  const hasNextPageFailed = hasServerAnswer && query.isLoadingError;
   return (
     <>
       {entries.length > 0 && <SectionHeader title={t('search.nameMatches')} />}
       {entries.map(entry => (
         <ProviderCard
           key={entry.id}
-          showsSkills
           entry={entry}
           distanceKm={getListingDistanceKm(entry, position)}
-          onOpen={onSelectResult}
+          onSelect={onSelectResult}
         />
       ))}
-      {query.isLoadingError && (
+      {hasNextPageFailed && <ErrorBanner error={query.error} onRetry={() => query.refetch()} />}
+      {!hasServerAnswer && query.isLoadingError && (
         <Banner
           tone="warning"
           icon="wifi-off"
@@ -41,11 +44,11 @@ export function NameResults({
           action={{label: t('common.retry'), onPress: () => query.refetch()}}
         />
       )}
-      {entries.length > 0 && hasNextPage && (
+      {entries.length > 0 && hasNextPage && !hasNextPageFailed && (
         <Button
           variant="outline"
           label={t('search.showMore')}
-          isLoading={query.isLoading}
+          isLoading={hasServerAnswer && query.isLoading}
           onPress={loadNextPage}
         />
       )}

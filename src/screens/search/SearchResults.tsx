@@ -1,5 +1,6 @@
 import {
   URGENT_CATEGORY_IDS,
+  hasCatalogWord,
   rankNameMatches,
   type Category,
   type SearchPreferences,
@@ -8,6 +9,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, useCallback, type ReactElement} from 'react';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
+import {Column} from '../../components/layout/Layout';
 import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useNameSearch} from '../../hooks/directory/useNameSearch';
 import {useLocale} from '../../hooks/useLocale';
@@ -31,49 +33,54 @@ export const SearchResults = memo(function SearchResults({
 }: SearchResultsProps): ReactElement {
   const {t} = useLocale();
   const navigation = useNavigation<HomeScreenProps<'Search'>['navigation']>();
-  const {categoriesById} = useCatalog();
+  const {categoriesById, getSearchIndex} = useCatalog();
   const categories =
     matchedCategories.length === 0 && preferences.isUrgent
       ? URGENT_CATEGORY_IDS.flatMap(id => categoriesById.get(id) ?? [])
       : matchedCategories;
   const hasCategories = categories.length > 0;
   const nameSearch = useNameSearch(query, isTypingPaused);
-  const {entries, hasFullNameMatch} = rankNameMatches(
+  const {entries, hasFullNameMatch, hasWholeWordMatch} = rankNameMatches(
     nameSearch.pages.loadedItems,
     query,
     hasCategories,
   );
-  const rememberQuery = useCallback(() => addRecentQuery(query), [query]);
+  const isNameQuery =
+    hasFullNameMatch || (hasWholeWordMatch && !hasCatalogWord(getSearchIndex(), query));
+  const storeQuery = useCallback(() => addRecentQuery(query), [query]);
   const isEmpty = !hasCategories && entries.length === 0;
   const nameResults = (
-    <NameResults entries={entries} pages={nameSearch.pages} onSelectResult={rememberQuery} />
+    <NameResults entries={entries} nameSearch={nameSearch} onSelectResult={storeQuery} />
   );
 
   return (
     <>
-      {hasFullNameMatch && nameResults}
+      {isNameQuery && nameResults}
       {hasCategories && (
         <CategoryResults
           categories={categories}
           preferences={preferences}
           isTypingPaused={isTypingPaused}
-          onSelectResult={rememberQuery}
+          onSelectResult={storeQuery}
         />
       )}
-      {!hasFullNameMatch && nameResults}
+      {!isNameQuery && nameResults}
       {isEmpty && nameSearch.isAwaitingServer && <CardListSkeleton count={1} />}
       {isEmpty && !nameSearch.isAwaitingServer && (
-        <EmptyState
-          icon="text-search"
-          title={t(
-            preferences.areaId || preferences.gender ? 'search.addService' : 'search.noMatch',
-          )}
-          action={{
-            label: t('search.browseCategories'),
-            icon: 'view-grid-outline',
-            onPress: () => navigation.navigate('AllCategories'),
-          }}
-        />
+        // The wrapper keeps the message at the top, because the keyboard covers the screen's centre.
+        <Column>
+          <EmptyState
+            icon="text-search"
+            title={t(
+              preferences.areaId || preferences.gender ? 'search.addService' : 'search.noMatch',
+            )}
+            action={{
+              label: t('search.browseCategories'),
+              icon: 'view-grid-outline',
+              onPress: () => navigation.navigate('AllCategories'),
+            }}
+          />
+        </Column>
       )}
     </>
   );

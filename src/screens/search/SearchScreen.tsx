@@ -37,11 +37,11 @@ export function SearchScreen(): ReactElement {
               value={text}
               onChangeText={setText}
             />
-          }>
-          <PreferenceChips preferences={preferences} onRemove={removePreference} />
-        </Header>
+          }
+        />
       }>
       {safetyTopic && <SafetyCard topic={safetyTopic} />}
+      <PreferenceChips preferences={preferences} onRemove={removePreference} />
       <FailedWrites kind="contactEvent" />
       {isSearchable ? (
         <SearchResults

@@ -53,15 +53,25 @@ export const homeMessages = {
   },
   myProviders: {
     title: 'My specialists',
+    offline: 'Offline. You can still call, but these details may have changed.',
+    refreshFailed: 'Could not refresh. These details may have changed.',
+    findReplacement: 'Find someone else for this',
+    notDownloaded: 'Not downloaded to this phone yet',
+    removeProvider: 'Remove {{name}} from this list',
     saved: {
       title: 'Saved',
       emptyTitle: 'Nobody saved yet',
       emptyMessage: 'Tap the heart on a specialist’s page to keep their number, even offline.',
+      removeTitle: 'Remove from saved?',
+      removeMessage: 'You can save {{name}} again from their page.',
     },
     recent: {
       title: 'Recently called',
       emptyTitle: 'No calls yet',
       emptyMessage: 'The specialists you call will be here when you need them again.',
+      removeTitle: 'Remove from recent calls?',
+      removeMessage:
+        'This list will leave out {{name}} until you call again. Your follow-ups stay.',
     },
   },
 };

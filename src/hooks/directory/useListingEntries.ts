@@ -14,11 +14,11 @@ import {useSync} from '../useSync';
 
 export type ListingQuery = Omit<UseQueryResult, 'data'> & {
   data: ListingEntry[] | undefined;
-  /** Some shards have yet to arrive. */
+  /** True until every shard has been downloaded. */
   isPartial: boolean;
 };
 
-/** Every Verified provider of a category group in a city. Unless `isEnabled`, it only reads memory. */
+/** Every Verified provider of a category group in a city. With `isEnabled` false, it only reads memory. */
 export function useListingEntries(cityId: string, groupId: string, isEnabled = true): ListingQuery {
   const sync = useSync();
   const query = useQuery({
