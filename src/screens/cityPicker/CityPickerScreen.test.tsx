@@ -1,6 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {createTestApp, pressControl} from '../../../test/app/testApp';
+import {useCatalogStore} from '../../store/catalogStore';
 import {CityPickerScreen} from './CityPickerScreen';
 
 const FIRST_LAUNCH_SETTINGS = {cityId: null, language: 'fa'} as const;
@@ -35,4 +36,15 @@ it('lists only the active cities among those published after the release', async
 
   expect(await screen.findByText('qom')).toBeOnTheScreen();
   expect(screen.queryByText('yazd')).toBeNull();
+});
+
+it('does not count the zones of a city with one', async () => {
+  const districts = [{id: 'centre', name: {fa: 'مرکز', en: 'Centre'}, zoneNumber: 1}];
+  renderComponent(<CityPickerScreen />);
+
+  await act(async () =>
+    useCatalogStore.setState({cities: [{...createCity('qom', true), districts}]}),
+  );
+
+  expect(screen.getByRole('button', {name: 'qom, All districts'})).toBeOnTheScreen();
 });

@@ -51,7 +51,7 @@ function CityCard({city, onPress}: {city: City; onPress: () => void}): ReactElem
         leading={hasRoomForIcon && <IconTile {...iconProps} size={52} />}
         title={city.name[language]}
         subtitle={
-          zoneCount > 0 ? t('cityPicker.allZones', {zoneCount}) : t('cityPicker.allDistricts')
+          zoneCount > 1 ? t('cityPicker.allZones', {zoneCount}) : t('cityPicker.allDistricts')
         }
         trailing={isSelected ? <Icon name="check-circle" color="primary" /> : undefined}
         onPress={onPress}
