@@ -54,3 +54,13 @@ it('continues after a failed write', async () => {
 
   expect(results.map(({status}) => status)).toEqual(['rejected', 'fulfilled']);
 });
+
+it('does not delay a write behind a write to another key', async () => {
+  delayNextWrite('state');
+
+  const firstStoredKey = await Promise.race(
+    ['catalog', 'settings'].map(key => stateStorage.setItem(key, '{}').then(() => key)),
+  );
+
+  expect(firstStoredKey).toBe('settings');
+});
