@@ -16,7 +16,7 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   /** `inFooter` where the screen's footer already holds the action. */
-  action?: LabelledAction | 'inFooter';
+  action: LabelledAction | 'inFooter';
 }
 
 // Above this, or with the keyboard open, the illustration would push the action out of the viewport.
@@ -53,9 +53,7 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {typeof action === 'object' && (
-        <Button {...action} variant="secondary" style={styles.action} />
-      )}
+      {action !== 'inFooter' && <Button {...action} variant="secondary" style={styles.action} />}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLocale} from '../../hooks/useLocale';
-import {MAX_PINNED_FONT_SCALE, SPACE, createThemedStyles} from '../../theme';
+import {SPACE, createThemedStyles} from '../../theme';
 import {IconButton} from '../controls/IconButton';
 import {Column, Row} from './Layout';
 import {Text} from '../text/Text';
@@ -36,8 +36,6 @@ interface HeaderProps {
   /** Filters or a progress bar below the title. */
   children?: ReactNode;
 }
-
-export const MAX_HEADER_FONT_SCALE = MAX_PINNED_FONT_SCALE;
 
 export function Header({
   title,
