@@ -41,11 +41,11 @@ export async function dispatchReminderIfDue(
 }
 
 /** Sends each due reminder and nudge once: the notifications commit with clearing `reminderDueAt`. */
-export async function dispatchReminders(context: Context): Promise<void> {
+export function dispatchReminders(context: Context): Promise<number> {
   const dueFollowUps = context.collections.followUps
     .where('reminderDueAt', '<=', context.clock.now())
     .orderBy('reminderDueAt');
-  await sweepFollowUps(context, dueFollowUps, (transaction, followUp) =>
+  return sweepFollowUps(context, dueFollowUps, (transaction, followUp) =>
     dispatchReminder(context, transaction, followUp),
   );
 }

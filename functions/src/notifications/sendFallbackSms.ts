@@ -150,14 +150,14 @@ async function processNotification(context: Context, id: string): Promise<void> 
 }
 
 /** Sends by SMS each notification that no phone has acknowledged by `smsDueAt`. */
-export async function sendFallbackSms(context: Context): Promise<void> {
+export function sendFallbackSms(context: Context): Promise<number> {
   const dueNotifications = getNotifications(context.firestore)
     .where('smsDueAt', '<=', context.clock.now())
     .orderBy('smsDueAt');
 
   // One recipient's attempts run in sequence, so that their notifications are sent in order.
   const queuesByRecipient = new Map<string, Limit>();
-  await sweepDocuments(dueNotifications, snapshot => {
+  return sweepDocuments(dueNotifications, snapshot => {
     const {recipientId} = snapshot.data();
     const runSerially = queuesByRecipient.get(recipientId) ?? pLimit(1);
     queuesByRecipient.set(recipientId, runSerially);
