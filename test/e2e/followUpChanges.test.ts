@@ -93,11 +93,10 @@ test('a suspension stops the customer’s edit and is explained to the provider'
   const {followUp, providerPage} = await launchOnBothPhones({page, browser}, {state: 'Confirmed'});
   await pressControl(page, 'Edit');
 
-  await CALLABLES.suspendProvider(
-    backend,
-    await insertAdminCaller(backend),
-    {providerId: followUp.providerId, reason: 'Complaints'},
-  );
+  await CALLABLES.suspendProvider(backend, await insertAdminCaller(backend), {
+    providerId: followUp.providerId,
+    reason: 'Complaints',
+  });
 
   await expectText(page, /can no longer be changed/);
   await expectText(providerPage, /^Havali support cancelled this job/);
