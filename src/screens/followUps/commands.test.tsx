@@ -169,16 +169,15 @@ it('reports a proposal that fails after its sheet was closed', async () => {
 });
 
 describe('the confirmation of a closure', () => {
-  afterEach(() => jest.useRealTimers());
-
-  it('ignores the second tap of a double tap', async () => {
-    jest.useFakeTimers();
+  it('stays disabled for the duration of a double tap', async () => {
     renderFollowUpDetail(PROVIDER_USER_ID);
+    const button = screen.getByRole('button', {name: 'Decline'});
+    const pressedAt = Date.now();
 
-    fireEvent.press(screen.getByRole('button', {name: 'Decline'}));
-    await act(() => jest.advanceTimersByTimeAsync(300));
+    fireEvent.press(button);
+    await screen.findByRole('button', {name: 'Yes, decline', disabled: false});
 
-    expect(screen.getByRole('button', {name: 'Yes, decline'})).toBeDisabled();
+    expect(Date.now() - pressedAt).toBeGreaterThan(450);
   });
 
   it('promises no notification for a request whose time has passed', async () => {
