@@ -6,6 +6,7 @@ import {dropNextResponse, refuseNextRequest} from '../../../test/app/interceptRe
 import {installFakeMediaStore} from '../../../test/app/providerApp';
 import {pressControl} from '../../../test/app/testApp';
 import {createFollowUpFixture} from '../../../test/support/followUpFixtures';
+import {createPortfolioFixtures} from '../../../test/support/portfolioFixtures';
 import {useFormImageStore} from '../../store/formImageStore';
 import {updateProviderDraft, useProviderDraftStore} from '../../store/providerDraftStore';
 
@@ -186,7 +187,7 @@ describe('checklist', () => {
       workingHours: ROUND_THE_CLOCK,
       licenses: [{id: 'license-1', title: 'Trade license', status: 'Pending'}],
     });
-    await app.backend.mergeDocument('portfolio/item-1', {providerId: PROVIDER_ID, order: 0});
+    await app.backend.insertDocuments('portfolio', createPortfolioFixtures(PROVIDER_ID, 1));
 
     await openDashboard(app);
     await screen.findByText('1 of 30 photos');
