@@ -1,5 +1,5 @@
 import {createProviderLink, type ProviderProfile} from '@havali/domain';
-import {expect, test, type Page} from '@playwright/test';
+import {expect, test, type Locator, type Page} from '@playwright/test';
 import {writeDocuments} from '../../dev/seed/writeDocuments';
 import {backend, getVisibleText, launchApp, openLink, pressControl} from '../browser/app';
 import {insertProvider} from '../support/insertFixtures';
@@ -13,6 +13,22 @@ async function openNewProviderPage(page: Page, overrides: Partial<ProviderProfil
   return id;
 }
 
+/** Sends touch events, because a mouse would start the browser's own image drag. */
+async function swipeLeft(locator: Locator) {
+  const {x, y, width, height} = await locator.boundingBox();
+  const session = await locator.page().context().newCDPSession(locator.page());
+  const sendTouch = (type, fraction: number) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [{x: x + fraction * width, y: y + height / 2}],
+    });
+  await sendTouch('touchStart', 0.8);
+  for (const fraction of [0.7, 0.6, 0.4, 0.2]) {
+    await sendTouch('touchMove', fraction);
+  }
+  await sendTouch('touchEnd', 0.2);
+}
+
 test('the cover opens the grid, and a tile opens its photo', async ({page}) => {
   await openNewProviderPage(page);
 
@@ -20,6 +36,26 @@ test('the cover opens the grid, and a tile opens its photo', async ({page}) => {
   await pressControl(page, 'Job 5');
 
   await expect(page.getByRole('button', {name: 'Next photo'})).toBeDisabled();
+});
+
+test('a double tap zooms a photo', async ({page}) => {
+  await openNewProviderPage(page);
+  await pressControl(page, 'Job 1');
+  const photo = page.getByRole('img', {name: 'Job 1'});
+  const {width} = await photo.boundingBox();
+
+  await photo.dblclick({delay: 50});
+
+  await expect.poll(async () => (await photo.boundingBox()).width / width).toBeCloseTo(2.5);
+});
+
+test('a swipe to the left shows the next photo', async ({page}) => {
+  await openNewProviderPage(page);
+  await pressControl(page, 'Job 1');
+
+  await swipeLeft(page.getByRole('img', {name: 'Job 1'}));
+
+  await expect(getVisibleText(page, '2 of 5')).toBeVisible();
 });
 
 test('a customer reads the price and the explanation of a license badge', async ({page}) => {

@@ -44,7 +44,7 @@ const ENGLISH_TEXT = {
 
 const PERSIAN_TEXT: PageText = {
   appName: 'حوالی',
-  tagline: 'متخصصِ کار شما، همین حوالی',
+  tagline: 'متخصصِ کار\u00a0شما، همین حوالی',
   languageName: 'فارسی',
   listSeparator: '، ',
   introduction:

@@ -62,13 +62,13 @@ export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
         </>
       }>
       <RestoredDraftBanner draft={draft} />
-      {review && <ReviewQuote review={review} />}
       <LeadCallout
         tone="info"
         icon="shield-lock"
         title={t('report.reasonQuestion')}
-        message={t('report.privateHint')}
-      />
+        message={t('report.privateHint')}>
+        {review && <ReviewQuote review={review} />}
+      </LeadCallout>
       <ListCard role="radiogroup" aria-label={t('report.reasonQuestion')}>
         {REPORT_REASONS.map(reason => (
           <ChoiceRow

@@ -28,6 +28,19 @@ import {UnlistedProviderState} from './UnlistedProviderState';
 
 const COLLAPSE_SCROLL_OFFSET = COVER_HEIGHT - PAGE_HEADER_HEIGHT;
 
+function FallbackScreen({children}: {children: ReactElement}): ReactElement {
+  return (
+    <ScrollScreen
+      header={
+        <SkyHeader>
+          <BackButton variant="surface" />
+        </SkyHeader>
+      }>
+      {children}
+    </ScrollScreen>
+  );
+}
+
 function ProviderPage({route}: RootScreenProps<'ProviderPage'>): ReactElement {
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
@@ -39,14 +52,18 @@ function ProviderPage({route}: RootScreenProps<'ProviderPage'>): ReactElement {
 
   if (provider === null) {
     return (
-      <ScrollScreen
-        header={
-          <SkyHeader>
-            <BackButton variant="surface" />
-          </SkyHeader>
-        }>
+      <FallbackScreen>
         <UnlistedProviderState />
-      </ScrollScreen>
+      </FallbackScreen>
+    );
+  }
+  if (!entry && query.isError && !query.isFetching) {
+    return (
+      <FallbackScreen>
+        <QueryBoundary query={{...query, data: undefined}} skeleton={null}>
+          {() => null}
+        </QueryBoundary>
+      </FallbackScreen>
     );
   }
 

@@ -1,8 +1,14 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {launchOnDashboard} from '../../../test/app/dashboard';
 import {PROVIDER_ID} from '../../../test/app/directory';
+import {renderComponent} from '../../../test/app/renderComponent';
 import {fillField, pressControl} from '../../../test/app/testApp';
-import {createReviewFixture} from '../../../test/support/fixtures';
+import {
+  createProviderFixture,
+  createReviewFixture,
+  createUserFixture,
+} from '../../../test/support/fixtures';
+import {ReceivedReviewList} from './ReceivedReviewList';
 
 async function launchOnReviews(reviews = [{id: 'review-1'}]) {
   const app = await launchOnDashboard();
@@ -19,10 +25,18 @@ async function typeReply(text) {
   await fillField('Your reply', text);
 }
 
-it('suggests sharing the page when there are no reviews', async () => {
-  await launchOnReviews([]);
+it.each([
+  ['Verified', /^After a job, send the customer your page/],
+  ['PendingVerification', /only while your page is live/],
+])('for a %s provider without reviews says %s', async (status, expectedMessage) => {
+  const provider = createProviderFixture({id: PROVIDER_ID, status});
+  const {sync} = renderComponent(<ReceivedReviewList provider={provider} />, {
+    user: createUserFixture({providerId: PROVIDER_ID}),
+  });
 
-  expect(await screen.findByText(/^After a job, send the customer your page/)).toBeOnTheScreen();
+  sync.queryClient.setQueriesData({queryKey: ['ownReviews']}, []);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 it('loads older reviews at the end of the list', async () => {

@@ -26,6 +26,7 @@ function EmptyReviewList({provider}: {provider: ProviderProfile}): ReactElement 
   const {t} = useLocale();
   const navigation = useNavigation();
   const shareProvider = useShareProvider();
+  const isListed = provider.status === 'Verified';
   const shareAction = {
     label: t('dashboard.share.action'),
     icon: 'share-variant-outline',
@@ -41,8 +42,8 @@ function EmptyReviewList({provider}: {provider: ProviderProfile}): ReactElement 
       icon="star-outline"
       hue="amber"
       title={t('providerPage.noReviewsTitle')}
-      message={t('providerReviews.emptyMessage')}
-      action={provider.status === 'Verified' ? shareAction : portfolioAction}
+      message={t(isListed ? 'providerReviews.emptyMessage' : 'providerReviews.unlistedMessage')}
+      action={isListed ? shareAction : portfolioAction}
     />
   );
 }

@@ -44,13 +44,13 @@ export function ReplySheet({review, onClose}: ReplySheetProps): ReactElement {
         placeholder={t('providerReviews.replyPlaceholder')}
         lengthLimit={REVIEW_REPLY_LENGTH.max}
       />
-      <RestoredDraftBanner draft={draft} />
       <OnlineSubmitButton
         label={t('providerReviews.submit')}
         offlineMessage={t('providerReviews.offline')}
         mutation={submission}
         onPress={submitReply}
       />
+      <RestoredDraftBanner draft={draft} />
     </Sheet>
   );
 }

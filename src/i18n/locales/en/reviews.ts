@@ -29,7 +29,9 @@ export const reviewsMessages = {
     clear: 'Show all',
   },
   providerReviews: {
-    emptyMessage: 'After a job, send the customer your page and ask for a review.',
+    emptyMessage:
+      'After a job, send the customer your page and ask for a review. Anyone who has called you from the app can write one.',
+    unlistedMessage: 'Customers can write reviews only while your page is live.',
     reply: 'Reply',
     editReply: 'Edit reply',
     continueDraft: 'Continue draft',
