@@ -66,6 +66,14 @@ describe('steps', () => {
     expect(screen.getByRole('button', {name: 'General plumber'})).toBeOnTheScreen();
   });
 
+  it('offers the presets again when the last skill is removed', async () => {
+    await renderWizard('skills', {categoryIds: ['faucet-installation']});
+
+    await pressControl(/^Remove/);
+
+    expect(screen.getByRole('button', {name: 'General plumber'})).toBeOnTheScreen();
+  });
+
   it('rejects a sixth skill', async () => {
     await renderWizard('skills', {categoryIds: ['s1', 's2', 's3', 's4', 's5']});
     await fillField('Search skills', 'faucet');

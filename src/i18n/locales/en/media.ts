@@ -33,7 +33,7 @@ export const mediaMessages = {
     remainingCount_one: 'You can add {{count, number}} more photo.',
     remainingCount_other:
       'You have room for {{count, number}} photos. In the gallery you can choose several at once.',
-    offline: 'You are offline. Connect to the internet to add or change photos.',
+    offline: 'Connect to the internet to add or change photos.',
     unsentCount_one: '{{count, number}} photo is not uploaded yet',
     unsentCount_other: '{{count, number}} photos are not uploaded yet',
     photoLabel: 'Photo {{number, number}}: {{caption}}',
@@ -57,7 +57,7 @@ export const mediaMessages = {
     emptyMessage:
       'Add a trade license or a skill certificate. Once we check it, your page shows it as confirmed.',
     add: 'Add a license',
-    offline: 'You are offline. Connect to the internet to add or delete licenses.',
+    offline: 'Connect to the internet to add or delete licenses.',
     typeLabel: 'Kind of document',
     earlierMessage:
       '“{{title, isolate}}” reached us although the connection dropped. You need not send it again.',

@@ -33,7 +33,7 @@ export const mediaMessages = {
     remainingCount_one: '{{count, number}} عکس دیگر می‌توانید اضافه کنید.',
     remainingCount_other:
       'تا {{count, number}} عکس جا دارید. از گالری می‌توانید چند عکس را با هم انتخاب کنید.',
-    offline: 'آفلاین هستید. برای افزودن یا تغییر عکس‌ها به اینترنت وصل شوید.',
+    offline: 'برای افزودن یا تغییر عکس‌ها به اینترنت وصل شوید.',
     unsentCount_one: '{{count, number}} عکس هنوز بارگذاری نشده',
     unsentCount_other: '{{count, number}} عکس هنوز بارگذاری نشده',
     photoLabel: 'عکس {{number, number}}: {{caption}}',
@@ -57,7 +57,7 @@ export const mediaMessages = {
     emptyMessage:
       'پروانهٔ کسب یا مدرک فنی و حرفه‌ای‌تان را اضافه کنید تا بعد از بررسی، با نشان تأیید در صفحه‌تان بیاید.',
     add: 'افزودن مجوز',
-    offline: 'آفلاین هستید. برای افزودن یا حذف مجوز به اینترنت وصل شوید.',
+    offline: 'برای افزودن یا حذف مجوز به اینترنت وصل شوید.',
     typeLabel: 'نوع مدرک',
     earlierMessage:
       'با اینکه ارتباط قطع شد، «{{title, isolate}}» به دستمان رسید. لازم نیست دوباره بفرستید.',

@@ -24,14 +24,15 @@ export function SkillsField(): ReactElement {
   const {field, fieldState} = useProfileField('categoryIds');
   const [text, setText] = useState('');
   // Hiding the presets at the first checked skill would move the list under the user's finger.
-  const [arePresetsShown, setArePresetsShown] = useState(field.value.length === 0);
+  const [arePresetsKept, setArePresetsKept] = useState(field.value.length === 0);
+  const arePresetsShown = arePresetsKept || field.value.length === 0;
   const query = useDeferredValue(text.trim());
   const matches = useCategorySearch(query);
   const listedCategories = query.length < SEARCH_QUERY_LENGTH.min ? groups : matches;
 
   function selectPreset(skillIds: string[]): void {
     field.onChange(skillIds);
-    setArePresetsShown(false);
+    setArePresetsKept(false);
   }
 
   function toggleSkill(skillId: string): void {
