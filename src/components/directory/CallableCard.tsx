@@ -17,7 +17,7 @@ const AVATAR_SIZE = 56;
 // Thresholds of the window width divided by the font scale.
 const MIN_WIDTH_FOR_HEADING_NAME = 360;
 const MIN_WIDTH_FOR_INLINE_DETAILS = 270;
-const MIN_WIDTH_FOR_INLINE_NAME = 190;
+const MIN_WIDTH_FOR_INLINE_NAME = 220;
 
 interface CallableCardProps {
   entry: ListingEntry;
