@@ -106,6 +106,8 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
     warrantyMonthCount: 6,
     gender: 'male',
   },
+  withdrawProfileChange: {createdAt: 1},
+  setProviderAway: {isAway: true},
   updateAvailability: {
     acceptsNightCalls: true,
     workingHours: [{opensAt: 480, closesAt: 1080}, ...Array(6).fill(null)],

@@ -31,6 +31,8 @@ const PROVIDER_CALLABLE_NAMES: CallableName[] = [
   'saveAgendaEntry',
   'deleteAgendaEntry',
   'replyToReview',
+  'setProviderAway',
+  'withdrawProfileChange',
   'updateAvailability',
   'updateStatedDetails',
   'updatePortfolioCaption',

@@ -19,8 +19,10 @@ export const PROVIDER_CALLABLE_SCHEMAS = {
     photoKey: providerProfileSchema.shape.photoKey.nullish(),
     contactPhone: providerProfileSchema.shape.contactPhone.nullish(),
   }),
+  withdrawProfileChange: z.object({createdAt: z.int()}),
   submitIdentityDocument: z.object({id: idSchema, fileKey: fileKeySchema}),
   updateAvailability: availabilitySchema,
+  setProviderAway: availabilitySchema.pick({isAway: true}),
   updateStatedDetails: statedDetailsSchema,
   addPortfolioItem: z.object({
     id: idSchema,
@@ -37,8 +39,10 @@ export const PROVIDER_CALLABLE_SCHEMAS = {
 export interface ProviderCallableResults {
   registerProvider: {providerId: string};
   updateProviderProfile: {hasPendingChange: boolean};
+  withdrawProfileChange: void;
   submitIdentityDocument: void;
   updateAvailability: void;
+  setProviderAway: void;
   updateStatedDetails: void;
   addPortfolioItem: void;
   updatePortfolioCaption: void;

@@ -7,9 +7,10 @@ import {
 } from './portfolio';
 import {registerProvider} from './registerProvider';
 import {submitIdentityDocument} from './submitIdentityDocument';
-import {updateAvailability} from './updateAvailability';
+import {setProviderAway, updateAvailability} from './updateAvailability';
 import {updateProviderProfile} from './updateProviderProfile';
 import {updateStatedDetails} from './updateStatedDetails';
+import {withdrawProfileChange} from './withdrawProfileChange';
 
 export const PROVIDER_CALLABLES = {
   addLicense,
@@ -18,9 +19,11 @@ export const PROVIDER_CALLABLES = {
   deletePortfolioItem,
   registerProvider,
   reorderPortfolio,
+  setProviderAway,
   submitIdentityDocument,
   updateAvailability,
   updatePortfolioCaption,
   updateProviderProfile,
   updateStatedDetails,
+  withdrawProfileChange,
 };

@@ -1,7 +1,7 @@
 import {decodeListingShard} from '@havali/domain';
 import {readProvider, setUpProvider} from '../../../test/support/providerFixtures';
 import {getShards} from '../listings/shards';
-import {updateAvailability} from './updateAvailability';
+import {setProviderAway, updateAvailability} from './updateAvailability';
 
 describe('updateAvailability', () => {
   it.each([
@@ -25,5 +25,16 @@ describe('updateAvailability', () => {
     expect(decodeListingShard(shard.get('rowsJson'))).toMatchObject([
       {id: 'p1', workingHours, isAway: true},
     ]);
+  });
+});
+
+describe('setProviderAway', () => {
+  it('keeps the stored working hours', async () => {
+    const workingHours = Array(7).fill({opensAt: 540, closesAt: 1020});
+    const {context, caller} = await setUpProvider({workingHours});
+
+    await setProviderAway(context, caller, {isAway: true});
+
+    expect(await readProvider(context)).toMatchObject({isAway: true, workingHours});
   });
 });

@@ -31,7 +31,7 @@ export interface ProfileEditor {
   openStep: (step: ProfileStep | undefined) => void;
   /** Validates the step and leaves it; on the overview, saves the profile. */
   submitStep: () => Promise<void>;
-  withdrawChange: () => void;
+  withdrawChange: (change: ProfileChange) => void;
 }
 
 export function useProfileEditor(
@@ -77,9 +77,7 @@ export function useProfileEditor(
       toast.showSuccess(t(hasPendingChange ? 'editProvider.savedForReview' : 'editProvider.saved'));
     },
   });
-  const withdrawal = useCallable('updateProviderProfile', {
-    onError: toast.showError,
-  });
+  const withdrawal = useCallable('withdrawProfileChange', {onError: toast.showError});
 
   function openInvalidStep(): void {
     openStep(findInvalidStep(PROFILE_STEPS, form.getValues()));
@@ -117,6 +115,6 @@ export function useProfileEditor(
     isWithdrawing: withdrawal.isPending,
     openStep,
     submitStep,
-    withdrawChange: () => withdrawal.mutate(liveFields),
+    withdrawChange: ({createdAt}) => withdrawal.mutate({createdAt}),
   };
 }

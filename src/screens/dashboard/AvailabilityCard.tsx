@@ -20,7 +20,7 @@ export function AvailabilityCard({provider}: {provider: ProviderProfile}): React
   const {showError} = useToast();
   const isOnline = useIsOnline();
   const availability = useAvailabilityText(provider);
-  const update = useCallable('updateAvailability', {onError: showError});
+  const update = useCallable('setProviderAway', {onError: showError});
   return (
     <ListCard>
       <Row wrap gap="sm" style={styles.header}>
@@ -35,7 +35,7 @@ export function AvailabilityCard({provider}: {provider: ProviderProfile}): React
       <AwaySwitch
         isOn={update.isPending ? update.variables.isAway : provider.isAway}
         disabled={!isOnline || update.isPending}
-        onChange={isAway => update.mutate({isAway, workingHours: provider.workingHours})}
+        onChange={isAway => update.mutate({isAway})}
       />
     </ListCard>
   );

@@ -88,7 +88,7 @@ function EditorOverview({
               label={t(change.status === 'Pending' ? 'editProvider.withdraw' : 'common.understood')}
               isLoading={isWithdrawing}
               disabled={!isOnline}
-              onPress={editor.withdrawChange}
+              onPress={() => editor.withdrawChange(change)}
             />
           )}
         </ProfileChangeCard>
