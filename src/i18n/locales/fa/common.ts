@@ -85,7 +85,7 @@ export const commonMessages = {
     contactClaim: 'یکی از تماس‌های قبلی به حسابتان اضافه نشد',
     contactEvent: 'یکی از تماس‌ها ثبت نشد',
     preference: 'یکی از تنظیمات در حسابتان ذخیره نشد',
-    savedProvider: 'تغییر فهرست ذخیره‌شده‌ها ثبت نشد',
+    savedProvider: 'تغییر فهرست نشان‌شده‌ها ثبت نشد',
   },
   validation: {
     required: 'این قسمت را کامل کنید',
