@@ -13,6 +13,11 @@ async function openNewProviderPage(page: Page, overrides: Partial<ProviderProfil
   return id;
 }
 
+/** Excludes the thumbnail, a WebP variant that is shown under the same name while the photo loads. */
+function getFullPhoto(page: Page, name: string) {
+  return page.getByRole('img', {name}).and(page.locator(':not([src$=".webp"])'));
+}
+
 /** Sends touch events, because a mouse would start the browser's own image drag. */
 async function swipeLeft(locator: Locator) {
   const {x, y, width, height} = await locator.boundingBox();
@@ -41,7 +46,7 @@ test('the cover opens the grid, and a tile opens its photo', async ({page}) => {
 test('a double tap zooms a photo', async ({page}) => {
   await openNewProviderPage(page);
   await pressControl(page, 'Job 1');
-  const photo = page.getByRole('img', {name: 'Job 1'});
+  const photo = getFullPhoto(page, 'Job 1');
   const {width} = await photo.boundingBox();
 
   await photo.dblclick({delay: 50});
@@ -53,7 +58,7 @@ test('a swipe to the left shows the next photo', async ({page}) => {
   await openNewProviderPage(page);
   await pressControl(page, 'Job 1');
 
-  await swipeLeft(page.getByRole('img', {name: 'Job 1'}));
+  await swipeLeft(getFullPhoto(page, 'Job 1'));
 
   await expect(getVisibleText(page, '2 of 5')).toBeVisible();
 });

@@ -44,6 +44,8 @@ for (const [status, rejectReason] of [
 ]) {
   test(`profile editor with a ${status} change`, async ({page}) => {
     const {id: providerId, userId} = await launchAsNewProvider(page, {status: 'Verified'});
+    await pressControl(page, 'Edit profile');
+    await getVisibleText(page, /^A new name, photo or number appears after/).waitFor();
     await backend.collections.profileChanges.doc(providerId).set({
       providerId,
       userId,
@@ -56,7 +58,6 @@ for (const [status, rejectReason] of [
       rejectReason,
       createdAt: Date.now(),
     });
-    await pressControl(page, 'Edit profile');
     await expect(getVisibleText(page, 'New profile photo')).toBeVisible();
     await captureScreen(page, `edit-provider-${status.toLowerCase()}`);
   });
