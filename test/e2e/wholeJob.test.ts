@@ -54,7 +54,10 @@ test('a job runs from registration to review while one phone is always closed or
     await updateDevice(customerPage, {isOnline: false});
     await pressControl(customerPage, 'Call Kaveh Daneshvar');
     await returnFromDialer(customerPage);
-    await customerPage.reload();
+    await expectText(customerPage, 'We agreed on a time');
+    await updateDevice(customerPage, {isAppOpen: false});
+    await expectText(customerPage, 'Open Havali');
+    await updateDevice(customerPage, {isAppOpen: true});
     await pressControl(customerPage, 'We agreed on a time');
     await updateDevice(customerPage, {isOnline: true});
     await pressControl(customerPage, 'Save follow-up');
