@@ -96,3 +96,11 @@ it('keeps the event of a follow-up that is done', async () => {
 
   expect(Object.keys(app.device.getState().calendarEvents)).toHaveLength(1);
 });
+
+it('ends the event’s notes with a link to the current details', async () => {
+  const app = await launchWithEvent(CUSTOMER_ID);
+
+  await expectCalendarEvents(app, [
+    {notes: expect.stringMatching(/open Havali\. Current details:\nhavali:\/\/follow-up\/[\w-]+$/)},
+  ]);
+});
