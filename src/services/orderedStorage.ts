@@ -1,5 +1,10 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 
+export interface OrderedStorage extends AsyncStorage {
+  /** Resolves when every write that was requested before the call has succeeded or failed. */
+  waitForWrites(): Promise<void>;
+}
+
 type KeyScope = string[] | 'allKeys';
 
 function hasCommonKey(first: KeyScope, second: KeyScope): boolean {
@@ -10,7 +15,7 @@ function hasCommonKey(first: KeyScope, second: KeyScope): boolean {
  * Starts each call to `storage` after the earlier writes to its keys. AsyncStorage runs every call as
  * an independent coroutine or Swift task, so an older value could otherwise overwrite a newer one.
  */
-export function createOrderedStorage(storage: AsyncStorage): AsyncStorage {
+export function createOrderedStorage(storage: AsyncStorage): OrderedStorage {
   const keysByPendingWrite = new Map<Promise<void>, KeyScope>();
 
   function runAfterWrites<Result>(keys: KeyScope, runCall: () => Promise<Result>): Promise<Result> {
@@ -35,5 +40,6 @@ export function createOrderedStorage(storage: AsyncStorage): AsyncStorage {
     removeItem: key => enqueueWrite([key], () => storage.removeItem(key)),
     removeMany: keys => enqueueWrite(keys, () => storage.removeMany(keys)),
     clear: () => enqueueWrite('allKeys', () => storage.clear()),
+    waitForWrites: () => runAfterWrites('allKeys', () => Promise.resolve()),
   };
 }

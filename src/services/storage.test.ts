@@ -64,3 +64,13 @@ it('does not delay a write behind a write to another key', async () => {
 
   expect(firstStoredKey).toBe('settings');
 });
+
+it('waits for a write that is queued behind another', async () => {
+  delayNextWrite('state');
+  stateStorage.setItem('city', 'tehran');
+  stateStorage.setItem('city', 'karaj');
+
+  await stateStorage.waitForWrites();
+
+  expect(await createAsyncStorage('state').getItem('city')).toBe('karaj');
+});

@@ -45,3 +45,13 @@ export function failStorageCalls(methodNames: string[]) {
   );
   return restoreStorage;
 }
+
+/** Makes each `setItem` in every database commit after `delayMs`, until the test ends. */
+export function delayStorageWrites(delayMs: number) {
+  storageSpies = DATABASE_NAMES.map(name =>
+    jest.spyOn(createAsyncStorage(name), 'setItem').mockImplementation(async (key, value) => {
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+      await createAsyncStorage(name).setMany({[key]: value});
+    }),
+  );
+}

@@ -1,6 +1,11 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {waitFor} from '@testing-library/react-native';
 import {createAppWithUser} from '../../../test/app/account';
-import {failStorageCalls, serializePhoneStorage} from '../../../test/app/phoneStorage';
+import {
+  delayStorageWrites,
+  failStorageCalls,
+  serializePhoneStorage,
+} from '../../../test/app/phoneStorage';
 import {createTestApp, getRunningSync} from '../../../test/app/testApp';
 import {accountCacheStorage} from '../../services/storage';
 import {endSession} from './session';
@@ -24,4 +29,14 @@ it('erases the results in memory at sign-out although the storage fails', async 
   await endSession(sync, app.user.id);
 
   await waitFor(() => expect(sync.queryClient.getQueryData(['ownReview'])).toBeUndefined());
+});
+
+it('stores the user id before a sign-in completes on slow storage', async () => {
+  const app = await createAppWithUser();
+  await app.launchApp();
+  delayStorageWrites(3000);
+
+  await app.signInUser(app.user.id);
+
+  expect(await createAsyncStorage('state').getItem('session')).toContain('"userId":"customer-1"');
 });

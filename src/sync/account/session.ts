@@ -4,6 +4,7 @@ import {signOutUser, watchUser, watchUserId} from '../../services/api/sessionApi
 import {subscribeWithRetry} from '../../services/api/subscriptions';
 import type {Unsubscribe} from '../../services/deviceTypes';
 import {accountCache, clearQueryCache} from '../../services/queryCache';
+import {stateStorage} from '../../services/storage';
 import {eraseUserStores} from '../../store/persistedStores';
 import {getUserId, updateSession, useSessionStore} from '../../store/sessionStore';
 import {updateSettings, useSettingsStore, type SignOutReason} from '../../store/settingsStore';
@@ -68,18 +69,30 @@ function storeUser(sync: SyncContext, user: User): void {
   }
 }
 
+async function applyUserDocument(
+  sync: SyncContext,
+  userId: string,
+  user: User | null,
+): Promise<void> {
+  if (user) {
+    storeUser(sync, user);
+  } else {
+    // A missing user document means that the account was deleted, possibly on another phone.
+    await endSession(sync, userId, 'accountDeleted');
+  }
+}
+
 function watchAccount(sync: SyncContext, userId: string | null): Unsubscribe | undefined {
   sync.outbox.store.setState({accountId: userId});
   if (userId === null) {
     return undefined;
   }
-  // A missing user document means that the account was deleted, possibly on another phone.
+  // The user document completes a sign-in, so it waits until `userId` is stored. A launch without
+  // the stored `userId` could neither explain the end of the session nor erase its data.
+  const sessionWrite = stateStorage.waitForWrites();
   return subscribeWithRetry(
     watchUser(sync.services.firebase, userId),
-    user =>
-      user
-        ? storeUser(sync, user)
-        : endSession(sync, userId, 'accountDeleted').catch(sync.reportError),
+    user => sessionWrite.then(() => applyUserDocument(sync, userId, user)).catch(sync.reportError),
     ({code}) => code === 'forbidden' && signOutIfRevoked(sync, userId).catch(sync.reportError),
   );
 }
