@@ -1,5 +1,11 @@
 import {signInWithCustomToken} from 'firebase/auth';
 import type {FirebaseClients} from '../../src/services/firebaseClients';
+import {
+  accountCacheStorage,
+  directoryCacheStorage,
+  outboxStorage,
+  stateStorage,
+} from '../../src/services/storage';
 import {useSessionStore} from '../../src/store/sessionStore';
 import {updateSettings} from '../../src/store/settingsStore';
 import type {FakeDevice} from '../fakes/fakeDeviceState';
@@ -11,6 +17,7 @@ interface PreviewControls {
   updateSettings: typeof updateSettings;
   setFontScale(fontScale: number): void;
   signInWithToken(token: string): Promise<void>;
+  waitForStorageWrites(): Promise<void>;
 }
 
 declare global {
@@ -28,6 +35,10 @@ export function exposePreviewControls(device: FakeDevice, firebase: FirebaseClie
     setFontScale: createFontScaleControl(),
     async signInWithToken(token) {
       await signInWithCustomToken(firebase.auth, token);
+    },
+    async waitForStorageWrites() {
+      const databases = [stateStorage, outboxStorage, directoryCacheStorage, accountCacheStorage];
+      await Promise.all(databases.map(database => database.waitForWrites()));
     },
   };
 }

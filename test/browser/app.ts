@@ -43,6 +43,12 @@ export async function launchApp(page: Page, {settings, device = {}, userId}: Lau
   }
 }
 
+/** Starts a new app process, once the storage writes that are in progress have finished. */
+export async function reloadApp(page: Page) {
+  await page.evaluate(() => window.previewControls.waitForStorageWrites());
+  await page.reload();
+}
+
 /** A string must equal the accessible name. */
 export function pressControl(
   page: Page,

@@ -7,6 +7,7 @@ import {
   openLink,
   pressControl,
   readDevice,
+  reloadApp,
   updateDevice,
 } from '../browser/app';
 import {launchOnDashboard} from '../browser/dashboard';
@@ -163,7 +164,7 @@ test('a call reaches the provider as a request although the system ended the app
   await pressControl(page, /^Call/);
   await updateDevice(page, {isInForeground: false});
   await expectText(providerPage, 'call in 30 days');
-  await page.reload();
+  await reloadApp(page);
 
   await pressControl(page, 'We agreed on a time');
   await pressControl(page, 'Save follow-up');

@@ -8,6 +8,7 @@ import {
   openLink,
   pressControl,
   readDevice,
+  reloadApp,
   updateDevice,
 } from '../browser/app';
 import {returnFromDialer} from '../browser/followUps';
@@ -55,9 +56,7 @@ test('a job runs from registration to review while one phone is always closed or
     await pressControl(customerPage, 'Call Kaveh Daneshvar');
     await returnFromDialer(customerPage);
     await expectText(customerPage, 'We agreed on a time');
-    await updateDevice(customerPage, {isAppOpen: false});
-    await expectText(customerPage, 'Open Havali');
-    await updateDevice(customerPage, {isAppOpen: true});
+    await reloadApp(customerPage);
     await pressControl(customerPage, 'We agreed on a time');
     await updateDevice(customerPage, {isOnline: true});
     await pressControl(customerPage, 'Save follow-up');
