@@ -34,9 +34,9 @@ function restoreStorage() {
 
 afterEach(restoreStorage);
 
-/** Makes the methods reject in every database, until the returned function is called. */
-export function failStorageCalls(methodNames: string[]) {
-  storageSpies = DATABASE_NAMES.flatMap(name =>
+/** Makes the methods reject in the databases, until the returned function is called. */
+export function failStorageCalls(methodNames: string[], databaseNames = DATABASE_NAMES) {
+  storageSpies = databaseNames.flatMap(name =>
     methodNames.map(methodName =>
       jest
         .spyOn(createAsyncStorage(name), methodName)
@@ -46,12 +46,14 @@ export function failStorageCalls(methodNames: string[]) {
   return restoreStorage;
 }
 
-/** Makes each `setItem` in every database commit after `delayMs`, until the test ends. */
-export function delayStorageWrites(delayMs: number) {
-  storageSpies = DATABASE_NAMES.map(name =>
-    jest.spyOn(createAsyncStorage(name), 'setItem').mockImplementation(async (key, value) => {
-      await new Promise(resolve => setTimeout(resolve, delayMs));
-      await createAsyncStorage(name).setMany({[key]: value});
+/** Makes each call of the database's method start 3 s late, until the test ends. */
+export function delayStorageWrites(databaseName: string, methodName: 'setItem' | 'setMany') {
+  const storage = createAsyncStorage(databaseName);
+  const writeValues = storage[methodName].bind(storage);
+  storageSpies = [
+    jest.spyOn(storage, methodName).mockImplementation(async (...parameters) => {
+      await new Promise(resolve => setTimeout(resolve, 3000));
+      await writeValues(...parameters);
     }),
-  );
+  ];
 }

@@ -6,7 +6,7 @@ import {
   openProviderPage,
 } from '../../../test/app/directory';
 import {CUSTOMER_ID, createAppWithFollowUps, getTehranHour} from '../../../test/app/followUps';
-import {serializePhoneStorage} from '../../../test/app/phoneStorage';
+import {delayStorageWrites, serializePhoneStorage} from '../../../test/app/phoneStorage';
 import {pressControl} from '../../../test/app/testApp';
 import {createPortfolioFixtures} from '../../../test/support/portfolioFixtures';
 
@@ -26,6 +26,10 @@ async function submitReview(app, text: string) {
     rating: 4,
     text,
   });
+}
+
+function reinstateProvider(app) {
+  return app.backend.callAsAdmin('reinstateProvider', {providerId: PROVIDER_ID});
 }
 
 async function openPageFromList() {
@@ -58,7 +62,21 @@ describe.each(['Save specialist', 'Call'])('a provider on Home after "%s"', cont
     await app.restartApp();
     await screen.findByText('No longer listed');
     await pressControl('Profile', 'tab');
-    await app.backend.callAsAdmin('reinstateProvider', {providerId: PROVIDER_ID});
+    await reinstateProvider(app);
+
+    await pressControl('Home', 'tab');
+
+    expect(await screen.findByRole('button', {name: 'Call Reza Ahmadi'})).toBeOnTheScreen();
+  });
+
+  it('is checked again on focus while the previous result is being stored', async () => {
+    const app = await launchWithStoredProvider();
+    await suspendProvider(app);
+    delayStorageWrites('directoryCache', 'setMany');
+    await app.restartApp();
+    await screen.findByText('No longer listed');
+    await pressControl('Profile', 'tab');
+    await reinstateProvider(app);
 
     await pressControl('Home', 'tab');
 

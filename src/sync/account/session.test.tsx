@@ -34,7 +34,7 @@ it('erases the results in memory at sign-out although the storage fails', async 
 it('stores the user id before a sign-in completes on slow storage', async () => {
   const app = await createAppWithUser();
   await app.launchApp();
-  delayStorageWrites(3000);
+  delayStorageWrites('state', 'setItem');
 
   await app.signInUser(app.user.id);
 

@@ -54,7 +54,8 @@ export async function revalidateProvider(sync: SyncContext, providerId: string):
   if (cachedPage !== undefined) {
     const page = updatePage(cachedPage, provider);
     queryClient.setQueryData(queryKey, page);
-    await directoryCache.persister.persistQueryByKey(queryKey, queryClient).catch(sync.reportError);
+    // Not awaited: while this query is fetching, a screen that gains focus starts no new one.
+    directoryCache.persister.persistQueryByKey(queryKey, queryClient).catch(sync.reportError);
     if (page?.content === null) {
       queryClient.invalidateQueries({queryKey}, {cancelRefetch: false});
     }
