@@ -54,6 +54,7 @@ function createFakeImagePicker(device: FakeDevice): ImagePicker {
       return {status, fileNames: Array.from({length}, () => `${imageNumber++}.png`)};
     },
     getImageUri: fileName => `${DEV_SERVER_URL}/storage/samples/${fileName}`,
+    listImages: async () => [],
     deleteImage: async () => {},
   };
 }

@@ -1,5 +1,5 @@
 import {Directory, File, Paths} from 'expo-file-system';
-import {deleteImage, getImageUri, persistImage} from './imageFiles';
+import {deleteImage, getImageUri, listImages, persistImage} from './imageFiles';
 
 function createCachedImage(name) {
   const file = new File(Paths.cache, name);
@@ -34,4 +34,16 @@ it('deletes an image', async () => {
 
 it('deletes a missing image without an error', async () => {
   await expect(deleteImage('missing.jpg')).resolves.toBeUndefined();
+});
+
+it('lists a persisted image', async () => {
+  await persistImage(createCachedImage('listed.jpg'));
+
+  expect(await listImages()).toContain('listed.jpg');
+});
+
+it("does not list another library's file", async () => {
+  new File(Paths.document, 'profileInstalled').create();
+
+  expect(await listImages()).not.toContain('profileInstalled');
 });

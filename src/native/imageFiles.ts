@@ -17,6 +17,14 @@ export function getImageUri(fileName: string): string {
   return getImageFile(fileName).uri;
 }
 
+/** Other libraries also write to the document directory, but no JPEG. */
+export async function listImages(): Promise<string[]> {
+  return Paths.document
+    .list()
+    .map(({name}) => name)
+    .filter(name => name.endsWith('.jpg'));
+}
+
 export async function deleteImage(fileName: string): Promise<void> {
   const file = getImageFile(fileName);
   if (file.exists) {

@@ -3,7 +3,7 @@ import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {PERMISSIONS, request} from 'react-native-permissions';
 import type {ImagePicker, LocalImage} from '../services/device';
 import {encodeImage} from './imageEncoder';
-import {deleteImage, deletePickerCopy, getImageUri, persistImage} from './imageFiles';
+import {deleteImage, deletePickerCopy, getImageUri, listImages, persistImage} from './imageFiles';
 
 /**
  * The picker does not check camera access on iOS and would show a black viewfinder.
@@ -47,5 +47,6 @@ export const imagePicker: ImagePicker = {
     }
   },
   getImageUri,
+  listImages,
   deleteImage,
 };

@@ -68,6 +68,8 @@ export interface ImagePicker {
   pickImages(source: ImageSource, maxCount: number): Promise<ImagePickResult>;
   /** Store the file name and never this URI: an iOS app update moves the app's directory. */
   getImageUri(fileName: string): string;
+  /** Returns the file names of the picked images that are on the phone. */
+  listImages(): Promise<string[]>;
   /** A picked image's file outlives restarts until this deletes it. */
   deleteImage(fileName: string): Promise<void>;
 }

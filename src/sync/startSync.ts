@@ -11,7 +11,7 @@ import {startCalendarSync} from './calendar/calendarSync';
 import {startCatalogSync} from './catalogSync';
 import {startClockSync} from './clockSync';
 import {startDeviceSync} from './deviceSync';
-import {startImageCleanup} from './media/imageCleanup';
+import {deleteOrphanedImages, startImageCleanup} from './media/imageCleanup';
 import {migrateFormat1Alarms} from './migrations/format1Alarms';
 import {migratePhoneStorage} from './migrations/migratePhoneStorage';
 import {handleAlarm} from './notifications/handleAlarm';
@@ -37,10 +37,18 @@ async function loadStoredState(sync: SyncContext): Promise<Unsubscribe> {
     reportError(error);
     return () => {};
   }
+  let hasStorageFailed = false;
+  function reportStorageError(error: unknown): void {
+    hasStorageFailed = true;
+    reportError(error);
+  }
   const [disconnectStores] = await Promise.all([
-    connectStores(reportError),
-    outbox.loadItems().catch(reportError),
+    connectStores(reportStorageError),
+    outbox.loadItems().catch(reportStorageError),
   ]);
+  if (!hasStorageFailed) {
+    await deleteOrphanedImages(sync).catch(reportError);
+  }
   migrateFormat1Alarms(sync).catch(reportError);
   return disconnectStores;
 }

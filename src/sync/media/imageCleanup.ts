@@ -3,29 +3,41 @@ import {useFormImageStore} from '../../store/formImageStore';
 import {combineSubscriptions} from '../subscriptions';
 import type {SyncContext} from '../syncContext';
 
-/** Deletes a picked image's file when neither the outbox nor a form refers to it any longer. */
-export function startImageCleanup({services, outbox, reportError}: SyncContext): Unsubscribe {
-  function listUsedFileNames(): string[] {
-    return [
-      ...outbox.store
-        .getState()
-        .items.flatMap(({payload}) => ('fileName' in payload ? payload.fileName : [])),
-      ...useFormImageStore.getState().images.map(({fileName}) => fileName),
-    ];
+function listUsedFileNames({outbox}: SyncContext): string[] {
+  return [
+    ...outbox.store
+      .getState()
+      .items.flatMap(({payload}) => ('fileName' in payload ? payload.fileName : [])),
+    ...useFormImageStore.getState().images.map(({fileName}) => fileName),
+  ];
+}
+
+function deleteUnusedImages(sync: SyncContext, fileNames: string[]): void {
+  const usedFileNames = listUsedFileNames(sync);
+  for (const fileName of fileNames.filter(name => !usedFileNames.includes(name))) {
+    sync.services.imagePicker.deleteImage(fileName).catch(sync.reportError);
   }
+}
 
-  let previousFileNames = listUsedFileNames();
+/**
+ * Deletes the files that an earlier process neither queued nor deleted. Call it only after the outbox
+ * and the stores were read without an error, and before the user can pick an image.
+ */
+export async function deleteOrphanedImages(sync: SyncContext): Promise<void> {
+  deleteUnusedImages(sync, await sync.services.imagePicker.listImages());
+}
 
-  function deleteUnusedImages(): void {
-    const usedFileNames = listUsedFileNames();
-    for (const fileName of previousFileNames.filter(name => !usedFileNames.includes(name))) {
-      services.imagePicker.deleteImage(fileName).catch(reportError);
-    }
-    previousFileNames = usedFileNames;
+/** Deletes a picked image's file when neither the outbox nor a form refers to it any longer. */
+export function startImageCleanup(sync: SyncContext): Unsubscribe {
+  let previousFileNames = listUsedFileNames(sync);
+
+  function deleteReleasedImages(): void {
+    deleteUnusedImages(sync, previousFileNames);
+    previousFileNames = listUsedFileNames(sync);
   }
 
   return combineSubscriptions([
-    outbox.store.subscribe(deleteUnusedImages),
-    useFormImageStore.subscribe(deleteUnusedImages),
+    sync.outbox.store.subscribe(deleteReleasedImages),
+    useFormImageStore.subscribe(deleteReleasedImages),
   ]);
 }
