@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Chip} from '../controls/Chip';
-import {Column, Row} from '../layout/Layout';
-import {Text} from '../text/Text';
+import {RadioGroupField} from './RadioGroupField';
 
 interface ChipFieldProps<Value> {
   label: string;
@@ -18,23 +17,18 @@ export function ChipField<Value>({
   onSelect,
 }: ChipFieldProps<Value>): ReactElement {
   return (
-    <Column gap="sm">
-      <Text variant="label" weight="bold">
-        {label}
-      </Text>
-      <Row wrap gap="sm" role="radiogroup" aria-label={label}>
-        {options.map(option => (
-          <Chip
-            key={option.label}
-            role="radio"
-            label={option.label}
-            isSelected={option.value === selectedValue}
-            onPress={() => onSelect(option.value)}
-            style={styles.chip}
-          />
-        ))}
-      </Row>
-    </Column>
+    <RadioGroupField label={label}>
+      {options.map(option => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === selectedValue}
+          onPress={() => onSelect(option.value)}
+          style={styles.chip}
+        />
+      ))}
+    </RadioGroupField>
   );
 }
 
