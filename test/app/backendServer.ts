@@ -4,7 +4,7 @@ import {once} from 'node:events';
 import express from 'express';
 import {initializeApp} from 'firebase-admin/app';
 import {getAuth, type Auth} from 'firebase-admin/auth';
-import {getFirestore} from 'firebase-admin/firestore';
+import {createEmulatorFirestore} from '../../dev/backend/emulatorFirestore';
 import {FakeObjectStorage} from '../../dev/fakes/FakeObjectStorage';
 import {FakeSmsSender} from '../../dev/fakes/FakeSmsSender';
 import {DEV_HOST, DEV_PROJECT_ID} from '../../dev/ports';
@@ -15,7 +15,7 @@ import '../support/emulatorEnvironment';
 import * as backendActions from './backendActions';
 
 function createProject(projectId: string, auth: Auth) {
-  const firestore = getFirestore(initializeApp({projectId}, projectId));
+  const firestore = createEmulatorFirestore(initializeApp({projectId}, projectId));
   const clock = {now: Date.now};
   const context = createContext({
     firestore,

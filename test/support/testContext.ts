@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {deleteApp, initializeApp, type App} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore, type Query} from 'firebase-admin/firestore';
+import {createEmulatorFirestore} from '../../dev/backend/emulatorFirestore';
 import {FakeClock} from '../../dev/fakes/FakeClock';
 import {FakeObjectStorage} from '../../dev/fakes/FakeObjectStorage';
 import {FakeSmsSender} from '../../dev/fakes/FakeSmsSender';
@@ -30,7 +31,7 @@ export function createTestContext() {
   const projectId = `demo-${randomUUID()}`;
   const app = initializeApp({projectId}, projectId);
   openApps.push(app);
-  const firestore = getFirestore(app);
+  const firestore = createEmulatorFirestore(app);
   const clock = new FakeClock(TEST_START_TIME);
   return {
     firestore,
