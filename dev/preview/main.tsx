@@ -30,7 +30,7 @@ const services = createServices({
 });
 const appProcess = new FakeAppProcess(device, services);
 setInterval(() => appProcess.fireDueAlarms(Date.now()), SECOND_MS);
-exposePreviewControls(device, firebase);
+exposePreviewControls(device, appProcess, firebase);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <>

@@ -49,6 +49,14 @@ export async function reloadApp(page: Page) {
   await page.reload();
 }
 
+/**
+ * Waits for the first snapshot of each of the open screen's listeners. The Firestore emulator never
+ * reports a write to a listener that it is registering at that moment.
+ */
+export function waitForServerData(page: Page) {
+  return page.waitForFunction(() => window.previewControls.countFetchingQueries() === 0);
+}
+
 /** A string must equal the accessible name. */
 export function pressControl(
   page: Page,
@@ -56,6 +64,10 @@ export function pressControl(
   role: Parameters<Page['getByRole']>[0] = 'button',
 ) {
   return page.getByRole(role, {name, exact: true}).first().click();
+}
+
+export function expectText(page: Page, text: string | RegExp) {
+  return expect(getVisibleText(page, text)).toBeVisible();
 }
 
 /** Ignores the screens that the navigator keeps mounted but hidden. */

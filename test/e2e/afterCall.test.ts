@@ -2,7 +2,7 @@ import {DAY_MS, createProviderLink} from '@havali/domain';
 import {expect, test} from '@playwright/test';
 import {
   backend,
-  getVisibleText,
+  expectText,
   launchApp,
   openLink,
   pressControl,
@@ -31,10 +31,6 @@ async function launchParties(page, browser) {
     launchOnDashboard(providerPage, {userId: parties.providerUserId}),
   ]);
   return {parties, providerPage};
-}
-
-function expectText(page, text: string | RegExp) {
-  return expect(getVisibleText(page, text)).toBeVisible();
 }
 
 test('a call becomes a visit with an address, a proposed time, directions and a second booking', async ({

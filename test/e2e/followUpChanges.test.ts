@@ -3,12 +3,13 @@ import {expect, test, type Page} from '@playwright/test';
 import {CALLABLES} from '../../functions/src/registry';
 import {
   backend,
-  getVisibleText,
+  expectText,
   launchApp,
   openLink,
   pressControl,
   readDevice,
   updateDevice,
+  waitForServerData,
 } from '../browser/app';
 import {insertFollowUp, insertParties} from '../browser/followUps';
 import {insertAdminCaller} from '../support/insertFixtures';
@@ -29,12 +30,9 @@ async function launchOnBothPhones({page, browser}, overrides: Partial<FollowUp> 
   for (const phonePage of [page, providerPage]) {
     await openLink(phonePage, createFollowUpLink(followUp.id));
     await expectText(phonePage, 'Tomorrow at 10:00');
+    await waitForServerData(phonePage);
   }
   return {followUp, providerPage};
-}
-
-function expectText(page: Page, text: string | RegExp) {
-  return expect(getVisibleText(page, text)).toBeVisible();
 }
 
 async function moveFollowUp(page: Page, time: string) {

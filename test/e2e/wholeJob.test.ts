@@ -3,7 +3,7 @@ import {expect, test, type Page} from '@playwright/test';
 import {callAsAdmin} from '../../dev/devServerClient';
 import {
   backend,
-  getVisibleText,
+  expectText,
   launchApp,
   openLink,
   pressControl,
@@ -15,10 +15,6 @@ import {returnFromDialer} from '../browser/followUps';
 import {insertCity} from '../browser/insertCity';
 import {completeWizard, launchWizard} from '../browser/providerWizard';
 import {insertUser} from '../support/insertFixtures';
-
-function expectText(page: Page, text: string | RegExp) {
-  return expect(getVisibleText(page, text)).toBeVisible();
-}
 
 function expectNotification(page: Page, expectedTitle: string) {
   return expect
