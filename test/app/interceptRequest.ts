@@ -1,7 +1,9 @@
 const sendRequest = globalThis.fetch;
+const TestXmlHttpRequest = globalThis.XMLHttpRequest;
 
 afterEach(() => {
   globalThis.fetch = sendRequest;
+  globalThis.XMLHttpRequest = TestXmlHttpRequest;
 });
 
 /** Passes the next request whose URL contains `urlPart` to `handleRequest` instead of the network. */
@@ -59,5 +61,21 @@ export function failRequests(urlPart: string, {isHandledByServer = false} = {}) 
   };
   return () => {
     globalThis.fetch = sendRequest;
+  };
+}
+
+/** Starts each long poll of the Firestore listeners 2 s late, so that a write overtakes their snapshots. */
+export function delayListenerSnapshots() {
+  globalThis.XMLHttpRequest = function createDelayedRequest() {
+    const request = new TestXmlHttpRequest();
+    const {open: openRequest, send: sendBody} = request;
+    request.open = (method, url, ...options) => {
+      if (method === 'GET' && url.includes('/Listen/')) {
+        request.send = body =>
+          setTimeout(() => request.readyState === request.OPENED && sendBody(body), 2000);
+      }
+      openRequest.call(request, method, url, ...options);
+    };
+    return request;
   };
 }

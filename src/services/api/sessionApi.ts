@@ -7,6 +7,7 @@ import type {FirebaseClients} from '../firebaseClients';
 import {
   READ_TIMEOUT_MS,
   awaitServerResponse,
+  fetchDocument,
   watchDocument,
   type Subscribe,
 } from './firestoreReads';
@@ -35,10 +36,14 @@ export function signOutUser({auth}: FirebaseClients): Promise<void> {
 }
 
 /** `watchUser` reports `preferences` at once, before the server has confirmed them. */
-export function updatePreferences(
+export async function updatePreferences(
   {firestore}: FirebaseClients,
   userId: string,
   preferences: Partial<UserPreferences>,
 ): Promise<void> {
-  return awaitServerResponse(firestore, updateDoc(doc(firestore, 'users', userId), preferences));
+  const reference = doc(firestore, 'users', userId);
+  // If an update is acknowledged before the document's first snapshot arrives, the SDK reports that
+  // snapshot as a missing document, which signs the user out. This read shares `watchUser`'s target.
+  await fetchDocument(reference);
+  await awaitServerResponse(firestore, updateDoc(reference, preferences));
 }
