@@ -18,7 +18,7 @@ interface QueryBoundaryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-function ErrorState({error, onRetry}: {error: Error; onRetry: () => void}): ReactElement {
+export function ErrorState({error, onRetry}: {error: Error; onRetry: () => void}): ReactElement {
   const {t} = useLocale();
   const action = {label: t('common.retry'), icon: 'refresh', onPress: onRetry} as const;
   return useIsOnline() ? (

@@ -2,12 +2,12 @@ import {EMPTY_REVIEW_FILTER, isReviewFilterActive} from '@havali/domain';
 import {useState, type ReactElement} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import {FailedWrites} from '../../components/feedback/FailedWrites';
-import {QueryBoundary} from '../../components/feedback/QueryBoundary';
+import {ErrorState, QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {CardList} from '../../components/layout/CardList';
-import {BackButton, SkyHeader} from '../../components/layout/Header';
+import {FallbackScreen} from '../../components/layout/FallbackScreen';
 import {PageFooter} from '../../components/layout/PageFooter';
-import {Screen, ScrollScreen} from '../../components/layout/Screen';
+import {Screen} from '../../components/layout/Screen';
 import {NoMatchingReviews} from '../../components/reviews/NoMatchingReviews';
 import {ReviewActionButton} from '../../components/reviews/ReviewActionButton';
 import {ReviewCard} from '../../components/reviews/ReviewCard';
@@ -28,19 +28,6 @@ import {UnlistedProviderState} from './UnlistedProviderState';
 
 const COLLAPSE_SCROLL_OFFSET = COVER_HEIGHT - PAGE_HEADER_HEIGHT;
 
-function FallbackScreen({children}: {children: ReactElement}): ReactElement {
-  return (
-    <ScrollScreen
-      header={
-        <SkyHeader>
-          <BackButton variant="surface" />
-        </SkyHeader>
-      }>
-      {children}
-    </ScrollScreen>
-  );
-}
-
 function ProviderPage({route}: RootScreenProps<'ProviderPage'>): ReactElement {
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
@@ -60,9 +47,7 @@ function ProviderPage({route}: RootScreenProps<'ProviderPage'>): ReactElement {
   if (!entry && query.isError && !query.isFetching) {
     return (
       <FallbackScreen>
-        <QueryBoundary query={{...query, data: undefined}} skeleton={null}>
-          {() => null}
-        </QueryBoundary>
+        <ErrorState error={query.error} onRetry={() => query.refetch()} />
       </FallbackScreen>
     );
   }

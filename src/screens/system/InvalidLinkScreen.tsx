@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {EmptyState} from '../../components/feedback/EmptyState';
-import {BackButton, SkyHeader} from '../../components/layout/Header';
-import {ScrollScreen} from '../../components/layout/Screen';
+import {FallbackScreen} from '../../components/layout/FallbackScreen';
 import {useLocale} from '../../hooks/useLocale';
 import {useOpenHome} from '../../navigation/useOpenHome';
 
@@ -9,12 +8,7 @@ export function InvalidLinkScreen(): ReactElement {
   const {t} = useLocale();
   const openHome = useOpenHome();
   return (
-    <ScrollScreen
-      header={
-        <SkyHeader>
-          <BackButton variant="surface" />
-        </SkyHeader>
-      }>
+    <FallbackScreen>
       <EmptyState
         icon="link-variant-off"
         hue="amber"
@@ -22,6 +16,6 @@ export function InvalidLinkScreen(): ReactElement {
         message={t('system.invalidLinkMessage')}
         action={{label: t('system.goHome'), onPress: openHome}}
       />
-    </ScrollScreen>
+    </FallbackScreen>
   );
 }
