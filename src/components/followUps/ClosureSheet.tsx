@@ -4,8 +4,9 @@ import {
   hasPlannedVisits,
   type ClosureReason,
 } from '@havali/domain';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useOtherParty} from '../../hooks/followUps/useOtherParty';
+import {useIsInDoubleTapInterval} from '../../hooks/useIsInDoubleTapInterval';
 import {useLocale} from '../../hooks/useLocale';
 import {describeFullTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
@@ -18,20 +19,8 @@ import {Sheet} from '../overlays/Sheet';
 import {Text} from '../text/Text';
 import type {FollowUpControlProps} from './ResponseButtons';
 
-/** The confirm button can open where the user has just tapped, so it ignores a second tap. */
-const DOUBLE_TAP_TIMEOUT_MS = 500;
-
 interface ClosureSheetProps extends FollowUpControlProps {
   command: 'decline' | 'cancel' | 'skipVisit' | 'endSeries';
-}
-
-function useHasElapsed(durationMs: number): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasElapsed(true), durationMs);
-    return () => clearTimeout(timer);
-  }, [durationMs]);
-  return hasElapsed;
 }
 
 function useClosureMessage({command, followUp}: ClosureSheetProps): string {
@@ -52,7 +41,7 @@ export function ClosureSheet(props: ClosureSheetProps): ReactElement {
   const {mutation, closeDialog} = controller;
   const {t, language} = useLocale();
   const message = useClosureMessage(props);
-  const canConfirm = useHasElapsed(DOUBLE_TAP_TIMEOUT_MS);
+  const isInDoubleTapInterval = useIsInDoubleTapInterval();
   const [reason, setReason] = useState<ClosureReason | null>(null);
   return (
     <Sheet isOpen title={t(`followUps.dialogs.${command}.title`)} onClose={closeDialog}>
@@ -76,7 +65,7 @@ export function ClosureSheet(props: ClosureSheetProps): ReactElement {
       <Button
         variant="danger"
         label={t(`followUps.dialogs.${command}.confirm`)}
-        disabled={!canConfirm}
+        disabled={isInDoubleTapInterval}
         isLoading={mutation.isPending}
         onPress={() => mutation.mutate({command, followUp, reason})}
       />

@@ -9,7 +9,7 @@ import {Row} from '../../components/layout/Layout';
 import {UploadStatus} from '../../components/media/UploadStatus';
 import {OfflineBanner} from '../../components/feedback/OfflineBanner';
 import {Text} from '../../components/text/Text';
-import {useIsInDoubleTapInterval} from '../../hooks/provider/useIsInDoubleTapInterval';
+import {useIsInDoubleTapInterval} from '../../hooks/useIsInDoubleTapInterval';
 import type {ProviderWizard} from '../../hooks/provider/useProviderWizard';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useBackPress} from '../../hooks/useBackPress';

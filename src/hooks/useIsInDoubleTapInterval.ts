@@ -1,10 +1,10 @@
 import {useEffect, useState} from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
- * True for DOUBLE_TAP_INTERVAL_MS after mounting. A submit button that appears at the position of
- * the previous step's Continue is disabled meanwhile, so that a double tap cannot submit the form.
+ * True for DOUBLE_TAP_INTERVAL_MS after mounting. A button that appears where the user has just
+ * tapped is disabled meanwhile, so that the second tap of a double tap cannot press it.
  */
 export function useIsInDoubleTapInterval(): boolean {
   const [isInInterval, setIsInInterval] = useState(true);
