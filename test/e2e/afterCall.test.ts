@@ -7,7 +7,6 @@ import {
   openLink,
   pressControl,
   readDevice,
-  reloadApp,
   updateDevice,
 } from '../browser/app';
 import {launchOnDashboard} from '../browser/dashboard';
@@ -160,7 +159,7 @@ test('a call reaches the provider as a request although the system ended the app
   await pressControl(page, /^Call/);
   await updateDevice(page, {isInForeground: false});
   await expectText(providerPage, 'call in 30 days');
-  await reloadApp(page);
+  await page.reload();
 
   await pressControl(page, 'We agreed on a time');
   await pressControl(page, 'Save follow-up');

@@ -7,7 +7,6 @@ import {
   openLink,
   pressControl,
   readDevice,
-  reloadApp,
   updateDevice,
 } from '../browser/app';
 import {insertCity} from '../browser/insertCity';
@@ -93,7 +92,7 @@ test('a saved provider is callable from Home offline after a restart', async ({p
   await pressControl(page, 'Save specialist');
   await pressControl(page, 'Back');
   await updateDevice(page, {isOnline: false});
-  await reloadApp(page);
+  await page.reload();
 
   await pressControl(page, 'Call Navid Rahimi');
 

@@ -1,6 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {CALLABLES} from '../../functions/src/registry';
-import {backend, launchApp, pressControl, readDevice, reloadApp} from '../browser/app';
+import {backend, launchApp, pressControl, readDevice} from '../browser/app';
 import {saveAndCallNewProvider} from '../browser/directory';
 import {insertAdminCaller} from '../support/insertFixtures';
 
@@ -14,7 +14,7 @@ test('a saved and recently called provider follows a suspension and a reinstatem
   await expect(callButton).toHaveCount(1);
 
   await CALLABLES.suspendProvider(backend, admin, {providerId, reason: 'Complaints'});
-  await reloadApp(page);
+  await page.reload();
   await expect(page.getByText('No longer listed')).toHaveCount(1);
   await expect(callButton).toHaveCount(0);
 

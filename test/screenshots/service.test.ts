@@ -1,5 +1,5 @@
 import {test} from '@playwright/test';
-import {getVisibleText, launchApp, pressControl, reloadApp} from '../browser/app';
+import {getVisibleText, launchApp, pressControl} from '../browser/app';
 import {saveAndCallNewProvider} from '../browser/directory';
 import {captureScreen} from './captureScreen';
 
@@ -14,7 +14,7 @@ test('update required', async ({page}) => {
     serverTime: Date.now(),
     minimumBuilds: {android: {buildNumber: 9999, updateUrl: 'https://store.example.test'}},
   });
-  await reloadApp(page);
+  await page.reload();
   await getVisibleText(page, 'You can still call').waitFor();
   await captureScreen(page, 'update-required');
 });

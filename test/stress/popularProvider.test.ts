@@ -1,3 +1,4 @@
+import {Timestamp} from 'firebase-admin/firestore';
 import {createContactContext, logCall} from '../support/contactEvents';
 import {
   OWNER_CALLER,
@@ -42,8 +43,11 @@ describe('one provider under load', () => {
     );
 
     expect(await readDocuments(context.collections.contactEvents)).toHaveLength(500);
-    expect(await readDocuments(context.collections.callStatistics)).toMatchObject([
-      {callerCountsByDay: {'2027-01-09': 500}},
+    expect(await readDocuments(context.collections.callStatistics)).toEqual([
+      {
+        callerCountsByDay: {'2027-01-09': 500},
+        expiresAt: Timestamp.fromDate(new Date('2027-02-07T20:30Z')),
+      },
     ]);
   });
 });
