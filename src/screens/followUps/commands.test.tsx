@@ -1,5 +1,5 @@
 import {AppError, HOUR_MS} from '@havali/domain';
-import {act, fireEvent, screen, userEvent, waitFor, within} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor, within} from '@testing-library/react-native';
 import {PROVIDER_ID} from '../../../test/app/directory';
 import {
   CUSTOMER_ID,
