@@ -16,6 +16,7 @@ import {
   openFollowUpForm,
   returnFromDialer,
 } from '../browser/followUps';
+import {expectNotification} from '../browser/notifications';
 import {insertProvider, insertUser} from '../support/insertFixtures';
 
 /** Launches a customer on `page`, and their provider on the dashboard of a second phone. */
@@ -143,9 +144,7 @@ test('a series is confirmed once despite a conflicting agenda entry, skipped and
     await pressControl(providerPage, 'More actions');
     await pressControl(providerPage, 'End the series');
     await pressControl(providerPage, 'Yes, end it');
-    await expect
-      .poll(async () => (await readDevice(page)).notifications.map(({title}) => title))
-      .toContain('The specialist ended a repeating job');
+    await expectNotification(page, 'The specialist ended a repeating job');
   });
   await providerPage.close();
 });

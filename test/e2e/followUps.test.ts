@@ -14,10 +14,7 @@ import {
   insertParties,
   openFollowUpForm,
 } from '../browser/followUps';
-
-async function readNotificationTitles(page: Page) {
-  return (await readDevice(page)).notifications.map(({title}) => title);
-}
+import {readNotificationTitles} from '../browser/notifications';
 
 async function tapNotification(page: Page, title: string) {
   await expect.poll(() => readNotificationTitles(page)).toEqual([title]);

@@ -1,5 +1,5 @@
 import {createProviderLink} from '@havali/domain';
-import {expect, test, type Page} from '@playwright/test';
+import {expect, test} from '@playwright/test';
 import {callAsAdmin} from '../../dev/devServerClient';
 import {
   backend,
@@ -13,14 +13,9 @@ import {
 } from '../browser/app';
 import {returnFromDialer} from '../browser/followUps';
 import {insertCity} from '../browser/insertCity';
+import {expectNotification, readNotificationTitles} from '../browser/notifications';
 import {completeWizard, launchWizard} from '../browser/providerWizard';
 import {insertUser} from '../support/insertFixtures';
-
-function expectNotification(page: Page, expectedTitle: string) {
-  return expect
-    .poll(async () => (await readDevice(page)).notifications.map(({title}) => title))
-    .toContain(expectedTitle);
-}
 
 async function approveProvider(userId: string) {
   const {providerId} = (await backend.collections.users.doc(userId).get()).data();
@@ -97,7 +92,7 @@ test('a job runs from registration to review while one phone is always closed or
   await test.step('the provider is told only what still holds', async () => {
     await updateDevice(providerPage, {isAppOpen: true, notifications: []});
     await expectNotification(providerPage, 'You have a new review');
-    expect((await readDevice(providerPage)).notifications.map(({title}) => title)).toEqual([
+    expect(await readNotificationTitles(providerPage)).toEqual([
       'Havali support cancelled your job',
       'Your page is live again',
       'You have a new review',
