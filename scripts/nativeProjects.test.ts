@@ -76,6 +76,22 @@ describe('iOS', () => {
     );
   });
 
+  it('permits the identifier under which Expo registers the background task', () => {
+    const [, identifier] = readSource(
+      'node_modules/expo-background-task/ios/BackgroundTaskConstants.swift',
+    ).match(/BackgroundWorkerIdentifier = "(.+)"/);
+
+    expect(readSource('ios/Havali/Info.plist')).toMatch(
+      new RegExp(`BGTaskSchedulerPermittedIdentifiers</key>\\s*<array>\\s*<string>${identifier}<`),
+    );
+  });
+
+  it('declares the background mode without which Expo refuses the task', () => {
+    expect(readSource('ios/Havali/Info.plist')).toMatch(
+      /UIBackgroundModes<\/key>\s*<array>\s*<string>processing</,
+    );
+  });
+
   it.each(readdirSync('src/assets/fonts').filter(fileName => fileName.endsWith('.ttf')))(
     'bundles and registers %s',
     fileName => {

@@ -9,6 +9,7 @@ import type {
   NetworkMonitor,
 } from '../../src/services/device';
 import {DEV_SERVER_URL} from '../ports';
+import {createFakeBackgroundTask} from './fakeBackgroundTask';
 import {requestFakePermission, watchPendingUrl, type FakeDevice} from './fakeDeviceState';
 import {createFakeNotifier} from './fakeNotifier';
 import {FakeTimePicker} from './FakeTimePicker';
@@ -95,6 +96,7 @@ function createFakeMonitor(
 /** Stand-ins for the phone, which the browser preview and the screen tests drive through `device`. */
 export function createFakeDeviceServices(device: FakeDevice): DeviceServices {
   return {
+    backgroundTask: createFakeBackgroundTask(device),
     calendar: createFakeCalendar(device),
     crashReporter: {
       reportError: error =>

@@ -43,6 +43,7 @@ export interface FakeDeviceState extends Record<PermissionName, FakePermission> 
   calendarEvents: Record<string, CalendarEvent>;
   notifications: LocalNotification[];
   alarms: Alarm[];
+  isBackgroundTaskRegistered: boolean;
   reportedErrors: string[];
 }
 
@@ -72,6 +73,7 @@ const DEFAULT_STATE: FakeDeviceState = {
   calendarEvents: {},
   notifications: [],
   alarms: [],
+  isBackgroundTaskRegistered: false,
   reportedErrors: [],
 };
 

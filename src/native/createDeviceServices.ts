@@ -2,6 +2,7 @@ import {Platform} from 'react-native';
 import type {DeviceServices} from '../services/device';
 import {AndroidTimePicker} from './AndroidTimePicker';
 import {syncNativeAppearance} from './appearance';
+import {createBackgroundTask} from './backgroundTask';
 import {calendar} from './calendar';
 import {createCrashReporter} from './crashReporter';
 import {dialer} from './dialer';
@@ -18,6 +19,7 @@ import {system} from './system';
 export function createDeviceServices(config: Pick<ReleaseConfig, 'bugsnagApiKey'>): DeviceServices {
   syncNativeAppearance();
   return {
+    backgroundTask: createBackgroundTask(),
     calendar,
     crashReporter: createCrashReporter(config.bugsnagApiKey),
     dialer,

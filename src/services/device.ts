@@ -28,6 +28,13 @@ export interface ForegroundMonitor {
   subscribe(onChange: (isInForeground: boolean) => void): Unsubscribe;
 }
 
+/** Lets iOS resume a suspended app briefly. Android runs no task, because its alarms start the app. */
+export interface BackgroundTaskService {
+  registerTask(): Promise<void>;
+  /** The app is suspended again when `handler` resolves. */
+  onRun(handler: () => Promise<void>): Unsubscribe;
+}
+
 export interface CalendarEvent {
   title: string;
   notes: string;
@@ -96,6 +103,7 @@ export interface CrashReporter {
 
 /** The phone's capabilities. src/native implements them; dev/ has stand-ins. */
 export interface DeviceServices {
+  backgroundTask: BackgroundTaskService;
   calendar: CalendarService;
   crashReporter: CrashReporter;
   dialer: Dialer;

@@ -9,6 +9,8 @@ export class SimulatedPhone {
   /** The phone's time minus the server's. */
   clockErrorMs = 0;
   alarmDelayMs = 0;
+  /** The process keeps its memory, and its listeners receive nothing. */
+  isSuspended = false;
   /** Makes the connection fail when the next acknowledgement is sent. */
   losesNextAcknowledgement = false;
   /** The server times at which an acknowledgement was lost. */
@@ -57,7 +59,7 @@ export class SimulatedPhone {
   }
 
   get isListening() {
-    return this.state.isAppOpen && this.state.isOnline;
+    return this.state.isAppOpen && this.state.isOnline && !this.isSuspended;
   }
 
   runAction<Result>(action: () => Result) {
@@ -87,6 +89,10 @@ export class SimulatedPhone {
     this.isHandlingAlarm = true;
     await this.runAction(() => this.process.fireDueAlarms(Date.now() - this.alarmDelayMs));
     this.isHandlingAlarm = false;
+  }
+
+  runBackgroundTask() {
+    return this.runAction(() => this.app.runBackgroundTask(this.device));
   }
 
   private admitRequest(name: string) {

@@ -30,6 +30,7 @@ export function loadAppModules(sdkModules: Record<string, object>) {
   jest.isolateModules(() => {
     appModules = {
       ...jest.requireActual('../../dev/fakes/FakeAppProcess'),
+      ...jest.requireActual('../../dev/fakes/fakeBackgroundTask'),
       ...jest.requireActual('../../dev/fakes/fakeDeviceServices'),
       ...jest.requireActual('../../src/services/pushService'),
       ...jest.requireActual('../../src/store/clockStore'),

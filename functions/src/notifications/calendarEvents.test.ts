@@ -57,3 +57,30 @@ it.each([
     expect(listEventTimes(providerPhone)).toEqual(expectedTimes);
   }),
 );
+
+describe("a suspended iPhone's background task", () => {
+  it.each([
+    ['cancelFollowUp', []],
+    ['editFollowUp', [MOVED_TIME]],
+  ])('applies %s to the event', (name, expectedTimes) =>
+    runWithConfirmedFollowUp(async ({simulation, providerPhone}) => {
+      await addEvent(simulation, providerPhone);
+      providerPhone.isSuspended = true;
+      await simulation.callFunction(CUSTOMER, name, {...FOLLOW_UP_INPUT, scheduledAt: MOVED_TIME});
+
+      await providerPhone.runBackgroundTask();
+
+      expect(listEventTimes(providerPhone)).toEqual(expectedTimes);
+    }, 'ios'),
+  );
+
+  it('keeps the event when the server gives no answer', () =>
+    runWithConfirmedFollowUp(async ({simulation, providerPhone}) => {
+      await addEvent(simulation, providerPhone);
+      providerPhone.updateDevice({isOnline: false});
+
+      await providerPhone.runBackgroundTask();
+
+      expect(listEventTimes(providerPhone)).toEqual([FOLLOW_UP_INPUT.scheduledAt]);
+    }, 'ios'));
+});

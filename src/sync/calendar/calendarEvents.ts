@@ -23,7 +23,7 @@ function serializeContact(followUp: FollowUp): string {
   return `${phone} ${name}`;
 }
 
-/** A closed iPhone cannot update the event, so its notes link to the current details. */
+/** A closed app updates the event late, so its notes link to the current details. */
 function describeNotes(followUp: FollowUp, phone: string): string {
   const t = i18n.getFixedT(useSettingsStore.getState().language);
   const details = `${phone}\n${followUp.note}`.trim();

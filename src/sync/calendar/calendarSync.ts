@@ -7,6 +7,7 @@ import {useFollowUpStore} from '../../store/followUpStore';
 import {combineSubscriptions, watchSelection} from '../subscriptions';
 import type {SyncContext} from '../syncContext';
 import {syncCalendarEvent} from './calendarEvents';
+import {refreshLinkedEvents} from './linkedEvents';
 
 function watchLinkedFollowUps(
   {services, reportError}: SyncContext,
@@ -37,10 +38,16 @@ function watchLinkedFollowUps(
  * signed-out phone would learn of neither, so it removes the events.
  */
 export function startCalendarSync(sync: SyncContext): Unsubscribe {
+  const {firebase, backgroundTask} = sync.services;
+  backgroundTask.registerTask().catch(sync.reportError);
   let unsubscribeFromFollowUps: Unsubscribe | undefined;
-  const unsubscribeFromSession = watchUserId(sync.services.firebase, userId => {
+  const unsubscribeFromSession = watchUserId(firebase, userId => {
     unsubscribeFromFollowUps?.();
     unsubscribeFromFollowUps = watchLinkedFollowUps(sync, userId !== null);
   });
-  return combineSubscriptions([unsubscribeFromSession, () => unsubscribeFromFollowUps?.()]);
+  return combineSubscriptions([
+    backgroundTask.onRun(() => refreshLinkedEvents(sync)),
+    unsubscribeFromSession,
+    () => unsubscribeFromFollowUps?.(),
+  ]);
 }

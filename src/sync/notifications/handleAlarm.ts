@@ -1,24 +1,18 @@
-import {
-  MAX_LINKED_FOLLOW_UP_COUNT,
-  SECOND_MS,
-  getErrorCode,
-  type NotificationCheck,
-} from '@havali/domain';
+import {SECOND_MS} from '@havali/domain';
 import pTimeout from 'p-timeout';
 import {describeCheck} from '../../i18n/describeNotification';
 import type {Unsubscribe} from '../../services/deviceTypes';
 import type {Alarm} from '../../services/notifier';
-import {useFollowUpStore} from '../../store/followUpStore';
 import {applyUserChange, getUserId} from '../../store/sessionStore';
 import {useSettingsStore} from '../../store/settingsStore';
-import {syncCalendarEvent} from '../calendar/calendarEvents';
-import {recordServerTime} from '../clockSync';
+import {listLinkedFollowUpIds, syncLinkedEvents} from '../calendar/linkedEvents';
 import {listQueuedItems} from '../outbox/outboxState';
 import {watchSelection} from '../subscriptions';
 import type {SyncContext} from '../syncContext';
 import {FAILED_CHECK_NOTIFICATION_ID, deliverNotifications} from './deliverNotifications';
 import {canNotifyUser} from './notificationAccess';
 import {reconcileAlarms} from './reconcileAlarms';
+import {requestCheck} from './requestCheck';
 
 /** With the 20 s of the check's request, this stays below the 60 s that Notifee allows the handler. */
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 25 * SECOND_MS;
@@ -35,24 +29,6 @@ async function waitForAcknowledgements({outbox}: SyncContext): Promise<void> {
   });
   await pTimeout(delivery, {milliseconds: ACKNOWLEDGEMENT_TIMEOUT_MS, message: false});
   unsubscribe?.();
-}
-
-/** Returns null when the server gives no answer. */
-async function requestCheck(
-  {services, reportError}: SyncContext,
-  linkedFollowUpIds: string[],
-): Promise<NotificationCheck | null> {
-  const requestedAt = Date.now();
-  try {
-    const check = await services.pushService.checkNotifications(linkedFollowUpIds);
-    recordServerTime(check.serverTime, requestedAt);
-    return check;
-  } catch (error) {
-    if (getErrorCode(error) !== 'unreachable') {
-      reportError(error);
-    }
-    return null;
-  }
 }
 
 /** The follow-up may have been moved or cancelled, so this names no time and makes no sound. */
@@ -76,8 +52,7 @@ export async function handleAlarm(sync: SyncContext, alarm: Alarm): Promise<void
   if (userId === null) {
     return;
   }
-  const {calendarLinks} = useFollowUpStore.getState();
-  const linkedIds = Object.keys(calendarLinks).slice(0, MAX_LINKED_FOLLOW_UP_COUNT);
+  const linkedIds = listLinkedFollowUpIds();
   const check = await requestCheck(sync, linkedIds);
   if (check === null) {
     return showFailedCheck(sync, userId, alarm);
@@ -95,10 +70,7 @@ export async function handleAlarm(sync: SyncContext, alarm: Alarm): Promise<void
       [...check.upcomingFollowUps, ...check.upcomingAgendaEntries],
       check.serverTime,
     ),
-    ...linkedIds.map(id => {
-      const followUp = check.linkedFollowUps.find(linkedFollowUp => linkedFollowUp.id === id);
-      return syncCalendarEvent(sync.services.calendar, id, followUp ?? null);
-    }),
+    syncLinkedEvents(sync, linkedIds, check.linkedFollowUps),
   ];
   await Promise.all(tasks.map(task => task.catch(sync.reportError)));
 }
