@@ -8,6 +8,8 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
+  /** For an applied filter, which must not compete with the screen's main action. */
+  isTinted?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
 }
@@ -16,20 +18,22 @@ export function Chip({
   label,
   role = 'button',
   isSelected = false,
+  isTinted = false,
   icon,
   trailingIcon,
   style,
   ...props
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const color = isSelected ? 'onPrimary' : 'text';
+  const restingColor = isTinted ? 'primary' : 'text';
+  const color = isSelected ? 'onPrimary' : restingColor;
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       {...props}
-      style={[styles.chip, isSelected && styles.selected, style]}>
+      style={[styles.chip, isTinted && styles.tinted, isSelected && styles.selected, style]}>
       {icon && <Icon name={icon} size={18} color={isSelected ? 'onPrimary' : 'primary'} />}
       <Text variant="label" weight="bold" color={color} align="center">
         {label}
@@ -53,5 +57,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  tinted: {borderColor: colors.primaryTint, backgroundColor: colors.primaryTint},
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},
 }));

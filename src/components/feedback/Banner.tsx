@@ -8,12 +8,14 @@ import {
   useFontScale,
   useHasRoomForIcon,
   useTheme,
+  type ColorName,
   type Tone,
 } from '../../theme';
 import {Icon, type IconName} from '../art/Icon';
 import {Row} from '../layout/Layout';
 import {Text} from '../text/Text';
-import {TextLink, type LabelledAction} from '../controls/TextLink';
+import type {LabelledAction} from '../controls/TextLink';
+import {Touchable} from '../controls/Touchable';
 
 export interface BannerProps {
   tone: Tone;
@@ -24,7 +26,27 @@ export interface BannerProps {
 }
 
 // With less width for the message, the action wraps to its own line.
-const MIN_MESSAGE_WIDTH = 110;
+const MIN_MESSAGE_WIDTH = 140;
+
+/** The outline separates the label from the message, which has the same colour. */
+function BannerAction({
+  label,
+  icon,
+  color,
+  onPress,
+}: LabelledAction & {color: ColorName}): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
+      <Row gap="xs" style={[styles.outline, {borderColor: colors[color]}]}>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <Text variant="label" weight="bold" color={color} align="center">
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
 
 export function Banner({tone, icon, message, action, style}: BannerProps): ReactElement {
   const {colors} = useTheme();
@@ -38,7 +60,7 @@ export function Banner({tone, icon, message, action, style}: BannerProps): React
         <Text variant="label" color={foreground} style={[styles.message, {flexBasis}]}>
           {message}
         </Text>
-        {action && <TextLink {...action} color={foreground} />}
+        {action && <BannerAction {...action} color={foreground} />}
       </Row>
     </Row>
   );
@@ -48,4 +70,16 @@ const styles = StyleSheet.create({
   banner: {minHeight: SIZE.touchTarget, paddingHorizontal: SPACE.md, borderRadius: RADIUS.control},
   message: {flexGrow: 1, paddingVertical: SPACE.sm},
   content: {columnGap: SPACE.sm},
+  action: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: SIZE.touchTarget,
+    paddingVertical: SPACE.sm,
+  },
+  outline: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 2,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
 });

@@ -1,14 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {SPACE, type LeadTone} from '../../theme';
+import {useHasRoomForIcon, type LeadTone} from '../../theme';
 import {Icon, type IconName} from '../art/Icon';
-import {Column} from '../layout/Layout';
+import {Column, Row} from '../layout/Layout';
 import {LeadBlock} from '../layout/LeadBlock';
 import {Text} from '../text/Text';
 
 interface LeadCalloutProps {
   tone: LeadTone;
-  /** Drawn as a watermark behind the texts. */
   icon: IconName;
   title: string;
   message: string;
@@ -22,22 +20,19 @@ export function LeadCallout({
   message,
   children,
 }: LeadCalloutProps): ReactElement {
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <LeadBlock tone={tone}>
-      <View style={styles.watermark}>
-        <Icon name={icon} size={120} color="leadControl" />
-      </View>
       <Column gap="xs">
-        <Text role="heading" variant="title" color="onLead">
-          {title}
-        </Text>
+        <Row gap="sm">
+          {hasRoomForIcon && <Icon name={icon} size={26} color="onLead" />}
+          <Text role="heading" variant="title" color="onLead">
+            {title}
+          </Text>
+        </Row>
         <Text color="onLead">{message}</Text>
       </Column>
       {children}
     </LeadBlock>
   );
 }
-
-const styles = StyleSheet.create({
-  watermark: {position: 'absolute', top: -SPACE.md, end: -SPACE.md},
-});

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type ViewStyle} from 'react-native';
 import {Chip} from '../controls/Chip';
 import {RadioGroupField} from './RadioGroupField';
 
@@ -8,6 +8,14 @@ interface ChipFieldProps<Value> {
   options: {value: Value; label: string}[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
+}
+
+/** Options that need several rows form columns. A label that is too long for its column widens it. */
+function getChipStyle(optionCount: number): ViewStyle {
+  if (optionCount <= 3) {
+    return styles.singleRow;
+  }
+  return optionCount % 3 === 0 ? styles.threeColumns : styles.twoColumns;
 }
 
 export function ChipField<Value>({
@@ -25,11 +33,15 @@ export function ChipField<Value>({
           label={option.label}
           isSelected={option.value === selectedValue}
           onPress={() => onSelect(option.value)}
-          style={styles.chip}
+          style={getChipStyle(options.length)}
         />
       ))}
     </RadioGroupField>
   );
 }
 
-const styles = StyleSheet.create({chip: {flexGrow: 1}});
+const styles = StyleSheet.create({
+  singleRow: {flexGrow: 1},
+  twoColumns: {flexGrow: 1, minWidth: '48%'},
+  threeColumns: {flexGrow: 1, minWidth: '31%'},
+});

@@ -1,6 +1,7 @@
 import {SEARCH_QUERY_LENGTH} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
+import {useHasRoomForIcon} from '../../theme';
 import {IconButton} from '../controls/IconButton';
 import {TextField, type TextFieldProps} from './TextField';
 
@@ -11,12 +12,13 @@ interface SearchFieldProps extends TextFieldProps {
 
 export function SearchField(props: SearchFieldProps): ReactElement {
   const {t} = useLocale();
+  const hasRoomForIcon = useHasRoomForIcon();
   const isTooLong = props.value.trim().length > SEARCH_QUERY_LENGTH.max;
   return (
     <TextField
       isLabelHidden
       placeholder={props.label}
-      icon="magnify"
+      icon={hasRoomForIcon ? 'magnify' : undefined}
       enterKeyHint="search"
       autoCorrect={false}
       errorMessage={

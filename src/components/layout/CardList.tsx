@@ -31,7 +31,7 @@ export function CardList<Item>({header, ...props}: CardListProps<Item>): ReactEl
       // The default keeps the first visible card in view, which scrolls the list when it is re-sorted.
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{paddingHorizontal: SPACE.lg, paddingBottom}}
+      contentContainerStyle={{flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom}}
       {...props}
     />
   );
