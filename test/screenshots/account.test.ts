@@ -11,10 +11,11 @@ test('sign-in', async ({page}) => {
   await pressControl(page, 'Sign in');
   await captureScreen(page, 'sign-in-number');
   const code = await submitPhone(page, createUniquePhone());
+  await captureScreen(page, 'sign-in-code');
   await page.route('**/verifyCode', route => route.abort());
   await page.getByLabel('Verification code').fill(code);
   await getVisibleText(page, 'Retry').waitFor();
-  await captureScreen(page, 'sign-in-code');
+  await captureScreen(page, 'sign-in-code-unreachable');
   await page.unrouteAll();
   await pressControl(page, 'Retry');
   await getVisibleText(page, 'What is your name?').waitFor();

@@ -21,7 +21,7 @@ test('optional fields and confirmation', async ({page}) => {
   await pressControl(page, 'Every 2 weeks', 'radio');
   await page.getByLabel('Address (optional)').fill('خیابان ۱۳، پلاک ۸، واحد ۴');
   await page.getByLabel(/^Agreed amount/).fill('1200000');
-  await captureScreen(page, 'follow-up-form-details');
+  await captureScreen(page, 'follow-up-form-details', page.getByLabel('Address (optional)'));
   await pressControl(page, 'Save follow-up');
   await expect(getVisibleText(page, 'Sent to the specialist')).toBeVisible();
   await captureScreen(page, 'follow-up-saved');
@@ -37,10 +37,9 @@ test('series, proposal and declined request', async ({page}) => {
   }
 });
 
-test('next job, agenda and proposal', async ({page}) => {
+test('agenda and proposal', async ({page}) => {
   await launchOnDashboard(page, TEST_LOGINS.provider);
   await expect(getVisibleText(page, 'Directions')).toBeVisible();
-  await captureScreen(page, 'dashboard-next-job');
   await pressControl(page, 'Jobs', 'tab');
   await captureScreen(page, 'agenda');
   await pressControl(page, 'Other time');

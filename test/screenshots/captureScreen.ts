@@ -1,5 +1,5 @@
 import {mkdir} from 'node:fs/promises';
-import {expect, type Page} from '@playwright/test';
+import {expect, type ElementHandle, type Locator, type Page} from '@playwright/test';
 import sharp from 'sharp';
 import {listSeriousViolations} from '../browser/accessibility';
 import {updateSettings} from '../browser/app';
@@ -26,11 +26,27 @@ async function saveContactSheet(path: string, images: Buffer[]) {
   );
 }
 
+async function scrollToElement(
+  page: Page,
+  targetElement?: ElementHandle<HTMLElement | SVGElement>,
+) {
+  if (targetElement) {
+    await targetElement.evaluate(element => {
+      element.style.scrollMarginTop = '96px';
+      element.scrollIntoView();
+    });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+  }
+}
+
 /**
  * Captures the current state in both widths, languages and themes, and at a 200% font scale, and
- * checks both themes with axe. It leaves the app in English and the light theme.
+ * checks both themes with axe. Each capture has `scrollTarget` near its top. It leaves the app in English
+ * and the light theme.
  */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, scrollTarget?: Locator) {
+  // A locator's text would not match in the other language.
+  const targetElement = await scrollTarget?.elementHandle();
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const language of LANGUAGES) {
@@ -39,6 +55,7 @@ export async function captureScreen(page: Page, name: string) {
         await updateSettings(page, {language, appearance});
         await page.evaluate(scale => window.previewControls.setFontScale(scale), fontScale);
         await page.waitForTimeout(LAYOUT_DELAY_MS);
+        await scrollToElement(page, targetElement);
         const path = `${OUTPUT_DIRECTORY}/${name}/${language}-${variantName}-${viewport.width}.png`;
         images.unshift(await page.screenshot({path}));
         if (viewport.width === 390 && language === 'en' && fontScale === 1) {

@@ -20,12 +20,12 @@ for (const [name, cityId, query, categoryName] of [
 
 test('prices and experience', async ({page}) => {
   await launchOnDashboard(page, TEST_LOGINS.provider);
-  await getVisibleText(page, 'Update prices').evaluate(element =>
-    element.scrollIntoView({block: 'center'}),
+  await captureScreen(
+    page,
+    'dashboard-expired-price',
+    getVisibleText(page, 'Are your prices still right?'),
   );
-  await captureScreen(page, 'dashboard-expired-price');
   await pressControl(page, 'Update prices');
   await captureScreen(page, 'stated-details');
-  await getVisibleText(page, 'Warranty on your work').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'stated-details-end');
+  await captureScreen(page, 'stated-details-end', getVisibleText(page, 'Warranty on your work'));
 });

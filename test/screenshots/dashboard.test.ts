@@ -12,8 +12,7 @@ test('verified dashboard', async ({page}) => {
   await launchOnDashboard(page, TEST_LOGINS.provider);
   await expect(getVisibleText(page, 'Calls in the last 7 days')).toBeVisible();
   await captureScreen(page, 'dashboard');
-  await getVisibleText(page, 'Your page').evaluate(element => element.scrollIntoView());
-  await captureScreen(page, 'dashboard-menu');
+  await captureScreen(page, 'dashboard-menu', getVisibleText(page, 'Your page'));
 });
 
 test('dashboard of a new provider', async ({page}) => {

@@ -62,9 +62,11 @@ test('coarse position and remembered address', async ({page}) => {
   await expect(getVisibleText(page, 'Sent to the specialist')).toBeVisible();
   await openFollowUpForm(page, providerId);
   await pressControl(page, /^Attach my location/, 'switch');
-  await getVisibleText(page, /^Your phone found no location/).waitFor();
-  await page.getByText(/^The specialist will see/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'follow-up-form-position');
+  await captureScreen(
+    page,
+    'follow-up-form-position',
+    getVisibleText(page, /^We could not find your exact location/),
+  );
 });
 
 test('past jobs', async ({page}) => {

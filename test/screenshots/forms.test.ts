@@ -33,6 +33,9 @@ test('text in both directions', async ({page}) => {
   const provider = await insertProvider(backend, {
     displayName: 'سیده فاطمه‌زهرا میرمحمدصادقی طباطبایی اصفهانی‌نژاد',
     description: 'Plumbing and heating since 2010.',
+    ratingAvg: 5,
+    reviewCount: 3,
+    ratingCounts: [0, 0, 0, 0, 3],
   });
   for (const [index, text] of REVIEW_TEXTS.entries()) {
     const review = createReviewFixture({

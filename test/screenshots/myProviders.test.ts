@@ -29,8 +29,7 @@ test('no saved providers', async ({page}) => {
 
 test('saved and recently called providers', async ({page}) => {
   await launchWithSavedProviders(page);
-  await getVisibleText(page, 'Recently called').evaluate(element => element.scrollIntoView());
-  await captureScreen(page, 'home-with-providers');
+  await captureScreen(page, 'home-with-providers', getVisibleText(page, 'Recently called'));
   await pressControl(page, 'My specialists');
   await captureScreen(page, 'saved');
 });

@@ -32,9 +32,12 @@ test('provider wizard', async ({page}) => {
   await continueTo(page, 'Step 6 of 7');
   await captureScreen(page, 'wizard-contact');
   await continueTo(page, 'Step 7 of 7');
+  // The stand-in camera's third image is the identity card.
+  await uploadPhoto(page);
   await uploadPhoto(page);
   await captureScreen(page, 'wizard-identity');
   await continueTo(page, 'Final check');
+  await expect(page.getByRole('button', {name: 'Send for review'})).toBeEnabled();
   await captureScreen(page, 'wizard-summary');
 });
 

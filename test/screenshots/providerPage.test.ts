@@ -18,18 +18,16 @@ async function openProviderPage(page: Page, providerId = getTestProviderId(TEST_
   await expect(getVisibleText(page, 'Reviews')).toBeVisible();
 }
 
-function scrollToText(page: Page, text: string) {
-  return getVisibleText(page, text).evaluate(element => element.scrollIntoView({block: 'center'}));
-}
-
 test('provider page', async ({page}) => {
   await openProviderPage(page);
   await captureScreen(page, 'provider-page');
-  await scrollToText(page, 'Portfolio');
-  await captureScreen(page, 'provider-page-details');
+  await captureScreen(
+    page,
+    'provider-page-details',
+    getVisibleText(page, 'Licenses and certificates'),
+  );
   await pressControl(page, '3 stars', 'checkbox');
-  await scrollToText(page, 'Done through Havali');
-  await captureScreen(page, 'provider-page-reviews');
+  await captureScreen(page, 'provider-page-reviews', getVisibleText(page, 'Reviews'));
 });
 
 test('stated details', async ({page}) => {
@@ -60,6 +58,8 @@ test('no optional fields, in another city', async ({page}) => {
     cityId: 'karaj',
     baseDistrictId: 'azimiyeh',
     districts: ['azimiyeh'],
+    lat: 35.84,
+    lng: 51.01,
     displayName: 'سعید مرادی',
     description: 'نصب و تعمیر شیرآلات آشپزخانه و حمام را انجام می‌دهم.',
     photoKey: 'profile/sample-m3',

@@ -23,7 +23,11 @@ test('form with a shortened lead', async ({page}) => {
   await launchApp(page, {userId: parties.customerId});
   await openLink(page, createFollowUpLink(id));
   await pressControl(page, 'Edit');
-  await captureScreen(page, 'reminder-shortened');
+  await captureScreen(
+    page,
+    'reminder-shortened',
+    getVisibleText(page, /It is too late to remind you/),
+  );
 });
 
 test('request limit', async ({page}) => {

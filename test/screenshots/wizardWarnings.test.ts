@@ -14,8 +14,7 @@ test('a distant position and the public contact number', async ({page}) => {
   await pressControl(page, 'Edit profile');
   await pressControl(page, /^Districts/);
   await pressControl(page, /^Where I am now/, 'radio');
-  await getVisibleText(page, /^You are far from/).waitFor();
-  await captureScreen(page, 'position-too-far');
+  await captureScreen(page, 'position-too-far', getVisibleText(page, /^You are far from/));
   await pressControl(page, 'Continue');
   await pressControl(page, /^Contact number/);
   await captureScreen(page, 'contact-public');
