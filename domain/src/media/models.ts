@@ -31,6 +31,13 @@ export function isFileKeyOfKind(fileKey: string, kind: MediaKind): boolean {
   return fileKey.startsWith(`${kind}/`);
 }
 
+/** Ends the key of the silhouette that replaces a profile photo which an admin has removed. */
+export const NEUTRAL_PHOTO_KEY_SUFFIX = '-neutral';
+
+export function isNeutralPhotoKey(fileKey: string): boolean {
+  return fileKey.endsWith(NEUTRAL_PHOTO_KEY_SUFFIX);
+}
+
 export function isPublicFileKey(fileKey: string): boolean {
   return PUBLIC_MEDIA_KINDS.some(kind => isFileKeyOfKind(fileKey, kind));
 }

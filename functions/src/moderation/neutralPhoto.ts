@@ -1,4 +1,4 @@
-import {HOUR_MS} from '@havali/domain';
+import {HOUR_MS, NEUTRAL_PHOTO_KEY_SUFFIX} from '@havali/domain';
 import sharp from 'sharp';
 import type {Context} from '../core/context';
 import {createFileKey} from '../media/createUpload';
@@ -29,7 +29,7 @@ function drawSilhouette(): Promise<Buffer> {
 
 /** Stores a silhouette as a Pending profile upload of `userId`, and returns its file key. */
 export async function uploadNeutralPhoto(context: Context, userId: string): Promise<string> {
-  const fileKey = createFileKey('profile');
+  const fileKey = createFileKey('profile') + NEUTRAL_PHOTO_KEY_SUFFIX;
   const deleteAt = context.clock.now() + HOUR_MS;
   await getUploadReference(context, fileKey).create({fileKey, userId, state: 'Pending', deleteAt});
   await writeImageObjects(context, await processImage(fileKey, await drawSilhouette()));

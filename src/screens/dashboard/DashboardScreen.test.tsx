@@ -174,6 +174,15 @@ describe('checklist', () => {
     expect(await screen.findByText('3 of 5')).toBeOnTheScreen();
   });
 
+  it.each(['description', 'photo'])('does not count a %s that an admin removed', async kind => {
+    const app = await createAppWithProvider();
+    await app.backend.callAsAdmin('removeContent', {kind, id: PROVIDER_ID});
+
+    await openDashboard(app);
+
+    expect(await screen.findByText(/^\d of 5$/)).toHaveTextContent('1 of 5');
+  });
+
   it('opens the screen of a step', async () => {
     await launchOnDashboard();
 

@@ -1,4 +1,4 @@
-import type {ProviderProfile} from '@havali/domain';
+import {isNeutralPhotoKey, type ProviderProfile} from '@havali/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -27,8 +27,8 @@ interface Step {
 
 function listSteps(provider: ProviderProfile, photoCount: number): Step[] {
   return [
-    // Registration requires the photo and the description.
-    {name: 'profile', isDone: true},
+    // Registration requires the photo and the description, but an admin can remove either.
+    {name: 'profile', isDone: provider.description !== '' && !isNeutralPhotoKey(provider.photoKey)},
     {name: 'position', isDone: provider.lat !== null},
     {name: 'workingHours', isDone: provider.workingHours !== null},
     {name: 'portfolio', isDone: photoCount > 0},
