@@ -58,7 +58,7 @@ export const decideIdentityDocument = defineAdminCallable(
         provider,
         action: 'decideIdentityDocument',
         details: {documentId: id, status: decision.status},
-        notificationKind: isApproved ? 'identityApproved' : 'identityRejected',
+        notification: {kind: isApproved ? 'identityApproved' : 'identityRejected'},
       });
     }),
 );
@@ -84,7 +84,10 @@ export const decideLicense = defineAdminCallable(
         provider,
         action: 'decideLicense',
         details: {licenseId: id, status},
-        notificationKind: status === 'Approved' ? 'licenseApproved' : 'licenseRejected',
+        notification: {
+          kind: status === 'Approved' ? 'licenseApproved' : 'licenseRejected',
+          subjectId: id,
+        },
       });
     }),
 );
@@ -110,7 +113,7 @@ export const decideProfileChange = defineAdminCallable(
         provider,
         action: 'decideProfileChange',
         details: {status: decision.status},
-        notificationKind: isApproved ? 'profileChangeApproved' : 'profileChangeRejected',
+        notification: {kind: isApproved ? 'profileChangeApproved' : 'profileChangeRejected'},
       });
     }),
 );

@@ -7,6 +7,7 @@ import {sweepDocuments} from '../core/sweepDocuments';
 import {cancelOpenFollowUps} from '../followUps/cancelOpenFollowUps';
 import {saveProvider} from '../listings/saveProvider';
 import {assertProviderStatus} from '../providers/assertProviderStatus';
+import {withdrawNotifications} from '../providers/providerNotifications';
 import {recordProviderAction} from './recordProviderAction';
 import {requireProvider} from './requireProvider';
 
@@ -45,11 +46,12 @@ export const suspendProvider = defineAdminCallable(
       transaction.set(getPendingSuspensions(context).doc(providerId), {
         suspendedAt: context.clock.now(),
       });
+      await withdrawNotifications(context, transaction, provider, {kinds: ['identityApproved']});
       await recordProviderAction(context, transaction, {
         admin,
         provider,
         action: 'suspendProvider',
-        notificationKind: 'providerSuspended',
+        notification: {kind: 'providerSuspended'},
       });
     });
     await finishSuspension(context, providerId);
@@ -72,7 +74,7 @@ export const reinstateProvider = defineAdminCallable(
         admin,
         provider,
         action: 'reinstateProvider',
-        notificationKind: 'providerReinstated',
+        notification: {kind: 'providerReinstated'},
       });
     }),
 );

@@ -9,6 +9,7 @@ import {saveProvider} from '../listings/saveProvider';
 import {attachUpload} from '../media/uploads';
 import {removeLicense} from '../providers/licenses';
 import {removePortfolioItem} from '../providers/portfolio';
+import {withdrawProfileChangeDecisions} from '../providers/providerNotifications';
 import {raiseProviderVersion} from '../providers/raiseProviderVersion';
 import {uploadNeutralPhoto} from './neutralPhoto';
 
@@ -39,6 +40,7 @@ export const CONTENT_REMOVERS: Record<ContentKind, ContentRemover> = {
   async name(context, transaction, id) {
     const provider = await requireProvider(context, transaction, id);
     await applyProfileChange(context, transaction, provider, {displayName: NEUTRAL_PROVIDER_NAME});
+    await withdrawProfileChangeDecisions(context, transaction, provider);
     return {authorId: provider.userId};
   },
 
@@ -46,6 +48,7 @@ export const CONTENT_REMOVERS: Record<ContentKind, ContentRemover> = {
     const provider = await requireProvider(context, transaction, id);
     const photoKey = await uploadNeutralPhoto(context, provider.userId);
     await applyProfileChange(context, transaction, provider, {photoKey});
+    await withdrawProfileChangeDecisions(context, transaction, provider);
     await attachUpload(context, transaction, photoKey);
     return {authorId: provider.userId, fileKey: provider.photoKey};
   },

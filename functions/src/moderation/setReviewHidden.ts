@@ -2,6 +2,7 @@ import {writeAuditEntry} from '../core/auditLog';
 import {defineAdminCallable} from '../core/callable';
 import {requireData} from '../core/collections';
 import {runQueuedTransaction} from '../core/queuedTransaction';
+import {withdrawNotifications} from '../providers/providerNotifications';
 import {saveReview} from '../reviews/saveReview';
 
 export const setReviewHidden = defineAdminCallable(
@@ -13,6 +14,9 @@ export const setReviewHidden = defineAdminCallable(
       const review = requireData(await transaction.get(reviews.doc(reviewId)));
       const provider = requireData(await transaction.get(providers.doc(review.providerId)));
       await saveReview(context, transaction, provider, review, {...review, hidden});
+      if (hidden) {
+        await withdrawNotifications(context, transaction, provider, {subjectId: reviewId});
+      }
       await writeAuditEntry(
         context,
         {

@@ -6,6 +6,7 @@ import {saveProvider} from '../listings/saveProvider';
 import {attachUpload, releaseUpload, requirePendingUpload} from '../media/uploads';
 import {readOwnDocument, runProviderTransaction} from './ownership';
 import {createPendingDocument} from './pendingDocument';
+import {withdrawNotifications} from './providerNotifications';
 
 /**
  * A repeated `id` with other values is a form that was corrected after a lost response: it replaces
@@ -44,6 +45,9 @@ export const addLicense = defineUserCallable(
       if (replacedLicense && !hasSameImage) {
         releaseUpload(context, transaction, user.id, replacedLicense.fileKey);
       }
+      if (replacedLicense) {
+        await withdrawNotifications(context, transaction, provider, {subjectId: id});
+      }
       transaction.set(licenses.doc(id), {
         ...createPendingDocument(context, provider, {id, fileKey}),
         type,
@@ -64,6 +68,7 @@ export async function removeLicense(
   await saveProvider(context, transaction, provider, {...provider, licenses});
   transaction.delete(context.collections.licenses.doc(id));
   releaseUpload(context, transaction, provider.userId, fileKey);
+  await withdrawNotifications(context, transaction, provider, {subjectId: id});
 }
 
 /** Succeeds when the license does not exist. */

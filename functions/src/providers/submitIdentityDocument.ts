@@ -4,6 +4,7 @@ import {attachUpload, releaseUpload, requirePendingUpload} from '../media/upload
 import {assertProviderStatus} from './assertProviderStatus';
 import {readOwnDocument, runProviderTransaction} from './ownership';
 import {createPendingDocument} from './pendingDocument';
+import {withdrawNotifications} from './providerNotifications';
 
 /** Replaces a Rejected provider's document, so a provider always has one. Idempotent on `id`. */
 export const submitIdentityDocument = defineUserCallable(
@@ -38,6 +39,7 @@ export const submitIdentityDocument = defineUserCallable(
         identityDocuments.doc(id),
         createPendingDocument(context, provider, {id, fileKey}),
       );
+      await withdrawNotifications(context, transaction, provider, {kinds: ['identityRejected']});
       await attachUpload(context, transaction, fileKey);
     }),
 );

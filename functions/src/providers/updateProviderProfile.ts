@@ -14,6 +14,7 @@ import {saveProvider} from '../listings/saveProvider';
 import {attachUpload, releaseUpload, requirePendingUpload} from '../media/uploads';
 import {EDIT_RATE_LIMIT} from './editRateLimit';
 import {runProviderTransaction} from './ownership';
+import {withdrawProfileChangeDecisions} from './providerNotifications';
 import {resolveProfileFields} from './resolveProfileFields';
 
 /** Returns null when `requested` equals the live values. A repeated change keeps its `createdAt`. */
@@ -91,6 +92,9 @@ export const updateProviderProfile = defineUserCallable(
         transaction.delete(changeReference);
       }
 
+      if (change !== (previousChange ?? null)) {
+        await withdrawProfileChangeDecisions(context, transaction, provider);
+      }
       if (isPhotoNew) {
         await attachUpload(context, transaction, requested.photoKey);
       }

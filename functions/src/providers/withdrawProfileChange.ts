@@ -1,6 +1,7 @@
 import {defineUserCallable} from '../core/callable';
 import {releaseUpload} from '../media/uploads';
 import {runProviderTransaction} from './ownership';
+import {withdrawProfileChangeDecisions} from './providerNotifications';
 
 /** Deletes the change with `createdAt`. Succeeds if it has since been approved or replaced. */
 export const withdrawProfileChange = defineUserCallable(
@@ -13,6 +14,7 @@ export const withdrawProfileChange = defineUserCallable(
         return;
       }
       transaction.delete(reference);
+      await withdrawProfileChangeDecisions(context, transaction, provider);
       if (change.fields.photoKey) {
         releaseUpload(context, transaction, user.id, change.fields.photoKey);
       }

@@ -6,6 +6,7 @@ import {requireData} from '../core/collections';
 import type {Context} from '../core/context';
 import {runQueuedTransaction} from '../core/queuedTransaction';
 import {consumeRateLimit, type RateLimit} from '../core/rateLimit';
+import {notifyProvider} from '../providers/providerNotifications';
 import {findReviewByPhone, getAuthorshipReference} from './authorships';
 import {getRefusalReason, hasContactedProvider} from './eligibility';
 import {saveReview} from './saveReview';
@@ -91,9 +92,12 @@ export const submitReview = defineUserCallable('submitReview', async (context, u
         providerId,
         reviewId: review.id,
       });
-      context.pushSender.send(transaction, provider.userId, {kind: 'reviewReceived'});
+      notifyProvider(context, transaction, provider, {
+        kind: 'reviewReceived',
+        subjectId: review.id,
+      });
     } else if (isEdit(previous, submission) && !review.hidden) {
-      context.pushSender.send(transaction, provider.userId, {kind: 'reviewEdited'});
+      notifyProvider(context, transaction, provider, {kind: 'reviewEdited', subjectId: review.id});
     }
     return review;
   });
