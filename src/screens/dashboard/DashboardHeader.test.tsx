@@ -1,6 +1,8 @@
+import {CATALOG_UPDATED_AT, CITIES} from '@havali/domain';
 import {screen} from '@testing-library/react-native';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {createProviderFixture} from '../../../test/support/fixtures';
+import {useCatalogStore} from '../../store/catalogStore';
 import {DashboardHeader} from './DashboardHeader';
 
 it.each([
@@ -12,6 +14,17 @@ it.each([
   renderComponent(<DashboardHeader provider={createProviderFixture({status})} />);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('does not call a page live in an inactive city', async () => {
+  renderComponent(<DashboardHeader provider={createProviderFixture({cityId: 'karaj'})} />);
+  const karaj = CITIES.find(({id}) => id === 'karaj');
+
+  useCatalogStore.setState({
+    cities: [{...karaj, active: false, updatedAt: CATALOG_UPDATED_AT + 1}],
+  });
+
+  expect(await screen.findByText('Havali is not available in Karaj for now')).toBeOnTheScreen();
 });
 
 it('does not truncate a long Persian name in the English greeting', () => {

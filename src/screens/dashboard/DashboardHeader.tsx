@@ -25,7 +25,10 @@ export function DashboardHeader({provider}: {provider?: ProviderProfile | null})
     );
   }
   const {displayName, photoKey, status, cityId} = provider;
-  const {icon, tone} = STATUS_APPEARANCES[status];
+  const city = citiesById.get(cityId);
+  // No customer can choose an inactive city, so its lists are unreachable.
+  const listingState = status === 'Verified' && city?.active === false ? 'inactiveCity' : status;
+  const {icon, tone} = STATUS_APPEARANCES[listingState];
   return (
     <FontScaleLimitContext value={MAX_PINNED_FONT_SCALE}>
       <Row gap="sm">
@@ -39,9 +42,7 @@ export function DashboardHeader({provider}: {provider?: ProviderProfile | null})
           <Row gap="xs" aria-live="polite" collapsable={false}>
             <Icon name={icon} color={tone} size={16} />
             <Text variant="caption">
-              {t(`dashboard.statusLine.${status}`, {
-                city: citiesById.get(cityId)?.name[language] ?? '',
-              })}
+              {t(`dashboard.statusLine.${listingState}`, {city: city?.name[language] ?? ''})}
             </Text>
           </Row>
         </Column>

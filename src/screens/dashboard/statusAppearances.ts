@@ -3,4 +3,5 @@ export const STATUS_APPEARANCES = {
   PendingVerification: {icon: 'timer-sand', tone: 'warning'},
   Rejected: {icon: 'alert-circle', tone: 'danger'},
   Suspended: {icon: 'pause-octagon', tone: 'danger'},
+  inactiveCity: {icon: 'pause-octagon', tone: 'warning'},
 } as const;

@@ -3,6 +3,7 @@ export const dashboardMessages = {
     greeting: 'Hello, {{name}}',
     statusLine: {
       Verified: 'Your page is live in {{city}}',
+      inactiveCity: 'Havali is not available in {{city}} for now',
       PendingVerification: 'Under review',
       Rejected: 'Not approved',
       Suspended: 'Suspended',
@@ -80,7 +81,7 @@ export const dashboardMessages = {
   },
   workingHours: {
     away: 'I am away',
-    awayHint: 'You stay listed, marked as away.',
+    awayHint: 'It marks you as away, without hiding you.',
     quickFill: 'Fill the week in one tap',
     presets: {
       workWeek: 'Sat to Thu, 8 to 18',

@@ -3,6 +3,7 @@ export const dashboardMessages = {
     greeting: 'سلام، {{name}}',
     statusLine: {
       Verified: 'صفحه‌تان در {{city}} فعال است',
+      inactiveCity: 'حوالی فعلاً در {{city}} فعال نیست',
       PendingVerification: 'در حال بررسی',
       Rejected: 'تأیید نشده',
       Suspended: 'تعلیق شده',
@@ -78,7 +79,7 @@ export const dashboardMessages = {
   },
   workingHours: {
     away: 'فعلاً کار نمی‌گیرم',
-    awayHint: 'از فهرست حذف نمی‌شوید.',
+    awayHint: 'این گزینه شما را از فهرست حذف نمی‌کند.',
     quickFill: 'تنظیم سریع کل هفته',
     presets: {
       workWeek: 'شنبه تا پنجشنبه، ۸ تا ۱۸',
