@@ -12,13 +12,23 @@ interface EarlierLicenseProps {
 /** Replaces the form when its last submission was stored although no response arrived. */
 export function EarlierLicense({license, onAddAnother}: EarlierLicenseProps): ReactElement {
   const {t} = useLocale();
+  const {title, status} = license;
+  const calloutProps =
+    status === 'Rejected'
+      ? ({
+          tone: 'danger',
+          hue: 'red',
+          title: t('dashboard.rejectedLicense.message', {title}),
+          message: t('licenseManager.rejectedHint'),
+        } as const)
+      : ({
+          tone: 'primary',
+          hue: 'green',
+          title: t('licenseManager.sent'),
+          message: t('licenseManager.earlierMessage', {title}),
+        } as const);
   return (
-    <CalloutCard
-      tone="primary"
-      icon="certificate"
-      hue="green"
-      title={t('licenseManager.sent')}
-      message={t('licenseManager.earlierMessage', {title: license.title})}>
+    <CalloutCard {...calloutProps} icon="certificate">
       <Button variant="outline" label={t('licenseManager.addAnother')} onPress={onAddAnother} />
     </CalloutCard>
   );

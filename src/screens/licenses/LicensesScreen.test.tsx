@@ -4,6 +4,7 @@ import {launchAsProvider, pressDashboardRow} from '../../../test/app/providerApp
 import {renderComponent} from '../../../test/app/renderComponent';
 import {fillField, pressControl} from '../../../test/app/testApp';
 import {AddLicenseSheet} from './AddLicenseSheet';
+import {EarlierLicense} from './EarlierLicense';
 
 async function launchLicenses(licenseCount: number) {
   const app = await launchAsProvider();
@@ -25,6 +26,12 @@ async function sendLicense(title: string) {
   await screen.findByText('Uploaded');
   await pressControl('Send for review');
 }
+
+it('promises the confirmed mark only for an approved license', async () => {
+  await launchLicenses(0);
+
+  expect(screen.getByText(/^Add a trade license/)).toHaveTextContent(/Once we approve it/);
+});
 
 it('lists a new license as under review', async () => {
   await launchLicenses(0);
@@ -56,6 +63,12 @@ describe('a sheet that is reopened after a lost response', () => {
     expect(await screen.findByText(/reached us|^Send for review$/)).toHaveTextContent(
       /^“Gas fitting” reached us/,
     );
+  });
+
+  it('asks for a corrected license if the first was rejected', () => {
+    renderComponent(<EarlierLicense license={{title: 'Gas fitting', status: 'Rejected'}} />);
+
+    expect(screen.getByText(/Delete it and add a corrected one\.$/)).toBeOnTheScreen();
   });
 
   it("does not offer the first license's image for another", async () => {

@@ -1,5 +1,6 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {PROVIDER_ID} from '../../../test/app/directory';
+import {failRequests} from '../../../test/app/interceptRequest';
 import {launchAsProvider, pressDashboardRow} from '../../../test/app/providerApp';
 import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
 import {createPortfolioFixtures} from '../../../test/support/portfolioFixtures';
@@ -51,6 +52,18 @@ it('retries a failed upload on a tap', async () => {
   await pressControl('Upload failed — tap to retry');
 
   expect(await screen.findByText('1 of 30 photos')).toBeOnTheScreen();
+});
+
+it('does not report a deleted photo as unsent after a lost response', async () => {
+  const {backend, provider} = await launchManager(0);
+  failRequests('addPortfolioItem', {isHandledByServer: true});
+  await addFromGallery();
+  await screen.findByText('1 of 30 photos');
+  const [{id}] = await backend.readCollection('portfolio');
+
+  await backend.callAsUser(provider.userId, 'deletePortfolioItem', {id});
+
+  expect(await screen.findByText('Show your work')).toBeOnTheScreen();
 });
 
 it('resumes the uploads after a restart', async () => {

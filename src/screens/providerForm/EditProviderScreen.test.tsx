@@ -61,6 +61,20 @@ it("holds a Verified provider's new name for approval", async () => {
   ]);
 });
 
+it('can save again after a lost response whose values the listener has delivered', async () => {
+  await launchEditor();
+  await editAboutField('Display name', 'Ahmadi Plumbing');
+  const restoreNetwork = failRequests('updateProviderProfile', {isHandledByServer: true});
+  await pressControl('Save changes');
+  await screen.findByText('New name: Ahmadi Plumbing');
+  await screen.findByText(/it is safe to try again/);
+  restoreNetwork();
+
+  await pressControl('Save changes');
+
+  expect(await screen.findByText(/appears once approved/)).toBeOnTheScreen();
+});
+
 it('keeps a Pending change when another field is saved', async () => {
   const {backend} = await launchEditorWithPendingName();
   await editAboutField('About your work', NEW_DESCRIPTION);

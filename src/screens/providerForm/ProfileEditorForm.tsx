@@ -62,6 +62,8 @@ function EditorOverview({
   const {t} = useLocale();
   const isOnline = useIsOnline();
   const {hasChanges, photoUpload, update, isWithdrawing} = editor;
+  // The listener can deliver the saved values without a response, and the error offers a retry.
+  const isUnconfirmed = update.error?.code === 'outcomeUnknown';
   useCloseOnSuccess(update);
 
   return (
@@ -74,7 +76,7 @@ function EditorOverview({
             label={t('editProvider.save')}
             mutation={update}
             offlineMessage={t('editProvider.offline')}
-            disabled={!hasChanges || photoUpload.isUnsent}
+            disabled={!(hasChanges || isUnconfirmed) || photoUpload.isUnsent}
             onPress={editor.submitStep}
           />
         </>

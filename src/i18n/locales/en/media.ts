@@ -55,7 +55,7 @@ export const mediaMessages = {
     noneConfirmed: 'None confirmed yet',
     emptyTitle: 'No licenses yet',
     emptyMessage:
-      'Add a trade license or a skill certificate. Once we check it, your page shows it as confirmed.',
+      'Add a trade license or a skill certificate. Once we approve it, your page shows it as confirmed.',
     add: 'Add a license',
     offline: 'Connect to the internet to add or delete licenses.',
     typeLabel: 'Kind of document',
