@@ -11,6 +11,7 @@ import {
 import {applyProviderRecords} from '../../sync/providers/providerRecords';
 import {useRefetchOnFocus} from '../useRefetchOnFocus';
 import {useSync} from '../useSync';
+import {useCatalog} from './useCatalog';
 
 export type ListingQuery = Omit<UseQueryResult, 'data'> & {
   data: ListingEntry[] | undefined;
@@ -36,6 +37,14 @@ export function useListingEntries(cityId: string, groupId: string, isEnabled = t
   useRefetchOnFocus(query.refetch);
   const records = useProviderRecordStore(state => state.recordsByProviderId);
   const entries = query.data?.entries;
-  const data = useMemo(() => entries && applyProviderRecords(entries, records), [entries, records]);
+  const {categoriesById} = useCatalog();
+  const data = useMemo(() => {
+    // A record can be newer than the cached list, and show that its provider has moved to another.
+    function hasLeftList(entry: ListingEntry): boolean {
+      const groupIds = entry.categoryIds.map(id => categoriesById.get(id)?.parentId ?? groupId);
+      return entry.cityId !== cityId || !groupIds.includes(groupId);
+    }
+    return entries && applyProviderRecords(entries, records).filter(entry => !hasLeftList(entry));
+  }, [entries, records, categoriesById, cityId, groupId]);
   return {...query, data, isPartial: query.data?.isPartial ?? false};
 }

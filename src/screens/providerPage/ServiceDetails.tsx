@@ -91,7 +91,7 @@ export function ServiceDetails({provider}: {provider: ProviderProfile}): ReactEl
         onPress={isOwner ? undefined : () => callProvider(createListingEntry(provider))}
       />
       {workingHours && <WorkingHoursRow workingHours={workingHours} />}
-      {provider.acceptsNightCalls && (
+      {provider.acceptsNightCalls && !provider.isAway && (
         <ListRow icon="weather-night" title={t('providerPage.acceptsNightCalls')} />
       )}
       <ServiceAreaRow provider={provider} />

@@ -90,6 +90,15 @@ it('shows that a provider is away', async () => {
   expect(screen.getByText('Away for now')).toBeOnTheScreen();
 });
 
+it.each([
+  [false, 1],
+  [true, 0],
+])('with isAway %s has %i rows about night calls', async (isAway, expectedRowCount) => {
+  await renderCachedPage({isAway, acceptsNightCalls: true});
+
+  expect(screen.queryAllByText('Takes urgent calls at night')).toHaveLength(expectedRowCount);
+});
+
 it('explains the identity badge', async () => {
   await renderCachedPage();
 

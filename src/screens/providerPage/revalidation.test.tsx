@@ -189,6 +189,21 @@ describe('the list behind a page', () => {
     expect(getListedNames()).toEqual([]);
   });
 
+  it.each([{cityId: 'karaj'}, {categoryIds: ['light-installation'], groupIds: ['electrical']}])(
+    'omits offline a provider that the page found with %j',
+    async fields => {
+      const app = await launchOnList();
+      await app.backend.mergeDocument(`providers/${PROVIDER_ID}`, fields);
+      await openPageFromList();
+      await screen.findByText('Direct number, no middleman');
+      await app.updateDevice({isOnline: false});
+
+      await pressControl('Back');
+
+      expect(getListedNames()).toEqual([]);
+    },
+  );
+
   it('shows offline the rating that the page found', async () => {
     const app = await launchOnList();
     await submitReview(app, 'Arrived on time.');

@@ -159,6 +159,18 @@ describe('with the backend', () => {
     await waitFor(() => expect(app.device.getState().dialedNumbers).toEqual(['09123456789']));
   });
 
+  it('says offline that names also come from opened pages', async () => {
+    const app = await launchAndSearch('ahmadi');
+    await pressControl(/^Reza Ahmadi/);
+    await screen.findByText('Direct number, no middleman');
+    await app.restartApp({isOnline: false});
+
+    await enterQuery('reza');
+
+    await screen.findByText('Reza Ahmadi');
+    expect(await screen.findByText(/^Could not connect/)).toHaveTextContent(/lists and pages/);
+  });
+
   it('keeps a query that led to a result across a restart', async () => {
     const app = await launchAndSearch('water heter');
     await pressControl(/^Wall water heater repair/);

@@ -36,7 +36,8 @@ export const directoryMessages = {
     providers: 'Providers',
     noMatch: 'No match — try another word',
     browseCategories: 'Browse categories',
-    namesUnavailable: 'Could not connect. Names come only from lists you have opened.',
+    namesUnavailable:
+      'Could not connect. Names come only from lists and pages stored on this phone.',
     nameMatches: 'Specialists with this name',
     moreCategories: 'More categories',
     showMore: 'Show more',

@@ -36,7 +36,8 @@ export const directoryMessages = {
     providers: 'متخصص‌ها',
     noMatch: 'پیدا نشد؛ جور دیگری بنویسید',
     browseCategories: 'دیدن همهٔ دسته‌ها',
-    namesUnavailable: 'ارتباط برقرار نشد؛ نام‌ها را فقط در فهرست‌هایی که قبلاً دیده‌اید گشتیم.',
+    namesUnavailable:
+      'ارتباط برقرار نشد؛ نام‌ها را فقط در فهرست‌ها و صفحه‌های ذخیره‌شده روی گوشی گشتیم.',
     nameMatches: 'متخصص‌هایی با این نام',
     moreCategories: 'دسته‌های دیگر',
     showMore: 'نمایش بیشتر',
