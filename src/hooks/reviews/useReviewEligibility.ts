@@ -8,12 +8,17 @@ import {listQueuedItems, type OutboxState} from '../../sync/outbox/outboxState';
 import {useOutboxState} from '../useOutbox';
 import {useSync} from '../useSync';
 
-/** A claim's payload has no `providerId`, so every queued claim counts. */
+/** A claim's id is that of the called provider. */
 function hasPendingCall(state: OutboxState, providerId: string): boolean {
   return (
-    listQueuedItems(state, 'contactClaim').length > 0 ||
+    listQueuedItems(state, 'contactClaim').some(item => item.id === providerId) ||
     listQueuedItems(state, 'contactEvent').some(item => item.payload.providerId === providerId)
   );
+}
+
+/** Every claim counts, because a migrated one does not name its provider. */
+function canEligibilityChange(state: OutboxState, providerId: string): boolean {
+  return hasPendingCall(state, providerId) || listQueuedItems(state, 'contactClaim').length > 0;
 }
 
 /** True until the server has stored this phone's calls to `providerId` under the user's account. */
@@ -34,7 +39,10 @@ export function useReviewEligibility(providerId: string): UseQueryResult<ReviewE
   useEffect(
     () =>
       outbox.store.subscribe((state, previousState) => {
-        if (hasPendingCall(previousState, providerId) && !hasPendingCall(state, providerId)) {
+        if (
+          canEligibilityChange(previousState, providerId) &&
+          !canEligibilityChange(state, providerId)
+        ) {
           refetchEligibility();
         }
       }),

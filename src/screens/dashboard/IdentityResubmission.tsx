@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {FormLock} from '../../components/forms/FormLock';
 import {Column} from '../../components/layout/Layout';
 import {ImageField} from '../../components/media/ImageField';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
@@ -27,12 +28,14 @@ export function IdentityResubmission(): ReactElement {
   const {fileKey = ''} = upload;
   return (
     <Column gap="md">
-      <ImageField
-        label={t('identityDocument.label')}
-        shape="document"
-        upload={upload}
-        fileKey={fileKey}
-      />
+      <FormLock isLocked={submission.isPending}>
+        <ImageField
+          label={t('identityDocument.label')}
+          shape="document"
+          upload={upload}
+          fileKey={fileKey}
+        />
+      </FormLock>
       <Text variant="label" color="textSecondary">
         {t('identityDocument.accepted')} {t('identityDocument.privacy')}
       </Text>

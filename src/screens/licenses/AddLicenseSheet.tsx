@@ -9,6 +9,7 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {CardListSkeleton} from '../../components/feedback/Skeleton';
+import {FormLock} from '../../components/forms/FormLock';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {ImageField} from '../../components/media/ImageField';
@@ -61,25 +62,27 @@ export function AddLicenseSheet({onClose}: {onClose: () => void}): ReactElement 
 
   const form = (
     <>
-      {/* First, so that the keyboard cannot cover it. */}
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('licenseManager.titleLabel')}
-        placeholder={t('licenseManager.titlePlaceholder')}
-        lengthLimit={LICENSE_TITLE_LENGTH.max}
-      />
-      <LicenseTypeField selectedType={typeField.value} onSelect={typeField.onChange} />
-      <Text variant="label" weight="bold">
-        {t('licenseManager.imageLabel')}
-      </Text>
-      <ImageField
-        label={t('licenseManager.imageLabel')}
-        shape="document"
-        upload={upload}
-        fileKey={imageField.value}
-        errorMessage={imageState.error?.message}
-      />
+      <FormLock isLocked={addition.isPending}>
+        {/* First, so that the keyboard cannot cover it. */}
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('licenseManager.titleLabel')}
+          placeholder={t('licenseManager.titlePlaceholder')}
+          lengthLimit={LICENSE_TITLE_LENGTH.max}
+        />
+        <LicenseTypeField selectedType={typeField.value} onSelect={typeField.onChange} />
+        <Text variant="label" weight="bold">
+          {t('licenseManager.imageLabel')}
+        </Text>
+        <ImageField
+          label={t('licenseManager.imageLabel')}
+          shape="document"
+          upload={upload}
+          fileKey={imageField.value}
+          errorMessage={imageState.error?.message}
+        />
+      </FormLock>
       <Text variant="label" color="textSecondary">
         {t('licenseManager.hint')}
       </Text>

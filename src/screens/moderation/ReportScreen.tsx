@@ -1,6 +1,7 @@
 import {REPORT_REASONS, REPORT_TEXT_LENGTH, reportFormSchema} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
+import {FormLock} from '../../components/forms/FormLock';
 import {ListCard} from '../../components/layout/Card';
 import {ChoiceRow} from '../../components/controls/ChoiceRow';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
@@ -61,32 +62,34 @@ export function ReportScreen({route}: RootScreenProps<'Report'>): ReactElement {
           />
         </>
       }>
-      <RestoredDraftBanner draft={draft} />
-      <LeadCallout
-        tone="info"
-        icon="shield-lock"
-        title={t('report.reasonQuestion')}
-        message={t('report.privateHint')}>
-        {review && <ReviewQuote review={review} />}
-      </LeadCallout>
-      <ListCard role="radiogroup" aria-label={t('report.reasonQuestion')}>
-        {REPORT_REASONS.map(reason => (
-          <ChoiceRow
-            key={reason}
-            role="radio"
-            title={t(`report.reasons.${reason}`)}
-            isSelected={reason === reasonInput.field.value}
-            onPress={() => reasonInput.field.onChange(reason)}
-          />
-        ))}
-      </ListCard>
-      <FormTextField
-        control={control}
-        name="text"
-        multiline
-        label={t('report.textLabel')}
-        lengthLimit={REPORT_TEXT_LENGTH.max}
-      />
+      <FormLock isLocked={submission.isPending}>
+        <RestoredDraftBanner draft={draft} />
+        <LeadCallout
+          tone="info"
+          icon="shield-lock"
+          title={t('report.reasonQuestion')}
+          message={t('report.privateHint')}>
+          {review && <ReviewQuote review={review} />}
+        </LeadCallout>
+        <ListCard role="radiogroup" aria-label={t('report.reasonQuestion')}>
+          {REPORT_REASONS.map(reason => (
+            <ChoiceRow
+              key={reason}
+              role="radio"
+              title={t(`report.reasons.${reason}`)}
+              isSelected={reason === reasonInput.field.value}
+              onPress={() => reasonInput.field.onChange(reason)}
+            />
+          ))}
+        </ListCard>
+        <FormTextField
+          control={control}
+          name="text"
+          multiline
+          label={t('report.textLabel')}
+          lengthLimit={REPORT_TEXT_LENGTH.max}
+        />
+      </FormLock>
       <DiscardChangesDialog
         hasChanges={draft.hasDraft && !submission.isSuccess}
         onDiscard={draft.discardDraft}

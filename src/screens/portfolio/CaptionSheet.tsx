@@ -1,6 +1,7 @@
 import {CALLABLE_SCHEMAS, PORTFOLIO_CAPTION_LENGTH, type PortfolioItem} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {FormLock} from '../../components/forms/FormLock';
 import {FormSheet} from '../../components/forms/FormSheet';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {ImageFrame} from '../../components/media/ImageFrame';
@@ -28,14 +29,16 @@ export function CaptionSheet({
       title={t('portfolioManager.captionTitle')}
       hasChanges={form.formState.isDirty}
       onClose={onClose}>
-      <FormTextField
-        multiline
-        control={form.control}
-        name="caption"
-        label={t('portfolioManager.caption')}
-        placeholder={t('portfolioManager.captionPlaceholder')}
-        lengthLimit={PORTFOLIO_CAPTION_LENGTH.max}
-      />
+      <FormLock isLocked={update.isPending}>
+        <FormTextField
+          multiline
+          control={form.control}
+          name="caption"
+          label={t('portfolioManager.caption')}
+          placeholder={t('portfolioManager.captionPlaceholder')}
+          lengthLimit={PORTFOLIO_CAPTION_LENGTH.max}
+        />
+      </FormLock>
       <OnlineSubmitButton
         label={t('common.save')}
         mutation={update}

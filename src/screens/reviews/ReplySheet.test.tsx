@@ -79,3 +79,13 @@ it('returns to the saved reply when the draft is discarded', async () => {
 
   expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('Thanks');
 });
+
+it('ignores typing while the reply is being posted', async () => {
+  await openSheet({reply: 'Thanks', replyToReview: () => new Promise(() => {})});
+  await pressControl('Post reply');
+  await screen.findByRole('button', {name: 'Post reply', busy: true});
+
+  await fillField('Your reply', 'Thank you, Sara');
+
+  expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('Thanks');
+});

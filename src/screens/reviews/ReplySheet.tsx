@@ -1,5 +1,6 @@
 import {REVIEW_REPLY_LENGTH, type Review} from '@havali/domain';
 import type {ReactElement} from 'react';
+import {FormLock} from '../../components/forms/FormLock';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {RestoredDraftBanner} from '../../components/reviews/RestoredDraftBanner';
@@ -36,14 +37,16 @@ export function ReplySheet({review, onClose}: ReplySheetProps): ReactElement {
       })}
       onClose={onClose}>
       <ReviewQuote review={review} />
-      <FormTextField
-        control={form.control}
-        name="reply"
-        multiline
-        label={t('providerReviews.replyLabel')}
-        placeholder={t('providerReviews.replyPlaceholder')}
-        lengthLimit={REVIEW_REPLY_LENGTH.max}
-      />
+      <FormLock isLocked={submission.isPending}>
+        <FormTextField
+          control={form.control}
+          name="reply"
+          multiline
+          label={t('providerReviews.replyLabel')}
+          placeholder={t('providerReviews.replyPlaceholder')}
+          lengthLimit={REVIEW_REPLY_LENGTH.max}
+        />
+      </FormLock>
       <OnlineSubmitButton
         label={t('providerReviews.submit')}
         offlineMessage={t('providerReviews.offline')}

@@ -7,6 +7,7 @@ import {
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {Keyboard} from 'react-native';
+import {FormLock} from '../../components/forms/FormLock';
 import {Avatar} from '../../components/media/Avatar';
 import {Banner} from '../../components/feedback/Banner';
 import {Divider} from '../../components/layout/Card';
@@ -81,39 +82,41 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
       {existingReview?.hidden && (
         <Banner tone="warning" icon="eye-off-outline" message={t('writeReview.hidden')} />
       )}
-      <RestoredDraftBanner draft={draft} />
-      <DarkLeadBlock>
-        {provider && (
-          <>
-            <Row gap="md">
-              <Avatar name={provider.displayName} photoKey={provider.photoKey} size={56} />
-              <Column fill>
-                <Text variant="heading">{provider.displayName}</Text>
-                <Text variant="label" color="textSecondary">
-                  {getSkillNames(provider.categoryIds.slice(0, 1))}
-                </Text>
-              </Column>
-            </Row>
-            <Divider />
-          </>
-        )}
-        <RatingInput
-          rating={rating.field.value}
-          onChange={rating.field.onChange}
-          isInvalid={rating.fieldState.invalid}
-          isDisabled={isDisabled}
+      <FormLock isLocked={submission.isPending}>
+        <RestoredDraftBanner draft={draft} />
+        <DarkLeadBlock>
+          {provider && (
+            <>
+              <Row gap="md">
+                <Avatar name={provider.displayName} photoKey={provider.photoKey} size={56} />
+                <Column fill>
+                  <Text variant="heading">{provider.displayName}</Text>
+                  <Text variant="label" color="textSecondary">
+                    {getSkillNames(provider.categoryIds.slice(0, 1))}
+                  </Text>
+                </Column>
+              </Row>
+              <Divider />
+            </>
+          )}
+          <RatingInput
+            rating={rating.field.value}
+            onChange={rating.field.onChange}
+            isInvalid={rating.fieldState.invalid}
+            isDisabled={isDisabled}
+          />
+        </DarkLeadBlock>
+        <FormTextField
+          control={control}
+          name="text"
+          multiline
+          readOnly={isDisabled}
+          frameStyle={isDisabled && {backgroundColor: colors.surfaceMuted}}
+          label={t('writeReview.textLabel')}
+          placeholder={t('writeReview.textPlaceholder')}
+          lengthLimit={REVIEW_TEXT_LENGTH.max}
         />
-      </DarkLeadBlock>
-      <FormTextField
-        control={control}
-        name="text"
-        multiline
-        readOnly={isDisabled}
-        frameStyle={isDisabled && {backgroundColor: colors.surfaceMuted}}
-        label={t('writeReview.textLabel')}
-        placeholder={t('writeReview.textPlaceholder')}
-        lengthLimit={REVIEW_TEXT_LENGTH.max}
-      />
+      </FormLock>
       {!existingReview?.hidden && (
         <Text variant="caption" color="textSecondary">
           {t('writeReview.publicHint')}

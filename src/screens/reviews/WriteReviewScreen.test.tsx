@@ -223,3 +223,26 @@ describe('offline', () => {
     expect(screen.queryByLabelText('Your review')).toBeNull();
   });
 });
+
+it('ignores another rating while the review is being posted', async () => {
+  await renderForm({submitReview: () => new Promise(() => {})});
+  await postReview();
+  await screen.findByRole('button', {name: 'Post review', busy: true});
+
+  await pressControl('1 star, Very poor', 'radio');
+
+  expect(screen.getByRole('radio', {name: '4 stars, Good'})).toBeChecked();
+});
+
+it.each([
+  [PROVIDER_ID, /^Recording your call/],
+  ['provider-2', /^You can write a review after/],
+])('with a queued claim of a call to %s says %s', async (id, expectedText) => {
+  const {sync} = renderScreen({
+    getReviewEligibility: () => ({refusalReason: 'contactRequired', existingReview: null}),
+  });
+
+  await sync.outbox.enqueueItem({kind: 'contactClaim', id, payload: {eventId: 'call-1'}});
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

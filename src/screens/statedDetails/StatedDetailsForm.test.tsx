@@ -122,3 +122,20 @@ describe('ExpiredPriceCard', () => {
     expect(screen.queryAllByRole('button', {name: 'Update prices'})).toHaveLength(expectedCount);
   });
 });
+
+it('ignores a change while the save is pending', async () => {
+  const updateStatedDetails = await renderForm();
+  updateStatedDetails.mockReturnValue(new Promise(() => {}));
+  await submitForm(updateStatedDetails);
+  await screen.findByRole('button', {name: 'Save', busy: true});
+
+  fireEvent.press(screen.getByRole('radio', {name: 'Woman'}));
+
+  expect(screen.getByRole('radio', {name: 'Woman'})).not.toBeChecked();
+});
+
+it('says that an unstated gender affects only the filter', async () => {
+  await renderForm();
+
+  expect(screen.getByText(/^Some customers look/)).toHaveTextContent(/Their filter matches you/);
+});

@@ -11,6 +11,7 @@ import type {ReactElement} from 'react';
 import {LeadCallout} from '../../components/feedback/LeadCallout';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {FormChipGroup} from '../../components/forms/FormChipGroup';
+import {FormLock} from '../../components/forms/FormLock';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {Card} from '../../components/layout/Card';
@@ -71,42 +72,44 @@ export function StatedDetailsForm({provider}: {provider: ProviderProfile}): Reac
         title={t('statedDetails.pricesHeading')}
         message={t('statedDetails.hint')}
       />
-      {listPriceRows(provider, now).map(row => (
-        <PriceFields key={row.skillId} control={control} {...row} />
-      ))}
-      <SectionHeader title={t('statedDetails.aboutHeading')} />
-      <Card>
-        <FormTextField
-          control={control}
-          name="experienceYearCount"
-          label={t('statedDetails.experience')}
-          inputMode="numeric"
-        />
-        <FormChipGroup
-          control={control}
-          name="warrantyMonthCount"
-          label={t('statedDetails.warranty')}
-          options={[
-            {value: null, label: t('statedDetails.notStated')},
-            ...WARRANTY_MONTH_COUNTS.map(count => ({
-              value: count,
-              label: t('statedDetails.monthCount', {count}),
-            })),
-          ]}
-        />
-        <FormChipGroup
-          control={control}
-          name="gender"
-          label={t('statedDetails.gender')}
-          options={[
-            {value: null, label: t('statedDetails.notStated')},
-            ...PROVIDER_GENDERS.map(value => ({value, label: t(`genders.${value}`)})),
-          ]}
-        />
-        <Text variant="label" color="textSecondary">
-          {t('statedDetails.genderHint')}
-        </Text>
-      </Card>
+      <FormLock isLocked={submission.isPending}>
+        {listPriceRows(provider, now).map(row => (
+          <PriceFields key={row.skillId} control={control} {...row} />
+        ))}
+        <SectionHeader title={t('statedDetails.aboutHeading')} />
+        <Card>
+          <FormTextField
+            control={control}
+            name="experienceYearCount"
+            label={t('statedDetails.experience')}
+            inputMode="numeric"
+          />
+          <FormChipGroup
+            control={control}
+            name="warrantyMonthCount"
+            label={t('statedDetails.warranty')}
+            options={[
+              {value: null, label: t('statedDetails.notStated')},
+              ...WARRANTY_MONTH_COUNTS.map(count => ({
+                value: count,
+                label: t('statedDetails.monthCount', {count}),
+              })),
+            ]}
+          />
+          <FormChipGroup
+            control={control}
+            name="gender"
+            label={t('statedDetails.gender')}
+            options={[
+              {value: null, label: t('statedDetails.notStated')},
+              ...PROVIDER_GENDERS.map(value => ({value, label: t(`genders.${value}`)})),
+            ]}
+          />
+          <Text variant="label" color="textSecondary">
+            {t('statedDetails.genderHint')}
+          </Text>
+        </Card>
+      </FormLock>
       <DiscardChangesDialog hasChanges={formState.isDirty && !submission.isSuccess} />
     </ScrollScreen>
   );

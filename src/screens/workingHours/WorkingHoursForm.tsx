@@ -9,6 +9,7 @@ import {useController} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {SwitchRow} from '../../components/controls/SwitchRow';
 import {Banner} from '../../components/feedback/Banner';
+import {FormLock} from '../../components/forms/FormLock';
 import {PlainList} from '../../components/layout/Card';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {Header} from '../../components/layout/Header';
@@ -71,37 +72,41 @@ export function WorkingHoursForm({provider}: {provider: ProviderProfile}): React
           )}
         />
       }>
-      {workingHours === null && <WeekPresets onSelect={changeWeek} />}
-      <DarkLeadBlock style={styles.week}>
-        <Text role="heading" variant="title">
-          {t(isPhoneInOtherZone(useNow()) ? 'workingHours.weekInTehranTime' : 'workingHours.week')}
-        </Text>
-        {week.map((hours, weekdayIndex) => (
-          <DayRow
-            key={weekdayIndex}
-            weekdayIndex={weekdayIndex}
-            hours={hours}
-            errorMessage={dayErrors?.[weekdayIndex]?.message}
-            onPress={() => setEditedDayIndex(weekdayIndex)}
+      <FormLock isLocked={submission.isPending}>
+        {workingHours === null && <WeekPresets onSelect={changeWeek} />}
+        <DarkLeadBlock style={styles.week}>
+          <Text role="heading" variant="title">
+            {t(
+              isPhoneInOtherZone(useNow()) ? 'workingHours.weekInTehranTime' : 'workingHours.week',
+            )}
+          </Text>
+          {week.map((hours, weekdayIndex) => (
+            <DayRow
+              key={weekdayIndex}
+              weekdayIndex={weekdayIndex}
+              hours={hours}
+              errorMessage={dayErrors?.[weekdayIndex]?.message}
+              onPress={() => setEditedDayIndex(weekdayIndex)}
+            />
+          ))}
+        </DarkLeadBlock>
+        {hoursField.value === null && (
+          <Banner tone="info" icon="information-outline" message={t('workingHours.noOpenDay')} />
+        )}
+        {workingHours !== null && <WeekPresets onSelect={changeWeek} />}
+        <PlainList>
+          <AwaySwitch isOn={awayField.value} onChange={awayField.onChange} />
+          <SwitchRow
+            icon="weather-night"
+            title={t('nightCalls.title')}
+            subtitle={t('nightCalls.hint', {
+              hours: describeDailyHours(t, language, NIGHT_CALL_HOURS),
+            })}
+            isOn={Boolean(nightCallsField.value)}
+            onChange={nightCallsField.onChange}
           />
-        ))}
-      </DarkLeadBlock>
-      {hoursField.value === null && (
-        <Banner tone="info" icon="information-outline" message={t('workingHours.noOpenDay')} />
-      )}
-      {workingHours !== null && <WeekPresets onSelect={changeWeek} />}
-      <PlainList>
-        <AwaySwitch isOn={awayField.value} onChange={awayField.onChange} />
-        <SwitchRow
-          icon="weather-night"
-          title={t('nightCalls.title')}
-          subtitle={t('nightCalls.hint', {
-            hours: describeDailyHours(t, language, NIGHT_CALL_HOURS),
-          })}
-          isOn={Boolean(nightCallsField.value)}
-          onChange={nightCallsField.onChange}
-        />
-      </PlainList>
+        </PlainList>
+      </FormLock>
       {editedDayIndex !== null && (
         <DaySheet
           week={week}

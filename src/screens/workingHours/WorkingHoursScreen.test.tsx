@@ -166,3 +166,19 @@ describe('when the provider becomes away while the hours are being edited', () =
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
+
+it('ignores a change while the save is pending', async () => {
+  renderForm().mockReturnValue(new Promise(() => {}));
+  await pressControl('Save');
+  await screen.findByRole('button', {name: 'Save', busy: true});
+
+  await pressControl(/^I am away/, 'switch');
+
+  expect(screen.getByRole('switch', {name: /^I am away/})).not.toBeChecked();
+});
+
+it('does not tell a Suspended provider that they stay listed', async () => {
+  renderComponent(<WorkingHoursForm provider={createProviderFixture({status: 'Suspended'})} />);
+
+  expect(await screen.findByRole('switch', {name: /^I am away/})).not.toHaveTextContent(/listed/);
+});

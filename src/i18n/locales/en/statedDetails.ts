@@ -13,7 +13,8 @@ export const statedDetailsMessages = {
     monthCount_one: '{{count, number}} month',
     monthCount_other: '{{count, number}} months',
     gender: 'Gender',
-    genderHint: 'Some customers look for a woman or a man. They find you only if you state it.',
+    genderHint:
+      'Some customers look for a woman or a man. Their filter matches you only if you state it.',
     notStated: 'Not stated',
     saved: 'Your prices and experience are saved',
     invalid: 'Correct the field marked in red',

@@ -14,7 +14,8 @@ export const statedDetailsMessages = {
     monthCount_one: '{{count, number}} ماه',
     monthCount_other: '{{count, number}} ماه',
     gender: 'جنسیت',
-    genderHint: 'بعضی مشتری‌ها دنبال متخصص خانم یا آقا می‌گردند. اگر بگویید، پیدایتان می‌کنند.',
+    genderHint:
+      'بعضی مشتری‌ها دنبال متخصص خانم یا آقا می‌گردند. فقط اگر بگویید، با فیلترشان جور درمی‌آیید.',
     notStated: 'نمی‌گویم',
     saved: 'قیمت و سابقه‌تان ذخیره شد',
     invalid: 'قسمتی را که قرمز شده اصلاح کنید',
