@@ -6,6 +6,12 @@ it('ranks the typed spelling above a name that sounds alike', () => {
   expect(rankNameMatches(entries, 'محمدی', false).entries).toEqual([entries[1], entries[0]]);
 });
 
+it('ranks the typed word above a longer word that starts with it', () => {
+  const entries = [{displayName: 'علی احمدیان'}, {displayName: 'رضا احمدی'}];
+
+  expect(rankNameMatches(entries, 'احمدی', false).entries).toEqual([entries[1], entries[0]]);
+});
+
 it('omits a name that only sounds like a service', () => {
   expect(rankNameMatches([{displayName: 'هادی کریمی'}], 'هود', true).entries).toEqual([]);
 });

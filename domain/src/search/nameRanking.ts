@@ -37,7 +37,8 @@ export function rankNameMatches<Entry extends {displayName: string}>(
     .sort(
       (first, second) =>
         Number(second.isSpelledAsTyped) - Number(first.isSpelledAsTyped) ||
-        Number(second.isFullName) - Number(first.isFullName),
+        Number(second.isFullName) - Number(first.isFullName) ||
+        Number(second.hasWholeWords) - Number(first.hasWholeWords),
     );
   return {
     entries: matches.map(match => match.entry),
