@@ -17,7 +17,7 @@ function renderMessagePage(page: PageContext, title: string, message: string): M
       <h1>${title}</h1>
       <p>${message}</p>
     </section>
-    ${renderStoreLinks(page)}
+    ${renderStoreLinks(page, 'button primary')}
   `;
   return renderLayout(page, {title, description: message, content});
 }

@@ -20,12 +20,15 @@ interface Page {
   content: Markup;
 }
 
-export function renderStoreLinks({language, text, settings}: PageContext): Markup | null {
+export function renderStoreLinks(
+  {language, text, settings}: PageContext,
+  buttonClass = 'button',
+): Markup | null {
   if (settings.stores.length === 0) {
     return null;
   }
   const links = settings.stores.map(
-    ({name, url}) => html`<a class="button" href="${url}">${name[language]}</a>`,
+    ({name, url}) => html`<a class="${buttonClass}" href="${url}">${name[language]}</a>`,
   );
   return html`<section>
     <h2>${text.storesTitle}</h2>

@@ -55,6 +55,7 @@ dd svg { color: var(--star); }
 .brand { font-size: 1.25rem; }
 .language { padding: 0 16px; border-radius: ${RADIUS.full}px; background: var(--surface); font-size: 0.875rem; }
 .summary { justify-items: center; gap: 6px; text-align: center; text-wrap: balance; }
+.summary > svg { margin-bottom: 10px; }
 .summary img { border-radius: 50%; background: var(--infoTint); }
 .button {
   flex-wrap: wrap; justify-content: center; gap: 0 8px; min-height: ${SIZE.control}px; padding: 4px 12px;

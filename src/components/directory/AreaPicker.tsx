@@ -37,6 +37,7 @@ interface AreaRowProps extends Omit<AreaPickerProps, 'city' | 'isDistrictOnly'> 
 }
 
 const MAX_RESULT_COUNT = 20;
+const EXAMPLE_DISTRICT_COUNT = 3;
 
 function AreaRow({
   areaIds,
@@ -83,10 +84,13 @@ export function AreaPicker({city, isDistrictOnly, ...rowProps}: AreaPickerProps)
     return renderArea(getContainingAreaIds(district), name[language], zoneName);
   }
 
-  function renderDistrictsOfZone(zoneNumber: number | null): ReactElement[] {
-    return city.districts
-      .filter(district => district.zoneNumber === zoneNumber)
-      .map(renderDistrict);
+  function listDistrictsOfZone(zoneNumber: number | null): District[] {
+    return city.districts.filter(district => district.zoneNumber === zoneNumber);
+  }
+
+  function describeZone(zoneNumber: number): string {
+    const examples = listDistrictsOfZone(zoneNumber).slice(0, EXAMPLE_DISTRICT_COUNT);
+    return `${examples.map(({name}) => name[language]).join(t('common.listSeparator'))}…`;
   }
 
   return (
@@ -106,16 +110,17 @@ export function AreaPicker({city, isDistrictOnly, ...rowProps}: AreaPickerProps)
             <ExpandableRow
               key={zoneNumber}
               title={t('areas.zone', {zoneNumber})}
+              subtitle={describeZone(zoneNumber)}
               value={rowProps.formatAreaCount?.(getZoneAreaId(zoneNumber))}>
               {!isDistrictOnly &&
                 renderArea(
                   [getZoneAreaId(zoneNumber), WHOLE_CITY_AREA_ID],
                   t('areas.wholeZone', {zoneNumber}),
                 )}
-              {renderDistrictsOfZone(zoneNumber)}
+              {listDistrictsOfZone(zoneNumber).map(renderDistrict)}
             </ExpandableRow>
           ))}
-          {renderDistrictsOfZone(null)}
+          {listDistrictsOfZone(null).map(renderDistrict)}
         </ListCard>
       )}
     </Column>

@@ -13,7 +13,7 @@ import {Column, Row} from '../layout/Layout';
 import {Avatar} from '../media/Avatar';
 import {VerifiedName} from './VerifiedName';
 
-const AVATAR_SIZE = 56;
+export const CARD_AVATAR_SIZE = 56;
 // Thresholds of the window width divided by the font scale.
 const MIN_WIDTH_FOR_HEADING_NAME = 360;
 const MIN_WIDTH_FOR_INLINE_DETAILS = 270;
@@ -77,7 +77,7 @@ export function CallableCard({
         }}
         style={styles.content}>
         <Row gap="md" style={styles.summary}>
-          <Avatar name={entry.displayName} photoKey={entry.photoKey} size={AVATAR_SIZE} />
+          <Avatar name={entry.displayName} photoKey={entry.photoKey} size={CARD_AVATAR_SIZE} />
           <Column fill style={styles.identity}>
             {hasInlineName && name}
             {hasInlineDetails && details}
@@ -103,7 +103,11 @@ const useStyles = createThemedStyles(({colors}) => ({
   card: {gap: 0, padding: 0},
   content: {gap: SPACE.sm, padding: SPACE.md},
   summary: {alignItems: 'flex-start', paddingEnd: SIZE.control + SPACE.xs},
-  identity: {justifyContent: 'center', minHeight: AVATAR_SIZE},
-  call: {position: 'absolute', top: SPACE.md + (AVATAR_SIZE - SIZE.control) / 2, end: SPACE.md},
+  identity: {justifyContent: 'center', minHeight: CARD_AVATAR_SIZE},
+  call: {
+    position: 'absolute',
+    top: SPACE.md + (CARD_AVATAR_SIZE - SIZE.control) / 2,
+    end: SPACE.md,
+  },
   mutedCall: {borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
 }));

@@ -15,7 +15,7 @@ export function PriceLabel({price, isAttributed}: PriceLabelProps): ReactElement
   return (
     <Text variant="label" color="textSecondary">
       {t(isAttributed ? 'prices.quotedFrom' : 'prices.from')}{' '}
-      <Text variant="label" weight="bold">
+      <Text variant={isAttributed ? 'label' : 'body'} weight="bold">
         {formatAmount(price.amountToman, language)}
       </Text>{' '}
       {t('prices.suffix', {unit: t(`prices.units.${price.unit}`)})}

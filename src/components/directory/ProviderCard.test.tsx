@@ -79,11 +79,11 @@ it.each([
   ['trade', 'Approved', ['Trade license']],
   ['trade', 'Pending', []],
   ['other', 'Approved', ['Licensed']],
-  ['criminalRecord', 'Approved', ['Criminal-record certificate']],
+  ['criminalRecord', 'Approved', ['Police clearance']],
 ])('gives a %s license that is %s the badges %j', async (type, status, expectedLabels) => {
   await renderCard({licenses: [{id: 'l1', title: 'Carpentry', type, status}]});
 
-  expect(screen.queryAllByText(/license|certificate/i).map(badge => badge.props.children)).toEqual(
+  expect(screen.queryAllByText(/license|certificate|clearance/i).map(badge => badge.props.children)).toEqual(
     expectedLabels,
   );
 });

@@ -80,6 +80,6 @@ export function ProviderCardFooter({
 
 const styles = StyleSheet.create({
   items: {columnGap: SPACE.sm, rowGap: SPACE.xs},
-  footer: {justifyContent: 'space-between'},
+  footer: {justifyContent: 'space-between', rowGap: SPACE.sm},
   price: {columnGap: SPACE.xs},
 });

@@ -19,7 +19,7 @@ export function RemovableChips({chips}: {chips: RemovableChip[]}): ReactElement 
       {chips.map(({label, onRemove}) => (
         <Chip
           key={label}
-          isSelected
+          isTinted
           trailingIcon="close"
           label={label}
           aria-label={t('search.removePreference', {label})}

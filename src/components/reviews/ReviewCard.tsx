@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
 import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
+import {useOwnProviderId} from '../../store/sessionStore';
 import {RADIUS, SPACE, createThemedStyles, useHasRoomForIcon} from '../../theme';
 import {Icon} from '../art/Icon';
 import {Avatar} from '../media/Avatar';
@@ -26,6 +27,7 @@ export function ReviewCard({review, trailing, children}: ReviewCardProps): React
   const {t, language} = useLocale();
   const styles = useStyles();
   const hasRoomForAvatar = useHasRoomForIcon();
+  const isOwnReply = useOwnProviderId() === review.providerId;
   const authorName = review.authorName ?? t('providerPage.formerUser');
   const day = describeDay(t, language, review.createdAt, useNow());
   return (
@@ -52,7 +54,7 @@ export function ReviewCard({review, trailing, children}: ReviewCardProps): React
       {review.reply !== null && (
         <View style={styles.reply}>
           <Text variant="label" weight="bold" color="textSecondary">
-            {t('providerPage.providerReply')}
+            {t(isOwnReply ? 'providerReviews.replyLabel' : 'providerPage.providerReply')}
           </Text>
           {review.isReplyOutdated && (
             <Row gap="xs">

@@ -86,7 +86,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     marginBottom: SPACE.xs,
     borderRadius: SPACE.sm,
     backgroundColor: colors.info,
-    opacity: 0.35,
+    opacity: 0.65,
   },
   todayBar: {opacity: 1},
 }));

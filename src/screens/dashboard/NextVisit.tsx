@@ -20,7 +20,8 @@ import {useVisibleAddress} from '../../hooks/followUps/useAddress';
 import {useExternalApps} from '../../hooks/followUps/useExternalApps';
 import {useEntryCustomer, type OtherParty} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
-import {describeTimeUntil} from '../../i18n/describeSchedule';
+import {describeTimeUntil, isPhoneInOtherZone} from '../../i18n/describeSchedule';
+import {joinTexts} from '../../i18n/joinTexts';
 import type {Destination} from '../../services/externalUrls';
 import {useNow} from '../../store/clockStore';
 import {SPACE, useFontScale} from '../../theme';
@@ -55,7 +56,10 @@ function VisitBlock({
             {t('dashboard.nextVisit')}
           </Text>
           <Text variant="label" color="onLead">
-            {describeTimeUntil(t, language, visit.scheduledAt, useNow())}
+            {joinTexts(t, [
+              describeTimeUntil(t, language, visit.scheduledAt, useNow()),
+              isPhoneInOtherZone(visit.scheduledAt) && t('followUps.tehranTime'),
+            ])}
           </Text>
         </Row>
         <Row wrap style={styles.details}>

@@ -27,7 +27,7 @@ export function StatusCard({status, reason}: StatusCardProps): ReactElement {
         <DecisionReason reason={reason} />
         {status === 'Suspended' && (
           <Button
-            variant="outline"
+            variant="leadSecondary"
             icon="message-text-outline"
             label={t('common.messageSupport')}
             onPress={() => navigation.navigate('SupportChat')}

@@ -31,7 +31,12 @@ export function GalleryGridScreen({route}: RootScreenProps<'GalleryGrid'>): Reac
           <View key={item.id} style={styles.cell}>
             <PhotoTile item={item} index={index} size={SMALL_PHOTO_SIZE} style={styles.tile} />
             {item.caption ? (
-              <UserText aria-hidden variant="caption" color="textSecondary" numberOfLines={2}>
+              <UserText
+                aria-hidden
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={2}
+                style={styles.caption}>
                 {item.caption}
               </UserText>
             ) : null}
@@ -53,5 +58,6 @@ export function GalleryGridScreen({route}: RootScreenProps<'GalleryGrid'>): Reac
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md, marginHorizontal: -SPACE.xs},
   cell: {width: '50%', gap: SPACE.xs, paddingHorizontal: SPACE.xs},
+  caption: {paddingHorizontal: SPACE.sm},
   tile: {aspectRatio: 4 / 3, borderRadius: RADIUS.control, overflow: 'hidden'},
 });

@@ -5,7 +5,7 @@ import {BackButton, Header, SkyHeader} from '../../components/layout/Header';
 import {IconButton} from '../../components/controls/IconButton';
 import {Row} from '../../components/layout/Layout';
 import {ErrorBanner} from '../../components/feedback/ErrorBanner';
-import {Spinner} from '../../components/feedback/Spinner';
+import {Skeleton, SkeletonBlock} from '../../components/feedback/Skeleton';
 import {Screen, ScrollScreen} from '../../components/layout/Screen';
 import {Text} from '../../components/text/Text';
 import {usePortfolio} from '../../hooks/directory/usePortfolio';
@@ -15,6 +15,8 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {MAX_PINNED_FONT_SCALE, SPACE, THEMES, ThemeContext} from '../../theme';
 import {EmptyGallery} from './EmptyGallery';
 import {ZoomablePhoto} from './ZoomablePhoto';
+
+const PLACEHOLDER_HEIGHT = 240;
 
 /** A full-screen viewer for a portfolio, dark in both themes. */
 export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement {
@@ -51,7 +53,9 @@ export function GalleryScreen({route}: RootScreenProps<'Gallery'>): ReactElement
         ) : (
           <View style={styles.status}>
             {query.isFetching ? (
-              <Spinner />
+              <Skeleton>
+                <SkeletonBlock height={PLACEHOLDER_HEIGHT} />
+              </Skeleton>
             ) : (
               <ErrorBanner error={query.error} onRetry={() => query.refetch()} />
             )}

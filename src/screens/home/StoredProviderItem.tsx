@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '../../components/controls/IconButton';
-import {CardListSkeleton} from '../../components/feedback/Skeleton';
+import {ProviderListSkeleton} from '../../components/directory/ProviderListSkeleton';
 import {ListCard} from '../../components/layout/Card';
 import {ListRow} from '../../components/layout/ListRow';
 import type {Revalidation} from '../../hooks/directory/useProviderEntry';
@@ -26,7 +26,7 @@ interface StoredProviderItemProps {
 function MissingRecordRow({revalidation}: {revalidation: Revalidation}): ReactElement {
   const {t} = useLocale();
   if (!revalidation.error) {
-    return <CardListSkeleton count={1} />;
+    return <ProviderListSkeleton count={1} />;
   }
   return (
     <ListCard>

@@ -8,6 +8,7 @@ import {ListRow} from '../../components/layout/ListRow';
 import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useLocale} from '../../hooks/useLocale';
 import type {HomeScreenProps} from '../../navigation/routes';
+import {SPACE} from '../../theme';
 
 interface UnlistedProviderCardProps {
   /** The provider's last known primary skill. */
@@ -57,4 +58,4 @@ export function UnlistedProviderCard({
   );
 }
 
-const styles = StyleSheet.create({link: {justifyContent: 'flex-start'}});
+const styles = StyleSheet.create({link: {justifyContent: 'flex-start', paddingVertical: SPACE.sm}});

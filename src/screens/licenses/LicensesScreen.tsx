@@ -57,22 +57,25 @@ function LicenseList({licenses}: {licenses: License[]}): ReactElement {
     );
   }
   const approvedCount = licenses.filter(({status}) => status === 'Approved').length;
+  const isAllRejected = licenses.every(({status}) => status === 'Rejected');
   const sortedLicenses = [...licenses].sort((first, second) => second.createdAt - first.createdAt);
   return (
     <>
-      <LeadCallout
-        tone="info"
-        icon="certificate"
-        title={
-          approvedCount > 0
-            ? t('dashboard.menu.confirmedLicenseCount', {
-                value: approvedCount,
-                total: licenses.length,
-              })
-            : t('licenseManager.noneConfirmed')
-        }
-        message={t('licenseManager.hint')}
-      />
+      {!isAllRejected && (
+        <LeadCallout
+          tone="info"
+          icon="certificate"
+          title={
+            approvedCount > 0
+              ? t('dashboard.menu.confirmedLicenseCount', {
+                  value: approvedCount,
+                  total: licenses.length,
+                })
+              : t('licenseManager.noneConfirmed')
+          }
+          message={t('licenseManager.hint')}
+        />
+      )}
       {sortedLicenses.map(license => (
         <LicenseCard key={license.id} license={license} />
       ))}

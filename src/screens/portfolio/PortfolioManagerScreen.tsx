@@ -57,7 +57,7 @@ export function PortfolioManagerScreen(): ReactElement {
               <Chip
                 icon={isEditing ? 'check' : 'pencil-outline'}
                 label={t(isEditing ? 'portfolioManager.finishEditing' : 'portfolioManager.edit')}
-                isSelected={isEditing}
+                isTinted={isEditing}
                 onPress={() => setIsEditing(!isEditing)}
               />
             )

@@ -18,6 +18,7 @@ interface ProfilePreviewProps {
 }
 
 const AVATAR_SIZE = 88;
+const PENCIL_SIZE = 20;
 
 /** The photo, name and description as on the provider's page. Each opens its step. */
 export function ProfilePreview({values, disabled, onPressStep}: ProfilePreviewProps): ReactElement {
@@ -46,7 +47,12 @@ export function ProfilePreview({values, disabled, onPressStep}: ProfilePreviewPr
           <Text variant="title" align="center">
             {name}
           </Text>
-          <Icon name="pencil-outline" size={20} color="textSecondary" />
+          <Icon
+            name="pencil-outline"
+            size={PENCIL_SIZE}
+            allowFontScaling={false}
+            color="textSecondary"
+          />
         </Row>
         <Text variant="label" color="textSecondary" align="center" numberOfLines={2}>
           {values.description.trim().replace(/\s+/g, ' ')}
@@ -76,5 +82,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.primary,
   },
   about: {paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg},
-  nameRow: {justifyContent: 'center'},
+  // The padding balances the pencil, so that the name is centred.
+  nameRow: {justifyContent: 'center', paddingStart: PENCIL_SIZE + SPACE.sm},
 }));

@@ -2,6 +2,7 @@ import {SORT_ORDERS, hasExcludingFilter, type SortOrder} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Chip} from '../../components/controls/Chip';
+import {IconButton} from '../../components/controls/IconButton';
 import {Row} from '../../components/layout/Layout';
 import {OptionSheet} from '../../components/overlays/OptionSheet';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -16,6 +17,8 @@ interface FilterBarProps extends FilterProps {
 
 // Below this ratio of window width to font scale, chips with icons do not fit in one row.
 const MIN_WIDTH_FOR_ICONS = 360;
+// Below this ratio, three labels do not.
+const MIN_WIDTH_FOR_FILTERS_LABEL = 240;
 
 export function FilterBar({
   sortOrder,
@@ -26,7 +29,9 @@ export function FilterBar({
   const {t} = useLocale();
   const sortSheet = useDisclosure();
   const filterSheet = useDisclosure();
-  const hasIcons = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_ICONS;
+  const scaledWidth = useWindowDimensions().width / useFontScale();
+  const hasIcons = scaledWidth >= MIN_WIDTH_FOR_ICONS;
+  const hasSheetFilter = hasExcludingFilter({...filters, isOpenNow: false});
   const sortName = t(`providerList.sortOrders.${sortOrder}`);
 
   return (
@@ -47,13 +52,22 @@ export function FilterBar({
           onPress={() => onChangeFilters({...filters, isOpenNow: !filters.isOpenNow})}
           style={styles.chip}
         />
-        <Chip
-          icon={hasIcons ? 'tune-variant' : undefined}
-          label={t('providerList.filters')}
-          isSelected={hasExcludingFilter({...filters, isOpenNow: false})}
-          onPress={filterSheet.onOpen}
-          style={styles.chip}
-        />
+        {scaledWidth < MIN_WIDTH_FOR_FILTERS_LABEL ? (
+          <IconButton
+            icon="tune-variant"
+            variant={hasSheetFilter ? 'tinted' : 'surface'}
+            label={t('providerList.filters')}
+            onPress={filterSheet.onOpen}
+          />
+        ) : (
+          <Chip
+            icon={hasIcons ? 'tune-variant' : undefined}
+            label={t('providerList.filters')}
+            isSelected={hasSheetFilter}
+            onPress={filterSheet.onOpen}
+            style={styles.chip}
+          />
+        )}
       </Row>
       <OptionSheet
         {...sortSheet}

@@ -12,7 +12,7 @@ import {IconButton} from '../../components/controls/IconButton';
 import {FailedWrites} from '../../components/feedback/FailedWrites';
 import {QueryBoundary} from '../../components/feedback/QueryBoundary';
 import {Screen} from '../../components/layout/Screen';
-import {CardListSkeleton} from '../../components/feedback/Skeleton';
+import {ProviderListSkeleton} from '../../components/directory/ProviderListSkeleton';
 import {StaleDataBanner} from '../../components/feedback/StaleDataBanner';
 import {useCallCandidates} from '../../hooks/contacts/useLastCall';
 import {useCategory, useCity} from '../../hooks/directory/useCatalog';
@@ -132,7 +132,7 @@ function ProviderList({navigation, route}: HomeScreenProps<'ProviderList'>): Rea
           </>
         }
         ListEmptyComponent={
-          <QueryBoundary query={query} skeleton={<CardListSkeleton />}>
+          <QueryBoundary query={query} skeleton={<ProviderListSkeleton />}>
             {() => !query.isPartial && <EmptyProviderList category={category} />}
           </QueryBoundary>
         }

@@ -5,12 +5,16 @@ import {Badge} from '../../components/feedback/Badge';
 import {Row} from '../../components/layout/Layout';
 import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
-import {SPACE} from '../../theme';
+import {SPACE, useFontScale} from '../../theme';
 import {PageSection} from './PageSection';
 import {VerificationBadge} from './VerificationBadge';
 
+// With less width for the title, the status wraps below it.
+const MIN_TITLE_WIDTH = 110;
+
 export function LicenseSection({licenses}: {licenses: LicenseSummary[]}): ReactElement | null {
   const {t} = useLocale();
+  const flexBasis = MIN_TITLE_WIDTH * useFontScale();
   if (licenses.length === 0) {
     return null;
   }
@@ -28,7 +32,9 @@ export function LicenseSection({licenses}: {licenses: LicenseSummary[]}): ReactE
       )}
       {licenses.map(({id, title, status}) => (
         <Row key={id} accessible wrap style={styles.license}>
-          <Text weight="medium">{title}</Text>
+          <Text weight="medium" style={[styles.title, {flexBasis}]}>
+            {title}
+          </Text>
           {status === 'Approved' ? (
             <Badge tone="primary" icon="check" label={t('providerPage.licenseApproved')} />
           ) : (
@@ -42,6 +48,7 @@ export function LicenseSection({licenses}: {licenses: LicenseSummary[]}): ReactE
 
 const styles = StyleSheet.create({
   badges: {columnGap: SPACE.sm, paddingBottom: SPACE.xs},
+  title: {flexGrow: 1},
   license: {
     justifyContent: 'space-between',
     columnGap: SPACE.md,

@@ -9,7 +9,8 @@ import {Text} from '../../components/text/Text';
 import {useCatalogNames} from '../../hooks/directory/useCatalogNames';
 import {useDevicePosition} from '../../hooks/directory/useDevicePosition';
 import {useLocale} from '../../hooks/useLocale';
-import {RADIUS, SPACE, createThemedStyles} from '../../theme';
+import {useOwnProviderId} from '../../store/sessionStore';
+import {RADIUS, SIZE, SPACE, createThemedStyles} from '../../theme';
 import {VerificationBadge} from './VerificationBadge';
 
 interface ProviderSummaryProps {
@@ -25,13 +26,14 @@ export function ProviderSummary({entry, isVerified}: ProviderSummaryProps): Reac
   const styles = useStyles();
   const {getAreaName, getSkillNames} = useCatalogNames();
   const distanceKm = getListingDistanceKm(entry, useDevicePosition().position);
+  const isOwner = useOwnProviderId() === entry.id;
   const district = getAreaName(entry.cityId, entry.baseDistrictId);
   return (
     <Column>
       <View style={styles.avatarFrame}>
         <Avatar name={entry.displayName} photoKey={entry.photoKey} size={AVATAR_SIZE} />
       </View>
-      <Row wrap style={styles.line}>
+      <Row wrap style={[styles.line, styles.nameLine]}>
         <Text role="heading" variant="title">
           {entry.displayName}
         </Text>
@@ -46,7 +48,7 @@ export function ProviderSummary({entry, isVerified}: ProviderSummaryProps): Reac
           <Row gap="xs">
             <Icon name="map-marker-outline" size={16} color="textSecondary" />
             <Text variant="caption" color="textSecondary">
-              {distanceKm === null
+              {distanceKm === null || isOwner
                 ? district
                 : t('providerPage.districtWithDistance', {district, distanceKm})}
             </Text>
@@ -66,4 +68,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   line: {columnGap: SPACE.sm},
+  nameLine: {minHeight: SIZE.touchTarget},
 }));

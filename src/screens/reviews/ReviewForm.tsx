@@ -69,7 +69,7 @@ export function ReviewForm({providerId, provider, eligibility}: ReviewFormProps)
       }
       footer={
         <OnlineSubmitButton
-          label={t('writeReview.submit')}
+          label={t(existingReview ? 'writeReview.submitEdit' : 'writeReview.submit')}
           offlineMessage={t('writeReview.offline')}
           mutation={submission}
           disabled={isDisabled}

@@ -8,7 +8,7 @@ import {
 import {useNavigation} from '@react-navigation/native';
 import {memo, useCallback, type ReactElement} from 'react';
 import {EmptyState} from '../../components/feedback/EmptyState';
-import {CardListSkeleton} from '../../components/feedback/Skeleton';
+import {ProviderListSkeleton} from '../../components/directory/ProviderListSkeleton';
 import {Column} from '../../components/layout/Layout';
 import {useCatalog} from '../../hooks/directory/useCatalog';
 import {useNameSearch} from '../../hooks/directory/useNameSearch';
@@ -49,6 +49,9 @@ export const SearchResults = memo(function SearchResults({
     hasFullNameMatch || (hasWholeWordMatch && !hasCatalogWord(getSearchIndex(), query));
   const storeQuery = useCallback(() => addRecentQuery(query), [query]);
   const isEmpty = !hasCategories && entries.length === 0;
+  const hasNameSearchFailed = !nameSearch.hasServerAnswer && nameSearch.pages.query.isLoadingError;
+  const noMatchKey =
+    preferences.areaId || preferences.gender ? 'search.addService' : 'search.noMatch';
   const nameResults = (
     <NameResults entries={entries} nameSearch={nameSearch} onSelectResult={storeQuery} />
   );
@@ -65,15 +68,13 @@ export const SearchResults = memo(function SearchResults({
         />
       )}
       {!isNameQuery && nameResults}
-      {isEmpty && nameSearch.isAwaitingServer && <CardListSkeleton count={1} />}
+      {isEmpty && nameSearch.isAwaitingServer && <ProviderListSkeleton count={1} />}
       {isEmpty && !nameSearch.isAwaitingServer && (
         // The wrapper keeps the message at the top, because the keyboard covers the screen's centre.
         <Column>
           <EmptyState
-            icon="text-search"
-            title={t(
-              preferences.areaId || preferences.gender ? 'search.addService' : 'search.noMatch',
-            )}
+            icon={hasNameSearchFailed ? 'wifi-off' : 'text-search'}
+            title={t(hasNameSearchFailed ? 'search.namesOffline' : noMatchKey)}
             action={{
               label: t('search.browseCategories'),
               icon: 'view-grid-outline',

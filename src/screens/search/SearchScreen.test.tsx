@@ -171,6 +171,15 @@ describe('with the backend', () => {
     expect(await screen.findByText(/^Could not connect/)).toHaveTextContent(/lists and pages/);
   });
 
+  it('does not report a name as unmatched when the server could not be asked', async () => {
+    const app = await launchAndSearch('ahmadi');
+    await app.restartApp({isOnline: false});
+
+    await enterQuery('tahmasebi');
+
+    expect(await screen.findByText('Searching by name needs a connection')).toBeOnTheScreen();
+  });
+
   it('keeps a query that led to a result across a restart', async () => {
     const app = await launchAndSearch('water heter');
     await pressControl(/^Wall water heater repair/);

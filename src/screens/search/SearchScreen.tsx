@@ -7,6 +7,7 @@ import {Header} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {useCategorySearch, useQueryInterpretation} from '../../hooks/directory/useSearch';
 import {useLocale} from '../../hooks/useLocale';
+import {useHasRoomForIcon} from '../../theme';
 import {PreferenceChips} from './PreferenceChips';
 import {SafetyCard} from './SafetyCard';
 import {SearchResults} from './SearchResults';
@@ -23,6 +24,7 @@ export function SearchScreen(): ReactElement {
   const {safetyTopic, preferences, removePreference} = useQueryInterpretation(query);
   const isSearchable =
     query.length >= SEARCH_QUERY_LENGTH.min && query.length <= SEARCH_QUERY_LENGTH.max;
+  const hasRoomForExample = useHasRoomForIcon();
   const categories = useCategorySearch(query);
 
   return (
@@ -33,7 +35,7 @@ export function SearchScreen(): ReactElement {
             <SearchField
               autoFocus
               label={t('search.title')}
-              placeholder={t('search.placeholder')}
+              placeholder={t(hasRoomForExample ? 'search.placeholder' : 'search.title')}
               value={text}
               onChangeText={setText}
             />

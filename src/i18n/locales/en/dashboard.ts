@@ -81,7 +81,7 @@ export const dashboardMessages = {
   },
   workingHours: {
     away: 'I am away',
-    awayHint: 'It marks you as away, without hiding you.',
+    awayHint: 'Turn on to show as away. It does not hide you.',
     quickFill: 'Fill the week in one tap',
     presets: {
       workWeek: 'Sat to Thu, 8 to 18',

@@ -4,7 +4,7 @@ export const directoryMessages = {
     from: 'From',
     quotedFrom: 'Quotes from',
     suffix: 'toman {{unit}}',
-    placeholder: 'Such as 300,000',
+    placeholder: 'e.g. 300,000',
     units: {
       visit: 'per visit',
       hour: 'per hour',
@@ -17,7 +17,7 @@ export const directoryMessages = {
   licenseTypes: {
     trade: 'Trade license',
     vocational: 'Vocational certificate',
-    criminalRecord: 'Criminal-record certificate',
+    criminalRecord: 'Police clearance',
     other: 'Other license',
   },
   genders: {female: 'Woman', male: 'Man'},
@@ -38,6 +38,7 @@ export const directoryMessages = {
     browseCategories: 'Browse categories',
     namesUnavailable:
       'Could not connect. Names come only from lists and pages stored on this phone.',
+    namesOffline: 'Searching by name needs a connection',
     nameMatches: 'Specialists with this name',
     moreCategories: 'More categories',
     showMore: 'Show more',
@@ -64,7 +65,7 @@ export const directoryMessages = {
     title: 'Safety first',
     gas: {
       advice:
-        'Do not touch a switch or light a flame. If it is quick, shut the gas valve and open a window. Get everyone into fresh air and call from outside. If anyone feels unwell, call 115.',
+        'Do not touch a switch or light a flame. If they are within reach, shut the gas valve and open a window. Get everyone into fresh air and call from outside. If anyone feels unwell, call 115.',
       call: 'Gas emergency {{phone, number}}',
     },
     fire: {

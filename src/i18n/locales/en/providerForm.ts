@@ -14,7 +14,7 @@ export const providerFormMessages = {
       districts: {
         label: 'Districts',
         title: 'Where do you work?',
-        hint: 'Customers close to you see you first.',
+        hint: 'Nearby customers see you first.',
       },
       about: {
         label: 'Name and description',

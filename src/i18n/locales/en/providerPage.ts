@@ -11,7 +11,7 @@ export const providerPageMessages = {
     shareText: '{{name}}\n{{skill}}\n{{phone}}\nMore on Havali:\n{{link}}',
     reportProvider: 'Report this specialist',
     reportReview: 'Report this review',
-    notRated: 'no rating yet',
+    notRated: 'no rating',
     followUpsDone_one: 'job done',
     followUpsDone_other: 'jobs done',
     registrationYear: 'joined Havali',
@@ -79,7 +79,7 @@ export const providerPageMessages = {
       vocational:
         'Havali has seen a photo of this specialist’s vocational certificate. Its title on this page says which skill it covers.',
       criminalRecord:
-        'Havali has seen a photo of this specialist’s criminal-record certificate. It describes only the day on which it was issued.',
+        'Havali has seen a photo of this specialist’s police clearance certificate. It describes only the day on which it was issued.',
       other: 'Havali has seen a photo of each document that is marked Confirmed on this page.',
     },
     notChecked: {
@@ -88,7 +88,7 @@ export const providerPageMessages = {
     },
     price: {
       title: 'Agree on the price first',
-      text: 'Ask about labour, parts and the call-out fee before work starts.',
+      text: 'Ask about the work, parts and the call-out fee before work starts.',
     },
     deposit: {
       title: 'Pay no deposit to a stranger',

@@ -10,6 +10,7 @@ export const reviewsMessages = {
     textPlaceholder: 'Were they on time? Was the price as agreed? Would you call them again?',
     publicHint: 'Everyone can see your review and your name. You can edit it later.',
     submit: 'Post review',
+    submitEdit: 'Save changes',
     saved: 'Your review is saved. Thank you!',
     savedHidden: 'Your review is saved, but Havali keeps it hidden.',
     offline: 'Connect to the internet to write a review.',

@@ -1,7 +1,7 @@
 export const statedDetailsMessages = {
   statedDetails: {
     title: 'Prices and experience',
-    hint: 'All of this is optional. Customers see it as your own word.',
+    hint: 'All of this is optional. Customers see that it comes from you.',
     pricesHeading: 'Starting prices, in toman',
     unit: 'Unit',
     renew: 'This price still holds today',

@@ -38,6 +38,7 @@ export const directoryMessages = {
     browseCategories: 'دیدن همهٔ دسته‌ها',
     namesUnavailable:
       'ارتباط برقرار نشد؛ نام‌ها را فقط در فهرست‌ها و صفحه‌های ذخیره‌شده روی گوشی گشتیم.',
+    namesOffline: 'جست‌وجوی نام، اینترنت می‌خواهد',
     nameMatches: 'متخصص‌هایی با این نام',
     moreCategories: 'دسته‌های دیگر',
     showMore: 'نمایش بیشتر',
