@@ -28,6 +28,8 @@ export interface SignInState {
   lastVerification?: Verification;
   /** Wrong codes since the last successful sign-in or lock. */
   failedAttemptCount: number;
+  /** Identifies the last wrong request and the codes that it was checked against. */
+  lastFailureKey?: string;
   lockedUntil: EpochMs;
 }
 

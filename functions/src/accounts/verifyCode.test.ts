@@ -9,6 +9,8 @@ import {
 } from '../../../test/support/signInCodes';
 import {createTestContext} from '../../../test/support/testContext';
 
+const ATTEMPT = {attemptId: 'attempt-1'};
+
 async function createContextWithCode(failedAttemptCount = 0) {
   const context = createTestContext();
   const code = await receiveCode(context);
@@ -72,8 +74,6 @@ describe('verifyCode', () => {
 });
 
 describe('verifyCode after a lost response', () => {
-  const ATTEMPT = {attemptId: 'attempt-1'};
-
   it('signs the same attempt in again, even after the code has expired', async () => {
     const {context, code} = await createContextWithCode();
     const {userId} = await callVerifyCode(context, code, ATTEMPT);
@@ -134,6 +134,34 @@ describe('the attempt count', () => {
 
     const outcomes = errors.map(error => error.details.remainingAttemptCount ?? error.code);
     expect(outcomes.sort()).toEqual([1, 2, 3, 4, ...Array(16).fill('signInLocked')]);
+  });
+
+  it('counts a repeated request with a wrong code once', async () => {
+    const {context, code} = await createContextWithCode();
+    const sendRequest = () => callVerifyCode(context, createWrongCode(code), ATTEMPT);
+    await expect(sendRequest()).rejects.toThrow();
+
+    await expect(sendRequest()).rejects.toMatchObject({details: {remainingAttemptCount: 4}});
+  });
+
+  it('counts another wrong code with the same attemptId', async () => {
+    const {context, code} = await createContextWithCode();
+    await expect(callVerifyCode(context, createWrongCode(code), ATTEMPT)).rejects.toThrow();
+    const otherCode = code === '222222' ? '333333' : '222222';
+
+    await expect(callVerifyCode(context, otherCode, ATTEMPT)).rejects.toMatchObject({
+      details: {remainingAttemptCount: 3},
+    });
+  });
+
+  it('counts a repeated request again after a resend', async () => {
+    const {context, code} = await createContextWithCode();
+    const sendRequest = () => callVerifyCode(context, createWrongCode(code), ATTEMPT);
+    await expect(sendRequest()).rejects.toThrow();
+    context.clock.advanceBy(MINUTE_MS);
+    await callRequestCode(context);
+
+    await expect(sendRequest()).rejects.toMatchObject({details: {remainingAttemptCount: 3}});
   });
 
   it('is not reset by a resend', async () => {

@@ -34,10 +34,14 @@ interface AttemptResult {
   language: Language | null;
 }
 
-function addFailedAttempt(state: SignInState, now: EpochMs): SignInState {
+/** A request that is repeated after a lost response tries nothing new, so it counts once. */
+function addFailedAttempt(state: SignInState, failureKey: string, now: EpochMs): SignInState {
+  if (failureKey === state.lastFailureKey) {
+    return state;
+  }
   const failedAttemptCount = state.failedAttemptCount + 1;
   return failedAttemptCount < MAX_SIGN_IN_ATTEMPT_COUNT
-    ? {...state, failedAttemptCount}
+    ? {...state, failedAttemptCount, lastFailureKey: failureKey}
     : {...INITIAL_SIGN_IN_STATE, lockedUntil: now + SIGN_IN_LOCK_DURATION_MS};
 }
 
@@ -64,7 +68,8 @@ function evaluateAttempt(
     timingSafeEqual(Buffer.from(codeHash), Buffer.from(hash)),
   );
   if (!matchedCode) {
-    return {nextState: addFailedAttempt(state, now), language: null};
+    const failureKey = [requestHash, ...validCodes.map(({hash}) => hash)].join(' ');
+    return {nextState: addFailedAttempt(state, failureKey, now), language: null};
   }
   const {language} = matchedCode;
   return {

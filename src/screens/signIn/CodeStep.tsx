@@ -41,8 +41,8 @@ export function CodeStep({
   const {t, language} = useLocale();
   const [code, setCode] = useState('');
   const createId = useCreateId();
-  // A used code works again only with the same `attemptId`, as after a lost response.
-  const [attemptId] = useState(() => createId());
+  // A request that repeats `attemptId`, as after a lost response, has the outcome of the first.
+  const [attemptId, setAttemptId] = useState(() => createId());
   const resend = useRequestCode(onCodeSent);
 
   useBackPress(onEditPhone, useIsFocused());
@@ -55,6 +55,7 @@ export function CodeStep({
         onError(error) {
           if (getErrorCode(error) === 'wrongCode') {
             setCode('');
+            setAttemptId(createId());
           }
         },
       },

@@ -133,7 +133,9 @@ describe('code step', () => {
 
     await fillWrongCode(code);
 
-    expect(await screen.findByText(/locked .* Try again in 10 minutes/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^This number is locked .* Try again in 10 minutes/),
+    ).toBeOnTheScreen();
   });
 
   it('reports an expired code', async () => {
@@ -143,7 +145,18 @@ describe('code step', () => {
 
     await fillField('Verification code', code);
 
-    expect(await screen.findByText('This code has expired. Request a new one.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('This code has expired or was already used. Request a new one.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('names the morning when registration is paused, which lasts until 03:30', async () => {
+    renderSignIn(() => ({resendAfterMs: 60_000, warning: 'registrationPaused'}));
+    await fillField('Mobile number', PHONE);
+
+    await pressControl('Send code');
+
+    expect(await screen.findByText(/try tomorrow morning\.$/)).toBeOnTheScreen();
   });
 
   it('shows a countdown instead of the resend button', async () => {

@@ -113,8 +113,8 @@ export const commonMessages = {
     rateLimited: 'Too many requests. Try again in {{duration}}.',
     invalidState: 'This has changed in the meantime, so that is no longer possible.',
     wrongCode: 'Wrong code. {{attempts}} left.',
-    codeExpired: 'This code has expired. Request a new one.',
-    signInLocked: 'Sign-in is locked after too many wrong codes. Try again in {{duration}}.',
+    codeExpired: 'This code has expired or was already used. Request a new one.',
+    signInLocked: 'This number is locked after too many wrong codes. Try again in {{duration}}.',
     sessionRevoked: 'This account’s number was changed. Sign in with the new number.',
     phoneInUse:
       'This number already has a Havali account. Use another number, or sign in with it and delete that account first.',

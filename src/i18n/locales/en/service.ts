@@ -11,6 +11,6 @@ export const serviceMessages = {
     recipient: 'For {{phone}}',
     deliveryUnconfirmed: 'The text may be late. If it does not arrive, request a new code.',
     registrationPaused:
-      'Sign-ups are paused today. If this number has no account, no code will come; try tomorrow.',
+      'Sign-ups are paused for now. If this number has no account, no code will come; try tomorrow morning.',
   },
 };
