@@ -16,8 +16,13 @@ export function useUnreadCountReset(isAtThreadEnd: boolean): void {
   const isOnline = useIsOnline();
   const isLastReplyVisible = isAtThreadEnd && isScreenFocused && isAppActive && isOnline;
   useEffect(() => {
-    if (isLastReplyVisible && unreadCount > 0) {
-      enqueuePreference(sync, 'unreadSupportCount', 0).catch(sync.reportError);
+    if (!isLastReplyVisible || unreadCount === 0) {
+      return undefined;
     }
+    enqueuePreference(sync, 'unreadSupportCount', 0).catch(sync.reportError);
+    return () => {
+      // A reset that is sent later would also clear the replies that have arrived meanwhile.
+      sync.outbox.removeItemsById('preference', ['unreadSupportCount']).catch(sync.reportError);
+    };
   }, [isLastReplyVisible, unreadCount, sync]);
 }

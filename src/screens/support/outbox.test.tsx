@@ -8,6 +8,7 @@ import {
 import {
   dropNextRequest,
   dropNextResponse,
+  failRequests,
   refuseNextRequest,
 } from '../../../test/app/interceptRequest';
 import {failStorageCalls} from '../../../test/app/phoneStorage';
@@ -74,9 +75,12 @@ it('does not lose a message when killed before the server receives it', async ()
 
 it('does not repeat a message when killed before its acknowledgement', async () => {
   const app = await launchOnEmptyThread();
-  dropNextResponse('sendSupportMessage');
+  await app.updateDevice({isOnline: false});
   await sendMessage('Hello');
-  await screen.findByText(/^Sent/);
+  dropNextResponse('sendSupportMessage');
+  // The thread stays closed, because its listener would acknowledge the message.
+  await app.restartApp({isOnline: true});
+  await expectStoredDocuments(app, 'supportMessages', [{text: 'Hello'}]);
 
   await app.restartApp();
 
@@ -91,6 +95,16 @@ it('shows a message once when the listener delivers it before its acknowledgemen
 
   await screen.findByText(/^Sent/);
   expect(screen.getAllByText('Hello')).toHaveLength(1);
+});
+
+it('removes a message from the outbox when the listener delivers it', async () => {
+  await launchOnEmptyThread();
+  failRequests('sendSupportMessage', {isHandledByServer: true});
+
+  await sendMessage('Hello');
+
+  await screen.findByText(/^Sent/);
+  await waitFor(() => expect(listOutboxItems('supportMessage')).toEqual([]));
 });
 
 it('shows offline a message that was sent while the thread was closed', async () => {

@@ -10,7 +10,7 @@ import {
   type OutboxKind,
   type OutboxWrite,
 } from './outboxItems';
-import type {OutboxState, SendStatus} from './outboxState';
+import {listItems, type OutboxState, type SendStatus} from './outboxState';
 
 type OutboxStorage = Pick<AsyncStorage, 'getAllKeys' | 'getMany' | 'setItem' | 'removeMany'>;
 
@@ -54,6 +54,16 @@ export class Outbox {
 
   removeItem(item: OutboxItem): Promise<void> {
     return this.changeItem(item, currentItem => this.deleteItems([currentItem]));
+  }
+
+  /** Removes the current account's items of `kind` that have one of `ids`. */
+  removeItemsById(kind: OutboxKind, ids: string[]): Promise<void> {
+    return this.runWhenLoaded(async () => {
+      const items = listItems(this.store.getState(), kind).filter(({id}) => ids.includes(id));
+      if (items.length > 0) {
+        await this.deleteItems(items);
+      }
+    });
   }
 
   removeAccountItems(accountId: string): Promise<void> {

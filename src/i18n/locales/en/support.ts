@@ -6,7 +6,7 @@ export const supportMessages = {
     messageLabel: 'Your message',
     send: 'Send',
     newReply: 'New reply',
-    unreadReply: 'Support has replied to your message.',
+    unreadReply: 'You have a new message from support.',
     readReply: 'Read it',
     statuses: {
       queued: 'Queued · waiting to send',
@@ -37,7 +37,7 @@ export const supportMessages = {
       reminders: {
         question: 'Why did I get no reminder?',
         answer:
-          'Only confirmed follow-ups have reminders. Notifications must be on in Profile. If the app cannot show a reminder, it comes by text message, so check your messages too.',
+          'Only follow-ups confirmed at least an hour ahead have reminders. Notifications must be on in Profile. If the app cannot show a reminder, it comes by text message, so check your messages too.',
       },
       complaints: {
         question: 'What if I am unhappy with a job?',
