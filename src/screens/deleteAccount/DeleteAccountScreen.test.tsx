@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {launchOnProfile} from '../../../test/app/account';
 import {dropNextResponse, failRequests} from '../../../test/app/interceptRequest';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {pressControl} from '../../../test/app/testApp';
 import {createUserFixture} from '../../../test/support/fixtures';
+import {setCalendarLink} from '../../store/followUpStore';
 import {DeleteAccountScreen} from './DeleteAccountScreen';
 
 async function launchOnDeleteAccount(overrides = {}) {
@@ -75,3 +76,14 @@ it.each([/^Your identity documents/, /^Jobs you added yourself/])(
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+it('says that every calendar event stays while calendar access is off', async () => {
+  renderComponent(<DeleteAccountScreen />, {
+    user: createUserFixture(),
+    deviceState: {calendarPermission: 'blocked'},
+  });
+
+  await act(async () => setCalendarLink('follow-up-1', {eventId: 'event-1', revision: 1}));
+
+  expect(await screen.findByText(/^All jobs that you added/)).toBeOnTheScreen();
+});

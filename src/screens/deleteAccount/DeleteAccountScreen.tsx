@@ -7,6 +7,7 @@ import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {Banner} from '../../components/feedback/Banner';
 import {useDeleteAccount} from '../../hooks/session/useDeleteAccount';
+import {useHasUnremovableEvents} from '../../hooks/session/useHasUnremovableEvents';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
 import {useOwnProviderId} from '../../store/sessionStore';
@@ -27,7 +28,6 @@ const RETAINED_DATA = [
   {name: 'reviews', icon: 'star-outline'},
   {name: 'records', icon: 'phone-outline'},
   {name: 'phoneHash', icon: 'shield-key-outline'},
-  {name: 'calendar', icon: 'calendar-outline'},
 ] as const;
 
 const RETAINED_PROVIDER_DATA = [{name: 'providerHistory', icon: 'history'}] as const;
@@ -38,7 +38,15 @@ export function DeleteAccountScreen(): ReactElement {
   const deletion = useDeleteAccount();
   const isProvider = useOwnProviderId() !== null;
   const erasedData = [...CUSTOMER_DATA, ...(isProvider ? PROVIDER_DATA : [])];
-  const retainedData = [...RETAINED_DATA, ...(isProvider ? RETAINED_PROVIDER_DATA : [])];
+  const calendarData = {
+    name: useHasUnremovableEvents() ? 'calendarWithoutAccess' : 'calendar',
+    icon: 'calendar-outline',
+  } as const;
+  const retainedData = [
+    ...RETAINED_DATA,
+    calendarData,
+    ...(isProvider ? RETAINED_PROVIDER_DATA : []),
+  ];
   return (
     <ScrollScreen
       header={<Header title={t('deleteAccount.title')} />}

@@ -9,18 +9,19 @@ export function NotificationRow(): ReactElement {
   const {t} = useLocale();
   const areNotificationsEnabled = useAreNotificationsEnabled();
   const {setNotificationsEnabled} = usePreferenceActions();
-  // The server sends SMS until it has received the change.
+  // The server follows the previous setting until it has received the change.
   const isChangeQueued = useOutboxItems('preference').some(
     ({id, failureCode}) => id === 'areNotificationsEnabled' && failureCode === null,
   );
   const offMessage = t(
     isChangeQueued ? 'profile.notificationsOffQueued' : 'profile.notificationsOff',
   );
+  const onMessage = isChangeQueued ? t('profile.notificationsOnQueued') : undefined;
   return (
     <SwitchRow
       icon="bell-outline"
       title={t('profile.notifications')}
-      subtitle={areNotificationsEnabled ? undefined : offMessage}
+      subtitle={areNotificationsEnabled ? onMessage : offMessage}
       isOn={areNotificationsEnabled}
       onChange={setNotificationsEnabled}
     />

@@ -2,6 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {pressControl} from '../../../test/app/testApp';
 import {createUserFixture} from '../../../test/support/fixtures';
+import {setCalendarLink} from '../../store/followUpStore';
 import {updateSession} from '../../store/sessionStore';
 import {ProfileScreen} from './ProfileScreen';
 
@@ -67,6 +68,14 @@ describe('notifications that are off', () => {
   });
 });
 
+it('warns of missing reminders while turning notifications on is queued', async () => {
+  renderProfile({areNotificationsEnabled: false});
+
+  await pressControl(/^Notifications/, 'switch');
+
+  expect(await screen.findByText(/reminders may not arrive/)).toBeOnTheScreen();
+});
+
 describe('the sign-out dialog', () => {
   async function openDialogWith(write) {
     const {sync} = renderProfile();
@@ -76,17 +85,35 @@ describe('the sign-out dialog', () => {
   }
 
   it.each([
-    ['supportMessage', {text: 'Hello'}, /^1 support message is not sent yet/],
-    ['contactEvent', {providerId: 'p1', installationId: 'i1', at: 1}, /^1 call is not recorded/],
-    ['contactClaim', {eventId: 'event-1'}, /^1 call is not recorded/],
-    ['portfolioItem', {fileName: 'a.jpg', imageKey: null}, /^1 photo is not uploaded/],
-    ['savedProvider', {providerId: 'p1', isSaved: true}, /has not reached your account/],
-    ['preference', {cityId: 'karaj'}, /has not reached your account/],
+    ['supportMessage', {text: 'Hello'}, /^1 support message is not confirmed as sent/],
+    ['contactEvent', {providerId: 'p1', installationId: 'i1', at: 1}, /^1 call is not confirmed/],
+    ['contactClaim', {eventId: 'event-1'}, /^1 call is not confirmed/],
+    ['portfolioItem', {fileName: 'a.jpg', imageKey: null}, /^1 photo is not confirmed/],
+    ['savedProvider', {providerId: 'p1', isSaved: true}, /may not have reached your account/],
+    ['preference', {cityId: 'karaj'}, /may not have reached your account/],
   ])('warns about an unsent %s', async (kind, payload, expectedWarning) => {
     await openDialogWith({kind, payload});
 
     expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
   });
+
+  it.each([
+    ['granted', /upcoming jobs in your calendar are removed/],
+    ['blocked', /the jobs you added stay in your calendar/],
+  ] as const)(
+    'describes the events when calendarPermission is %s',
+    async (calendarPermission, expectedText) => {
+      renderComponent(<ProfileScreen />, {
+        user: createUserFixture(),
+        deviceState: {calendarPermission},
+      });
+      await act(async () => setCalendarLink('follow-up-1', {eventId: 'event-1', revision: 1}));
+
+      await pressControl('Sign out');
+
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it('does not count a reset of the unread count as a setting', async () => {
     await openDialogWith({
@@ -95,6 +122,6 @@ describe('the sign-out dialog', () => {
       payload: {unreadSupportCount: 0},
     });
 
-    expect(screen.queryByText(/has not reached your account/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/may not have reached your account/)).not.toBeOnTheScreen();
   });
 });

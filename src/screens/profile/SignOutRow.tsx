@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
 import {ListRow} from '../../components/layout/ListRow';
+import {useHasUnremovableEvents} from '../../hooks/session/useHasUnremovableEvents';
 import {useSignOut} from '../../hooks/session/useSignOut';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLocale} from '../../hooks/useLocale';
@@ -31,6 +32,7 @@ export function SignOutRow(): ReactElement {
   const dialog = useDisclosure();
   const signOut = useSignOut();
   const warning = useUnsentWriteWarning();
+  const hasUnremovableEvents = useHasUnremovableEvents();
   return (
     <>
       <ListRow icon="logout" title={t('signOut.action')} trailing={null} onPress={dialog.onOpen} />
@@ -38,7 +40,9 @@ export function SignOutRow(): ReactElement {
         {...dialog}
         title={t('signOut.title')}
         warning={warning}
-        message={t('signOut.message')}
+        message={t(
+          hasUnremovableEvents ? 'signOut.messageWithoutCalendarAccess' : 'signOut.message',
+        )}
         confirmLabel={t('signOut.confirm')}
         isLoading={signOut.isPending}
         error={signOut.error}

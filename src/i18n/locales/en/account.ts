@@ -61,22 +61,28 @@ export const accountMessages = {
     notifications: 'Notifications',
     notificationsOff: 'No reminders or updates, not even by text',
     notificationsOffQueued: 'Not saved to your account yet, so texts may still arrive',
+    notificationsOnQueued: 'Not saved to your account yet, so reminders may not arrive',
   },
   signOut: {
     action: 'Sign out',
     title: 'Sign out of Havali?',
     message:
       'Your drafts and the upcoming jobs in your calendar are removed from this phone. Your account stays as it is.',
-    unsentMessages_one: '{{count, number}} support message is not sent yet and will be lost.',
-    unsentMessages_other: '{{count, number}} support messages are not sent yet and will be lost.',
+    messageWithoutCalendarAccess:
+      'Your drafts are removed from this phone, and your account stays as it is. Calendar access is off, so the jobs you added stay in your calendar.',
+    unsentMessages_one:
+      '{{count, number}} support message is not confirmed as sent and may be lost.',
+    unsentMessages_other:
+      '{{count, number}} support messages are not confirmed as sent and may be lost.',
     unsentCalls_one:
-      '{{count, number}} call is not recorded yet and will not count towards writing a review.',
+      '{{count, number}} call is not confirmed as recorded and may not count towards writing a review.',
     unsentCalls_other:
-      '{{count, number}} calls are not recorded yet and will not count towards writing a review.',
-    unsentPhotos_one: '{{count, number}} photo is not uploaded yet and will not be added.',
-    unsentPhotos_other: '{{count, number}} photos are not uploaded yet and will not be added.',
+      '{{count, number}} calls are not confirmed as recorded and may not count towards writing a review.',
+    unsentPhotos_one: '{{count, number}} photo is not confirmed as uploaded and may not be added.',
+    unsentPhotos_other:
+      '{{count, number}} photos are not confirmed as uploaded and may not be added.',
     unsentChanges:
-      'A change to your settings or saved specialists has not reached your account yet.',
+      'A change to your settings or saved specialists may not have reached your account.',
     confirm: 'Yes, sign out',
   },
   deleteAccount: {
@@ -100,6 +106,8 @@ export const accountMessages = {
       providerHistory:
         'Your rating, number of reports and any suspension, which only staff see if you register as a specialist again',
       calendar: 'Finished jobs that you added to your phone’s calendar',
+      calendarWithoutAccess:
+        'All jobs that you added to your phone’s calendar, because calendar access is off',
     },
     offline: 'Offline. Connect to the internet to delete your data.',
     action: 'Delete my account',
