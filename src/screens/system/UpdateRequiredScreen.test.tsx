@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {buildNumber} from '../../../app.json';
 import {createAppWithProvider, openProviderPage} from '../../../test/app/directory';
 import {pressControl} from '../../../test/app/testApp';
@@ -40,6 +40,17 @@ describe('a build below the minimum', () => {
     await pressControl(/^Call .?Reza Ahmadi/);
 
     expect(app.device.getState().dialedNumbers).toEqual([app.provider.contactPhone]);
+  });
+
+  it('stops offering a provider who has been suspended', async () => {
+    const app = await launchOutdatedApp();
+    const suspension = {providerId: app.provider.id, reason: 'A complaint is being checked'};
+    await app.backend.callAsAdmin('suspendProvider', suspension);
+
+    await app.restartApp();
+
+    await screen.findByText('Time to update Havali');
+    await waitFor(() => expect(screen.queryByText('You can still call')).not.toBeOnTheScreen());
   });
 
   it('opens with its data once it meets the minimum', async () => {

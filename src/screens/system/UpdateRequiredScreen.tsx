@@ -6,6 +6,7 @@ import {EmptyState} from '../../components/feedback/EmptyState';
 import {SkyHeader} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
 import {SectionHeader} from '../../components/layout/SectionHeader';
+import {useProviderRevalidation} from '../../hooks/directory/useProviderEntry';
 import {useStoredProviderIds} from '../../hooks/saved/useStoredProviders';
 import {useLocale} from '../../hooks/useLocale';
 import {useOpenUrl} from '../../hooks/useSystem';
@@ -17,9 +18,9 @@ function useStoredEntries(): ListingEntry[] {
   const savedIds = useStoredProviderIds('saved');
   const recentIds = useStoredProviderIds('recent');
   const records = useProviderRecordStore(state => state.recordsByProviderId);
-  return [...new Set([...savedIds, ...recentIds])].flatMap(
-    providerId => records[providerId]?.entry ?? [],
-  );
+  const providerIds = [...new Set([...savedIds, ...recentIds])];
+  useProviderRevalidation(providerIds);
+  return providerIds.flatMap(providerId => records[providerId]?.entry ?? []);
 }
 
 /** Replaces every other screen while this build is below the minimum. It erases nothing. */
