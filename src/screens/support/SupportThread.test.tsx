@@ -1,5 +1,5 @@
 import {DAY_MS} from '@havali/domain';
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {USER_ID, createAppWithUser} from '../../../test/app/account';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {fillField, pressControl} from '../../../test/app/testApp';
@@ -34,6 +34,21 @@ describe('thread', () => {
       'Yesterday',
       'Today',
     ]);
+  });
+
+  it('shows offline a reply that arrived after an older page was loaded', async () => {
+    const app = await launchOnThread({
+      sentTimes: Array.from({length: 30}, (_, index) => 30 - index),
+    });
+    await act(async () => fireEvent(screen.getByText('Message 0'), 'startReached'));
+    const reply = {id: 'reply-1', userId: USER_ID, text: 'Thank you'};
+    await app.backend.callAsAdmin('replyToSupportThread', reply);
+    await screen.findByText('Thank you');
+
+    await app.restartApp({isOnline: false});
+
+    await pressControl(/^Support/, 'tab');
+    expect(await screen.findByText('Thank you')).toBeOnTheScreen();
   });
 
   it('receives a reply that was sent while the phone was offline', async () => {
