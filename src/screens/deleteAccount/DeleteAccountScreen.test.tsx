@@ -77,6 +77,12 @@ it.each([/^Your identity documents/, /^Jobs you added yourself/])(
   },
 );
 
+it('promises to keep only the calendar events of closed follow-ups', () => {
+  renderComponent(<DeleteAccountScreen />, {user: createUserFixture()});
+
+  expect(screen.getByText(/already marked Done or Missed$/)).toBeOnTheScreen();
+});
+
 it('says that every calendar event stays while calendar access is off', async () => {
   renderComponent(<DeleteAccountScreen />, {
     user: createUserFixture(),

@@ -98,7 +98,7 @@ describe('the sign-out dialog', () => {
   });
 
   it.each([
-    ['granted', /upcoming jobs in your calendar are removed/],
+    ['granted', /open jobs in your calendar, past or upcoming, are removed/],
     ['blocked', /the jobs you added stay in your calendar/],
   ] as const)(
     'describes the events when calendarPermission is %s',

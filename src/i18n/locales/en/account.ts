@@ -67,7 +67,7 @@ export const accountMessages = {
     action: 'Sign out',
     title: 'Sign out of Havali?',
     message:
-      'Your drafts and the upcoming jobs in your calendar are removed from this phone. Your account stays as it is.',
+      'Your drafts and the open jobs in your calendar, past or upcoming, are removed from this phone. Your account stays as it is.',
     messageWithoutCalendarAccess:
       'Your drafts are removed from this phone, and your account stays as it is. Calendar access is off, so the jobs you added stay in your calendar.',
     unsentMessages_one:
@@ -105,7 +105,7 @@ export const accountMessages = {
         'An unreadable code made from your number, so that registering again neither adds a second review nor lifts a specialist’s block',
       providerHistory:
         'Your rating, number of reports and any suspension, which only staff see if you register as a specialist again',
-      calendar: 'Finished jobs that you added to your phone’s calendar',
+      calendar: 'Jobs in your phone’s calendar that are already marked Done or Missed',
       calendarWithoutAccess:
         'All jobs that you added to your phone’s calendar, because calendar access is off',
     },
