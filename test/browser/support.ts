@@ -14,12 +14,12 @@ export async function insertSupportReply(userId: string, text: string) {
 }
 
 /** Opens the Support tab on a long thread, and scrolls to its first message. */
-export async function launchOnScrolledThread(page: Page) {
+export async function launchOnScrolledThread(page: Page, messageCount = 25) {
   const user = await launchAsNewUser(page);
-  const texts = Array.from({length: 25}, (_, index) => `Message ${index + 1}`);
+  const texts = Array.from({length: messageCount}, (_, index) => `Message ${index + 1}`);
   await insertSupportThread(user.id, texts, MINUTE_MS);
   await pressControl(page, 'Support', 'tab');
-  await getVisibleText(page, 'Message 25').hover();
+  await getVisibleText(page, `Message ${messageCount}`).hover();
   await expect(async () => {
     await page.mouse.wheel(0, -3000);
     await expect(getVisibleText(page, 'Message 1')).toBeInViewport({timeout: 500});

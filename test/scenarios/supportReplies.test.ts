@@ -1,8 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {MINUTE_MS} from '@havali/domain';
 import {expect, type Page} from '@playwright/test';
 import {callAsAdmin} from '../../dev/devServerClient';
-import {insertSupportThread, launchAsNewUser, sendSupportMessage} from '../browser/account';
+import {launchAsNewUser, sendSupportMessage} from '../browser/account';
 import {dropResponses, openSignOutDialog, test} from '../browser/accountSessions';
 import {
   backend,
@@ -16,6 +15,7 @@ import {
   waitForServerData,
 } from '../browser/app';
 import {collectSmsTexts, readNotificationTitles} from '../browser/notifications';
+import {launchOnScrolledThread} from '../browser/support';
 
 function sendReply(userId: string, text: string) {
   return callAsAdmin('replyToSupportThread', {id: randomUUID(), userId, text});
@@ -86,15 +86,7 @@ test('a reply stays unread when an earlier one was read on a stalled connection'
 });
 
 test('a sent message and its reply survive an offline restart of a long thread', async ({page}) => {
-  const {id} = await launchAsNewUser(page);
-  const texts = Array.from({length: 45}, (_, index) => `Message ${index + 1}`);
-  await insertSupportThread(id, texts, MINUTE_MS);
-  await pressControl(page, 'Support', 'tab');
-  await getVisibleText(page, 'Message 45').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, -3000);
-    await expect(getVisibleText(page, 'Message 1')).toBeInViewport({timeout: 500});
-  }).toPass();
+  const {id} = await launchOnScrolledThread(page, 45);
   await sendSupportMessage(page, 'Do you list piano tuners?');
   await expect.poll(() => countMessages(id)).toBe(46);
   await sendReply(id, 'From next week');
