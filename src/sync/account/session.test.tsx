@@ -1,5 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createAppWithUser} from '../../../test/app/account';
 import {
   delayStorageWrites,
@@ -39,4 +39,19 @@ it('stores the user id before a sign-in completes on slow storage', async () => 
   await app.signInUser(app.user.id);
 
   expect(await createAsyncStorage('state').getItem('session')).toContain('"userId":"customer-1"');
+});
+
+it('shows no notification at launch after another phone has turned them off', async () => {
+  const app = await createAppWithUser();
+  const userId = app.user.id;
+  await app.launchSignedIn(userId);
+  await app.updateDevice({isOnline: false});
+  await app.backend.mergeDocument(`users/${userId}`, {areNotificationsEnabled: false});
+  await app.backend.callAsAdmin('replyToSupportThread', {id: 'reply-1', userId, text: 'Hello'});
+  delayStorageWrites('state', 'setItem');
+
+  await app.restartApp({isOnline: true});
+
+  await screen.findByRole('tab', {name: 'Support, 1 unread'});
+  expect(app.device.getState().notifications).toEqual([]);
 });

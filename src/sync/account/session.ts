@@ -89,7 +89,9 @@ function watchAccount(sync: SyncContext, userId: string | null): Unsubscribe | u
   }
   // The user document completes a sign-in, so it waits until `userId` is stored. A launch without
   // the stored `userId` could neither explain the end of the session nor erase its data.
-  const sessionWrite = stateStorage.waitForWrites();
+  // A restored session must not wait, or its notifications would be shown with the cached toggle.
+  const isRestored = useSessionStore.getState().user?.id === userId;
+  const sessionWrite = isRestored ? Promise.resolve() : stateStorage.waitForWrites();
   return subscribeWithRetry(
     watchUser(sync.services.firebase, userId),
     user => sessionWrite.then(() => applyUserDocument(sync, userId, user)).catch(sync.reportError),
