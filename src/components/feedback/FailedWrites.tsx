@@ -1,4 +1,4 @@
-import {AppError} from '@havali/domain';
+import {AppError, getErrorCode} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
@@ -20,10 +20,11 @@ export function WriteFailure({item}: {item: OutboxItem}): ReactElement | null {
   if (!error) {
     return null;
   }
+  const retryReason = getErrorCode(error) === 'rateLimited' ? 'rateLimited' : 'other';
   return (
     <>
       <Text variant="caption" color="textSecondary">
-        {describeError(t, error)}
+        {item.failureCode ? describeError(t, error) : t(`retriedWrites.${retryReason}`)}
       </Text>
       <Row wrap gap="lg">
         {item.failureCode && (

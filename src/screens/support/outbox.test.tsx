@@ -197,7 +197,16 @@ it('says why a rate-limited message is still queued', async () => {
 
   await sendMessage('Hello');
 
-  expect(await screen.findByText('Too many requests. Try again in 5 minutes.')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Too many messages.*by itself/)).toBeOnTheScreen();
+});
+
+it('does not ask to repeat a message that the outbox retries', async () => {
+  await launchOnEmptyThread();
+  failRequests('sendSupportMessage');
+
+  await sendMessage('Hello');
+
+  expect(await screen.findByText(/^No answer from Havali yet.*by itself/)).toBeOnTheScreen();
 });
 
 it('keeps the text in the composer when the message cannot be stored', async () => {

@@ -82,6 +82,10 @@ export const commonMessages = {
     open: 'View follow-up',
     createAnother: 'Register another',
   },
+  retriedWrites: {
+    rateLimited: 'Too many messages for now. The app will send this by itself shortly.',
+    other: 'No answer from Havali yet. The app keeps trying by itself while it is open.',
+  },
   failedWrites: {
     contactClaim: 'An earlier call was not added to your account',
     contactEvent: 'A call was not recorded',

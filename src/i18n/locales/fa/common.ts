@@ -81,6 +81,10 @@ export const commonMessages = {
     open: 'دیدن قرار',
     createAnother: 'ثبت یک قرار دیگر',
   },
+  retriedWrites: {
+    rateLimited: 'تعداد پیام‌ها زیاد شده. برنامه کمی بعد خودش این پیام را می‌فرستد.',
+    other: 'هنوز پاسخی از حوالی نرسیده. برنامه تا باز است، خودش دوباره تلاش می‌کند.',
+  },
   failedWrites: {
     contactClaim: 'یکی از تماس‌های قبلی به حسابتان اضافه نشد',
     contactEvent: 'یکی از تماس‌ها ثبت نشد',
