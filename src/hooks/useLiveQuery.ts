@@ -21,14 +21,11 @@ async function readWhenOnline<Data>(subscribe: Subscribe<Data>): Promise<Data> {
   return readFirstSnapshot(subscribe);
 }
 
-/**
- * A cached query that a Firestore listener keeps current. `queryKey` must include every value that
- * `subscribe` depends on. A null `subscribe` disables the query.
- */
-export function useLiveQuery<Data>(
+/** Caches each snapshot of `subscribe` as the data of `queryKey`. A null `subscribe` does nothing. */
+export function useSnapshotCache<Data>(
   queryKey: QueryKey,
   subscribe: Subscribe<Data> | null,
-): UseQueryResult<Data> {
+): void {
   const sync = useSync();
   const subscriptionKey = subscribe && hashKey(queryKey);
 
@@ -44,7 +41,17 @@ export function useLiveQuery<Data>(
     );
   });
   useEffect(() => startListener(), [subscriptionKey]);
+}
 
+/**
+ * A cached query that a Firestore listener keeps current. `queryKey` must include every value that
+ * `subscribe` depends on. A null `subscribe` disables the query.
+ */
+export function useLiveQuery<Data>(
+  queryKey: QueryKey,
+  subscribe: Subscribe<Data> | null,
+): UseQueryResult<Data> {
+  useSnapshotCache(queryKey, subscribe);
   // Firestore shares one server target between identical listeners, so this costs no extra reads.
   return useQuery({
     queryKey,

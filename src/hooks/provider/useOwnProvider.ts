@@ -15,8 +15,9 @@ import {
 } from '../../services/api/ownProviderApi';
 import {REVIEW_PAGE_SIZE} from '../../services/api/providerPageApi';
 import {useOwnProviderId, useUserId} from '../../store/sessionStore';
+import {useLivePages} from '../useLivePages';
 import {useLiveQuery} from '../useLiveQuery';
-import {usePagination, type Pages} from '../usePagination';
+import type {Pages} from '../usePagination';
 import {useServices} from '../useServices';
 
 /** The signed-in user's profile in any status. The query is disabled for an account without one. */
@@ -32,12 +33,14 @@ export function useOwnProvider(isEnabled = true): UseQueryResult<ProviderProfile
 export function useOwnReviews(filter = EMPTY_REVIEW_FILTER, isEnabled = true): Pages<Review> {
   const {firebase} = useServices();
   const providerId = useOwnProviderId();
-  const {maxCount, getPages} = usePagination<Review>(REVIEW_PAGE_SIZE, filter);
-  const query = useLiveQuery(
-    ['ownReviews', providerId, maxCount, ...listReviewConditions(filter)],
-    providerId && isEnabled ? watchOwnReviews(firebase, providerId, maxCount, filter) : null,
+  return useLivePages(
+    REVIEW_PAGE_SIZE,
+    maxCount => [
+      ['ownReviews', providerId, maxCount, ...listReviewConditions(filter)],
+      providerId && isEnabled ? watchOwnReviews(firebase, providerId, maxCount, filter) : null,
+    ],
+    filter,
   );
-  return getPages(query);
 }
 
 /** `data` is null unless an edit is Pending or was Rejected. */
