@@ -24,6 +24,6 @@ test('a provider changes number, and the second phone signs in again with it', a
   await secondPage.getByLabel('Verification code').fill(await submitPhone(secondPage, newPhone));
 
   await expect(getVisibleText(secondPage, 'Specialist mode')).toBeVisible();
-  await expect(getVisibleText(page, 'Your number is changed')).toBeVisible();
+  await expect(getVisibleText(page, 'Your number has changed')).toBeVisible();
   await secondPage.close();
 });

@@ -70,7 +70,7 @@ async function changePhone(page: Page, phone: string) {
   await pressControl(page, 'Profile', 'tab');
   await pressControl(page, 'Change number');
   await page.getByLabel('Verification code').fill(await submitPhone(page, phone));
-  await expectText(page, 'Your number is changed');
+  await expectText(page, 'Your number has changed');
 }
 
 function insertReview({customerId, providerId}: FollowUp) {

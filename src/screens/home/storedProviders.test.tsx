@@ -71,5 +71,5 @@ it.each([
 
   await outbox.markItemFailed(outbox.store.getState().items[0], 'invalidInput');
 
-  expect(await screen.findByText('A call was not recorded')).toBeOnTheScreen();
+  expect(await screen.findByText('A call was not added to your history')).toBeOnTheScreen();
 });

@@ -46,6 +46,6 @@ it('repeats the same attempt on Retry after no response', async () => {
 
   await pressControl('Retry');
 
-  expect(await screen.findByText('Your number is changed')).toBeOnTheScreen();
+  expect(await screen.findByText('Your number has changed')).toBeOnTheScreen();
   expect(changePhone.mock.calls[1]).toEqual(changePhone.mock.calls[0]);
 });

@@ -15,7 +15,7 @@ it('confirms the change when its response is lost', async () => {
 
   await fillField('Verification code', await readLatestCode(app));
 
-  expect(await screen.findByText('Your number is changed')).toBeOnTheScreen();
+  expect(await screen.findByText('Your number has changed')).toBeOnTheScreen();
 });
 
 it("still explains the sign-out after an admin's change and a restart", async () => {

@@ -16,6 +16,7 @@ import {
   SPACE,
   TYPOGRAPHY,
   createThemedStyles,
+  useFontScale,
 } from '../../theme';
 
 const MAX_LENGTH = SUPPORT_MESSAGE_LENGTH.max;
@@ -27,14 +28,12 @@ function LengthCounter({length}: {length: number}): ReactElement {
   const styles = useStyles();
   const isTooLong = length > MAX_LENGTH;
   return (
-    <FontScaleLimitContext value={MAX_PINNED_FONT_SCALE}>
-      <Row wrap style={styles.counter}>
-        {isTooLong && <FieldError message={t('validation.tooLong', {limit: MAX_LENGTH})} />}
-        <Text variant="caption" color={isTooLong ? 'danger' : 'textSecondary'}>
-          {t('common.fraction', {value: length, total: MAX_LENGTH})}
-        </Text>
-      </Row>
-    </FontScaleLimitContext>
+    <Row wrap style={styles.counter}>
+      {isTooLong && <FieldError message={t('validation.tooLong', {limit: MAX_LENGTH})} />}
+      <Text variant="caption" color={isTooLong ? 'danger' : 'textSecondary'}>
+        {t('common.fraction', {value: length, total: MAX_LENGTH})}
+      </Text>
+    </Row>
   );
 }
 
@@ -44,33 +43,36 @@ export function Composer({style}: {style: StyleProp<ViewStyle>}): ReactElement {
   const sendDraft = useSendDraft();
   const draftText = useSupportStore(state => state.draftText);
   const text = draftText.trim();
+  const lineHeight = TYPOGRAPHY.body.lineHeight * Math.min(useFontScale(), MAX_PINNED_FONT_SCALE);
 
   return (
-    <Column gap="xs" style={[styles.composer, style]}>
-      {text.length >= COUNTER_THRESHOLD_LENGTH && <LengthCounter length={text.length} />}
-      <Row gap="sm" style={styles.controls}>
-        <Column fill>
-          <TextField
-            multiline
-            isLabelHidden
-            label={t('support.messageLabel')}
-            placeholder={t('support.messageLabel')}
-            value={draftText}
-            onChangeText={setDraftText}
-            hitSlop={SPACE.sm}
-            frameStyle={[styles.frame, text.length > MAX_LENGTH && styles.invalidFrame]}
-            style={styles.input}
+    <FontScaleLimitContext value={MAX_PINNED_FONT_SCALE}>
+      <Column gap="xs" style={[styles.composer, style]}>
+        {text.length >= COUNTER_THRESHOLD_LENGTH && <LengthCounter length={text.length} />}
+        <Row gap="sm" style={styles.controls}>
+          <Column fill>
+            <TextField
+              multiline
+              isLabelHidden
+              label={t('support.messageLabel')}
+              placeholder={t('support.messageLabel')}
+              value={draftText}
+              onChangeText={setDraftText}
+              hitSlop={SPACE.sm}
+              frameStyle={[styles.frame, text.length > MAX_LENGTH && styles.invalidFrame]}
+              style={[styles.input, {maxHeight: MAX_LINE_COUNT * lineHeight}]}
+            />
+          </Column>
+          <IconButton
+            icon="send"
+            variant="filled"
+            label={t('support.send')}
+            disabled={!supportTextSchema.safeParse(text).success}
+            onPress={sendDraft}
           />
-        </Column>
-        <IconButton
-          icon="send"
-          variant="filled"
-          label={t('support.send')}
-          disabled={!supportTextSchema.safeParse(text).success}
-          onPress={sendDraft}
-        />
-      </Row>
-    </Column>
+        </Row>
+      </Column>
+    </FontScaleLimitContext>
   );
 }
 
@@ -89,7 +91,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   // With the frame's padding and border, one line is as high as the Send button.
   input: {
     minHeight: SIZE.control - 2 * (SPACE.sm + 1),
-    maxHeight: MAX_LINE_COUNT * TYPOGRAPHY.body.lineHeight + SPACE.xs,
     paddingHorizontal: SPACE.lg,
   },
 }));

@@ -13,7 +13,9 @@ import type {ThreadMessage} from '../../hooks/support/useThreadMessages';
 import {useUnreadCountReset} from '../../hooks/support/useUnreadCountReset';
 import {useLocale} from '../../hooks/useLocale';
 import type {Pages} from '../../hooks/usePagination';
+import {isPhoneInOtherZone} from '../../i18n/describeSchedule';
 import {describeDay} from '../../i18n/describeTime';
+import {joinTexts} from '../../i18n/joinTexts';
 import {useNow} from '../../store/clockStore';
 import {useUser} from '../../store/sessionStore';
 import {RADIUS, SIZE, SPACE, THEMES} from '../../theme';
@@ -49,7 +51,10 @@ function MessageRow({message, previousMessage}: MessageRowProps): ReactElement {
     <View style={styles.row}>
       {isFirstOfDay && (
         <Text role="heading" variant="caption" color="textSecondary" align="center">
-          {describeDay(t, language, message.sentAt, now)}
+          {joinTexts(t, [
+            describeDay(t, language, message.sentAt, now),
+            isPhoneInOtherZone(message.sentAt) && t('followUps.tehranTime'),
+          ])}
         </Text>
       )}
       <MessageBubble message={message} />

@@ -3,7 +3,7 @@ export const cityRequestMessages = {
     title: 'Request my city',
     message: 'Your request goes to support, and helps us choose the next city.',
     nameLabel: 'Your city',
-    namePlaceholder: 'For example, Isfahan',
+    namePlaceholder: 'e.g. Isfahan',
     alreadyServed: 'Havali is already in {{city}}.',
     select: 'Choose {{city}}',
     submit: 'Send request',

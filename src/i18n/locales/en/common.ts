@@ -88,9 +88,9 @@ export const commonMessages = {
   },
   failedWrites: {
     contactClaim: 'An earlier call was not added to your account',
-    contactEvent: 'A call was not recorded',
+    contactEvent: 'A call was not added to your history',
     preference: 'A setting was not saved to your account',
-    savedProvider: 'A change to your saved specialists was not stored',
+    savedProvider: 'Your saved list was not updated',
   },
   validation: {
     required: 'This is required',

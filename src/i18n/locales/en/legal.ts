@@ -10,7 +10,7 @@ const TERMS_SECTIONS = [
   {
     title: 'What we verify',
     paragraphs: [
-      'The verified badge means that we have seen the specialist’s identity document. A license is checked only if it is marked Confirmed. We do not check quality of work. Prices, experience and warranties are the specialist’s own word. A criminal-record badge means that we have seen a certificate, not that we ran a check.',
+      'The verified badge means that we have seen the specialist’s identity document. A license is checked only if it is marked Confirmed. We do not check quality of work. Prices, experience and warranties are the specialist’s own word. A police clearance badge means that we have seen a certificate, not that we ran a check.',
     ],
   },
   {

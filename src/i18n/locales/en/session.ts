@@ -2,7 +2,7 @@ export const sessionMessages = {
   changePhone: {
     title: 'Change number',
     phoneTitle: 'What is your new number?',
-    phoneMessage: 'You now sign in with {{phone}}. We will text a code to the new number.',
+    phoneMessage: 'Your current number is {{phone}}. We will text a code to the new one.',
     phoneLabel: 'New mobile number',
     unchanged: 'This is already your number',
     consequencesTitle: 'What happens next',
@@ -12,7 +12,7 @@ export const sessionMessages = {
         'Your other phones are signed out, and the old number no longer opens this account.',
       followUps: 'Specialists see the new number on your open follow-ups.',
     },
-    doneTitle: 'Your number is changed',
+    doneTitle: 'Your number has changed',
     doneMessage: 'From now on, sign in with {{phone}}.',
     contactTitle: 'Your page still shows the old number',
     contactMessage: 'Change your contact number too, so that customers can reach you.',

@@ -35,7 +35,7 @@ export const supportMessages = {
           'After you agree on a time by phone, register it on the specialist’s page. Once they confirm, we remind you both.',
       },
       reminders: {
-        question: 'Why did I get no reminder?',
+        question: 'Why didn’t I get a reminder?',
         answer:
           'Only follow-ups confirmed at least an hour ahead have reminders. Notifications must be on in Profile. If the app cannot show a reminder, it comes by text message, so check your messages too.',
       },

@@ -38,7 +38,7 @@ export const sessionMessages = {
       customer: 'متخصص حسابش را حذف کرد',
       provider: 'مشتری حسابش را حذف کرد',
     },
-    cancelled: 'قرار «{{title, isolate}}» در {{time}} لغو و جزئیاتش پاک شد.',
+    cancelled: 'قرار «{{title, isolate}}» که برای {{time}} بود لغو شد و جزئیاتش پاک شد.',
     removed: 'جزئیات قرار «{{title, isolate}}» در {{time}} پاک شد.',
   },
 };
