@@ -57,6 +57,7 @@ export const VALID_INPUTS: {[Name in CallableName]: CallableInput<Name>} = {
   claimContactEvents: {ids: ['call-1']},
 
   checkFollowUpEligibility: {providerId: PROVIDER_ID},
+  checkOtherPartyNotifications: {id: FOLLOW_UP_ID},
   createFollowUp: {
     ...FORM_VALUES,
     id: 'follow-up-2',

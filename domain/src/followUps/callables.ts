@@ -58,6 +58,7 @@ const closureSchema = followUpIdSchema.extend({
 
 export const FOLLOW_UP_CALLABLE_SCHEMAS = {
   checkFollowUpEligibility: z.object({providerId: idSchema}),
+  checkOtherPartyNotifications: followUpIdSchema,
   createFollowUp: followUpFormSchema.extend({
     id: idSchema,
     providerId: idSchema,
@@ -75,4 +76,7 @@ export const FOLLOW_UP_CALLABLE_SCHEMAS = {
   acknowledgeTimeChange: followUpRevisionSchema,
 };
 
-export type FollowUpCallableResults = Record<keyof typeof FOLLOW_UP_CALLABLE_SCHEMAS, void>;
+export type FollowUpCallableResults = Record<
+  Exclude<keyof typeof FOLLOW_UP_CALLABLE_SCHEMAS, 'checkOtherPartyNotifications'>,
+  void
+> & {checkOtherPartyNotifications: {areNotificationsEnabled: boolean}};

@@ -4,7 +4,7 @@ import type {EpochMs} from '../time/durations';
 export const FOLLOW_UP_TITLE_LENGTH = {min: 3, max: 80};
 export const FOLLOW_UP_NOTE_LENGTH = {min: 0, max: 500};
 export const MAX_SCHEDULE_AHEAD_DAY_COUNT = 90;
-/** A customer's Pending follow-ups whose time is ahead. */
+/** A customer's unanswered requests whose time is ahead. */
 export const MAX_OPEN_REQUEST_COUNT = 10;
 export const MAX_OPEN_REQUEST_COUNT_PER_PROVIDER = 3;
 export const FIRST_REVISION = 1;

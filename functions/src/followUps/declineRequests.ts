@@ -1,12 +1,36 @@
-import {OPEN_FOLLOW_UP_STATES} from '@havali/domain';
-import type {Transaction} from 'firebase-admin/firestore';
+import {
+  OPEN_FOLLOW_UP_STATES,
+  isRequestExpired,
+  removeProposal,
+  type FollowUp,
+} from '@havali/domain';
+import {FieldValue, type Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
+import {getFollowUpNotifications} from '../notifications/collection';
 import {saveFollowUp} from './saveFollowUp';
 import {truncateSeries} from './series';
 
+async function withdrawProposal(
+  context: Context,
+  transaction: Transaction,
+  {id}: FollowUp,
+): Promise<void> {
+  transaction.update(context.collections.followUps.doc(id), {
+    proposedTime: FieldValue.delete(),
+    updatedAt: context.clock.now(),
+  });
+  // This query needs no lock: whoever creates one of its results holds the follow-up's lock.
+  const {docs} = await getFollowUpNotifications(context.firestore, id)
+    .where('isAcknowledged', '==', false)
+    .get();
+  docs
+    .filter(snapshot => snapshot.data().kind === 'followUpProposed')
+    .forEach(({ref}) => transaction.delete(ref));
+}
+
 /**
- * Declines the customer's Pending requests to the provider, and ends their series. It reads, so call
- * it before any write.
+ * Declines the customer's Pending requests to the provider, withdraws the provider's proposals to
+ * them, and ends their series. It reads, so call it before any write.
  */
 export async function declineRequests(
   context: Context,
@@ -22,15 +46,20 @@ export async function declineRequests(
   );
   const followUps = docs.map(snapshot => snapshot.data());
   followUps.forEach(followUp => truncateSeries(context, transaction, followUp));
-  // A request whose time has passed stays "Not answered".
+  await Promise.all(
+    followUps
+      .filter(({state, proposedTime}) => state === 'Confirmed' && proposedTime)
+      .map(followUp => withdrawProposal(context, transaction, followUp)),
+  );
+  // An expired request stays "Not answered".
   const requests = followUps.filter(
-    ({state, scheduledAt}) => state === 'Pending' && scheduledAt > context.clock.now(),
+    followUp => followUp.state === 'Pending' && !isRequestExpired(followUp, context.clock.now()),
   );
   await Promise.all(
     requests.map(previous =>
       saveFollowUp(context, transaction, {
         previous,
-        source: {...previous, state: 'Declined'},
+        source: {...removeProposal(previous), state: 'Declined'},
         actor: 'provider',
       }),
     ),

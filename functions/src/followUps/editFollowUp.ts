@@ -1,6 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import {
   getFollowUpDisplayState,
+  isTimeChangedByEdit,
   removeProposal,
   replaceRecurrence,
   type FollowUp,
@@ -58,12 +59,10 @@ export async function applyFollowUpEdit(
     await enforceRequestLimits(context, transaction, customer.id, followUp.providerId);
   }
 
-  const isConfirmedTimeMoved =
-    followUp.state === 'Confirmed' && values.scheduledAt !== followUp.scheduledAt;
   const source = {
     ...removeProposal(editedFollowUp),
     revision: revision + 1,
-    isTimeChanged: followUp.isTimeChanged || isConfirmedTimeMoved,
+    isTimeChanged: isTimeChangedByEdit(followUp, values.scheduledAt),
   };
   await saveFollowUp(context, transaction, {previous: followUp, source, actor: role, address});
 }

@@ -1,4 +1,5 @@
 import {checkFollowUpEligibility} from './checkFollowUpEligibility';
+import {checkOtherPartyNotifications} from './checkOtherPartyNotifications';
 import {createFollowUp} from './createFollowUp';
 import {dispatchReminders} from './dispatchReminders';
 import {editFollowUp} from './editFollowUp';
@@ -15,6 +16,7 @@ import {
 
 export const FOLLOW_UP_CALLABLES = {
   checkFollowUpEligibility,
+  checkOtherPartyNotifications,
   createFollowUp,
   editFollowUp,
   confirmFollowUp,

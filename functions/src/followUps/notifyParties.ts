@@ -4,6 +4,7 @@ import {
   createFollowUpSnapshot,
   getPartyUserId,
   isReminderKind,
+  isRequestExpired,
   type EpochMs,
   type FollowUp,
   type FollowUpActor,
@@ -88,7 +89,7 @@ export async function notifyParties(
   change: FollowUpChange,
 ): Promise<void> {
   const {firestore, clock, pushSender} = context;
-  const {followUp, actor} = change;
+  const {previous, followUp, actor} = change;
   // This query needs no lock: whoever creates one of its results holds the follow-up's lock.
   const {docs} = await getFollowUpNotifications(firestore, followUp.id)
     .where('isAcknowledged', '==', false)
@@ -100,6 +101,10 @@ export async function notifyParties(
     transaction.delete(getNotifications(firestore).doc(id));
   }
 
+  // The provider can only close an expired request, which changes nothing for the customer.
+  if (actor === 'provider' && previous && isRequestExpired(previous, clock.now())) {
+    return;
+  }
   for (const role of FOLLOW_UP_ROLES.filter(partyRole => partyRole !== actor)) {
     const undeliveredChange = replacedNotifications.find(
       ({kind, recipientRole}) => recipientRole === role && !isReminderKind(kind),

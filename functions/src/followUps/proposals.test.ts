@@ -174,3 +174,77 @@ it('refuses an acceptance by a customer who was blocked after the proposal', asy
     code: 'blockedByProvider',
   });
 });
+
+it('accepts a proposal that the provider made after a block', async () => {
+  const context = await createContextWithFollowUp({state: 'Confirmed'});
+  await blockCustomer(context, PROVIDER, {followUpId: FOLLOW_UP_ID});
+  await proposeFollowUpTime(context, PROVIDER, PROPOSAL);
+
+  await acceptProposedTime(context, CUSTOMER, PROPOSAL);
+
+  expect((await readFollowUp(context)).scheduledAt).toBe(PROPOSAL.proposedTime);
+});
+
+it('withdraws a proposal and its undelivered notification with a block', async () => {
+  const context = await createContextWithProposal({state: 'Confirmed'});
+
+  await blockCustomer(context, PROVIDER, {followUpId: FOLLOW_UP_ID});
+
+  expect(await readFollowUp(context)).not.toHaveProperty('proposedTime');
+  expect(await readNotificationKinds(context, CUSTOMER.userId)).toEqual([]);
+});
+
+it('declines a request that only its proposal keeps open with a block', async () => {
+  const context = await createContextWithProposal();
+  context.clock.setTime(FORM_VALUES.scheduledAt + HOUR_MS);
+
+  await blockCustomer(context, PROVIDER, {followUpId: FOLLOW_UP_ID});
+
+  expect((await readFollowUp(context)).state).toBe('Declined');
+});
+
+it('needs no acknowledgement of an edit to the proposed time', async () => {
+  const context = await createContextWithProposal({state: 'Confirmed'});
+
+  await editFollowUp(context, CUSTOMER, {
+    ...FORM_VALUES,
+    ...PROPOSAL,
+    scheduledAt: PROPOSAL.proposedTime,
+  });
+
+  expect((await readFollowUp(context)).isTimeChanged).toBe(false);
+});
+
+it.each([
+  ['a proposal', proposeFollowUpTime, PROVIDER],
+  ['an acceptance', acceptProposedTime, CUSTOMER],
+])(
+  'refuses %s of the time to which the customer has just moved it',
+  async (_title, callHandler, caller) => {
+    const context = await createContextWithFollowUp({state: 'Confirmed'});
+    await editFollowUp(context, CUSTOMER, {
+      ...FORM_VALUES,
+      ...PROPOSAL,
+      scheduledAt: PROPOSAL.proposedTime,
+    });
+
+    await expect(callHandler(context, caller, PROPOSAL)).rejects.toMatchObject({
+      code: 'staleRevision',
+    });
+  },
+);
+
+it.each([
+  ['has passed', PROPOSAL.proposedTime, []],
+  ['is ahead', FORM_VALUES.scheduledAt, ['followUpCancelled']],
+])(
+  'notifies of the closure of a past request only while its proposal is ahead: it %s',
+  async (_title, now, expectedKinds) => {
+    const context = await createContextWithFollowUp({proposedTime: PROPOSAL.proposedTime});
+    context.clock.setTime(now);
+
+    await cancelFollowUp(context, PROVIDER, PROPOSAL);
+
+    expect(await readNotificationKinds(context, CUSTOMER.userId)).toEqual(expectedKinds);
+  },
+);

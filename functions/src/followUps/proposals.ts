@@ -1,4 +1,10 @@
-import {AppError, canProposeTime, removeProposal, type FollowUp} from '@havali/domain';
+import {
+  AppError,
+  canProposeTime,
+  removeProposal,
+  type EpochMs,
+  type FollowUp,
+} from '@havali/domain';
 import {defineUserCallable} from '../core/callable';
 import {requireData} from '../core/collections';
 import {consumeRateLimit} from '../core/rateLimit';
@@ -13,6 +19,10 @@ import {
 } from './guards';
 import {saveFollowUp} from './saveFollowUp';
 
+function isAgreedTime({state, isTimeChanged, scheduledAt}: FollowUp, time: EpochMs): boolean {
+  return state === 'Confirmed' && !isTimeChanged && scheduledAt === time;
+}
+
 /** Changes neither the stored time nor its reminders. */
 export const proposeFollowUpTime = defineUserCallable(
   'proposeFollowUpTime',
@@ -21,14 +31,20 @@ export const proposeFollowUpTime = defineUserCallable(
     await context.firestore.runTransaction(async transaction => {
       const previous = requireData(await transaction.get(context.collections.followUps.doc(id)));
       const actor = requireRole(previous, user, 'confirm');
-      // The second value is the case of a retry that arrives after the customer has accepted.
-      if ([previous.proposedTime, previous.scheduledAt].includes(proposedTime)) {
+      // The second condition is a retry that arrives after the customer has accepted.
+      if (previous.proposedTime === proposedTime || isAgreedTime(previous, proposedTime)) {
         return;
       }
       const now = context.clock.now();
       assertCurrentRevision(previous, revision);
       if (!canProposeTime(previous, now)) {
         throw new AppError('invalidState', `Follow-up ${id} is not upcoming`);
+      }
+      if (proposedTime === previous.scheduledAt) {
+        throw new AppError(
+          'invalidInput',
+          `proposedTime must differ from scheduledAt ${proposedTime}`,
+        );
       }
       assertValidSchedule(proposedTime, now);
       await requireVerifiedProvider(context, transaction, previous.providerId);
@@ -48,19 +64,21 @@ export const acceptProposedTime = defineUserCallable(
     context.firestore.runTransaction(async transaction => {
       const previous = requireData(await transaction.get(context.collections.followUps.doc(id)));
       const actor = requireRole(previous, user, 'edit');
-      if (previous.state === 'Confirmed' && previous.scheduledAt === proposedTime) {
+      if (isAgreedTime(previous, proposedTime)) {
         return;
       }
       const now = context.clock.now();
       assertActionAllowed(previous, actor, 'edit', now);
       if (previous.proposedTime !== proposedTime) {
+        // A block withdraws proposals, so it never refuses one that is stored.
+        await requireAvailableProvider(context, transaction, previous.providerId, user);
         throw new AppError(
           'staleRevision',
           `proposedTime must be ${previous.proposedTime}; received ${proposedTime}`,
         );
       }
       assertValidSchedule(proposedTime, now);
-      await requireAvailableProvider(context, transaction, previous.providerId, user);
+      await requireVerifiedProvider(context, transaction, previous.providerId);
       const source: FollowUp = {
         ...removeProposal(previous),
         scheduledAt: proposedTime,

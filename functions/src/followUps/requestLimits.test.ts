@@ -46,6 +46,7 @@ describe.each([
     [9, {providerId: 'other'}],
     [10, Confirmed],
     [10, NotAnswered],
+    [10, {proposedTime: Date.parse('2027-01-12T16:00+03:30')}],
   ])('succeeds after %i requests with %j', async (requestCount, fields) => {
     const context = await createContextWithRequests(requestCount, fields);
 

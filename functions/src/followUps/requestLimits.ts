@@ -2,6 +2,7 @@ import {
   AppError,
   MAX_OPEN_REQUEST_COUNT,
   MAX_OPEN_REQUEST_COUNT_PER_PROVIDER,
+  isUnansweredRequest,
 } from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Context} from '../core/context';
@@ -12,13 +13,13 @@ export async function assertBelowRequestLimits(
   customerId: string,
   providerId: string,
 ): Promise<void> {
-  const {docs: requests} = await context.collections.followUps
+  const {docs} = await context.collections.followUps
     .where('customerId', '==', customerId)
     .where('state', '==', 'Pending')
     .where('scheduledAt', '>', context.clock.now())
-    .limit(MAX_OPEN_REQUEST_COUNT)
     .get();
-  const pairCount = requests.filter(request => request.data().providerId === providerId).length;
+  const requests = docs.map(snapshot => snapshot.data()).filter(isUnansweredRequest);
+  const pairCount = requests.filter(request => request.providerId === providerId).length;
   if (pairCount >= MAX_OPEN_REQUEST_COUNT_PER_PROVIDER) {
     throw new AppError(
       'providerRequestLimitReached',

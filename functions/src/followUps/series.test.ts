@@ -238,3 +238,23 @@ it.each([
     'Havali: The job on 17 Jan at 10:00 and its later visits were cancelled by the specialist.',
   );
 });
+
+it('refuses to skip a visit after the other party has ended the series', async () => {
+  const context = await createContextWithSeries();
+  await cancelFollowUp(context, PROVIDER, {...FIRST_VISIT, isSeriesEnd: true});
+
+  await expect(cancelFollowUp(context, CUSTOMER, FIRST_VISIT)).rejects.toMatchObject({
+    code: 'invalidState',
+  });
+});
+
+it('ends the series with an earlier visit that was moved past the ended one', async () => {
+  const context = await createContextWithSeries();
+  await editFollowUp(context, CUSTOMER, {...FIRST_VISIT, scheduledAt: FIRST_TIME + 9 * DAY_MS});
+  await continueSeriesAt(context, FIRST_TIME);
+  const [{id}] = await readVisits(context);
+
+  await cancelFollowUp(context, CUSTOMER, {id, isSeriesEnd: true});
+
+  expect(await describeVisits(context)).toEqual(['Cancelled +7', 'Cancelled +9']);
+});

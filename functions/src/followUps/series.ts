@@ -6,7 +6,6 @@ import {
   removeProposal,
   type FollowUp,
   type FollowUpClosure,
-  type FollowUpSeries,
 } from '@havali/domain';
 import type {Transaction} from 'firebase-admin/firestore';
 import {randomUUID} from 'node:crypto';
@@ -109,14 +108,41 @@ async function lockLaterVisits(
   return [...visits, ...(await lockLaterVisits(context, transaction, seriesId, lastNumber))];
 }
 
-/** Cancels the visits that were created before the end of the series reached the server. */
+/** Returns the visits that precede `visit` in the series, but were moved to a time after it. */
+async function lockPostponedVisits(
+  context: Context,
+  transaction: Transaction,
+  seriesId: string,
+  visit: FollowUp,
+): Promise<FollowUp[]> {
+  const {docs} = await context.collections.followUps.where('series.id', '==', seriesId).get();
+  const snapshots = await Promise.all(
+    docs
+      .filter(snapshot => getVisitNumber(snapshot.data()) < getVisitNumber(visit))
+      .filter(snapshot => snapshot.data().scheduledAt > visit.scheduledAt)
+      .map(({ref}) => transaction.get(ref)),
+  );
+  return snapshots.flatMap(snapshot => snapshot.data() ?? []);
+}
+
+/**
+ * Cancels the visits that were moved past `visit`, and those that were created before the end of the
+ * series reached the server.
+ */
 export async function cancelLaterVisits(
   context: Context,
   transaction: Transaction,
-  series: FollowUpSeries,
+  visit: FollowUp,
   closure: FollowUpClosure,
 ): Promise<void> {
-  const laterVisits = await lockLaterVisits(context, transaction, series.id, series.visitNumber);
+  const {series} = visit;
+  if (!series) {
+    return;
+  }
+  const laterVisits = [
+    ...(await lockPostponedVisits(context, transaction, series.id, visit)),
+    ...(await lockLaterVisits(context, transaction, series.id, series.visitNumber)),
+  ];
   for (const previous of laterVisits.filter(({state}) => state === 'Confirmed')) {
     await saveFollowUp(context, transaction, {
       previous,

@@ -60,6 +60,19 @@ function createClosure(
   return {actor, reason, isSeriesEnd: isEndRequested || isEndImplied};
 }
 
+/** A skip promises that the later visits stay, so it is not a retry of the other party's end of the series. */
+function assertSeriesNotEnded(
+  {id, closure}: FollowUp,
+  {actor, isSeriesEnd}: FollowUpClosure,
+): void {
+  if (closure?.isSeriesEnd && closure.actor !== actor && !isSeriesEnd) {
+    throw new AppError(
+      'invalidState',
+      `The ${closure.actor} has ended the series of follow-up ${id}`,
+    );
+  }
+}
+
 /** Does nothing when the follow-up already has the result of `action`, which makes a retry harmless. */
 async function applyTransition(
   context: Context,
@@ -77,8 +90,11 @@ async function applyTransition(
     }
     const isClosing = action === 'decline' || action === 'cancel';
     const closure = isClosing ? createClosure(followUp, role, input, context.clock.now()) : null;
-    if (followUp.series && closure?.isSeriesEnd) {
-      await cancelLaterVisits(context, transaction, followUp.series, closure);
+    if (closure) {
+      assertSeriesNotEnded(followUp, closure);
+    }
+    if (closure?.isSeriesEnd) {
+      await cancelLaterVisits(context, transaction, followUp, closure);
     }
     const changedFollowUp = {...followUp, ...CHANGES_BY_ACTION[action]};
     if (isDeepStrictEqual(followUp, changedFollowUp)) {

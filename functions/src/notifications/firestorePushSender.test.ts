@@ -43,6 +43,22 @@ describe('createFirestorePushSender', () => {
     });
   });
 
+  it.each([
+    ['2027-01-09T08:34Z', '2027-01-09T08:32Z'],
+    ['2027-01-09T08:31Z', '2027-01-09T08:30Z'],
+  ])(
+    'schedules the SMS of a request for %s at %s, before it is obsolete',
+    async (time, expectedTime) => {
+      const followUp = createFollowUpFixture({scheduledAt: Date.parse(time)});
+
+      const notification = await sendAndReadNotification(
+        createFollowUpNotification('followUpRequested', 'provider', followUp),
+      );
+
+      expect(notification.smsDueAt).toBe(Date.parse(expectedTime));
+    },
+  );
+
   it('schedules no SMS for a new review', async () => {
     const notification = await sendAndReadNotification({kind: 'reviewReceived'});
 

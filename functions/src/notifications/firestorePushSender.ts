@@ -10,13 +10,16 @@ export function createFirestorePushSender(firestore: Firestore, clock: Clock): P
     send(transaction, recipientId, content) {
       const now = clock.now();
       const reference = getNotifications(firestore).doc();
-      transaction.create(reference, {
+      const notification = {
         ...content,
         id: reference.id,
         recipientId,
         isAcknowledged: false,
         createdAt: now,
-        smsDueAt: findFirstSmsTime(content, now),
+      };
+      transaction.create(reference, {
+        ...notification,
+        smsDueAt: findFirstSmsTime(notification),
         smsAttemptCount: 0,
         isSmsCounted: false,
         expiresAt: new Date(now + NOTIFICATION_TTL_MS),

@@ -1,14 +1,18 @@
 import {
   HOUR_MS,
   MINUTE_MS,
+  getObsoleteTime,
   getTehranDayStart,
   isReminderKind,
   type EpochMs,
-  type NotificationContent,
+  type StoredNotification,
 } from '@havali/domain';
 
 const REMINDER_DELAY_MS = 2 * MINUTE_MS;
 const DEFAULT_DELAY_MS = 5 * MINUTE_MS;
+
+/** Two runs of the scheduled task. */
+const MIN_SEND_WINDOW_MS = 2 * MINUTE_MS;
 
 const DAYTIME_START_MS = 8 * HOUR_MS;
 const DAYTIME_END_MS = 21 * HOUR_MS;
@@ -30,11 +34,17 @@ export function postponeToDaytime(time: EpochMs): EpochMs {
 }
 
 /** Returns null for a notification that has no SMS. */
-export function findFirstSmsTime({kind}: NotificationContent, now: EpochMs): EpochMs | null {
+export function findFirstSmsTime(notification: StoredNotification): EpochMs | null {
+  const {kind, createdAt} = notification;
   if (kind === 'reviewReceived' || kind === 'reviewEdited') {
     return null;
   }
-  return now + (isReminderKind(kind) ? REMINDER_DELAY_MS : DEFAULT_DELAY_MS);
+  if (isReminderKind(kind)) {
+    return createdAt + REMINDER_DELAY_MS;
+  }
+  // A request or proposal for the next few minutes would be obsolete after DEFAULT_DELAY_MS.
+  const latestTime = Math.max(getObsoleteTime(notification) - MIN_SEND_WINDOW_MS, createdAt);
+  return Math.min(createdAt + DEFAULT_DELAY_MS, latestTime);
 }
 
 /** The delay is a fraction of the notification's age, so it grows exponentially. */
