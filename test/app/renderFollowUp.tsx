@@ -22,13 +22,13 @@ export function renderFollowUpDetail(
   });
 }
 
-interface FormOptions extends Pick<RenderOptions, 'deviceState'> {
+interface FormOptions extends Pick<RenderOptions, 'deviceState' | 'user'> {
   values?: Partial<FormProps['defaultValues']>;
   storedFollowUp?: FollowUp;
 }
 
 /** Renders the form without a backend. `savedValues` receives each submission. */
-export function renderFollowUpForm({values, storedFollowUp, deviceState}: FormOptions = {}) {
+export function renderFollowUpForm({values, storedFollowUp, ...options}: FormOptions = {}) {
   const savedValues = [];
   const phone = renderComponent(
     <FollowUpForm
@@ -47,7 +47,7 @@ export function renderFollowUpForm({values, storedFollowUp, deviceState}: FormOp
       storedFollowUp={storedFollowUp}
       saveValues={async submission => void savedValues.push(submission)}
     />,
-    {deviceState, canGoBack: true, screens: {FollowUpDetail: () => null}},
+    {...options, canGoBack: true, screens: {FollowUpDetail: () => null}},
   );
   return {...phone, savedValues};
 }

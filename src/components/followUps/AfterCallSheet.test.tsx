@@ -62,6 +62,12 @@ it('stays closed until the app has returned from the dialer', async () => {
   expect(screen.queryByText('We agreed on a time')).toBeNull();
 });
 
+it('makes the reminder depend on the provider’s confirmation', async () => {
+  await completeCall(renderCandidates(), 'Dial Reza');
+
+  expect(await screen.findByText(/Once the specialist confirms, we remind you/)).toBeOnTheScreen();
+});
+
 it('offers the next provider of the list who is not away', async () => {
   await completeCall(renderCandidates(), 'Dial Mehdi');
 

@@ -1,10 +1,13 @@
 import {
   CLOSURE_REASONS,
-  getFollowUpDisplayState,
   hasPlannedVisits,
+  isRequestExpired,
+  isUnansweredRequest,
   type ClosureReason,
+  type FollowUp,
 } from '@havali/domain';
 import {useState, type ReactElement} from 'react';
+import {useIsOtherPartyMuted} from '../../hooks/followUps/useMutedParties';
 import {useOtherParty} from '../../hooks/followUps/useOtherParty';
 import {useIsInDoubleTapInterval} from '../../hooks/useIsInDoubleTapInterval';
 import {useLocale} from '../../hooks/useLocale';
@@ -23,13 +26,22 @@ interface ClosureSheetProps extends FollowUpControlProps {
   command: 'decline' | 'cancel' | 'skipVisit' | 'endSeries';
 }
 
-function useClosureMessage({command, followUp}: ClosureSheetProps): string {
+/** The server withdraws an undelivered request without a notification. */
+function useClosureNotice(followUp: FollowUp): string {
   const {t} = useLocale();
   const {name} = useOtherParty(followUp);
-  if (getFollowUpDisplayState(followUp, useNow()) === 'NotAnswered') {
+  const isWithdrawal = getOwnRole(followUp) === 'customer' && isUnansweredRequest(followUp);
+  const notice = isWithdrawal ? 'withdrawn' : 'announced';
+  return t(`followUps.closureNotices.${useIsOtherPartyMuted(followUp) ? 'muted' : notice}`, {name});
+}
+
+function useClosureMessage({command, followUp}: ClosureSheetProps): string {
+  const {t} = useLocale();
+  const notice = useClosureNotice(followUp);
+  if (isRequestExpired(followUp, useNow())) {
     return t('followUps.expiredRequestClosure');
   }
-  const message = t(`followUps.dialogs.${command}.message`, {name});
+  const message = `${notice} ${t(`followUps.dialogs.${command}.message`)}`;
   const isSeriesEndImplied =
     (command === 'decline' || command === 'cancel') && hasPlannedVisits(followUp);
   return isSeriesEndImplied ? `${message} ${t('followUpDetail.seriesEnded')}` : message;

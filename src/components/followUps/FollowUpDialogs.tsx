@@ -1,5 +1,5 @@
-import {formatTime} from '@havali/domain';
-import type {ReactElement} from 'react';
+import {formatTime, type AgendaItem} from '@havali/domain';
+import {useEffect, type ReactElement} from 'react';
 import {useCloseOutdatedDialog} from '../../hooks/followUps/useCloseOutdatedDialog';
 import {useFollowUpCommands} from '../../hooks/followUps/useFollowUpCommands';
 import type {
@@ -32,22 +32,28 @@ function CommandMenu({followUp, controller}: FollowUpControlProps): ReactElement
 
 interface QuestionProps extends FollowUpControlProps {
   name: 'reviewOffer' | 'calendarDenied' | 'block' | 'markDone' | 'conflict';
+  conflictingItem?: AgendaItem;
   onConfirm: () => void;
 }
 
-function Question({name, followUp, controller, onConfirm}: QuestionProps): ReactElement {
+function Question({
+  name,
+  followUp,
+  controller,
+  conflictingItem,
+  onConfirm,
+}: QuestionProps): ReactElement {
   const {t, language} = useLocale();
   const {mutation} = controller;
   const party = useOtherParty(followUp);
-  const conflictingItem = controller.findConflict(followUp) ?? followUp;
   return (
     <ConfirmDialog
       isOpen
       title={t(`followUps.dialogs.${name}.title`)}
       message={t(`followUps.dialogs.${name}.message`, {
         name: party.name,
-        title: conflictingItem.title,
-        time: formatTime(conflictingItem.scheduledAt, language),
+        title: conflictingItem?.title,
+        time: conflictingItem && formatTime(conflictingItem.scheduledAt, language),
       })}
       confirmLabel={t(`followUps.dialogs.${name}.confirm`)}
       dismissLabel={t(`followUps.dialogs.${name}.dismiss`)}
@@ -58,6 +64,20 @@ function Question({name, followUp, controller, onConfirm}: QuestionProps): React
       onClose={controller.closeDialog}
     />
   );
+}
+
+/** Closes when the conflicting item is moved or cancelled. */
+function ConflictQuestion(props: Omit<QuestionProps, 'name'>): ReactElement | null {
+  const {findConflict, closeDialog} = props.controller;
+  const conflictingItem = findConflict(props.followUp);
+  useEffect(() => {
+    if (!conflictingItem) {
+      closeDialog();
+    }
+  }, [conflictingItem, closeDialog]);
+  return conflictingItem ? (
+    <Question {...props} name="conflict" conflictingItem={conflictingItem} />
+  ) : null;
 }
 
 interface CommandDialogProps extends FollowUpControlProps {
@@ -79,12 +99,18 @@ function CommandDialog({kind, ...props}: CommandDialogProps): ReactElement {
       return <ClosureSheet {...props} command={kind} />;
     case 'confirm':
     case 'acknowledgeTimeChange':
+      return (
+        <ConflictQuestion
+          {...props}
+          onConfirm={() => controller.mutation.mutate({command: kind, followUp})}
+        />
+      );
     case 'block':
     case 'markDone':
       return (
         <Question
           {...props}
-          name={kind === 'block' || kind === 'markDone' ? kind : 'conflict'}
+          name={kind}
           onConfirm={() => controller.mutation.mutate({command: kind, followUp})}
         />
       );

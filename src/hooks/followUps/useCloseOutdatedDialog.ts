@@ -6,8 +6,8 @@ import type {FollowUpController} from './useFollowUpController';
 import {useFollowUp} from './useFollowUps';
 
 /**
- * Closes the open dialog when `followUp` is edited, closed or deleted elsewhere, because its command
- * would apply to a version that the user has not seen.
+ * Closes the open dialog when `followUp` is edited, closed or deleted elsewhere, or its series is
+ * shortened, because its command would apply to a version that the user has not seen.
  */
 export function useCloseOutdatedDialog(
   followUp: FollowUp,
@@ -17,7 +17,9 @@ export function useCloseOutdatedDialog(
   const {showWarning} = useToast();
   const latestVersion = useFollowUp(followUp.id, followUp).data;
   const hasChanged =
-    latestVersion?.revision !== followUp.revision || latestVersion.state !== followUp.state;
+    latestVersion?.revision !== followUp.revision ||
+    latestVersion.state !== followUp.state ||
+    latestVersion.series?.visitCount !== followUp.series?.visitCount;
   // The listener can report the dialog's own command before the response arrives.
   const isOutdated = hasChanged && !mutation.isPending;
   const closeWithWarning = useEffectEvent(() => {

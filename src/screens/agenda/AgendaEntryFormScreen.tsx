@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {CalloutCard} from '../../components/feedback/CalloutCard';
 import {FormFallback} from '../../components/followUps/FormFallback';
+import {useAgendaEntry} from '../../hooks/followUps/useAgenda';
 import {useCallable} from '../../hooks/useCallable';
 import {useDocumentCreation} from '../../hooks/useDocumentCreation';
 import {useLocale} from '../../hooks/useLocale';
@@ -61,7 +62,8 @@ function CreateEntry({navigation, route}: ScreenProps): ReactElement {
   );
 }
 
-function EditEntry({entry}: {entry: AgendaEntry}): ReactElement {
+function EditEntry({openedEntry}: {openedEntry: AgendaEntry}): ReactElement {
+  const entry = useAgendaEntry(openedEntry.id).data ?? openedEntry;
   const {mutateAsync: saveEntry} = useCallable('saveAgendaEntry');
   return (
     <EntryForm
@@ -75,5 +77,5 @@ function EditEntry({entry}: {entry: AgendaEntry}): ReactElement {
 
 export function AgendaEntryFormScreen(props: ScreenProps): ReactElement {
   const {entry} = props.route.params;
-  return entry ? <EditEntry entry={entry} /> : <CreateEntry {...props} />;
+  return entry ? <EditEntry openedEntry={entry} /> : <CreateEntry {...props} />;
 }

@@ -22,6 +22,7 @@ import {ConfirmDialog} from '../../components/overlays/ConfirmDialog';
 import {Text} from '../../components/text/Text';
 import {useAgendaEntry} from '../../hooks/followUps/useAgenda';
 import {useExternalApps} from '../../hooks/followUps/useExternalApps';
+import {useIsUserMuted} from '../../hooks/followUps/useMutedParties';
 import {useEntryCustomer} from '../../hooks/followUps/useOtherParty';
 import {useOwnProvider} from '../../hooks/provider/useOwnProvider';
 import {useCallable} from '../../hooks/useCallable';
@@ -66,6 +67,7 @@ function EntryDetails({entry, onDelete}: {entry: AgendaEntry; onDelete: () => vo
   const navigation = useNavigation();
   const now = useNow();
   const {name, phone} = useEntryCustomer(entry);
+  const isUserMuted = useIsUserMuted();
   const {addressText, customerName, reminderDueAt, scheduledAt} = entry;
   return (
     <VisitScreen
@@ -116,7 +118,7 @@ function EntryDetails({entry, onDelete}: {entry: AgendaEntry; onDelete: () => vo
                 value: t('followUpDetail.noReminder'),
                 label: t('followUpDetail.noReminderReason'),
               }
-            : {
+            : !isUserMuted && {
                 icon: 'bell-outline',
                 value: describeDayAndTime(t, language, reminderDueAt, now),
                 label: t('agendaEntry.reminder'),

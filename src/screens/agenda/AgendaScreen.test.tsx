@@ -1,5 +1,5 @@
 import {createAgendaEntryLink} from '@havali/domain';
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {openDashboard} from '../../../test/app/dashboard';
 import {PROVIDER_USER_ID, createAppWithFollowUps, getTehranHour} from '../../../test/app/followUps';
 import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
@@ -59,6 +59,17 @@ it('warns before confirming a request within an hour of an entry', async () => {
   expect(await screen.findByText(/^At 9:30 you have “Install a radiator”/)).toBeOnTheScreen();
 });
 
+it('closes the conflict warning when the other entry is deleted', async () => {
+  const app = await launchOnAgenda([{}], [getTehranHour(1, 9.5)]);
+  await screen.findByText('You have another job 30 minutes before.');
+  await pressControl('Confirm');
+  await screen.findByText(/Can you make both/);
+
+  await app.backend.callAsUser(PROVIDER_USER_ID, 'deleteAgendaEntry', {id: 'entry-0'});
+
+  await waitFor(() => expect(screen.queryByText(/Can you make both/)).toBeNull());
+});
+
 it('shows the time that the provider has proposed', async () => {
   await launchOnAgenda([{proposedTime: getTehranHour(1, 16)}]);
 
@@ -86,6 +97,20 @@ it('shows an edit of an entry', async () => {
   await pressControl('Save changes');
 
   expect(await screen.findByText('17th Street')).toBeOnTheScreen();
+});
+
+it('applies a move that another phone saves to the open form of an entry', async () => {
+  const app = await launchOnAgenda([], [getTehranHour(1, 9)]);
+  await pressControl(/Install a radiator/);
+  await pressControl('Edit');
+
+  await app.backend.callAsUser(PROVIDER_USER_ID, 'saveAgendaEntry', {
+    ...AGENDA_ENTRY_VALUES,
+    id: 'entry-0',
+    scheduledAt: getTehranHour(1, 16),
+  });
+
+  expect(await screen.findByText(/^We will remind you on .* at 15:00/)).toBeOnTheScreen();
 });
 
 it('deletes the entry that a reminder opens', async () => {

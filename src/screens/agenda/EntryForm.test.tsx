@@ -2,6 +2,7 @@ import {HOUR_MS} from '@havali/domain';
 import {screen} from '@testing-library/react-native';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {pressControl} from '../../../test/app/testApp';
+import {createUserFixture} from '../../../test/support/fixtures';
 import {AgendaEntryFormScreen} from './AgendaEntryFormScreen';
 
 /** Renders the form of an entry whose reminder has been sent. */
@@ -32,6 +33,15 @@ it('promises a reminder for a new lead time', async () => {
   await pressControl('1 hour', 'radio');
 
   expect(screen.getByText(/^We will remind you on/)).toBeOnTheScreen();
+});
+
+it('promises no reminder while the app’s toggle is off', async () => {
+  const user = createUserFixture({areNotificationsEnabled: false});
+
+  renderComponent(<AgendaEntryFormScreen route={{params: {}}} />, {user});
+
+  expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^We will remind you/)).toBeNull();
 });
 
 it('allows saving a past entry with its time unchanged', () => {

@@ -6,6 +6,7 @@ import {
   isSameSchedule,
   type AgendaEntry,
   type AgendaEntryFormValues,
+  type EpochMs,
 } from '@havali/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
@@ -20,15 +21,33 @@ import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {Header} from '../../components/layout/Header';
 import {Row} from '../../components/layout/Layout';
 import {ScrollScreen} from '../../components/layout/Screen';
+import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
 import {LeadTimeField} from '../../components/schedule/LeadTimeField';
 import {ScheduleFields} from '../../components/schedule/ScheduleFields';
 import {Text} from '../../components/text/Text';
 import {useUpcomingAgendaItems} from '../../hooks/followUps/useAgenda';
+import {useIsUserMuted} from '../../hooks/followUps/useMutedParties';
 import {useCloseOnSuccess} from '../../hooks/useCloseOnSuccess';
 import {useLocale} from '../../hooks/useLocale';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {describeFullTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
+
+function EntryReminderHint({reminderTime}: {reminderTime: EpochMs | null}): ReactElement {
+  const {t, language} = useLocale();
+  const isUserMuted = useIsUserMuted();
+  if (reminderTime === null) {
+    return <Banner tone="info" icon="bell-off-outline" message={t('agendaEntry.reminderPassed')} />;
+  }
+  const message = t('agendaEntry.reminderHint', {
+    time: describeFullTime(t, language, reminderTime),
+  });
+  return isUserMuted ? (
+    <NotificationPermissionBanner />
+  ) : (
+    <Banner tone="info" icon="bell-ring-outline" message={message} />
+  );
+}
 
 interface EntryFormProps {
   entryId: string;
@@ -44,10 +63,14 @@ export function EntryForm({
   storedEntry,
   saveValues,
 }: EntryFormProps): ReactElement {
-  const {t, language} = useLocale();
+  const {t} = useLocale();
   const navigation = useNavigation();
   const now = useNow();
-  const {control, formState, handleSubmit} = useSchemaForm(agendaEntryFormSchema, defaultValues);
+  const {control, formState, handleSubmit} = useSchemaForm(
+    agendaEntryFormSchema,
+    defaultValues,
+    storedEntry,
+  );
   const {value: scheduledAt, onChange: setScheduledAt} = useController({
     control,
     name: 'scheduledAt',
@@ -109,15 +132,7 @@ export function EntryForm({
       />
       <FormTextField control={control} name="addressText" label={t('followUpForm.address.label')} />
       <LeadTimeField leadMinutes={leadMinutes} onChange={setLeadMinutes} />
-      <Banner
-        tone="info"
-        icon={reminderTime === null ? 'bell-off-outline' : 'bell-ring-outline'}
-        message={
-          reminderTime === null
-            ? t('agendaEntry.reminderPassed')
-            : t('agendaEntry.reminderHint', {time: describeFullTime(t, language, reminderTime)})
-        }
-      />
+      <EntryReminderHint reminderTime={reminderTime} />
       <Row gap="sm">
         <Icon name="lock-outline" size={18} color="textSecondary" />
         <Text variant="caption" color="textSecondary">

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {openProviderPage} from '../../../test/app/directory';
 import {
   CUSTOMER_ID,
@@ -134,6 +134,18 @@ describe('warnings', () => {
 
     expect(await screen.findByText(/does not accept follow-ups from you/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Save follow-up'})).toBeDisabled();
+  });
+
+  it('stops refusing a fourth request once the provider answers one', async () => {
+    const app = await launchOnForm([{}, {id: 'follow-up-2'}, {id: 'follow-up-3'}]);
+    await screen.findByText(/cancel one first/);
+
+    await app.backend.callAsUser(PROVIDER_USER_ID, 'confirmFollowUp', {
+      id: FOLLOW_UP_ID,
+      revision: 1,
+    });
+
+    await waitFor(() => expect(screen.queryByText(/cancel one first/)).toBeNull());
   });
 
   it('names the hours of a provider who is closed at the chosen time', async () => {

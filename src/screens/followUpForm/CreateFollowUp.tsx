@@ -42,7 +42,6 @@ export function CreateFollowUp({navigation, route}: RootScreenProps<'FollowUpFor
   const now = useNow();
   const openHome = useOpenHome();
   const {providerId} = route.params;
-  const refusalCode = useFollowUpRefusal(providerId);
   const query = useProviderEntry(providerId);
   // Keeps the form and its input mounted when the provider is unlisted.
   const [provider, setProvider] = useState(query.data);
@@ -54,6 +53,7 @@ export function CreateFollowUp({navigation, route}: RootScreenProps<'FollowUpFor
     'followUps',
     `followUp/${providerId}`,
   );
+  const refusalCode = useFollowUpRefusal(providerId, id);
 
   if (earlierDocumentQuery.data === undefined) {
     return <FormFallback title={t('followUpForm.create.title')} query={earlierDocumentQuery} />;

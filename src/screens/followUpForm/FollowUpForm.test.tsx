@@ -3,6 +3,7 @@ import {screen, userEvent, waitFor, within} from '@testing-library/react-native'
 import {createTestFollowUp, getTehranHour} from '../../../test/app/followUps';
 import {renderFollowUpForm} from '../../../test/app/renderFollowUp';
 import {fillField, pressControl} from '../../../test/app/testApp';
+import {createUserFixture} from '../../../test/support/fixtures';
 
 it.each([
   ['Job title', 2, 'Write at least 3 characters'],
@@ -70,6 +71,13 @@ describe('reminder hint', () => {
     renderFollowUpForm({values: {scheduledAt: Date.now() + delayMs, leadMinutes: 1440}});
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('promises no reminder while the app’s toggle is off', async () => {
+    renderFollowUpForm({user: createUserFixture({areNotificationsEnabled: false})});
+
+    expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+    expect(screen.queryByText(/We will remind you/)).toBeNull();
   });
 
   it('promises no second reminder while the schedule is unchanged', () => {

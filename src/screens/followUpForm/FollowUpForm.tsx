@@ -1,6 +1,7 @@
 import {
   FOLLOW_UP_NOTE_LENGTH,
   findScheduleError,
+  isTimeChangedByEdit,
   type FollowUp,
   type ListingEntry,
 } from '@havali/domain';
@@ -51,8 +52,9 @@ function getSaveResult({scheduledAt}: FormOutput, storedFollowUp?: FollowUp): Fo
   if (!storedFollowUp) {
     return {mode: 'create', state: 'Pending'};
   }
-  const isTimeChanged = storedFollowUp.isTimeChanged || storedFollowUp.scheduledAt !== scheduledAt;
-  const confirmedState = isTimeChanged ? 'TimeChanged' : 'Confirmed';
+  const confirmedState = isTimeChangedByEdit(storedFollowUp, scheduledAt)
+    ? 'TimeChanged'
+    : 'Confirmed';
   return {
     mode: 'edit',
     state: storedFollowUp.state === 'Confirmed' ? confirmedState : 'Pending',

@@ -1,6 +1,9 @@
 import {getReminderTime, predictReminderTime, type FollowUp, type Schedule} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Banner} from '../../components/feedback/Banner';
+import {MutedPartyBanner} from '../../components/followUps/MutedPartyBanner';
+import {NotificationPermissionBanner} from '../../components/notifications/NotificationPermissionBanner';
+import {useIsOtherPartyMuted, useIsUserMuted} from '../../hooks/followUps/useMutedParties';
 import {useLocale} from '../../hooks/useLocale';
 import {describeFullTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
@@ -14,10 +17,18 @@ interface ReminderHintProps {
 export function ReminderHint({schedule, storedFollowUp}: ReminderHintProps): ReactElement {
   const {t, language} = useLocale();
   const reminderTime = predictReminderTime(schedule, useNow(), storedFollowUp);
+  const isUserMuted = useIsUserMuted();
+  const isOtherPartyMuted = useIsOtherPartyMuted(storedFollowUp);
+  if (storedFollowUp && isOtherPartyMuted) {
+    return <MutedPartyBanner followUp={storedFollowUp} />;
+  }
   if (reminderTime === null) {
     return (
       <Banner tone="warning" icon="bell-off-outline" message={t('followUpForm.reminderPassed')} />
     );
+  }
+  if (isUserMuted) {
+    return <NotificationPermissionBanner />;
   }
   const textKey =
     storedFollowUp?.state === 'Confirmed' ? 'reminderScheduled' : 'reminderAfterConfirmation';

@@ -72,6 +72,22 @@ describe('while a dialog is open', () => {
     expect(await screen.findByText(/^This follow-up has just changed/)).toBeOnTheScreen();
   });
 
+  it('closes the confirmation of a skip when a block ends the series', async () => {
+    const series = {
+      id: FOLLOW_UP_ID,
+      intervalDayCount: 7,
+      visitCount: 4,
+      visitNumber: 1,
+      nextVisitDueAt: getTehranHour(1, 10),
+    };
+    const app = await launchOnFollowUp(CUSTOMER_ID, {state: 'Confirmed', series});
+    await pressMenuCommand('Skip this visit');
+
+    await app.backend.callAsUser(PROVIDER_USER_ID, 'blockCustomer', {followUpId: FOLLOW_UP_ID});
+
+    expect(await screen.findByText(/^This follow-up has just changed/)).toBeOnTheScreen();
+  });
+
   it('stays open when the listener reports its own command before the response', async () => {
     await launchOnFollowUp(CUSTOMER_ID, {state: 'Confirmed'});
     dropNextResponse('cancelFollowUp');

@@ -93,8 +93,54 @@ it('warns that no reminder comes while the app’s toggle is off', async () => {
 
   applyUserChange(CUSTOMER_ID, {areNotificationsEnabled: false});
 
-  expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Notifications are off\. Turn them on/)).toBeOnTheScreen();
 });
+
+it.each([
+  ['Confirmed', 'Reminder for you both'],
+  ['Pending', /We will let you know/],
+])(
+  'drops the promise of a %s follow-up while the app’s toggle is off',
+  async (state, promiseText) => {
+    renderFollowUpDetail(CUSTOMER_ID, {state, scheduledAt: getTehranHour(2, 10)});
+
+    applyUserChange(CUSTOMER_ID, {areNotificationsEnabled: false});
+
+    await screen.findByText(/^Notifications are off/);
+    expect(screen.queryByText(promiseText)).toBeNull();
+  },
+);
+
+it('promises no reminder for another party whose notifications are off', async () => {
+  const checkOtherPartyNotifications = () => ({areNotificationsEnabled: false});
+
+  renderFollowUpDetail(
+    CUSTOMER_ID,
+    {state: 'Confirmed'},
+    {callables: {checkOtherPartyNotifications}},
+  );
+
+  expect(await screen.findByText(/^We cannot tell or remind Reza Ahmadi/)).toBeOnTheScreen();
+  expect(screen.getByText('Reminder for you')).toBeOnTheScreen();
+});
+
+it('shows the reminder that accepting the proposal of a request sets', () => {
+  renderFollowUpDetail(CUSTOMER_ID, {proposedTime: getTehranHour(1, 16)});
+
+  expect(screen.getByText('Tomorrow at 15:00')).toBeOnTheScreen();
+});
+
+it.each([
+  [getTehranHour(2, 9), false],
+  [getTehranHour(2, 11), true],
+])(
+  'for a proposal at %i, names the time at which the follow-up is missed: %s',
+  (proposedTime, isExpected) => {
+    renderFollowUpDetail(CUSTOMER_ID, {state: 'Confirmed', proposedTime});
+
+    expect(screen.queryByText(/Without an answer by .* at 10:00/) !== null).toBe(isExpected);
+  },
+);
 
 describe('time zone', () => {
   afterEach(() =>

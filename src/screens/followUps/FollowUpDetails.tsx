@@ -13,6 +13,7 @@ import {
   getFollowUpStatus,
   useCommandAppearance,
 } from '../../components/followUps/appearance';
+import {MutedPartyBanner} from '../../components/followUps/MutedPartyBanner';
 import type {FollowUpControlProps} from '../../components/followUps/ResponseButtons';
 import {VisitScreen} from '../../components/followUps/VisitScreen';
 import {Card} from '../../components/layout/Card';
@@ -21,6 +22,7 @@ import {NotificationPermissionBanner} from '../../components/notifications/Notif
 import {CollapsibleText} from '../../components/text/CollapsibleText';
 import {Text} from '../../components/text/Text';
 import {useFollowUpCommands} from '../../hooks/followUps/useFollowUpCommands';
+import {useIsOtherPartyMuted} from '../../hooks/followUps/useMutedParties';
 import {useOtherPartyRevalidation} from '../../hooks/followUps/useOtherParty';
 import {useLocale} from '../../hooks/useLocale';
 import type {FollowUpSaveResult} from '../../navigation/routes';
@@ -73,6 +75,7 @@ export function FollowUpDetails({saveResult, ...props}: FollowUpDetailsProps): R
   const {followUp, controller} = props;
   const {t} = useLocale();
   const now = useNow();
+  const isOtherPartyMuted = useIsOtherPartyMuted(followUp);
   useOtherPartyRevalidation([followUp]);
   const headerButtons = (
     <>
@@ -99,9 +102,14 @@ export function FollowUpDetails({saveResult, ...props}: FollowUpDetailsProps): R
       headerButtons={headerButtons}
       lead={<FollowUpLead followUp={followUp} />}
       footer={<MainAction {...props} />}>
-      <StatusExplanation followUp={followUp} saveResult={saveResult} />
+      <StatusExplanation
+        followUp={followUp}
+        isOtherPartyMuted={isOtherPartyMuted}
+        saveResult={saveResult}
+      />
+      {isOtherPartyMuted && <MutedPartyBanner followUp={followUp} />}
       <PartyCard {...props} />
-      <FollowUpFacts followUp={followUp} />
+      <FollowUpFacts followUp={followUp} isOtherPartyMuted={isOtherPartyMuted} />
       {findNextReminderTime(followUp, now) !== null && <NotificationPermissionBanner />}
       {followUp.note ? (
         <Card>

@@ -1,13 +1,15 @@
 import {
-  findNextReminderTime,
+  findOpenProposal,
   formatAmount,
   isFollowUpUpcoming,
+  predictReminderTime,
   type FollowUp,
 } from '@havali/domain';
 import type {ReactElement} from 'react';
 import {DirectionsButton} from '../../components/followUps/DirectionsButton';
 import {FactList, type Fact} from '../../components/followUps/FactList';
 import {useVisibleAddress} from '../../hooks/followUps/useAddress';
+import {useIsUserMuted} from '../../hooks/followUps/useMutedParties';
 import {useLocale} from '../../hooks/useLocale';
 import {describeDayAndTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
@@ -49,20 +51,30 @@ function useAddressFact(followUp: FollowUp): Fact | false {
   );
 }
 
-function useReminderFact(followUp: FollowUp): Fact | false {
+interface FollowUpFactsProps {
+  followUp: FollowUp;
+  isOtherPartyMuted: boolean;
+}
+
+function useReminderFact({followUp, isOtherPartyMuted}: FollowUpFactsProps): Fact | false {
   const {t, language} = useLocale();
   const now = useNow();
-  const reminderTime = findNextReminderTime(followUp, now);
+  const isUserMuted = useIsUserMuted();
+  const isPending = followUp.state === 'Pending';
+  // Accepting a proposal confirms a request at the proposed time.
+  const scheduledAt = (isPending ? findOpenProposal(followUp, now) : null) ?? followUp.scheduledAt;
+  const reminderTime = predictReminderTime({...followUp, scheduledAt}, now, followUp);
   if (reminderTime !== null) {
-    return {
-      icon: 'bell-outline',
-      value: describeDayAndTime(t, language, reminderTime, now),
-      label: t(
-        followUp.state === 'Pending'
-          ? 'followUpDetail.reminderIfConfirmed'
-          : 'followUpDetail.reminder',
-      ),
-    };
+    const confirmedLabel = t(
+      isOtherPartyMuted ? 'agendaEntry.reminder' : 'followUpDetail.reminder',
+    );
+    return (
+      !isUserMuted && {
+        icon: 'bell-outline',
+        value: describeDayAndTime(t, language, reminderTime, now),
+        label: isPending ? t('followUpDetail.reminderIfConfirmed') : confirmedLabel,
+      }
+    );
   }
   return (
     followUp.isUpcoming &&
@@ -74,7 +86,8 @@ function useReminderFact(followUp: FollowUp): Fact | false {
   );
 }
 
-export function FollowUpFacts({followUp}: {followUp: FollowUp}): ReactElement {
+export function FollowUpFacts(props: FollowUpFactsProps): ReactElement {
+  const {followUp} = props;
   const {t, language} = useLocale();
   const {amountToman = null} = followUp;
   const amountFact: Fact | false = amountToman !== null && {
@@ -82,5 +95,5 @@ export function FollowUpFacts({followUp}: {followUp: FollowUp}): ReactElement {
     value: t('prices.toman', {amount: formatAmount(amountToman, language)}),
     label: t(`followUpDetail.amount.${getOwnRole(followUp)}`),
   };
-  return <FactList facts={[useAddressFact(followUp), amountFact, useReminderFact(followUp)]} />;
+  return <FactList facts={[useAddressFact(followUp), amountFact, useReminderFact(props)]} />;
 }

@@ -21,7 +21,7 @@ function expectCalendarEvents(app, events) {
 async function launchWithEvent(userId) {
   const app = await launchOnFollowUp(userId, {state: 'Confirmed', note: 'Third bell'});
   await pressControl('Add to calendar');
-  await screen.findByText('In your calendar');
+  await screen.findByText('Added to calendar');
   return app;
 }
 

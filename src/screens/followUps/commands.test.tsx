@@ -190,6 +190,48 @@ describe('the confirmation of a closure', () => {
     expect(await screen.findByText(/so this only closes it/)).toBeOnTheScreen();
   });
 
+  it.each([
+    [{}, /^If Reza Ahmadi has already been notified of this request/],
+    [{state: 'Confirmed'}, /^We will tell Reza Ahmadi/],
+    [
+      {scheduledAt: Date.now() - HOUR_MS, proposedTime: getTehranHour(2, 16)},
+      /^We will tell Reza Ahmadi/,
+    ],
+  ])('for a follow-up with %j says %s', async (overrides, expectedText) => {
+    renderFollowUpDetail(CUSTOMER_ID, overrides);
+
+    await pressMenuCommand('Cancel job');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('asks for a call when the other party’s notifications are off', async () => {
+    const checkOtherPartyNotifications = () => ({areNotificationsEnabled: false});
+    renderFollowUpDetail(
+      CUSTOMER_ID,
+      {state: 'Confirmed'},
+      {callables: {checkOtherPartyNotifications}},
+    );
+
+    await pressMenuCommand('Cancel job');
+
+    expect(await screen.findByText(/^We cannot tell Reza Ahmadi/)).toBeOnTheScreen();
+  });
+
+  it('cancels a requested series as a whole', async () => {
+    const handleCall = jest.fn();
+    renderFollowUpDetail(
+      CUSTOMER_ID,
+      {series: {...SERIES, visitNumber: 1, nextVisitDueAt: null}},
+      {callables: {cancelFollowUp: handleCall}},
+    );
+    await pressMenuCommand('Cancel job');
+
+    await pressControl('Yes, cancel it');
+
+    await expectCall(handleCall, {isSeriesEnd: true});
+  });
+
   it('says that declining a series declines every visit', async () => {
     renderFollowUpDetail(PROVIDER_USER_ID, {series: {...SERIES, visitNumber: 1}});
 

@@ -1,4 +1,5 @@
 import {
+  MISSED_DELAY_MS,
   findNextReminderTime,
   findOpenProposal,
   getFollowUpDisplayState,
@@ -36,19 +37,38 @@ function describeClosure(
   return sentences.filter(Boolean).join(' ');
 }
 
+/** A Confirmed follow-up becomes Missed although a proposal is open, which ends the proposal. */
+function describeProposal(
+  t: TFunction,
+  language: Language,
+  followUp: FollowUp,
+  proposedTime: EpochMs,
+): string {
+  const explanation = t(`followUpDetail.explanations.Proposed.${getOwnRole(followUp)}`, {
+    time: describeFullTime(t, language, proposedTime),
+  });
+  const missedTime = followUp.scheduledAt + MISSED_DELAY_MS;
+  const deadline = t('followUpDetail.proposalDeadline', {
+    time: describeFullTime(t, language, missedTime),
+  });
+  return followUp.state === 'Confirmed' && proposedTime > missedTime
+    ? `${explanation} ${deadline}`
+    : explanation;
+}
+
 /** Returns the status and the next step for the user's role; null for Confirmed, which has none. */
 export function describeStatus(
   t: TFunction,
   language: Language,
   followUp: FollowUp,
   now: EpochMs,
+  isPartyMuted: boolean,
 ): string | null {
   const role = getOwnRole(followUp);
   const state = getFollowUpDisplayState(followUp, now);
   const proposedTime = findOpenProposal(followUp, now);
   if (proposedTime !== null) {
-    const time = describeFullTime(t, language, proposedTime);
-    return t(`followUpDetail.explanations.Proposed.${role}`, {time});
+    return describeProposal(t, language, followUp, proposedTime);
   }
   if (state === 'Confirmed') {
     return null;
@@ -61,6 +81,9 @@ export function describeStatus(
   }
   if (state === 'Pending' && role === 'provider' && findNextReminderTime(followUp, now) === null) {
     return t('followUpDetail.confirmWithoutReminder');
+  }
+  if (state === 'Pending' && isPartyMuted) {
+    return t(`followUpDetail.explanations.PendingWithoutNotifications.${role}`);
   }
   const explanation = t(`followUpDetail.explanations.${state}.${role}`);
   return isTimeChangeNotAnswered(followUp, now)

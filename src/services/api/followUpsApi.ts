@@ -1,5 +1,6 @@
 import {
   USER_ID_FIELD_BY_ROLE,
+  hasPlannedVisits,
   type ClosureReason,
   type FollowUp,
   type FollowUpAddress,
@@ -87,6 +88,12 @@ export function sendCommand(
     case 'decline':
       return callFunction(firebase, 'declineFollowUp', {id, reason});
     case 'cancel':
+      // Without `isSeriesEnd`, a confirmation that arrives first would turn this into a skipped visit.
+      return callFunction(firebase, 'cancelFollowUp', {
+        id,
+        reason,
+        isSeriesEnd: hasPlannedVisits(followUp),
+      });
     case 'skipVisit':
       return callFunction(firebase, 'cancelFollowUp', {id, reason});
     case 'endSeries':

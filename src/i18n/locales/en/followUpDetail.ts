@@ -45,6 +45,8 @@ export const followUpDetailMessages = {
       provider: 'The customer moved this job, and you never confirmed the new time.',
     },
     editAnnounced: 'We will tell the specialist. The time stays confirmed.',
+    editUnannounced: 'The time stays confirmed.',
+    proposalDeadline: 'Without an answer by {{time}}, the job counts as missed.',
     reminder: 'Reminder for you both',
     reminderIfConfirmed: 'Reminder, if confirmed by then',
     noReminder: 'No reminder to come',
@@ -63,6 +65,10 @@ export const followUpDetailMessages = {
       Pending: {
         customer: 'Waiting for the specialist to confirm. We will let you know.',
         provider: 'Confirm this time, and we will remind you both.',
+      },
+      PendingWithoutNotifications: {
+        customer: 'Waiting for the specialist to confirm.',
+        provider: 'The customer is waiting for your answer.',
       },
       TimeChanged: {
         customer: 'The specialist has not confirmed the new time yet.',

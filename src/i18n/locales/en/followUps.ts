@@ -33,15 +33,23 @@ export const followUpsMessages = {
     moreRequests_other: '{{count, number}} more requests',
     moreActions: 'More actions for {{title}}',
     changedMeanwhile: 'This follow-up has just changed. Check it again.',
+    closureNotices: {
+      announced: 'We will tell {{name}}.',
+      withdrawn: 'If {{name}} has already been notified of this request, we will tell them.',
+      muted: 'We cannot tell {{name}}, who has turned notifications off. Please call.',
+    },
+    mutedParty:
+      'We cannot tell or remind {{name}}, who has turned notifications off. Call about any change.',
     expiredRequestClosure: 'Its time has passed, so this only closes it. This cannot be undone.',
     wasItDone: 'Was the job done?',
     guestTitle: 'Never miss an agreed time',
-    guestMessage: 'Sign in to see your follow-ups. We remind both you and the specialist.',
+    guestMessage: 'Sign in to see your follow-ups. Once a time is confirmed, we remind you both.',
     empty: {
       customer: {
         upcoming: {
           title: 'Nothing coming up',
-          message: 'Register a follow-up on a specialist’s page, and we remind you both.',
+          message:
+            'Register a follow-up on a specialist’s page. Once they confirm, we remind you both.',
         },
         past: {title: 'No past follow-ups', message: 'Finished and cancelled jobs are kept here.'},
       },
@@ -80,7 +88,7 @@ export const followUpsMessages = {
       edit: 'Edit',
       cancel: 'Cancel job',
       addToCalendar: 'Add to calendar',
-      inCalendar: 'In your calendar',
+      inCalendar: 'Added to calendar',
       review: 'Write review',
       viewProvider: 'View specialist’s page',
       block: 'Block customer',
@@ -111,26 +119,25 @@ export const followUpsMessages = {
     dialogs: {
       decline: {
         title: 'Decline this request?',
-        message: 'We will tell {{name}} that you cannot come. This cannot be undone.',
+        message: 'This cannot be undone.',
         confirm: 'Yes, decline',
         dismiss: 'Keep it',
       },
       cancel: {
         title: 'Cancel this job?',
-        message: 'We will tell {{name}} and remove the reminders. This cannot be undone.',
+        message: 'The reminders are removed. This cannot be undone.',
         confirm: 'Yes, cancel it',
         dismiss: 'Keep it',
       },
       skipVisit: {
         title: 'Skip this visit?',
-        message: 'We will tell {{name}}. The later visits stay.',
+        message: 'The later visits stay.',
         confirm: 'Yes, skip it',
         dismiss: 'Keep it',
       },
       endSeries: {
         title: 'End this series?',
-        message:
-          'This visit and all later ones are cancelled, and we will tell {{name}}. This cannot be undone.',
+        message: 'This visit and all later ones are cancelled. This cannot be undone.',
         confirm: 'Yes, end it',
         dismiss: 'Keep it',
       },
@@ -172,7 +179,7 @@ export const followUpsMessages = {
   afterCall: {
     title: 'How did the call go?\n{{name}}',
     agreed: 'We agreed on a time',
-    agreedHint: 'Save the time, and we will remind you both.',
+    agreedHint: 'Save the time. Once the specialist confirms, we remind you both.',
     noAnswer: 'No answer? Try the next:',
     dismiss: 'Not now',
   },

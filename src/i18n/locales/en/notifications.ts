@@ -2,7 +2,8 @@ export const notificationsMessages = {
   notifications: {
     issues: {
       disabled: {
-        message: 'Notifications are off, so you get no reminders or job updates, not even by text.',
+        message:
+          'Notifications are off. Turn them on to get reminders and job updates, here or by text.',
         action: 'Turn on',
       },
       denied: {message: 'Allow notifications to get job reminders and updates.', action: 'Allow'},

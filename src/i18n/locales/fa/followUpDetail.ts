@@ -44,6 +44,8 @@ export const followUpDetailMessages = {
       provider: 'مشتری قرار را جابه‌جا کرد و شما زمان تازه را تأیید نکردید.',
     },
     editAnnounced: 'به متخصص خبر می‌دهیم. زمان قرار سر جایش است.',
+    editUnannounced: 'زمان قرار سر جایش است.',
+    proposalDeadline: 'اگر تا {{time}} بی‌جواب بماند، قرار «از دست رفته» حساب می‌شود.',
     reminder: 'یادآوری برای هر دوی شما',
     reminderIfConfirmed: 'یادآوری، اگر تا آن موقع تأیید شود',
     noReminder: 'یادآوری‌ای در پیش نیست',
@@ -61,6 +63,10 @@ export const followUpDetailMessages = {
       Pending: {
         customer: 'منتظر تأیید متخصص هستیم. خبرتان می‌کنیم.',
         provider: 'این زمان را تأیید کنید تا به هر دوی شما یادآوری کنیم.',
+      },
+      PendingWithoutNotifications: {
+        customer: 'منتظر تأیید متخصص هستیم.',
+        provider: 'مشتری منتظر جواب شماست.',
       },
       TimeChanged: {
         customer: 'متخصص هنوز زمان تازه را تأیید نکرده است.',

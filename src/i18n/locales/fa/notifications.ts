@@ -2,7 +2,8 @@ export const notificationsMessages = {
   notifications: {
     issues: {
       disabled: {
-        message: 'اعلان‌ها خاموش است و یادآوری و خبرِ قرارها، حتی با پیامک، به دستتان نمی‌رسد.',
+        message:
+          'اعلان‌ها خاموش است. روشنش کنید تا یادآوری و خبرِ قرارها، همین‌جا یا با پیامک، به دستتان برسد.',
         action: 'روشن شود',
       },
       denied: {
