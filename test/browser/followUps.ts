@@ -1,8 +1,25 @@
-import {createProviderLink, type FollowUp} from '@havali/domain';
-import type {Page} from '@playwright/test';
+import {
+  DAY_MS,
+  createFollowUpLink,
+  createProviderLink,
+  getDefaultVisitTime,
+  type CallableName,
+  type FollowUp,
+} from '@havali/domain';
+import {expect, test as baseTest, type Page} from '@playwright/test';
+import {CALLABLES} from '../../functions/src/registry';
 import {createFollowUpFixture} from '../support/followUpFixtures';
 import {insertProvider, insertUser} from '../support/insertFixtures';
-import {backend, openLink, pressControl, updateDevice} from './app';
+import {backend, launchApp, openLink, pressControl, updateDevice, waitForServerData} from './app';
+
+/** Adds `otherPage`, a second phone with its own storage. */
+export const test = baseTest.extend<{otherPage: Page}>({
+  async otherPage({browser}, runTest) {
+    const page = await browser.newPage();
+    await runTest(page);
+    await page.close();
+  },
+});
 
 /** Inserts a new customer and a new provider, and returns their ids as follow-up fields. */
 export async function insertParties() {
@@ -17,6 +34,55 @@ export async function insertFollowUp(overrides: Partial<FollowUp>) {
   return followUp;
 }
 
+/** Inserts a follow-up between new parties, by default Pending and for tomorrow at 10:00. */
+export async function insertVisit(overrides: Partial<FollowUp> = {}) {
+  return insertFollowUp({
+    ...(await insertParties()),
+    scheduledAt: getDefaultVisitTime(Date.now() + DAY_MS),
+    ...overrides,
+  });
+}
+
+/** Runs a callable as a user whose phone the test does not observe. */
+export function callAsUser(userId: string, name: CallableName, input: object) {
+  return CALLABLES[name](backend, {userId, isAdmin: false, ipAddress: '127.0.0.1'}, input);
+}
+
+export async function launchOnFollowUp(page: Page, userId: string, followUpId: string) {
+  await launchApp(page, {userId});
+  await openLink(page, createFollowUpLink(followUpId));
+  await expect(page.getByRole('button', {name: 'More actions', exact: true})).toBeVisible();
+  await waitForServerData(page);
+}
+
+export function launchOnBothPhones(customerPage: Page, providerPage: Page, followUp: FollowUp) {
+  return Promise.all([
+    launchOnFollowUp(customerPage, followUp.customerId, followUp.id),
+    launchOnFollowUp(providerPage, followUp.providerUserId, followUp.id),
+  ]);
+}
+
+export async function pressMenuCommand(page: Page, label: string) {
+  await pressControl(page, 'More actions');
+  await page.getByTestId('follow-up-commands').getByRole('button', {name: label}).click();
+}
+
+export async function chooseTime(page: Page, time: string) {
+  await pressControl(page, /^Time, /);
+  await page.getByLabel('HH:MM').fill(time);
+  await pressControl(page, 'OK');
+}
+
+/** Delays the phone's next request to the callable `name` until `applyChange` has finished. */
+export function delayRequest(page: Page, name: CallableName, applyChange: () => Promise<unknown>) {
+  return page.route(`**/${name}`, route => applyChange().then(() => route.continue()), {times: 1});
+}
+
+/** Lets each request to the callable `name` reach the server, and discards its response. */
+export function dropResponses(page: Page, name: CallableName) {
+  return page.route(`**/${name}`, route => route.fetch().then(() => route.abort()));
+}
+
 export async function openFollowUpForm(page: Page, providerId: string) {
   await openLink(page, createProviderLink(providerId));
   await pressControl(page, 'Register follow-up');
@@ -24,9 +90,7 @@ export async function openFollowUpForm(page: Page, providerId: string) {
 
 export async function chooseLastMidnight(page: Page) {
   await page.getByRole('radio').filter({hasText: 'Today'}).click();
-  await pressControl(page, 'Time, 10:00');
-  await page.getByLabel('HH:MM').fill('0:00');
-  await pressControl(page, 'OK');
+  await chooseTime(page, '0:00');
 }
 
 /** The stand-in dialer does not cover the app by itself. */

@@ -1,4 +1,4 @@
-import {DAY_MS, createFollowUpLink, getDefaultVisitTime, type FollowUp} from '@havali/domain';
+import {createFollowUpLink, type FollowUp} from '@havali/domain';
 import {expect, test, type Page} from '@playwright/test';
 import {CALLABLES} from '../../functions/src/registry';
 import {
@@ -11,17 +11,13 @@ import {
   updateDevice,
   waitForServerData,
 } from '../browser/app';
-import {insertFollowUp, insertParties} from '../browser/followUps';
+import {chooseTime, insertVisit} from '../browser/followUps';
 import {insertAdminCaller} from '../support/insertFixtures';
 
 /** Opens one follow-up for tomorrow at 10:00 on the customer's `page` and on the provider's phone. */
 async function launchOnBothPhones({page, browser}, overrides: Partial<FollowUp> = {}) {
   test.slow(true, 'Launches the app twice');
-  const followUp = await insertFollowUp({
-    ...(await insertParties()),
-    scheduledAt: getDefaultVisitTime(Date.now() + DAY_MS),
-    ...overrides,
-  });
+  const followUp = await insertVisit(overrides);
   const providerPage = await browser.newPage();
   await Promise.all([
     launchApp(page, {userId: followUp.customerId}),
@@ -37,9 +33,7 @@ async function launchOnBothPhones({page, browser}, overrides: Partial<FollowUp> 
 
 async function moveFollowUp(page: Page, time: string) {
   await pressControl(page, 'Edit');
-  await pressControl(page, /^Time, /);
-  await page.getByLabel('HH:MM').fill(time);
-  await pressControl(page, 'OK');
+  await chooseTime(page, time);
   await pressControl(page, 'Save changes');
   await expectText(page, 'Changes saved');
 }
