@@ -5,6 +5,7 @@ import {CalloutCard} from '../../components/feedback/CalloutCard';
 import {FollowUpCard} from '../../components/followUps/FollowUpCard';
 import {Header} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
+import {useFollowUp} from '../../hooks/followUps/useFollowUps';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
 
@@ -16,11 +17,12 @@ interface EarlierFollowUpProps {
 
 /** Replaces the form when its last submission was stored although no response arrived. */
 export function EarlierFollowUp({
-  followUp,
+  followUp: fetchedFollowUp,
   onOpen,
   onCreateAnother,
 }: EarlierFollowUpProps): ReactElement {
   const {t} = useLocale();
+  const followUp = useFollowUp(fetchedFollowUp.id, fetchedFollowUp).data ?? fetchedFollowUp;
   const isUpcoming = isFollowUpUpcoming(followUp, useNow());
   return (
     <ScrollScreen

@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {openProviderPage} from '../../../test/app/directory';
-import {CUSTOMER_ID, createAppWithFollowUps, createTestFollowUp} from '../../../test/app/followUps';
+import {
+  CUSTOMER_ID,
+  PROVIDER_USER_ID,
+  createAppWithFollowUps,
+  createTestFollowUp,
+} from '../../../test/app/followUps';
 import {failRequests} from '../../../test/app/interceptRequest';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {expectStoredDocuments, pressControl} from '../../../test/app/testApp';
@@ -36,6 +41,16 @@ it('does not advise against a new request when the saved one was declined', () =
   renderComponent(<EarlierFollowUp followUp={createTestFollowUp({state: 'Declined'})} />);
 
   expect(screen.getByText(/it is no longer open/)).toBeOnTheScreen();
+});
+
+it('reports a decline that happens while the saved follow-up is shown', async () => {
+  const app = await reopenFormAfterFailure({isHandledByServer: true});
+  await screen.findByText(/You do not need to register it again/);
+  const [{id}] = await app.backend.readCollection('followUps');
+
+  await app.backend.callAsUser(PROVIDER_USER_ID, 'declineFollowUp', {id});
+
+  expect(await screen.findByText(/it is no longer open/)).toBeOnTheScreen();
 });
 
 it('stores a second follow-up when the user asks for another', async () => {
