@@ -100,6 +100,24 @@ test('a customer who is unblocked from the dashboard can register a follow-up ag
   await expectText(page, 'Sent to the specialist');
 });
 
+test('the next form offers the address that a slowly answered edit corrected', async ({page}) => {
+  const {customerId, providerId} = await insertParties();
+  await launchApp(page, {userId: customerId});
+  await openFollowUpForm(page, providerId);
+  await page.getByLabel('Address (optional)').fill('13th Street');
+  await pressControl(page, 'Save follow-up');
+  await pressControl(page, 'Edit');
+  await page.getByLabel('Address (optional)').fill('14th Street');
+  await page.route('**/editFollowUp', route => route.fetch().then(() => route.abort()), {times: 1});
+  await pressControl(page, 'Save changes');
+  await expectText(page, 'Changes saved');
+
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Register follow-up');
+
+  await expectText(page, 'Last address: 14th Street');
+});
+
 test('an agenda entry’s form follows a move that a second phone saves', async ({page}) => {
   const {userId, entry} = await launchOnEntry(page);
   await pressControl(page, 'Edit');

@@ -8,8 +8,10 @@ import {
   getTehranHour,
   launchOnFollowUp,
 } from '../../../test/app/followUps';
+import {dropNextResponse} from '../../../test/app/interceptRequest';
 import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
 import {ADDRESS_VALUES} from '../../../test/support/followUpFixtures';
+import {getRememberedAddress} from '../../store/addressStore';
 
 async function launchOnEditForm(followUp) {
   const app = await launchOnFollowUp(CUSTOMER_ID, followUp);
@@ -124,4 +126,15 @@ it('prefills the next form with an address that an edit added', async () => {
   await pressControl('Register follow-up');
 
   expect(await screen.findByLabelText('Address (optional)')).toHaveDisplayValue('13th Street');
+});
+
+it('remembers an edited address that the listener reports before the response', async () => {
+  await launchOnEditForm({});
+  await fillField('Address (optional)', '14th Street');
+  dropNextResponse('editFollowUp');
+
+  await pressControl('Save changes');
+
+  await screen.findByText('Changes saved');
+  expect(getRememberedAddress('tehran').text).toBe('14th Street');
 });

@@ -95,12 +95,11 @@ export function FollowUpForm({
   const mutation = useMutation({
     async mutationFn(values: FormOutput): Promise<FollowUpSaveResult> {
       await saveValues(values);
-      return getSaveResult(values, storedFollowUp);
-    },
-    onSuccess: (_result, {address}) => {
-      if (mode === 'create' || address.text !== defaultValues.address.text) {
-        rememberAddress(address);
+      // `onSuccess` would compare with `defaultValues` that the listener may have replaced already.
+      if (mode === 'create' || values.address.text !== defaultValues.address.text) {
+        rememberAddress(values.address);
       }
+      return getSaveResult(values, storedFollowUp);
     },
   });
   useCloseOnSuccess(mutation, () =>
