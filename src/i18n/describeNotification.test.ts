@@ -52,3 +52,10 @@ it('names who ended a series, and its first cancelled visit', () => {
     body: 'Cancelled from: Sunday 10 Jan at 10:00\nPiano',
   });
 });
+
+it.each([
+  ['profileChangeApproved', 'Your page now has your new details.'],
+  ['reviewEdited', 'Read it again and reply from your dashboard.'],
+])('describes %s without assuming a live page or a reply', (kind, expectedBody) => {
+  expect(describeNotification({kind}, 'en').body).toBe(expectedBody);
+});

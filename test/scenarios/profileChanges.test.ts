@@ -82,6 +82,20 @@ test('a rejected name leaves the previous one on the page, and shows its reason'
   await expectText(customerPage, 'Reza Ahmadi');
 });
 
+test('a suspended provider is not told that customers see an approved change', async ({page}) => {
+  const provider = await launchProviderPhone(page, {status: 'Suspended'});
+  await requestName(page, 'Kaveh Daneshvar');
+  await updateDevice(page, {isAppOpen: false});
+
+  await approveSubmission(provider, 'profileChange');
+
+  await updateDevice(page, {isAppOpen: true});
+  await expectNotifications(page, provider.userId, [
+    'Your profile change is approved: Your page now has your new details.',
+  ]);
+  await expectText(page, 'Hello, Kaveh Daneshvar');
+});
+
 test('no SMS reports a rejection while the next profile change is under review', async ({page}) => {
   const provider = await launchProviderPhone(page);
   await updateDevice(page, {notificationPermission: 'blocked'});

@@ -95,6 +95,19 @@ test('a review that the operator has hidden is not announced to a closed app', a
   await expectNotifications(page, provider.userId, []);
 });
 
+test('the notification of an edited review does not assume a reply', async ({page}) => {
+  const provider = await launchProviderPhone(page);
+  const authorId = await insertCaller(provider.id);
+  await submitReview(authorId, provider.id, 'Polite on the phone.');
+
+  await submitReview(authorId, provider.id, 'Polite, but an hour late.');
+
+  await expectNotifications(page, provider.userId, [
+    'You have a new review: Read it and reply from your dashboard.',
+    'A customer edited their review: Read it again and reply from your dashboard.',
+  ]);
+});
+
 test('a deleted reply leaves a customer’s cached page, and the review stays', async ({
   page,
   customerPage,

@@ -31,6 +31,7 @@ async function createContextWithRequest() {
 
 async function notifyProvider(context, time: string, kind) {
   context.clock.setTime(Date.parse(time));
+  await context.collections.users.doc(PROVIDER.userId).update({unreadSupportCount: 1});
   await context.firestore.runTransaction(async transaction =>
     context.pushSender.send(transaction, PROVIDER.userId, {kind}),
   );
@@ -168,7 +169,7 @@ describe('an account notification', () => {
       'identityApproved',
       ['Havali: Your identity document was approved. See the details in the app.'],
     ],
-    ['supportReplied', ['Havali: Support replied to your message. Read it in the app.']],
+    ['supportReplied', ['Havali: You have a message from support. Read it in the app.']],
     ['reviewReceived', []],
   ])('of kind %s sends %j', async (kind, expectedTexts) => {
     const context = await createContextWithParties();
@@ -192,6 +193,16 @@ describe('an account notification', () => {
     await sendFallbackSms(context);
 
     expect(context.smsSender.messages).toHaveLength(expectedCount);
+  });
+
+  it('is not sent for a support message that has been read', async () => {
+    const context = await createContextWithParties();
+    await notifyProvider(context, '2027-01-09T12:00+03:30', 'supportReplied');
+    await context.collections.users.doc(PROVIDER.userId).update({unreadSupportCount: 0});
+
+    await runSmsSweeps(context);
+
+    expect(context.smsSender.messages).toEqual([]);
   });
 
   it('is not sent after a newer one has reversed it', async () => {

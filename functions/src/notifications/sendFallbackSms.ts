@@ -139,7 +139,9 @@ async function processNotification(context: Context, id: string): Promise<void> 
     return;
   }
   const recipient = (await context.collections.users.doc(notification.recipientId).get()).data();
-  if (!recipient?.areNotificationsEnabled || (await isObsolete(context, notification))) {
+  // A phone that may not show notifications acknowledges none, but its user can read the thread.
+  const isRead = notification.kind === 'supportReplied' && recipient?.unreadSupportCount === 0;
+  if (!recipient?.areNotificationsEnabled || isRead || (await isObsolete(context, notification))) {
     await updateIfUndelivered(context, id, ACKNOWLEDGED_FIELDS);
     return;
   }

@@ -47,8 +47,8 @@ export const SMS_TEMPLATES = {
     en: 'Havali: Your {subject} was {result}. See the details in the app.',
   },
   supportReplied: {
-    fa: 'حوالی: پشتیبانی به پیام شما پاسخ داد. در برنامه بخوانید.',
-    en: 'Havali: Support replied to your message. Read it in the app.',
+    fa: 'حوالی: پیامی از پشتیبانی دارید. در برنامه بخوانید.',
+    en: 'Havali: You have a message from support. Read it in the app.',
   },
 } satisfies Record<string, Translations>;
 

@@ -44,7 +44,7 @@ it('shows a waiting notification once permission is granted in the system settin
   await returnToForeground();
 
   await waitFor(() =>
-    expect(device.getState().notifications).toMatchObject([{title: 'Support replied'}]),
+    expect(device.getState().notifications).toMatchObject([{title: 'Message from support'}]),
   );
 });
 

@@ -55,14 +55,14 @@ export const notificationsMessages = {
       },
     },
     account: {
-      supportReplied: {title: 'Support replied', text: 'Tap to read the message.'},
+      supportReplied: {title: 'Message from support', text: 'Tap to read the message.'},
       reviewReceived: {
         title: 'You have a new review',
         text: 'Read it and reply from your dashboard.',
       },
       reviewEdited: {
         title: 'A customer edited their review',
-        text: 'Read it again from your dashboard. You can change or delete your reply.',
+        text: 'Read it again and reply from your dashboard.',
       },
       identityApproved: {
         title: 'Your identity is verified',
@@ -79,7 +79,7 @@ export const notificationsMessages = {
       licenseRejected: {title: 'Your license was not accepted', text: 'See why on your dashboard.'},
       profileChangeApproved: {
         title: 'Your profile change is approved',
-        text: 'Customers now see your new details.',
+        text: 'Your page now has your new details.',
       },
       profileChangeRejected: {
         title: 'Your profile change was not accepted',

@@ -57,11 +57,11 @@ export const notificationsMessages = {
       },
     },
     account: {
-      supportReplied: {title: 'پشتیبانی جواب داد', text: 'برای خواندن پیام بزنید.'},
+      supportReplied: {title: 'پیام از پشتیبانی', text: 'برای خواندن پیام بزنید.'},
       reviewReceived: {title: 'نظر تازه‌ای دارید', text: 'در پیشخوان بخوانید و جواب بدهید.'},
       reviewEdited: {
         title: 'یکی از مشتری‌ها نظرش را ویرایش کرد',
-        text: 'در پیشخوان دوباره بخوانیدش. می‌توانید پاسختان را عوض یا حذف کنید.',
+        text: 'در پیشخوان دوباره بخوانید و جواب بدهید.',
       },
       identityApproved: {
         title: 'هویت شما تأیید شد',
@@ -78,7 +78,7 @@ export const notificationsMessages = {
       licenseRejected: {title: 'مجوزتان تأیید نشد', text: 'دلیلش را در پیشخوان ببینید.'},
       profileChangeApproved: {
         title: 'تغییرات صفحه‌تان تأیید شد',
-        text: 'مشتری‌ها حالا اطلاعات تازه را می‌بینند.',
+        text: 'اطلاعات تازه در صفحه‌تان ثبت شد.',
       },
       profileChangeRejected: {
         title: 'تغییرات صفحه‌تان تأیید نشد',
