@@ -6,13 +6,13 @@ import {
   type AgendaItem,
   type FollowUpTab,
 } from '@havali/domain';
-import type {UseQueryResult} from '@tanstack/react-query';
 import {watchAgendaEntries} from '../../services/api/agendaApi';
 import {FIRST_PAGE_SIZES, watchPrivateDocument} from '../../services/api/followUpsApi';
 import {useNow} from '../../store/clockStore';
 import {useUserId} from '../../store/sessionStore';
+import {useLivePages, type PageSource} from '../useLivePages';
 import {useLiveQuery} from '../useLiveQuery';
-import {usePagination, type Pages} from '../usePagination';
+import type {Pages} from '../usePagination';
 import {useServices} from '../useServices';
 import {
   useFollowUpFilter,
@@ -22,23 +22,25 @@ import {
 } from './useFollowUps';
 
 /** The query is disabled for an account without a provider profile. */
-function useAgendaEntries(
-  tab: FollowUpTab,
-  maxCount = FIRST_PAGE_SIZES[tab],
-): UseQueryResult<AgendaEntry[]> {
+function useEntrySource(tab: FollowUpTab): PageSource<AgendaEntry> {
   const {firebase} = useServices();
   const now = useNow();
   const filter = useFollowUpFilter('provider', tab);
   // The key omits `now`, so that the cache of an earlier day is available offline.
-  return useLiveQuery(
+  return maxCount => [
     ['agendaEntries', filter, maxCount],
     filter && watchAgendaEntries(firebase, filter, now, maxCount),
-  );
+  ];
+}
+
+/** The first page; empty until it has loaded. */
+function useUpcomingEntries(): AgendaEntry[] {
+  const getPageSource = useEntrySource('upcoming');
+  return useLiveQuery(...getPageSource(FIRST_PAGE_SIZES.upcoming)).data ?? [];
 }
 
 function useAgendaEntryPages(tab: FollowUpTab): Pages<AgendaEntry> {
-  const {maxCount, getPages} = usePagination<AgendaEntry>(FIRST_PAGE_SIZES[tab]);
-  return getPages(useAgendaEntries(tab, maxCount));
+  return useLivePages(FIRST_PAGE_SIZES[tab], useEntrySource(tab));
 }
 
 /** `data` is null for a missing entry. An upcoming one is available at once and offline. */
@@ -49,13 +51,13 @@ export function useAgendaEntry(entryId: string): FollowUpQuery<AgendaEntry | nul
     ['agendaEntry', userId, entryId],
     userId === null ? null : watchPrivateDocument<AgendaEntry>(firebase, 'agendaEntries', entryId),
   );
-  const listedEntry = useAgendaEntries('upcoming').data?.find(({id}) => id === entryId);
+  const listedEntry = useUpcomingEntries().find(({id}) => id === entryId);
   return {data: listedEntry ?? data, error, isFetching, refetch};
 }
 
 /** The first pages of the provider's upcoming follow-ups and entries, in no order. */
 export function useUpcomingAgendaItems(): AgendaItem[] {
-  return [...useUpcomingFollowUps('provider'), ...(useAgendaEntries('upcoming').data ?? [])];
+  return [...useUpcomingFollowUps('provider'), ...useUpcomingEntries()];
 }
 
 interface AgendaPages {

@@ -14,8 +14,9 @@ import {
 } from '../../services/api/followUpsApi';
 import {useNow} from '../../store/clockStore';
 import {useOwnProviderId, useUserId} from '../../store/sessionStore';
+import {useLivePages, type PageSource} from '../useLivePages';
 import {useLiveQuery} from '../useLiveQuery';
-import {usePagination, type Pages} from '../usePagination';
+import type {Pages} from '../usePagination';
 import {useServices} from '../useServices';
 
 export type FollowUpQuery<Data> = Pick<
@@ -30,29 +31,25 @@ export function useFollowUpFilter(role: FollowUpRole, tab: FollowUpTab): FollowU
   return userId !== null && (role === 'customer' || isProvider) ? {userId, role, tab} : null;
 }
 
-function useFollowUps(
-  role: FollowUpRole,
-  tab: FollowUpTab,
-  maxCount = FIRST_PAGE_SIZES[tab],
-): UseQueryResult<FollowUp[]> {
+function useFollowUpSource(role: FollowUpRole, tab: FollowUpTab): PageSource<FollowUp> {
   const {firebase} = useServices();
   const filter = useFollowUpFilter(role, tab);
-  return useLiveQuery(
+  return maxCount => [
     ['followUps', filter, maxCount],
     filter && watchFollowUps(firebase, filter, maxCount),
-  );
+  ];
 }
 
 /** The first page of upcoming items, earliest first; empty until it has loaded. */
 export function useUpcomingFollowUps(role: FollowUpRole): FollowUp[] {
   const now = useNow();
-  const {data = []} = useFollowUps(role, 'upcoming');
+  const getPageSource = useFollowUpSource(role, 'upcoming');
+  const {data = []} = useLiveQuery(...getPageSource(FIRST_PAGE_SIZES.upcoming));
   return data.filter(followUp => isFollowUpUpcoming(followUp, now));
 }
 
 export function useFollowUpPages(role: FollowUpRole, tab: FollowUpTab): Pages<FollowUp> {
-  const {maxCount, getPages} = usePagination<FollowUp>(FIRST_PAGE_SIZES[tab]);
-  return getPages(useFollowUps(role, tab, maxCount));
+  return useLivePages(FIRST_PAGE_SIZES[tab], useFollowUpSource(role, tab));
 }
 
 /**
