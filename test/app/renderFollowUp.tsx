@@ -25,10 +25,17 @@ export function renderFollowUpDetail(
 interface FormOptions extends Pick<RenderOptions, 'deviceState' | 'user'> {
   values?: Partial<FormProps['defaultValues']>;
   storedFollowUp?: FollowUp;
+  /** Each submission completes when this resolves. */
+  response?: Promise<void>;
 }
 
 /** Renders the form without a backend. `savedValues` receives each submission. */
-export function renderFollowUpForm({values, storedFollowUp, ...options}: FormOptions = {}) {
+export function renderFollowUpForm({
+  values,
+  storedFollowUp,
+  response,
+  ...options
+}: FormOptions = {}) {
   const savedValues = [];
   const phone = renderComponent(
     <FollowUpForm
@@ -45,7 +52,10 @@ export function renderFollowUpForm({values, storedFollowUp, ...options}: FormOpt
         ...values,
       }}
       storedFollowUp={storedFollowUp}
-      saveValues={async submission => void savedValues.push(submission)}
+      saveValues={async submission => {
+        savedValues.push(submission);
+        await response;
+      }}
     />,
     {...options, canGoBack: true, screens: {FollowUpDetail: () => null}},
   );

@@ -85,7 +85,7 @@ test('the form promises no reminder to a customer whose notifications are off', 
   await expectText(page, 'Reminder before the job');
   await expect(page.getByText(/We will remind you/)).toHaveCount(0);
   await pressControl(page, 'Turn on');
-  await expectText(page, /^We will remind you both/);
+  await expectText(page, /^Reminders go out/);
 });
 
 test('a customer who cancels is asked to call a provider whose notifications are off', async ({

@@ -72,7 +72,7 @@ test('coarse position and remembered address', async ({page}) => {
 test('past jobs', async ({page}) => {
   await launchOnDashboard(page, TEST_LOGINS.provider);
   await pressControl(page, 'Jobs', 'tab');
-  await pressControl(page, 'Past');
+  await pressControl(page, 'Past jobs');
   await expect(getVisibleText(page, 'Done')).toBeVisible();
   await captureScreen(page, 'agenda-past');
 });

@@ -9,7 +9,7 @@ test('request that is too late for a reminder', async ({page}) => {
   const {id} = await insertFollowUp({...parties, scheduledAt: Date.now() + HOUR_MS / 2});
   await launchApp(page, {userId: parties.providerUserId});
   await openLink(page, createFollowUpLink(id));
-  await expect(getVisibleText(page, 'No reminder to come')).toBeVisible();
+  await expect(getVisibleText(page, 'No reminder')).toBeVisible();
   await captureScreen(page, 'reminder-none');
 });
 

@@ -25,7 +25,7 @@ export const ENGLISH_PRIVACY_POLICY: LegalDocument = {
     {
       title: 'Who sees it',
       paragraphs: [
-        'Everyone sees your reviews with your name. A specialist sees your name, number and district when you register a follow-up with them, and your address and location only from confirming it until the job is over. Calls are direct, so your number shows as on any other call.',
+        'Everyone sees your reviews with your name. A specialist sees your name, number and district when you register a follow-up with them, and your address and location only from confirming it until the job is over. While a follow-up is open, each of you sees whether the other has turned notifications off. Calls are direct, so your number shows as on any other call.',
         'A verified specialist’s page and contact number are public. Only the specialist and Havali’s staff see images of identity documents and licenses. Staff also read support messages and reports.',
       ],
     },

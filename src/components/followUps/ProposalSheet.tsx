@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useLocale} from '../../hooks/useLocale';
 import {describeFullTime} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
+import {FormLock} from '../forms/FormLock';
 import {OnlineSubmitButton} from '../forms/OnlineSubmitButton';
 import {Sheet} from '../overlays/Sheet';
 import {ScheduleFields} from '../schedule/ScheduleFields';
@@ -40,11 +41,13 @@ export function ProposalSheet(props: FollowUpControlProps): ReactElement {
           time: describeFullTime(t, language, scheduledAt),
         })}
       </Text>
-      <ScheduleFields
-        scheduledAt={proposedTime}
-        errorCode={scheduleError}
-        onChange={setProposedTime}
-      />
+      <FormLock isLocked={mutation.isPending}>
+        <ScheduleFields
+          scheduledAt={proposedTime}
+          errorCode={scheduleError}
+          onChange={setProposedTime}
+        />
+      </FormLock>
       <ConflictWarning
         scheduledAt={proposedTime}
         conflictingItem={findConflict({id, scheduledAt: proposedTime})}

@@ -5,7 +5,7 @@ import type {FollowUpController} from '../../hooks/followUps/useFollowUpControll
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
-import {SIZE} from '../../theme';
+import {SIZE, SPACE} from '../../theme';
 import {Button} from '../controls/Button';
 import {Column, Row} from '../layout/Layout';
 import {Text} from '../text/Text';
@@ -16,7 +16,15 @@ export interface FollowUpControlProps {
   controller: FollowUpController;
 }
 
-export function ResponseButtons({followUp, controller}: FollowUpControlProps): ReactElement | null {
+interface ResponseButtonsProps extends FollowUpControlProps {
+  isCompact?: boolean;
+}
+
+export function ResponseButtons({
+  followUp,
+  controller,
+  isCompact = true,
+}: ResponseButtonsProps): ReactElement | null {
   const {t} = useLocale();
   const now = useNow();
   const responses = listResponses(followUp, getOwnRole(followUp), now);
@@ -38,13 +46,17 @@ export function ResponseButtons({followUp, controller}: FollowUpControlProps): R
         {[primaryResponse, ...otherResponses].map((response, index) => (
           <Button
             key={response}
-            isCompact
+            isCompact={isCompact}
             variant={index === 0 ? 'primary' : 'outline'}
             label={t(`followUps.responses.${response}`)}
             disabled={controller.isListShifting}
             isLoading={isBusy && variables.command === response}
             onPress={() => controller.runCommand(response, followUp)}
-            style={[styles.button, index === 0 && styles.primaryButton]}
+            style={[
+              styles.button,
+              index === 0 && styles.primaryButton,
+              index === 2 && styles.lastButton,
+            ]}
           />
         ))}
       </Row>
@@ -53,6 +65,8 @@ export function ResponseButtons({followUp, controller}: FollowUpControlProps): R
 }
 
 const styles = StyleSheet.create({
-  button: {flexGrow: 1, minWidth: SIZE.touchTarget, maxWidth: '100%'},
+  button: {flexGrow: 1, minWidth: SIZE.touchTarget, maxWidth: '100%', paddingHorizontal: SPACE.sm},
   primaryButton: {flexGrow: 4, minWidth: '30%'},
+  // Alone in a row, the destructive response would otherwise be the widest.
+  lastButton: {maxWidth: '50%'},
 });

@@ -45,14 +45,14 @@ it('starts the list at the chosen day', async () => {
 it('shows an entry of an earlier day under Past', async () => {
   await launchOnAgenda([], [getTehranHour(-2, 8)]);
 
-  await pressControl('Past');
+  await pressControl('Past jobs');
 
   expect(await screen.findByText('Install a radiator')).toBeOnTheScreen();
 });
 
 it('warns before confirming a request within an hour of an entry', async () => {
   await launchOnAgenda([{}], [getTehranHour(1, 9.5)]);
-  await screen.findByText('You have another job 30 minutes before.');
+  await screen.findByText('You have another job 30 minutes earlier.');
 
   await pressControl('Confirm');
 
@@ -61,7 +61,7 @@ it('warns before confirming a request within an hour of an entry', async () => {
 
 it('closes the conflict warning when the other entry is deleted', async () => {
   const app = await launchOnAgenda([{}], [getTehranHour(1, 9.5)]);
-  await screen.findByText('You have another job 30 minutes before.');
+  await screen.findByText('You have another job 30 minutes earlier.');
   await pressControl('Confirm');
   await screen.findByText(/Can you make both/);
 

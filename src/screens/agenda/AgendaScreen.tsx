@@ -25,7 +25,7 @@ import {useAgendaPages} from '../../hooks/followUps/useAgenda';
 import {useFollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useLocale} from '../../hooks/useLocale';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
-import {describeAgendaDay} from '../../i18n/describeSchedule';
+import {describeAgendaDay, isPhoneInOtherZone} from '../../i18n/describeSchedule';
 import {describeDay} from '../../i18n/describeTime';
 import {useNow} from '../../store/clockStore';
 import {MAX_PINNED_FONT_SCALE} from '../../theme';
@@ -107,6 +107,7 @@ export function AgendaScreen(): ReactElement {
         <Header
           backButton="none"
           title={t(isUpcoming ? 'followUps.titles.provider' : 'agenda.pastTitle')}
+          subtitle={isPhoneInOtherZone(now) ? t('followUps.tehranTime') : undefined}
           trailing={<AddEntryButton onPress={openEntryForm} />}>
           {isUpcoming && !isEmpty && (
             <WeekStrip items={items} selectedDay={selectedDay} onSelect={setChosenDay} />
@@ -132,7 +133,7 @@ export function AgendaScreen(): ReactElement {
                   ? describeHeading(t, language, firstDay, now)
                   : t('followUps.tabs.past')
               }
-              action={{label: t(`followUps.tabs.${otherTab}`), onPress: () => setTab(otherTab)}}
+              action={{label: t(`agenda.${otherTab}Title`), onPress: () => setTab(otherTab)}}
             />
             {query.data !== undefined && items.length > 0 && !rows.includes(firstDay) && (
               <Text color="textSecondary">{t('agenda.freeDay')}</Text>

@@ -16,6 +16,7 @@ import {Icon} from '../../components/art/Icon';
 import {Banner} from '../../components/feedback/Banner';
 import {ConflictWarning} from '../../components/followUps/ConflictWarning';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
+import {FormLock} from '../../components/forms/FormLock';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {Header} from '../../components/layout/Header';
@@ -111,28 +112,38 @@ export function EntryForm({
           onPress={handleSubmit(values => mutation.mutate(values))}
         />
       }>
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('followUpForm.titleLabel')}
-        returnKeyType="done"
-      />
-      <ScheduleFields
-        scheduledAt={scheduledAt}
-        errorCode={scheduleError}
-        onChange={setScheduledAt}
-      />
-      <ConflictWarning scheduledAt={scheduledAt} conflictingItem={conflictingItem} />
-      <FormTextField control={control} name="customerName" label={t('agendaEntry.customerName')} />
-      <FormTextField
-        control={control}
-        name="customerPhone"
-        inputMode="tel"
-        label={t('agendaEntry.customerPhone')}
-      />
-      <FormTextField control={control} name="addressText" label={t('followUpForm.address.label')} />
-      <LeadTimeField leadMinutes={leadMinutes} onChange={setLeadMinutes} />
-      <EntryReminderHint reminderTime={reminderTime} />
+      <FormLock isLocked={mutation.isPending}>
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('followUpForm.titleLabel')}
+          returnKeyType="done"
+        />
+        <ScheduleFields
+          scheduledAt={scheduledAt}
+          errorCode={scheduleError}
+          onChange={setScheduledAt}
+        />
+        <ConflictWarning scheduledAt={scheduledAt} conflictingItem={conflictingItem} />
+        <FormTextField
+          control={control}
+          name="customerName"
+          label={t('agendaEntry.customerName')}
+        />
+        <FormTextField
+          control={control}
+          name="customerPhone"
+          inputMode="tel"
+          label={t('agendaEntry.customerPhone')}
+        />
+        <FormTextField
+          control={control}
+          name="addressText"
+          label={t('followUpForm.address.label')}
+        />
+        <LeadTimeField leadMinutes={leadMinutes} onChange={setLeadMinutes} />
+        <EntryReminderHint reminderTime={reminderTime} />
+      </FormLock>
       <Row gap="sm">
         <Icon name="lock-outline" size={18} color="textSecondary" />
         <Text variant="caption" color="textSecondary">

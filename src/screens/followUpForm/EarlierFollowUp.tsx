@@ -1,7 +1,7 @@
 import {isFollowUpUpcoming, type FollowUp} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
-import {CalloutCard} from '../../components/feedback/CalloutCard';
+import {LeadCallout} from '../../components/feedback/LeadCallout';
 import {FollowUpCard} from '../../components/followUps/FollowUpCard';
 import {Header} from '../../components/layout/Header';
 import {ScrollScreen} from '../../components/layout/Screen';
@@ -37,10 +37,9 @@ export function EarlierFollowUp({
           />
         </>
       }>
-      <CalloutCard
+      <LeadCallout
         tone="primary"
         icon="calendar-check"
-        hue="green"
         title={t('earlierFollowUp.title')}
         message={t(isUpcoming ? 'earlierFollowUp.message' : 'followUpForm.earlierIsOver')}
       />

@@ -18,6 +18,16 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+it('ignores a change while the save is pending', async () => {
+  renderFollowUpForm({response: new Promise(() => {})});
+  await pressControl('Save follow-up');
+  await screen.findByRole('button', {name: 'Save follow-up', busy: true});
+
+  await pressControl('3 hours', 'radio');
+
+  expect(screen.getByRole('radio', {name: '1 hour'})).toBeChecked();
+});
+
 it('disables saving with a message while offline', async () => {
   renderFollowUpForm({deviceState: {isOnline: false}});
 
@@ -65,7 +75,7 @@ describe('reminder hint', () => {
   });
 
   it.each([
-    [5 * HOUR_MS, /^It is too late to remind you 1 day before. We will remind you both/],
+    [5 * HOUR_MS, /^It is too late to remind you 1 day before. Reminders go out/],
     [30 * MINUTE_MS, /there will be no reminder/],
   ])('for a lead of 1 day and a time %i ms ahead, says %s', (delayMs, expectedText) => {
     renderFollowUpForm({values: {scheduledAt: Date.now() + delayMs, leadMinutes: 1440}});
@@ -100,7 +110,7 @@ describe('month grid', () => {
 
     await userEvent.press(within(screen.getByLabelText('Choose a day')).getByText('15'));
 
-    expect(await screen.findByText(/remind you both on \w+ 15 \w+ at 9:00/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Reminders go out on \w+ 15 \w+ at 9:00/)).toBeOnTheScreen();
   });
 
   it('ends with the month of the 90th day', async () => {

@@ -13,6 +13,7 @@ import {Icon} from '../../components/art/Icon';
 import {Banner} from '../../components/feedback/Banner';
 import {DiscardChangesDialog} from '../../components/forms/DiscardChangesDialog';
 import {FormAmountField} from '../../components/forms/FormAmountField';
+import {FormLock} from '../../components/forms/FormLock';
 import {FormTextField} from '../../components/forms/FormTextField';
 import {OnlineSubmitButton} from '../../components/forms/OnlineSubmitButton';
 import {Header} from '../../components/layout/Header';
@@ -136,38 +137,40 @@ export function FollowUpForm({
         </>
       }>
       {mode === 'create' && <OpenRequestWarning providerId={provider.id} followUpId={followUpId} />}
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('followUpForm.titleLabel')}
-        returnKeyType="done"
-      />
-      <ScheduleFields
-        scheduledAt={scheduledAt}
-        errorCode={scheduleError}
-        onChange={setScheduledAt}
-      />
-      {canSaveTime && <HoursWarning providerId={provider.id} scheduledAt={scheduledAt} />}
-      {mode === 'create' && <RecurrenceField control={control} scheduledAt={scheduledAt} />}
-      <LeadTimeField leadMinutes={leadMinutes} onChange={setLeadMinutes} />
-      {canSaveTime && (
-        <ReminderHint schedule={{scheduledAt, leadMinutes}} storedFollowUp={storedFollowUp} />
-      )}
-      <AddressFields
-        control={control}
-        city={city}
-        positionRequest={positionRequest}
-        hasStoredText={defaultValues.address.text !== ''}
-      />
-      <FormAmountField control={control} name="amountToman" label={t('followUpForm.amount')} />
-      <FormTextField
-        multiline
-        control={control}
-        name="note"
-        label={t('followUpForm.note')}
-        placeholder={t('followUpForm.notePlaceholder')}
-        lengthLimit={FOLLOW_UP_NOTE_LENGTH.max}
-      />
+      <FormLock isLocked={mutation.isPending}>
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('followUpForm.titleLabel')}
+          returnKeyType="done"
+        />
+        <ScheduleFields
+          scheduledAt={scheduledAt}
+          errorCode={scheduleError}
+          onChange={setScheduledAt}
+        />
+        {canSaveTime && <HoursWarning providerId={provider.id} scheduledAt={scheduledAt} />}
+        {mode === 'create' && <RecurrenceField control={control} scheduledAt={scheduledAt} />}
+        <LeadTimeField leadMinutes={leadMinutes} onChange={setLeadMinutes} />
+        {canSaveTime && (
+          <ReminderHint schedule={{scheduledAt, leadMinutes}} storedFollowUp={storedFollowUp} />
+        )}
+        <AddressFields
+          control={control}
+          city={city}
+          positionRequest={positionRequest}
+          hasStoredText={defaultValues.address.text !== ''}
+        />
+        <FormAmountField control={control} name="amountToman" label={t('followUpForm.amount')} />
+        <FormTextField
+          multiline
+          control={control}
+          name="note"
+          label={t('followUpForm.note')}
+          placeholder={t('followUpForm.notePlaceholder')}
+          lengthLimit={FOLLOW_UP_NOTE_LENGTH.max}
+        />
+      </FormLock>
       <Row gap="sm">
         <Icon name="eye-outline" size={18} color="textSecondary" />
         <Text variant="caption" color="textSecondary">

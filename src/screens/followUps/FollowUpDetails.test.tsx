@@ -85,7 +85,8 @@ it('shows the shorter lead that a confirmation after the nudge gets', () => {
 it('promises the provider no reminder when no lead fits', () => {
   renderFollowUpDetail(PROVIDER_USER_ID, {scheduledAt: Date.now() + HOUR_MS / 2});
 
-  expect(screen.getByText(/It is too late for a reminder/)).toBeOnTheScreen();
+  expect(screen.getByText('No reminder')).toBeOnTheScreen();
+  expect(screen.queryByText(/we will remind/i)).toBeNull();
 });
 
 it('warns that no reminder comes while the app’s toggle is off', async () => {

@@ -20,7 +20,7 @@ export function MainAction({followUp, controller}: FollowUpControlProps): ReactE
   const {continuation} = useFollowUpCommands(followUp);
   const role = getOwnRole(followUp);
   if (listResponses(followUp, role, now).length > 0) {
-    return <ResponseButtons followUp={followUp} controller={controller} />;
+    return <ResponseButtons isCompact={false} followUp={followUp} controller={controller} />;
   }
   if (continuation || phone === null) {
     const command = continuation ?? 'findAnother';

@@ -11,7 +11,7 @@ import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 /** The display states of a follow-up that was or can still be confirmed. */
 export type ProgressState = Exclude<FollowUpDisplayState, 'NotAnswered' | 'Declined' | 'Cancelled'>;
 
-type StepName = ProgressState | 'registered' | 'completion';
+type StepName = ProgressState | 'registered' | 'unconfirmed' | 'completion';
 type Step = [name: StepName, progress: keyof typeof STEP_ICONS];
 
 const STEP_ICONS = {
@@ -54,7 +54,7 @@ export function ProgressSteps({
   const [confirmationStep, completionStep] = STEPS[state];
   const steps: Step[] = [
     ['registered', 'complete'],
-    isTimeChangeNotAnswered ? ['TimeChanged', 'failed'] : confirmationStep,
+    isTimeChangeNotAnswered ? ['unconfirmed', 'failed'] : confirmationStep,
     completionStep,
   ];
   return (
@@ -76,7 +76,7 @@ export function ProgressSteps({
               align="center"
               maxFontSizeMultiplier={MAX_STEP_FONT_SCALE}>
               {t(
-                name === 'registered' || name === 'completion'
+                name === 'registered' || name === 'unconfirmed' || name === 'completion'
                   ? `followUpDetail.steps.${name}`
                   : `followUps.states.${name}`,
               )}

@@ -79,14 +79,15 @@ export function describeStatus(
   if (state === 'NotAnswered' && followUp.proposedTime) {
     return t(`followUpDetail.proposalExpired.${role}`);
   }
-  if (state === 'Pending' && role === 'provider' && findNextReminderTime(followUp, now) === null) {
-    return t('followUpDetail.confirmWithoutReminder');
-  }
-  if (state === 'Pending' && isPartyMuted) {
+  const isTooLateToRemind = role === 'provider' && findNextReminderTime(followUp, now) === null;
+  if (state === 'Pending' && (isPartyMuted || isTooLateToRemind)) {
     return t(`followUpDetail.explanations.PendingWithoutNotifications.${role}`);
   }
   const explanation = t(`followUpDetail.explanations.${state}.${role}`);
-  return isTimeChangeNotAnswered(followUp, now)
-    ? `${t(`followUpDetail.timeChangeNotAnswered.${role}`)} ${explanation}`
-    : explanation;
+  if (!isTimeChangeNotAnswered(followUp, now)) {
+    return explanation;
+  }
+  const cause = t(`followUpDetail.timeChangeNotAnswered.${role}`);
+  // The explanation of Missed blames the customer for a time that was never agreed.
+  return state === 'Missed' ? cause : `${cause} ${explanation}`;
 }

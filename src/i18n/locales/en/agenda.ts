@@ -2,6 +2,7 @@ export const agendaMessages = {
   agenda: {
     addFirstEntry: 'Add your next job',
     showUpcoming: 'See upcoming jobs',
+    upcomingTitle: 'Upcoming jobs',
     pastTitle: 'Past jobs',
     dayLabel_one: '{{day}}, {{count, number}} job',
     dayLabel_other: '{{day}}, {{count, number}} jobs',
@@ -15,8 +16,8 @@ export const agendaMessages = {
     noSmsApp: 'This phone cannot send text messages.',
     conflicts: {
       sameTime: 'You have another job at the same time.',
-      before: 'You have another job {{duration}} before.',
-      after: 'You have another job {{duration}} after.',
+      before: 'You have another job {{duration}} earlier.',
+      after: 'You have another job {{duration}} later.',
     },
   },
   agendaEntry: {

@@ -78,7 +78,7 @@ export const commonMessages = {
   earlierFollowUp: {
     title: 'Your follow-up was saved',
     message:
-      'The connection dropped last time, but your request reached Havali. You do not need to register it again.',
+      'Your last request reached Havali, although you saw no confirmation. You do not need to register it again.',
     open: 'View follow-up',
     createAnother: 'Register another',
   },

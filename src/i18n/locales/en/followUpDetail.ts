@@ -3,7 +3,7 @@ export const followUpDetailMessages = {
     title: 'Job details',
     moreActions: 'More actions',
     progress: 'Progress: {{state}}',
-    steps: {registered: 'Registered', completion: 'The job'},
+    steps: {registered: 'Registered', unconfirmed: 'Not confirmed', completion: 'Visit'},
     outcomes: {
       Declined: 'Request was declined',
       Cancelled: 'Job was cancelled',
@@ -49,10 +49,8 @@ export const followUpDetailMessages = {
     proposalDeadline: 'Without an answer by {{time}}, the job counts as missed.',
     reminder: 'Reminder for you both',
     reminderIfConfirmed: 'Reminder, if confirmed by then',
-    noReminder: 'No reminder to come',
+    noReminder: 'No reminder',
     noReminderReason: 'The time for it has passed',
-    confirmWithoutReminder:
-      'The customer is waiting for your answer. It is too late for a reminder.',
     note: 'Note',
     offline: 'Offline. These details may have changed.',
     missingTitle: 'This follow-up is not available',

@@ -18,7 +18,7 @@ export const followUpFormMessages = {
     note: 'Note (optional)',
     notePlaceholder: 'What is wrong, or what to bring',
     reminderAfterConfirmation:
-      'We will remind you both on {{time}}, if the specialist has confirmed by then.',
+      'Reminders go out on {{time}}, if the specialist has confirmed by then.',
     reminderScheduled: 'We will remind you both on {{time}}.',
     leadShortened: 'It is too late to remind you {{leadTime}} before.',
     reminderPassed:
@@ -47,12 +47,12 @@ export const followUpFormMessages = {
       positionDetached: 'The address changed, so we removed the old location.',
       positionRefused: 'Location access is off. The written address is enough.',
       positionUnavailable:
-        'Your phone found no location that is exact enough. Allow precise location, or just write the address.',
+        'We could not find your exact location. Allow precise location, or just write the address.',
       remembered: 'Last address: {{address}}',
     },
     amount: 'Agreed amount in toman (optional)',
     privacyNote:
-      'The specialist will see your name, mobile number and district. They see the address and location only from confirming until the job is over.',
+      'The specialist will see your name, mobile number and district. They see the address and location only after they confirm, until the job is over.',
     closedMeanwhile: 'This follow-up is over, so it can no longer be changed.',
     earlierIsOver: 'Your last request reached Havali, but it is no longer open.',
     offline: 'Offline. Connect to the internet to save.',

@@ -180,7 +180,7 @@ export const followUpsMessages = {
     title: 'How did the call go?\n{{name}}',
     agreed: 'We agreed on a time',
     agreedHint: 'Save the time. Once the specialist confirms, we remind you both.',
-    noAnswer: 'No answer? Try the next:',
+    noAnswer: 'No answer? Try someone else:',
     dismiss: 'Not now',
   },
   proposal: {

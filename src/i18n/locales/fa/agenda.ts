@@ -2,11 +2,12 @@ export const agendaMessages = {
   agenda: {
     addFirstEntry: 'ثبت کار بعدی',
     showUpcoming: 'دیدن کارهای پیش رو',
+    upcomingTitle: 'کارهای پیش رو',
     pastTitle: 'کارهای گذشته',
     dayLabel_one: '{{day}}، {{count, number}} کار',
     dayLabel_other: '{{day}}، {{count, number}} کار',
     freeDay: 'برای این روز کاری ندارید.',
-    ownEntry: 'ثبت خودتان',
+    ownEntry: 'خودتان ثبت کرده‌اید',
     ownProposal: 'پیشنهاد شما: {{time}}',
     now: 'همین حالا',
     timeUntil: '{{duration}} دیگر',

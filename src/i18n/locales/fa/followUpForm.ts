@@ -17,8 +17,7 @@ export const followUpFormMessages = {
     reminder: 'یادآوری',
     note: 'یادداشت (اختیاری)',
     notePlaceholder: 'شرح مشکل یا وسیله‌ای که باید بیاورد',
-    reminderAfterConfirmation:
-      '{{time}} به هر دوی شما یادآوری می‌کنیم، اگر متخصص تا آن موقع تأیید کند.',
+    reminderAfterConfirmation: 'اگر متخصص تا {{time}} تأیید کند، همان موقع یادآوری می‌فرستیم.',
     reminderScheduled: '{{time}} به هر دوی شما یادآوری می‌کنیم.',
     leadShortened: 'برای «{{leadTime}}» دیر شده است.',
     reminderPassed: 'وقتِ یادآوری گذشته و دیگر یادآوری نمی‌فرستیم؛ ولی به متخصص خبر می‌دهیم.',

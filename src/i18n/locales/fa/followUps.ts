@@ -162,7 +162,7 @@ export const followUpsMessages = {
       },
       reviewOffer: {
         title: 'کار تمام شد. راضی بودید؟',
-        message: 'نظر شما دربارهٔ {{name}} به انتخاب همسایه‌ها کمک می‌کند.',
+        message: 'نظر شما دربارهٔ {{name}} به همسایه‌ها کمک می‌کند بهتر انتخاب کنند.',
         confirm: 'نوشتن نظر',
         dismiss: 'فعلاً نه',
       },
