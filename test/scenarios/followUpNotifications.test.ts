@@ -83,7 +83,7 @@ test('the form promises no reminder to a customer whose notifications are off', 
   await openFollowUpForm(page, providerId);
 
   await expectText(page, 'Reminder before the job');
-  await expect(page.getByText(/We will remind you/)).toHaveCount(0);
+  await expect(page.getByText(/Reminders go out/)).toHaveCount(0);
   await pressControl(page, 'Turn on');
   await expectText(page, /^Reminders go out/);
 });
