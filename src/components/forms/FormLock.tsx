@@ -14,8 +14,14 @@ export function FormLock({isLocked, children}: FormLockProps): ReactElement {
       Keyboard.dismiss();
     }
   }, [isLocked]);
+  // A flattened view would reparent its children when it is unlocked, which crashes Android if the
+  // screen closes in the same frame.
   return (
-    <Column gap="md" pointerEvents={isLocked ? 'none' : 'auto'} style={isLocked && styles.locked}>
+    <Column
+      collapsable={false}
+      gap="md"
+      pointerEvents={isLocked ? 'none' : 'auto'}
+      style={isLocked && styles.locked}>
       {children}
     </Column>
   );

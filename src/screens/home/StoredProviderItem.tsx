@@ -79,7 +79,7 @@ export function StoredProviderItem({
     />
   );
   return (
-    <View style={{pointerEvents: isListShifting ? 'none' : 'auto'}}>
+    <View collapsable={false} style={{pointerEvents: isListShifting ? 'none' : 'auto'}}>
       <StoredProviderCard entry={entry} actions={actions} />
     </View>
   );
