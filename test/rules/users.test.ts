@@ -1,5 +1,5 @@
 import {LANGUAGES} from '@havali/domain';
-import {deleteField, where} from 'firebase/firestore';
+import {deleteField, increment, where} from 'firebase/firestore';
 import {createUserFixture} from '../support/fixtures';
 import {OWNER_ONLY_DECISIONS} from './accessPolicies';
 import {
@@ -66,6 +66,16 @@ describe('an update by the owner', () => {
     ...LANGUAGES.map(language => ({language})),
   ])('is allowed for the preference %j', async changes => {
     expect(await attemptUpdate('owner', PATH, changes)).toBe('allowed');
+  });
+
+  it.each([
+    [2, 'allowed'],
+    [1, 'denied'],
+    [3, 'denied'],
+  ])('that subtracts %i from 2 unread replies is %s', async (readCount, expectedDecision) => {
+    const changes = {unreadSupportCount: increment(-readCount)};
+
+    expect(await attemptUpdate('owner', PATH, changes)).toBe(expectedDecision);
   });
 
   it('is allowed before the account has a name', async () => {

@@ -1,6 +1,6 @@
 import {AppError, type User, type UserPreferences} from '@havali/domain';
 import {onAuthStateChanged, signInWithCustomToken, signOut} from 'firebase/auth';
-import {doc, updateDoc} from 'firebase/firestore';
+import {doc, increment, updateDoc, type UpdateData} from 'firebase/firestore';
 import pTimeout from 'p-timeout';
 import type {Unsubscribe} from '../deviceTypes';
 import type {FirebaseClients} from '../firebaseClients';
@@ -39,11 +39,23 @@ export function signOutUser({auth}: FirebaseClients): Promise<void> {
 export async function updatePreferences(
   {firestore}: FirebaseClients,
   userId: string,
-  preferences: Partial<UserPreferences>,
+  preferences: UpdateData<UserPreferences>,
 ): Promise<void> {
   const reference = doc(firestore, 'users', userId);
   // If an update is acknowledged before the document's first snapshot arrives, the SDK reports that
   // snapshot as a missing document, which signs the user out. This read shares `watchUser`'s target.
   await fetchDocument(reference);
   await awaitServerResponse(firestore, updateDoc(reference, preferences));
+}
+
+/**
+ * The rules accept only a result of 0, so they refuse a write that Firestore has kept pending until
+ * after another reply.
+ */
+export function resetUnreadSupportCount(
+  firebase: FirebaseClients,
+  userId: string,
+  readCount: number,
+): Promise<void> {
+  return updatePreferences(firebase, userId, {unreadSupportCount: increment(-readCount)});
 }

@@ -1,7 +1,7 @@
 import {AppError, getErrorCode, type User, type UserPreferences} from '@havali/domain';
 import {callFunction} from '../../services/api/callFunction';
-import {updatePreferences} from '../../services/api/sessionApi';
-import {applyUserChange, getUserId} from '../../store/sessionStore';
+import {resetUnreadSupportCount, updatePreferences} from '../../services/api/sessionApi';
+import {applyUserChange, getUserId, useSessionStore} from '../../store/sessionStore';
 import type {OutboxItem} from '../outbox/outboxItems';
 import {listQueuedItems, type OutboxState} from '../outbox/outboxState';
 import type {SyncContext} from '../syncContext';
@@ -20,19 +20,35 @@ export async function enqueuePreference<Name extends keyof UserPreferences>(
   }
 }
 
+/** A refusal means that the count has changed, and an open thread then queues a new reset. */
+async function sendUnreadCountReset({services}: SyncContext, userId: string): Promise<void> {
+  const readCount = useSessionStore.getState().user?.unreadSupportCount ?? 0;
+  try {
+    await resetUnreadSupportCount(services.firebase, userId, readCount);
+  } catch (error) {
+    if (getErrorCode(error) !== 'forbidden') {
+      throw error;
+    }
+  }
+}
+
 export async function sendPreference(
-  {services}: SyncContext,
+  sync: SyncContext,
   {id, authorId, payload}: OutboxItem<'preference'>,
 ): Promise<void> {
   if (authorId === null) {
     throw new AppError('signInRequired', `Preference ${id} has authorId null`);
   }
+  if (id === 'unreadSupportCount') {
+    return sendUnreadCountReset(sync, authorId);
+  }
+  const {firebase} = sync.services;
   try {
-    await updatePreferences(services.firebase, authorId, payload);
+    await updatePreferences(firebase, authorId, payload);
   } catch (error) {
     if (getErrorCode(error) === 'forbidden') {
       // The rules give no reason for a denial, whereas a callable rejects with `sessionRevoked`.
-      await callFunction(services.firebase, 'getServerStatus', {});
+      await callFunction(firebase, 'getServerStatus', {});
     }
     throw error;
   }
