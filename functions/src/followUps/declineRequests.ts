@@ -23,9 +23,17 @@ async function withdrawProposal(
   const {docs} = await getFollowUpNotifications(context.firestore, id)
     .where('isAcknowledged', '==', false)
     .get();
-  docs
-    .filter(snapshot => snapshot.data().kind === 'followUpProposed')
-    .forEach(({ref}) => transaction.delete(ref));
+  for (const snapshot of docs.filter(doc => doc.data().kind === 'followUpProposed')) {
+    // The proposal's notification may have replaced an undelivered confirmation.
+    if (snapshot.data().previous?.state === 'Pending') {
+      transaction.update(snapshot.ref, {
+        kind: 'followUpConfirmed',
+        'followUp.proposedTime': FieldValue.delete(),
+      });
+    } else {
+      transaction.delete(snapshot.ref);
+    }
+  }
 }
 
 /**

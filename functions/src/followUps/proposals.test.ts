@@ -194,6 +194,16 @@ it('withdraws a proposal and its undelivered notification with a block', async (
   expect(await readNotificationKinds(context, CUSTOMER.userId)).toEqual([]);
 });
 
+it('restores the confirmation that a withdrawn proposal had replaced', async () => {
+  const context = await createContextWithProposal();
+  await confirmFollowUp(context, PROVIDER, {id: FOLLOW_UP_ID, revision: 1});
+  await proposeFollowUpTime(context, PROVIDER, PROPOSAL);
+
+  await blockCustomer(context, PROVIDER, {followUpId: FOLLOW_UP_ID});
+
+  expect(await readNotificationKinds(context, CUSTOMER.userId)).toEqual(['followUpConfirmed']);
+});
+
 it('declines a request that only its proposal keeps open with a block', async () => {
   const context = await createContextWithProposal();
   context.clock.setTime(FORM_VALUES.scheduledAt + HOUR_MS);
