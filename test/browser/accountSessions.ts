@@ -1,17 +1,7 @@
-import type {CallableName} from '@havali/domain';
-import {test as baseTest, type Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import {findOrCreateUser} from '../../functions/src/accounts/phoneAccounts';
 import {createUniquePhone} from '../support/fixtures';
 import {backend, expectText, launchApp, pressControl} from './app';
-
-/** `secondPage` is another phone, with its own storage. */
-export const test = baseTest.extend<{secondPage: Page}>({
-  secondPage: async ({browser}, provideFixture) => {
-    const secondPage = await browser.newPage();
-    await provideFixture(secondPage);
-    await secondPage.close();
-  },
-});
 
 /** Unlike that of `insertUser`, this account opens with a sign-in code. */
 export function insertRegisteredUser() {
@@ -23,11 +13,6 @@ export async function launchOnSignIn(page: Page) {
   await launchApp(page);
   await pressControl(page, 'Profile', 'tab');
   await pressControl(page, 'Sign in');
-}
-
-/** The server handles each call of `name`, but no response arrives until `page.unrouteAll()`. */
-export function dropResponses(page: Page, name: CallableName) {
-  return page.route(`**/${name}`, route => route.fetch().then(() => route.abort()));
 }
 
 export async function openSignOutDialog(page: Page) {

@@ -3,23 +3,12 @@ import {
   createFollowUpLink,
   createProviderLink,
   getDefaultVisitTime,
-  type CallableName,
   type FollowUp,
 } from '@havali/domain';
-import {expect, test as baseTest, type Page} from '@playwright/test';
-import {CALLABLES} from '../../functions/src/registry';
+import {expect, type Page} from '@playwright/test';
 import {createFollowUpFixture} from '../support/followUpFixtures';
 import {insertProvider, insertUser} from '../support/insertFixtures';
 import {backend, launchApp, openLink, pressControl, updateDevice, waitForServerData} from './app';
-
-/** Adds `otherPage`, a second phone with its own storage. */
-export const test = baseTest.extend<{otherPage: Page}>({
-  async otherPage({browser}, runTest) {
-    const page = await browser.newPage();
-    await runTest(page);
-    await page.close();
-  },
-});
 
 /** Inserts a new customer and a new provider, and returns their ids as follow-up fields. */
 export async function insertParties() {
@@ -41,11 +30,6 @@ export async function insertVisit(overrides: Partial<FollowUp> = {}) {
     scheduledAt: getDefaultVisitTime(Date.now() + DAY_MS),
     ...overrides,
   });
-}
-
-/** Runs a callable as a user whose phone the test does not observe. */
-export function callAsUser(userId: string, name: CallableName, input: object) {
-  return CALLABLES[name](backend, {userId, isAdmin: false, ipAddress: '127.0.0.1'}, input);
 }
 
 export async function launchOnFollowUp(page: Page, userId: string, followUpId: string) {
@@ -71,16 +55,6 @@ export async function chooseTime(page: Page, time: string) {
   await pressControl(page, /^Time, /);
   await page.getByLabel('HH:MM').fill(time);
   await pressControl(page, 'OK');
-}
-
-/** Delays the phone's next request to the callable `name` until `applyChange` has finished. */
-export function delayRequest(page: Page, name: CallableName, applyChange: () => Promise<unknown>) {
-  return page.route(`**/${name}`, route => applyChange().then(() => route.continue()), {times: 1});
-}
-
-/** Lets each request to the callable `name` reach the server, and discards its response. */
-export function dropResponses(page: Page, name: CallableName) {
-  return page.route(`**/${name}`, route => route.fetch().then(() => route.abort()));
 }
 
 export async function openFollowUpForm(page: Page, providerId: string) {

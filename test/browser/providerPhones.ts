@@ -1,9 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {createProviderLink, type CallableName, type ProviderProfile} from '@havali/domain';
-import {test as baseTest, expect, type Page} from '@playwright/test';
+import {createProviderLink, type ProviderProfile} from '@havali/domain';
+import {expect, type Page} from '@playwright/test';
 import {callAsAdmin} from '../../dev/devServerClient';
 import {DEV_PAGES_URL} from '../../dev/ports';
-import {CALLABLES} from '../../functions/src/registry';
 import {insertUser} from '../support/insertFixtures';
 import {
   backend,
@@ -24,15 +23,6 @@ const CALLABLE_NAMES_BY_KIND = {
 } as const;
 
 type SubmissionKind = keyof typeof CALLABLE_NAMES_BY_KIND;
-
-/** `page` is the provider's phone. */
-export const test = baseTest.extend<{customerPage: Page}>({
-  customerPage: async ({browser}, provideFixture) => {
-    const page = await browser.newPage();
-    await provideFixture(page);
-    await page.close();
-  },
-});
 
 /** Opens the dashboard of Reza Ahmadi, by default Verified, the only provider of Test City. */
 export async function launchProviderPhone(page: Page, overrides: Partial<ProviderProfile> = {}) {
@@ -64,15 +54,6 @@ export async function searchFor(page: Page, query: string) {
 
 export function fetchPublicPage({id}: ProviderProfile) {
   return fetch(`${DEV_PAGES_URL}/provider/${id}?lang=en`);
-}
-
-export function callAsUser(userId: string, name: CallableName, input: object) {
-  return CALLABLES[name](backend, {userId, isAdmin: false, ipAddress: '127.0.0.1'}, input);
-}
-
-/** The server handles each call of `name`, and the app receives no response. */
-export function dropResponses(page: Page, name: CallableName) {
-  return page.route(`**/${name}`, route => route.fetch().then(() => route.abort()));
 }
 
 export function insertIdentityDocument({id: providerId, userId}: ProviderProfile) {

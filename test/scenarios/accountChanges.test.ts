@@ -11,11 +11,9 @@ import {CALLABLES} from '../../functions/src/registry';
 import {sendSupportMessage, submitPhone} from '../browser/account';
 import {
   deleteOwnAccount,
-  dropResponses,
   insertRegisteredUser,
   openSignOutDialog,
   signOut,
-  test,
 } from '../browser/accountSessions';
 import {
   backend,
@@ -29,8 +27,10 @@ import {
   updateDevice,
   waitForServerData,
 } from '../browser/app';
+import {dropResponses} from '../browser/callables';
 import {insertFollowUp, insertParties} from '../browser/followUps';
 import {collectSmsTexts} from '../browser/notifications';
+import {test} from '../browser/twoPhones';
 import {createUniquePhone} from '../support/fixtures';
 
 /** Launches as the customer of a Confirmed follow-up for tomorrow at 10:00. */
@@ -79,48 +79,48 @@ function insertReview({customerId, providerId}: FollowUp) {
 }
 
 test.describe('Change number', () => {
-  test('gives a provider whose app was closed the new number', async ({page, secondPage}) => {
+  test('gives a provider whose app was closed the new number', async ({page, otherPage}) => {
     const followUp = await launchAsCustomer(page);
-    await launchApp(secondPage, {userId: followUp.providerUserId});
-    await openFollowUp(secondPage, followUp);
-    await updateDevice(secondPage, {isAppOpen: false});
+    await launchApp(otherPage, {userId: followUp.providerUserId});
+    await openFollowUp(otherPage, followUp);
+    await updateDevice(otherPage, {isAppOpen: false});
     const newPhone = createUniquePhone();
     await dropResponses(page, 'changePhone');
 
     await changePhone(page, newPhone);
 
-    await updateDevice(secondPage, {isAppOpen: true});
-    await openFollowUp(secondPage, followUp);
-    await pressControl(secondPage, /^Call/);
-    await expect.poll(async () => (await readDevice(secondPage)).dialedNumbers).toEqual([newPhone]);
+    await updateDevice(otherPage, {isAppOpen: true});
+    await openFollowUp(otherPage, followUp);
+    await pressControl(otherPage, /^Call/);
+    await expect.poll(async () => (await readDevice(otherPage)).dialedNumbers).toEqual([newPhone]);
   });
 
   test('signs out a phone that was offline, before it sends its queued message', async ({
     page,
-    secondPage,
+    otherPage,
   }) => {
     const {customerId} = await launchAsCustomer(page);
-    await launchApp(secondPage, {userId: customerId});
-    await pressControl(secondPage, 'Support', 'tab');
-    await updateDevice(secondPage, {isOnline: false});
-    await sendSupportMessage(secondPage, 'Sent from the lost phone');
+    await launchApp(otherPage, {userId: customerId});
+    await pressControl(otherPage, 'Support', 'tab');
+    await updateDevice(otherPage, {isOnline: false});
+    await sendSupportMessage(otherPage, 'Sent from the lost phone');
     await changePhone(page, createUniquePhone());
-    await reloadApp(secondPage);
+    await reloadApp(otherPage);
 
-    await updateDevice(secondPage, {isOnline: true});
+    await updateDevice(otherPage, {isOnline: true});
 
-    await expectText(secondPage, 'This account has a new number');
+    await expectText(otherPage, 'This account has a new number');
     const messages = backend.collections.supportMessages.where('userId', '==', customerId);
     expect((await messages.get()).size).toBe(0);
   });
 });
 
-test('a new name reaches a review that another phone has cached', async ({page, secondPage}) => {
+test('a new name reaches a review that another phone has cached', async ({page, otherPage}) => {
   const followUp = await launchAsCustomer(page);
   await insertReview(followUp);
-  await launchApp(secondPage);
-  await openLink(secondPage, createProviderLink(followUp.providerId));
-  await expectText(secondPage, 'Maryam Sadeghi');
+  await launchApp(otherPage);
+  await openLink(otherPage, createProviderLink(followUp.providerId));
+  await expectText(otherPage, 'Maryam Sadeghi');
   await pressControl(page, 'Profile', 'tab');
   await pressControl(page, 'Edit name');
   await page.getByRole('textbox').fill('Maryam Karimi');
@@ -128,9 +128,9 @@ test('a new name reaches a review that another phone has cached', async ({page, 
   await pressControl(page, 'Save');
 
   await expectText(page, 'Name saved');
-  await reloadApp(secondPage);
-  await openLink(secondPage, createProviderLink(followUp.providerId));
-  await expectText(secondPage, 'Maryam Karimi');
+  await reloadApp(otherPage);
+  await openLink(otherPage, createProviderLink(followUp.providerId));
+  await expectText(otherPage, 'Maryam Karimi');
 });
 
 test.describe('Sign out', () => {
@@ -164,12 +164,12 @@ test.describe('Sign out', () => {
 test.describe('Delete my data', () => {
   test('tells a provider whose iPhone is closed, although its response is lost', async ({
     page,
-    secondPage,
+    otherPage,
   }) => {
     const followUp = await launchAsCustomer(page);
-    await launchApp(secondPage, {userId: followUp.providerUserId, device: {platform: 'ios'}});
-    await openFollowUp(secondPage, followUp);
-    await updateDevice(secondPage, {isAppOpen: false});
+    await launchApp(otherPage, {userId: followUp.providerUserId, device: {platform: 'ios'}});
+    await openFollowUp(otherPage, followUp);
+    await updateDevice(otherPage, {isAppOpen: false});
     await dropResponses(page, 'deleteAccount');
 
     await deleteOwnAccount(page);
@@ -177,28 +177,28 @@ test.describe('Delete my data', () => {
     await expect
       .poll(() => collectSmsTexts(followUp.providerUserId))
       .toEqual([expect.stringMatching(/ at 10:00 was cancelled by the customer\.$/)]);
-    await updateDevice(secondPage, {isAppOpen: true});
-    await openLink(secondPage, createFollowUpLink(followUp.id));
-    await expectText(secondPage, 'The customer deleted their account');
+    await updateDevice(otherPage, {isAppOpen: true});
+    await openLink(otherPage, createFollowUpLink(followUp.id));
+    await expectText(otherPage, 'The customer deleted their account');
   });
 
   test('leaves a review as “Former user” on a phone that has cached it', async ({
     page,
-    secondPage,
+    otherPage,
   }) => {
     const followUp = await launchAsCustomer(page);
     await insertReview(followUp);
-    await launchApp(secondPage);
-    await openLink(secondPage, createProviderLink(followUp.providerId));
-    await expectText(secondPage, 'Maryam Sadeghi');
+    await launchApp(otherPage);
+    await openLink(otherPage, createProviderLink(followUp.providerId));
+    await expectText(otherPage, 'Maryam Sadeghi');
     const response = page.waitForResponse('**/deleteAccount');
 
     await deleteOwnAccount(page);
 
     await response;
-    await reloadApp(secondPage);
-    await openLink(secondPage, createProviderLink(followUp.providerId));
-    await expectText(secondPage, 'Former user');
+    await reloadApp(otherPage);
+    await openLink(otherPage, createProviderLink(followUp.providerId));
+    await expectText(otherPage, 'Former user');
   });
 
   test('by the operator erases the unsent message of a phone that was offline', async ({page}) => {

@@ -8,18 +8,17 @@ import {
   readDevice,
   updateDevice,
 } from '../browser/app';
+import {callAsUser, delayRequest} from '../browser/callables';
 import {
-  callAsUser,
-  delayRequest,
   insertParties,
   insertVisit,
   launchOnBothPhones,
   launchOnFollowUp,
   openFollowUpForm,
   pressMenuCommand,
-  test,
 } from '../browser/followUps';
 import {collectSmsTexts, expectNotification, runScheduledTask} from '../browser/notifications';
+import {test} from '../browser/twoPhones';
 
 function insertSeries(state: 'Pending' | 'Confirmed') {
   const id = crypto.randomUUID();

@@ -10,17 +10,11 @@ import {
   updateDevice,
   waitForServerData,
 } from '../browser/app';
+import {callAsUser, dropResponses} from '../browser/callables';
 import {launchOnDashboard} from '../browser/dashboard';
-import {
-  callAsUser,
-  dropResponses,
-  insertFollowUp,
-  insertParties,
-  insertVisit,
-  openFollowUpForm,
-  test,
-} from '../browser/followUps';
+import {insertFollowUp, insertParties, insertVisit, openFollowUpForm} from '../browser/followUps';
 import {collectSmsTexts, runScheduledTask} from '../browser/notifications';
+import {test} from '../browser/twoPhones';
 
 /** Opens a new provider's agenda entry for tomorrow at 10:00. */
 async function launchOnEntry(page: Page) {

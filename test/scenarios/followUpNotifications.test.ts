@@ -10,8 +10,8 @@ import {
   readDevice,
   updateDevice,
 } from '../browser/app';
+import {callAsUser} from '../browser/callables';
 import {
-  callAsUser,
   chooseTime,
   insertParties,
   insertVisit,
@@ -20,9 +20,9 @@ import {
   openFollowUpForm,
   pressMenuCommand,
   returnFromDialer,
-  test,
 } from '../browser/followUps';
 import {collectSmsTexts, expectNotification, runScheduledTask} from '../browser/notifications';
+import {test} from '../browser/twoPhones';
 
 function disableNotifications(userId: string) {
   return backend.collections.users.doc(userId).update({areNotificationsEnabled: false});

@@ -1,18 +1,17 @@
 import {DAY_MS, HOUR_MS, getDefaultVisitTime} from '@havali/domain';
 import {expect} from '@playwright/test';
 import {backend, expectText, getVisibleText, pressControl} from '../browser/app';
+import {callAsUser, delayRequest} from '../browser/callables';
 import {
-  callAsUser,
   chooseTime,
-  delayRequest,
   insertFollowUp,
   insertVisit,
   launchOnBothPhones,
   launchOnFollowUp,
   pressMenuCommand,
-  test,
 } from '../browser/followUps';
 import {expectNotification} from '../browser/notifications';
+import {test} from '../browser/twoPhones';
 
 function getTomorrowAt(hour: number) {
   return getDefaultVisitTime(Date.now() + DAY_MS) + (hour - 10) * HOUR_MS;

@@ -1,10 +1,10 @@
 import {expect} from '@playwright/test';
 import {callAsAdmin} from '../../dev/devServerClient';
 import {expectText, pressControl, readDevice, updateDevice} from '../browser/app';
+import {dropResponses} from '../browser/callables';
 import {collectSmsTexts} from '../browser/notifications';
 import {
   approveSubmission,
-  dropResponses,
   expectNotifications,
   fetchPublicPage,
   launchCustomerPhone,
@@ -14,8 +14,8 @@ import {
   rejectSubmission,
   restartApp,
   searchFor,
-  test,
 } from '../browser/providerPhones';
+import {test} from '../browser/twoPhones';
 
 async function editField(page, stepName: RegExp, label: string, value: string) {
   await pressControl(page, stepName);
@@ -32,7 +32,7 @@ async function requestName(page, displayName: string) {
 
 test('a new name and number reach a customer’s saved card only after approval', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const provider = await launchProviderPhone(page);
   await pressControl(page, 'Edit profile');
@@ -61,7 +61,7 @@ test('a new name and number reach a customer’s saved card only after approval'
 
 test('a rejected name leaves the previous one on the page, and shows its reason', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const provider = await launchProviderPhone(page);
   await requestName(page, 'Kaveh Daneshvar');

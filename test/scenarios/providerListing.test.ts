@@ -1,19 +1,15 @@
 import {getProfileFields} from '@havali/domain';
 import {expect, type Route} from '@playwright/test';
 import {backend, expectText, getVisibleText, pressControl, updateDevice} from '../browser/app';
+import {callAsUser} from '../browser/callables';
 import {insertCity} from '../browser/insertCity';
 import {getListedNames} from '../browser/providerList';
-import {
-  callAsUser,
-  fetchPublicPage,
-  launchCustomerPhone,
-  launchProviderPhone,
-  test,
-} from '../browser/providerPhones';
+import {fetchPublicPage, launchCustomerPhone, launchProviderPhone} from '../browser/providerPhones';
+import {test} from '../browser/twoPhones';
 
 test('a provider who is away stays listed, and is not shown as taking night calls', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const provider = await launchProviderPhone(page, {acceptsNightCalls: true});
 
@@ -31,7 +27,7 @@ test('a provider who is away stays listed, and is not shown as taking night call
 
 test('an offline list does not count a provider whose page has shown another city', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const otherCityId = await insertCity();
   const provider = await launchProviderPhone(page);

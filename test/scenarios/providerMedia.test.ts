@@ -1,10 +1,10 @@
 import {expect} from '@playwright/test';
 import {callAsAdmin} from '../../dev/devServerClient';
 import {expectText, getVisibleText, pressControl, updateDevice} from '../browser/app';
+import {dropResponses} from '../browser/callables';
 import {collectSmsTexts} from '../browser/notifications';
 import {
   approveSubmission,
-  dropResponses,
   expectNotifications,
   launchCustomerPhone,
   launchProviderPhone,
@@ -12,9 +12,9 @@ import {
   pressLastNotification,
   rejectSubmission,
   restartApp,
-  test,
 } from '../browser/providerPhones';
 import {uploadPhoto} from '../browser/providerWizard';
+import {test} from '../browser/twoPhones';
 
 async function sendLicense(page) {
   await pressControl(page, /^Licenses/);
@@ -34,7 +34,7 @@ async function launchWithPendingLicense(page) {
 
 test('an approved license turns Confirmed on a page that a customer has cached', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const provider = await launchWithPendingLicense(page);
   await updateDevice(page, {isAppOpen: false});
@@ -55,7 +55,7 @@ test('an approved license turns Confirmed on a page that a customer has cached',
 
 test('a rejected license leaves the customer’s page, and the dashboard says why', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const provider = await launchWithPendingLicense(page);
   await updateDevice(page, {isAppOpen: false});

@@ -10,18 +10,17 @@ import {
   updateDevice,
   waitForServerData,
 } from '../browser/app';
+import {callAsUser, dropResponses} from '../browser/callables';
 import {insertCity} from '../browser/insertCity';
 import {
-  callAsUser,
-  dropResponses,
   expectNotifications,
   launchCustomerPhone,
   launchProviderPhone,
   openProviderPage,
   pressLastNotification,
   suspendProvider,
-  test,
 } from '../browser/providerPhones';
+import {test} from '../browser/twoPhones';
 import {insertProvider, insertUser} from '../support/insertFixtures';
 
 function submitReview(authorId: string, providerId: string, text: string) {
@@ -47,7 +46,7 @@ async function fillReviewForm(customerPage, provider) {
 
 test('a review that is sent again after a lost response reaches the provider once', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const provider = await launchProviderPhone(page);
   await updateDevice(page, {isAppOpen: false});
@@ -71,7 +70,7 @@ test('a review that is sent again after a lost response reaches the provider onc
 
 test('a review of a provider who was suspended during typing is refused', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const provider = await launchProviderPhone(page);
   await fillReviewForm(customerPage, provider);
@@ -110,7 +109,7 @@ test('the notification of an edited review does not assume a reply', async ({pag
 
 test('a deleted reply leaves a customer’s cached page, and the review stays', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const provider = await launchProviderPhone(page);
   await submitReview(await insertCaller(provider.id), provider.id, 'Polite on the phone.');

@@ -15,9 +15,9 @@ import {
   restartApp,
   searchFor,
   suspendProvider,
-  test,
 } from '../browser/providerPhones';
 import {uploadPhoto} from '../browser/providerWizard';
+import {test} from '../browser/twoPhones';
 
 async function launchPendingProvider(page) {
   const provider = await launchProviderPhone(page, {status: 'PendingVerification'});
@@ -27,7 +27,7 @@ async function launchPendingProvider(page) {
 
 test('a closed app learns why its identity document was rejected, and stays unlisted', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const provider = await launchPendingProvider(page);
   await pressControl(page, 'Profile', 'tab');
@@ -102,7 +102,7 @@ test('a provider who was approved and then suspended is not told that customers 
 
 test('a suspension removes the provider from a customer’s page, list and search, and the web', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const provider = await launchProviderPhone(page);
   await updateDevice(page, {platform: 'ios', isAppOpen: false});
@@ -128,7 +128,7 @@ test('a suspension removes the provider from a customer’s page, list and searc
 
 test('a reinstated provider is found by a customer who saw the suspension', async ({
   page,
-  customerPage,
+  otherPage: customerPage,
 }) => {
   const provider = await launchProviderPhone(page);
   await updateDevice(page, {isAppOpen: false});

@@ -1,13 +1,10 @@
 import {expect, type Page} from '@playwright/test';
 import {fetchInboxMessages} from '../../dev/devServerClient';
 import {launchAsNewUser, submitPhone} from '../browser/account';
-import {
-  dropResponses,
-  insertRegisteredUser,
-  launchOnSignIn,
-  test,
-} from '../browser/accountSessions';
+import {insertRegisteredUser, launchOnSignIn} from '../browser/accountSessions';
 import {expectText, getVisibleText, pressControl, updateDevice} from '../browser/app';
+import {dropResponses} from '../browser/callables';
+import {test} from '../browser/twoPhones';
 import {createUniquePhone} from '../support/fixtures';
 
 function createWrongCode(code: string) {
@@ -51,13 +48,13 @@ test('a wrong code that is retried after a lost response costs one attempt', asy
   await expect(getVisibleText(page, /^Wrong code/)).toHaveText('Wrong code. 4 attempts left.');
 });
 
-test('a code that another phone has used is reported as used', async ({page, secondPage}) => {
+test('a code that another phone has used is reported as used', async ({page, otherPage}) => {
   const {phone} = await insertRegisteredUser();
-  await Promise.all([launchOnSignIn(page), launchOnSignIn(secondPage)]);
+  await Promise.all([launchOnSignIn(page), launchOnSignIn(otherPage)]);
   const code = await submitPhone(page, phone);
-  await submitPhone(secondPage, phone);
-  await enterCode(secondPage, code);
-  await expectText(secondPage, 'Sign out');
+  await submitPhone(otherPage, phone);
+  await enterCode(otherPage, code);
+  await expectText(otherPage, 'Sign out');
 
   await enterCode(page, code);
 
@@ -66,9 +63,9 @@ test('a code that another phone has used is reported as used', async ({page, sec
   );
 });
 
-test('wrong codes in Change number lock only the new number', async ({page, secondPage}) => {
+test('wrong codes in Change number lock only the new number', async ({page, otherPage}) => {
   const {phone} = await insertRegisteredUser();
-  await Promise.all([launchOnSignIn(page), launchOnSignIn(secondPage)]);
+  await Promise.all([launchOnSignIn(page), launchOnSignIn(otherPage)]);
   await enterCode(page, await submitPhone(page, phone));
   await pressControl(page, 'Change number');
   const wrongCode = createWrongCode(await submitPhone(page, createUniquePhone()));
@@ -79,8 +76,8 @@ test('wrong codes in Change number lock only the new number', async ({page, seco
 
   await enterCode(page, wrongCode);
 
-  await enterCode(secondPage, await submitPhone(secondPage, phone));
-  await expectText(secondPage, 'Sign out');
+  await enterCode(otherPage, await submitPhone(otherPage, phone));
+  await expectText(otherPage, 'Sign out');
   await expect(getVisibleText(page, /locked/)).toHaveText(
     'This number is locked after too many wrong codes. Try again in 10 minutes.',
   );

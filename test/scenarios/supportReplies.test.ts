@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {expect, type Page} from '@playwright/test';
 import {callAsAdmin} from '../../dev/devServerClient';
 import {launchAsNewUser, sendSupportMessage} from '../browser/account';
-import {dropResponses, openSignOutDialog, test} from '../browser/accountSessions';
+import {openSignOutDialog} from '../browser/accountSessions';
 import {
   backend,
   expectText,
@@ -14,8 +14,10 @@ import {
   updateSettings,
   waitForServerData,
 } from '../browser/app';
+import {dropResponses} from '../browser/callables';
 import {collectSmsTexts, readNotificationTitles} from '../browser/notifications';
 import {launchOnScrolledThread} from '../browser/support';
+import {test} from '../browser/twoPhones';
 
 function sendReply(userId: string, text: string) {
   return callAsAdmin('replyToSupportThread', {id: randomUUID(), userId, text});
@@ -72,7 +74,6 @@ test('a reply stays unread when an earlier one was read on a stalled connection'
   await expectText(page, 'First answer');
   await pressControl(page, 'Home', 'tab');
   await updateDevice(page, {isOnline: false});
-  await reloadApp(page);
   await page.unrouteAll();
   await sendReply(id, 'Second answer');
 
@@ -130,21 +131,21 @@ test('a message whose response was lost is not said to be lost at sign-out', asy
 
 test('notifications that are off reach neither a second phone nor the SMS inbox', async ({
   page,
-  secondPage,
+  otherPage,
 }) => {
   const {id} = await launchAsNewUser(page);
-  await launchApp(secondPage, {userId: id});
-  await updateDevice(secondPage, {isAppOpen: false});
+  await launchApp(otherPage, {userId: id});
+  await updateDevice(otherPage, {isAppOpen: false});
   await pressControl(page, 'Profile', 'tab');
   await pressControl(page, /^Notifications/, 'switch');
   await expectText(page, 'No reminders or updates, not even by text');
 
   await sendReply(id, 'From next week');
 
-  await updateDevice(secondPage, {isAppOpen: true});
-  await expect(secondPage.getByRole('tab', {name: 'Support, 1 unread'})).toBeVisible();
+  await updateDevice(otherPage, {isAppOpen: true});
+  await expect(otherPage.getByRole('tab', {name: 'Support, 1 unread'})).toBeVisible();
   expect(await collectSmsTexts(id)).toEqual([]);
-  expect(await readNotificationTitles(secondPage)).toEqual([]);
+  expect(await readNotificationTitles(otherPage)).toEqual([]);
 });
 
 test('notifications that are turned off offline still come by SMS, as the row says', async ({
