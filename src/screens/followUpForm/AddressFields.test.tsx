@@ -39,7 +39,7 @@ it('saves no position unless it is attached', async () => {
 
 it.each([
   [50, /^Attached/, POSITION],
-  [51, /no location that is exact enough/, null],
+  [51, /could not find your exact location/, null],
 ])(
   'for a position with an error of %i m, says %s and saves %j',
   async (positionErrorMeters, expectedText, expectedPosition) => {

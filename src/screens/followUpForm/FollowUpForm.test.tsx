@@ -87,7 +87,7 @@ describe('reminder hint', () => {
     renderFollowUpForm({user: createUserFixture({areNotificationsEnabled: false})});
 
     expect(await screen.findByText(/^Notifications are off/)).toBeOnTheScreen();
-    expect(screen.queryByText(/We will remind you/)).toBeNull();
+    expect(screen.queryByText(/Reminders go out/)).toBeNull();
   });
 
   it('promises no second reminder while the schedule is unchanged', () => {

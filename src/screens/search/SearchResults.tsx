@@ -50,8 +50,7 @@ export const SearchResults = memo(function SearchResults({
   const storeQuery = useCallback(() => addRecentQuery(query), [query]);
   const isEmpty = !hasCategories && entries.length === 0;
   const hasNameSearchFailed = !nameSearch.hasServerAnswer && nameSearch.pages.query.isLoadingError;
-  const noMatchKey =
-    preferences.areaId || preferences.gender ? 'search.addService' : 'search.noMatch';
+  const noMatchKey = hasNameSearchFailed ? 'search.namesOffline' : 'search.noMatch';
   const nameResults = (
     <NameResults entries={entries} nameSearch={nameSearch} onSelectResult={storeQuery} />
   );
@@ -73,8 +72,8 @@ export const SearchResults = memo(function SearchResults({
         // The wrapper keeps the message at the top, because the keyboard covers the screen's centre.
         <Column>
           <EmptyState
-            icon={hasNameSearchFailed ? 'wifi-off' : 'text-search'}
-            title={t(hasNameSearchFailed ? 'search.namesOffline' : noMatchKey)}
+            icon="text-search"
+            title={t(preferences.areaId || preferences.gender ? 'search.addService' : noMatchKey)}
             action={{
               label: t('search.browseCategories'),
               icon: 'view-grid-outline',
