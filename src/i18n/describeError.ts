@@ -17,3 +17,18 @@ export function describeError(t: TFunction, error: unknown): string {
         : t('common.minuteCount', {count: minuteCount}),
   });
 }
+
+/** Returns the text for an `error` after which the outbox retries an item without a user action. */
+export function describeRetriedError(
+  t: TFunction,
+  error: unknown,
+  rateLimitName: 'messageLimit' | 'uploadLimit',
+): string {
+  const code = getErrorCode(error);
+  if (code === 'rateLimited') {
+    return t(`retriedWrites.${rateLimitName}`);
+  }
+  return code === 'unreachable' || code === 'serverError'
+    ? t(`retriedWrites.${code}`)
+    : describeError(t, error);
+}

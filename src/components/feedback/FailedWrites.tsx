@@ -1,9 +1,9 @@
-import {AppError, getErrorCode} from '@havali/domain';
+import {AppError} from '@havali/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
 import {useOutboxItemControls, useOutboxItems} from '../../hooks/useOutbox';
-import {describeError} from '../../i18n/describeError';
+import {describeError, describeRetriedError} from '../../i18n/describeError';
 import type {OutboxItem} from '../../sync/outbox/outboxItems';
 import {RADIUS, SPACE, createThemedStyles} from '../../theme';
 import {TextLink} from '../controls/TextLink';
@@ -20,11 +20,12 @@ export function WriteFailure({item}: {item: OutboxItem}): ReactElement | null {
   if (!error) {
     return null;
   }
-  const retryReason = getErrorCode(error) === 'rateLimited' ? 'rateLimited' : 'other';
   return (
     <>
       <Text variant="caption" color="textSecondary">
-        {item.failureCode ? describeError(t, error) : t(`retriedWrites.${retryReason}`)}
+        {item.failureCode
+          ? describeError(t, error)
+          : describeRetriedError(t, error, 'messageLimit')}
       </Text>
       <Row wrap gap="lg">
         {item.failureCode && (

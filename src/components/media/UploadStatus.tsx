@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocale} from '../../hooks/useLocale';
 import {useOutboxItemControls} from '../../hooks/useOutbox';
-import {describeError} from '../../i18n/describeError';
+import {describeError, describeRetriedError} from '../../i18n/describeError';
 import type {OutboxItem} from '../../sync/outbox/outboxItems';
 import {SPACE} from '../../theme';
 import {IconButton} from '../controls/IconButton';
@@ -60,7 +60,7 @@ export function UploadStatus({item}: {item: OutboxItem}): ReactElement {
         {!failureCode && progress !== undefined && <UploadProgress progress={progress} />}
         {!failureCode && progress === undefined && (
           <Text variant="label" color="textSecondary">
-            {error ? describeError(t, error) : t('media.waiting')}
+            {error ? describeRetriedError(t, error, 'uploadLimit') : t('media.waiting')}
           </Text>
         )}
       </Column>

@@ -1,6 +1,6 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {PROVIDER_ID} from '../../../test/app/directory';
-import {failRequests} from '../../../test/app/interceptRequest';
+import {failRequests, refuseNextRequest} from '../../../test/app/interceptRequest';
 import {launchAsProvider, pressDashboardRow} from '../../../test/app/providerApp';
 import {expectStoredDocuments, fillField, pressControl} from '../../../test/app/testApp';
 import {createPortfolioFixtures} from '../../../test/support/portfolioFixtures';
@@ -52,6 +52,18 @@ it('retries a failed upload on a tap', async () => {
   await pressControl('Upload failed — tap to retry');
 
   expect(await screen.findByText('1 of 30 photos')).toBeOnTheScreen();
+});
+
+it.each([
+  ['unreachable', /^No answer from Havali yet.*by itself/],
+  ['rateLimited', /^You have reached the daily photo limit.*by itself/],
+])('says that the outbox retries a photo after %s', async (code, expectedText) => {
+  await launchManager(0);
+  refuseNextRequest('addPortfolioItem', {code, retryAfterMs: 300_000});
+
+  await addFromGallery();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('does not report a deleted photo as unsent after a lost response', async () => {

@@ -209,6 +209,15 @@ it('does not ask to repeat a message that the outbox retries', async () => {
   expect(await screen.findByText(/^No answer from Havali yet.*by itself/)).toBeOnTheScreen();
 });
 
+it('does not describe a server error as a missing response', async () => {
+  await launchOnEmptyThread();
+  refuseNextRequest('sendSupportMessage', {code: 'serverError', retryAfterMs: 300_000});
+
+  await sendMessage('Hello');
+
+  expect(await screen.findByText(/on our side. The app is trying again/)).toBeOnTheScreen();
+});
+
 it('keeps the text in the composer when the message cannot be stored', async () => {
   const app = await launchOnEmptyThread();
   await app.updateDevice({isOnline: false});

@@ -83,8 +83,11 @@ export const commonMessages = {
     createAnother: 'Register another',
   },
   retriedWrites: {
-    rateLimited: 'Too many messages for now. The app will send this by itself shortly.',
-    other: 'No answer from Havali yet. The app keeps trying by itself while it is open.',
+    messageLimit: 'Too many messages for now. The app will send this by itself shortly.',
+    uploadLimit:
+      'You have reached the daily photo limit. It ends within a day; the app then sends this by itself while it is open.',
+    serverError: 'Something went wrong on our side. The app is trying again.',
+    unreachable: 'No answer from Havali yet. The app keeps trying by itself while it is open.',
   },
   failedWrites: {
     contactClaim: 'An earlier call was not added to your account',
