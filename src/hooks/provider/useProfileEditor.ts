@@ -28,10 +28,21 @@ export interface ProfileEditor {
   photoUpload: ImageUpload;
   update: CallableMutation<'updateProviderProfile'>;
   isWithdrawing: boolean;
+  /** Whether an admin approved the change that the user tried to withdraw. */
+  isWithdrawalTooLate: boolean;
   openStep: (step: ProfileStep | undefined) => void;
   /** Validates the step and leaves it; on the overview, saves the profile. */
   submitStep: () => Promise<void>;
   withdrawChange: (change: ProfileChange) => void;
+}
+
+function isChangeApplied({fields}: ProfileChange, provider: ProviderProfile): boolean {
+  const {displayName, photoKey, contactPhone} = {...provider, ...fields};
+  return (
+    displayName === provider.displayName &&
+    photoKey === provider.photoKey &&
+    contactPhone === provider.contactPhone
+  );
 }
 
 export function useProfileEditor(
@@ -78,6 +89,12 @@ export function useProfileEditor(
     },
   });
   const withdrawal = useCallable('withdrawProfileChange', {onError: toast.showError});
+  const [changeToWithdraw, setChangeToWithdraw] = useState<ProfileChange>();
+
+  function withdrawChange(shownChange: ProfileChange): void {
+    setChangeToWithdraw(shownChange);
+    withdrawal.mutate({createdAt: shownChange.createdAt});
+  }
 
   function openInvalidStep(): void {
     openStep(findInvalidStep(PROFILE_STEPS, form.getValues()));
@@ -113,8 +130,10 @@ export function useProfileEditor(
     photoUpload,
     update,
     isWithdrawing: withdrawal.isPending,
+    isWithdrawalTooLate:
+      changeToWithdraw?.status === 'Pending' && isChangeApplied(changeToWithdraw, provider),
     openStep,
     submitStep,
-    withdrawChange: ({createdAt}) => withdrawal.mutate({createdAt}),
+    withdrawChange,
   };
 }

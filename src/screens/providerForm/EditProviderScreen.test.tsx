@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {PROVIDER_ID, openProviderPage} from '../../../test/app/directory';
-import {failRequests} from '../../../test/app/interceptRequest';
+import {deferNextRequest, failRequests} from '../../../test/app/interceptRequest';
 import {launchAsProvider} from '../../../test/app/providerApp';
 import {renderComponent} from '../../../test/app/renderComponent';
 import {fillField, pressControl} from '../../../test/app/testApp';
@@ -94,6 +94,22 @@ it('withdraws a Pending change', async () => {
 
   await screen.findByText(/^A new name, photo or number appears after/);
   expect(await backend.readCollection('profileChanges')).toEqual([]);
+});
+
+it('says that an approval preceded the withdrawal', async () => {
+  const {backend} = await launchEditorWithPendingName();
+  const [{id, fingerprint}] = await backend.callAsAdmin('listPendingApprovals', {});
+  const resumeRequest = deferNextRequest('withdrawProfileChange');
+  await pressControl('Withdraw this change');
+
+  await backend.callAsAdmin('decideProfileChange', {
+    id,
+    fingerprint,
+    decision: {status: 'Approved'},
+  });
+  resumeRequest();
+
+  expect(await screen.findByText(/^This change was approved before/)).toBeOnTheScreen();
 });
 
 it("shows an admin's rejection with its reason at once", async () => {

@@ -95,6 +95,9 @@ function EditorOverview({
           )}
         </ProfileChangeCard>
       )}
+      {editor.isWithdrawalTooLate && (
+        <Banner tone="warning" icon="alert-outline" message={t('editProvider.withdrawalTooLate')} />
+      )}
       <ProfileSummary disabled={update.isPending || isWithdrawing} onPressStep={editor.openStep} />
       {!change && requiresChangeApproval(provider.status) && (
         <Banner tone="info" icon="shield-check-outline" message={t('editProvider.approvalRule')} />

@@ -113,5 +113,7 @@ export const providerFormMessages = {
     newPhone: 'New number: {{phone}}',
     newPhoto: 'New profile photo',
     withdraw: 'Withdraw this change',
+    withdrawalTooLate:
+      'This change was approved before it could be withdrawn. To undo it, send your previous details as a new change.',
   },
 };

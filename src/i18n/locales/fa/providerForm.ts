@@ -112,5 +112,7 @@ export const providerFormMessages = {
     newPhone: 'شمارهٔ تازه: {{phone}}',
     newPhoto: 'عکس پروفایل تازه',
     withdraw: 'پس گرفتن این تغییر',
+    withdrawalTooLate:
+      'این تغییر پیش از پس گرفتن تأیید شد. برای برگرداندنش، مشخصات قبلی را دوباره بفرستید.',
   },
 };
