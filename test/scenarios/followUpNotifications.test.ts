@@ -68,7 +68,7 @@ test('a request for a time four minutes ahead reaches a closed phone before that
   });
   await launchOnFollowUp(page, customerId, id);
   await pressControl(page, 'Edit');
-  await expectText(page, /We will still tell the specialist/);
+  await expectText(page, /Call the specialist, who may not see this in time/);
 
   const smsTexts = await collectSmsTexts(providerUserId, scheduledAt - MINUTE_MS);
 

@@ -83,6 +83,12 @@ describe('reminder hint', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('does not promise that the provider learns of a time that is too near for a reminder', () => {
+    renderFollowUpForm({values: {scheduledAt: Date.now() + 30 * MINUTE_MS}});
+
+    expect(screen.getByText(/Call the specialist, who may not see this in time/)).toBeOnTheScreen();
+  });
+
   it('promises no reminder while the app’s toggle is off', async () => {
     renderFollowUpForm({user: createUserFixture({areNotificationsEnabled: false})});
 

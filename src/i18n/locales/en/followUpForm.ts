@@ -22,7 +22,7 @@ export const followUpFormMessages = {
     reminderScheduled: 'We will remind you both on {{time}}.',
     leadShortened: 'It is too late to remind you {{leadTime}} before.',
     reminderPassed:
-      'The reminder time has already passed, so there will be no reminder. We will still tell the specialist.',
+      'The reminder time has already passed, so there will be no reminder. Call the specialist, who may not see this in time.',
     outsideHours:
       'This is outside the specialist’s hours ({{weekday}}: {{hours}}). Save it if you agreed on it.',
     openRequest: 'You already have a follow-up with this specialist on {{time}}.',
