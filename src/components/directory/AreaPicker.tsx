@@ -37,7 +37,6 @@ interface AreaRowProps extends Omit<AreaPickerProps, 'city' | 'isDistrictOnly'> 
 }
 
 const MAX_RESULT_COUNT = 20;
-const EXAMPLE_DISTRICT_COUNT = 3;
 
 function AreaRow({
   areaIds,
@@ -84,13 +83,10 @@ export function AreaPicker({city, isDistrictOnly, ...rowProps}: AreaPickerProps)
     return renderArea(getContainingAreaIds(district), name[language], zoneName);
   }
 
-  function listDistrictsOfZone(zoneNumber: number | null): District[] {
-    return city.districts.filter(district => district.zoneNumber === zoneNumber);
-  }
-
-  function describeZone(zoneNumber: number): string {
-    const examples = listDistrictsOfZone(zoneNumber).slice(0, EXAMPLE_DISTRICT_COUNT);
-    return `${examples.map(({name}) => name[language]).join(t('common.listSeparator'))}…`;
+  function renderDistrictsOfZone(zoneNumber: number | null): ReactElement[] {
+    return city.districts
+      .filter(district => district.zoneNumber === zoneNumber)
+      .map(renderDistrict);
   }
 
   return (
@@ -110,17 +106,16 @@ export function AreaPicker({city, isDistrictOnly, ...rowProps}: AreaPickerProps)
             <ExpandableRow
               key={zoneNumber}
               title={t('areas.zone', {zoneNumber})}
-              subtitle={describeZone(zoneNumber)}
               value={rowProps.formatAreaCount?.(getZoneAreaId(zoneNumber))}>
               {!isDistrictOnly &&
                 renderArea(
                   [getZoneAreaId(zoneNumber), WHOLE_CITY_AREA_ID],
                   t('areas.wholeZone', {zoneNumber}),
                 )}
-              {listDistrictsOfZone(zoneNumber).map(renderDistrict)}
+              {renderDistrictsOfZone(zoneNumber)}
             </ExpandableRow>
           ))}
-          {listDistrictsOfZone(null).map(renderDistrict)}
+          {renderDistrictsOfZone(null)}
         </ListCard>
       )}
     </Column>

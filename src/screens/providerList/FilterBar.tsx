@@ -31,18 +31,19 @@ export function FilterBar({
   const filterSheet = useDisclosure();
   const scaledWidth = useWindowDimensions().width / useFontScale();
   const hasIcons = scaledWidth >= MIN_WIDTH_FOR_ICONS;
+  const hasFiltersLabel = scaledWidth >= MIN_WIDTH_FOR_FILTERS_LABEL;
   const hasSheetFilter = hasExcludingFilter({...filters, isOpenNow: false});
   const sortName = t(`providerList.sortOrders.${sortOrder}`);
 
   return (
     <>
-      <Row wrap style={styles.bar}>
+      <Row wrap={hasFiltersLabel} style={styles.bar}>
         <Chip
           trailingIcon="chevron-down"
           label={sortName}
           aria-label={`${t('providerList.sortBy')}: ${sortName}`}
           onPress={sortSheet.onOpen}
-          style={styles.chip}
+          style={[styles.chip, styles.sortChip]}
         />
         <Chip
           role="checkbox"
@@ -52,7 +53,7 @@ export function FilterBar({
           onPress={() => onChangeFilters({...filters, isOpenNow: !filters.isOpenNow})}
           style={styles.chip}
         />
-        {scaledWidth < MIN_WIDTH_FOR_FILTERS_LABEL ? (
+        {!hasFiltersLabel ? (
           <IconButton
             icon="tune-variant"
             variant={hasSheetFilter ? 'tinted' : 'surface'}
@@ -88,4 +89,5 @@ export function FilterBar({
 const styles = StyleSheet.create({
   bar: {gap: 6, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md},
   chip: {flexGrow: 1, gap: SPACE.xs, paddingHorizontal: SPACE.sm},
+  sortChip: {flexShrink: 1},
 });
