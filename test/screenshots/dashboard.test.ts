@@ -5,6 +5,7 @@ import {TEST_LOGINS} from '../../dev/testLogins';
 import {getBlocks} from '../../functions/src/moderation/blocks';
 import {backend, getVisibleText, pressControl} from '../browser/app';
 import {launchOnDashboard} from '../browser/dashboard';
+import {launchProviderPhone, restartApp} from '../browser/providerPhones';
 import {insertProvider} from '../support/insertFixtures';
 import {captureScreen} from './captureScreen';
 
@@ -78,4 +79,12 @@ test('blocked customers', async ({page}) => {
   }
   await expect(getVisibleText(page, 'نیما کاظمی')).toBeVisible();
   await captureScreen(page, 'blocked-customers');
+});
+
+test('dashboard in an inactive city', async ({page}) => {
+  const {cityId} = await launchProviderPhone(page);
+  await backend.collections.cities.doc(cityId).update({active: false, updatedAt: Date.now()});
+  await restartApp(page);
+  await expect(getVisibleText(page, /^Havali is not available/)).toBeVisible();
+  await captureScreen(page, 'dashboard-inactive-city');
 });

@@ -1,6 +1,14 @@
 import {expect, test} from '@playwright/test';
-import {backend, getVisibleText, pressControl, updateDevice} from '../browser/app';
+import {
+  backend,
+  getVisibleText,
+  pressControl,
+  updateDevice,
+  waitForServerData,
+} from '../browser/app';
+import {delayRequest} from '../browser/callables';
 import {launchAsNewProvider} from '../browser/providerAccount';
+import {approveSubmission} from '../browser/providerPhones';
 import {chooseBaseDistrict, continueTo, launchWizard, uploadPhoto} from '../browser/providerWizard';
 import {captureScreen} from './captureScreen';
 
@@ -79,4 +87,24 @@ test('unsent replacement photo', async ({page}) => {
   await pressControl(page, 'Gallery');
   await expect(getVisibleText(page, /is not a photo/)).toBeVisible();
   await captureScreen(page, 'photo-upload-refused');
+});
+
+test('change that is approved before its withdrawal', async ({page}) => {
+  const provider = await launchAsNewProvider(page, {status: 'Verified'});
+  await backend.collections.profileChanges.doc(provider.id).set({
+    providerId: provider.id,
+    userId: provider.userId,
+    fields: {displayName: 'تأسیسات احمدی'},
+    status: 'Pending',
+    rejectReason: null,
+    createdAt: Date.now(),
+  });
+  await pressControl(page, 'Edit profile');
+  await waitForServerData(page);
+  await delayRequest(page, 'withdrawProfileChange', () =>
+    approveSubmission(provider, 'profileChange'),
+  );
+  await pressControl(page, 'Withdraw this change');
+  await expect(getVisibleText(page, /^This change was approved before/)).toBeVisible();
+  await captureScreen(page, 'edit-provider-late-withdrawal');
 });

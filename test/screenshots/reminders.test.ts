@@ -1,7 +1,14 @@
 import {DAY_MS, HOUR_MS, createFollowUpLink} from '@havali/domain';
 import {expect, test} from '@playwright/test';
-import {getVisibleText, launchApp, openLink, pressControl} from '../browser/app';
-import {insertFollowUp, insertParties, openFollowUpForm} from '../browser/followUps';
+import {backend, getVisibleText, launchApp, openLink, pressControl} from '../browser/app';
+import {
+  insertFollowUp,
+  insertParties,
+  insertVisit,
+  launchOnFollowUp,
+  openFollowUpForm,
+  pressMenuCommand,
+} from '../browser/followUps';
 import {captureScreen} from './captureScreen';
 
 test('request that is too late for a reminder', async ({page}) => {
@@ -39,4 +46,14 @@ test('request limit', async ({page}) => {
   await openFollowUpForm(page, parties.providerId);
   await expect(page.getByRole('button', {name: 'Save follow-up'})).toBeDisabled();
   await captureScreen(page, 'follow-up-refused');
+});
+
+test('other party with notifications off', async ({page}) => {
+  const {id, customerId, providerUserId} = await insertVisit({state: 'Confirmed'});
+  await backend.collections.users.doc(providerUserId).update({areNotificationsEnabled: false});
+  await launchOnFollowUp(page, customerId, id);
+  await captureScreen(page, 'follow-up-muted', getVisibleText(page, /^We cannot tell or remind/));
+  await pressMenuCommand(page, 'Cancel job');
+  await expect(getVisibleText(page, /Please call/)).toBeVisible();
+  await captureScreen(page, 'follow-up-cancel-muted');
 });
