@@ -7,6 +7,9 @@ export async function launchWizard(page: Page, displayName: string, cityId: stri
   const {id: userId} = await insertUser(backend, {displayName, cityId});
   await launchApp(page, {userId, settings: {cityId}});
   await pressControl(page, 'Profile', 'tab');
+  // The wizard preselects only a city that the phone's catalogue has.
+  const {name} = (await backend.collections.cities.doc(cityId).get()).data();
+  await expect(page.getByRole('button', {name: `City, ${name.en}`})).toBeVisible();
   await pressControl(page, 'Become a specialist');
   return userId;
 }
