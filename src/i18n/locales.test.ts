@@ -29,6 +29,16 @@ it.each([
   expect(flattenMessages(fa).filter(([, text]) => pattern.test(text))).toEqual([]);
 });
 
+it.each([
+  ['en', en],
+  ['fa', fa],
+])(
+  "starts no %s sentence with a name, whose script would set the sentence's direction",
+  (_language, messages) => {
+    expect(flattenMessages(messages).filter(([, text]) => /^{{name}} /.test(text))).toEqual([]);
+  },
+);
+
 it('suggests only searches that have results', () => {
   const index = createCategoryIndex(CATEGORIES);
   const queries = [...fa.search.examples, ...en.search.examples];

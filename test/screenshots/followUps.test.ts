@@ -51,6 +51,7 @@ test('customer detail', async ({page}) => {
   await captureScreen(page, 'follow-up-detail');
   await pressControl(page, 'More actions');
   await pressControl(page, 'Cancel job');
+  await expect(page.getByRole('button', {name: 'Yes, cancel it'})).toBeEnabled();
   await captureScreen(page, 'follow-up-cancel');
 });
 

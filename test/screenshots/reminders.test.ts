@@ -52,8 +52,9 @@ test('other party with notifications off', async ({page}) => {
   const {id, customerId, providerUserId} = await insertVisit({state: 'Confirmed'});
   await backend.collections.users.doc(providerUserId).update({areNotificationsEnabled: false});
   await launchOnFollowUp(page, customerId, id);
-  await captureScreen(page, 'follow-up-muted', getVisibleText(page, /^We cannot tell or remind/));
+  await captureScreen(page, 'follow-up-muted', getVisibleText(page, /^Havali cannot notify/));
   await pressMenuCommand(page, 'Cancel job');
   await expect(getVisibleText(page, /Please call/)).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Yes, cancel it'})).toBeEnabled();
   await captureScreen(page, 'follow-up-cancel-muted');
 });

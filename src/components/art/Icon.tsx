@@ -27,6 +27,7 @@ const MAX_SCALED_SIZE = 30;
 const DIRECTIONAL_ICONS: IconName[] = [
   'arrow-left',
   'arrow-right',
+  'bullhorn',
   'chevron-left',
   'chevron-right',
   'login',

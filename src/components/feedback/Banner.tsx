@@ -25,8 +25,8 @@ export interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-// With less width for the message, the action wraps to its own line.
-const MIN_MESSAGE_WIDTH = 140;
+// With less width for the icon and the message, the action wraps to its own line.
+const MIN_MESSAGE_WIDTH = 165;
 
 /** The outline separates the label from the message, which has the same colour. */
 function BannerAction({
@@ -54,24 +54,29 @@ export function Banner({tone, icon, message, action, style}: BannerProps): React
   const flexBasis = MIN_MESSAGE_WIDTH * useFontScale();
   const hasRoomForIcon = useHasRoomForIcon();
   return (
-    <Row gap="sm" style={[styles.banner, {backgroundColor: colors[background]}, style]}>
-      {hasRoomForIcon && <Icon name={icon} size={20} color={foreground} />}
-      <Row fill wrap style={styles.content}>
-        <Text variant="label" color={foreground} style={[styles.message, {flexBasis}]}>
+    <Row wrap style={[styles.banner, {backgroundColor: colors[background]}, style]}>
+      <Row gap="sm" style={[styles.message, {flexBasis}]}>
+        {hasRoomForIcon && <Icon name={icon} size={20} color={foreground} />}
+        <Text variant="label" color={foreground}>
           {message}
         </Text>
-        {action && <BannerAction {...action} color={foreground} />}
       </Row>
+      {action && <BannerAction {...action} color={foreground} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {minHeight: SIZE.touchTarget, paddingHorizontal: SPACE.md, borderRadius: RADIUS.control},
-  message: {flexGrow: 1, paddingVertical: SPACE.sm},
-  content: {columnGap: SPACE.sm},
+  banner: {
+    columnGap: SPACE.sm,
+    minHeight: SIZE.touchTarget,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+  },
+  message: {flexGrow: 1, flexShrink: 1, paddingVertical: SPACE.sm},
   action: {
     justifyContent: 'center',
+    marginStart: 'auto',
     maxWidth: '100%',
     minHeight: SIZE.touchTarget,
     paddingVertical: SPACE.sm,

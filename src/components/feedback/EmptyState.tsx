@@ -83,5 +83,5 @@ const useStyles = createThemedStyles(({colors, floatingShadow}) => ({
     backgroundColor: colors.surface,
     boxShadow: floatingShadow,
   },
-  action: {marginTop: SPACE.md, paddingHorizontal: SPACE.xl, maxWidth: '100%'},
+  action: {marginTop: SPACE.md, paddingHorizontal: SPACE.lg, maxWidth: '100%'},
 }));

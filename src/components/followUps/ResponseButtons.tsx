@@ -1,11 +1,11 @@
 import {listResponses, type FollowUp} from '@havali/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {FollowUpController} from '../../hooks/followUps/useFollowUpController';
 import {useLocale} from '../../hooks/useLocale';
 import {useNow} from '../../store/clockStore';
 import {getOwnRole} from '../../store/sessionStore';
-import {SIZE, SPACE} from '../../theme';
+import {SIZE, SPACE, useFontScale} from '../../theme';
 import {Button} from '../controls/Button';
 import {Column, Row} from '../layout/Layout';
 import {Text} from '../text/Text';
@@ -15,6 +15,9 @@ export interface FollowUpControlProps {
   followUp: FollowUp;
   controller: FollowUpController;
 }
+
+// Below this ratio of window width to font scale, the destructive response would wrap alone and be the widest.
+const MIN_WIDTH_FOR_ONE_ROW = 260;
 
 interface ResponseButtonsProps extends FollowUpControlProps {
   isCompact?: boolean;
@@ -27,6 +30,7 @@ export function ResponseButtons({
 }: ResponseButtonsProps): ReactElement | null {
   const {t} = useLocale();
   const now = useNow();
+  const scaledWidth = useWindowDimensions().width / useFontScale();
   const responses = listResponses(followUp, getOwnRole(followUp), now);
   if (responses.length === 0) {
     return null;
@@ -36,6 +40,7 @@ export function ResponseButtons({
     : undefined;
   const primaryResponse = conflictingItem ? 'propose' : responses[0];
   const otherResponses = responses.filter(response => response !== primaryResponse);
+  const hasOwnPrimaryRow = responses.length > 2 && scaledWidth < MIN_WIDTH_FOR_ONE_ROW;
   const {isPending, variables} = controller.mutation;
   const isBusy = isPending && variables.followUp.id === followUp.id;
   return (
@@ -55,7 +60,7 @@ export function ResponseButtons({
             style={[
               styles.button,
               index === 0 && styles.primaryButton,
-              index === 2 && styles.lastButton,
+              index === 0 && hasOwnPrimaryRow && styles.fullRow,
             ]}
           />
         ))}
@@ -67,6 +72,5 @@ export function ResponseButtons({
 const styles = StyleSheet.create({
   button: {flexGrow: 1, minWidth: SIZE.touchTarget, maxWidth: '100%', paddingHorizontal: SPACE.sm},
   primaryButton: {flexGrow: 4, minWidth: '30%'},
-  // Alone in a row, the destructive response would otherwise be the widest.
-  lastButton: {maxWidth: '50%'},
+  fullRow: {flexBasis: '100%'},
 });

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, type ViewStyle} from 'react-native';
+import type {ViewStyle} from 'react-native';
+import {SPACE, useFontScale} from '../../theme';
 import {Chip} from '../controls/Chip';
 import {RadioGroupField} from './RadioGroupField';
 
@@ -10,12 +11,19 @@ interface ChipFieldProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-/** Options that need several rows form columns. A label that is too long for its column widens it. */
-function getChipStyle(optionCount: number): ViewStyle {
-  if (optionCount <= 3) {
-    return styles.singleRow;
+const MAX_SINGLE_ROW_OPTION_COUNT = 3;
+// Above this, a grid has one column fewer.
+const MAX_FULL_GRID_FONT_SCALE = 1.3;
+const COLUMN_WIDTHS = ['100%', '47%', '30%'] as const;
+
+/** Options that need several rows form equal columns. */
+function useChipStyle(optionCount: number): ViewStyle {
+  const hasLargeFont = useFontScale() > MAX_FULL_GRID_FONT_SCALE;
+  if (optionCount <= MAX_SINGLE_ROW_OPTION_COUNT) {
+    return {flexGrow: 1};
   }
-  return optionCount % 3 === 0 ? styles.threeColumns : styles.twoColumns;
+  const columnCount = (optionCount % 3 === 0 ? 3 : 2) - (hasLargeFont ? 1 : 0);
+  return {flexGrow: 1, flexBasis: COLUMN_WIDTHS[columnCount - 1], paddingHorizontal: SPACE.xs};
 }
 
 export function ChipField<Value>({
@@ -24,6 +32,7 @@ export function ChipField<Value>({
   selectedValue,
   onSelect,
 }: ChipFieldProps<Value>): ReactElement {
+  const chipStyle = useChipStyle(options.length);
   return (
     <RadioGroupField label={label}>
       {options.map(option => (
@@ -33,15 +42,9 @@ export function ChipField<Value>({
           label={option.label}
           isSelected={option.value === selectedValue}
           onPress={() => onSelect(option.value)}
-          style={getChipStyle(options.length)}
+          style={chipStyle}
         />
       ))}
     </RadioGroupField>
   );
 }
-
-const styles = StyleSheet.create({
-  singleRow: {flexGrow: 1},
-  twoColumns: {flexGrow: 1, minWidth: '48%'},
-  threeColumns: {flexGrow: 1, minWidth: '31%'},
-});

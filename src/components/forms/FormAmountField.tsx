@@ -21,7 +21,12 @@ export function FormAmountField<Input extends FieldValues, Output>(
   const amount = amountTextSchema.safeParse(text).data ?? null;
   return (
     <Column gap="xs">
-      <FormTextField placeholder={t('prices.placeholder')} autoCorrect={false} {...props} />
+      <FormTextField
+        hasLocalizedDigits
+        placeholder={t('prices.placeholder')}
+        autoCorrect={false}
+        {...props}
+      />
       {amount !== null && (
         <Text variant="label" color="primary" aria-live="polite">
           {t('prices.toman', {amount: spellAmount(amount, language)})}

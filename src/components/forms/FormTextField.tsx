@@ -7,12 +7,15 @@ import {TextField, type TextFieldProps} from './TextField';
 interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   control: Control<Input, unknown, Output>;
   name: FieldPath<Input>;
+  /** Shows digits in the app's language, whatever the keyboard types. A phone number always does. */
+  hasLocalizedDigits?: boolean;
 }
 
 /** A `TextField` bound to a form from `useSchemaForm`. Typing re-renders only this field. */
 export function FormTextField<Input extends FieldValues, Output>({
   control,
   name,
+  hasLocalizedDigits,
   ...props
 }: FormTextFieldProps<Input, Output>): ReactElement {
   const {language} = useLocale();
@@ -21,7 +24,11 @@ export function FormTextField<Input extends FieldValues, Output>({
     <TextField
       {...props}
       ref={field.ref}
-      value={props.inputMode === 'tel' ? localizeDigits(field.value, language) : field.value}
+      value={
+        hasLocalizedDigits || props.inputMode === 'tel'
+          ? localizeDigits(field.value, language)
+          : field.value
+      }
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       errorMessage={fieldState.error?.message}

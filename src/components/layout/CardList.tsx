@@ -17,6 +17,7 @@ function Separator(): ReactElement {
 /** A virtualized list of cards with the page padding, which scrolls clear of the tab bar. */
 export function CardList<Item>({header, ...props}: CardListProps<Item>): ReactElement {
   const paddingBottom = useBottomInset() + SPACE.lg;
+  const isFooterEmptyState = props.data?.length === 0 && !props.ListEmptyComponent;
   return (
     <FlashList
       ItemSeparatorComponent={Separator}
@@ -27,7 +28,7 @@ export function CardList<Item>({header, ...props}: CardListProps<Item>): ReactEl
           <View />
         </Column>
       }
-      ListFooterComponentStyle={styles.header}
+      ListFooterComponentStyle={[styles.header, isFooterEmptyState && styles.growing]}
       // The default keeps the first visible card in view, which scrolls the list when it is re-sorted.
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
@@ -37,4 +38,8 @@ export function CardList<Item>({header, ...props}: CardListProps<Item>): ReactEl
   );
 }
 
-const styles = StyleSheet.create({header: {paddingTop: SPACE.md}, separator: {height: SPACE.md}});
+const styles = StyleSheet.create({
+  header: {paddingTop: SPACE.md},
+  growing: {flexGrow: 1},
+  separator: {height: SPACE.md},
+});

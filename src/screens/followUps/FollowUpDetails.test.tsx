@@ -121,7 +121,7 @@ it('promises no reminder for another party whose notifications are off', async (
     {callables: {checkOtherPartyNotifications}},
   );
 
-  expect(await screen.findByText(/^We cannot tell or remind Reza Ahmadi/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Havali cannot notify Reza Ahmadi/)).toBeOnTheScreen();
   expect(screen.getByText('Reminder for you')).toBeOnTheScreen();
 });
 

@@ -11,7 +11,7 @@ import {Text} from '../../components/text/Text';
 import {useLocale} from '../../hooks/useLocale';
 import {describeDayAndTime, describeSeries} from '../../i18n/describeSchedule';
 import {useNow} from '../../store/clockStore';
-import {THEMES, ThemeContext} from '../../theme';
+import {SPACE, THEMES, ThemeContext} from '../../theme';
 
 interface NextVisitBlockProps {
   followUp: FollowUp;
@@ -58,4 +58,6 @@ export function NextVisitBlock({followUp, children}: NextVisitBlockProps): React
   );
 }
 
-const styles = StyleSheet.create({heading: {justifyContent: 'space-between'}});
+const styles = StyleSheet.create({
+  heading: {justifyContent: 'space-between', marginBottom: SPACE.xs},
+});

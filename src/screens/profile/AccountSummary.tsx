@@ -22,7 +22,7 @@ export function AccountSummary({user}: {user: User}): ReactElement {
         </View>
       )}
       <Column fill>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text role="heading" variant="title">
           {user.displayName ?? t('profile.addName')}
         </Text>
         <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>

@@ -177,7 +177,7 @@ describe('with the backend', () => {
 
     await enterQuery('tahmasebi');
 
-    expect(await screen.findByText('Searching by name needs a connection')).toBeOnTheScreen();
+    expect(await screen.findByText('No match on this phone')).toBeOnTheScreen();
   });
 
   it('keeps a query that led to a result across a restart', async () => {

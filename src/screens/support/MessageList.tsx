@@ -18,7 +18,14 @@ import {describeDay} from '../../i18n/describeTime';
 import {joinTexts} from '../../i18n/joinTexts';
 import {useNow} from '../../store/clockStore';
 import {useUser} from '../../store/sessionStore';
-import {RADIUS, SIZE, SPACE, THEMES} from '../../theme';
+import {
+  FontScaleLimitContext,
+  MAX_PINNED_FONT_SCALE,
+  RADIUS,
+  SIZE,
+  SPACE,
+  THEMES,
+} from '../../theme';
 import {MessageBubble} from './MessageBubble';
 
 interface MessageRowProps {
@@ -129,13 +136,15 @@ export function MessageList({messages, pages}: MessageListProps): ReactElement {
         }
       />
       {isScrolledUp && hasUnreadReply && (
-        <Button
-          isCompact
-          icon="arrow-down"
-          label={t('support.newReply')}
-          style={styles.newReplyButton}
-          onPress={() => listRef.current?.scrollToEnd()}
-        />
+        <FontScaleLimitContext value={MAX_PINNED_FONT_SCALE}>
+          <Button
+            isCompact
+            icon="arrow-down"
+            label={t('support.newReply')}
+            style={styles.newReplyButton}
+            onPress={() => listRef.current?.scrollToEnd()}
+          />
+        </FontScaleLimitContext>
       )}
     </Column>
   );

@@ -38,7 +38,7 @@ export const directoryMessages = {
     browseCategories: 'Browse categories',
     namesUnavailable:
       'Could not connect. Names come only from lists and pages stored on this phone.',
-    namesOffline: 'Searching by name needs a connection',
+    namesOffline: 'No match on this phone',
     nameMatches: 'Specialists with this name',
     moreCategories: 'More categories',
     showMore: 'Show more',
@@ -65,7 +65,7 @@ export const directoryMessages = {
     title: 'Safety first',
     gas: {
       advice:
-        'Do not touch a switch or light a flame. If they are within reach, shut the gas valve and open a window. Get everyone into fresh air and call from outside. If anyone feels unwell, call 115.',
+        'Do not touch a switch or light a flame. Shut the gas valve and open a window if they are within reach. Get everyone into fresh air and call from outside. If anyone feels unwell, call 115.',
       call: 'Gas emergency {{phone, number}}',
     },
     fire: {

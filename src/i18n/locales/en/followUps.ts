@@ -39,7 +39,7 @@ export const followUpsMessages = {
       muted: 'We cannot tell {{name}}, who has turned notifications off. Please call.',
     },
     mutedParty:
-      'We cannot tell or remind {{name}}, who has turned notifications off. Call about any change.',
+      'Havali cannot notify {{name}}, who has turned notifications off. Call about any change.',
     expiredRequestClosure: 'Its time has passed, so this only closes it. This cannot be undone.',
     wasItDone: 'Was the job done?',
     guestTitle: 'Never miss an agreed time',
@@ -48,8 +48,7 @@ export const followUpsMessages = {
       customer: {
         upcoming: {
           title: 'Nothing coming up',
-          message:
-            'Register a follow-up on a specialist’s page. Once they confirm, we remind you both.',
+          message: 'Register one on a specialist’s page. Once confirmed, we remind you.',
         },
         past: {title: 'No past follow-ups', message: 'Finished and cancelled jobs are kept here.'},
       },

@@ -70,7 +70,7 @@ export const homeMessages = {
       emptyTitle: 'No calls yet',
       emptyMessage: 'The specialists you call will be here when you need them again.',
       removeTitle: 'Remove from recent calls?',
-      removeMessage: '{{name}} returns to this list when you call again. Your follow-ups stay.',
+      removeMessage: 'Call again, and {{name}} returns to this list. Your follow-ups stay.',
     },
   },
 };

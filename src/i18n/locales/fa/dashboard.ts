@@ -64,7 +64,7 @@ export const dashboardMessages = {
       profileFields: 'مهارت، محله و عکس',
       noPhotos: 'هنوز عکسی ندارید',
       noLicenses: 'مجوزی در صفحه‌تان نیست',
-      confirmedLicenseCount: 'از {{total, number}} مجوز، {{value, number}} مورد تأیید شده',
+      confirmedLicenseCount: '{{value, number}} مجوز از {{total, number}} تأیید شده',
       rejectedLicenseCount: '{{value, number}} رد شده',
       openDayCount_one: '{{count, number}} روز در هفته',
       openDayCount_other: '{{count, number}} روز در هفته',

@@ -3,7 +3,7 @@ export const followUpDetailMessages = {
     title: 'جزئیات قرار',
     moreActions: 'گزینه‌های بیشتر',
     progress: 'وضعیت: {{state}}',
-    steps: {registered: 'ثبت شده', unconfirmed: 'تأیید نشد', completion: 'انجام کار'},
+    steps: {registered: 'ثبت شده', unconfirmed: 'تأیید نشده', completion: 'انجام کار'},
     outcomes: {
       Declined: 'درخواست رد شده',
       Cancelled: 'قرار لغو شده',

@@ -19,7 +19,7 @@ export const followUpsMessages = {
     reasonLabel: 'دلیلی که به او نشان می‌دهیم (اختیاری)',
     reasons: {
       noLongerNeeded: 'دیگر نیازی نیست',
-      timeUnsuitable: 'زمانش مناسب نیست',
+      timeUnsuitable: 'زمان نامناسب',
       foundAnother: 'به دیگری سپرده شد',
       priceNotAgreed: 'سرِ قیمت توافق نشد',
       fullyBooked: 'وقت خالی نیست',
@@ -48,8 +48,7 @@ export const followUpsMessages = {
       customer: {
         upcoming: {
           title: 'فعلاً قراری ندارید',
-          message:
-            'قرارتان را در صفحهٔ متخصص ثبت کنید. وقتی تأیید کند، به هر دوی شما یادآوری می‌کنیم.',
+          message: 'قرار را در صفحهٔ متخصص ثبت کنید تا بعد از تأیید یادآوری کنیم.',
         },
         past: {title: 'هنوز سابقه‌ای ندارید', message: 'کارهای تمام‌شده و لغوشده اینجا می‌مانند.'},
       },

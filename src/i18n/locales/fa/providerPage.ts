@@ -44,7 +44,7 @@ export const providerPageMessages = {
     previousPhoto: 'عکس قبلی',
     nextPhoto: 'عکس بعدی',
     licenseApproved: 'تأیید شده',
-    licensePending: 'بررسی‌نشده',
+    licensePending: 'بررسی نشده',
     basedIn: 'مستقر در {{district}}',
     serviceAreas: 'محدودهٔ کار: {{areas}}',
     serviceAreaCount: 'در {{total, number}} محدوده کار می‌کند',
