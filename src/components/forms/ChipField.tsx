@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {ViewStyle} from 'react-native';
-import {SPACE, useFontScale} from '../../theme';
+import {SPACE, useFontScale, useHasRoomForIcon} from '../../theme';
 import {Chip} from '../controls/Chip';
 import {RadioGroupField} from './RadioGroupField';
 
@@ -19,10 +19,12 @@ const COLUMN_WIDTHS = ['100%', '47%', '30%'] as const;
 /** Options that need several rows form equal columns. */
 function useChipStyle(optionCount: number): ViewStyle {
   const hasLargeFont = useFontScale() > MAX_FULL_GRID_FONT_SCALE;
+  const hasRoomForColumns = useHasRoomForIcon();
   if (optionCount <= MAX_SINGLE_ROW_OPTION_COUNT) {
     return {flexGrow: 1};
   }
-  const columnCount = (optionCount % 3 === 0 ? 3 : 2) - (hasLargeFont ? 1 : 0);
+  const gridColumnCount = (optionCount % 3 === 0 ? 3 : 2) - (hasLargeFont ? 1 : 0);
+  const columnCount = hasRoomForColumns ? gridColumnCount : 1;
   return {flexGrow: 1, flexBasis: COLUMN_WIDTHS[columnCount - 1], paddingHorizontal: SPACE.xs};
 }
 
