@@ -83,9 +83,9 @@ it.each([
 ])('gives a %s license that is %s the badges %j', async (type, status, expectedLabels) => {
   await renderCard({licenses: [{id: 'l1', title: 'Carpentry', type, status}]});
 
-  expect(screen.queryAllByText(/license|certificate|clearance/i).map(badge => badge.props.children)).toEqual(
-    expectedLabels,
-  );
+  expect(
+    screen.queryAllByText(/license|certificate|clearance/i).map(badge => badge.props.children),
+  ).toEqual(expectedLabels);
 });
 
 it('names only the skills of the listed group', async () => {
