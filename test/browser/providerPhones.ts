@@ -41,6 +41,13 @@ export function openProviderPage(page: Page, {id}: ProviderProfile) {
   return openLink(page, createProviderLink(id));
 }
 
+/** Opens the provider's page on the phone of a new customer, and returns that customer's id. */
+export async function launchOnProviderPage(page: Page, provider: ProviderProfile) {
+  const userId = await launchCustomerPhone(page, provider);
+  await openProviderPage(page, provider);
+  return userId;
+}
+
 /** Starts a new process on Home, with the phone's stored data. */
 export async function restartApp(page: Page) {
   await updateDevice(page, {isAppOpen: false});

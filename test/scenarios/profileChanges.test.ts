@@ -7,9 +7,8 @@ import {
   approveSubmission,
   expectNotifications,
   fetchPublicPage,
-  launchCustomerPhone,
+  launchOnProviderPage,
   launchProviderPhone,
-  openProviderPage,
   pressLastNotification,
   rejectSubmission,
   restartApp,
@@ -41,8 +40,7 @@ test('a new name and number reach a customer’s saved card only after approval'
   await pressControl(page, 'Save changes');
   await expectText(page, 'Saved. Your new name, photo or number appears once approved.');
   await updateDevice(page, {platform: 'ios', isAppOpen: false});
-  await launchCustomerPhone(customerPage, provider);
-  await openProviderPage(customerPage, provider);
+  await launchOnProviderPage(customerPage, provider);
   await expectText(customerPage, 'Reza Ahmadi');
   await pressControl(customerPage, 'Save specialist');
 
@@ -77,8 +75,7 @@ test('a rejected name leaves the previous one on the page, and shows its reason'
   await expectText(page, 'Your new name, photo or number was not approved.');
   await pressControl(page, 'Details');
   await expectText(page, 'The name is not on your document');
-  await launchCustomerPhone(customerPage, provider);
-  await openProviderPage(customerPage, provider);
+  await launchOnProviderPage(customerPage, provider);
   await expectText(customerPage, 'Reza Ahmadi');
 });
 

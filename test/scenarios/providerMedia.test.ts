@@ -6,7 +6,7 @@ import {collectSmsTexts} from '../browser/notifications';
 import {
   approveSubmission,
   expectNotifications,
-  launchCustomerPhone,
+  launchOnProviderPage,
   launchProviderPhone,
   openProviderPage,
   pressLastNotification,
@@ -38,8 +38,7 @@ test('an approved license turns Confirmed on a page that a customer has cached',
 }) => {
   const provider = await launchWithPendingLicense(page);
   await updateDevice(page, {isAppOpen: false});
-  await launchCustomerPhone(customerPage, provider);
-  await openProviderPage(customerPage, provider);
+  await launchOnProviderPage(customerPage, provider);
   await expectText(customerPage, 'Not checked yet');
 
   await approveSubmission(provider, 'license');
@@ -59,8 +58,7 @@ test('a rejected license leaves the customer’s page, and the dashboard says wh
 }) => {
   const provider = await launchWithPendingLicense(page);
   await updateDevice(page, {isAppOpen: false});
-  await launchCustomerPhone(customerPage, provider);
-  await openProviderPage(customerPage, provider);
+  await launchOnProviderPage(customerPage, provider);
   await expectText(customerPage, 'Gas fitting');
   await updateDevice(customerPage, {isOnline: false});
 

@@ -14,7 +14,7 @@ import {callAsUser, dropResponses} from '../browser/callables';
 import {insertCity} from '../browser/insertCity';
 import {
   expectNotifications,
-  launchCustomerPhone,
+  launchOnProviderPage,
   launchProviderPhone,
   openProviderPage,
   pressLastNotification,
@@ -35,8 +35,7 @@ async function insertCaller(providerId: string) {
 }
 
 async function fillReviewForm(customerPage, provider) {
-  await launchCustomerPhone(customerPage, provider);
-  await openProviderPage(customerPage, provider);
+  await launchOnProviderPage(customerPage, provider);
   await pressControl(customerPage, 'Write review');
   await expectText(customerPage, 'Call first, then review');
   await pressControl(customerPage, 'Call');
@@ -119,8 +118,7 @@ test('a deleted reply leaves a customer’s cached page, and the review stays', 
   await page.getByRole('textbox', {name: 'Your reply'}).fill('Thank you, Maryam');
   await page.getByRole('button', {name: 'Post reply'}).dblclick();
   await expectText(page, 'Your reply is saved');
-  await launchCustomerPhone(customerPage, provider);
-  await openProviderPage(customerPage, provider);
+  await launchOnProviderPage(customerPage, provider);
   await expectText(customerPage, 'Thank you, Maryam');
   await updateDevice(customerPage, {isOnline: false});
 

@@ -8,8 +8,8 @@ import {
   fetchPublicPage,
   insertIdentityDocument,
   launchCustomerPhone,
+  launchOnProviderPage,
   launchProviderPhone,
-  openProviderPage,
   pressLastNotification,
   rejectSubmission,
   restartApp,
@@ -43,8 +43,7 @@ test('a closed app learns why its identity document was rejected, and stays unli
   await expectText(page, 'The photo is blurred');
   await pressControl(page, 'View my page');
   await expectText(page, 'Not approved. Only you can see this page; your dashboard says why.');
-  await launchCustomerPhone(customerPage, provider);
-  await openProviderPage(customerPage, provider);
+  await launchOnProviderPage(customerPage, provider);
   await expectText(customerPage, 'No longer listed');
   expect((await fetchPublicPage(provider)).status).toBe(404);
 });
@@ -133,8 +132,7 @@ test('a reinstated provider is found by a customer who saw the suspension', asyn
   const provider = await launchProviderPhone(page);
   await updateDevice(page, {isAppOpen: false});
   await suspendProvider(provider);
-  await launchCustomerPhone(customerPage, provider);
-  await openProviderPage(customerPage, provider);
+  await launchOnProviderPage(customerPage, provider);
   await expectText(customerPage, 'No longer listed');
 
   await callAsAdmin('reinstateProvider', {providerId: provider.id});
