@@ -67,6 +67,16 @@ it.each([
   expect(screen.getByLabelText(expectedLabel)).not.toHaveTextContent(/Confirmed/);
 });
 
+it('does not blame the customer for a Missed time that was never confirmed', () => {
+  renderFollowUpDetail(CUSTOMER_ID, {
+    state: 'Confirmed',
+    isTimeChanged: true,
+    scheduledAt: Date.now() - 25 * HOUR_MS,
+  });
+
+  expect(screen.getByText('The specialist never confirmed the new time.')).toBeOnTheScreen();
+});
+
 it('tells the provider of an address that is not on the phone', () => {
   renderFollowUpDetail(PROVIDER_USER_ID, {state: 'Confirmed', hasAddress: true});
 

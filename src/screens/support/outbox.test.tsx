@@ -197,7 +197,9 @@ it('says why a rate-limited message is still queued', async () => {
 
   await sendMessage('Hello');
 
-  expect(await screen.findByText(/^Too many messages.*by itself/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Too many messages for now. The app will send this by itself shortly.'),
+  ).toBeOnTheScreen();
 });
 
 it('does not ask to repeat a message that the outbox retries', async () => {
