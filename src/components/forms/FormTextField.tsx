@@ -7,7 +7,7 @@ import {TextField, type TextFieldProps} from './TextField';
 interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   control: Control<Input, unknown, Output>;
   name: FieldPath<Input>;
-  /** Shows digits in the app's language, whatever the keyboard types. A phone number always does. */
+  /** Shows ASCII digits as Persian ones while the app is in Persian. A phone number always does. */
   hasLocalizedDigits?: boolean;
 }
 
